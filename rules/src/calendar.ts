@@ -1,0 +1,154 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+import weekOfYear from 'dayjs/plugin/weekOfYear.js';
+import weekYear from 'dayjs/plugin/weekYear.js';
+
+import { DAY_MS } from './duration';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+dayjs.extend(weekOfYear);
+dayjs.extend(weekYear);
+
+// Monday first, and week 1 holds 4 January: ISO weeks.
+const ISO_LOCALE = 'iso-weeks';
+dayjs.locale(
+    { ...dayjs.Ls.en, name: ISO_LOCALE, weekStart: 1, yearStart: 4 } as ILocale,
+    undefined,
+    true
+);
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const CACHE_LIMIT = 2000;
+
+/** Zone look-ups are slow, and the same few are asked for all day. */
+function remembered<T>(cache: Map<string, T>, key: string, make: () => T): T {
+    const known = cache.get(key);
+    if (known !== undefined) return known;
+    const made = make();
+    if (cache.size >= CACHE_LIMIT) cache.clear();
+    cache.set(key, made);
+    return made;
+}
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+const instants = new Map<string, number>();
+const weekKeys = new Map<string, string>();
+
+function wallClock(at: number, zone: string) {
+    const formatter = remembered(
+        formatters,
+        zone,
+        () =>
+            new Intl.DateTimeFormat('en-US', {
+                timeZone: zone,
+                hourCycle: 'h23',
+                year: 'numeric',
+                month: '2-digit',
+                day: '2-digit',
+                hour: '2-digit',
+                minute: '2-digit',
+            })
+    );
+    const [month, day, year, hour, minute] =
+        formatter.format(at).match(/\d+/g) ?? [];
+    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+export function isTimeZone(zone: string): boolean {
+    try {
+        wallClock(0, zone);
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/** The `YYYY-MM-DD` on the wall at that instant. */
+export function localDate(at: number, zone: string): string {
+    return wallClock(at, zone).date;
+}
+
+/** The `HH:mm` on the wall at that instant. */
+export function localTime(at: number, zone: string): string {
+    return wallClock(at, zone).time;
+}
+
+/** The instant at which the wall shows that date and `HH:mm`. */
+export function instantAt(date: string, time: string, zone: string): number {
+    return remembered(instants, `${date} ${time} ${zone}`, () =>
+        dayjs.tz(`${date} ${time}`, zone).valueOf()
+    );
+}
+
+export function addDays(date: string, days: number): string {
+    return dayjs.utc(date).add(days, 'day').format(DATE_FORMAT);
+}
+
+export function daysBetween(from: string, to: string): number {
+    return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Formats a calendar date with a dayjs pattern, such as `ddd D MMM`. */
+export function formatDate(date: string, pattern: string): string {
+    return dayjs.utc(date).format(pattern);
+}
+
+export interface DateRange {
+    from: string;
+    /** The last date that the range includes. */
+    to: string;
+}
+
+function rangeAround(date: string, unit: 'week' | 'month'): DateRange {
+    const day = dayjs.utc(date).locale(ISO_LOCALE);
+    return {
+        from: day.startOf(unit).format(DATE_FORMAT),
+        to: day.endOf(unit).format(DATE_FORMAT),
+    };
+}
+
+export const weekAround = (date: string) => rangeAround(date, 'week');
+export const monthAround = (date: string) => rangeAround(date, 'month');
+
+/** Monday to Sunday of the week that holds the date. */
+export function datesOfWeek(date: string): string[] {
+    const monday = weekAround(date).from;
+    return Array.from({ length: 7 }, (_, days) => addDays(monday, days));
+}
+
+/** An ISO week, such as `2026-W53`. Keys sort in time order. */
+export function weekKeyOf(date: string): string {
+    return remembered(weekKeys, date, () => {
+        const day = dayjs.utc(date).locale(ISO_LOCALE);
+        return `${day.weekYear()}-W${String(day.week()).padStart(2, '0')}`;
+    });
+}
+
+export function weekKeyAt(at: number, zone: string): string {
+    return weekKeyOf(localDate(at, zone));
+}
+
+export function mondayOfWeekKey(weekKey: string): string {
+    const [year, week] = weekKey.split('-W');
+    return addDays(weekAround(`${year}-01-04`).from, (Number(week) - 1) * 7);
+}
+
+export function shiftWeekKey(weekKey: string, weeks: number): string {
+    return weekKeyOf(addDays(mondayOfWeekKey(weekKey), weeks * 7));
+}
+
+export function nextMonday(date: string): string {
+    return addDays(weekAround(date).from, 7);
+}
+
+/** The instant at which the week that holds the date turns. */
+export function weekEndsAt(date: string, zone: string): number {
+    return instantAt(nextMonday(date), '00:00', zone);
+}
+
+/** Travel may never reopen or skip a week. */
+export function canChangeZone(from: string, to: string, now: number): boolean {
+    return weekKeyAt(now, from) === weekKeyAt(now, to);
+}

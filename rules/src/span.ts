@@ -1,0 +1,84 @@
+/** Two instants, in milliseconds since the epoch. */
+export interface Interval {
+    from: number;
+    to: number;
+}
+
+/** A stretch of study. Its pauses are in order and lie within it. */
+export interface Span {
+    startedAt: number;
+    endedAt: number;
+    pauses: Interval[];
+}
+
+/** A span as the API sends and takes it, in ISO 8601. */
+export interface IsoSpan {
+    startedAt: string;
+    endedAt: string;
+    pauses: { from: string; to: string }[];
+}
+
+export const toIso = (at: number) => new Date(at).toISOString();
+
+export function parseSpan(span: IsoSpan): Span {
+    return {
+        startedAt: Date.parse(span.startedAt),
+        endedAt: Date.parse(span.endedAt),
+        pauses: span.pauses.map(({ from, to }) => ({
+            from: Date.parse(from),
+            to: Date.parse(to),
+        })),
+    };
+}
+
+export function spanToIso(span: Span): IsoSpan {
+    return {
+        startedAt: toIso(span.startedAt),
+        endedAt: toIso(span.endedAt),
+        pauses: span.pauses.map(({ from, to }) => ({
+            from: toIso(from),
+            to: toIso(to),
+        })),
+    };
+}
+
+export function totalMs(intervals: Interval[]): number {
+    return intervals.reduce((sum, { from, to }) => sum + to - from, 0);
+}
+
+export function spanFocusMs(span: Span): number {
+    return span.endedAt - span.startedAt - totalMs(span.pauses);
+}
+
+/** The stretches between the pauses. */
+export function focusIntervals(span: Span): Interval[] {
+    const starts = [span.startedAt, ...span.pauses.map(({ to }) => to)];
+    return starts.map((from, index) => ({
+        from,
+        to: span.pauses[index]?.from ?? span.endedAt,
+    }));
+}
+
+/** Ends the span no later than `at`. It never grows or turns negative. */
+export function cutSpan(span: Span, at: number): Span {
+    const endedAt = Math.max(span.startedAt, Math.min(span.endedAt, at));
+    return {
+        startedAt: span.startedAt,
+        endedAt,
+        pauses: span.pauses
+            .filter(({ from }) => from < endedAt)
+            .map(({ from, to }) => ({ from, to: Math.min(to, endedAt) })),
+    };
+}
+
+/** Why no timer could have made this span, or null. */
+export function spanProblem(span: Span): string | null {
+    if (span.endedAt < span.startedAt) {
+        return 'A session cannot end before it starts.';
+    }
+    const reversed = ({ from, to }: Interval) => to < from;
+    if (span.pauses.some(reversed) || focusIntervals(span).some(reversed)) {
+        return 'Pauses must be in order and lie within the session.';
+    }
+    return null;
+}
