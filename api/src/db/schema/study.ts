@@ -1,0 +1,100 @@
+import type {
+    Interval,
+    SessionSource,
+    UncountedReason,
+} from '@study-timer-friends/rules';
+import { isNotNull } from 'drizzle-orm';
+import {
+    bigint,
+    boolean,
+    date,
+    index,
+    integer,
+    jsonb,
+    pgTable,
+    primaryKey,
+    text,
+    uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+import { userColumn } from './users';
+
+// `subject_id` has no foreign key in these tables. A subject goes only with
+// its owner, and a key would make every post lock a popular course's row.
+
+export type CorrectedField = 'endedAt' | 'subjectId' | 'note';
+
+export const sessions = pgTable(
+    'sessions',
+    {
+        userId: userColumn(),
+        id: uuid('id').notNull(),
+        subjectId: text('subject_id').notNull(),
+        taskId: uuid('task_id'),
+        startedAt: instant('started_at').notNull(),
+        endedAt: instant('ended_at').notNull(),
+        pauses: jsonb('pauses').$type<Interval[]>().notNull(),
+        pausedMs: bigint('paused_ms', { mode: 'number' }).notNull(),
+        durationMin: integer('duration_min').notNull(),
+        source: text('source').$type<SessionSource>().notNull(),
+        /** Null for a session that counts. */
+        uncountedReason: text('uncounted_reason').$type<UncountedReason>(),
+        note: text('note'),
+        localDate: date('local_date').notNull(),
+        weekKey: text('week_key').notNull(),
+        timezone: text('timezone').notNull(),
+        takenOverAt: instant('taken_over_at'),
+        /**
+         * Set from Take over until the device's own record arrives. It lists
+         * what she corrected meanwhile, which that record may not undo.
+         */
+        interimEdits: text('interim_edits').array().$type<CorrectedField[]>(),
+    },
+    (table) => [
+        primaryKey({ columns: [table.userId, table.id] }),
+        index('sessions_history').on(table.userId, table.startedAt, table.id),
+        index('sessions_task')
+            .on(table.userId, table.taskId)
+            .where(isNotNull(table.taskId)),
+    ]
+);
+
+/** Enough of a deleted session to refuse a retry that would revive it. */
+export const deletedSessions = pgTable(
+    'deleted_sessions',
+    {
+        userId: userColumn(),
+        id: uuid('id').notNull(),
+        endedAt: instant('ended_at').notNull(),
+    },
+    (table) => [primaryKey({ columns: [table.userId, table.id] })]
+);
+
+export const activeTimers = pgTable('active_timers', {
+    userId: userColumn().primaryKey(),
+    id: uuid('id').notNull(),
+    deviceId: text('device_id').notNull(),
+    subjectId: text('subject_id').notNull(),
+    startedAt: instant('started_at').notNull(),
+    pausedAt: instant('paused_at'),
+    pauses: jsonb('pauses').$type<Interval[]>().notNull(),
+});
+
+export const tasks = pgTable(
+    'tasks',
+    {
+        userId: userColumn(),
+        id: uuid('id').notNull(),
+        title: text('title').notNull(),
+        subjectId: text('subject_id'),
+        date: date('date').notNull(),
+        order: integer('position').notNull(),
+        done: boolean('done').notNull().default(false),
+    },
+    (table) => [
+        primaryKey({ columns: [table.userId, table.id] }),
+        index('tasks_day').on(table.userId, table.date, table.order),
+        index('tasks_unfinished').on(table.userId, table.done, table.date),
+    ]
+);

@@ -1,0 +1,42 @@
+import type { AustralianState, Segment } from '@study-timer-friends/rules';
+import {
+    type AnyPgColumn,
+    boolean,
+    integer,
+    pgTable,
+    text,
+    uuid,
+} from 'drizzle-orm/pg-core';
+
+import { schools, universities } from './catalogue';
+import { instant } from './columns';
+
+export const users = pgTable('users', {
+    id: uuid('id').primaryKey().defaultRandom(),
+    email: text('email').notNull().unique(),
+    nickname: text('nickname'),
+    nicknameKey: text('nickname_key').unique(),
+    /** Null until onboarding is finished. */
+    segment: text('segment').$type<Segment>(),
+    schoolId: text('school_id').references(() => schools.id),
+    /** With `schoolState`, a school that the catalogue does not list. */
+    schoolName: text('school_name'),
+    schoolState: text('school_state').$type<AustralianState>(),
+    yearGroup: integer('year_group'),
+    universityId: text('university_id').references(() => universities.id),
+    timezone: text('timezone').notNull().default('UTC'),
+    sharePresence: boolean('share_presence').notNull().default(true),
+    shareTotals: boolean('share_totals').notNull().default(true),
+    shareLeaderboards: boolean('share_leaderboards').notNull().default(true),
+    appBlockingOn: boolean('app_blocking_on').notNull().default(false),
+    theme: text('theme', { enum: ['system', 'light', 'dark'] })
+        .notNull()
+        .default('system'),
+    createdAt: instant('created_at').notNull(),
+});
+
+/** A column whose row goes when that account is deleted. */
+export const userColumn = (name = 'user_id') =>
+    uuid(name)
+        .notNull()
+        .references((): AnyPgColumn => users.id, { onDelete: 'cascade' });

@@ -1,0 +1,14 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    resolve: {
+        alias: { '@': fileURLToPath(new URL('src', import.meta.url)) },
+    },
+    test: {
+        include: ['src/**/*.test.ts'],
+        // Each file starts a database, and CI shares its two cores.
+        testTimeout: 120_000,
+        hookTimeout: 120_000,
+    },
+});
