@@ -1,0 +1,6 @@
+import { formatStopwatch } from '@study-timer-friends/rules';
+
+/** No system clock can be frozen, so a paused timer is drawn as still text. */
+export function pausedLabel(focusMs: number): string {
+    return `Paused at ${formatStopwatch(focusMs)}`;
+}

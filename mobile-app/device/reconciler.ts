@@ -1,0 +1,84 @@
+import { appShield } from './appShield';
+import {
+    deriveDisplay,
+    type DeviceFacts,
+    type Display,
+    type LockScreenStatus,
+} from './display';
+import { lockScreen } from './lockScreen';
+import { pushGateway } from './pushGateway';
+
+export type Occasion = 'launch' | 'foreground' | 'change';
+
+interface Part<Wanted, Outcome> {
+    pick(display: Display): Wanted;
+    apply(wanted: Wanted): Promise<Outcome>;
+    /** An outcome that is not settled is tried again at the next call. */
+    isSettled(outcome: Outcome): boolean;
+}
+
+/**
+ * Applies one part of the display, a call at a time. Each part has a queue of
+ * its own, so one that fails or hangs holds up no other. Null means it failed.
+ */
+function keepInStep<Wanted, Outcome>(part: Part<Wanted, Outcome>) {
+    let queue: Promise<Outcome | null> = Promise.resolve(null);
+    let settled: { key: string; outcome: Outcome } | null = null;
+
+    async function step(facts: DeviceFacts, occasion: Occasion) {
+        const wanted = part.pick(deriveDisplay(facts, Date.now()));
+        const key = JSON.stringify(wanted);
+        // While the app was away, the student or the system may have undone it.
+        if (occasion === 'change' && settled?.key === key)
+            return settled.outcome;
+
+        settled = null;
+        const outcome = await part.apply(wanted);
+        if (part.isSettled(outcome)) settled = { key, outcome };
+        return outcome;
+    }
+
+    return (facts: DeviceFacts, occasion: Occasion) => {
+        queue = queue.then(() => step(facts, occasion)).catch(() => null);
+        return queue;
+    };
+}
+
+const stepLockScreen = keepInStep({
+    pick: (display) => display.lockScreen,
+    apply: (face) => lockScreen.show(face),
+    isSettled: (status) => status === 'showing' || status === 'idle',
+});
+
+const stepNotices = keepInStep({
+    pick: (display) => display.notices,
+    apply: (plan) => pushGateway.follow(plan),
+    isSettled: (followed) => followed,
+});
+
+const stepShields = keepInStep({
+    pick: (display) => display.shieldUntil,
+    apply: (until) => appShield.holdUntil(until),
+    isSettled: (held) => held,
+});
+
+let latestFacts: DeviceFacts | null = null;
+
+/** Makes the device show what the facts call for. Never rejects or prompts. */
+export async function reconcileDevice(
+    facts: DeviceFacts,
+    occasion: Occasion
+): Promise<{ lockScreen: LockScreenStatus }> {
+    latestFacts = facts;
+    const [status] = await Promise.all([
+        stepLockScreen(facts, occasion),
+        stepNotices(facts, occasion),
+        stepShields(facts, occasion),
+    ]);
+    return { lockScreen: status ?? 'idle' };
+}
+
+/** The system keeps the picked apps, so a new pick changes none of the facts. */
+export async function reconcileShields(): Promise<void> {
+    if (latestFacts) await stepShields(latestFacts, 'foreground');
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import type { Unsubscribe } from './contracts';
+
+export const storage = {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    setItem: (key: string, value: string) => AsyncStorage.setItem(key, value),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+};
+
+/** Calls back with a key that another browser tab wrote. Never on a phone. */
+export function onStorageChange(handler: (key: string) => void): Unsubscribe {
+    if (Platform.OS !== 'web') return () => {};
+
+    const listener = ({ key }: StorageEvent) => {
+        if (key !== null) handler(key);
+    };
+    window.addEventListener('storage', listener);
+    return () => window.removeEventListener('storage', listener);
+}

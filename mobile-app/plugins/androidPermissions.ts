@@ -1,0 +1,33 @@
+// Linked packages bring their own permissions. scripts/check-native.ts fails on
+// any that is in neither list.
+const qualified = (name: string) => `android.permission.${name}`;
+
+export const USED_PERMISSIONS = [
+    'INTERNET',
+    'ACCESS_NETWORK_STATE',
+    'POST_NOTIFICATIONS',
+    // Scheduled notices survive a restart.
+    'RECEIVE_BOOT_COMPLETED',
+    // Where Android grants it, the last call before six hours comes on time.
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    // WorkManager, which the notification library runs on, takes wake locks.
+    'WAKE_LOCK',
+    // Saving a sticker, on Android 12 and older.
+    'WRITE_EXTERNAL_STORAGE',
+].map(qualified);
+
+export const BLOCKED_PERMISSIONS = [
+    ...[
+        'ACCESS_NOTIFICATION_POLICY',
+        'ACCESS_WIFI_STATE',
+        'FOREGROUND_SERVICE',
+        'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_VISUAL_USER_SELECTED',
+        'SYSTEM_ALERT_WINDOW',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
+    ].map(qualified),
+    // Remote push, from the Firebase library that expo-notifications links.
+    'com.google.android.c2dm.permission.RECEIVE',
+];
