@@ -1,0 +1,65 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+import { type Driver, MIGRATIONS, type SqlHandle } from './driver';
+
+const MIGRATION_LOCK = 7_001;
+const CONNECT_TIMEOUT_MS = 5_000;
+const QUERY_TIMEOUT_MS = 30_000;
+
+// A lost connection also fails the query that was using it, which is where it
+// is reported. Without a listener the event would end the process.
+function ignoreLostConnection() {}
+
+async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
+    const client = new pg.Client(connection);
+    client.on('error', ignoreLostConnection);
+    await client.connect();
+    try {
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        await migrate(drizzle(client), MIGRATIONS);
+    } finally {
+        await client.end();
+    }
+}
+
+export async function openPostgres(url: string): Promise<Driver> {
+    const connection = {
+        connectionString: url,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    };
+    await migrateAlone(connection);
+
+    const pool = new pg.Pool({
+        ...connection,
+        query_timeout: QUERY_TIMEOUT_MS,
+        keepAlive: true,
+    });
+    pool.on('error', ignoreLostConnection);
+    pool.on('connect', (client) => client.on('error', ignoreLostConnection));
+
+    // Drizzle's own transaction keeps the connection for ever if BEGIN fails,
+    // so a few database restarts would drain the pool.
+    async function transact<T>(work: (sql: SqlHandle) => Promise<T>) {
+        const client = await pool.connect();
+        let broken = false;
+        try {
+            await client.query('begin');
+            const result = await work(drizzle(client) as SqlHandle);
+            await client.query('commit');
+            return result;
+        } catch (error) {
+            await client.query('rollback').catch(() => (broken = true));
+            throw error;
+        } finally {
+            client.release(broken);
+        }
+    }
+
+    return {
+        sql: drizzle(pool) as SqlHandle,
+        transact,
+        close: () => pool.end(),
+    };
+}

@@ -1,0 +1,119 @@
+import { createSearch } from '@study-timer-friends/rules';
+
+import { creditsFor } from '@/catalogue/credits';
+import { type CourseChoice, isOffered } from '@/catalogue/curricula';
+import {
+    type CatalogueSchool,
+    readShippedLists,
+} from '@/catalogue/shippedLists';
+import { findSuccessors } from '@/catalogue/successors';
+import type { Database } from '@/db/database';
+import { createCatalogueRepository } from '@/repositories/catalogue';
+
+const SCHOOLS_SHOWN = 20;
+
+export type CatalogueService = ReturnType<typeof createCatalogueService>;
+
+function describeSchool({ id, name, suburb, state }: CatalogueSchool) {
+    return { id, name, suburb, state };
+}
+
+export function createCatalogueService(database: Database) {
+    const stored = createCatalogueRepository(database);
+    const { starterSchools, universities, courses } = readShippedLists();
+    const universitySearch = createSearch(universities, (one) => ({
+        names: [one.name, one.shortName, ...one.aliases],
+        places: [one.state],
+    }));
+
+    async function indexSchools() {
+        const listed = (await stored.allSchools()).filter((one) => one.listed);
+        return createSearch(listed, ({ name, suburb, state, places }) => ({
+            names: [name],
+            places: [suburb, state, ...places],
+        }));
+    }
+
+    let indexed: {
+        version?: string;
+        search: ReturnType<typeof indexSchools>;
+    } | null = null;
+
+    /** Another process may import a list at any time, so each search checks. */
+    async function currentSchoolSearch() {
+        const version = await stored.schoolsVersion();
+        if (!indexed || indexed.version !== version) {
+            const search = indexSchools().catch((error) => {
+                indexed = null;
+                throw error;
+            });
+            indexed = { version, search };
+        }
+        return indexed.search;
+    }
+
+    return {
+        /** Stores the shipped lists. The starter schools stand until an import. */
+        seed(): Promise<void> {
+            return database.transaction(async () => {
+                await stored.lock();
+                await stored.saveUniversities(universities);
+                await stored.saveCourses(courses);
+                if (await stored.hasImportedSchools()) return;
+                await stored.listOnly(starterSchools, 'starter');
+            });
+        },
+
+        /** Replaces the schools in search, all at once or not at all. */
+        importSchools(list: CatalogueSchool[]) {
+            return database.transaction(async () => {
+                await stored.lock();
+                const ids = new Set(list.map(({ id }) => id));
+                const before = await stored.allSchools();
+                const absent = before.filter(({ id }) => !ids.has(id));
+                await stored.listOnly(list, 'acara');
+                for (const { id, replacedBy } of findSuccessors(absent, list)) {
+                    await stored.setSuccessor(id, replacedBy);
+                }
+                return {
+                    listed: list.length,
+                    added: list.length - (before.length - absent.length),
+                    unlisted: absent.filter(
+                        ({ listed, source }) => listed && source === 'acara'
+                    ).length,
+                };
+            });
+        },
+
+        async searchSchools(query: string) {
+            if (!query.trim()) return [];
+            const search = await currentSchoolSearch();
+            return search(query, SCHOOLS_SHOWN).map(describeSchool);
+        },
+
+        /** A school that an import replaced answers as its replacement. */
+        async findSchool(id: string) {
+            const asked = await stored.findSchool(id);
+            const school = asked?.replacedBy
+                ? await stored.findSchool(asked.replacedBy)
+                : asked;
+            return school ? describeSchool(school) : null;
+        },
+
+        async searchUniversities(query: string) {
+            return universitySearch(query, universities.length).map(
+                ({ id, name, shortName }) => ({ id, name, shortName })
+            );
+        },
+
+        async subjectsFor(choice: CourseChoice) {
+            return courses
+                .filter((course) => isOffered(course, choice))
+                .map(({ minYear, maxYear, ...subject }) => subject);
+        },
+
+        async credits() {
+            return creditsFor(await stored.hasImportedSchools());
+        },
+    };
+}
