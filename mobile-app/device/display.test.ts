@@ -1,0 +1,156 @@
+import {
+    DAY_MS,
+    HOUR_MS,
+    instantAt,
+    localTime,
+    MINUTE_MS,
+    startStopwatch,
+} from '@study-timer-friends/rules';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { deriveDisplay, type DeviceFacts } from './display';
+import type { NoticeKind } from './notices';
+
+const ZONE = 'Australia/Sydney';
+const WEDNESDAY = '2027-01-06';
+const SUNDAY = '2027-01-10';
+const MONDAY = '2027-01-11';
+
+const at = (time: string, date = WEDNESDAY) => instantAt(date, time, ZONE);
+const timerFrom = (start: number) => ({
+    ...startStopwatch(start),
+    id: 'timer',
+    subjectName: 'Chemistry',
+});
+
+function display(facts: Partial<DeviceFacts>, deviceNow: number) {
+    return deriveDisplay(
+        {
+            timer: null,
+            clockOffsetMs: 0,
+            timezone: ZONE,
+            hasWaitingPoints: false,
+            notificationsOn: true,
+            appBlockingOn: true,
+            ...facts,
+        },
+        deviceNow
+    );
+}
+
+function notice(kind: NoticeKind, facts: Partial<DeviceFacts>, now: number) {
+    return display(facts, now).notices.scheduled.find(
+        (planned) => planned.kind === kind
+    );
+}
+
+describe('a running timer', () => {
+    const timer = timerFrom(at('16:00'));
+
+    it('is put on the clock of a phone set ten minutes fast', () => {
+        const facts = { timer, clockOffsetMs: -10 * MINUTE_MS };
+        expect(display(facts, at('16:10'))).toMatchObject({
+            lockScreen: { countsFrom: at('16:10') },
+            shieldUntil: at('22:10'),
+        });
+        expect(notice('last-call', facts, at('16:10'))?.at).toBe(at('21:55'));
+    });
+
+    it('names the time to finish by in its last call', () => {
+        expect(notice('last-call', { timer }, at('16:00'))?.title).toBe(
+            'Finish by 10:00 pm to keep your points'
+        );
+    });
+
+    it('has no warning when three hours of focus lie past its expiry', () => {
+        const pauses = [{ from: at('16:30'), to: at('20:00') }];
+        expect(
+            notice('long-session', { timer: { ...timer, pauses } }, at('20:00'))
+        ).toBeUndefined();
+    });
+
+    it('keeps its face past six hours, and loses its shields', () => {
+        expect(display({ timer }, at('22:01'))).toMatchObject({
+            lockScreen: { state: 'running' },
+            shieldUntil: null,
+        });
+    });
+
+    it('keeps the notices that protect points when notifications are off', () => {
+        const facts = { timer, hasWaitingPoints: true, notificationsOn: false };
+        const { scheduled, withdrawn } = display(facts, at('16:00')).notices;
+        expect(scheduled.map(({ kind }) => kind)).toEqual([
+            'long-session',
+            'last-call',
+            'sunday-sync',
+        ]);
+        expect(withdrawn).toEqual(['new-week', 'cheer']);
+    });
+});
+
+describe('waiting points', () => {
+    const facts = { hasWaitingPoints: true };
+
+    it.each([
+        ['12:00', at('18:00', SUNDAY)],
+        ['21:00', at('21:45', SUNDAY)],
+        ['22:30', undefined],
+    ])('at %s on Sunday get the next evening reminder', (time, expected) => {
+        expect(notice('sunday-sync', facts, at(time, SUNDAY))?.at).toBe(
+            expected
+        );
+    });
+
+    it('get a morning reminder only once Sunday midnight has passed', () => {
+        expect(
+            notice('monday-sync', facts, at('23:00', SUNDAY))
+        ).toBeUndefined();
+        expect(notice('monday-sync', facts, at('00:30', MONDAY))?.at).toBe(
+            at('09:00', MONDAY)
+        );
+    });
+});
+
+it.each([
+    [at('00:30', MONDAY), '2027-01-11T08:00+11:00'],
+    [at('08:30', MONDAY), '2027-01-18T08:00+11:00'],
+    [at('12:00', '2027-03-31'), '2027-04-05T08:00+10:00'],
+])(
+    'announces the new week on the next Monday morning (%#)',
+    (now, expected) => {
+        expect(notice('new-week', {}, now)?.at).toBe(Date.parse(expected));
+    }
+);
+
+it('never plans a notice in the past, or a sound overnight', () => {
+    const instants = fc.integer({
+        min: at('00:00'),
+        max: at('00:00') + 365 * DAY_MS,
+    });
+    const zones = fc.constantFrom(ZONE, 'Australia/Perth', 'America/New_York');
+    fc.assert(
+        fc.property(
+            instants,
+            fc.nat(7 * HOUR_MS),
+            zones,
+            (now, age, timezone) => {
+                const facts = {
+                    timer: timerFrom(now - age),
+                    timezone,
+                    hasWaitingPoints: true,
+                };
+                for (const planned of display(facts, now).notices.scheduled) {
+                    const time = localTime(planned.at, timezone);
+                    expect(planned.at).toBeGreaterThan(now);
+                    if (time >= '07:00' && time < '22:00') continue;
+                    expect(planned.quiet).toBe(true);
+                    expect(['long-session', 'last-call']).toContain(
+                        planned.kind
+                    );
+                }
+            }
+        ),
+        { seed: 2027, numRuns: 200 }
+    );
+});

@@ -1,0 +1,111 @@
+// The app as the device layer sees it: facts that survive a kill, and a call to
+// the reconciler at each change, launch and foreground.
+import { jest } from '@jest/globals';
+import {
+    focusMs,
+    pauseStopwatch,
+    resumeStopwatch,
+    startStopwatch,
+} from '@study-timer-friends/rules';
+
+import type { DeviceFacts, LockScreenStatus } from '@/device/display';
+import type { Occasion } from '@/device/reconciler';
+
+import { ZONE } from './phone';
+
+// These hold none of the app's state and are slow to load, so launches share them.
+for (const name of [
+    '@react-native-async-storage/async-storage',
+    '@study-timer-friends/rules',
+    'expo-crypto',
+    'expo-live-activity',
+    'expo-notifications',
+    'react',
+    'react-native',
+    'react-native/Libraries/Utilities/Platform',
+    'react-native-device-activity',
+    'react-native-notify-kit',
+]) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const loaded: unknown = require(name);
+    jest.doMock(name, () => loaded);
+}
+
+/** Loads the device layer with nothing in memory, as a new process does. */
+function loadDeviceLayer(hasScreenTime: boolean) {
+    jest.resetModules();
+    jest.doMock('expo-constants', () => ({
+        expoConfig: { extra: { hasScreenTime } },
+    }));
+    return {
+        ...jest.requireActual<typeof import('@/device/reconciler')>(
+            '@/device/reconciler'
+        ),
+        ...jest.requireActual<typeof import('@/device/appShield')>(
+            '@/device/appShield'
+        ),
+        ...jest.requireActual<typeof import('@/device/pushGateway')>(
+            '@/device/pushGateway'
+        ),
+    };
+}
+
+export async function openApp(
+    settings: Partial<DeviceFacts> = {},
+    { hasScreenTime = true } = {}
+) {
+    let timersStarted = 0;
+    const serverNow = (): number => Date.now() + app.facts.clockOffsetMs;
+    const reconcile = async (occasion: Occasion): Promise<LockScreenStatus> =>
+        (await app.device.reconcileDevice(app.facts, occasion)).lockScreen;
+
+    const app = {
+        device: loadDeviceLayer(hasScreenTime),
+        facts: {
+            timer: null,
+            clockOffsetMs: 0,
+            timezone: ZONE,
+            hasWaitingPoints: false,
+            notificationsOn: false,
+            appBlockingOn: false,
+            ...settings,
+        } as DeviceFacts,
+
+        /** The time on the app's own running screen. */
+        shownMs: (): number =>
+            app.facts.timer ? focusMs(app.facts.timer, serverNow()) : 0,
+
+        change(changes: Partial<DeviceFacts>) {
+            app.facts = { ...app.facts, ...changes };
+            return reconcile('change');
+        },
+        start(subjectName = 'Chemistry') {
+            const id = `timer-${++timersStarted}`;
+            return app.change({
+                timer: { ...startStopwatch(serverNow()), id, subjectName },
+            });
+        },
+        pause() {
+            const { timer } = app.facts;
+            return app.change({
+                timer: timer && pauseStopwatch(timer, serverNow()),
+            });
+        },
+        resume() {
+            const { timer } = app.facts;
+            return app.change({
+                timer: timer && resumeStopwatch(timer, serverNow()),
+            });
+        },
+        finish: (): Promise<LockScreenStatus> => app.change({ timer: null }),
+        foreground: () => reconcile('foreground'),
+        killAndRelaunch() {
+            app.device = loadDeviceLayer(hasScreenTime);
+            return reconcile('launch');
+        },
+    };
+    await reconcile('launch');
+    return app;
+}
+
+export type App = Awaited<ReturnType<typeof openApp>>;

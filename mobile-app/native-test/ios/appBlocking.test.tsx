@@ -1,0 +1,167 @@
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { SELECTION_ID } from '@/device/screenTimeShield';
+
+import { openApp } from '../app';
+import { pickApps, screenTime } from '../fakes/screenTime';
+import { at, clock, wait, waitUntil } from '../phone';
+
+/** The apps blocked once any late callbacks have had their turn. */
+function blockedApps() {
+    wait(1);
+    expect(screenTime.blockedUnarmed).toBe(false);
+    return [...screenTime.blocked];
+}
+
+async function startBlocking() {
+    const app = await openApp({ appBlockingOn: true });
+    await app.start();
+    return app;
+}
+
+beforeEach(() => pickApps(SELECTION_ID, ['TikTok']));
+
+it('acceptance check 12: blocked while the timer runs, open after Finish', async () => {
+    const app = await openApp({ appBlockingOn: true });
+    expect(blockedApps()).toEqual([]);
+    await app.start();
+    expect(blockedApps()).toEqual(['TikTok']);
+    await app.finish();
+    expect(blockedApps()).toEqual([]);
+    expect(screenTime.monitors.size).toBe(0);
+});
+
+it('holds through a pause', async () => {
+    const app = await startBlocking();
+    await app.pause();
+    wait(HOUR_MS);
+    expect(blockedApps()).toEqual(['TikTok']);
+});
+
+it('follows the switch mid-session', async () => {
+    const app = await startBlocking();
+    await app.change({ appBlockingOn: false });
+    expect(blockedApps()).toEqual([]);
+    await app.change({ appBlockingOn: true });
+    expect(blockedApps()).toEqual(['TikTok']);
+});
+
+it('keeps the next timer blocked when the last monitor ends late', async () => {
+    const app = await startBlocking();
+    await app.finish();
+    await app.start();
+    expect(blockedApps()).toEqual(['TikTok']);
+});
+
+it('lifts at sign-out', async () => {
+    const app = await startBlocking();
+    await app.change({ timezone: null });
+    expect(blockedApps()).toEqual([]);
+});
+
+it('follows a new pick mid-session, and closes the picker', async () => {
+    await startBlocking();
+    const { ShieldPicker } = jest.requireActual<
+        typeof import('@/device/ShieldPicker')
+    >('@/device/ShieldPicker');
+    const onClose = jest.fn();
+    render(<ShieldPicker onClose={onClose} />);
+
+    pickApps(screen.root.props.familyActivitySelectionId, ['YouTube']);
+    await screen.root.props.onSelectionChange();
+    expect(blockedApps()).toEqual(['YouTube']);
+    fireEvent(screen.root, 'dismissRequest');
+    expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe('after a crash', () => {
+    it('lifts six hours after the start, though the app never runs again', async () => {
+        clock.skewMs = 10 * MINUTE_MS;
+        const app = await openApp({
+            appBlockingOn: true,
+            clockOffsetMs: -clock.skewMs,
+        });
+        await app.start();
+        waitUntil('21:59');
+        expect(blockedApps()).toEqual(['TikTok']);
+        waitUntil('22:00');
+        expect(blockedApps()).toEqual([]);
+    });
+
+    it('worked case 17: blocks again at launch, and lifts at Finish', async () => {
+        const app = await startBlocking();
+        await app.killAndRelaunch();
+        expect(blockedApps()).toEqual(['TikTok']);
+        expect([...screenTime.monitors.values()]).toEqual([at('22:00')]);
+        await app.finish();
+        expect(blockedApps()).toEqual([]);
+    });
+
+    it('lifts at launch when no timer was recovered', async () => {
+        const app = await startBlocking();
+        app.facts.timer = null;
+        await app.killAndRelaunch();
+        expect(blockedApps()).toEqual([]);
+    });
+
+    it('lifts at launch past six hours, if the extension never ran', async () => {
+        const app = await startBlocking();
+        screenTime.monitors.clear();
+        waitUntil('22:01');
+        await app.killAndRelaunch();
+        expect(blockedApps()).toEqual([]);
+    });
+
+    it('still arms a release with under 15 minutes to go', async () => {
+        const app = await startBlocking();
+        waitUntil('21:55');
+        await app.killAndRelaunch();
+        expect(blockedApps()).toEqual(['TikTok']);
+        waitUntil('22:12');
+        expect(blockedApps()).toEqual([]);
+    });
+});
+
+describe('raises no shield', () => {
+    it('when the release cannot be armed', async () => {
+        screenTime.monitoringFails = true;
+        const app = await openApp({ appBlockingOn: true });
+        expect(await app.start()).toBe('showing');
+        expect(blockedApps()).toEqual([]);
+    });
+
+    it('when no app is picked', async () => {
+        pickApps(SELECTION_ID, []);
+        const app = await startBlocking();
+        expect(app.device.appShield.hasSelection()).toBe(false);
+        expect(screenTime.monitors.size).toBe(0);
+    });
+
+    it('when Screen Time access was withdrawn', async () => {
+        screenTime.status = 'denied';
+        await startBlocking();
+        expect(blockedApps()).toEqual([]);
+    });
+
+    it('in a build without the extensions, and says why', async () => {
+        const app = await openApp(
+            { appBlockingOn: true },
+            { hasScreenTime: false }
+        );
+        await app.start();
+        expect(app.device.appShield.unavailableReason).toContain('Screen Time');
+        expect(blockedApps()).toEqual([]);
+    });
+});
+
+it.each([
+    ['approved', true],
+    ['denied', false],
+])('reports a prompt that was %s', async (answer, allowed) => {
+    Object.assign(screenTime, { status: 'undetermined', answer });
+    const { appShield } = (await openApp()).device;
+    expect(await appShield.authorise()).toBe(allowed);
+    expect(appShield.isAuthorised()).toBe(allowed);
+});

@@ -1,0 +1,68 @@
+import { expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
+
+import { openApp } from '../app';
+import { drawnFaces } from '../drawnFaces';
+import { activityKit } from '../fakes/activityKit';
+import { centre } from '../fakes/notificationCentre';
+import { wait } from '../phone';
+
+it('says when activities are disabled, and recovers once they are on', async () => {
+    activityKit.enabled = false;
+    const app = await openApp();
+    expect(await app.start()).toBe('disabled');
+    expect(centre.pending.size).toBe(2);
+
+    activityKit.enabled = true;
+    wait(MINUTE_MS);
+    expect(await app.foreground()).toBe('showing');
+    expect(drawnFaces()).toMatchObject([{ shownMs: MINUTE_MS }]);
+});
+
+it('needs no notification permission', async () => {
+    centre.permission = 'denied';
+    const app = await openApp();
+    expect(await app.start()).toBe('showing');
+});
+
+it('does not blame the settings for a start refused in the background', async () => {
+    const app = await openApp();
+    activityKit.foreground = false;
+    expect(await app.start()).toBe('idle');
+
+    activityKit.foreground = true;
+    expect(await app.foreground()).toBe('showing');
+});
+
+it('replaces an activity that iOS ended after eight hours', async () => {
+    const app = await openApp();
+    await app.start();
+    await app.pause();
+    wait(9 * HOUR_MS);
+    await app.resume();
+    expect(drawnFaces()).toMatchObject([{ ticking: true }]);
+});
+
+it('stops its activity even though the id could not be stored', async () => {
+    const app = await openApp();
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(
+        new Error('Disk full')
+    );
+    await app.start();
+    await app.pause();
+    expect(drawnFaces()).toHaveLength(1);
+    await app.finish();
+    expect(drawnFaces()).toEqual([]);
+});
+
+it('starts no second activity while the stored id cannot be read', async () => {
+    const app = await openApp();
+    await app.start();
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(
+        new Error('Locked')
+    );
+    await app.killAndRelaunch();
+    expect(await app.foreground()).toBe('showing');
+    expect(activityKit.started).toBe(1);
+});

@@ -1,0 +1,202 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
+import fc from 'fast-check';
+
+import { type App, openApp } from './app';
+import { drawnFaces, swipeFacesAway } from './drawnFaces';
+import { ExpoLiveActivity } from './fakes/activityKit';
+import { centre, ExpoNotificationScheduler } from './fakes/notificationCentre';
+import { NotifeeApiModule } from './fakes/notificationShade';
+import { clock, resetPhone, wait, waitUntil } from './phone';
+
+const ticking = (shownMs: number) => [{ ticking: true, shownMs }];
+
+describe('acceptance check 2', () => {
+    type Step = (app: App) => unknown;
+    const named = (name: string, step: Step) =>
+        Object.assign(step, { toString: () => name });
+
+    const skews = fc.integer({ min: -5 * HOUR_MS, max: 5 * HOUR_MS });
+    const measuringErrors = fc.integer({ min: -200, max: 200 });
+    const steps = fc.oneof(
+        fc.constantFrom(
+            named('start', (app) => app.start()),
+            named('finish', (app) => app.finish()),
+            named('swipe away, then reopen', (app) => {
+                swipeFacesAway();
+                return app.foreground();
+            })
+        ),
+        fc.constantFrom(
+            named('pause', (app) => app.pause()),
+            named('resume', (app) => app.resume()),
+            named('double tap', (app) =>
+                Promise.all([app.pause(), app.resume()])
+            )
+        ),
+        fc
+            .nat(2 * HOUR_MS)
+            .map((ms) => named(`locked for ${ms}`, () => wait(ms))),
+        fc.nat(2 * HOUR_MS).map((ms) =>
+            named(`killed for ${ms}`, (app) => {
+                wait(ms);
+                expectFaceToMatch(app);
+                return app.killAndRelaunch();
+            })
+        ),
+        fc.tuple(skews, measuringErrors).map(([skewMs, errorMs]) =>
+            named(`clock set ${skewMs} out, measured ${errorMs} out`, (app) => {
+                clock.skewMs = skewMs;
+                return app.change({ clockOffsetMs: errorMs - skewMs });
+            })
+        )
+    );
+
+    function expectFaceToMatch(app: App) {
+        const { timer } = app.facts;
+        const faces = drawnFaces();
+        expect(faces).toHaveLength(timer ? 1 : 0);
+        for (const face of faces) {
+            expect(face.ticking).toBe(timer?.pausedAt === null);
+            expect(face.text).toContain('Chemistry');
+            expect(Math.abs(face.shownMs - app.shownMs())).toBeLessThan(
+                SECOND_MS
+            );
+        }
+    }
+
+    it('draws one face, within a second of the app, whatever happens', async () => {
+        const runs = fc.array(steps, { maxLength: 25, size: 'max' });
+        await fc.assert(
+            fc.asyncProperty(skews, runs, async (skewMs, run) => {
+                await resetPhone();
+                clock.skewMs = skewMs;
+                const app = await openApp({ clockOffsetMs: -skewMs });
+                await app.start();
+                for (const step of run) {
+                    await step(app);
+                    expectFaceToMatch(app);
+                }
+            }),
+            { seed: 2027, numRuns: 100 }
+        );
+    });
+});
+
+describe('worked cases', () => {
+    it('1: killed and reopened, one face reads 30:00', async () => {
+        const app = await openApp();
+        await app.start();
+        waitUntil('16:30');
+        expect(await app.killAndRelaunch()).toBe('showing');
+        expect(drawnFaces()).toMatchObject(ticking(30 * MINUTE_MS));
+    });
+
+    it('3: the face is frozen at 30:00 through a pause', async () => {
+        const app = await openApp();
+        await app.start();
+        waitUntil('16:30');
+        await app.pause();
+        waitUntil('18:30');
+        expect(drawnFaces()).toMatchObject([
+            {
+                ticking: false,
+                text: expect.stringContaining('Paused at 30:00'),
+            },
+        ]);
+        await app.resume();
+        waitUntil('19:00');
+        expect(drawnFaces()).toMatchObject(ticking(HOUR_MS));
+    });
+
+    it('17: kill, reopen and Finish leave no face or warning', async () => {
+        const app = await openApp();
+        await app.start();
+        waitUntil('19:10');
+        expect([...centre.delivered.keys()]).toEqual(['long-session']);
+        expect([...centre.pending.keys()]).toEqual(['last-call']);
+
+        await app.killAndRelaunch();
+        expect(await app.finish()).toBe('idle');
+        expect(drawnFaces()).toEqual([]);
+        expect([...centre.pending, ...centre.delivered]).toEqual([]);
+    });
+});
+
+describe('the reconciler', () => {
+    it('clears a face at launch when the app died just after Finish', async () => {
+        const app = await openApp();
+        await app.start();
+        app.facts.timer = null;
+        await app.killAndRelaunch();
+        expect(drawnFaces()).toEqual([]);
+    });
+
+    it('clears everything at sign-out, and restores it at sign-in', async () => {
+        const app = await openApp({ notificationsOn: true });
+        const { timezone } = app.facts;
+        await app.start();
+        await app.change({ timezone: null });
+        expect([...drawnFaces(), ...centre.pending]).toEqual([]);
+
+        waitUntil('16:05');
+        await app.change({ timezone });
+        expect(drawnFaces()).toMatchObject(ticking(5 * MINUTE_MS));
+    });
+
+    it('ends on the last of several calls that overlap', async () => {
+        const app = await openApp();
+        await Promise.all([
+            app.start(),
+            app.finish(),
+            app.start('Physics'),
+            app.pause(),
+        ]);
+        expect(drawnFaces()).toMatchObject([
+            { ticking: false, text: expect.stringContaining('Physics') },
+        ]);
+    });
+
+    it('makes no native call when only time and jitter have moved', async () => {
+        const app = await openApp();
+        await app.start();
+        const calls = [
+            jest.spyOn(ExpoLiveActivity, 'updateActivity'),
+            jest.spyOn(NotifeeApiModule, 'displayNotification'),
+            jest.spyOn(ExpoNotificationScheduler, 'scheduleNotificationAsync'),
+        ];
+        waitUntil('16:20');
+        expect(await app.change({ clockOffsetMs: 40 })).toBe('showing');
+        calls.forEach((call) => expect(call).not.toHaveBeenCalled());
+    });
+
+    it('still draws the face while notices fail, and retries them', async () => {
+        const app = await openApp();
+        const broken = jest
+            .spyOn(ExpoNotificationScheduler, 'scheduleNotificationAsync')
+            .mockRejectedValue(new Error('Scheduling failed'));
+        expect(await app.start()).toBe('showing');
+        expect(centre.pending.size).toBe(0);
+
+        broken.mockRestore();
+        await app.change({});
+        expect(centre.pending.size).toBe(2);
+    });
+
+    it('never draws a negative time on a clock set back', async () => {
+        const app = await openApp();
+        await app.start();
+        clock.skewMs = -5 * HOUR_MS;
+        await app.foreground();
+        expect(drawnFaces()).toMatchObject(ticking(0));
+    });
+
+    it.each(['中文', 'Maths <Ext 1> & 2'])(
+        'shows the subject %s as typed',
+        async (name) => {
+            const app = await openApp();
+            await app.start(name);
+            expect(drawnFaces()[0]?.text).toContain(name);
+        }
+    );
+});
