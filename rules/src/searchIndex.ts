@@ -58,7 +58,6 @@ function addName(index: SearchIndex, name: IndexedName, places: Set<string>) {
     });
     addInitials(index, name);
     for (const word of places) {
-        if (name.words.includes(word)) continue;
         for (const spelling of spellingsOf(word)) {
             add(index.words, spelling, { name, bits: 0 });
         }
@@ -74,10 +73,16 @@ export function buildIndex(
         initials: new Map(),
     };
     items.forEach(({ names, places = [] }, item) => {
-        const placeWords = new Set(places.flatMap(wordsOf));
         names.forEach((text, position) => {
             const words = wordsOf(text).slice(0, MOST_WORDS);
-            addName(index, { item, isAlias: position > 0, words }, placeWords);
+            const isAlias = position > 0;
+            // An alias may be typed with words of the name: "4u maths".
+            const nearby = isAlias ? [names[0]!, ...places] : places;
+            addName(
+                index,
+                { item, isAlias, words },
+                new Set(nearby.flatMap(wordsOf))
+            );
         });
     });
     return index;

@@ -63,7 +63,7 @@ function findTable(sheets: Sheet[]) {
         return { rows, headerAt, positions };
     }
     throw new Error(
-        `The file has no "${HEADINGS.id}" column, so it is not ACARA's Australian Schools List. Download that from asl.acara.edu.au.`
+        `The file has no "${HEADINGS.id}" column. It must be ACARA's Australian Schools List from asl.acara.edu.au, as xlsx or as CSV with commas.`
     );
 }
 

@@ -13,7 +13,7 @@ function schoolName(head: Campus, campuses: Campus[]): string {
             !name.startsWith(head.name) &&
             (name.startsWith(`${stem} - `) || suffix?.endsWith('Campus'))
     );
-    return namesOneCampus ? stem : head.name;
+    return namesOneCampus && !suffix?.endsWith('School') ? stem : head.name;
 }
 
 function foldSchool(id: string, campuses: Campus[]): CatalogueSchool[] {

@@ -14,7 +14,6 @@ async function readCells(file: string): Promise<unknown[][][]> {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     return [
         parse(text, {
-            delimiter: [',', ';', '\t'],
             record_delimiter: ['\r\n', '\n', '\r'],
             relax_column_count: true,
             trim: true,
