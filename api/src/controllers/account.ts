@@ -1,0 +1,130 @@
+import { SEGMENTS, STATES } from '@study-timer-friends/rules';
+import { z } from 'zod';
+
+import { deleteAccount } from '@/services/accountDeletion';
+import * as profiles from '@/services/profiles';
+import { signOut } from '@/services/tokens';
+
+import {
+    calendarDate,
+    instant,
+    textId,
+    timezone,
+    typedText,
+    yearGroup,
+} from './fields';
+import type { Routes } from './routes';
+
+const userSubject = z
+    .object({
+        id: z.string(),
+        name: z.string(),
+        own: z.boolean(),
+        colour: z.int(),
+        examDate: calendarDate.nullable(),
+    })
+    .meta({ id: 'UserSubject' });
+
+const preferences = z.object({
+    sharePresence: z.boolean(),
+    shareTotals: z.boolean(),
+    shareLeaderboards: z.boolean(),
+    appBlockingOn: z.boolean(),
+    theme: z.enum(['system', 'light', 'dark']),
+});
+
+const me = z
+    .object({
+        id: z.string(),
+        email: z.string(),
+        nickname: z.string().nullable(),
+        segment: z.enum(SEGMENTS).nullable(),
+        schoolId: z.string().nullable(),
+        schoolName: z.string().nullable(),
+        schoolState: z.enum(STATES).nullable(),
+        yearGroup: z.int().nullable(),
+        universityId: z.string().nullable(),
+        universityName: z.string().nullable(),
+        timezone: z.string(),
+        ...preferences.shape,
+        createdAt: instant,
+        subjects: z.array(userSubject),
+        droppedSubjects: z.array(userSubject),
+    })
+    .meta({ id: 'Me' });
+
+const answers = z.object({
+    segment: z.enum(SEGMENTS),
+    nickname: typedText('nickname'),
+    timezone,
+    schoolId: textId.nullish(),
+    schoolName: typedText('schoolName').nullish(),
+    schoolState: z.enum(STATES).nullish(),
+    yearGroup: yearGroup.nullish(),
+    universityId: textId.nullish(),
+    subjectIds: z.array(textId).optional(),
+    units: z.array(typedText('subjectName')).optional(),
+});
+
+const changes = answers
+    .extend(preferences.shape)
+    .extend({ examDates: z.record(textId, calendarDate.nullable()) })
+    .partial();
+
+/** What an account may do before it has a profile. */
+export const accountRoutes: Routes = async (app, { context }) => {
+    app.post(
+        '/auth/sign-out',
+        { schema: { operationId: 'signOut' } },
+        ({ caller }) => signOut(context, caller)
+    );
+
+    app.get(
+        '/me',
+        { schema: { operationId: 'getMe', response: { 200: me } } },
+        ({ caller }) => profiles.read(context, caller.id)
+    );
+
+    app.post(
+        '/me/onboarding',
+        {
+            schema: {
+                operationId: 'completeOnboarding',
+                body: answers,
+                response: { 200: me },
+            },
+        },
+        ({ caller, body }) => profiles.onboard(context, caller.id, body)
+    );
+
+    app.delete('/me', { schema: { operationId: 'deleteMe' } }, ({ caller }) =>
+        deleteAccount(context, caller.id)
+    );
+
+    app.get(
+        '/nicknames/check',
+        {
+            schema: {
+                operationId: 'checkNickname',
+                querystring: answers.pick({ nickname: true }),
+                response: { 200: z.object({ available: z.boolean() }) },
+            },
+        },
+        ({ caller, query }) =>
+            profiles.checkNickname(context, caller.id, query.nickname)
+    );
+};
+
+export const settingsRoutes: Routes = async (app, { context }) => {
+    app.patch(
+        '/me',
+        {
+            schema: {
+                operationId: 'updateMe',
+                body: changes,
+                response: { 200: me },
+            },
+        },
+        ({ caller, body }) => profiles.update(context, caller.id, body)
+    );
+};

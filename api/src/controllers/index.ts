@@ -1,0 +1,57 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@study-timer-friends/rules';
+
+import { Refusal } from '@/errors';
+import { requireProfile } from '@/services/accounts';
+import { authenticate } from '@/services/tokens';
+
+import { accountRoutes, settingsRoutes } from './account';
+import { catalogueRoutes } from './catalogue';
+import { leagueRoutes } from './league';
+import type { Routes } from './routes';
+import { safetyRoutes } from './safety';
+import { sessionRoutes } from './sessions';
+import { signInRoutes } from './signIn';
+import { squadRoutes } from './squads';
+import { taskRoutes } from './tasks';
+import { timerRoutes } from './timer';
+
+const CALLS_PER_MINUTE = 1200;
+
+const profileRoutes: Routes = async (app, options) => {
+    app.addHook('onRequest', async ({ caller }) => {
+        requireProfile(caller);
+    });
+    app.register(settingsRoutes, options);
+    app.register(sessionRoutes, options);
+    app.register(timerRoutes, options);
+    app.register(taskRoutes, options);
+    app.register(leagueRoutes, options);
+    app.register(squadRoutes, options);
+    app.register(safetyRoutes, options);
+};
+
+const signedInRoutes: Routes = async (app, options) => {
+    app.decorateRequest('caller');
+    app.addHook('onRequest', async (request) => {
+        const bearer = /^Bearer (\S+)$/i.exec(
+            request.headers.authorization ?? ''
+        );
+        request.caller = await authenticate(options.context, bearer?.[1]);
+    });
+    await app.register(rateLimit, {
+        max: CALLS_PER_MINUTE,
+        timeWindow: MINUTE_MS,
+        keyGenerator: ({ caller }) => caller.id,
+        errorResponseBuilder: () => new Refusal('too_many_requests'),
+    });
+    app.register(accountRoutes, options);
+    app.register(catalogueRoutes, options);
+    app.register(profileRoutes, options);
+};
+
+/** Each guard is a hook that covers every route registered beneath it. */
+export const apiRoutes: Routes = async (app, options) => {
+    app.register(signInRoutes, options);
+    app.register(signedInRoutes, options);
+};

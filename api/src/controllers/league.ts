@@ -1,0 +1,98 @@
+import { SEGMENTS, TIERS } from '@study-timer-friends/rules';
+import { z } from 'zod';
+
+import * as league from '@/services/league';
+import { readSubjectBoard } from '@/services/subjectBoards';
+
+import { person, textId } from './fields';
+import type { Routes } from './routes';
+
+const weekKey = z.string();
+const minutes = z.int();
+const rank = z.int();
+const score = { points: z.int(), tier: z.enum(TIERS) };
+
+const division = z
+    .object({
+        weekKey,
+        segment: z.enum(SEGMENTS),
+        ...score,
+        minutes,
+        rank: rank.nullable(),
+        hidden: z.boolean(),
+        items: z.array(person.extend({ ...score, rank })),
+    })
+    .meta({ id: 'Division' });
+
+const subjectBoard = z
+    .object({
+        weekKey,
+        open: z.boolean(),
+        participants: z.int(),
+        items: z.array(person.extend({ minutes, rank })),
+        own: z.object({ minutes, rank: rank.nullable() }).nullable(),
+    })
+    .meta({ id: 'SubjectBoard' });
+
+const universityBoard = z
+    .object({
+        weekKey,
+        items: z.array(
+            z.object({
+                universityId: z.string(),
+                name: z.string(),
+                shortName: z.string(),
+                minutes,
+                activeStudents: z.int(),
+                rank,
+            })
+        ),
+    })
+    .meta({ id: 'UniversityBoard' });
+
+const weekResult = z
+    .object({ weekKey, ...score, minutes, rank, size: z.int() })
+    .meta({ id: 'WeekResult' });
+
+export const leagueRoutes: Routes = async (app, { context }) => {
+    app.get(
+        '/league/division',
+        { schema: { operationId: 'getDivision', response: { 200: division } } },
+        ({ caller }) => league.readDivision(context, caller)
+    );
+
+    app.get(
+        '/league/subjects/:subjectId',
+        {
+            schema: {
+                operationId: 'getSubjectBoard',
+                params: z.object({ subjectId: textId }),
+                response: { 200: subjectBoard },
+            },
+        },
+        ({ caller, params }) =>
+            readSubjectBoard(context, caller, params.subjectId)
+    );
+
+    app.get(
+        '/league/universities',
+        {
+            schema: {
+                operationId: 'getUniversityBoard',
+                response: { 200: universityBoard },
+            },
+        },
+        ({ caller }) => league.readUniversities(context, caller)
+    );
+
+    app.get(
+        '/league/last-week',
+        {
+            schema: {
+                operationId: 'getLastWeek',
+                response: { 200: z.object({ result: weekResult.nullable() }) },
+            },
+        },
+        ({ caller }) => league.readLastWeek(context, caller)
+    );
+};

@@ -1,0 +1,14 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+
+import type { ServiceContext } from '@/services/context';
+import type { Caller } from '@/services/tokens';
+
+declare module 'fastify' {
+    interface FastifyRequest {
+        /** Set on every route that needs a token. */
+        caller: Caller;
+    }
+}
+
+/** One resource's routes. A route with no response schema answers 204. */
+export type Routes = FastifyPluginAsyncZod<{ context: ServiceContext }>;

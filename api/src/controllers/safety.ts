@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import * as safety from '@/services/safety';
+
+import { itemsOf, person, typedText, uuid } from './fields';
+import type { Routes } from './routes';
+
+const other = z.object({ userId: uuid });
+
+export const safetyRoutes: Routes = async (app, { context }) => {
+    app.get(
+        '/blocks',
+        {
+            schema: {
+                operationId: 'listBlocks',
+                response: { 200: itemsOf(person) },
+            },
+        },
+        ({ caller }) => safety.listBlocks(context, caller.id)
+    );
+
+    app.post(
+        '/blocks',
+        { schema: { operationId: 'blockUser', body: other } },
+        ({ caller, body }) => safety.block(context, caller.id, body.userId)
+    );
+
+    app.delete(
+        '/blocks/:userId',
+        { schema: { operationId: 'unblockUser', params: other } },
+        ({ caller, params }) =>
+            safety.unblock(context, caller.id, params.userId)
+    );
+
+    app.post(
+        '/reports',
+        {
+            schema: {
+                operationId: 'reportUser',
+                body: other.extend({
+                    reason: z.enum(['spam', 'harassment', 'cheating', 'other']),
+                    text: typedText('reportText').nullish(),
+                }),
+            },
+        },
+        ({ caller, body }) => safety.report(context, caller.id, body)
+    );
+};

@@ -1,0 +1,69 @@
+import { LIMITS } from '@study-timer-friends/rules';
+import { z } from 'zod';
+
+import { CODE_CHANNELS } from '@/services/codeDelivery';
+import { checkHealth } from '@/services/health';
+import { requestCode, verifyCode } from '@/services/signIn';
+
+import { email } from './fields';
+import type { Routes } from './routes';
+
+const codeDelivery = z.enum(CODE_CHANNELS);
+
+const code = z
+    .string()
+    .overwrite((typed) => typed.normalize('NFKC').replace(/\s/g, ''))
+    .refine(
+        (digits) =>
+            digits.length === LIMITS.signInCodeLength && /^\d+$/.test(digits),
+        `Enter the ${LIMITS.signInCodeLength}-digit code.`
+    );
+
+/** The only routes that need no token. */
+export const signInRoutes: Routes = async (app, { context }) => {
+    app.get(
+        '/health',
+        {
+            schema: {
+                operationId: 'getHealth',
+                security: [],
+                response: {
+                    200: z.object({ status: z.literal('ok'), codeDelivery }),
+                },
+            },
+        },
+        () => checkHealth(context)
+    );
+
+    app.post(
+        '/auth/request-code',
+        {
+            schema: {
+                operationId: 'requestCode',
+                security: [],
+                body: z.object({ email }),
+                response: { 200: z.object({ codeDelivery }) },
+            },
+        },
+        ({ body, ip }) => requestCode(context, body.email, ip)
+    );
+
+    app.post(
+        '/auth/verify',
+        {
+            schema: {
+                operationId: 'verifyCode',
+                security: [],
+                body: z.object({ email, code }),
+                response: {
+                    200: z.object({
+                        token: z.string(),
+                        isNew: z.boolean(),
+                        userId: z.string(),
+                    }),
+                },
+            },
+        },
+        ({ body, ip }) => verifyCode(context, body, ip)
+    );
+};

@@ -1,0 +1,164 @@
+import { INVITE_CODE_LENGTH, tidyInviteCode } from '@study-timer-friends/rules';
+import { z } from 'zod';
+
+import { sendCheer } from '@/services/cheers';
+import * as squads from '@/services/squads';
+import { listSquads, readSquad } from '@/services/squadViews';
+
+import { idParams, instant, itemsOf, person, typedText, uuid } from './fields';
+import type { Routes } from './routes';
+
+const standing = { role: z.enum(['admin', 'member']), pending: z.boolean() };
+
+const squadMember = person
+    .extend({
+        ...standing,
+        studying: z.boolean(),
+        runningSince: instant.nullable(),
+        weekMinutes: z.int().nullable(),
+        cheered: z.boolean(),
+    })
+    .meta({ id: 'SquadMember' });
+
+const squad = z
+    .object({
+        id: z.string(),
+        name: z.string(),
+        inviteCode: z.string(),
+        ...standing,
+        members: z.array(squadMember),
+    })
+    .meta({ id: 'Squad' });
+
+const squadSummary = z
+    .object({
+        id: z.string(),
+        name: z.string(),
+        memberCount: z.int(),
+        studyingCount: z.int(),
+        pending: z.boolean(),
+    })
+    .meta({ id: 'SquadSummary' });
+
+const named = z.object({ name: typedText('squadName') });
+
+const inviteCode = z
+    .string()
+    .overwrite(tidyInviteCode)
+    .refine(
+        (code) => code.length === INVITE_CODE_LENGTH && /^[A-Z\d]+$/.test(code),
+        `An invite code has ${INVITE_CODE_LENGTH} letters and digits.`
+    );
+
+export const squadRoutes: Routes = async (app, { context }) => {
+    const response = { 200: squad };
+    const params = idParams;
+
+    app.get(
+        '/squads',
+        {
+            schema: {
+                operationId: 'listSquads',
+                response: { 200: itemsOf(squadSummary) },
+            },
+        },
+        ({ caller }) => listSquads(context, caller.id)
+    );
+
+    app.post(
+        '/squads',
+        { schema: { operationId: 'createSquad', body: named, response } },
+        ({ caller, body }) => squads.create(context, caller.id, body.name)
+    );
+
+    app.post(
+        '/squads/join',
+        {
+            schema: {
+                operationId: 'joinSquad',
+                body: z.object({ inviteCode }),
+                response,
+            },
+        },
+        ({ caller, body }) => squads.join(context, caller.id, body.inviteCode)
+    );
+
+    app.get(
+        '/squads/:id',
+        { schema: { operationId: 'getSquad', params, response } },
+        ({ caller, params }) => readSquad(context, caller.id, params.id)
+    );
+
+    app.patch(
+        '/squads/:id',
+        {
+            schema: {
+                operationId: 'renameSquad',
+                params,
+                body: named,
+                response,
+            },
+        },
+        ({ caller, params, body }) =>
+            squads.rename(context, caller.id, params.id, body.name)
+    );
+
+    app.post(
+        '/squads/:id/members',
+        {
+            schema: {
+                operationId: 'addSquadMember',
+                params,
+                body: z.object({ nickname: typedText('nickname') }),
+                response,
+            },
+        },
+        ({ caller, params, body }) =>
+            squads.addMember(context, caller.id, params.id, body.nickname)
+    );
+
+    app.delete(
+        '/squads/:id/members/:userId',
+        {
+            schema: {
+                operationId: 'removeSquadMember',
+                params: params.extend({ userId: uuid }),
+            },
+        },
+        ({ caller, params }) =>
+            params.userId === caller.id
+                ? squads.leave(context, caller.id, params.id)
+                : squads.expel(context, caller.id, params.id, params.userId)
+    );
+
+    app.post(
+        '/squads/:id/admins',
+        {
+            schema: {
+                operationId: 'makeSquadAdmin',
+                params,
+                body: z.object({ userId: uuid }),
+                response,
+            },
+        },
+        ({ caller, params, body }) =>
+            squads.makeAdmin(context, caller.id, params.id, body.userId)
+    );
+
+    app.post(
+        '/squads/:id/stay',
+        { schema: { operationId: 'stayInSquad', params, response } },
+        ({ caller, params }) => squads.stay(context, caller.id, params.id)
+    );
+
+    app.post(
+        '/cheers',
+        {
+            schema: {
+                operationId: 'sendCheer',
+                body: z.object({ squadId: uuid, toUserId: uuid }),
+            },
+        },
+        ({ caller, body }) => sendCheer(context, caller.id, body)
+    );
+};

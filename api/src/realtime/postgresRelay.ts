@@ -1,0 +1,34 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { SECOND_MS } from '@study-timer-friends/rules';
+import pg from 'pg';
+import type { Server } from 'socket.io';
+
+import type { OnFailure } from './connections';
+
+/** Carries events between API processes. Returns a function that stops it. */
+export async function relayThroughPostgres(
+    io: Server,
+    url: string,
+    onFailure: OnFailure
+) {
+    // One connection listens and one sends: a second sender reorders events.
+    const pool = new pg.Pool({
+        connectionString: url,
+        max: 2,
+        connectionTimeoutMillis: 5 * SECOND_MS,
+    });
+    // Unheard, the error from a lost connection would end the process.
+    pool.on('error', onFailure);
+    pool.on('connect', (client) => client.on('error', onFailure));
+
+    // With both open, the adapter starts to listen before any request comes.
+    const clients = await Promise.all([pool.connect(), pool.connect()]);
+    for (const client of clients) client.release();
+    io.adapter(createAdapter(pool, { errorHandler: onFailure }));
+    await pool.query('select 1');
+
+    return async () => {
+        await io.sockets.adapter.close();
+        await pool.end();
+    };
+}

@@ -1,0 +1,158 @@
+import { DAY_MS, toIso } from '@study-timer-friends/rules';
+import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { deletedSessions, sessions, subjects } from '@/db/schema';
+
+import { statement } from './statement';
+import { usableSubject } from './subjects';
+
+export type SessionRow = typeof sessions.$inferSelect;
+export type StoredSession = SessionRow & { subjectName: string };
+export type NewSession = Omit<SessionRow, 'takenOverAt' | 'interimEdits'>;
+
+export interface HistoryQuery {
+    /** The last session of the page before. */
+    cursor?: { startedAt: number; id: string };
+    from?: string;
+    to?: string;
+    limit: number;
+}
+
+const isSession = (userId: string, id: string) =>
+    and(eq(sessions.userId, userId), eq(sessions.id, id));
+
+const selectStored = (database: Database) =>
+    database.sql
+        .select({ ...getTableColumns(sessions), subjectName: subjects.name })
+        .from(sessions)
+        .innerJoin(subjects, eq(subjects.id, sessions.subjectId));
+
+const insertStatement = statement<
+    Record<keyof NewSession, string | number | null>,
+    { subjectName: string; taskId: string | null; endedTimer: boolean }
+>(
+    'insert_session',
+    (row) => sql`
+        with subject as (${usableSubject(row.userId, row.subjectId)}),
+        saved as (
+            insert into sessions (
+                user_id, id, subject_id, task_id, started_at, ended_at, pauses,
+                paused_ms, duration_min, source, uncounted_reason, note,
+                local_date, week_key, timezone)
+            select ${row.userId}, ${row.id}, subject.id,
+                (select id from tasks
+                    where user_id = ${row.userId} and id = ${row.taskId}),
+                ${row.startedAt}, ${row.endedAt}, ${row.pauses},
+                ${row.pausedMs}, ${row.durationMin}, ${row.source},
+                ${row.uncountedReason}, ${row.note},
+                ${row.localDate}, ${row.weekKey}, ${row.timezone}
+            from subject
+            where not exists (select from deleted_sessions
+                where user_id = ${row.userId} and id = ${row.id})
+            on conflict do nothing
+            returning user_id, id, task_id),
+        timer as (
+            delete from active_timers
+            where user_id = ${row.userId} and id = (select id from saved)
+            returning id)
+        select subject.name as "subjectName", saved.task_id as "taskId",
+            exists (select from timer) as "endedTimer"
+        from saved, subject`
+);
+
+/**
+ * Saves a session, less a stale task link, and clears the timer of its id.
+ * Does nothing if the id is known or the subject is not one that she may use.
+ */
+export async function insertIfNew(database: Database, session: NewSession) {
+    const [saved] = await insertStatement(database, {
+        ...session,
+        startedAt: toIso(session.startedAt),
+        endedAt: toIso(session.endedAt),
+        pauses: JSON.stringify(session.pauses),
+    });
+    return saved;
+}
+
+export async function find(database: Database, userId: string, id: string) {
+    const [session] = await selectStored(database).where(isSession(userId, id));
+    return session;
+}
+
+/** Newest first. */
+export function list(
+    database: Database,
+    userId: string,
+    { cursor, from, to, limit }: HistoryQuery
+) {
+    // The bounds on the start fit any zone, and keep the scan on its index.
+    const conditions = [eq(sessions.userId, userId)];
+    if (from) {
+        conditions.push(
+            gte(sessions.localDate, from),
+            gte(sessions.startedAt, Date.parse(from) - DAY_MS)
+        );
+    }
+    if (to) {
+        conditions.push(
+            lte(sessions.localDate, to),
+            lt(sessions.startedAt, Date.parse(to) + 2 * DAY_MS)
+        );
+    }
+    if (cursor) {
+        conditions.push(
+            sql`(${sessions.startedAt}, ${sessions.id}) < (${toIso(cursor.startedAt)}, ${cursor.id})`
+        );
+    }
+    return selectStored(database)
+        .where(and(...conditions))
+        .orderBy(desc(sessions.startedAt), desc(sessions.id))
+        .limit(limit);
+}
+
+export async function update(
+    database: Database,
+    { userId, id }: Pick<SessionRow, 'userId' | 'id'>,
+    changes: Partial<SessionRow>
+) {
+    await database.sql
+        .update(sessions)
+        .set(changes)
+        .where(isSession(userId, id));
+}
+
+export async function unlinkTask(
+    database: Database,
+    userId: string,
+    taskId: string
+) {
+    await database.sql
+        .update(sessions)
+        .set({ taskId: null })
+        .where(and(eq(sessions.userId, userId), eq(sessions.taskId, taskId)));
+}
+
+export async function replaceWithTombstone(
+    database: Database,
+    tombstone: typeof deletedSessions.$inferInsert
+) {
+    await database.sql
+        .delete(sessions)
+        .where(isSession(tombstone.userId, tombstone.id));
+    await database.sql.insert(deletedSessions).values(tombstone);
+}
+
+export async function findTombstone(
+    database: Database,
+    userId: string,
+    id: string
+) {
+    const [tombstone] = await database.sql
+        .select()
+        .from(deletedSessions)
+        .where(
+            and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id))
+        );
+    return tombstone;
+}

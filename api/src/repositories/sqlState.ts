@@ -1,0 +1,18 @@
+const SQL_STATES = {
+    missingReference: '23503',
+    duplicate: '23505',
+    deadlock: '40P01',
+};
+
+export function failedOn(
+    error: unknown,
+    state: keyof typeof SQL_STATES
+): boolean {
+    // Drizzle wraps the driver's error.
+    const cause = error instanceof Error ? error.cause : undefined;
+    return (
+        cause instanceof Error &&
+        'code' in cause &&
+        cause.code === SQL_STATES[state]
+    );
+}

@@ -1,0 +1,118 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { departures, memberships, squads } from '@/db/schema';
+
+export type SquadRow = typeof squads.$inferSelect;
+export type Membership = typeof memberships.$inferSelect;
+
+const isMembership = (squadId: string, userId: string) =>
+    and(eq(memberships.squadId, squadId), eq(memberships.userId, userId));
+
+export async function insert(
+    database: Database,
+    squad: typeof squads.$inferInsert
+) {
+    const [saved] = await database.sql.insert(squads).values(squad).returning();
+    return saved!;
+}
+
+export async function find(database: Database, id: string) {
+    const [squad] = await database.sql
+        .select()
+        .from(squads)
+        .where(eq(squads.id, id));
+    return squad;
+}
+
+/** Changes to one squad take turns on its row. */
+export async function lockBy(
+    database: Database,
+    column: 'id' | 'inviteCode',
+    value: string
+) {
+    const [squad] = await database.sql
+        .select()
+        .from(squads)
+        .where(eq(squads[column], value))
+        .for('update');
+    return squad;
+}
+
+export async function update(
+    database: Database,
+    id: string,
+    changes: Partial<Pick<SquadRow, 'name' | 'inviteCode'>>
+) {
+    await database.sql.update(squads).set(changes).where(eq(squads.id, id));
+}
+
+export async function remove(database: Database, id: string) {
+    await database.sql.delete(squads).where(eq(squads.id, id));
+}
+
+/** Longest-standing first. */
+export function listMemberships(database: Database, squadId: string) {
+    return database.sql
+        .select()
+        .from(memberships)
+        .where(eq(memberships.squadId, squadId))
+        .orderBy(memberships.joinOrder);
+}
+
+/** In a fixed order, so that callers who lock them all cannot deadlock. */
+export async function listIdsOf(database: Database, userId: string) {
+    const rows = await database.sql
+        .select({ id: memberships.squadId })
+        .from(memberships)
+        .where(eq(memberships.userId, userId))
+        .orderBy(memberships.squadId);
+    return rows.map(({ id }) => id);
+}
+
+export async function insertMembership(
+    database: Database,
+    membership: typeof memberships.$inferInsert
+) {
+    await database.sql.insert(memberships).values(membership);
+}
+
+export async function updateMembership(
+    database: Database,
+    { squadId, userId }: Membership,
+    changes: Partial<Pick<Membership, 'role' | 'pending'>>
+) {
+    await database.sql
+        .update(memberships)
+        .set(changes)
+        .where(isMembership(squadId, userId));
+}
+
+export async function removeMembership(
+    database: Database,
+    { squadId, userId }: Membership
+) {
+    await database.sql.delete(memberships).where(isMembership(squadId, userId));
+}
+
+export async function recordDeparture(
+    database: Database,
+    { squadId, userId }: Membership
+) {
+    await database.sql
+        .insert(departures)
+        .values({ squadId, userId })
+        .onConflictDoNothing();
+}
+
+export async function hasDeparted(
+    database: Database,
+    squadId: string,
+    userId: string
+) {
+    const found = await database.sql.$count(
+        departures,
+        and(eq(departures.squadId, squadId), eq(departures.userId, userId))
+    );
+    return found > 0;
+}

@@ -1,0 +1,107 @@
+import { and, eq, inArray, isNull, type Placeholder, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { subjects, userSubjects } from '@/db/schema';
+
+import { statement } from './statement';
+
+export type HeldSubject = Awaited<ReturnType<typeof listHeld>>[number];
+
+/** Selects a subject if it is in the catalogue or is that user's own. */
+export const usableSubject = (userId: Placeholder, id: Placeholder) => sql`
+    select id, name, owner_user_id is not null as own from subjects
+    where id = ${id} and (owner_user_id is null or owner_user_id = ${userId})`;
+
+export const findUsable = statement<
+    { userId: string; id: string },
+    { id: string; name: string; own: boolean }
+>('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
+
+/** Her subjects in her order, the dropped ones too. */
+export function listHeld(database: Database, userId: string) {
+    return database.sql
+        .select({
+            id: subjects.id,
+            name: subjects.name,
+            own: sql<boolean>`${subjects.ownerUserId} is not null`,
+            colour: userSubjects.colour,
+            examDate: userSubjects.examDate,
+            dropped: userSubjects.dropped,
+        })
+        .from(userSubjects)
+        .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
+        .where(eq(userSubjects.userId, userId))
+        .orderBy(userSubjects.position, subjects.id);
+}
+
+export function countInCatalogue(database: Database, ids: string[]) {
+    return database.sql.$count(
+        subjects,
+        and(inArray(subjects.id, ids), isNull(subjects.ownerUserId))
+    );
+}
+
+export async function saveOwn(
+    database: Database,
+    ownerUserId: string,
+    own: { id: string; name: string }[]
+) {
+    if (own.length === 0) return;
+    await database.sql
+        .insert(subjects)
+        .values(own.map(({ id, name }) => ({ id, name, ownerUserId })))
+        .onConflictDoUpdate({
+            target: subjects.id,
+            set: { name: sql`excluded.name` },
+        });
+}
+
+/** Makes these her subjects, in this order, and drops the rest. */
+export async function replaceHeld(
+    database: Database,
+    userId: string,
+    held: { id: string; colour: number }[]
+) {
+    await database.sql
+        .update(userSubjects)
+        .set({ dropped: true })
+        .where(eq(userSubjects.userId, userId));
+    await database.sql
+        .insert(userSubjects)
+        .values(
+            held.map(({ id, colour }, position) => ({
+                userId,
+                subjectId: id,
+                colour,
+                position,
+            }))
+        )
+        .onConflictDoUpdate({
+            target: [userSubjects.userId, userSubjects.subjectId],
+            set: {
+                dropped: false,
+                colour: sql`excluded.colour`,
+                position: sql`excluded.position`,
+            },
+        });
+}
+
+/** False if she has never held that subject. */
+export async function setExamDate(
+    database: Database,
+    userId: string,
+    subjectId: string,
+    examDate: string | null
+): Promise<boolean> {
+    const changed = await database.sql
+        .update(userSubjects)
+        .set({ examDate })
+        .where(
+            and(
+                eq(userSubjects.userId, userId),
+                eq(userSubjects.subjectId, subjectId)
+            )
+        )
+        .returning();
+    return changed.length > 0;
+}

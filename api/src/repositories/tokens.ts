@@ -1,0 +1,51 @@
+import { and, eq, lte, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { tokens } from '@/db/schema';
+
+import { epochMs, statement } from './statement';
+import { type Account, ACCOUNT_COLUMNS } from './users';
+
+interface TokenHolder extends Account {
+    lastUsedAt: number;
+    /** Rides on the query that every call makes, to spare a round trip. */
+    weeksAreMarked: boolean;
+}
+
+export const findHolder = statement<{ hash: string }, TokenHolder>(
+    'find_token_holder',
+    ({ hash }) => sql`
+        select ${ACCOUNT_COLUMNS},
+            ${epochMs('last_used_at')} as "lastUsedAt",
+            exists (select from marked_weeks) as "weeksAreMarked"
+        from tokens join users on users.id = tokens.user_id
+        where hash = ${hash}`
+);
+
+export async function insert(
+    database: Database,
+    token: typeof tokens.$inferInsert
+) {
+    await database.sql.insert(tokens).values(token);
+}
+
+export async function touch(database: Database, hash: string, now: number) {
+    await database.sql
+        .update(tokens)
+        .set({ lastUsedAt: now })
+        .where(eq(tokens.hash, hash));
+}
+
+export async function remove(database: Database, hash: string) {
+    await database.sql.delete(tokens).where(eq(tokens.hash, hash));
+}
+
+export async function removeUnusedSince(
+    database: Database,
+    userId: string,
+    since: number
+) {
+    await database.sql
+        .delete(tokens)
+        .where(and(eq(tokens.userId, userId), lte(tokens.lastUsedAt, since)));
+}

@@ -1,0 +1,78 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { universities, users } from '@/db/schema';
+
+import { statement } from './statement';
+
+export type User = typeof users.$inferSelect;
+
+/** The part of a user that most decisions need. */
+export type Account = Pick<
+    User,
+    'id' | 'segment' | 'universityId' | 'timezone' | 'shareLeaderboards'
+>;
+
+export const ACCOUNT_COLUMNS = sql`
+    users.id, users.segment, users.timezone,
+    users.university_id as "universityId",
+    users.share_leaderboards as "shareLeaderboards"`;
+
+/** For people whom others can meet: they have all chosen a nickname. */
+export const NICKNAME = sql<string>`${users.nickname}`;
+
+export const lock = statement<{ userId: string }, Account>(
+    'lock_user',
+    ({ userId }) => sql`
+        select ${ACCOUNT_COLUMNS} from users
+        where id = ${userId} for no key update`
+);
+
+export async function find(database: Database, id: string) {
+    const [user] = await database.sql
+        .select()
+        .from(users)
+        .where(eq(users.id, id));
+    return user;
+}
+
+export async function idForNicknameKey(database: Database, key: string) {
+    const [user] = await database.sql
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.nicknameKey, key));
+    return user?.id;
+}
+
+export async function findOrCreate(
+    database: Database,
+    email: string,
+    now: number
+) {
+    const [user] = await database.sql
+        .insert(users)
+        .values({ email, createdAt: now })
+        .onConflictDoUpdate({ target: users.email, set: { email } })
+        .returning();
+    return user!;
+}
+
+export async function update(
+    database: Database,
+    { id, email, createdAt, ...profile }: User
+) {
+    await database.sql.update(users).set(profile).where(eq(users.id, id));
+}
+
+/** Every record of hers goes with this row. */
+export async function remove(database: Database, id: string) {
+    await database.sql.delete(users).where(eq(users.id, id));
+}
+
+export async function findUniversityName(database: Database, id: string) {
+    const [university] = await database.sql
+        .select({ name: universities.name })
+        .from(universities)
+        .where(eq(universities.id, id));
+    return university?.name ?? null;
+}

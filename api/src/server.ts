@@ -1,0 +1,89 @@
+import Fastify, {
+    type FastifyInstance,
+    type FastifyLoggerOptions,
+    LogController,
+} from 'fastify';
+import {
+    serializerCompiler,
+    validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import { apiRoutes } from '@/controllers';
+import { acceptJsonBodies } from '@/controllers/bodies';
+import { describeRoutes } from '@/controllers/openApi';
+import { sendError, shapeReplies, stamp } from '@/controllers/replies';
+import type { Database } from '@/db/database';
+import { seedDemo } from '@/demo/seedDemo';
+import { loggable } from '@/errors';
+import { acceptSockets } from '@/realtime/connections';
+import { createPublisher } from '@/realtime/publisher';
+import { attachSocketServer } from '@/realtime/socketServer';
+import { createCatalogueService } from '@/services/catalogue';
+import { type CodeDelivery, createCodeSender } from '@/services/codeDelivery';
+import type { Clock, ServiceContext } from '@/services/context';
+import { createHistogramCache } from '@/services/histogramCache';
+
+export type { CodeDelivery };
+
+export interface ServerOptions {
+    database: Database;
+    clock: Clock;
+    codeDelivery: CodeDelivery;
+    /** The proxies whose `X-Forwarded-For` names the client. */
+    trustProxy?: boolean | string;
+    /** Logs failures, and at level `debug` a line for each request. */
+    logger?: boolean | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
+    /** Seeds sample accounts. Only for a database that is thrown away. */
+    demo?: boolean;
+}
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/** The API and its sockets, not yet listening. The caller closes the database. */
+export async function buildServer({
+    database,
+    clock,
+    codeDelivery,
+    trustProxy = false,
+    logger = false,
+    demo = false,
+}: ServerOptions): Promise<FastifyInstance> {
+    const catalogue = createCatalogueService(database);
+    await catalogue.seed();
+
+    const app: FastifyInstance = Fastify({
+        trustProxy,
+        logger,
+        // Fastify's own lines about a request would hold its URL and address.
+        logController: new LogController({ disableRequestLogging: true }),
+        bodyLimit: MAX_BODY_BYTES,
+        routerOptions: { maxParamLength: 200 },
+        return503OnClosing: false,
+        frameworkErrors(error, request, reply) {
+            stamp(reply, clock);
+            sendError(error, request, reply);
+        },
+    });
+    app.setValidatorCompiler(validatorCompiler);
+    app.setSerializerCompiler(serializerCompiler);
+    acceptJsonBodies(app);
+    shapeReplies(app, clock);
+    await describeRoutes(app);
+
+    const onFailure = (error: unknown) =>
+        app.log.error({ error: loggable(error) }, 'realtime_failure');
+    const io = await attachSocketServer(app, database.postgresUrl, onFailure);
+    const context: ServiceContext = {
+        database,
+        clock,
+        catalogue,
+        publisher: createPublisher(io),
+        codeSender: createCodeSender(codeDelivery),
+        histograms: createHistogramCache(database, clock),
+    };
+    acceptSockets(io, context, onFailure);
+    await app.register(apiRoutes, { context });
+
+    if (demo) await seedDemo(context);
+    return app;
+}

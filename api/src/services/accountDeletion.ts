@@ -1,0 +1,23 @@
+import { withdrawFromUniversities } from '@/repositories/scores';
+import * as userRows from '@/repositories/users';
+
+import { withAccount } from './accounts';
+import type { ServiceContext } from './context';
+import { listMateIds } from './presence';
+import { forgetEmail } from './signIn';
+import { vacateAllSquads } from './squadSeats';
+
+export async function deleteAccount(context: ServiceContext, userId: string) {
+    const { database, publisher } = context;
+    const mateIds = await withAccount(context, userId, async () => {
+        const { email } = (await userRows.find(database, userId))!;
+        const mateIds = await listMateIds(context, userId);
+        await vacateAllSquads(context, userId);
+        await withdrawFromUniversities(database, userId);
+        await forgetEmail(context, email);
+        await userRows.remove(database, userId);
+        return mateIds.filter((id) => id !== userId);
+    });
+    publisher.disconnectUser(userId);
+    publisher.publish(mateIds, 'squads:changed', {});
+}

@@ -1,0 +1,41 @@
+import type { Database } from '@/db/database';
+
+import type { CatalogueService } from './catalogue';
+import type { CodeSender } from './codeDelivery';
+import type { HistogramCache } from './histogramCache';
+
+/** Milliseconds since the epoch: the server's only source of the time. */
+export type Clock = () => number;
+
+export interface ServerEvents {
+    'presence:update': {
+        userId: string;
+        studying: boolean;
+        runningSince: string | null;
+    };
+    'cheer:received': { fromUserId: string; nickname: string; squadId: string };
+    'squads:changed': Record<string, never>;
+    'timer:changed': Record<string, never>;
+    'sessions:changed': Record<string, never>;
+}
+
+/** Reaches open sockets. Call it only after the transaction has committed. */
+export interface Publisher {
+    publish<Name extends keyof ServerEvents>(
+        userIds: string[],
+        name: Name,
+        payload: ServerEvents[Name]
+    ): void;
+    disconnectUser(userId: string): void;
+    disconnectToken(tokenHash: string): void;
+}
+
+/** What every service is handed. */
+export interface ServiceContext {
+    database: Database;
+    clock: Clock;
+    publisher: Publisher;
+    codeSender: CodeSender;
+    catalogue: CatalogueService;
+    histograms: HistogramCache;
+}

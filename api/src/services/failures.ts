@@ -1,0 +1,14 @@
+import { isDatabaseUnavailable } from '@/db/database';
+import { Refusal } from '@/errors';
+import { failedOn } from '@/repositories/sqlState';
+
+/** What to tell a caller whose request threw. */
+export function refusalFor(error: unknown): Refusal {
+    if (error instanceof Refusal) return error;
+    if (isDatabaseUnavailable(error) || failedOn(error, 'deadlock')) {
+        return new Refusal('database_unavailable');
+    }
+    // What she was pointing at was deleted while her request ran.
+    if (failedOn(error, 'missingReference')) return new Refusal('not_found');
+    return new Refusal('internal');
+}
