@@ -1,0 +1,20 @@
+export const HELP = `Usage: study-timer-friends [command] [options]
+
+Commands:
+  serve                 Serve the API and the browser app (the default)
+  import-schools FILE   Load ACARA's Australian Schools List, xlsx or CSV
+  console               Run SQL on the embedded database, with the server stopped
+
+Options of serve:
+  --api-only                 Leave out the browser app
+  --in-memory                Store nothing, and accept the sign-in code 000000
+  --demo                     As --in-memory, with sample classmates
+  --allow-insecure-sign-in   Listen beyond this machine without e-mailed codes
+
+Settings, from the environment or a .env file in the current folder:
+  PORT, HOST     Where to listen (3000, 127.0.0.1)
+  DATA_DIR       The embedded database's folder (./data)
+  DATABASE_URL   Use this PostgreSQL instead
+  SMTP_URL       E-mail the sign-in codes, instead of printing them
+  MAIL_FROM      The sender of those e-mails
+  TRUST_PROXY    The addresses or ranges of your reverse proxies`;

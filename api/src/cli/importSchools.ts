@@ -1,0 +1,27 @@
+import { readSchoolList } from '@/catalogue/schoolList';
+import { createCatalogueService } from '@/services/catalogue';
+
+import type { Settings } from './settings';
+import { describeStorage, openStorage } from './storage';
+import { print, reasonOf } from './terminal';
+
+export async function importSchools(settings: Settings, file: string) {
+    const schools = await readSchoolList(file).catch((error) => {
+        throw new Error(`${reasonOf(error)} Nothing was changed.`);
+    });
+    const database = await openStorage(settings);
+    try {
+        const { listed, added, unlisted } =
+            await createCatalogueService(database).importSchools(schools);
+        print(
+            `Imported ${listed} schools (${added} new) into ${describeStorage(settings)}.`
+        );
+        if (unlisted > 0) {
+            print(
+                `${unlisted} schools of the last import are not in this file, and have left search. Their students keep them.`
+            );
+        }
+    } finally {
+        await database.close();
+    }
+}

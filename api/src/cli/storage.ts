@@ -1,0 +1,19 @@
+import { type Database, openDatabase } from '@/db/database';
+
+import type { Settings } from './settings';
+import { reasonOf } from './terminal';
+
+/** Opens the database that the settings name. */
+export async function openStorage(settings: Settings): Promise<Database> {
+    const { DATABASE_URL: url, DATA_DIR: dataDir } = settings;
+    if (!url) return openDatabase({ kind: 'embedded', dataDir });
+    return openDatabase({ kind: 'postgres', url }).catch((error) => {
+        throw new Error(
+            `Cannot use the database at DATABASE_URL: ${reasonOf(error)}.`
+        );
+    });
+}
+
+export function describeStorage({ DATABASE_URL, DATA_DIR }: Settings): string {
+    return DATABASE_URL ? 'PostgreSQL at DATABASE_URL' : DATA_DIR;
+}
