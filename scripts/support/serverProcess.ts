@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const BUILT_COMMAND = fileURLToPath(
+export const BUILT_COMMAND = fileURLToPath(
     new URL('../../api/dist/cli/main.js', import.meta.url)
 );
 

@@ -1,13 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 
+import { printFailure } from './terminal';
+
 const GRACE_MS = 10_000;
+const GIVE_UP_MS = 13_000;
 const SWEEP_MS = 100;
 
 /** Resolves at the first stop signal. npm passes Ctrl+C on, so it comes twice. */
-export function stopSignal(): Promise<unknown> {
-    return new Promise((resolve) => {
+export async function stopSignal(): Promise<void> {
+    await new Promise((resolve) => {
         process.on('SIGTERM', resolve).on('SIGINT', resolve);
     });
+    // A database that never answers must not keep the process alive.
+    setTimeout(() => {
+        printFailure('Gave up waiting for connections to close.');
+        process.exit();
+    }, GIVE_UP_MS).unref();
 }
 
 /** Finishes the requests in flight, and waits only so long for a stalled one. */

@@ -1,0 +1,91 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+
+import { freePort } from '../../scripts/support/scratch';
+import { runCommand } from '../../scripts/support/serverProcess';
+import { enrol, send } from '../../scripts/support/students';
+import { installation } from './rig';
+
+describe('the command', () => {
+    it.each([
+        ['--demmo', {}, /Unknown option '--demmo'/],
+        ['import', {}, /no command "import"/],
+        ['import-schools', {}, /takes one file/],
+        ['import-schools none.xlsx', {}, /no such file.*Nothing was changed/],
+        ['import-schools none.xlsx --in-memory', {}, /option of serve only/],
+        ['console', {}, /no database in/],
+        ['serve', { PORT: 'eighty' }, /PORT must be a number/],
+        ['serve', { HOST: '0.0.0.0' }, /without SMTP_URL/],
+        ['--demo', { HOST: '0.0.0.0' }, /fixed code/],
+    ])('refuses "%s" with %j, and writes nothing', async (line, env, cause) => {
+        const { cwd } = await installation();
+        expect(await runCommand({ cwd, env, args: line.split(' ') })).toEqual({
+            code: 1,
+            output: expect.stringMatching(cause),
+        });
+        expect(readdirSync(cwd)).toEqual([]);
+    });
+
+    it('reads .env, and explains a port that is taken', async () => {
+        const site = await installation();
+        writeFileSync(join(site.cwd, '.env'), 'DATA_DIR=elsewhere\n');
+        await site.start();
+        expect(readdirSync(site.cwd).sort()).toEqual(['.env', 'elsewhere']);
+        expect(
+            await runCommand({ ...site, args: ['--api-only', '--in-memory'] })
+        ).toEqual({
+            code: 1,
+            output: expect.stringMatching(/Port \d+ is in use/),
+        });
+    });
+
+    it('explains a PostgreSQL that is down, without its password', async () => {
+        const site = await installation({
+            DATABASE_URL: `postgres://study:secret@127.0.0.1:${await freePort()}/study`,
+        });
+        const { code, output } = await runCommand({
+            ...site,
+            args: ['--api-only'],
+        });
+        expect(code).toBe(1);
+        expect(output).toMatch(/DATABASE_URL: connect ECONNREFUSED/);
+        expect(output).not.toContain('secret');
+    });
+
+    it('explains a mail server that is down, and logs no address', async () => {
+        const site = await installation({
+            SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+        });
+        const server = await site.start();
+        const reply = await send(
+            site.url,
+            'POST /auth/request-code',
+            undefined,
+            { email: 'student@example.com' }
+        );
+        expect(await reply.json()).toMatchObject({
+            error: { code: 'mail_unavailable' },
+        });
+        await server.waitFor(/(mail_unavailable)/);
+        expect(server.output()).not.toContain('student@');
+    });
+
+    it('has a console that runs whole statements only', async () => {
+        const site = await installation();
+        const server = await site.start();
+        await enrol(server, 'student');
+        await server.stop();
+        const sql = (input: string) =>
+            runCommand({ ...site, args: ['console'], input });
+
+        expect(await sql('select nothing;\ndelete from users')).toEqual({
+            code: 1,
+            output: expect.stringMatching(/does not exist\n.*was not run/),
+        });
+        expect(await sql('select nickname\nfrom users;')).toEqual({
+            code: 0,
+            output: expect.stringContaining("'student'"),
+        });
+    });
+});

@@ -1,0 +1,75 @@
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
+
+import {
+    type LocalPostgres,
+    startLocalPostgres,
+} from '../../scripts/support/localPostgres';
+import { freePort, scratchFolder } from '../../scripts/support/scratch';
+import { startServerProcess } from '../../scripts/support/serverProcess';
+import type { Student } from '../../scripts/support/students';
+
+export const ENGINES = ['embedded', 'postgres'] as const;
+
+/** A PostgreSQL for one test file. */
+export function sharedPostgres(): () => LocalPostgres {
+    let postgres: LocalPostgres;
+    beforeAll(async () => {
+        postgres = await startLocalPostgres();
+    });
+    afterAll(() => postgres.remove());
+    return () => postgres;
+}
+
+/** A folder and a port where one test can start the server again and again. */
+export async function installation(settings: Record<string, string> = {}) {
+    const folder = scratchFolder();
+    onTestFinished(folder.remove);
+    const port = await freePort();
+    const place = {
+        cwd: folder.path,
+        env: { PORT: String(port), ...settings },
+    };
+    return {
+        ...place,
+        url: `http://127.0.0.1:${port}`,
+        async start() {
+            const server = await startServerProcess({
+                ...place,
+                args: ['--api-only'],
+            });
+            onTestFinished(async () => void (await server.stop('SIGKILL')));
+            return server;
+        },
+    };
+}
+
+export async function installationOn(
+    engine: (typeof ENGINES)[number],
+    postgres: LocalPostgres
+) {
+    return installation(
+        engine === 'postgres'
+            ? { DATABASE_URL: await postgres.createDatabase() }
+            : {}
+    );
+}
+
+/** Opens her socket, and collects the ids of the people it sees studying. */
+export async function watchPresence(url: string, { token }: Student) {
+    const socket = io(url, {
+        auth: { token },
+        transports: ['websocket'],
+        forceNew: true,
+    });
+    onTestFinished(() => void socket.close());
+    const seen = new Set<string>();
+    socket.on(
+        'presence:update',
+        (update: { userId: string; studying: boolean }) => {
+            if (update.studying) seen.add(update.userId);
+        }
+    );
+    await new Promise<void>((resolve) => socket.once('connect', resolve));
+    return { socket, seen };
+}

@@ -1,0 +1,93 @@
+// Installs the package outside the checkout, from a tarball and from a git
+// URL, and uses each as an operator would. The git install takes HEAD.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import manifest from '../package.json';
+import { importOneSchool } from './support/schoolImport';
+import { scratchFolder } from './support/scratch';
+import {
+    type ServerProcess,
+    startServerProcess,
+} from './support/serverProcess';
+import { call, enrol, pointsOf, studyHalfAnHour } from './support/students';
+
+// What `npm run` exports would tie the inner npm to this checkout.
+const env = Object.fromEntries(
+    Object.entries(process.env).filter(
+        ([name]) =>
+            !/^(npm_(?!config_)|npm_config_local_prefix|INIT_CWD)/.test(name)
+    )
+);
+const npm = (cwd: string, ...args: string[]) =>
+    execFileSync('npm', [...args, '--loglevel=error'], {
+        cwd,
+        env,
+        stdio: ['ignore', 'ignore', 'inherit'],
+    });
+
+async function checkBrowserApp(url: string) {
+    const page = await (await fetch(url)).text();
+    const [, script] = /<script src="([^"]+)"/.exec(page) ?? [];
+    assert.ok(script, 'The page names no script.');
+    const bundle = await fetch(url + script);
+    assert.match(bundle.headers.get('cache-control') ?? '', /immutable/);
+    assert.match(bundle.headers.get('content-encoding') ?? '', /br|gzip/);
+    assert.ok((await bundle.text()).includes('/auth/request-code'));
+}
+
+async function checkInstall(source: string) {
+    const project = scratchFolder();
+    const cwd = project.path;
+    const place = {
+        cwd,
+        command: [join(cwd, 'node_modules/.bin', manifest.name)],
+    };
+    async function whileServing<T>(
+        check: (server: ServerProcess) => Promise<T>
+    ) {
+        const server = await startServerProcess(place);
+        return check(server).finally(() => server.stop());
+    }
+    try {
+        writeFileSync(join(cwd, 'package.json'), '{"private": true}');
+        npm(cwd, 'install', '--no-audit', '--no-fund', source);
+        assert.ok(!existsSync(join(cwd, 'node_modules/react-native')));
+
+        const student = await whileServing(async (server) => {
+            await checkBrowserApp(server.url);
+            const enrolled = await enrol(server, 'student');
+            await studyHalfAnHour(server.url, enrolled);
+            return enrolled;
+        });
+        assert.ok(existsSync(join(cwd, 'data/database')));
+
+        const imported = await importOneSchool(place);
+        assert.equal(imported.code, 0, imported.output);
+        await whileServing(async ({ url }) => {
+            assert.equal(await pointsOf(url, student), 5);
+            const found = await call<{ items: unknown[] }>(
+                url,
+                'GET /schools?q=hilltown',
+                student.token
+            );
+            assert.equal(found.items.length, 1);
+        });
+    } finally {
+        project.remove();
+    }
+}
+
+const packed = scratchFolder();
+try {
+    npm('.', 'pack', '--pack-destination', packed.path);
+    await checkInstall(join(packed.path, readdirSync(packed.path)[0]!));
+    console.log('The tarball installs and works.');
+} finally {
+    packed.remove();
+}
+await checkInstall(`git+${pathToFileURL('.').href}`);
+console.log('The git URL installs and works.');
