@@ -11,8 +11,11 @@ import {
 import { z } from 'zod';
 
 // Wide enough for any phone's clock, and for date arithmetic at both ends.
-const YEARS = /^(19[7-9]|2\d\d)\d-/;
-const inRange = (text: string) => YEARS.test(text);
+const YEAR_3000 = Date.UTC(3000, 0);
+function inRange(text: string): boolean {
+    const at = Date.parse(text);
+    return at >= 0 && at < YEAR_3000;
+}
 const OUT_OF_RANGE = 'Dates must lie between 1970 and 2999.';
 
 /** ISO 8601 on the wire, and milliseconds in the code. */

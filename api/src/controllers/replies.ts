@@ -64,8 +64,14 @@ export function shapeReplies(app: FastifyInstance, clock: Clock) {
     app.setNotFoundHandler(() => {
         throw new Refusal('not_found');
     });
+    let closing = false;
+    app.addHook('preClose', async () => {
+        closing = true;
+    });
     app.addHook('onSend', (request, reply, payload, done) => {
         stamp(reply, clock);
+        // Kept alive, this connection would hold up the shutdown.
+        if (closing) reply.header('connection', 'close');
         const empty = payload === undefined && request.method !== 'HEAD';
         if (empty && reply.statusCode === 200) reply.code(204);
         if (app.log.level === 'debug') {

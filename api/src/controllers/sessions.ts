@@ -64,7 +64,7 @@ const posted = z.object({
 const cursor = z
     .string()
     .regex(
-        /^(-\d{1,8}|\d{1,14})_[\da-f]{8}(-[\da-f]{4}){4}[\da-f]{8}$/,
+        /^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){4}[\da-f]{8}$/,
         'Expected the nextCursor of an earlier page'
     )
     .transform((text) => {

@@ -1,0 +1,195 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+    createClient,
+    listOperations,
+    type Operation,
+} from '../../test/client';
+import { furnishedStudent } from '../../test/everyRoute';
+import { setUpApi, type Student } from '../../test/harness';
+
+const api = setUpApi();
+
+type Furnished = Awaited<ReturnType<typeof furnishedStudent>>;
+
+/** The reply to every GET, asked with the furnished student's own ids. */
+async function readEverything(reader: Student, { inputs }: Furnished) {
+    const replies: Partial<Record<Operation, string>> = {};
+    for (const { name, method } of listOperations(api.app)) {
+        if (method !== 'GET') continue;
+        replies[name] = (await reader.send(name, inputs[name])).body;
+    }
+    return replies;
+}
+
+it('refuses a missing or wrong token everywhere but health and sign-in', async () => {
+    const { inputs } = await furnishedStudent(api);
+    const operations = listOperations(api.app);
+    expect(operations.map(({ name }) => name).sort()).toEqual(
+        Object.keys(inputs).sort()
+    );
+    expect(
+        operations.filter(({ isOpen }) => isOpen).map(({ name }) => name)
+    ).toEqual(['getHealth', 'requestCode', 'verifyCode']);
+
+    for (const { name } of operations.filter(({ isOpen }) => !isOpen)) {
+        for (const token of [undefined, 'wrong']) {
+            const client = createClient(api.app, token);
+            expect(await client.outcome(name, inputs[name]), name).toBe(
+                '401 unauthorized'
+            );
+        }
+    }
+});
+
+it("lets nobody change another student's records", async () => {
+    const furnished = await furnishedStudent(api);
+    const { student, inputs } = furnished;
+    const outsider = await api.student({ segment: 'friends' });
+    const before = await readEverything(student, furnished);
+
+    // These are hers to do: the code invites anyone, and the rest lock her out.
+    const skipped = ['joinSquad', 'signOut', 'deleteMe'];
+    const outcomes: Partial<Record<Operation, string>> = {};
+    for (const { name, method, isOpen } of listOperations(api.app)) {
+        if (method === 'GET' || isOpen || skipped.includes(name)) continue;
+        outcomes[name] = await outsider.outcome(name, inputs[name]);
+    }
+    expect(outcomes).toMatchObject({
+        updateSession: '404 session_not_found',
+        updateTask: '404 task_not_found',
+        renameSquad: '403 not_a_member',
+        sendCheer: '403 not_a_member',
+    });
+    expect(await readEverything(student, furnished)).toEqual(before);
+
+    const subjectId = student.me.subjects.at(-1)!.id;
+    for (const [name, input] of [
+        ['postSession', outsider.session('Tue 08:00', 30, { subjectId })],
+        ['getSubjectBoard', { subjectId }],
+        ['updateMe', { subjectIds: [subjectId] }],
+    ] as const) {
+        expect(await outsider.outcome(name, input)).toBe('400 unknown_subject');
+    }
+});
+
+describe('everything that a squad mate can receive', () => {
+    /** She lives a whole day, while her mate listens and then reads it all. */
+    async function observe(
+        prepare?: (furnished: Furnished) => Promise<unknown>
+    ) {
+        const furnished = await furnishedStudent(api);
+        const { student, mate, stranger, timer, inputs } = furnished;
+        await mate.study('Tue 08:00', 20);
+        await stranger.study('Tue 08:00', 20);
+        await student.call('updateMe', {
+            schoolName: 'Private High',
+            examDates: inputs.updateMe.examDates,
+        });
+        await prepare?.(furnished);
+
+        const socket = await mate.connect();
+        await socket.drain(mate.id);
+        await student.send('sendCheer', inputs.sendCheer);
+        await student.call('pauseTimer', { id: timer.id });
+        await student.call('resumeTimer', { id: timer.id });
+        await student.call('postSession', inputs.postSession);
+        await student.call('updateTask', inputs.updateTask);
+        const events = await socket.drain(mate.id);
+        const replies = await readEverything(mate, furnished);
+
+        const rowIn = (name: Operation, list: string) =>
+            JSON.parse(replies[name]!)[list].find(
+                (row: { userId: string }) => row.userId === student.id
+            );
+        return {
+            ...furnished,
+            everything: JSON.stringify([replies, events]),
+            events: events.filter(([name]) => name === 'presence:update'),
+            inSquad: rowIn('getSquad', 'members'),
+            inDivision: rowIn('getDivision', 'items'),
+            onBoard: rowIn('getSubjectBoard', 'items'),
+        };
+    }
+
+    it('holds her nickname, her dot and her totals, and no more', async () => {
+        const seen = await observe();
+        const { student, session, timer, task } = seen;
+        const who = { userId: student.id, nickname: student.nickname };
+        expect(seen.inSquad).toEqual({
+            ...who,
+            role: 'admin',
+            pending: false,
+            studying: true,
+            runningSince: timer.startedAt,
+            weekMinutes: 58,
+            cheered: false,
+        });
+        expect(seen.inDivision).toEqual({
+            ...who,
+            points: 9,
+            tier: 'Bronze',
+            rank: 1,
+        });
+        expect(seen.onBoard).toEqual({ ...who, minutes: 58, rank: 1 });
+        expect(seen.events.map(([, payload]) => payload)).toEqual([
+            { userId: student.id, studying: false, runningSince: null },
+            {
+                userId: student.id,
+                studying: true,
+                runningSince: timer.startedAt,
+            },
+        ]);
+        for (const secret of [
+            'Private',
+            student.email,
+            session.id,
+            session.startedAt,
+            timer.id,
+            task.id,
+            task.date,
+        ]) {
+            expect(seen.everything).not.toContain(secret);
+        }
+    });
+
+    const toggledOff = (toggle: string) =>
+        observe(({ student }) => student.call('updateMe', { [toggle]: false }));
+
+    it('loses her dot with presence off', async () => {
+        expect(await toggledOff('sharePresence')).toMatchObject({
+            inSquad: { studying: false, runningSince: null, weekMinutes: 58 },
+            events: [],
+        });
+    });
+
+    it('loses her total with totals off', async () => {
+        expect(await toggledOff('shareTotals')).toMatchObject({
+            inSquad: { studying: true, weekMinutes: null },
+        });
+    });
+
+    it('loses her rows with leaderboards off', async () => {
+        expect(await toggledOff('shareLeaderboards')).toMatchObject({
+            inDivision: undefined,
+            onBoard: undefined,
+        });
+    });
+
+    it('loses her dot and total once she blocks the mate', async () => {
+        const seen = await observe(({ student, mate }) =>
+            student.call('blockUser', { userId: mate.id })
+        );
+        expect(seen).toMatchObject({
+            inSquad: { studying: false, weekMinutes: null },
+            events: [],
+        });
+    });
+
+    it('names her only in the block list once the mate blocks her', async () => {
+        const { student, everything } = await observe(({ student, mate }) =>
+            mate.call('blockUser', { userId: student.id })
+        );
+        expect(everything.split(student.id)).toHaveLength(2);
+    });
+});

@@ -1,0 +1,51 @@
+import type { FastifyInstance } from 'fastify';
+import { io } from 'socket.io-client';
+import { expect, vi } from 'vitest';
+
+const PATIENCE = { timeout: 30_000, interval: 10 };
+
+/** A real socket that keeps all that it hears. */
+export async function openSocket(app: FastifyInstance, token: unknown) {
+    const socket = io(app.listeningOrigin, {
+        auth: { token },
+        transports: ['websocket'],
+        reconnection: false,
+        forceNew: true,
+    });
+    const heard: [name: string, payload: unknown][] = [];
+    socket.onAny((name, payload) => heard.push([name, payload]));
+    const disconnected = new Promise<string>((resolve) =>
+        socket.once('disconnect', resolve)
+    );
+    await new Promise<void>((resolve, reject) => {
+        socket.once('connect', resolve);
+        socket.once('connect_error', reject);
+    });
+
+    return {
+        disconnected,
+        close: () => socket.close(),
+        ask: (name: string, ...payload: unknown[]) =>
+            socket.emitWithAck(name, ...payload),
+        hears: (name: string, payload: unknown = {}) =>
+            vi.waitFor(
+                () => expect(heard).toContainEqual([name, payload]),
+                PATIENCE
+            ),
+        /**
+         * Returns and forgets all that was sent so far. Events keep their
+         * order, so her own presence, asked for now, is the last to arrive.
+         */
+        async drain(ownId: string) {
+            const isOwn = ([, payload]: (typeof heard)[number]) =>
+                (payload as { userId?: string }).userId === ownId;
+            const before = heard.length;
+            await socket.emitWithAck('presence:set');
+            await vi.waitFor(() => {
+                expect(heard.length).toBeGreaterThan(before);
+                expect(isOwn(heard.at(-1)!)).toBe(true);
+            }, PATIENCE);
+            return heard.splice(0).slice(0, -1);
+        },
+    };
+}
