@@ -31,6 +31,7 @@ export default defineConfig(
         'data/',
         'mobile-app/ios/',
         'mobile-app/android/',
+        'mobile-app/targets/',
     ]),
     expo,
     typescript.configs.recommended,

@@ -89,12 +89,12 @@ export function shortenSession(
 
 /** Why this cannot be saved as added study, or null. */
 export function addedStudyProblem(span: Span, now: number): string | null {
-    if (span.endedAt > now + LIMITS.clockToleranceMs) {
-        return 'That would end in the future. Choose an earlier time.';
-    }
     const minutes = wholeMinutes(spanFocusMs(span));
     if (minutes < 1 || minutes > LIMITS.maxAddedMin) {
         return `Added study must last 1 to ${LIMITS.maxAddedMin} minutes.`;
+    }
+    if (span.endedAt > now + LIMITS.clockToleranceMs) {
+        return 'That would end in the future. Choose an earlier time.';
     }
     return null;
 }

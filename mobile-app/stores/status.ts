@@ -1,0 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { LockScreenStatus } from '@/device/display';
+
+/** What is true only while the app runs. */
+export interface Status {
+    /** Whether the API answered the latest call. */
+    reachable: boolean;
+    socketConnected: boolean;
+    storageFailing: boolean;
+    /** The last launch or return to the foreground. */
+    reopenedAt: number;
+    /** Her timer on another device. */
+    elsewhere: { subjectName: string; startedAt: number } | null;
+    /** The timer that she has put aside to use the rest of the app. */
+    minimisedTimerId: string | null;
+    lockScreen: LockScreenStatus;
+}
+
+export type StatusStore = ReturnType<typeof createStatusStore>;
+
+export function createStatusStore(now: number) {
+    return createStore<Status>(() => ({
+        reachable: true,
+        socketConnected: false,
+        storageFailing: false,
+        reopenedAt: now,
+        elsewhere: null,
+        minimisedTimerId: null,
+        lockScreen: 'idle',
+    }));
+}
