@@ -1,0 +1,68 @@
+import { type AxiosAdapter, type AxiosResponse, getAdapter } from 'axios';
+import { type Document, OpenAPIClientAxios } from 'openapi-client-axios';
+
+import type { Clock } from '@/stores/clock';
+
+import { Busy, Refusal, Unreachable } from './errors';
+import type { Client } from './generated/client';
+import definition from './generated/openapi.json';
+
+/** Empty in a browser, where the API serves the app itself. */
+export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+// Wifi that is connected but dead never fails by itself.
+const TIMEOUT_MS = 10_000;
+const BUSY_STATUSES = [408, 429];
+
+interface ClientOptions {
+    clock: Clock;
+    token?: string;
+    transport?: AxiosAdapter;
+    onReachable?: (reachable: boolean) => void;
+    onUnauthorised?: () => void;
+}
+
+function isJson({ data }: AxiosResponse): boolean {
+    return typeof data === 'object' && data !== null;
+}
+
+/** Every call resolves with the API's own reply, or throws one of ./errors. */
+export function createClient(options: ClientOptions): Client {
+    const { clock, token, onReachable, onUnauthorised } = options;
+    const transport = options.transport ?? getAdapter('xhr');
+
+    const timedTransport: AxiosAdapter = async (request) => {
+        const noteServerTime = clock.timeRequest();
+        const reply = await transport(request).catch(() => null);
+        // Only the API sends this header, so it also unmasks impostors.
+        const serverTime = Number(reply?.headers['x-server-time']);
+        onReachable?.(serverTime > 0);
+        if (!reply || !(serverTime > 0)) throw new Unreachable();
+        noteServerTime(serverTime, TIMEOUT_MS);
+        return reply;
+    };
+
+    const client = new OpenAPIClientAxios({
+        definition: definition as unknown as Document,
+        axiosConfigDefaults: {
+            baseURL: API_URL,
+            timeout: TIMEOUT_MS,
+            headers: token ? { authorization: `Bearer ${token}` } : {},
+            validateStatus: null,
+            adapter: timedTransport,
+        },
+    }).initSync<Client>();
+
+    client.interceptors.response.use((reply) => {
+        const { status } = reply;
+        if (status !== 204 && !isJson(reply)) throw new Unreachable();
+        if (status < 300) return reply;
+        const { code, message } = reply.data.error;
+        if (status >= 500 || BUSY_STATUSES.includes(status)) {
+            throw new Busy(message);
+        }
+        if (status === 401) onUnauthorised?.();
+        throw new Refusal(status, code, message);
+    });
+    return client;
+}

@@ -1,0 +1,26 @@
+/** The API answered, and sending the same call again will not change that. */
+export class Refusal extends Error {
+    constructor(
+        readonly status: number,
+        readonly code: string,
+        message: string
+    ) {
+        super(message);
+    }
+}
+
+/** No reply, or one that was not the API's, such as a wifi sign-in page. */
+export class Unreachable extends Error {
+    constructor() {
+        super(
+            'This needs a connection. Check your wifi or data and try again.'
+        );
+    }
+}
+
+/** The API asked us to come back later. */
+export class Busy extends Error {}
+
+export function messageOf(error: unknown): string {
+    return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Load } from '@/viewModels';
+
+import { Unreachable } from '../errors';
+
+type QueryState = Pick<UseQueryResult, 'data' | 'error' | 'isFetching'> & {
+    refetch: () => unknown;
+};
+
+/** What a screen needs to say about a query that is slow or has failed. */
+export function useLoad({ data, error, isFetching, refetch }: QueryState) {
+    const hasData = data !== undefined;
+    return useMemo(
+        (): Load => ({
+            hasData,
+            busy: isFetching,
+            failure: error && {
+                offline: error instanceof Unreachable,
+                message: error.message,
+            },
+            retry: () => void refetch(),
+        }),
+        [hasData, isFetching, error, refetch]
+    );
+}

@@ -1,0 +1,60 @@
+import {
+    localDate,
+    localTime,
+    sitsFinalExams,
+} from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { haptic } from '@/device/haptics';
+import type { SubjectTag } from '@/viewModels';
+
+import { useAccount } from '../AccountContext';
+import { useProfile, useSubjectLookup, useToday } from '../queries/profile';
+import { totalMinutes, useWeekOf } from '../queries/sessions';
+import { upcomingExams } from './exams';
+import { subjectTotalsOf } from './present';
+import { startTimerOn } from './startTimer';
+import { useSyncState } from './syncState';
+
+export function useFocusData() {
+    const account = useAccount();
+    const { preferences } = account;
+    const { subjects, yearGroup, timezone } = useProfile();
+    const find = useSubjectLookup();
+    const today = useToday();
+    const { sessions, score, load } = useWeekOf(today);
+    const { subjectId, examOfferDismissed } = useStore(preferences);
+    const elsewhere = useStore(account.status, (state) => state.elsewhere);
+    const takenOver = useStore(account.ledger, (state) => state.takenOver);
+
+    const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
+    const ofToday = sessions.filter((session) => session.localDate === today);
+    const [nextExam] = upcomingExams(subjects, today);
+    return {
+        subjects,
+        chosenId: chosen?.id ?? null,
+        todayMinutes:
+            load.hasData || load.failure ? totalMinutes(ofToday) : null,
+        todayTotals: subjectTotalsOf(ofToday, find),
+        week: score,
+        nextExam: nextExam ? { ...nextExam, subjectName: nextExam.name } : null,
+        offersExams:
+            sitsFinalExams(yearGroup) && !nextExam && !examOfferDismissed,
+        sync: useSyncState(),
+        elsewhereText:
+            elsewhere &&
+            `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Start here to take over.`,
+        takenOver: takenOver && {
+            ...takenOver,
+            localDate: localDate(takenOver.startedAt, timezone),
+        },
+        onChoose({ id }: SubjectTag) {
+            haptic('tap');
+            preferences.setState({ subjectId: id });
+        },
+        onStart: () => chosen && startTimerOn(account, chosen),
+        onDismissExamOffer: () =>
+            preferences.setState({ examOfferDismissed: true }),
+        onDismissTakenOver: account.timer.dismissTakenOver,
+    };
+}

@@ -1,0 +1,146 @@
+import {
+    canDiscard,
+    canPause,
+    focusMs,
+    hasExpired,
+    HOUR_MS,
+    LIMITS,
+    localDate,
+    localTime,
+    pointsFor,
+    resumeStopwatch,
+    stopStopwatch,
+    wholeMinutes,
+} from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { haptic } from '@/device/haptics';
+import { useTicking } from '@/hooks/useTicking';
+import type { Timer } from '@/stores/ledger';
+import type { SessionPost } from '@/stores/writes';
+import type { SessionLink } from '@/viewModels';
+import { counted, dayTitle } from '@/wording';
+
+import { useAccount } from '../AccountContext';
+import { useSubjectLookup, useToday, useZone } from '../queries/profile';
+import { useWeekOf } from '../queries/sessions';
+import { forgottenEnd } from './endTime';
+import { subjectTagOf } from './present';
+import { showTimer } from './startTimer';
+import { useTimerNotices } from './timerNotices';
+
+type OnSaved = (session: SessionLink) => void;
+
+/** Which face the timer shows, if there is one. */
+export function useTimerPresentation() {
+    const { ledger, status, clock } = useAccount();
+    const timer = useStore(ledger, (state) => state.timer);
+    const reopenedAt = useStore(status, (state) => state.reopenedAt);
+    const minimisedId = useStore(status, (state) => state.minimisedTimerId);
+    // A wrong clock that has since been put right must not cost the points.
+    const forgotten = useTicking(
+        () =>
+            timer !== null &&
+            hasExpired(timer, Math.min(reopenedAt, clock.now()))
+    );
+    if (!timer) return null;
+    const face = forgotten
+        ? 'forgotten'
+        : minimisedId === timer.id
+          ? 'bar'
+          : 'full';
+    return { timer, face } as const;
+}
+
+function useTimerFace(timer: Timer) {
+    const { clock } = useAccount();
+    return {
+        subject: subjectTagOf(timer, useSubjectLookup()),
+        paused: timer.pausedAt !== null,
+        readMs: () => focusMs(timer, clock.now()),
+    };
+}
+
+function useArrival(onSaved: OnSaved) {
+    const zone = useZone();
+    return (session: SessionPost | null) => {
+        if (!session) return;
+        haptic('success');
+        onSaved({
+            id: session.id,
+            localDate: localDate(session.span.startedAt, zone),
+        });
+    };
+}
+
+function worthOf(minutes: number, weekMinutes: number): string {
+    if (minutes < LIMITS.minCountedMin) {
+        return `Counts for points from ${LIMITS.minCountedMin} minutes`;
+    }
+    const after = weekMinutes + Math.min(minutes, LIMITS.maxCountedMin);
+    const points = pointsFor(after) - pointsFor(weekMinutes);
+    return points === 0
+        ? 'This session counts'
+        : `+${counted(points, 'point')} so far`;
+}
+
+export function useRunningTimerData(timer: Timer, onSaved: OnSaved) {
+    const { clock, status, timer: controls } = useAccount();
+    const face = useTimerFace(timer);
+    const { score } = useWeekOf(localDate(timer.startedAt, useZone()));
+    const arrive = useArrival(onSaved);
+    const onFinish = () => arrive(controls.finish());
+    const withTap = (action: () => unknown) => () => {
+        action();
+        haptic('tap');
+    };
+    return {
+        ...face,
+        taskTitle: timer.taskTitle,
+        canPause: canPause(timer),
+        canDiscard: useTicking(() => canDiscard(timer, clock.now())),
+        worth: useTicking(() =>
+            worthOf(wholeMinutes(face.readMs()), score.minutes)
+        ),
+        notices: useTimerNotices(timer, onFinish),
+        onFinish,
+        onPause: withTap(controls.pause),
+        onResume: withTap(controls.resume),
+        onDiscard: withTap(controls.discard),
+        onMinimise: () => status.setState({ minimisedTimerId: timer.id }),
+    };
+}
+
+export function useTimerBarData(timer: Timer) {
+    const account = useAccount();
+    return { ...useTimerFace(timer), onShow: () => showTimer(account) };
+}
+
+export function useForgottenTimerData(timer: Timer, onSaved: OnSaved) {
+    const { clock, timer: controls } = useAccount();
+    const zone = useZone();
+    const today = useToday();
+    const arrive = useArrival(onSaved);
+    const { startedAt, pausedAt } = timer;
+    const lastTouched = timer.pauses.at(-1)?.to ?? startedAt;
+    return {
+        subjectName: timer.subjectName,
+        startedText: `${dayTitle(localDate(startedAt, zone), today)}, ${localTime(startedAt, zone)}`,
+        proposedTime: localTime(
+            pausedAt ?? Math.max(lastTouched, startedAt + HOUR_MS),
+            zone
+        ),
+        outcomeOf(time: string) {
+            const now = clock.now();
+            const paused = stopStopwatch(timer, now);
+            // The minute that it was paused in keeps its seconds.
+            const span =
+                time === localTime(paused.endedAt, zone)
+                    ? paused
+                    : stopStopwatch(resumeStopwatch(timer, now), now);
+            return forgottenEnd(span, time, zone);
+        },
+        onSave: (endedAt: number) => arrive(controls.finishAsAdded(endedAt)),
+        onAbandon: controls.abandon,
+    };
+}

@@ -1,0 +1,8 @@
+import type { Components } from './generated/client';
+
+export type Me = Components.Schemas.Me;
+export type UserSubject = Components.Schemas.UserSubject;
+export type Session = Components.Schemas.Session;
+export type Task = Components.Schemas.Task;
+export type Squad = Components.Schemas.Squad;
+export type CatalogueSubject = Components.Schemas.CatalogueSubject;

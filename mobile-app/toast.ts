@@ -1,0 +1,32 @@
+import Toast from 'react-native-root-toast';
+
+import { haptic } from '@/device/haptics';
+import { metrics, palettes, typeScale } from '@/theme';
+
+const SHOWN_MS = 3000;
+// Clear of the tallest status bar.
+const FROM_TOP = 64;
+
+export function toast(message: string, tone: 'success' | 'error' = 'success') {
+    haptic(tone);
+    Toast.show(message, {
+        duration: SHOWN_MS,
+        position: FROM_TOP,
+        opacity: 1,
+        shadow: false,
+        backgroundColor: palettes.dark.inset,
+        textColor: palettes.dark.text,
+        textStyle: typeScale.secondary,
+        containerStyle: {
+            borderRadius: metrics.radius,
+            paddingHorizontal: metrics.gutter,
+            paddingVertical: 12,
+        },
+        accessibilityRole: 'alert',
+    });
+}
+
+/** For an action with no field of its own to show a failure beside. */
+export function toastFailure(error: Error) {
+    toast(error.message, 'error');
+}

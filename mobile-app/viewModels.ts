@@ -1,0 +1,79 @@
+/** The plain data that screen-data hooks hand to more than one screen. */
+import type { Tier } from '@study-timer-friends/rules';
+
+export interface Load {
+    hasData: boolean;
+    busy: boolean;
+    failure: { offline: boolean; message: string } | null;
+    retry(): void;
+}
+
+export interface SubjectTag {
+    id: string;
+    name: string;
+    colour: number | null;
+}
+
+export interface SubjectTotal extends SubjectTag {
+    minutes: number;
+}
+
+export interface SessionLink {
+    id: string;
+    localDate: string;
+}
+
+export interface SessionLine extends SessionLink {
+    subject: SubjectTag;
+    times: string;
+    durationMin: number;
+    note: string;
+    added: boolean;
+    waiting: boolean;
+    refused: boolean;
+}
+
+export interface StudyDay {
+    date: string;
+    title: string;
+    minutes: number;
+    sessions: SessionLine[];
+}
+
+export interface WeekStanding {
+    minutes: number;
+    points: number;
+    tier: Tier;
+}
+
+export interface SyncState {
+    offline: boolean;
+    waitingSessions: number;
+    refused: number;
+    storageFailing: boolean;
+}
+
+export interface BoardLine {
+    id: string;
+    name: string;
+    rank: number | null;
+    score: string;
+    detail: string;
+    own: boolean;
+}
+
+export interface Person {
+    userId: string;
+    nickname: string;
+}
+
+export type ReportReason = 'spam' | 'harassment' | 'cheating' | 'other';
+
+export interface SafetyActions {
+    block(person: Person): Promise<void>;
+    report(person: Person, reason: ReportReason, text: string): Promise<void>;
+}
+
+/** What an end time that she has picked would give, or why it cannot be. */
+export type EndTimeOutcome =
+    { endedAt: number; minutes: number; problem: null } | { problem: string };

@@ -1,0 +1,45 @@
+import {
+    daysBetween,
+    formatDate,
+    formatMinutes,
+    HOUR_MS,
+    MINUTE_MS,
+    type Segment,
+} from '@study-timer-friends/rules';
+
+export const SEGMENT_NAMES: Record<Segment, string> = {
+    highschool: 'High school',
+    university: 'University',
+    friends: 'Studying with friends',
+};
+
+export function counted(count: number, noun: string, plural = `${noun}s`) {
+    return `${count} ${count === 1 ? noun : plural}`;
+}
+
+export function ordinal(rank: number): string {
+    const teen = Math.floor(rank / 10) % 10 === 1;
+    const suffix = teen ? undefined : ['th', 'st', 'nd', 'rd'][rank % 10];
+    return `${rank.toLocaleString('en-AU')}${suffix ?? 'th'}`;
+}
+
+export function dayTitle(date: string, today: string): string {
+    const daysAgo = daysBetween(date, today);
+    if (daysAgo === 0) return 'Today';
+    if (daysAgo === 1) return 'Yesterday';
+    const thisYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatDate(date, thisYear ? 'dddd D MMMM' : 'ddd D MMMM YYYY');
+}
+
+export function daysAway(days: number): string {
+    if (days === 0) return 'today';
+    return days === 1 ? 'tomorrow' : `in ${days} days`;
+}
+
+/** Days and hours while there is more than a day, then hours and minutes. */
+export function timeLeft(ms: number): string {
+    const hours = Math.floor(ms / HOUR_MS);
+    if (hours < 24) return formatMinutes(Math.ceil(ms / MINUTE_MS));
+    const days = counted(Math.floor(hours / 24), 'day');
+    return hours % 24 === 0 ? days : `${days} ${hours % 24} h`;
+}
