@@ -1,0 +1,71 @@
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { metrics } from '@/theme';
+
+import { type IconName, usePalette } from './Appearance';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text, type Tone } from './Text';
+
+const KINDS = {
+    primary: { fill: 'primary', ink: 'onPrimary' },
+    secondary: { fill: 'track', ink: 'text' },
+    plain: { fill: null, ink: 'link' },
+    destructive: { fill: null, ink: 'negative' },
+} satisfies Record<string, { fill: Tone | null; ink: Tone }>;
+
+interface Props {
+    title: string;
+    onPress(): void;
+    kind?: keyof typeof KINDS;
+    icon?: IconName;
+    busy?: boolean;
+    disabled?: boolean;
+    /** Ignores presses without looking disabled: see useSettled. */
+    guarded?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ kind = 'primary', icon, busy, ...props }: Props) {
+    const palette = usePalette();
+    const { fill, ink } = KINDS[kind];
+    return (
+        <Tap
+            onPress={() => props.onPress()}
+            disabled={props.disabled || props.guarded || busy}
+            aria-busy={busy}
+            aria-label={props.title}
+            style={[
+                styles.button,
+                fill && { backgroundColor: palette[fill] },
+                props.disabled && styles.disabled,
+                props.style,
+            ]}
+        >
+            {busy ? (
+                <ActivityIndicator aria-hidden size={18} color={palette[ink]} />
+            ) : (
+                icon && <Icon name={icon} tone={ink} size={22} />
+            )}
+            <Text size="strong" tone={ink} centred style={styles.title}>
+                {props.title}
+            </Text>
+        </Tap>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: {
+        minHeight: 52,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+        paddingHorizontal: metrics.gutter,
+        paddingVertical: 8,
+        borderRadius: metrics.radius,
+    },
+    title: { flexShrink: 1 },
+    disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,82 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { useDebounced } from '@/hooks/useDebounced';
+import type { Load } from '@/viewModels';
+
+import { Blank } from './Blank';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const SLOW_CALL_MS = 800;
+
+export function Spinner() {
+    return (
+        <View style={[layout.middle, styles.spinner]}>
+            <ActivityIndicator aria-label="Loading" />
+        </View>
+    );
+}
+
+/** A line over cached content while its refresh is slow or has failed. */
+export function Staleness({ load }: { load: Load }) {
+    const slow = useDebounced(load.busy, SLOW_CALL_MS) && load.busy;
+    if (!slow && !load.failure) return null;
+    const cause = load.failure?.offline
+        ? 'Offline. Showing what this device has.'
+        : load.failure?.message;
+    return (
+        <Tap onPress={load.retry} style={[layout.line, styles.stale]}>
+            {load.busy ? (
+                <ActivityIndicator aria-hidden size={16} />
+            ) : (
+                <Icon name="cloud-off-outline" size={18} />
+            )}
+            <Text size="footnote" tone="quiet" style={layout.shrink}>
+                {cause ?? 'Updating…'}
+            </Text>
+            {cause && (
+                <Text size="footnote" tone="link">
+                    Retry
+                </Text>
+            )}
+        </Tap>
+    );
+}
+
+/** Shows its children once there is data, and until then says why not. */
+export function Loaded({ load, children }: PropsWithChildren<{ load: Load }>) {
+    if (load.hasData) {
+        return (
+            <>
+                <Staleness load={load} />
+                {children}
+            </>
+        );
+    }
+    if (!load.failure) return <Spinner />;
+    const { offline, message } = load.failure;
+    return (
+        <Blank
+            icon={offline ? 'cloud-off-outline' : 'alert-circle-outline'}
+            title={offline ? 'You’re offline' : 'That didn’t load'}
+            description={message}
+        >
+            <Button
+                kind="secondary"
+                title="Retry"
+                busy={load.busy}
+                onPress={load.retry}
+            />
+        </Blank>
+    );
+}
+
+const styles = StyleSheet.create({
+    spinner: { padding: 32 },
+    stale: { justifyContent: 'center', marginVertical: -10 },
+});

@@ -1,0 +1,45 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from './Appearance';
+import { Group } from './Group';
+import { layout } from './layout';
+import { Row } from './Row';
+import { IconTap } from './Tap';
+
+interface Props {
+    icon: IconName;
+    title: string;
+    detail?: string;
+    onPress?(): void;
+    onDismiss?(): void;
+}
+
+/** A card that tells her something. Its children are its buttons. */
+export function Notice({
+    onDismiss,
+    children,
+    ...row
+}: PropsWithChildren<Props>) {
+    const dismiss = onDismiss && (
+        <IconTap
+            icon="close"
+            label={`Dismiss: ${row.title}`}
+            onPress={onDismiss}
+        />
+    );
+    return (
+        <Group>
+            <View aria-live="polite">
+                <Row {...row} tail={dismiss} />
+                {children && (
+                    <View style={[layout.stack, styles.buttons]}>
+                        {children}
+                    </View>
+                )}
+            </View>
+        </Group>
+    );
+}
+
+const styles = StyleSheet.create({ buttons: { padding: 12, paddingTop: 2 } });

@@ -1,0 +1,63 @@
+import {
+    type PropsWithChildren,
+    type ReactNode,
+    useRef,
+    useState,
+} from 'react';
+import {
+    KeyboardAvoidingView,
+    ScrollView,
+    StyleSheet,
+    View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { metrics } from '@/theme';
+
+import { layout } from './layout';
+
+interface Props {
+    /** Stays in reach of the thumb, above the keyboard. */
+    footer?: ReactNode;
+    /** The tab bar already keeps clear of the home bar. */
+    inTab?: boolean;
+    /** For a child that scrolls by itself. */
+    unscrolled?: boolean;
+}
+
+export function Page(props: PropsWithChildren<Props>) {
+    const { footer, inTab, unscrolled, children } = props;
+    const { bottom } = useSafeAreaInsets();
+    const frame = useRef<View>(null);
+    const [top, setTop] = useState(0);
+    return (
+        <View
+            ref={frame}
+            style={[layout.fill, !inTab && { paddingBottom: bottom }]}
+            onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
+        >
+            <KeyboardAvoidingView
+                behavior="padding"
+                keyboardVerticalOffset={top}
+                style={layout.fill}
+            >
+                {unscrolled ? (
+                    children
+                ) : (
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={layout.pageContent}
+                    >
+                        {children}
+                    </ScrollView>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: { padding: metrics.gutter, paddingTop: 8, gap: 8 },
+});

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { metrics } from '@/theme';
+
+import type { IconName } from './Appearance';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Tap } from './Tap';
+import { Text, type Tone } from './Text';
+
+interface Props {
+    title: string;
+    detail?: string;
+    value?: string;
+    icon?: IconName;
+    /** Shown in place of an icon. */
+    lead?: ReactNode;
+    /** Shown under the title, inside the pressable part. */
+    children?: ReactNode;
+    /** Controls of its own, beside the pressable part. */
+    tail?: ReactNode;
+    tone?: Tone;
+    onPress?(): void;
+    /** Makes the row a radio button or a checkbox. */
+    choice?: { role: 'radio' | 'checkbox'; checked: boolean };
+    /** Replaces the chevron. Null shows nothing. */
+    endIcon?: IconName | null;
+}
+
+export function Row(props: Props) {
+    const { title, detail, value, icon, tail, tone, onPress, choice } = props;
+    const leadsOn = onPress && !choice && !tail && !tone;
+    const { endIcon = leadsOn ? 'chevron-right' : null } = props;
+    const body = (
+        <>
+            {icon ? <Icon name={icon} tone={tone} /> : props.lead}
+            <View style={styles.words}>
+                <Text tone={tone}>{title}</Text>
+                {detail ? (
+                    <Text size="footnote" tone="quiet">
+                        {detail}
+                    </Text>
+                ) : null}
+                {props.children}
+            </View>
+            {value ? (
+                <Text tone="quiet" numberOfLines={2} style={styles.value}>
+                    {value}
+                </Text>
+            ) : null}
+            {choice && (
+                <Icon
+                    name={choice.checked ? 'check-circle' : 'circle-outline'}
+                    tone={choice.checked ? 'link' : 'faint'}
+                />
+            )}
+            {endIcon && <Icon name={endIcon} tone="faint" size={22} />}
+        </>
+    );
+    const style = [styles.body, tail ? styles.beforeTail : null];
+    return (
+        <View style={styles.row}>
+            {onPress ? (
+                <Tap
+                    role={choice?.role ?? 'button'}
+                    aria-checked={choice?.checked}
+                    onPress={() => onPress()}
+                    style={style}
+                >
+                    {body}
+                </Tap>
+            ) : (
+                <View style={style}>{body}</View>
+            )}
+            {tail && <View style={[layout.line, styles.tail]}>{tail}</View>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    body: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        minHeight: metrics.rowHeight,
+        paddingLeft: metrics.gutter,
+        paddingRight: 12,
+        paddingVertical: 9,
+    },
+    beforeTail: { paddingRight: 4 },
+    words: { flex: 1, gap: 1 },
+    value: { maxWidth: '55%', textAlign: 'right' },
+    tail: { paddingRight: 6, gap: 0 },
+});

@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { metrics, subjectColour } from '@/theme';
+import type { SubjectTag } from '@/viewModels';
+
+import { usePalette } from './Appearance';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { SubjectDot } from './Marks';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface Props {
+    subjects: SubjectTag[];
+    chosenId: string | null;
+    onChoose(subject: SubjectTag): void;
+    centred?: boolean;
+}
+
+export function SubjectChips(props: Props) {
+    const palette = usePalette();
+    return (
+        <View
+            role="radiogroup"
+            aria-label="Subject"
+            style={[styles.chips, props.centred && styles.centred]}
+        >
+            {props.subjects.map((subject) => {
+                const chosen = subject.id === props.chosenId;
+                const colour = subjectColour(palette, subject.colour);
+                return (
+                    <Tap
+                        key={subject.id}
+                        role="radio"
+                        aria-checked={chosen}
+                        onPress={() => props.onChoose(subject)}
+                        style={[
+                            layout.line,
+                            styles.chip,
+                            {
+                                backgroundColor: palette.card,
+                                borderColor: chosen ? colour : palette.card,
+                            },
+                        ]}
+                    >
+                        <View style={styles.mark}>
+                            {chosen ? (
+                                <Icon
+                                    name="check-circle"
+                                    size={18}
+                                    colour={colour}
+                                />
+                            ) : (
+                                <SubjectDot colour={subject.colour} />
+                            )}
+                        </View>
+                        <Text size="secondary" style={layout.shrink}>
+                            {subject.name}
+                        </Text>
+                    </Tap>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    centred: { justifyContent: 'center' },
+    chip: {
+        maxWidth: '100%',
+        gap: 6,
+        paddingLeft: 10,
+        paddingRight: 14,
+        borderRadius: metrics.touch / 2,
+        borderWidth: 2,
+    },
+    mark: { width: 18, alignItems: 'center' },
+});

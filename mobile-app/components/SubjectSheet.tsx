@@ -1,0 +1,27 @@
+import type { SubjectTag } from '@/viewModels';
+
+import { Sheet } from './Sheet';
+import { SubjectChips } from './SubjectChips';
+
+interface Props {
+    title: string;
+    subjects: SubjectTag[];
+    chosenId: string | null;
+    onChoose(subject: SubjectTag): void;
+    onClose(): void;
+}
+
+export function SubjectSheet({ title, onChoose, onClose, ...chips }: Props) {
+    return (
+        <Sheet title={title} onClose={onClose}>
+            <SubjectChips
+                {...chips}
+                centred
+                onChoose={(subject) => {
+                    onClose();
+                    onChoose(subject);
+                }}
+            />
+        </Sheet>
+    );
+}

@@ -1,0 +1,52 @@
+import {
+    Pressable,
+    type PressableProps,
+    type StyleProp,
+    StyleSheet,
+    type ViewStyle,
+} from 'react-native';
+
+import { metrics } from '@/theme';
+
+import type { IconName } from './Appearance';
+import { Icon } from './Icon';
+import type { Tone } from './Text';
+
+type TapProps = Omit<PressableProps, 'style'> & {
+    style?: StyleProp<ViewStyle>;
+};
+
+/** Anything that can be pressed: thumb-sized, and dimmed under the finger. */
+export function Tap({ style, ...props }: TapProps) {
+    return (
+        <Pressable
+            role="button"
+            {...props}
+            style={({ pressed }) => [
+                styles.target,
+                style,
+                pressed && styles.pressed,
+            ]}
+        />
+    );
+}
+
+interface IconTapProps extends TapProps {
+    icon: IconName;
+    label: string;
+    tone?: Tone;
+}
+
+export function IconTap({ icon, label, tone, style, ...props }: IconTapProps) {
+    return (
+        <Tap {...props} aria-label={label} style={[styles.centre, style]}>
+            <Icon name={icon} tone={tone} />
+        </Tap>
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { minHeight: metrics.touch, minWidth: metrics.touch },
+    pressed: { opacity: 0.6 },
+    centre: { alignItems: 'center', justifyContent: 'center' },
+});

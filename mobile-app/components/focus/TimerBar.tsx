@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { metrics } from '@/theme';
+import type { SubjectTag } from '@/viewModels';
+
+import { usePalette } from '../Appearance';
+import { Icon } from '../Icon';
+import { layout } from '../layout';
+import { SubjectDot } from '../Marks';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { SmallDigits } from './Digits';
+
+interface Props {
+    subject: SubjectTag;
+    paused: boolean;
+    readMs(): number;
+    onShow(): void;
+}
+
+/** The running timer, put aside above the tabs. */
+export function TimerBar({ subject, paused, readMs, onShow }: Props) {
+    const palette = usePalette();
+    const backgroundColor = paused ? palette.pausedPage : palette.ownRow;
+    return (
+        <Tap
+            aria-label={`Show timer: ${subject.name}`}
+            onPress={onShow}
+            style={[layout.line, styles.bar, { backgroundColor }]}
+        >
+            <SubjectDot colour={subject.colour} />
+            <Text size="secondary" numberOfLines={1} style={layout.fill}>
+                {paused ? `Paused · ${subject.name}` : subject.name}
+            </Text>
+            <SmallDigits readMs={readMs} tone={paused ? 'caution' : 'text'} />
+            <Icon name="chevron-up" />
+        </Tap>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { paddingHorizontal: metrics.gutter },
+});

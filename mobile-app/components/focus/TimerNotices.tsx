@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { Button } from '../Button';
+import { layout } from '../layout';
+import { Notice } from '../Notice';
+import { StorageNotice } from '../SyncNotice';
+
+interface Words {
+    title: string;
+    detail: string;
+}
+
+export interface TimerNoticesData {
+    storageFailing: boolean;
+    longSession: Words | null;
+    clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
+    lockScreenTip:
+        | (Words & { actionTitle: string; onAct(): void; onDismiss(): void })
+        | null;
+}
+
+export function TimerNotices(props: TimerNoticesData) {
+    const { storageFailing, longSession, clash, lockScreenTip: tip } = props;
+    return (
+        <View style={[layout.column, layout.stack]}>
+            {storageFailing && <StorageNotice />}
+            {longSession && (
+                <Notice icon="timer-alert-outline" {...longSession} />
+            )}
+            {clash && (
+                <Notice
+                    icon="cellphone-link"
+                    title="Another device is timing"
+                    detail={clash.detail}
+                >
+                    <Button title="Take over" onPress={clash.onTakeOver} />
+                    <Button
+                        kind="plain"
+                        title="Keep the other timer"
+                        onPress={clash.onStopHere}
+                    />
+                </Notice>
+            )}
+            {tip && !clash && (
+                <Notice
+                    icon="bell-outline"
+                    title={tip.title}
+                    detail={tip.detail}
+                    onDismiss={tip.onDismiss}
+                >
+                    <Button
+                        kind="secondary"
+                        title={tip.actionTitle}
+                        onPress={tip.onAct}
+                    />
+                </Notice>
+            )}
+        </View>
+    );
+}

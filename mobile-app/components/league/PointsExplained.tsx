@@ -1,0 +1,44 @@
+import type { IconName } from '../Appearance';
+import { Group } from '../Group';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+
+const FACTS: [IconName, string, string][] = [
+    [
+        'timer-outline',
+        '10 points an hour',
+        'One for every 6 minutes. Spare minutes carry to your next session.',
+    ],
+    [
+        'timer-check-outline',
+        'Timed sessions count',
+        'From 5 minutes, up to 6 hours each. Pauses and added study don’t.',
+    ],
+    [
+        'calendar-refresh-outline',
+        'Monday starts afresh',
+        'A session belongs to the week it started in.',
+    ],
+    [
+        'cloud-upload-outline',
+        'Offline study counts too',
+        'Open the app online before Sunday midnight.',
+    ],
+    [
+        'account-group-outline',
+        'Up to 30 in a division',
+        'Your first counted session of the week gets you a place.',
+    ],
+];
+
+export function PointsExplained({ onClose }: { onClose(): void }) {
+    return (
+        <Sheet title="How points work" closeTitle="Close" onClose={onClose}>
+            <Group>
+                {FACTS.map(([icon, title, detail]) => (
+                    <Row key={title} {...{ icon, title, detail }} />
+                ))}
+            </Group>
+        </Sheet>
+    );
+}

@@ -1,0 +1,48 @@
+import { climbFrom, formatMinutes } from '@study-timer-friends/rules';
+import { View } from 'react-native';
+
+import { tierColours } from '@/theme';
+import type { WeekStanding } from '@/viewModels';
+import { counted } from '@/wording';
+
+import { layout } from '../layout';
+import { Meter } from '../Marks';
+import { Row } from '../Row';
+import { TierBadge } from './TierBadge';
+
+export function climbWords(minutes: number): string {
+    const climb = climbFrom(minutes);
+    if (!climb) return 'The top tier';
+    return `${formatMinutes(climb.minutesLeft)} to ${climb.next}`;
+}
+
+interface Props {
+    week: WeekStanding;
+    /** Leaves out the climb of a week that is over. */
+    past?: boolean;
+    onPress?(): void;
+}
+
+export function TierProgress({ week, past, onPress }: Props) {
+    const points = counted(week.points, 'point');
+    const fraction = climbFrom(week.minutes)?.fraction ?? 1;
+    return (
+        <Row
+            lead={<TierBadge tier={week.tier} size={40} />}
+            title={`${points} ${past ? 'that' : 'this'} week`}
+            detail={
+                past ? week.tier : `${week.tier} · ${climbWords(week.minutes)}`
+            }
+            onPress={onPress}
+        >
+            {!past && (
+                <View style={layout.underText}>
+                    <Meter
+                        fraction={fraction}
+                        colour={tierColours[week.tier][1]}
+                    />
+                </View>
+            )}
+        </Row>
+    );
+}

@@ -1,0 +1,49 @@
+import { INVITE_CODE_LENGTH, tidyInviteCode } from '@study-timer-friends/rules';
+import { useState } from 'react';
+
+import { useSubmit } from '@/hooks/useSubmit';
+
+import { Button } from '../Button';
+import { CodeCells } from '../CodeCells';
+import { Problem } from '../Field';
+import { Sheet } from '../Sheet';
+
+interface Props {
+    onJoin(inviteCode: string): Promise<void>;
+    onClose(): void;
+}
+
+export function JoinSheet({ onJoin, onClose }: Props) {
+    const [code, setCode] = useState('');
+    const { submit, busy, error } = useSubmit(async (complete: string) => {
+        await onJoin(complete);
+        onClose();
+    });
+    return (
+        <Sheet
+            title="Join a squad"
+            description="Type or paste the code that a friend sent you."
+            holdsTyping={code !== ''}
+            onClose={onClose}
+        >
+            <CodeCells
+                label="Invite code"
+                length={INVITE_CODE_LENGTH}
+                autoCapitalize="characters"
+                keyboardType="ascii-capable"
+                value={code}
+                invalid={error !== null}
+                tidy={tidyInviteCode}
+                onChange={setCode}
+                onComplete={submit}
+            />
+            <Problem message={error} />
+            <Button
+                title="Join"
+                busy={busy}
+                disabled={code.length < INVITE_CODE_LENGTH}
+                onPress={() => submit(code)}
+            />
+        </Sheet>
+    );
+}

@@ -1,0 +1,146 @@
+import { formatDate, formatMinutes } from '@study-timer-friends/rules';
+import { createContext, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+
+import { metrics } from '@/theme';
+
+import { usePalette } from '../Appearance';
+import { Group } from '../Group';
+import { layout } from '../layout';
+import { IconTap, Tap } from '../Tap';
+import { Text } from '../Text';
+
+const MONDAY = 1;
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+export interface MonthData {
+    /** The first day of the month shown. */
+    month: string;
+    today: string;
+    minutesByDate: Map<string, number>;
+    onShiftMonth(by: 1 | -1): void;
+}
+
+type Props = MonthData & { onOpenDay(date: string): void };
+
+// The library memoises its days, so fresh data has to reach them this way.
+const MonthContext = createContext<Props | null>(null);
+
+function Day({ date }: { date?: DateData }) {
+    const palette = usePalette();
+    const month = useContext(MonthContext);
+    if (!date || !month) return null;
+    const { dateString, day } = date;
+    const minutes = month.minutesByDate.get(dateString);
+    const isToday = dateString === month.today;
+    const ahead = dateString > month.today;
+    const studied = minutes === undefined ? 'no study' : formatMinutes(minutes);
+    const ink = isToday ? 'onPrimary' : ahead ? 'quiet' : 'text';
+    return (
+        <Tap
+            aria-label={`${formatDate(dateString, 'D MMMM')}, ${studied}`}
+            disabled={ahead}
+            onPress={() => month.onOpenDay(dateString)}
+            style={styles.day}
+        >
+            <View
+                style={[
+                    styles.number,
+                    isToday && { backgroundColor: palette.primary },
+                ]}
+            >
+                <Text size="secondary" tone={ink} maxFontSizeMultiplier={1.3}>
+                    {day}
+                </Text>
+            </View>
+            <View
+                style={[
+                    styles.dot,
+                    minutes !== undefined && {
+                        backgroundColor: palette.positive,
+                    },
+                ]}
+            />
+        </Tap>
+    );
+}
+
+const NoHeader = () => null;
+const SEE_THROUGH = {
+    calendarBackground: 'transparent',
+    weekVerticalMargin: 0,
+};
+
+export function MonthCalendar(props: Props) {
+    const { month, today, onShiftMonth } = props;
+    const isLatest = today.slice(0, 7) <= month.slice(0, 7);
+    return (
+        <Group>
+            <View style={styles.card}>
+                <View style={layout.line}>
+                    <IconTap
+                        icon="chevron-left"
+                        label="Previous month"
+                        onPress={() => onShiftMonth(-1)}
+                    />
+                    <Text
+                        role="heading"
+                        aria-level={2}
+                        size="strong"
+                        centred
+                        style={layout.fill}
+                    >
+                        {formatDate(month, 'MMMM YYYY')}
+                    </Text>
+                    <IconTap
+                        icon="chevron-right"
+                        label="Next month"
+                        tone={isLatest ? 'track' : 'quiet'}
+                        disabled={isLatest}
+                        onPress={() => onShiftMonth(1)}
+                    />
+                </View>
+                <View aria-hidden style={styles.weekdays}>
+                    {WEEKDAYS.map((name) => (
+                        <Text
+                            key={name}
+                            size="footnote"
+                            tone="quiet"
+                            centred
+                            maxFontSizeMultiplier={1.2}
+                            style={layout.fill}
+                        >
+                            {name}
+                        </Text>
+                    ))}
+                </View>
+                <MonthContext value={props}>
+                    <Calendar
+                        key={month}
+                        initialDate={month}
+                        firstDay={MONDAY}
+                        hideExtraDays
+                        customHeader={NoHeader}
+                        dayComponent={Day}
+                        theme={SEE_THROUGH}
+                    />
+                </MonthContext>
+            </View>
+        </Group>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingVertical: 4 },
+    weekdays: { flexDirection: 'row', paddingHorizontal: 5, paddingBottom: 4 },
+    day: { width: metrics.touch, alignItems: 'center', gap: 2 },
+    number: {
+        width: 32,
+        height: 32,
+        borderRadius: 16,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    dot: { width: 6, height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,105 @@
+import { formatMinutes } from '@study-timer-friends/rules';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { metrics, subjectColour, typeScale } from '@/theme';
+import type { SubjectTotal } from '@/viewModels';
+
+import { usePalette } from '../Appearance';
+import { Group, GroupHeading } from '../Group';
+import { layout } from '../layout';
+import { SubjectDot } from '../Marks';
+import { Row } from '../Row';
+import { Segments } from '../Segments';
+
+const CHART = { height: 110, axisWidth: 40, sections: 2, widestBar: 36 };
+
+type Period = 'week' | 'month';
+
+export interface TotalsData {
+    period: Period;
+    monthName: string;
+    totals: SubjectTotal[];
+    onPeriod(period: Period): void;
+}
+
+function Chart({ totals }: Pick<TotalsData, 'totals'>) {
+    const palette = usePalette();
+    const screen = Math.min(useWindowDimensions().width, metrics.column);
+    const width = screen - 4 * metrics.gutter - CHART.axisWidth;
+    const slot = width / totals.length;
+    const barWidth = Math.min(CHART.widestBar, slot * 0.7);
+    const mostHours = Math.max(...totals.map(({ minutes }) => minutes / 60));
+    return (
+        // The rows below say the same in words.
+        <View aria-hidden style={styles.chart}>
+            <BarChart
+                data={totals.map(({ minutes, colour }) => ({
+                    value: minutes / 60,
+                    frontColor: subjectColour(palette, colour),
+                }))}
+                height={CHART.height}
+                width={width}
+                barWidth={barWidth}
+                spacing={slot - barWidth}
+                initialSpacing={(slot - barWidth) / 2}
+                endSpacing={0}
+                barBorderTopLeftRadius={4}
+                barBorderTopRightRadius={4}
+                noOfSections={CHART.sections}
+                maxValue={
+                    Math.max(1, Math.ceil(mostHours / CHART.sections)) *
+                    CHART.sections
+                }
+                yAxisLabelSuffix=" h"
+                yAxisLabelWidth={CHART.axisWidth}
+                yAxisThickness={0}
+                yAxisTextStyle={{ ...typeScale.footnote, color: palette.quiet }}
+                xAxisColor={palette.divider}
+                xAxisLabelsHeight={0}
+                rulesColor={palette.divider}
+                rulesType="solid"
+                disablePress
+                disableScroll
+            />
+        </View>
+    );
+}
+
+export function SubjectTotals({ totals, ...props }: TotalsData) {
+    const minutes = totals.reduce((sum, total) => sum + total.minutes, 0);
+    return (
+        <View style={layout.stack}>
+            <GroupHeading title="By subject" aside={formatMinutes(minutes)} />
+            <Segments<Period>
+                tabs
+                label="Period"
+                options={[
+                    { value: 'week', title: 'This week' },
+                    { value: 'month', title: props.monthName },
+                ]}
+                value={props.period}
+                onChange={props.onPeriod}
+            />
+            <Group>
+                {totals.length > 0 ? (
+                    <Chart totals={totals} />
+                ) : (
+                    <Row title="No study in this period" tone="quiet" />
+                )}
+                {totals.map((total) => (
+                    <Row
+                        key={total.id}
+                        lead={<SubjectDot colour={total.colour} />}
+                        title={total.name}
+                        value={formatMinutes(total.minutes)}
+                    />
+                ))}
+            </Group>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    chart: { padding: metrics.gutter, paddingBottom: 8, pointerEvents: 'none' },
+});

@@ -1,0 +1,97 @@
+import {
+    type Segment,
+    SEGMENTS,
+    textProblem,
+} from '@study-timer-friends/rules';
+import { useState } from 'react';
+
+import { useSubmit } from '@/hooks/useSubmit';
+import { SEGMENT_NAMES } from '@/wording';
+
+import type { IconName } from '../Appearance';
+import { Button } from '../Button';
+import { Field, Problem } from '../Field';
+import { Group } from '../Group';
+import { Page } from '../Page';
+import { Row } from '../Row';
+
+const SEGMENT_DETAILS: Record<Segment, [IconName, string]> = {
+    highschool: [
+        'book-open-variant',
+        'Years 7 to 12, with your state’s subjects',
+    ],
+    university: ['school-outline', 'Your own units, and your uni’s board'],
+    friends: ['account-group-outline', 'No set-up: just start the timer'],
+};
+
+interface Props {
+    segment: Segment | null;
+    nickname: string;
+    nicknameAvailable: boolean | undefined;
+    footnote: string;
+    onSegment(segment: Segment): void;
+    onNickname(nickname: string): void;
+    onContinue(segment: Segment): unknown;
+    onSignOut?(): void;
+}
+
+export function AboutYou({ segment, nickname, ...props }: Props) {
+    const [tried, setTried] = useState(false);
+    const problem =
+        props.nicknameAvailable === false
+            ? 'That nickname is taken. Try another.'
+            : textProblem('nickname', nickname);
+    const { submit, busy, error } = useSubmit(() => {
+        setTried(true);
+        if (!segment) throw new Error('Choose how you study first.');
+        return problem ? null : props.onContinue(segment);
+    });
+    // Too short is no fault while she is still typing it.
+    const showProblem = tried || nickname.trim().length >= 3;
+    return (
+        <Page
+            footer={
+                <>
+                    <Problem message={error} />
+                    <Button title="Continue" busy={busy} onPress={submit} />
+                </>
+            }
+        >
+            <Group title="How do you study?" footnote={props.footnote}>
+                {SEGMENTS.map((option) => (
+                    <Row
+                        key={option}
+                        icon={SEGMENT_DETAILS[option][0]}
+                        title={SEGMENT_NAMES[option]}
+                        detail={SEGMENT_DETAILS[option][1]}
+                        choice={{ role: 'radio', checked: option === segment }}
+                        onPress={() => props.onSegment(option)}
+                    />
+                ))}
+            </Group>
+            <Field
+                label="Nickname"
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="next"
+                value={nickname}
+                error={showProblem ? problem : null}
+                hintTone={props.nicknameAvailable ? 'positive' : 'quiet'}
+                hint={
+                    props.nicknameAvailable
+                        ? 'That one is yours.'
+                        : '3 to 20 characters. Others see this, so skip your full name.'
+                }
+                onChangeText={props.onNickname}
+                onSubmitEditing={() => submit()}
+            />
+            {props.onSignOut && (
+                <Button
+                    kind="plain"
+                    title="Use another e-mail"
+                    onPress={props.onSignOut}
+                />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { useSubmit } from '@/hooks/useSubmit';
+import type { SubjectTag } from '@/viewModels';
+
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Group } from '../Group';
+import { Page } from '../Page';
+import { SubjectChips } from '../SubjectChips';
+import { WhenRow } from '../WhenRow';
+
+interface Entry {
+    date: string;
+    time: string;
+    minutes: string;
+    subject: SubjectTag | null;
+}
+
+interface Props {
+    initial: Entry;
+    today: string;
+    subjects: SubjectTag[];
+    /** Throws with the reason when the entry cannot be saved. */
+    onSave(entry: Entry): void;
+}
+
+export function AddPastStudy({ initial, today, subjects, onSave }: Props) {
+    const [entry, setEntry] = useState(initial);
+    const { submit, error, setError } = useSubmit(() => onSave(entry));
+    function change(part: Partial<Entry>) {
+        setEntry({ ...entry, ...part });
+        setError(null);
+    }
+    return (
+        <Page footer={<Button title="Add to history" onPress={submit} />}>
+            <Group footnote="Added study shows in your calendar and totals. It earns no league points.">
+                <WhenRow
+                    title="Date"
+                    mode="date"
+                    max={today}
+                    value={entry.date}
+                    onChange={(date) => change({ date })}
+                />
+                <WhenRow
+                    title="Start time"
+                    mode="time"
+                    value={entry.time}
+                    onChange={(time) => change({ time })}
+                />
+            </Group>
+            <Field
+                label="Minutes"
+                placeholder="1 to 600"
+                inputMode="numeric"
+                value={entry.minutes}
+                error={error}
+                onChangeText={(minutes) => change({ minutes })}
+            />
+            <SubjectChips
+                subjects={subjects}
+                chosenId={entry.subject?.id ?? null}
+                onChoose={(subject) => change({ subject })}
+            />
+        </Page>
+    );
+}

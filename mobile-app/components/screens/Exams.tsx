@@ -1,0 +1,165 @@
+import { formatMinutes } from '@study-timer-friends/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { subjectColour } from '@/theme';
+import type { Load, SubjectTag, SubjectTotal } from '@/viewModels';
+
+import { usePalette } from '../Appearance';
+import { Button } from '../Button';
+import { Problem } from '../Field';
+import { Group } from '../Group';
+import { layout } from '../layout';
+import { Staleness } from '../Loaded';
+import { Badge, Meter, SubjectDot } from '../Marks';
+import { Page } from '../Page';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+import { IconTap } from '../Tap';
+import { Text } from '../Text';
+import { WhenRow } from '../WhenRow';
+
+interface Exam extends SubjectTotal {
+    date: string;
+    dateText: string;
+    days: number;
+    /** Its time this week, against her most studied exam subject. */
+    share: number;
+    neglected: boolean;
+}
+
+interface Props {
+    exams: Exam[];
+    undated: SubjectTag[];
+    today: string;
+    /** Exams come in a block, so the last one is a good place to start. */
+    suggestedDate: string;
+    load: Load;
+    onDate(subject: SubjectTag, date: string | null): void;
+    onStart(subject: SubjectTag): void;
+}
+
+type Dating = SubjectTag & { date?: string };
+
+function DateSheet(props: Props & { subject: Dating; onClose(): void }) {
+    const { subject, today, onClose } = props;
+    const [date, setDate] = useState(subject.date ?? props.suggestedDate);
+    const past = date < today;
+    function save(chosen: string | null) {
+        props.onDate(subject, chosen);
+        onClose();
+    }
+    return (
+        <Sheet title={`${subject.name} exam`} onClose={onClose}>
+            <Group>
+                <WhenRow
+                    title="Date"
+                    mode="date"
+                    min={today}
+                    value={date}
+                    onChange={setDate}
+                />
+            </Group>
+            <Problem message={past ? 'That date has passed.' : null} />
+            <Button title="Save" disabled={past} onPress={() => save(date)} />
+            {subject.date && (
+                <Button
+                    kind="destructive"
+                    title="Remove date"
+                    onPress={() => save(null)}
+                />
+            )}
+        </Sheet>
+    );
+}
+
+export function Exams(props: Props) {
+    const { exams, undated } = props;
+    const palette = usePalette();
+    const [dating, setDating] = useState<Dating | null>(null);
+    return (
+        <Page>
+            <Staleness load={props.load} />
+            {exams.length > 0 && (
+                <Group title="Coming up">
+                    {exams.map((exam) => (
+                        <Row
+                            key={exam.id}
+                            title={exam.name}
+                            detail={`${exam.dateText} · ${formatMinutes(exam.minutes)} this week`}
+                            onPress={() => setDating(exam)}
+                            lead={
+                                <View style={styles.countdown}>
+                                    <Text
+                                        size={
+                                            exam.days === 0
+                                                ? 'strong'
+                                                : 'figure'
+                                        }
+                                    >
+                                        {exam.days === 0 ? 'Today' : exam.days}
+                                    </Text>
+                                    {exam.days > 0 && (
+                                        <Text size="footnote" tone="quiet">
+                                            {exam.days === 1 ? 'day' : 'days'}
+                                        </Text>
+                                    )}
+                                </View>
+                            }
+                            tail={
+                                <IconTap
+                                    icon="play-circle"
+                                    tone="link"
+                                    label={`Start ${exam.name}`}
+                                    onPress={() => props.onStart(exam)}
+                                />
+                            }
+                        >
+                            <View style={layout.underText}>
+                                <Meter
+                                    fraction={exam.share}
+                                    colour={subjectColour(palette, exam.colour)}
+                                />
+                            </View>
+                            {exam.neglected && (
+                                <View style={[layout.line, layout.underText]}>
+                                    <Badge
+                                        title="Least studied this week"
+                                        tone="caution"
+                                    />
+                                </View>
+                            )}
+                        </Row>
+                    ))}
+                </Group>
+            )}
+            {undated.length > 0 && (
+                <Group
+                    title="Add an exam date"
+                    footnote="Only you see your exam dates."
+                >
+                    {undated.map((subject) => (
+                        <Row
+                            key={subject.id}
+                            lead={<SubjectDot colour={subject.colour} />}
+                            title={subject.name}
+                            endIcon="calendar-plus"
+                            onPress={() => setDating(subject)}
+                        />
+                    ))}
+                </Group>
+            )}
+            {dating && (
+                <DateSheet
+                    {...props}
+                    subject={dating}
+                    onClose={() => setDating(null)}
+                />
+            )}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    countdown: { minWidth: 44, alignItems: 'center' },
+});

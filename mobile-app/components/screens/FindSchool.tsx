@@ -1,0 +1,59 @@
+import { type AustralianState, STATES } from '@study-timer-friends/rules';
+import { useState } from 'react';
+
+import { Button } from '../Button';
+import { Segments } from '../Segments';
+import { PlaceSearch, type PlaceSearchData } from '../studies/PlaceSearch';
+import { TextSheet } from '../TextSheet';
+
+const STATE_ROWS = [STATES.slice(0, 4), STATES.slice(4)];
+
+interface Props extends PlaceSearchData {
+    onUnlisted(name: string, state: AustralianState): void;
+}
+
+export function FindSchool({ onUnlisted, ...search }: Props) {
+    const [naming, setNaming] = useState(false);
+    const [state, setState] = useState<AustralianState | null>(null);
+    return (
+        <PlaceSearch
+            {...search}
+            label="Find your school"
+            placeholder="Name or suburb"
+        >
+            <Button
+                kind="plain"
+                title="My school isn’t listed"
+                onPress={() => setNaming(true)}
+            />
+            {naming && (
+                <TextSheet
+                    title="Name your school"
+                    description="Its state decides which subjects you’re offered."
+                    kind="schoolName"
+                    label="School name"
+                    initial={search.query}
+                    actionTitle="Use this school"
+                    onClose={() => setNaming(false)}
+                    onSubmit={(name) => {
+                        if (!state) throw new Error('Choose its state too.');
+                        onUnlisted(name, state);
+                    }}
+                >
+                    {STATE_ROWS.map((states) => (
+                        <Segments
+                            key={states.join()}
+                            label="State"
+                            options={states.map((value) => ({
+                                value,
+                                title: value,
+                            }))}
+                            value={state}
+                            onChange={setState}
+                        />
+                    ))}
+                </TextSheet>
+            )}
+        </PlaceSearch>
+    );
+}

@@ -1,0 +1,11 @@
+import { PlaceSearch, type PlaceSearchData } from '../studies/PlaceSearch';
+
+export function FindUniversity(search: PlaceSearchData) {
+    return (
+        <PlaceSearch
+            {...search}
+            label="Find your university"
+            placeholder="Name or initials"
+        />
+    );
+}

@@ -1,0 +1,106 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import type {
+    SessionLink,
+    SubjectTag,
+    SubjectTotal,
+    SyncState,
+    WeekStanding,
+} from '@/viewModels';
+import { daysAway } from '@/wording';
+
+import { Button } from '../Button';
+import { DayRing } from '../focus/DayRing';
+import { Group } from '../Group';
+import { layout } from '../layout';
+import { TierProgress } from '../league/TierProgress';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { Row } from '../Row';
+import { SubjectChips } from '../SubjectChips';
+import { SyncNotice } from '../SyncNotice';
+
+interface Props {
+    subjects: SubjectTag[];
+    chosenId: string | null;
+    /** Null until this device has first heard from the server. */
+    todayMinutes: number | null;
+    todayTotals: SubjectTotal[];
+    week: WeekStanding;
+    nextExam: { subjectName: string; days: number; dateText: string } | null;
+    offersExams: boolean;
+    sync: SyncState;
+    elsewhereText: string | null;
+    takenOver: (SessionLink & { subjectName: string }) | null;
+    onChoose(subject: SubjectTag): void;
+    onStart(): void;
+    onDismissExamOffer(): void;
+    onDismissTakenOver(): void;
+    onOpenSession(session: SessionLink): void;
+    onOpenExams(): void;
+    onOpenLeague(): void;
+    onOpenSync(): void;
+}
+
+export function Focus({ nextExam, takenOver, ...props }: Props) {
+    const { height } = useWindowDimensions();
+    return (
+        <Page
+            inTab
+            footer={
+                <Button title="Start" icon="play" onPress={props.onStart} />
+            }
+        >
+            {takenOver && (
+                <Notice
+                    icon="cellphone-link"
+                    title="Another device took over"
+                    detail={`Your ${takenOver.subjectName} session ended then, and is saved.`}
+                    onPress={() => props.onOpenSession(takenOver)}
+                    onDismiss={props.onDismissTakenOver}
+                />
+            )}
+            {props.elsewhereText && !takenOver && (
+                <Notice
+                    icon="cellphone-link"
+                    title="Timing on another device"
+                    detail={props.elsewhereText}
+                />
+            )}
+            <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
+            <Group>
+                {nextExam && (
+                    <Row
+                        icon="calendar-clock-outline"
+                        title={`${nextExam.subjectName} exam ${daysAway(nextExam.days)}`}
+                        detail={nextExam.dateText}
+                        onPress={props.onOpenExams}
+                    />
+                )}
+                <TierProgress week={props.week} onPress={props.onOpenLeague} />
+            </Group>
+            {props.offersExams && (
+                <Notice
+                    icon="calendar-clock-outline"
+                    title="Add your exam dates"
+                    detail="See the days left beside your hours."
+                    onPress={props.onOpenExams}
+                    onDismiss={props.onDismissExamOffer}
+                />
+            )}
+            <View style={layout.middle}>
+                <DayRing
+                    size={height < 760 ? 160 : 220}
+                    minutes={props.todayMinutes}
+                    totals={props.todayTotals}
+                />
+            </View>
+            <SubjectChips
+                centred
+                subjects={props.subjects}
+                chosenId={props.chosenId}
+                onChoose={props.onChoose}
+            />
+        </Page>
+    );
+}

@@ -1,0 +1,154 @@
+import type { Tier } from '@study-timer-friends/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { BoardLine, Load, SafetyActions, SubjectTag } from '@/viewModels';
+
+import { Blank } from '../Blank';
+import { Button } from '../Button';
+import { Group } from '../Group';
+import { layout } from '../layout';
+import { Board, BoardRow } from '../league/Board';
+import { PointsExplained } from '../league/PointsExplained';
+import { StandingCard, type StandingData } from '../league/StandingCard';
+import { TierBadge } from '../league/TierBadge';
+import { Loaded } from '../Loaded';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { PersonMenu } from '../people/PersonMenu';
+import { Row } from '../Row';
+import { Segments } from '../Segments';
+import { SubjectChips } from '../SubjectChips';
+import { IconTap } from '../Tap';
+import { Text } from '../Text';
+
+const TABS = [
+    { value: 'division', title: 'Division' },
+    { value: 'subjects', title: 'Subjects' },
+    { value: 'universities', title: 'Universities' },
+] as const;
+type Tab = (typeof TABS)[number]['value'];
+
+interface BoardData {
+    load: Load;
+    lines: BoardLine[];
+    /** Her own row, when it is not among the lines. */
+    ownLine: BoardLine | null;
+    /** Why there are no lines. */
+    empty: { title: string; description: string };
+    footnote: string | null;
+}
+
+interface Props {
+    standing: StandingData;
+    lastWeek: { tier: Tier; summary: string; unseen: boolean } | null;
+    hidden: boolean;
+    tab: Tab;
+    board: BoardData;
+    subjects: SubjectTag[];
+    subjectId: string;
+    safety: SafetyActions;
+    onTab(tab: Tab): void;
+    onSubject(subject: SubjectTag): void;
+    onLastWeekSeen(): void;
+    onOpenFocus(): void;
+    onOpenSettings(): void;
+}
+
+export function League({ lastWeek, tab, board, ...props }: Props) {
+    const [explaining, setExplaining] = useState(false);
+    const [menuFor, setMenuFor] = useState<BoardLine | null>(null);
+    const onMenu = tab === 'universities' ? undefined : setMenuFor;
+    const lastWeekRow = lastWeek && (
+        <Row
+            lead={
+                <TierBadge
+                    tier={lastWeek.tier}
+                    size={lastWeek.unseen ? 48 : 24}
+                />
+            }
+            title={`Last week: ${lastWeek.tier}`}
+            detail={lastWeek.summary}
+            tail={
+                lastWeek.unseen && (
+                    <IconTap
+                        icon="close"
+                        label="Dismiss last week"
+                        onPress={props.onLastWeekSeen}
+                    />
+                )
+            }
+        />
+    );
+    return (
+        <Page inTab>
+            {lastWeek?.unseen && <Group>{lastWeekRow}</Group>}
+            <StandingCard {...props.standing} />
+            <Segments
+                tabs
+                label="Board"
+                options={TABS}
+                value={tab}
+                onChange={props.onTab}
+            />
+            {props.hidden && (
+                <Notice
+                    icon="eye-off-outline"
+                    title="You’re hidden from boards"
+                    detail="You still earn your tier. Change this in Settings."
+                    onPress={props.onOpenSettings}
+                />
+            )}
+            {tab === 'subjects' && (
+                <SubjectChips
+                    subjects={props.subjects}
+                    chosenId={props.subjectId}
+                    onChoose={props.onSubject}
+                />
+            )}
+            <Loaded load={board.load}>
+                {board.lines.length === 0 ? (
+                    <Blank icon="podium" {...board.empty}>
+                        {tab === 'division' && (
+                            <Button
+                                kind="secondary"
+                                title="Go to Focus"
+                                onPress={props.onOpenFocus}
+                            />
+                        )}
+                    </Blank>
+                ) : (
+                    <View style={layout.stack}>
+                        <Board lines={board.lines} onMenu={onMenu} />
+                        {board.ownLine && (
+                            <BoardRow line={board.ownLine} onMenu={onMenu} />
+                        )}
+                        {board.footnote && (
+                            <Text size="footnote" tone="quiet" centred>
+                                {board.footnote}
+                            </Text>
+                        )}
+                    </View>
+                )}
+            </Loaded>
+            <Group>
+                {!lastWeek?.unseen && lastWeekRow}
+                <Row
+                    icon="help-circle-outline"
+                    title="How points work"
+                    onPress={() => setExplaining(true)}
+                />
+            </Group>
+            {explaining && (
+                <PointsExplained onClose={() => setExplaining(false)} />
+            )}
+            {menuFor && (
+                <PersonMenu
+                    person={{ userId: menuFor.id, nickname: menuFor.name }}
+                    safety={props.safety}
+                    onClose={() => setMenuFor(null)}
+                />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,163 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { metrics } from '@/theme';
+import type { Load, SubjectTag } from '@/viewModels';
+import { counted } from '@/wording';
+
+import { Blank } from '../Blank';
+import { Button } from '../Button';
+import { GroupHeading } from '../Group';
+import { layout } from '../layout';
+import { Spinner, Staleness } from '../Loaded';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { type TaskLine, TaskRow } from '../plan/TaskRow';
+import { TaskSheet } from '../plan/TaskSheet';
+import { SubjectSheet } from '../SubjectSheet';
+
+// Leaves a plain swipe to the list, so that it still scrolls.
+const DRAG_AFTER_POINTS = 8;
+
+interface Props {
+    dateText: string;
+    tasks: TaskLine[];
+    earlierTitles: string[];
+    subjects: SubjectTag[];
+    load: Load;
+    onSave(
+        task: TaskLine | null,
+        title: string,
+        subjectId: string | null
+    ): void;
+    onDelete(task: TaskLine): void;
+    onTick(task: TaskLine): void;
+    onReorder(tasks: TaskLine[]): void;
+    onBringForward(): void;
+    onStart(task: TaskLine, subject: SubjectTag): void;
+}
+
+export function Plan({
+    tasks,
+    earlierTitles,
+    subjects,
+    load,
+    ...props
+}: Props) {
+    const [editing, setEditing] = useState<{ task: TaskLine | null } | null>(
+        null
+    );
+    const [needsSubject, setNeedsSubject] = useState<TaskLine | null>(null);
+
+    function nudge(task: TaskLine, by: number) {
+        const moved = tasks.filter((other) => other !== task);
+        moved.splice(Math.max(0, tasks.indexOf(task) + by), 0, task);
+        props.onReorder(moved);
+    }
+
+    const done = tasks.filter((task) => task.done).length;
+    const header = (
+        <View style={styles.header}>
+            <Staleness load={load} />
+            {earlierTitles.length > 0 && (
+                <Notice
+                    icon="history"
+                    title={`${counted(earlierTitles.length, 'unfinished task')} from earlier`}
+                    detail={earlierTitles.slice(0, 3).join(', ')}
+                >
+                    <Button
+                        kind="secondary"
+                        title="Bring to today"
+                        onPress={props.onBringForward}
+                    />
+                </Notice>
+            )}
+            <GroupHeading
+                title={props.dateText}
+                aside={
+                    tasks.length > 0
+                        ? `${done} of ${tasks.length} done`
+                        : undefined
+                }
+            />
+        </View>
+    );
+    const empty =
+        load.hasData || load.failure ? (
+            <Blank
+                icon="checkbox-marked-circle-outline"
+                title="Nothing planned yet"
+                description="Add a task, then start its timer with one tap."
+            />
+        ) : (
+            <Spinner />
+        );
+    return (
+        <Page
+            inTab
+            unscrolled
+            footer={
+                <Button
+                    title="Add task"
+                    icon="plus"
+                    onPress={() => setEditing({ task: null })}
+                />
+            }
+        >
+            <DraggableFlatList
+                data={tasks}
+                keyExtractor={({ id }) => id}
+                activationDistance={DRAG_AFTER_POINTS}
+                containerStyle={layout.fill}
+                style={layout.fill}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={header}
+                ListEmptyComponent={empty}
+                onDragEnd={({ data, from, to }) =>
+                    from !== to && props.onReorder(data)
+                }
+                renderItem={({ item: task, drag, isActive }) => (
+                    <TaskRow
+                        task={task}
+                        lifted={isActive}
+                        onDrag={drag}
+                        onNudge={(by) => nudge(task, by)}
+                        onTick={() => props.onTick(task)}
+                        onEdit={() => setEditing({ task })}
+                        onPlay={() =>
+                            task.subject
+                                ? props.onStart(task, task.subject)
+                                : setNeedsSubject(task)
+                        }
+                    />
+                )}
+            />
+            {editing && (
+                <TaskSheet
+                    task={editing.task}
+                    subjects={subjects}
+                    onSave={(title, subjectId) =>
+                        props.onSave(editing.task, title, subjectId)
+                    }
+                    onDelete={props.onDelete}
+                    onClose={() => setEditing(null)}
+                />
+            )}
+            {needsSubject && (
+                <SubjectSheet
+                    title="Which subject is it for?"
+                    subjects={subjects}
+                    chosenId={null}
+                    onChoose={(subject) => props.onStart(needsSubject, subject)}
+                    onClose={() => setNeedsSubject(null)}
+                />
+            )}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { flexGrow: 1, padding: metrics.gutter },
+    header: { gap: 20, paddingBottom: 8 },
+});

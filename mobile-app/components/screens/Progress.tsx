@@ -1,0 +1,107 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { Load, SessionLink, StudyDay } from '@/viewModels';
+
+import { Blank } from '../Blank';
+import { Button } from '../Button';
+import { Group } from '../Group';
+import { layout } from '../layout';
+import { Loaded, Staleness } from '../Loaded';
+import { MonthCalendar, type MonthData } from '../progress/MonthCalendar';
+import { SubjectTotals, type TotalsData } from '../progress/SubjectTotals';
+import { Row } from '../Row';
+import { DayCard } from '../sessions/DayCard';
+import { Text } from '../Text';
+
+interface Props {
+    calendar: MonthData;
+    monthLoad: Load;
+    totals: TotalsData;
+    history: {
+        days: StudyDay[];
+        load: Load;
+        hasMore: boolean;
+        loadMore(): void;
+    };
+    onOpenDay(date: string): void;
+    onOpenSession(session: SessionLink): void;
+    onAddPastStudy(): void;
+    onOpenFocus(): void;
+}
+
+export function Progress({ history, ...props }: Props) {
+    const hasSessions = history.days.length > 0;
+    const header = (
+        <View style={styles.header}>
+            <Staleness load={props.monthLoad} />
+            <MonthCalendar {...props.calendar} onOpenDay={props.onOpenDay} />
+            <Group>
+                <Row
+                    icon="clock-plus-outline"
+                    title="Add past study"
+                    onPress={props.onAddPastStudy}
+                />
+            </Group>
+            {hasSessions && (
+                <>
+                    <SubjectTotals {...props.totals} />
+                    <Text
+                        role="heading"
+                        aria-level={2}
+                        size="heading"
+                        style={styles.history}
+                    >
+                        History
+                    </Text>
+                </>
+            )}
+        </View>
+    );
+    return (
+        <FlatList
+            data={history.days}
+            keyExtractor={({ date }) => date}
+            initialNumToRender={2}
+            windowSize={5}
+            contentContainerStyle={layout.pageContent}
+            ListHeaderComponent={header}
+            renderItem={({ item }) => (
+                <DayCard day={item} onOpen={props.onOpenSession} />
+            )}
+            onEndReached={() => !history.load.failure && history.loadMore()}
+            ListEmptyComponent={
+                <Loaded load={history.load}>
+                    <Blank
+                        icon="timer-outline"
+                        title="Start your first session"
+                        description="Every day you study gets a dot."
+                    >
+                        <Button
+                            title="Go to Focus"
+                            onPress={props.onOpenFocus}
+                        />
+                    </Blank>
+                </Loaded>
+            }
+            ListFooterComponent={
+                history.hasMore ? (
+                    <Button
+                        kind="plain"
+                        title={
+                            history.load.failure
+                                ? 'Couldn’t load earlier days. Retry'
+                                : 'Show earlier days'
+                        }
+                        busy={history.load.busy}
+                        onPress={history.loadMore}
+                    />
+                ) : null
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: 20 },
+    history: { paddingHorizontal: 8, marginBottom: -8 },
+});

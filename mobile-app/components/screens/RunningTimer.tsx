@@ -1,0 +1,144 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useScreenAwake } from '@/device/useScreenAwake';
+import { useSettled } from '@/hooks/useSettled';
+import { metrics } from '@/theme';
+import type { SubjectTag } from '@/viewModels';
+
+import { usePalette } from '../Appearance';
+import { Button } from '../Button';
+import { Digits } from '../focus/Digits';
+import { TimerNotices, type TimerNoticesData } from '../focus/TimerNotices';
+import { Icon } from '../Icon';
+import { layout } from '../layout';
+import { SubjectDot } from '../Marks';
+import { Page } from '../Page';
+import { IconTap } from '../Tap';
+import { Text } from '../Text';
+
+interface Props {
+    subject: SubjectTag;
+    taskTitle: string | null;
+    paused: boolean;
+    canPause: boolean;
+    canDiscard: boolean;
+    /** What the time so far is worth. */
+    worth: string;
+    notices: TimerNoticesData;
+    readMs(): number;
+    onPause(): void;
+    onResume(): void;
+    onFinish(): void;
+    onDiscard(): void;
+    onMinimise(): void;
+}
+
+export function RunningTimer({ subject, paused, ...props }: Props) {
+    useScreenAwake();
+    const palette = usePalette();
+    const { top } = useSafeAreaInsets();
+    const guarded = !useSettled(paused);
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(
+            paused ? 'Timer paused' : `Timing ${subject.name}`
+        );
+    }, [paused, subject.name]);
+
+    const controls = (
+        <View style={[layout.column, layout.line]}>
+            <Button
+                kind={paused ? 'primary' : 'secondary'}
+                title={paused ? 'Resume' : 'Pause'}
+                icon={paused ? 'play' : 'pause'}
+                disabled={!paused && !props.canPause}
+                guarded={guarded}
+                onPress={paused ? props.onResume : props.onPause}
+                style={styles.control}
+            />
+            <Button
+                kind="secondary"
+                title="Finish"
+                icon="check"
+                guarded={guarded}
+                onPress={props.onFinish}
+                style={styles.control}
+            />
+        </View>
+    );
+    const backgroundColor = paused ? palette.pausedPage : palette.page;
+    return (
+        <View style={[layout.fill, { backgroundColor, paddingTop: top }]}>
+            <View style={styles.bar}>
+                <IconTap
+                    icon="chevron-down"
+                    label="Hide timer"
+                    onPress={props.onMinimise}
+                />
+                {props.canDiscard && (
+                    <Button
+                        kind="destructive"
+                        title="Discard"
+                        onPress={props.onDiscard}
+                    />
+                )}
+            </View>
+            <Page footer={controls}>
+                <View style={[layout.middle, styles.face]}>
+                    <View style={layout.line}>
+                        <SubjectDot colour={subject.colour} size={14} />
+                        <Text
+                            role="heading"
+                            aria-level={1}
+                            size="figure"
+                            centred
+                            style={layout.shrink}
+                        >
+                            {subject.name}
+                        </Text>
+                    </View>
+                    {props.taskTitle && (
+                        <Text size="secondary" tone="quiet" centred>
+                            {props.taskTitle}
+                        </Text>
+                    )}
+                    <Digits
+                        readMs={props.readMs}
+                        tone={paused ? 'caution' : 'text'}
+                    />
+                    <View style={[layout.line, styles.state]}>
+                        {paused && (
+                            <Icon
+                                name="pause-circle"
+                                tone="caution"
+                                size={28}
+                            />
+                        )}
+                        <Text
+                            size={paused ? 'heading' : 'secondary'}
+                            tone={paused ? 'caution' : 'quiet'}
+                            centred
+                        >
+                            {paused ? 'Paused' : props.worth}
+                        </Text>
+                    </View>
+                </View>
+                <TimerNotices {...props.notices} />
+            </Page>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        minHeight: 56,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingLeft: metrics.gutter / 2,
+    },
+    face: { gap: 4 },
+    state: { minHeight: 32 },
+    control: { flex: 1, minHeight: 60 },
+});

@@ -1,0 +1,223 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ShieldPicker } from '@/device/ShieldPicker';
+
+import { DestructiveRow } from '../DestructiveRow';
+import { Group, GroupHeading } from '../Group';
+import { layout } from '../layout';
+import { Page } from '../Page';
+import { Row } from '../Row';
+import { Segments } from '../Segments';
+import { SwitchRow } from '../SwitchRow';
+import { TextSheet } from '../TextSheet';
+
+const THEMES = [
+    { value: 'system', title: 'System' },
+    { value: 'light', title: 'Light' },
+    { value: 'dark', title: 'Dark' },
+] as const;
+type ThemeChoice = (typeof THEMES)[number]['value'];
+
+const SHARING = [
+    [
+        'sharePresence',
+        'Share when I’m studying',
+        'Squads see your live dot and running time.',
+    ],
+    ['shareTotals', 'Share weekly totals', 'Squads see your hours this week.'],
+    [
+        'shareLeaderboards',
+        'Show me on leaderboards',
+        'Off, you still earn your own tier.',
+    ],
+] as const;
+type SharingKey = (typeof SHARING)[number][0];
+
+interface Props {
+    email: string;
+    nickname: string;
+    studiesText: string;
+    subjectsTitle: string;
+    subjectCount: number;
+    hasExams: boolean;
+    sharing: Record<SharingKey, boolean>;
+    theme: ThemeChoice;
+    notifications: {
+        on: boolean;
+        footnote: string;
+        onChange(on: boolean): void;
+        onAllow: (() => void) | null;
+    };
+    blocking: {
+        unavailableReason: string | null;
+        on: boolean;
+        footnote: string;
+        picking: boolean;
+        onChange(on: boolean): void;
+        onPick(): void;
+        onPicked(): void;
+    };
+    signOutWarning: string;
+    onNickname(nickname: string): Promise<void>;
+    onSharing(key: SharingKey, on: boolean): void;
+    onTheme(theme: ThemeChoice): void;
+    onSignOut(): Promise<void>;
+    onDeleteAccount(): Promise<void>;
+    onEditStudies(): void;
+    onEditSubjects(): void;
+    onOpen(screen: 'Exams' | 'Blocked' | 'Sync' | 'Credits'): void;
+}
+
+function AppBlocking({ blocking }: Pick<Props, 'blocking'>) {
+    if (blocking.unavailableReason) {
+        return (
+            <Group title="App blocking">
+                <Row
+                    icon="cellphone-lock"
+                    title="Not available here"
+                    detail={blocking.unavailableReason}
+                />
+            </Group>
+        );
+    }
+    return (
+        <View>
+            <Group title="App blocking" footnote={blocking.footnote}>
+                <SwitchRow
+                    icon="cellphone-lock"
+                    title="Block apps while timing"
+                    on={blocking.on}
+                    onChange={blocking.onChange}
+                />
+                <Row
+                    icon="apps"
+                    title="Choose apps"
+                    onPress={blocking.onPick}
+                />
+            </Group>
+            {blocking.picking && <ShieldPicker onClose={blocking.onPicked} />}
+        </View>
+    );
+}
+
+export function Settings({ notifications, onOpen, ...props }: Props) {
+    const [renaming, setRenaming] = useState(false);
+    return (
+        <Page>
+            <Group footnote={`Signed in as ${props.email}`}>
+                <Row
+                    icon="account-outline"
+                    title="Nickname"
+                    value={props.nickname}
+                    onPress={() => setRenaming(true)}
+                />
+                <Row
+                    icon="school-outline"
+                    title="Studies"
+                    detail={props.studiesText}
+                    onPress={props.onEditStudies}
+                />
+                <Row
+                    icon="book-outline"
+                    title={props.subjectsTitle}
+                    value={String(props.subjectCount)}
+                    onPress={props.onEditSubjects}
+                />
+                {props.hasExams && (
+                    <Row
+                        icon="calendar-clock-outline"
+                        title="Exam dates"
+                        onPress={() => onOpen('Exams')}
+                    />
+                )}
+            </Group>
+            <Group
+                title="Sharing"
+                footnote="Your e-mail, school, plans, notes and single sessions are always private."
+            >
+                {SHARING.map(([key, title, detail]) => (
+                    <SwitchRow
+                        key={key}
+                        title={title}
+                        detail={detail}
+                        on={props.sharing[key]}
+                        onChange={(on) => props.onSharing(key, on)}
+                    />
+                ))}
+                <Row title="Blocked people" onPress={() => onOpen('Blocked')} />
+            </Group>
+            <AppBlocking blocking={props.blocking} />
+            <View style={layout.stack}>
+                <GroupHeading title="Theme" />
+                <Segments
+                    label="Theme"
+                    options={THEMES}
+                    value={props.theme}
+                    onChange={props.onTheme}
+                />
+            </View>
+            <Group title="Notifications" footnote={notifications.footnote}>
+                <SwitchRow
+                    icon="bell-outline"
+                    title="Cheers and new weeks"
+                    on={notifications.on}
+                    onChange={notifications.onChange}
+                />
+                {notifications.onAllow && (
+                    <Row
+                        icon="cog-outline"
+                        title="Allow notifications"
+                        onPress={notifications.onAllow}
+                    />
+                )}
+            </Group>
+            <Group>
+                <Row
+                    icon="cloud-sync-outline"
+                    title="Sync"
+                    onPress={() => onOpen('Sync')}
+                />
+                <Row
+                    icon="information-outline"
+                    title="Data credits"
+                    onPress={() => onOpen('Credits')}
+                />
+            </Group>
+            <Group>
+                <DestructiveRow
+                    icon="logout"
+                    title="Sign out"
+                    confirmation={{
+                        title: 'Sign out?',
+                        description: props.signOutWarning,
+                        actionTitle: 'Sign out',
+                        action: props.onSignOut,
+                    }}
+                />
+                <DestructiveRow
+                    icon="trash-can-outline"
+                    title="Delete account"
+                    confirmation={{
+                        title: 'Delete your account?',
+                        description:
+                            'Your sessions, points, plans and places in squads are erased at once. This can’t be undone.',
+                        actionTitle: 'Delete for good',
+                        action: props.onDeleteAccount,
+                    }}
+                />
+            </Group>
+            {renaming && (
+                <TextSheet
+                    title="Change nickname"
+                    kind="nickname"
+                    label="Nickname"
+                    initial={props.nickname}
+                    actionTitle="Save"
+                    onSubmit={props.onNickname}
+                    onClose={() => setRenaming(false)}
+                />
+            )}
+        </Page>
+    );
+}

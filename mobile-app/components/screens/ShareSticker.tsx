@@ -1,0 +1,74 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSubmit } from '@/hooks/useSubmit';
+import { metrics, stickerColours } from '@/theme';
+import type { Load } from '@/viewModels';
+
+import { Button } from '../Button';
+import { Problem } from '../Field';
+import { layout } from '../layout';
+import { Loaded } from '../Loaded';
+import { Page } from '../Page';
+import { Sticker, type StickerFacts } from '../sessions/Sticker';
+import { Text } from '../Text';
+
+interface Props {
+    facts: StickerFacts | null;
+    load: Load;
+    hint: string;
+    /** The first is the main one. */
+    actions: { title: string; run(view: View): Promise<void> }[];
+}
+
+export function ShareSticker({ facts, load, hint, actions }: Props) {
+    const sticker = useRef<View>(null);
+    const { submit, busy, error } = useSubmit(
+        (action: Props['actions'][number]) =>
+            sticker.current && action.run(sticker.current)
+    );
+    if (!facts) {
+        return (
+            <Page>
+                <Loaded load={load} />
+            </Page>
+        );
+    }
+    const buttons = actions.map((action, index) => (
+        <Button
+            key={action.title}
+            kind={index === 0 ? 'primary' : 'secondary'}
+            title={action.title}
+            busy={busy && index === 0}
+            onPress={() => submit(action)}
+        />
+    ));
+    return (
+        <Page footer={buttons}>
+            <View style={[layout.middle, styles.preview]}>
+                <View style={styles.lightHalf} />
+                <Sticker {...facts} ref={sticker} />
+            </View>
+            <Text size="secondary" tone="quiet" centred>
+                {hint}
+            </Text>
+            <Problem message={error} />
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    preview: {
+        borderRadius: metrics.sheetRadius,
+        overflow: 'hidden',
+        backgroundColor: stickerColours.darkPhoto,
+    },
+    lightHalf: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        right: 0,
+        left: '50%',
+        backgroundColor: stickerColours.lightPhoto,
+    },
+});

@@ -1,0 +1,65 @@
+import { LIMITS } from '@study-timer-friends/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useSubmit } from '@/hooks/useSubmit';
+
+import { Button } from '../Button';
+import { CodeCells } from '../CodeCells';
+import { Problem } from '../Field';
+import { layout } from '../layout';
+import { Page } from '../Page';
+import { Text } from '../Text';
+
+interface Props {
+    instruction: string;
+    onVerify(code: string): Promise<void>;
+    onResend(): Promise<void>;
+}
+
+function digitsOf(typed: string): string {
+    return typed.normalize('NFKC').replace(/\D/g, '');
+}
+
+export function SignInCode({ instruction, onVerify, onResend }: Props) {
+    const [code, setCode] = useState('');
+    const verify = useSubmit((complete: string) =>
+        onVerify(complete).catch((error) => {
+            setCode('');
+            throw error;
+        })
+    );
+    const resend = useSubmit(() => {
+        verify.setError(null);
+        setCode('');
+        return onResend();
+    });
+    return (
+        <Page>
+            <Text tone="quiet" centred>
+                {instruction}
+            </Text>
+            <CodeCells
+                label="Sign-in code"
+                length={LIMITS.signInCodeLength}
+                keyboardType="number-pad"
+                autoComplete="one-time-code"
+                textContentType="oneTimeCode"
+                value={code}
+                invalid={verify.error !== null}
+                tidy={digitsOf}
+                onChange={setCode}
+                onComplete={verify.submit}
+            />
+            <View style={layout.centredStack}>
+                <Problem message={verify.error ?? resend.error} />
+                <Button
+                    kind="plain"
+                    title={verify.busy ? 'Checking' : 'Send a new code'}
+                    busy={verify.busy || resend.busy}
+                    onPress={resend.submit}
+                />
+            </View>
+        </Page>
+    );
+}

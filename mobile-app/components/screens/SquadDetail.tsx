@@ -1,0 +1,198 @@
+import { displayInviteCode } from '@study-timer-friends/rules';
+import { useState } from 'react';
+
+import type { Load, Person, SafetyActions } from '@/viewModels';
+
+import { Blank } from '../Blank';
+import { Button } from '../Button';
+import { DestructiveRow } from '../DestructiveRow';
+import { Group } from '../Group';
+import { Loaded } from '../Loaded';
+import { Notice } from '../Notice';
+import { Page } from '../Page';
+import { type MemberLine, MemberRow } from '../people/MemberRow';
+import { type PersonAction, PersonMenu } from '../people/PersonMenu';
+import { Row } from '../Row';
+import { TextSheet } from '../TextSheet';
+
+interface SquadData {
+    name: string;
+    inviteCode: string;
+    admin: boolean;
+    pending: boolean;
+    members: MemberLine[];
+}
+
+interface Actions {
+    live: boolean;
+    safety: SafetyActions;
+    onCheer(person: Person): void;
+    onStay(): void;
+    onCopyCode(): void;
+    onRename(name: string): Promise<unknown>;
+    onAddMember(nickname: string): Promise<unknown>;
+    onMakeAdmin(person: Person): Promise<unknown>;
+    onRemove(person: Person): Promise<unknown>;
+    onLeave(): Promise<unknown>;
+}
+
+function adminActions(member: MemberLine, actions: Actions): PersonAction[] {
+    const promote: PersonAction = {
+        icon: 'shield-account-outline',
+        harmless: true,
+        menuTitle: 'Make admin',
+        title: `Make ${member.nickname} an admin?`,
+        description: 'Admins can rename the squad, and add or remove anyone.',
+        actionTitle: 'Make admin',
+        action: () => actions.onMakeAdmin(member),
+    };
+    const remove: PersonAction = {
+        icon: 'account-remove-outline',
+        menuTitle: 'Remove',
+        title: `Remove ${member.nickname}?`,
+        description: 'They lose access at once, and the invite code changes.',
+        actionTitle: 'Remove',
+        action: () => actions.onRemove(member),
+    };
+    return member.admin ? [remove] : [promote, remove];
+}
+
+function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
+    const [sheet, setSheet] = useState<MemberLine | 'add' | 'rename' | null>(
+        null
+    );
+    const close = () => setSheet(null);
+    return (
+        <>
+            {squad.pending && (
+                <Notice
+                    icon="account-plus-outline"
+                    title="An admin added you"
+                    detail="This squad can’t see your timer or totals unless you stay."
+                >
+                    <Button title="Stay" onPress={actions.onStay} />
+                </Notice>
+            )}
+            <Group
+                title="Members"
+                footnote={
+                    actions.live
+                        ? undefined
+                        : 'Reconnecting. Who’s studying shows once you’re online.'
+                }
+            >
+                {squad.members.map((member) => (
+                    <MemberRow
+                        key={member.userId}
+                        member={member}
+                        onCheer={() => actions.onCheer(member)}
+                        onMenu={() => setSheet(member)}
+                    />
+                ))}
+            </Group>
+            <Group footnote="Anyone with the code can join.">
+                <Row
+                    icon="key-outline"
+                    title="Invite code"
+                    value={displayInviteCode(squad.inviteCode)}
+                    endIcon="content-copy"
+                    onPress={actions.onCopyCode}
+                />
+                {squad.admin && (
+                    <Row
+                        icon="account-plus-outline"
+                        title="Add member"
+                        onPress={() => setSheet('add')}
+                    />
+                )}
+                {squad.admin && (
+                    <Row
+                        icon="pencil-outline"
+                        title="Rename"
+                        onPress={() => setSheet('rename')}
+                    />
+                )}
+            </Group>
+            <Group>
+                <DestructiveRow
+                    icon="exit-to-app"
+                    title="Leave squad"
+                    confirmation={{
+                        title: `Leave ${squad.name}?`,
+                        description:
+                            'You can come back only with its invite code.',
+                        actionTitle: 'Leave',
+                        action: actions.onLeave,
+                    }}
+                />
+            </Group>
+            {sheet === 'add' && (
+                <TextSheet
+                    title="Add member"
+                    description="They share nothing with the squad until they choose to stay."
+                    kind="nickname"
+                    label="Their nickname"
+                    actionTitle="Add"
+                    onSubmit={actions.onAddMember}
+                    onClose={close}
+                    extraAction={
+                        <Button
+                            kind="secondary"
+                            title="Copy the invite code instead"
+                            onPress={() => {
+                                close();
+                                actions.onCopyCode();
+                            }}
+                        />
+                    }
+                />
+            )}
+            {sheet === 'rename' && (
+                <TextSheet
+                    title="Rename squad"
+                    kind="squadName"
+                    label="Squad name"
+                    initial={squad.name}
+                    actionTitle="Save"
+                    onSubmit={actions.onRename}
+                    onClose={close}
+                />
+            )}
+            {sheet !== null && typeof sheet === 'object' && (
+                <PersonMenu
+                    person={sheet}
+                    safety={actions.safety}
+                    extraActions={
+                        squad.admin ? adminActions(sheet, actions) : []
+                    }
+                    onClose={close}
+                />
+            )}
+        </>
+    );
+}
+
+interface Props extends Actions {
+    squad: SquadData | null;
+    load: Load;
+    onBack(): void;
+}
+
+export function SquadDetail({ squad, load, onBack, ...actions }: Props) {
+    return (
+        <Page>
+            <Loaded load={load}>
+                {squad ? (
+                    <Members squad={squad} {...actions} />
+                ) : (
+                    <Blank
+                        icon="account-off-outline"
+                        title="You’re no longer in this squad"
+                    >
+                        <Button title="Back to squads" onPress={onBack} />
+                    </Blank>
+                )}
+            </Loaded>
+        </Page>
+    );
+}

@@ -1,0 +1,18 @@
+import type { Load } from '@/viewModels';
+
+import { Button } from '../Button';
+import { Loaded } from '../Loaded';
+import { Page } from '../Page';
+
+/** Before the app can open: a spinner, or the cause and Retry. */
+export function Stalled(props: { load: Load; onSignOut?(): void }) {
+    const { load, onSignOut } = props;
+    return (
+        <Page>
+            <Loaded load={load} />
+            {load.failure && onSignOut && (
+                <Button kind="plain" title="Sign out" onPress={onSignOut} />
+            )}
+        </Page>
+    );
+}

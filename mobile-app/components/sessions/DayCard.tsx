@@ -1,0 +1,59 @@
+import { formatMinutes } from '@study-timer-friends/rules';
+import { View } from 'react-native';
+
+import type { SessionLine, SessionLink, StudyDay } from '@/viewModels';
+
+import { Group } from '../Group';
+import { layout } from '../layout';
+import { Badge, SubjectDot } from '../Marks';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+export function SessionBadges(
+    session: Pick<SessionLine, 'added' | 'waiting' | 'refused'>
+) {
+    return (
+        <>
+            {session.added && <Badge title="Added" tone="quiet" />}
+            {session.waiting && (
+                <Badge title="Waiting to sync" tone="caution" />
+            )}
+            {session.refused && <Badge title="Not saved" tone="negative" />}
+        </>
+    );
+}
+
+interface Props {
+    day: StudyDay;
+    onOpen(session: SessionLink): void;
+}
+
+export function DayCard({ day, onOpen }: Props) {
+    return (
+        <Group title={day.title} aside={formatMinutes(day.minutes)}>
+            {day.sessions.map((session) => (
+                <Row
+                    key={session.id}
+                    lead={<SubjectDot colour={session.subject.colour} />}
+                    title={session.subject.name}
+                    value={formatMinutes(session.durationMin)}
+                    onPress={() =>
+                        onOpen({ id: session.id, localDate: session.localDate })
+                    }
+                >
+                    <View style={layout.wrappingLine}>
+                        <Text size="footnote" tone="quiet">
+                            {session.times}
+                        </Text>
+                        <SessionBadges {...session} />
+                    </View>
+                    {session.note ? (
+                        <Text size="footnote" tone="quiet" numberOfLines={1}>
+                            {session.note}
+                        </Text>
+                    ) : null}
+                </Row>
+            ))}
+        </Group>
+    );
+}

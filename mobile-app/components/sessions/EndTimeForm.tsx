@@ -1,0 +1,47 @@
+import { formatMinutes } from '@study-timer-friends/rules';
+import { useState } from 'react';
+
+import type { EndTimeOutcome } from '@/viewModels';
+
+import { Button } from '../Button';
+import { Problem } from '../Field';
+import { Group } from '../Group';
+import { Row } from '../Row';
+import { WhenRow } from '../WhenRow';
+
+export interface EndTimeQuestion {
+    startedText: string;
+    proposedTime: string;
+    outcomeOf(time: string): EndTimeOutcome;
+    onSave(endedAt: number): void;
+}
+
+/** Asks when she really stopped, and shows what that gives before saving. */
+export function EndTimeForm(props: EndTimeQuestion) {
+    const [time, setTime] = useState(props.proposedTime);
+    const outcome = props.outcomeOf(time);
+    const valid = outcome.problem === null ? outcome : null;
+    return (
+        <>
+            <Group>
+                <Row title="Started" value={props.startedText} />
+                <WhenRow
+                    title="Stopped at"
+                    mode="time"
+                    value={time}
+                    onChange={setTime}
+                />
+                <Row
+                    title="Focus time"
+                    value={valid ? formatMinutes(valid.minutes) : '–'}
+                />
+            </Group>
+            <Problem message={outcome.problem} />
+            <Button
+                title="Save"
+                disabled={!valid}
+                onPress={() => valid && props.onSave(valid.endedAt)}
+            />
+        </>
+    );
+}

@@ -1,0 +1,28 @@
+import type { Tier } from '@study-timer-friends/rules';
+import { useEffect, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
+
+import { layout } from '../layout';
+import { TierBadge } from '../league/TierBadge';
+import { Text } from '../Text';
+
+export function TierUp({ tier }: { tier: Tier }) {
+    const [scale] = useState(() => new Animated.Value(0.4));
+    useEffect(() => {
+        Animated.spring(scale, {
+            toValue: 1,
+            bounciness: 14,
+            useNativeDriver: Platform.OS !== 'web',
+        }).start();
+    }, [scale]);
+    return (
+        <View aria-live="polite" style={layout.centredStack}>
+            <Animated.View style={{ transform: [{ scale }] }}>
+                <TierBadge tier={tier} size={104} />
+            </Animated.View>
+            <Text size="heading" centred>
+                You reached {tier}
+            </Text>
+        </View>
+    );
+}

@@ -1,0 +1,76 @@
+import type { PropsWithChildren } from 'react';
+
+import type { Load } from '@/viewModels';
+
+import { Field } from '../Field';
+import { Group } from '../Group';
+import { Loaded } from '../Loaded';
+import { Page } from '../Page';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+export interface Place {
+    key: string;
+    name: string;
+    detail: string;
+    chosen: boolean;
+    choose(): void;
+}
+
+export interface PlaceSearchData {
+    query: string;
+    onQuery(query: string): void;
+    places: Place[];
+    /** Null while there is nothing to look for. */
+    load: Load | null;
+}
+
+interface Props extends PlaceSearchData {
+    label: string;
+    placeholder: string;
+}
+
+export function PlaceSearch({
+    places,
+    load,
+    ...props
+}: PropsWithChildren<Props>) {
+    const rows = places.length > 0 && (
+        <Group>
+            {places.map((place) => (
+                <Row
+                    key={place.key}
+                    title={place.name}
+                    detail={place.detail}
+                    endIcon={place.chosen ? 'check' : undefined}
+                    onPress={place.choose}
+                />
+            ))}
+        </Group>
+    );
+    return (
+        <Page footer={props.children}>
+            <Field
+                autoFocus
+                label={props.label}
+                placeholder={props.placeholder}
+                autoCorrect={false}
+                returnKeyType="search"
+                maxLength={100}
+                value={props.query}
+                onChangeText={props.onQuery}
+            />
+            {load ? (
+                <Loaded load={load}>
+                    {rows || (
+                        <Text size="secondary" tone="quiet" centred>
+                            Nothing matches. Try fewer words.
+                        </Text>
+                    )}
+                </Loaded>
+            ) : (
+                rows
+            )}
+        </Page>
+    );
+}

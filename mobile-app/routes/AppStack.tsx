@@ -1,0 +1,106 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ExamsRoute } from './focus';
+import { HEADER } from './NavigationRoot';
+import type { AppParams } from './params';
+import { AddPastStudyRoute, DayDetailRoute } from './progress';
+import { SessionSummaryRoute, ShareStickerRoute } from './session';
+import {
+    BlockedRoute,
+    CreditsRoute,
+    SettingsRoute,
+    SyncRoute,
+} from './settings';
+import { SquadDetailRoute } from './squads';
+import {
+    AboutYouRoute,
+    FindSchoolRoute,
+    FindUniversityRoute,
+    NameUnitsRoute,
+    PickSubjectsRoute,
+} from './studies';
+import { Tabs } from './Tabs';
+
+const { Navigator, Group, Screen } = createNativeStackNavigator<AppParams>();
+
+export function AppStack({ onboarded }: { onboarded: boolean }) {
+    return (
+        <Navigator screenOptions={HEADER}>
+            {onboarded && (
+                <Group>
+                    <Screen
+                        name="Tabs"
+                        component={Tabs}
+                        options={{ headerShown: false }}
+                    />
+                    <Screen
+                        name="SessionSummary"
+                        component={SessionSummaryRoute}
+                        options={({ route }) =>
+                            route.params.justFinished
+                                ? { title: 'Session saved', animation: 'none' }
+                                : { title: 'Session' }
+                        }
+                    />
+                    <Screen
+                        name="ShareSticker"
+                        component={ShareStickerRoute}
+                        options={{ title: 'Sticker' }}
+                    />
+                    <Screen name="Exams" component={ExamsRoute} />
+                    <Screen
+                        name="DayDetail"
+                        component={DayDetailRoute}
+                        options={{ title: 'Day' }}
+                    />
+                    <Screen
+                        name="AddPastStudy"
+                        component={AddPastStudyRoute}
+                        options={{ title: 'Add past study' }}
+                    />
+                    <Screen name="SquadDetail" component={SquadDetailRoute} />
+                    <Screen name="Settings" component={SettingsRoute} />
+                    <Screen
+                        name="Blocked"
+                        component={BlockedRoute}
+                        options={{ title: 'Blocked people' }}
+                    />
+                    <Screen name="Sync" component={SyncRoute} />
+                    <Screen
+                        name="Credits"
+                        component={CreditsRoute}
+                        options={{ title: 'Data credits' }}
+                    />
+                </Group>
+            )}
+            {/* A new key drops these screens when onboarding ends. */}
+            <Group navigationKey={onboarded ? 'settings' : 'onboarding'}>
+                <Screen
+                    name="AboutYou"
+                    component={AboutYouRoute}
+                    options={{ title: 'About you' }}
+                />
+                <Screen
+                    name="FindSchool"
+                    component={FindSchoolRoute}
+                    options={{ title: 'Your school' }}
+                />
+                <Screen
+                    name="PickSubjects"
+                    component={PickSubjectsRoute}
+                    options={{ title: 'Your subjects' }}
+                />
+                <Screen
+                    name="FindUniversity"
+                    component={FindUniversityRoute}
+                    options={{ title: 'Your university' }}
+                />
+                <Screen
+                    name="NameUnits"
+                    component={NameUnitsRoute}
+                    options={{ title: 'What you study' }}
+                />
+            </Group>
+        </Navigator>
+    );
+}

@@ -1,0 +1,58 @@
+import {
+    DarkTheme,
+    DefaultTheme,
+    NavigationContainer,
+} from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { type ComponentProps, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useIsDark, usePalette } from '@/components/Appearance';
+import { layout } from '@/components/layout';
+import { typeScale } from '@/theme';
+
+import type { AppParams } from './params';
+
+const { fontSize, fontWeight } = typeScale.strong;
+
+export const HEADER = {
+    headerTitleAlign: 'center',
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+    headerTitleStyle: { fontSize, fontWeight },
+} satisfies NativeStackNavigationOptions;
+
+// The browser tab's title belongs to the running timer.
+const NO_TITLES = { enabled: false };
+
+export function NavigationRoot(
+    props: ComponentProps<typeof NavigationContainer<AppParams>>
+) {
+    const palette = usePalette();
+    const base = useIsDark() ? DarkTheme : DefaultTheme;
+    const theme = useMemo(
+        () => ({
+            ...base,
+            colors: {
+                ...base.colors,
+                primary: palette.link,
+                background: palette.page,
+                card: palette.page,
+                text: palette.text,
+                border: palette.divider,
+            },
+        }),
+        [base, palette]
+    );
+    return (
+        <View style={[layout.fill, { backgroundColor: palette.page }]}>
+            <View style={[layout.fill, layout.column]}>
+                <NavigationContainer
+                    {...props}
+                    theme={theme}
+                    documentTitle={NO_TITLES}
+                />
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { followOtherTabs, launch, signInStore } from '@/api/signIn';
+import { Appearance } from '@/components/Appearance';
+import { Stalled } from '@/components/screens/Stalled';
+
+import { SignedIn } from './SignedIn';
+import { SignInStack } from './SignInStack';
+
+export function Root() {
+    const state = useStore(signInStore);
+    useEffect(() => {
+        void launch();
+        return followOtherTabs();
+    }, []);
+
+    if (state.phase === 'launching') return null;
+    if (state.phase === 'signedIn') return <SignedIn account={state.account} />;
+    return (
+        <Appearance choice="system">
+            {state.phase === 'signedOut' ? (
+                <SignInStack client={state.client} notice={state.notice} />
+            ) : (
+                <Stalled
+                    load={{
+                        hasData: false,
+                        busy: false,
+                        failure: { offline: false, message: state.message },
+                        retry: () => void launch(),
+                    }}
+                />
+            )}
+        </Appearance>
+    );
+}

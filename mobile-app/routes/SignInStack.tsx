@@ -1,0 +1,51 @@
+import {
+    createNativeStackNavigator,
+    type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { Client } from '@/api/generated/client';
+import { useSignInCodeData, useWelcomeData } from '@/api/screenData/signIn';
+import { SignInCode } from '@/components/screens/SignInCode';
+import { Welcome } from '@/components/screens/Welcome';
+
+import { HEADER, NavigationRoot } from './NavigationRoot';
+import type { SignInParams } from './params';
+
+const Stack = createNativeStackNavigator<SignInParams>();
+
+interface Props {
+    client: Client;
+    notice: string | null;
+}
+
+type RouteProps<Name extends keyof SignInParams> = Props &
+    NativeStackScreenProps<SignInParams, Name>;
+
+function WelcomeRoute({ client, notice, navigation }: RouteProps<'Welcome'>) {
+    const data = useWelcomeData(client, (sent) =>
+        navigation.navigate('SignInCode', sent)
+    );
+    return <Welcome {...data} notice={notice} />;
+}
+
+function SignInCodeRoute({ client, route }: RouteProps<'SignInCode'>) {
+    return <SignInCode {...useSignInCodeData(client, route.params)} />;
+}
+
+export function SignInStack(props: Props) {
+    return (
+        <NavigationRoot>
+            <Stack.Navigator screenOptions={HEADER}>
+                <Stack.Screen name="Welcome" options={{ headerShown: false }}>
+                    {(route) => <WelcomeRoute {...props} {...route} />}
+                </Stack.Screen>
+                <Stack.Screen
+                    name="SignInCode"
+                    options={{ title: 'Your code' }}
+                >
+                    {(route) => <SignInCodeRoute {...props} {...route} />}
+                </Stack.Screen>
+            </Stack.Navigator>
+        </NavigationRoot>
+    );
+}

@@ -1,0 +1,65 @@
+import {
+    StackActions,
+    useNavigationContainerRef,
+} from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Account } from '@/api/account';
+import { AccountContext } from '@/api/AccountContext';
+import { useGateData } from '@/api/screenData/gate';
+import { Appearance } from '@/components/Appearance';
+import { Stalled } from '@/components/screens/Stalled';
+import { pushGateway } from '@/device/pushGateway';
+import type { SessionLink } from '@/viewModels';
+
+import { AppStack } from './AppStack';
+import { NavigationRoot } from './NavigationRoot';
+import type { AppParams } from './params';
+import { TimerCover } from './timer';
+
+function Gate() {
+    const { stage, theme, refreshStale, ...stalled } = useGateData();
+    const navigation = useNavigationContainerRef<AppParams>();
+    useEffect(() => {
+        if (stage !== 'ready') return;
+        return pushGateway.onMessage(({ kind }) => {
+            if (kind !== 'new-week' || !navigation.isReady()) return;
+            navigation.dispatch(
+                StackActions.popTo('Tabs', { screen: 'League' })
+            );
+        });
+    }, [stage, navigation]);
+
+    const showSummary = (session: SessionLink) =>
+        navigation.navigate('SessionSummary', {
+            ...session,
+            justFinished: true,
+        });
+    return (
+        <Appearance choice={theme}>
+            {stage === 'waiting' ? (
+                <Stalled {...stalled} />
+            ) : (
+                <TimerCover onSaved={showSummary}>
+                    <NavigationRoot
+                        ref={navigation}
+                        onStateChange={refreshStale}
+                    >
+                        <AppStack onboarded={stage === 'ready'} />
+                    </NavigationRoot>
+                </TimerCover>
+            )}
+        </Appearance>
+    );
+}
+
+export function SignedIn({ account }: { account: Account }) {
+    return (
+        <AccountContext value={account}>
+            <QueryClientProvider client={account.cache.queryClient}>
+                <Gate />
+            </QueryClientProvider>
+        </AccountContext>
+    );
+}

@@ -1,0 +1,79 @@
+import {
+    BottomTabBar,
+    createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type IconName, usePalette } from '@/components/Appearance';
+import { Icon } from '@/components/Icon';
+import { IconTap } from '@/components/Tap';
+
+import { FocusRoute } from './focus';
+import { LeagueRoute } from './league';
+import { HEADER } from './NavigationRoot';
+import type { AppRoute, TabParams } from './params';
+import { PlanRoute } from './plan';
+import { ProgressRoute } from './progress';
+import { SquadsRoute } from './squads';
+import { MinimisedTimer } from './timer';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 56;
+const ICONS: Record<keyof TabParams, [idle: IconName, chosen: IconName]> = {
+    Focus: ['timer-outline', 'timer'],
+    Plan: ['checkbox-marked-circle-outline', 'checkbox-marked-circle'],
+    Progress: ['calendar-month-outline', 'calendar-month'],
+    Squads: ['account-group-outline', 'account-group'],
+    League: ['trophy-outline', 'trophy'],
+};
+
+export function Tabs({ navigation }: AppRoute<'Tabs'>) {
+    const palette = usePalette();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Tab.Navigator
+            tabBar={(bar) => (
+                <>
+                    <MinimisedTimer />
+                    <BottomTabBar {...bar} />
+                </>
+            )}
+            screenOptions={({ route }) => ({
+                ...HEADER,
+                headerRight: () => (
+                    <IconTap
+                        icon="cog-outline"
+                        label="Settings"
+                        onPress={() => navigation.navigate('Settings')}
+                        style={styles.settings}
+                    />
+                ),
+                tabBarAccessibilityLabel: route.name,
+                tabBarActiveTintColor: palette.link,
+                tabBarInactiveTintColor: palette.quiet,
+                tabBarLabelPosition: 'below-icon',
+                tabBarLabelStyle: styles.label,
+                tabBarStyle: { height: BAR_HEIGHT + bottom },
+                tabBarIcon: ({ focused, color }) => (
+                    <Icon
+                        name={ICONS[route.name][focused ? 1 : 0]}
+                        colour={color}
+                    />
+                ),
+            })}
+        >
+            <Tab.Screen name="Focus" component={FocusRoute} />
+            <Tab.Screen name="Plan" component={PlanRoute} />
+            <Tab.Screen name="Progress" component={ProgressRoute} />
+            <Tab.Screen name="Squads" component={SquadsRoute} />
+            <Tab.Screen name="League" component={LeagueRoute} />
+        </Tab.Navigator>
+    );
+}
+
+const styles = StyleSheet.create({
+    settings: { marginRight: 6 },
+    label: { fontSize: 11, lineHeight: 14 },
+});

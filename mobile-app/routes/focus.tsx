@@ -1,0 +1,24 @@
+import { useExamsData } from '@/api/screenData/exams';
+import { useFocusData } from '@/api/screenData/focus';
+import { Exams } from '@/components/screens/Exams';
+import { Focus } from '@/components/screens/Focus';
+
+import type { TabRoute } from './params';
+
+export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
+    return (
+        <Focus
+            {...useFocusData()}
+            onOpenSession={(session) =>
+                navigation.navigate('SessionSummary', session)
+            }
+            onOpenExams={() => navigation.navigate('Exams')}
+            onOpenLeague={() => navigation.navigate('League')}
+            onOpenSync={() => navigation.navigate('Sync')}
+        />
+    );
+}
+
+export function ExamsRoute() {
+    return <Exams {...useExamsData()} />;
+}

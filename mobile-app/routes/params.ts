@@ -1,0 +1,52 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+    CompositeScreenProps,
+    NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { CodeDelivery } from '@/api/screenData/signIn';
+import type { SessionLink } from '@/viewModels';
+
+export type SignInParams = {
+    Welcome: undefined;
+    SignInCode: { email: string; delivery: CodeDelivery };
+};
+
+export type TabParams = {
+    Focus: undefined;
+    Plan: undefined;
+    Progress: undefined;
+    Squads: undefined;
+    League: undefined;
+};
+
+export type AppParams = {
+    Tabs: NavigatorScreenParams<TabParams> | undefined;
+    AboutYou: undefined;
+    FindSchool: undefined;
+    PickSubjects: undefined;
+    FindUniversity: undefined;
+    NameUnits: undefined;
+    /** `justFinished` when the timer led here, not her history. */
+    SessionSummary: SessionLink & { justFinished?: boolean };
+    ShareSticker: SessionLink;
+    Exams: undefined;
+    DayDetail: { date: string };
+    AddPastStudy: { date?: string };
+    SquadDetail: { id: string };
+    Settings: undefined;
+    Blocked: undefined;
+    Sync: undefined;
+    Credits: undefined;
+};
+
+export type AppRoute<Name extends keyof AppParams> = NativeStackScreenProps<
+    AppParams,
+    Name
+>;
+
+export type TabRoute<Name extends keyof TabParams> = CompositeScreenProps<
+    BottomTabScreenProps<TabParams, Name>,
+    NativeStackScreenProps<AppParams>
+>;

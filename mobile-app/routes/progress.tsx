@@ -1,0 +1,46 @@
+import { useAddPastStudyData } from '@/api/screenData/addPastStudy';
+import { useDayDetailData, useProgressData } from '@/api/screenData/progress';
+import { AddPastStudy } from '@/components/screens/AddPastStudy';
+import { DayDetail } from '@/components/screens/DayDetail';
+import { Progress } from '@/components/screens/Progress';
+
+import type { AppRoute, TabRoute } from './params';
+
+export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
+    return (
+        <Progress
+            {...useProgressData()}
+            onOpenDay={(date) => navigation.navigate('DayDetail', { date })}
+            onOpenSession={(session) =>
+                navigation.navigate('SessionSummary', session)
+            }
+            onAddPastStudy={() => navigation.navigate('AddPastStudy', {})}
+            onOpenFocus={() => navigation.navigate('Focus')}
+        />
+    );
+}
+
+export function DayDetailRoute({ navigation, route }: AppRoute<'DayDetail'>) {
+    return (
+        <DayDetail
+            {...useDayDetailData(route.params.date)}
+            onOpenSession={(session) =>
+                navigation.navigate('SessionSummary', session)
+            }
+            onAddPastStudy={() =>
+                navigation.navigate('AddPastStudy', route.params)
+            }
+        />
+    );
+}
+
+export function AddPastStudyRoute({
+    navigation,
+    route,
+}: AppRoute<'AddPastStudy'>) {
+    return (
+        <AddPastStudy
+            {...useAddPastStudyData(route.params.date, navigation.goBack)}
+        />
+    );
+}

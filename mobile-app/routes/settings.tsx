@@ -1,0 +1,28 @@
+import { useBlockedPeopleData } from '@/api/screenData/safety';
+import { useCreditsData, useSettingsData } from '@/api/screenData/settings';
+import { useSyncQueueData } from '@/api/screenData/syncState';
+import { BlockedPeople } from '@/components/screens/BlockedPeople';
+import { Credits } from '@/components/screens/Credits';
+import { Settings } from '@/components/screens/Settings';
+import { SyncQueue } from '@/components/screens/SyncQueue';
+
+import type { AppRoute } from './params';
+
+export function SettingsRoute({ navigation }: AppRoute<'Settings'>) {
+    const data = useSettingsData((step) => navigation.navigate(step));
+    return (
+        <Settings {...data} onOpen={(screen) => navigation.navigate(screen)} />
+    );
+}
+
+export function BlockedRoute() {
+    return <BlockedPeople {...useBlockedPeopleData()} />;
+}
+
+export function SyncRoute() {
+    return <SyncQueue {...useSyncQueueData()} />;
+}
+
+export function CreditsRoute() {
+    return <Credits {...useCreditsData()} />;
+}

@@ -1,0 +1,30 @@
+import { useLayoutEffect } from 'react';
+
+import { useSquadDetailData, useSquadsData } from '@/api/screenData/squads';
+import { SquadDetail } from '@/components/screens/SquadDetail';
+import { Squads } from '@/components/screens/Squads';
+
+import type { AppRoute, TabRoute } from './params';
+
+export function SquadsRoute({ navigation }: TabRoute<'Squads'>) {
+    return (
+        <Squads
+            {...useSquadsData((id) =>
+                navigation.navigate('SquadDetail', { id })
+            )}
+        />
+    );
+}
+
+export function SquadDetailRoute({
+    navigation,
+    route,
+}: AppRoute<'SquadDetail'>) {
+    const data = useSquadDetailData(route.params.id, navigation.goBack);
+    const title = data.squad?.name ?? 'Squad';
+    useLayoutEffect(
+        () => navigation.setOptions({ title }),
+        [navigation, title]
+    );
+    return <SquadDetail {...data} onBack={navigation.goBack} />;
+}
