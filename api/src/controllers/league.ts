@@ -55,6 +55,13 @@ const weekResult = z
     .meta({ id: 'WeekResult' });
 
 export const leagueRoutes: Routes = async (app, { context }) => {
+    // These long lists hold no times to encode, and zod compiles only parsing.
+    app.setSerializerCompiler<z.ZodType>(
+        ({ schema }) =>
+            (reply) =>
+                JSON.stringify(schema.parse(reply))
+    );
+
     app.get(
         '/league/division',
         { schema: { operationId: 'getDivision', response: { 200: division } } },

@@ -17,34 +17,33 @@ export interface Standing {
 const blockedBy = (viewerId: Placeholder) =>
     sql`array(select blocked_id from blocks where blocker_id = ${viewerId})`;
 
-/** Those in her division whom she may see, herself included. */
+/**
+ * Those in her division whom she may see, herself included, or no row if she
+ * has no seat. One JSON value is cheaper for the driver than 30 rows.
+ */
 export const readDivision = statement<
     UserWeek,
-    Standing & { segment: Segment }
+    { segment: Segment; standings: Standing[] }
 >(
     'read_division',
     ({ userId, weekKey }) => sql`
-        select rival.user_id as "userId", nickname, rival.minutes, own.segment
+        select segment, (
+            select json_agg(standing) from (
+                select user_id as "userId", nickname, minutes
+                from weekly_scores join users on users.id = user_id
+                where (week_key, weekly_scores.segment, division)
+                        = (own.week_key, own.segment, own.division)
+                    and (user_id = own.user_id or share_leaderboards
+                        and user_id <> all (${blockedBy(userId)}))
+                order by minutes desc, user_id) standing) as standings
         from weekly_scores own
-        join weekly_scores rival using (week_key, segment, division)
-        join users on users.id = rival.user_id
-        where own.user_id = ${userId} and own.week_key = ${weekKey}
-            and (rival.user_id = own.user_id or share_leaderboards
-                and rival.user_id <> all (${blockedBy(userId)}))
-        order by rival.minutes desc, rival.user_id`
-);
-
-export const findSubjectAndSeat = statement<
-    UserWeek & { subjectId: string },
-    { id: string; name: string; own: boolean; seat: Seat | null }
->(
-    'find_subject_and_seat',
-    ({ userId, weekKey, subjectId }) => sql`
-        select subject.*, ${seatJson(userId, weekKey)} as seat
-        from (${usableSubject(userId, subjectId)}) subject`
+        where user_id = ${userId} and week_key = ${weekKey}`
 );
 
 export interface BoardView {
+    /** Her name for the subject, if it is her own. */
+    ownName: string | null;
+    seat: Seat | null;
     /** The leaders whom she may see. */
     top: Standing[];
     ownMinutes: number | null;
@@ -52,14 +51,16 @@ export interface BoardView {
     blockedMinutes: number[];
 }
 
+/** No row unless the subject is one that she may use. */
 export const readSubjectBoard = statement<
-    UserWeek & { boardKey: string },
+    UserWeek & { subjectId: string; boardKey: string },
     BoardView
 >(
     'read_subject_board',
-    ({ userId, weekKey, boardKey }) => sql`
-        select (
-            select coalesce(json_agg(leader), '[]') from (
+    ({ userId, weekKey, subjectId, boardKey }) => sql`
+        select case when own then name end as "ownName",
+            ${seatJson(userId, weekKey)} as seat,
+            (select coalesce(json_agg(leader), '[]') from (
                 select user_id as "userId", minutes,
                     (select nickname from users where id = user_id)
                 from subject_minutes
@@ -73,7 +74,8 @@ export const readSubjectBoard = statement<
             array(select minutes from subject_minutes
                 where user_id = any (${blockedBy(userId)})
                     and week_key = ${weekKey} and board_key = ${boardKey}
-                    and visible) as "blockedMinutes"`
+                    and visible) as "blockedMinutes"
+        from (${usableSubject(userId, subjectId)}) subject`
 );
 
 export type Histogram = { minutes: number; people: number }[];

@@ -21,20 +21,27 @@ async function rankDivision(
     userId: string,
     weekKey: string
 ) {
-    const rows = await boardRows.readDivision(database, { userId, weekKey });
+    const [seat] = await boardRows.readDivision(database, { userId, weekKey });
     const items = withRanks(
-        rows.map((row) => ({ ...row, ...scoreOf(row.minutes) })),
+        (seat?.standings ?? []).map((row) =>
+            Object.assign(row, scoreOf(row.minutes))
+        ),
         ({ points }) => points
     );
-    return { items, own: items.find((row) => row.userId === userId) };
+    const own = items.find((row) => row.userId === userId);
+    return { segment: seat?.segment, items, own };
 }
 
 export async function readDivision(context: ServiceContext, viewer: Account) {
     const weekKey = weekKeyAt(context.clock(), viewer.timezone);
-    const { items, own } = await rankDivision(context, viewer.id, weekKey);
+    const { segment, items, own } = await rankDivision(
+        context,
+        viewer.id,
+        weekKey
+    );
     return {
         weekKey,
-        segment: own?.segment ?? requireProfile(viewer),
+        segment: segment ?? requireProfile(viewer),
         ...scoreOf(own?.minutes ?? 0),
         rank: own?.rank ?? null,
         hidden: !viewer.shareLeaderboards,

@@ -26,32 +26,50 @@ function headCounter(
     };
 }
 
+/**
+ * The key depends on her seat and on whose subject it is. Nearly always that
+ * is her present segment and a catalogue course, so that is tried first, and
+ * the same query says whether it was right.
+ */
+async function findBoard(
+    { database }: ServiceContext,
+    viewer: Account,
+    weekKey: string,
+    subjectId: string
+) {
+    const keyFor = (known?: boardRows.BoardView) =>
+        boardKeyFor(weekKey, known?.seat ?? seatFor(viewer), {
+            subjectId,
+            ownName: known?.ownName ?? null,
+        });
+    async function read(boardKey: string) {
+        const query = { userId: viewer.id, weekKey, subjectId, boardKey };
+        const [board] = await boardRows.readSubjectBoard(database, query);
+        if (!board) throw new Refusal('unknown_subject');
+        return { boardKey, board };
+    }
+    const guess = await read(keyFor());
+    const boardKey = keyFor(guess.board);
+    return boardKey === guess.boardKey ? guess : read(boardKey);
+}
+
 export async function readSubjectBoard(
-    { database, clock, histograms }: ServiceContext,
+    context: ServiceContext,
     viewer: Account,
     subjectId: string
 ) {
-    const weekKey = weekKeyAt(clock(), viewer.timezone);
-    const week = { userId: viewer.id, weekKey };
-    const [subject] = await boardRows.findSubjectAndSeat(database, {
-        ...week,
-        subjectId,
-    });
-    if (!subject) throw new Refusal('unknown_subject');
-
-    const boardKey = boardKeyFor(weekKey, subject.seat ?? seatFor(viewer), {
-        subjectId,
-        ownName: subject.own ? subject.name : null,
-    });
-    const [board] = await boardRows.readSubjectBoard(database, {
-        ...week,
-        boardKey,
-    });
-    const { top, ownMinutes, blockedMinutes } = board!;
+    const weekKey = weekKeyAt(context.clock(), viewer.timezone);
+    const { boardKey, board } = await findBoard(
+        context,
+        viewer,
+        weekKey,
+        subjectId
+    );
+    const { top, ownMinutes, blockedMinutes } = board;
     const goesOn = top.length === LIMITS.boardRows;
     const countAbove = headCounter(
-        board!,
-        goesOn ? await histograms(boardKey) : []
+        board,
+        goesOn ? await context.histograms(boardKey) : []
     );
 
     // Blocking someone does not close a board that has opened.
