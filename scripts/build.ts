@@ -18,8 +18,6 @@ interface Target {
     label: string;
     output: string;
     sources: string[];
-    /** Settings that end up inside the output. */
-    settings?: unknown;
     make(): unknown;
 }
 
@@ -53,7 +51,6 @@ const TARGETS: Record<string, Target> = {
         label: 'the browser app',
         output: 'mobile-app/dist/web',
         sources: ['mobile-app'],
-        settings: process.env.EXPO_PUBLIC_API_URL,
         make: () =>
             execSync('npx expo export -p web --output-dir dist/web', {
                 cwd: 'mobile-app',
@@ -61,6 +58,9 @@ const TARGETS: Record<string, Target> = {
                     ...process.env,
                     EXPO_OFFLINE: '1',
                     EXPO_NO_TELEMETRY: '1',
+                    // A phone's address is no use here: the page calls the server that sent it.
+                    EXPO_NO_DOTENV: '1',
+                    EXPO_PUBLIC_API_URL: '',
                 },
                 // Shown only on failure: a good export lists every asset.
                 stdio: 'pipe',
@@ -77,8 +77,8 @@ function filesUnder(path: string): string[] {
         .flatMap((name) => filesUnder(join(path, name)));
 }
 
-function fingerprint({ sources, settings }: Target): string {
-    const hash = createHash('sha256').update(String(settings));
+function fingerprint({ sources }: Target): string {
+    const hash = createHash('sha256');
     for (const file of [...sources, ...SHARED_SOURCES].flatMap(filesUnder)) {
         hash.update(file).update(readFileSync(file));
     }

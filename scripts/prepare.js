@@ -1,7 +1,7 @@
 // npm runs `prepare` after every install in a checkout, where a build would
 // only slow it down. But it is also the one script that runs when this
-// repository is installed from a git URL, which needs the build. Then npm was
-// started from another project's folder, or is not installing this one at all.
+// repository is installed from a git URL, which needs the build. Then npm is
+// working for another project.
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 

@@ -5,8 +5,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { CourseChoice } from '@/catalogue/curricula';
 import { readSchoolList } from '@/catalogue/schoolList';
 import type { CatalogueSchool } from '@/catalogue/shippedLists';
-import { type Database, openDatabase } from '@/db/database';
+import type { Database } from '@/db/database';
 
+import { openTestDatabase } from '../../test/database';
 import { type CatalogueService, createCatalogueService } from './catalogue';
 
 const FULL_LIST = fileURLToPath(
@@ -25,13 +26,14 @@ const WORKED_SEARCHES = [
 const STARTER_ID = 'starter-nsw-james-ruse-agricultural-high-school';
 
 let database: Database;
+let discard: () => Promise<void>;
 let catalogue: CatalogueService;
 beforeAll(async () => {
-    database = await openDatabase({ kind: 'memory' });
+    ({ database, discard } = await openTestDatabase());
     catalogue = createCatalogueService(database);
     await Promise.all([catalogue.seed(), catalogue.seed()]);
 });
-afterAll(() => database.close());
+afterAll(() => discard());
 
 const firstFor = async (query: string) =>
     (await catalogue.searchSchools(query))[0];
