@@ -1,15 +1,27 @@
 import { HOUR_MS } from '@study-timer-friends/rules';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { type IncomingMessage, request } from 'node:http';
+import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
+import {
+    BUILT_COMMAND,
+    startServerProcess,
+} from '../../scripts/support/serverProcess';
 import {
     enrol,
     pointsOf,
     send,
     timedSession,
 } from '../../scripts/support/students';
-import { ENGINES, installationOn, sharedPostgres, watchPresence } from './rig';
+import {
+    ENGINES,
+    installation,
+    installationOn,
+    sharedPostgres,
+    watchPresence,
+} from './rig';
 
 const postgres = sharedPostgres();
 
@@ -53,6 +65,23 @@ describe('SIGTERM', () => {
             expect(await pointsOf(site.url, student)).toBe(5);
         }
     );
+
+    it('sent to npm stops the server too', async () => {
+        const site = await installation();
+        const scripts = {
+            start: `node "${BUILT_COMMAND}" --api-only --in-memory`,
+        };
+        writeFileSync(
+            join(site.cwd, 'package.json'),
+            JSON.stringify({ scripts })
+        );
+        const npm = await startServerProcess({
+            ...site,
+            command: ['npm', 'start'],
+        });
+        await npm.stop('SIGTERM');
+        await expect(send(site.url, 'GET /health')).rejects.toThrow();
+    });
 
     it('exits while PostgreSQL is down', async () => {
         const server = await (
