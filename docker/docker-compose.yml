@@ -29,6 +29,7 @@ services:
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL in .env}
       MAIL_FROM: ${MAIL_FROM:?Set MAIL_FROM in .env}
       TRUST_PROXY: ${TRUST_PROXY:-}
+      LOG_LEVEL: ${LOG_LEVEL:-}
     # Loopback only: put a proxy that speaks HTTPS in front.
     ports:
       - 127.0.0.1:${PORT:-3000}:3000

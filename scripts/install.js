@@ -24,7 +24,7 @@ if (isFresh || !isUpToDate()) {
     );
     const command = isFresh ? 'ci' : 'install';
     const { status } = spawnSync(
-        `npm ${command} --global=false --include=dev --no-audit --no-fund --loglevel=error`,
+        `npm ${command} --include=dev --no-audit --no-fund --loglevel=error`,
         { shell: true, stdio: 'inherit' }
     );
     process.exitCode = status ?? 1;

@@ -7,5 +7,9 @@ import { realpathSync } from 'node:fs';
 
 const project = process.env.npm_config_local_prefix;
 if (project && realpathSync(project) !== realpathSync('.')) {
-    execSync('npm run build', { stdio: ['ignore', 2, 2] });
+    execSync('npm run build', {
+        stdio: ['ignore', 2, 2],
+        // The build's own install is local, even under `npm install --global`.
+        env: { ...process.env, npm_config_global: 'false' },
+    });
 }

@@ -17,4 +17,5 @@ Settings, from the environment or a .env file in the current folder:
   DATABASE_URL   Use this PostgreSQL instead
   SMTP_URL       E-mail the sign-in codes, instead of printing them
   MAIL_FROM      The sender of those e-mails
-  TRUST_PROXY    The addresses or ranges of your reverse proxies`;
+  TRUST_PROXY    The addresses or ranges of your reverse proxies
+  LOG_LEVEL      warn (failures, the default), debug (each request) or silent`;

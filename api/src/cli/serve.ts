@@ -71,7 +71,7 @@ export async function serve(settings: Settings, options: ServeOptions) {
             clock: Date.now,
             codeDelivery,
             trustProxy: settings.TRUST_PROXY?.join(','),
-            logger: true,
+            logger: { level: settings.LOG_LEVEL },
             demo: options.demo,
         });
         if (!options.apiOnly) await serveBrowserApp(app, BROWSER_APP);

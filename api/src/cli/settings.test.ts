@@ -28,6 +28,7 @@ describe('settings', () => {
         ['DATABASE_URL', 'mysql://me:secret@127.0.0.1/study'],
         ['SMTP_URL', 'me:secret@127.0.0.1'],
         ['MAIL_FROM', 'nobody'],
+        ['LOG_LEVEL', 'loud'],
         ['TRUST_PROXY', 'true'],
         ['TRUST_PROXY', '0.0.0.0/0'],
     ])('name a wrong %s without repeating it', (name, value) => {

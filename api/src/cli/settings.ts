@@ -22,6 +22,8 @@ const urlStarting = (scheme: RegExp, example: string) =>
         )
         .optional();
 
+const LOG_LEVELS = ['debug', 'warn', 'silent'] as const;
+
 // No message repeats the value, which may hold a password.
 const settingsSchema = z.object({
     PORT: z
@@ -54,6 +56,9 @@ const settingsSchema = z.object({
             "must list your proxies' addresses or ranges, like 127.0.0.1,10.0.0.0/8"
         )
         .optional(),
+    LOG_LEVEL: z
+        .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
+        .default('warn'),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
