@@ -33,8 +33,8 @@ export async function openSocket(app: FastifyInstance, token: unknown) {
                 PATIENCE
             ),
         /**
-         * Returns and forgets all that was sent so far. Events keep their
-         * order, so her own presence, asked for now, is the last to arrive.
+         * Returns and forgets all that was sent so far, but her own presence.
+         * Events keep their order, so that, asked for now, arrives last.
          */
         async drain(ownId: string) {
             const isOwn = ([, payload]: (typeof heard)[number]) =>
@@ -45,7 +45,7 @@ export async function openSocket(app: FastifyInstance, token: unknown) {
                 expect(heard.length).toBeGreaterThan(before);
                 expect(isOwn(heard.at(-1)!)).toBe(true);
             }, PATIENCE);
-            return heard.splice(0).slice(0, -1);
+            return heard.splice(0).filter((event) => !isOwn(event));
         },
     };
 }
