@@ -25,6 +25,14 @@ const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 const DIRECTION_OVERRIDE = /[\u202A-\u202E\u2066-\u2069]/;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
+/** Blanks at either end, and characters that draw nothing, do not count. */
+function visibleLength(text: string): number {
+    const drawn = [...splitGraphemes(text)].filter(
+        (one) => one.replace(INVISIBLE, '') !== ''
+    );
+    return countGraphemes(drawn.join('').trim());
+}
+
 /** The form in which typed text is checked and stored. */
 export function tidyText(kind: TextKind, typed: string): string {
     const rule: TextRule = TEXT_RULES[kind];
@@ -47,7 +55,7 @@ export function textProblem(kind: TextKind, typed: string): string | null {
     if (text.length > max * UNITS_PER_CHARACTER || countGraphemes(text) > max) {
         return `${label} can have at most ${max} characters.`;
     }
-    if (countGraphemes(text.replace(INVISIBLE, '').trim()) >= min) return null;
+    if (visibleLength(text) >= min) return null;
     return min === 1
         ? `${label} cannot be blank.`
         : `${label} needs at least ${min} characters.`;
