@@ -1,0 +1,388 @@
+import {
+    focusMs,
+    formatStopwatch,
+    hasExpired,
+    HOUR_MS,
+    MINUTE_MS,
+} from '@study-timer-friends/rules';
+import { describe, expect, test, vi } from 'vitest';
+
+import { CHEMISTRY, PHYSICS, useRealServer } from '@/test/realServer';
+import { type SimulatedPhone, simulatePhone } from '@/test/simulatedPhone';
+
+const server = useRealServer();
+
+async function begin() {
+    const student = await server.student();
+    return { student, phone: await simulatePhone(server, student) };
+}
+
+async function study(phone: SimulatedPhone, minutes: number) {
+    phone.timer.start(CHEMISTRY);
+    await phone.settled();
+    server.pass(minutes);
+    const session = phone.timer.finish()!;
+    await phone.settled();
+    return session;
+}
+
+const digits = ({ ledger, account }: SimulatedPhone) =>
+    formatStopwatch(focusMs(ledger.timer!, account.clock.now()));
+
+describe('the timer survives', () => {
+    test('case 1: a kill', async () => {
+        const { phone } = await begin();
+        phone.timer.start(CHEMISTRY);
+        server.goTo('16:10');
+        await phone.kill();
+        server.goTo('16:30');
+        await phone.launch();
+        expect(digits(phone)).toBe('30:00');
+        expect(phone.ledger.timer?.pausedAt).toBeNull();
+    });
+
+    test('case 2: a flat battery, with the end moved back', async () => {
+        const { phone, student } = await begin();
+        phone.timer.start(CHEMISTRY);
+        server.goTo('19:00');
+        await phone.launch();
+        const { id, span } = phone.timer.finish()!;
+        const endedAt = span.startedAt + 42 * MINUTE_MS;
+        phone.account.writes.add({
+            kind: 'session.edit',
+            id,
+            changes: { endedAt },
+        });
+        expect(phone.score().points).toBe(7);
+        await phone.settled();
+        expect(await student.sessions()).toMatchObject([
+            { durationMin: 42, source: 'timed' },
+        ]);
+        expect((await student.division()).points).toBe(7);
+    });
+
+    test('case 3: a long pause', async () => {
+        const { phone, student } = await begin();
+        phone.timer.start(CHEMISTRY);
+        server.pass(30);
+        phone.timer.pause();
+        server.pass(120);
+        expect(digits(phone)).toBe('30:00');
+        phone.timer.resume();
+        server.pass(30);
+        phone.timer.finish();
+        await phone.settled();
+        expect(await student.division()).toMatchObject({
+            minutes: 60,
+            points: 10,
+        });
+    });
+
+    test('case 4: being forgotten', async () => {
+        const { phone, student } = await begin();
+        phone.timer.start(CHEMISTRY);
+        const { startedAt } = phone.ledger.timer!;
+        await phone.settled();
+        server.pass(361);
+        await phone.launch();
+        expect(
+            hasExpired(
+                phone.ledger.timer!,
+                phone.account.status.getState().reopenedAt
+            )
+        ).toBe(true);
+        phone.timer.finishAsAdded(startedAt + HOUR_MS);
+        await phone.settled();
+        expect(await student.sessions()).toMatchObject([
+            { durationMin: 60, source: 'added' },
+        ]);
+        expect((await student.division()).points).toBe(0);
+    });
+
+    test('double taps', async () => {
+        const { phone, student } = await begin();
+        phone.timer.start(CHEMISTRY);
+        phone.timer.start(PHYSICS);
+        server.pass(1);
+        expect(phone.timer.discard()).toBe(false);
+        expect(phone.timer.finish()).toMatchObject(CHEMISTRY);
+        expect(phone.timer.finish()).toBeNull();
+        await phone.settled();
+        expect(await student.sessions()).toHaveLength(1);
+    });
+
+    test('an unreadable cache', async () => {
+        const { phone, student } = await begin();
+        phone.network = 'offline';
+        await study(phone, 30);
+        phone.timer.start(PHYSICS);
+        phone.disk.items.set(`account.${student.userId}.cache`, '{"clientSta');
+        await phone.launch();
+        expect(phone.ledger.timer).toMatchObject(PHYSICS);
+        expect(phone.shown()).toMatchObject([
+            { durationMin: 30, waiting: true },
+        ]);
+    });
+});
+
+describe('a wrong clock', () => {
+    test('case 16: moved ahead before Finish', async () => {
+        const { phone, student } = await begin();
+        phone.timer.start(CHEMISTRY);
+        await phone.settled();
+        server.pass(12);
+        phone.clockErrorMs = 5 * HOUR_MS;
+        phone.timer.finish();
+        await phone.settled();
+        expect(await student.division()).toMatchObject({
+            minutes: 12,
+            points: 2,
+        });
+        expect(phone.score().minutes).toBe(12);
+    });
+
+    test.each(['online', 'offline'] as const)(
+        'case 16: moved back for Start, %s',
+        async (network) => {
+            const { phone, student } = await begin();
+            phone.network = network;
+            phone.clockErrorMs = -5 * HOUR_MS;
+            phone.timer.start(CHEMISTRY);
+            expect(digits(phone)).toBe('00:00');
+            await phone.settled();
+            phone.clockErrorMs = 0;
+            server.pass(12);
+            phone.network = 'online';
+            phone.timer.finish();
+            await phone.settled();
+            expect(await student.division()).toMatchObject({
+                minutes: 12,
+                points: 2,
+            });
+        }
+    );
+
+    test('ten minutes fast, known from the last contact', async () => {
+        const { phone, student } = await begin();
+        phone.clockErrorMs = 10 * MINUTE_MS;
+        await phone.sync();
+        phone.network = 'offline';
+        await phone.launch();
+        await study(phone, 30);
+        phone.network = 'online';
+        await phone.sync();
+        expect(await student.division()).toMatchObject({
+            minutes: 30,
+            points: 5,
+        });
+    });
+});
+
+describe('the queue', () => {
+    test.each([
+        'offline',
+        'losing replies',
+        'sign-in page',
+        'overloaded',
+    ] as const)(
+        'case 13: retries by itself and saves once, after %s',
+        async (network) => {
+            const { phone, student } = await begin();
+            phone.network = network;
+            await study(phone, 30);
+            for (let retry = 0; retry < 3; retry += 1) {
+                vi.advanceTimersByTime(30_000);
+                await phone.settled();
+                expect(phone.shown()).toMatchObject([
+                    { waiting: true, durationMin: 30 },
+                ]);
+            }
+            phone.network = 'online';
+            vi.advanceTimersByTime(30_000);
+            await phone.settled();
+            expect(phone.ledger.queue).toEqual([]);
+            expect(phone.shown()).toMatchObject([{ waiting: false }]);
+            expect(await student.sessions()).toHaveLength(1);
+        }
+    );
+
+    test('case 14: keeps and explains a refused write, and sends the rest', async () => {
+        const { phone, student } = await begin();
+        phone.network = 'offline';
+        const first = await study(phone, 10);
+        const span = {
+            startedAt: server.now,
+            endedAt: server.now + 5 * HOUR_MS,
+            pauses: [],
+        };
+        const id = phone.account.newId();
+        phone.account.writes.add({ ...first, id, source: 'added', span });
+        phone.account.writes.add({
+            kind: 'session.edit',
+            id,
+            changes: { note: 'Kept' },
+        });
+        await study(phone, 20);
+        phone.network = 'online';
+        await phone.launch();
+        expect(await student.sessions()).toMatchObject([
+            { durationMin: 20 },
+            { durationMin: 10 },
+        ]);
+        expect(phone.ledger.queue.map(({ refusal }) => refusal)).toEqual([
+            expect.stringMatching(/future/),
+            null,
+        ]);
+
+        server.pass(300);
+        phone.account.writes.retry(phone.ledger.queue[0]!.key);
+        await phone.settled();
+        expect(await student.sessions()).toContainEqual(
+            expect.objectContaining({ id, note: 'Kept' })
+        );
+    });
+
+    test('a write that keeps failing holds up only its own record', async () => {
+        const { phone, student } = await begin();
+        phone.failing = /POST \/tasks$/;
+        const id = phone.account.newId();
+        const fields = { title: 'Essay', subjectId: null, date: server.date };
+        phone.account.writes.add({ kind: 'task.create', id, fields });
+        phone.account.writes.add({
+            kind: 'task.edit',
+            id,
+            changes: { done: true },
+        });
+        await study(phone, 30);
+        expect(await student.sessions()).toHaveLength(1);
+        expect(phone.ledger.queue.map(({ write }) => write.kind)).toEqual([
+            'task.create',
+            'task.edit',
+        ]);
+        expect(phone.calls).not.toContain(`PATCH /tasks/${id}`);
+    });
+
+    test('case 18: waits through a 401, and another account gets none of it', async () => {
+        const { phone, student } = await begin();
+        phone.network = 'offline';
+        await study(phone, 30);
+        phone.timer.start(PHYSICS);
+        await student.ask('/auth/sign-out', {});
+        phone.network = 'online';
+        await phone.sync();
+        expect(phone.unauthorised).toBe(true);
+
+        const other = await server.student();
+        await phone.launch(other);
+        expect(phone.ledger).toMatchObject({ timer: null, queue: [] });
+        expect(phone.shown()).toEqual([]);
+        expect(await other.sessions()).toEqual([]);
+
+        await phone.launch(await server.signIn(student.email));
+        expect(phone.ledger).toMatchObject({ timer: PHYSICS, queue: [] });
+        expect(phone.shown()).toMatchObject([
+            { durationMin: 30, waiting: false },
+        ]);
+    });
+});
+
+describe('two devices', () => {
+    async function beginWithTablet() {
+        const { phone, student } = await begin();
+        return { phone, student, tablet: await simulatePhone(server, student) };
+    }
+
+    test.each([
+        ['phone', 'tablet'],
+        ['tablet', 'phone'],
+    ] as const)(
+        'case 15: shared time counts once when the %s syncs first',
+        async (...order) => {
+            const { student, ...devices } = await beginWithTablet();
+            devices.phone.network = devices.tablet.network = 'offline';
+            devices.phone.timer.start(CHEMISTRY);
+            server.goTo('16:30');
+            devices.tablet.timer.start(PHYSICS);
+            server.goTo('17:00');
+            devices.phone.timer.finish();
+            server.goTo('17:30');
+            devices.tablet.timer.finish();
+            for (const name of order) {
+                devices[name].network = 'online';
+                await devices[name].sync();
+            }
+            expect(await student.division()).toMatchObject({
+                minutes: 90,
+                points: 15,
+            });
+        }
+    );
+
+    test('after Take over, the offline phone’s own pauses replace the server’s record', async () => {
+        const { phone, tablet, student } = await beginWithTablet();
+        phone.timer.start(CHEMISTRY);
+        await phone.settled();
+        phone.network = 'offline';
+        server.goTo('16:20');
+        phone.timer.pause();
+        server.goTo('16:30');
+        phone.timer.resume();
+        server.goTo('16:40');
+        tablet.timer.start(PHYSICS);
+        await tablet.settled();
+        expect(tablet.account.status.getState().elsewhere).toMatchObject({
+            subjectName: 'Chemistry',
+        });
+        tablet.timer.announce('takeOver');
+        await tablet.settled();
+        expect(await student.sessions()).toMatchObject([{ durationMin: 40 }]);
+
+        server.goTo('17:30');
+        phone.network = 'online';
+        await phone.sync();
+        expect(phone.ledger).toMatchObject({
+            timer: null,
+            queue: [],
+            takenOver: { subjectName: 'Chemistry' },
+        });
+        expect(await student.sessions()).toMatchObject([
+            { durationMin: 30, source: 'timed' },
+        ]);
+        expect((await student.ask('/timer')).timer.id).toBe(
+            tablet.ledger.timer?.id
+        );
+    });
+
+    test('a timer that she discarded offline is not kept by a later Take over', async () => {
+        const { phone, tablet, student } = await beginWithTablet();
+        phone.timer.start(CHEMISTRY);
+        await phone.settled();
+        phone.network = 'offline';
+        phone.timer.discard();
+        server.pass(60);
+        tablet.timer.start(PHYSICS);
+        tablet.timer.announce('takeOver');
+        await tablet.settled();
+        phone.network = 'online';
+        await phone.sync();
+        expect(await student.sessions()).toEqual([]);
+    });
+
+    test('a waiting timer goes live once the other has finished', async () => {
+        const { phone, tablet, student } = await beginWithTablet();
+        phone.timer.start(CHEMISTRY);
+        await phone.settled();
+        tablet.timer.start(PHYSICS);
+        server.pass(10);
+        tablet.timer.pause();
+        await tablet.settled();
+        phone.timer.finish();
+        await phone.settled();
+        await tablet.sync();
+        expect(tablet.account.status.getState().elsewhere).toBeNull();
+        expect((await student.ask('/timer')).timer).toMatchObject({
+            ...PHYSICS,
+            state: 'paused',
+        });
+    });
+});
