@@ -31,11 +31,6 @@ export function dayTitle(date: string, today: string): string {
     return formatDate(date, thisYear ? 'dddd D MMMM' : 'ddd D MMMM YYYY');
 }
 
-export function daysAway(days: number): string {
-    if (days === 0) return 'today';
-    return days === 1 ? 'tomorrow' : `in ${days} days`;
-}
-
 /** Days and hours while there is more than a day, then hours and minutes. */
 export function timeLeft(ms: number): string {
     const hours = Math.floor(ms / HOUR_MS);

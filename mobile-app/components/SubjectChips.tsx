@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { metrics, subjectColour } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
@@ -15,11 +15,13 @@ interface Props {
     chosenId: string | null;
     onChoose(subject: SubjectTag): void;
     centred?: boolean;
+    /** One line that scrolls sideways, where height is scarce. */
+    oneLine?: boolean;
 }
 
 export function SubjectChips(props: Props) {
     const palette = usePalette();
-    return (
+    const chips = (
         <View
             role="radiogroup"
             aria-label="Subject"
@@ -62,10 +64,22 @@ export function SubjectChips(props: Props) {
             })}
         </View>
     );
+    return props.oneLine ? (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.strip}
+        >
+            {chips}
+        </ScrollView>
+    ) : (
+        chips
+    );
 }
 
 const styles = StyleSheet.create({
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    strip: { flexGrow: 0 },
     centred: { justifyContent: 'center' },
     chip: {
         maxWidth: '100%',

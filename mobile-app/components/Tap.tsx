@@ -35,12 +35,20 @@ interface IconTapProps extends TapProps {
     icon: IconName;
     label: string;
     tone?: Tone;
+    size?: number;
 }
 
-export function IconTap({ icon, label, tone, style, ...props }: IconTapProps) {
+export function IconTap({
+    icon,
+    label,
+    tone,
+    size,
+    style,
+    ...props
+}: IconTapProps) {
     return (
         <Tap {...props} aria-label={label} style={[styles.centre, style]}>
-            <Icon name={icon} tone={tone} />
+            <Icon name={icon} tone={tone} size={size} />
         </Tap>
     );
 }

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { useIsDark, usePalette } from '@/components/Appearance';
 import { layout } from '@/components/layout';
-import { typeScale } from '@/theme';
+import { metrics, typeScale } from '@/theme';
 
 import type { AppParams } from './params';
 
@@ -19,7 +19,7 @@ export const HEADER = {
     headerTitleAlign: 'center',
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
-    headerTitleStyle: { fontSize, fontWeight },
+    headerTitleStyle: { fontFamily: metrics.font, fontSize, fontWeight },
 } satisfies NativeStackNavigationOptions;
 
 // The browser tab's title belongs to the running timer.

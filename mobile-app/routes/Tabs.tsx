@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type IconName, usePalette } from '@/components/Appearance';
 import { Icon } from '@/components/Icon';
 import { IconTap } from '@/components/Tap';
+import { metrics } from '@/theme';
 
 import { FocusRoute } from './focus';
 import { LeagueRoute } from './league';
@@ -75,5 +76,5 @@ export function Tabs({ navigation }: AppRoute<'Tabs'>) {
 
 const styles = StyleSheet.create({
     settings: { marginRight: 6 },
-    label: { fontSize: 11, lineHeight: 14 },
+    label: { fontFamily: metrics.font, fontSize: 11, lineHeight: 14 },
 });

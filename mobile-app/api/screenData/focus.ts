@@ -13,8 +13,9 @@ import { useProfile, useSubjectLookup, useToday } from '../queries/profile';
 import { totalMinutes, useWeekOf } from '../queries/sessions';
 import { upcomingExams } from './exams';
 import { subjectTotalsOf } from './present';
-import { startTimerOn } from './startTimer';
+import { showTimer, startTimerOn } from './startTimer';
 import { useSyncState } from './syncState';
+import { useTimerIsAside } from './timer';
 
 export function useFocusData() {
     const account = useAccount();
@@ -27,6 +28,8 @@ export function useFocusData() {
     const elsewhere = useStore(account.status, (state) => state.elsewhere);
     const takenOver = useStore(account.ledger, (state) => state.takenOver);
 
+    const timing = useTimerIsAside();
+
     const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
     const ofToday = sessions.filter((session) => session.localDate === today);
     const [nextExam] = upcomingExams(subjects, today);
@@ -37,7 +40,7 @@ export function useFocusData() {
             load.hasData || load.failure ? totalMinutes(ofToday) : null,
         todayTotals: subjectTotalsOf(ofToday, find),
         week: score,
-        nextExam: nextExam ? { ...nextExam, subjectName: nextExam.name } : null,
+        nextExam: nextExam ?? null,
         offersExams:
             sitsFinalExams(yearGroup) && !nextExam && !examOfferDismissed,
         sync: useSyncState(),
@@ -53,6 +56,8 @@ export function useFocusData() {
             preferences.setState({ subjectId: id });
         },
         onStart: () => chosen && startTimerOn(account, chosen),
+        timing,
+        onShowTimer: () => showTimer(account),
         onDismissExamOffer: () =>
             preferences.setState({ examOfferDismissed: true }),
         onDismissTakenOver: account.timer.dismissTakenOver,

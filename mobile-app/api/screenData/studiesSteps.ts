@@ -30,7 +30,7 @@ export function useAboutYouData(next: Record<Segment, () => void>) {
         nicknameAvailable: useNicknameAvailable(draft.nickname),
         footnote: changesSegment
             ? 'Your history and points stay. If you already have a division, you change league next Monday.'
-            : 'You compete only with people who study the same way.',
+            : 'Each has its own weekly league.',
         onSegment: (segment: Segment) => change({ segment }),
         onNickname: (nickname: string) => change({ nickname }),
         async onContinue(segment: Segment) {

@@ -52,6 +52,12 @@ export function useTimerPresentation() {
     return { timer, face } as const;
 }
 
+export function useTimerIsAside(): boolean {
+    const { ledger, status } = useAccount();
+    const minimisedId = useStore(status, (state) => state.minimisedTimerId);
+    return useStore(ledger, ({ timer }) => timer?.id === minimisedId);
+}
+
 function useTimerFace(timer: Timer) {
     const { clock } = useAccount();
     return {

@@ -10,7 +10,7 @@ import { Text, type Tone } from '../Text';
 const CHECK_EVERY_MS = 100;
 /** Widths in ems, with room for the widest system font. */
 const WIDTH = { digit: 0.64, colon: 0.34 };
-const MARGIN = 32;
+const MARGIN = 52;
 
 interface Props {
     readMs(): number;

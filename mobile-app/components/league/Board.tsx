@@ -5,9 +5,10 @@ import type { BoardLine } from '@/viewModels';
 import { ordinal } from '@/wording';
 
 import { usePalette } from '../Appearance';
+import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Avatar } from '../Marks';
-import { IconTap } from '../Tap';
+import { IconTap, Tap } from '../Tap';
 import { Text } from '../Text';
 
 const CIRCLES = { first: 128, others: 96, overlap: 20, border: 4 };
@@ -36,6 +37,11 @@ function TopPlace({ line, place, onMenu }: LineProps & { place: number }) {
     const { page } = usePalette();
     const first = place === 0;
     const towardsMiddle = [0, 1, -1][place] ?? 0;
+    const name = (
+        <Text size="secondary" centred numberOfLines={2}>
+            {nameOf(line, onMenu !== undefined)}
+        </Text>
+    );
     return (
         <View style={[styles.place, first ? styles.first : styles.lower]}>
             <View
@@ -55,18 +61,21 @@ function TopPlace({ line, place, onMenu }: LineProps & { place: number }) {
                     />
                 </View>
             </View>
-            <Text
-                size="secondary"
-                centred
-                numberOfLines={2}
-                style={styles.name}
-            >
-                {nameOf(line, onMenu !== undefined)}
-            </Text>
             <Text size="strong" centred>
                 {line.score}
             </Text>
-            <MenuButton line={line} onMenu={onMenu} />
+            {onMenu && !line.own ? (
+                <Tap
+                    aria-label={`Options for ${line.name}`}
+                    onPress={() => onMenu(line)}
+                    style={styles.name}
+                >
+                    {name}
+                    <Icon name="dots-horizontal" size={20} />
+                </Tap>
+            ) : (
+                <View style={styles.name}>{name}</View>
+            )}
         </View>
     );
 }
@@ -135,7 +144,7 @@ const styles = StyleSheet.create({
     lower: { paddingTop: CIRCLES.first - CIRCLES.others },
     circleWithRank: { alignItems: 'center', gap: 2 },
     circle: { borderWidth: CIRCLES.border, borderRadius: CIRCLES.first },
-    name: { alignSelf: 'stretch', paddingHorizontal: 4 },
+    name: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 4 },
     row: {
         minHeight: metrics.boardRowHeight,
         flexDirection: 'row',

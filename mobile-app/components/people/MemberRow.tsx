@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import type { Person } from '@/viewModels';
 
 import { SmallDigits } from '../focus/Digits';
+import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Avatar, LiveDot } from '../Marks';
 import { Row } from '../Row';
-import { IconTap } from '../Tap';
+import { IconTap, Tap } from '../Tap';
+import { Text } from '../Text';
 
 export interface MemberLine extends Person {
     own: boolean;
@@ -25,16 +27,25 @@ interface Props {
 
 export function MemberRow({ member, onCheer, onMenu }: Props) {
     const { nickname, own, readMs, cheered } = member;
+    const tone = cheered ? 'positive' : 'link';
     const controls = (
         <>
             {readMs && (
-                <IconTap
-                    icon={cheered ? 'check' : 'hand-clap'}
-                    tone={cheered ? 'positive' : 'link'}
-                    label={`${cheered ? 'Cheered' : 'Cheer'} ${nickname}`}
+                <Tap
+                    aria-label={`${cheered ? 'Cheered' : 'Cheer'} ${nickname}`}
                     disabled={cheered}
                     onPress={onCheer}
-                />
+                    style={layout.middle}
+                >
+                    <Icon
+                        name={cheered ? 'check' : 'hand-clap'}
+                        tone={tone}
+                        size={22}
+                    />
+                    <Text size="footnote" tone={tone}>
+                        {cheered ? 'Cheered' : 'Cheer'}
+                    </Text>
+                </Tap>
             )}
             <IconTap
                 icon="dots-horizontal"

@@ -73,6 +73,7 @@ export function TaskRow({ task, lifted, ...props }: Props) {
             {!done && (
                 <IconTap
                     icon="play-circle"
+                    size={32}
                     tone="link"
                     label={`Start ${title}`}
                     onPress={props.onPlay}

@@ -42,23 +42,20 @@ function Day({ date }: { date?: DateData }) {
             aria-label={`${formatDate(dateString, 'D MMMM')}, ${studied}`}
             disabled={ahead}
             onPress={() => month.onOpenDay(dateString)}
-            style={styles.day}
+            style={[
+                styles.day,
+                isToday && { backgroundColor: palette.primary },
+            ]}
         >
-            <View
-                style={[
-                    styles.number,
-                    isToday && { backgroundColor: palette.primary },
-                ]}
-            >
-                <Text size="secondary" tone={ink} maxFontSizeMultiplier={1.3}>
-                    {day}
-                </Text>
-            </View>
+            <Text size="secondary" tone={ink} maxFontSizeMultiplier={1.3}>
+                {day}
+            </Text>
             <View
                 style={[
                     styles.dot,
                     minutes !== undefined && {
-                        backgroundColor: palette.positive,
+                        backgroundColor:
+                            palette[isToday ? 'onPrimary' : 'positive'],
                     },
                 ]}
             />
@@ -69,7 +66,7 @@ function Day({ date }: { date?: DateData }) {
 const NoHeader = () => null;
 const SEE_THROUGH = {
     calendarBackground: 'transparent',
-    weekVerticalMargin: 0,
+    weekVerticalMargin: 1,
 };
 
 export function MonthCalendar(props: Props) {
@@ -134,13 +131,13 @@ export function MonthCalendar(props: Props) {
 const styles = StyleSheet.create({
     card: { paddingVertical: 4 },
     weekdays: { flexDirection: 'row', paddingHorizontal: 5, paddingBottom: 4 },
-    day: { width: metrics.touch, alignItems: 'center', gap: 2 },
-    number: {
-        width: 32,
-        height: 32,
-        borderRadius: 16,
+    day: {
+        width: metrics.touch,
         alignItems: 'center',
         justifyContent: 'center',
+        gap: 1,
+        paddingTop: 3,
+        borderRadius: metrics.touch / 2,
     },
     dot: { width: 6, height: 6, borderRadius: 3 },
 });

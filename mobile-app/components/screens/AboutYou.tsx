@@ -79,7 +79,7 @@ export function AboutYou({ segment, nickname, ...props }: Props) {
                 hintTone={props.nicknameAvailable ? 'positive' : 'quiet'}
                 hint={
                     props.nicknameAvailable
-                        ? 'That one is yours.'
+                        ? 'That one is free.'
                         : '3 to 20 characters. Others see this, so skip your full name.'
                 }
                 onChangeText={props.onNickname}

@@ -1,6 +1,6 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { subjectColour } from '@/theme';
 import type { Load, SubjectTag, SubjectTotal } from '@/viewModels';
@@ -8,6 +8,7 @@ import type { Load, SubjectTag, SubjectTotal } from '@/viewModels';
 import { usePalette } from '../Appearance';
 import { Button } from '../Button';
 import { Problem } from '../Field';
+import { Countdown } from '../focus/Countdown';
 import { Group } from '../Group';
 import { layout } from '../layout';
 import { Staleness } from '../Loaded';
@@ -16,7 +17,6 @@ import { Page } from '../Page';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { IconTap } from '../Tap';
-import { Text } from '../Text';
 import { WhenRow } from '../WhenRow';
 
 interface Exam extends SubjectTotal {
@@ -88,27 +88,11 @@ export function Exams(props: Props) {
                             title={exam.name}
                             detail={`${exam.dateText} · ${formatMinutes(exam.minutes)} this week`}
                             onPress={() => setDating(exam)}
-                            lead={
-                                <View style={styles.countdown}>
-                                    <Text
-                                        size={
-                                            exam.days === 0
-                                                ? 'strong'
-                                                : 'figure'
-                                        }
-                                    >
-                                        {exam.days === 0 ? 'Today' : exam.days}
-                                    </Text>
-                                    {exam.days > 0 && (
-                                        <Text size="footnote" tone="quiet">
-                                            {exam.days === 1 ? 'day' : 'days'}
-                                        </Text>
-                                    )}
-                                </View>
-                            }
+                            lead={<Countdown days={exam.days} />}
                             tail={
                                 <IconTap
                                     icon="play-circle"
+                                    size={32}
                                     tone="link"
                                     label={`Start ${exam.name}`}
                                     onPress={() => props.onStart(exam)}
@@ -159,7 +143,3 @@ export function Exams(props: Props) {
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    countdown: { minWidth: 44, alignItems: 'center' },
-});

@@ -7,9 +7,9 @@ import type {
     SyncState,
     WeekStanding,
 } from '@/viewModels';
-import { daysAway } from '@/wording';
 
 import { Button } from '../Button';
+import { Countdown } from '../focus/Countdown';
 import { DayRing } from '../focus/DayRing';
 import { Group } from '../Group';
 import { layout } from '../layout';
@@ -27,13 +27,16 @@ interface Props {
     todayMinutes: number | null;
     todayTotals: SubjectTotal[];
     week: WeekStanding;
-    nextExam: { subjectName: string; days: number; dateText: string } | null;
+    nextExam: { name: string; days: number; dateText: string } | null;
     offersExams: boolean;
+    /** A timer runs, and she has put it aside. */
+    timing: boolean;
     sync: SyncState;
     elsewhereText: string | null;
     takenOver: (SessionLink & { subjectName: string }) | null;
     onChoose(subject: SubjectTag): void;
     onStart(): void;
+    onShowTimer(): void;
     onDismissExamOffer(): void;
     onDismissTakenOver(): void;
     onOpenSession(session: SessionLink): void;
@@ -44,11 +47,59 @@ interface Props {
 
 export function Focus({ nextExam, takenOver, ...props }: Props) {
     const { height } = useWindowDimensions();
+    // On a short screen the chips lead, so that she can start without scrolling.
+    const short = height < 700;
+    const cards = (
+        <>
+            <Group>
+                {nextExam && (
+                    <Row
+                        lead={<Countdown days={nextExam.days} />}
+                        title={nextExam.name}
+                        detail={`Next exam · ${nextExam.dateText}`}
+                        onPress={props.onOpenExams}
+                    />
+                )}
+                <TierProgress week={props.week} onPress={props.onOpenLeague} />
+            </Group>
+            {props.offersExams && (
+                <Notice
+                    icon="calendar-clock-outline"
+                    title="Add your exam dates"
+                    detail="See the days left beside your hours."
+                    onPress={props.onOpenExams}
+                    onDismiss={props.onDismissExamOffer}
+                />
+            )}
+        </>
+    );
+    const ring = (
+        <View style={layout.middle}>
+            <DayRing
+                size={height < 800 ? 160 : 210}
+                minutes={props.todayMinutes}
+                totals={props.todayTotals}
+            />
+        </View>
+    );
+    const chips = (
+        <SubjectChips
+            centred
+            subjects={props.subjects}
+            chosenId={props.chosenId}
+            onChoose={props.onChoose}
+        />
+    );
+
     return (
         <Page
             inTab
             footer={
-                <Button title="Start" icon="play" onPress={props.onStart} />
+                props.timing ? (
+                    <Button title="Show timer" onPress={props.onShowTimer} />
+                ) : (
+                    <Button title="Start" icon="play" onPress={props.onStart} />
+                )
             }
         >
             {takenOver && (
@@ -68,39 +119,19 @@ export function Focus({ nextExam, takenOver, ...props }: Props) {
                 />
             )}
             <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
-            <Group>
-                {nextExam && (
-                    <Row
-                        icon="calendar-clock-outline"
-                        title={`${nextExam.subjectName} exam ${daysAway(nextExam.days)}`}
-                        detail={nextExam.dateText}
-                        onPress={props.onOpenExams}
-                    />
-                )}
-                <TierProgress week={props.week} onPress={props.onOpenLeague} />
-            </Group>
-            {props.offersExams && (
-                <Notice
-                    icon="calendar-clock-outline"
-                    title="Add your exam dates"
-                    detail="See the days left beside your hours."
-                    onPress={props.onOpenExams}
-                    onDismiss={props.onDismissExamOffer}
-                />
+            {short ? (
+                <>
+                    {chips}
+                    {ring}
+                    {cards}
+                </>
+            ) : (
+                <>
+                    {cards}
+                    {ring}
+                    {chips}
+                </>
             )}
-            <View style={layout.middle}>
-                <DayRing
-                    size={height < 760 ? 160 : 220}
-                    minutes={props.todayMinutes}
-                    totals={props.todayTotals}
-                />
-            </View>
-            <SubjectChips
-                centred
-                subjects={props.subjects}
-                chosenId={props.chosenId}
-                onChoose={props.onChoose}
-            />
         </Page>
     );
 }

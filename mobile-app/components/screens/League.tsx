@@ -101,6 +101,7 @@ export function League({ lastWeek, tab, board, ...props }: Props) {
             )}
             {tab === 'subjects' && (
                 <SubjectChips
+                    oneLine
                     subjects={props.subjects}
                     chosenId={props.subjectId}
                     onChoose={props.onSubject}

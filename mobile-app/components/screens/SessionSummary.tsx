@@ -10,6 +10,7 @@ import { Blank } from '../Blank';
 import { Button } from '../Button';
 import { DestructiveRow } from '../DestructiveRow';
 import { Group } from '../Group';
+import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { TierProgress } from '../league/TierProgress';
 import { Loaded } from '../Loaded';
@@ -50,7 +51,19 @@ interface Navigation {
 function Outcome({ session, pointsEarned, tierReached, explanation }: Summary) {
     return (
         <View style={layout.centredStack}>
-            {tierReached && <TierUp tier={tierReached} />}
+            {tierReached ? (
+                <TierUp tier={tierReached} />
+            ) : (
+                <Icon
+                    name={
+                        pointsEarned === null
+                            ? 'check-circle-outline'
+                            : 'check-decagram'
+                    }
+                    tone={pointsEarned === null ? 'faint' : 'positive'}
+                    size={64}
+                />
+            )}
             <Text size="hero" centred>
                 {formatMinutes(session.durationMin)}
             </Text>
