@@ -5,6 +5,19 @@ import type { Server } from 'socket.io';
 
 import type { OnFailure } from './connections';
 
+/**
+ * The adapter never gives back a listener that has lost its connection. After
+ * one database restart, that would leave no room in the pool for the sender.
+ */
+function reclaimLostClients(pool: pg.Pool) {
+    const lent = new Set<pg.PoolClient>();
+    pool.on('acquire', (client) => lent.add(client));
+    pool.on('release', (_error, client) => lent.delete(client));
+    pool.on('connect', (client) =>
+        client.once('end', () => lent.has(client) && client.release(true))
+    );
+}
+
 /** Carries events between API processes. Returns a function that stops it. */
 export async function relayThroughPostgres(
     io: Server,
@@ -20,6 +33,7 @@ export async function relayThroughPostgres(
     // Unheard, the error from a lost connection would end the process.
     pool.on('error', onFailure);
     pool.on('connect', (client) => client.on('error', onFailure));
+    reclaimLostClients(pool);
 
     // With both open, the adapter starts to listen before any request comes.
     const clients = await Promise.all([pool.connect(), pool.connect()]);
