@@ -39,6 +39,11 @@ export async function openPostgres(url: string): Promise<Driver> {
     pool.on('error', ignoreLostConnection);
     pool.on('connect', (client) => client.on('error', ignoreLostConnection));
 
+    const handles = new WeakMap<pg.PoolClient, SqlHandle>();
+    pool.on('connect', (client) =>
+        handles.set(client, drizzle(client) as SqlHandle)
+    );
+
     // Drizzle's own transaction keeps the connection for ever if BEGIN fails,
     // so a few database restarts would drain the pool.
     async function transact<T>(work: (sql: SqlHandle) => Promise<T>) {
@@ -46,7 +51,7 @@ export async function openPostgres(url: string): Promise<Driver> {
         let broken = false;
         try {
             await client.query('begin');
-            const result = await work(drizzle(client) as SqlHandle);
+            const result = await work(handles.get(client)!);
             await client.query('commit');
             return result;
         } catch (error) {

@@ -63,10 +63,10 @@ const readWeekStatement = statement<
 export async function readWeek(database: Database, week: UserWeek) {
     const monday = Date.parse(mondayOfWeekKey(week.weekKey));
     const [records] = await readWeekStatement(database, {
-        ...week,
         earliestStart: toIso(monday - 8 * DAY_MS),
         from: toIso(monday - DAY_MS),
         to: toIso(monday + 8 * DAY_MS),
+        ...week,
     });
     return records!;
 }

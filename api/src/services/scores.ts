@@ -41,7 +41,8 @@ async function recountWeek(
     const sharedMinutes = visible && seat.universityId ? minutes : 0;
     const sharedBefore = held?.sharedMinutes ?? 0;
     await scoreRows.writeWeek(database, {
-        ...week,
+        userId: account.id,
+        weekKey,
         minutes,
         visible,
         boardKeys: [...boards.keys()],

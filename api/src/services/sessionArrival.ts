@@ -35,7 +35,7 @@ export async function saveIfNew(
 ) {
     const { id: userId, timezone } = account;
     const judged = judgeSession(posted, context.clock(), timezone);
-    const row = { ...posted, ...judged, userId, timezone };
+    const row = { userId, timezone, ...posted, ...judged };
     const saved = await sessionRows.insertIfNew(context.database, row);
     if (!saved) return null;
     if (!row.uncountedReason) await recountAround(context, account, row);

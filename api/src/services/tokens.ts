@@ -49,7 +49,7 @@ export async function authenticate(
         await tokenRows.touch(database, hash, clock());
     }
     if (weeksAreMarked) await recountMarkedWeeks(context);
-    return { ...account, tokenHash: hash };
+    return { tokenHash: hash, ...account };
 }
 
 export async function signOut(
