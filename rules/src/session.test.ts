@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { at, lasting, SYDNEY } from '../test/sydney';
 import { addedStudyProblem, judgeSession, shortenSession } from './session';
 import { type Span, spanProblem } from './span';
+import { pauseStopwatch, startStopwatch, stopStopwatch } from './timer';
 
 const judge = (span: Span, arrivedAt = span.endedAt) =>
     judgeSession({ ...span, source: 'timed' }, arrivedAt, SYDNEY);
@@ -50,6 +51,18 @@ test('case 8: one that crosses Sunday midnight has until Monday noon', () => {
     expect(judge(span, at('2027-01-11 12:00')).uncountedReason).toBe(
         'synced_late'
     );
+});
+
+test('a timer paused over Sunday midnight still counts when she finishes it', () => {
+    const paused = pauseStopwatch(
+        startStopwatch(at('2027-01-10 21:30')),
+        at('2027-01-10 23:45')
+    );
+    expect(judge(stopStopwatch(paused, at('2027-01-11 00:05')))).toMatchObject({
+        durationMin: 135,
+        weekKey: '2027-W01',
+        uncountedReason: null,
+    });
 });
 
 test('case 9: any other that arrives after its week is history only', () => {

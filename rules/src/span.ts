@@ -42,6 +42,16 @@ export function spanToIso(span: Span): IsoSpan {
     };
 }
 
+export function shiftIntervals(
+    intervals: Interval[],
+    byMs: number
+): Interval[] {
+    return intervals.map(({ from, to }) => ({
+        from: from + byMs,
+        to: to + byMs,
+    }));
+}
+
 export function totalMs(intervals: Interval[]): number {
     return intervals.reduce((sum, { from, to }) => sum + to - from, 0);
 }

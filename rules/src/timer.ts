@@ -1,5 +1,11 @@
 import { LIMITS } from './limits';
-import { cutSpan, type Interval, type Span, spanFocusMs } from './span';
+import {
+    cutSpan,
+    type Interval,
+    shiftIntervals,
+    type Span,
+    spanFocusMs,
+} from './span';
 
 /** All that a timer needs to tell the time: it holds no ticks. */
 export interface Stopwatch {
@@ -37,18 +43,27 @@ export function resumeStopwatch<T extends Stopwatch>(watch: T, at: number): T {
     return { ...watch, pauses: [...watch.pauses, pause], pausedAt: null };
 }
 
-/** The span that Finish saves. A paused timer ends where it was paused. */
+/**
+ * The span that Finish saves. A pause runs on to the end, so that a timer
+ * paused over Sunday midnight gets the same grace as one that was running.
+ */
 export function stopStopwatch(watch: Stopwatch, at: number): Span {
-    return {
-        startedAt: watch.startedAt,
-        endedAt: watch.pausedAt ?? notBeforeLastEvent(watch, at),
-        pauses: watch.pauses,
-    };
+    const { startedAt, pauses } = resumeStopwatch(watch, at);
+    return { startedAt, endedAt: notBeforeLastEvent(watch, at), pauses };
 }
 
 /** The span up to an instant in the past, dropping whatever came after. */
 export function spanUntil(watch: Stopwatch, at: number): Span {
     return cutSpan(stopStopwatch(watch, at), at);
+}
+
+export function shiftStopwatch<T extends Stopwatch>(watch: T, byMs: number): T {
+    return {
+        ...watch,
+        startedAt: watch.startedAt + byMs,
+        pauses: shiftIntervals(watch.pauses, byMs),
+        pausedAt: watch.pausedAt === null ? null : watch.pausedAt + byMs,
+    };
 }
 
 export function focusMs(watch: Stopwatch, now: number): number {
