@@ -15,7 +15,7 @@ import {
 
 import { type Account, openAccount } from './account';
 import { createClient } from './client';
-import { messageOf } from './errors';
+import { messageOf, Unreachable } from './errors';
 import type { Client } from './generated/client';
 import { SIGNED_OUT } from './sync/deviceFacts';
 import { runAccount } from './sync/runAccount';
@@ -53,6 +53,18 @@ async function leave(account: Account, erasing: string[], notice?: string) {
     showWelcome(account.clock, notice ?? null);
 }
 
+const beingDeleted = new WeakSet<Account>();
+
+function loseToken(account: Account) {
+    return beingDeleted.has(account)
+        ? leave(account, ACCOUNT_KEYS, 'Your account has been deleted.')
+        : leave(
+              account,
+              ERASED_AT_SIGN_OUT,
+              'You were signed out. Sign in again: your timer and unsent sessions are kept.'
+          );
+}
+
 async function openStoredAccount() {
     const [deviceId, clock] = await Promise.all([
         readDeviceId(),
@@ -67,12 +79,7 @@ async function openStoredAccount() {
         deviceStorage: storage,
         clock,
         newId,
-        onUnauthorised: () =>
-            void leave(
-                account,
-                ERASED_AT_SIGN_OUT,
-                'You were signed out. Sign in again: your timer and unsent sessions are kept.'
-            ),
+        onUnauthorised: () => void loseToken(account),
     });
     become({ phase: 'signedIn', account, stop: runAccount(account) });
 }
@@ -116,8 +123,13 @@ export async function signOutOf(account: Account) {
 }
 
 export async function deleteAccount(account: Account) {
-    await account.client.deleteMe();
-    await leave(account, ACCOUNT_KEYS, 'Your account has been deleted.');
-    // The socket's 401 can win the race, and that keeps the timer and queue.
-    await account.storage.close(ACCOUNT_KEYS);
+    // Proves that the token holds, so that a 401 from here on means "deleted".
+    await account.client.getMe();
+    beingDeleted.add(account);
+    await account.client.deleteMe().catch((error) => {
+        // With no reply, it may have happened all the same.
+        if (!(error instanceof Unreachable)) beingDeleted.delete(account);
+        throw error;
+    });
+    await loseToken(account);
 }

@@ -37,6 +37,7 @@ export function CodeCells(props: Props) {
             cellCount={length}
             maxLength={LONGEST_PASTE}
             rootStyle={styles.cells}
+            textInputStyle={styles.unseen}
             onChangeText={(typed) => {
                 const code = tidy(typed).slice(0, length);
                 onChange(code);
@@ -66,6 +67,8 @@ export function CodeCells(props: Props) {
 }
 
 const styles = StyleSheet.create({
+    // The cells draw the code; the input over them only takes it.
+    unseen: { color: 'transparent' },
     cells: { gap: 6, justifyContent: 'center' },
     cell: {
         flex: 1,

@@ -77,6 +77,6 @@ export function Loaded({ load, children }: PropsWithChildren<{ load: Load }>) {
 }
 
 const styles = StyleSheet.create({
-    spinner: { padding: 32 },
+    spinner: { padding: 24 },
     stale: { justifyContent: 'center', marginVertical: -10 },
 });

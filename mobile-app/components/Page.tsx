@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedFieldInView } from '@/hooks/useFocusedFieldInView';
 import { metrics } from '@/theme';
 
 import { layout } from './layout';
@@ -28,6 +29,7 @@ interface Props {
 export function Page(props: PropsWithChildren<Props>) {
     const { footer, inTab, unscrolled, children } = props;
     const { bottom } = useSafeAreaInsets();
+    const fieldInView = useFocusedFieldInView();
     const frame = useRef<View>(null);
     const [top, setTop] = useState(0);
     return (
@@ -45,6 +47,7 @@ export function Page(props: PropsWithChildren<Props>) {
                     children
                 ) : (
                     <ScrollView
+                        {...fieldInView}
                         tabIndex={0}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={layout.pageContent}

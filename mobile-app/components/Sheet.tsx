@@ -25,7 +25,7 @@ interface Props {
     description?: string;
     onClose(): void;
     closeTitle?: string;
-    /** Typed text must not be lost to a stray tap on the backdrop. */
+    /** Typed text must not be lost to Back or a stray tap on the backdrop. */
     holdsTyping?: boolean;
 }
 
@@ -49,7 +49,7 @@ export function Sheet(props: PropsWithChildren<Props>) {
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}
-            onRequestClose={onClose}
+            onRequestClose={() => props.holdsTyping || onClose()}
         >
             <KeyboardAvoidingView
                 behavior="padding"

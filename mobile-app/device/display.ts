@@ -2,6 +2,7 @@ import {
     expiresAt,
     focusMs,
     hasExpired,
+    localTime,
     type Stopwatch,
     totalMs,
 } from '@study-timer-friends/rules';
@@ -32,7 +33,12 @@ export interface DeviceFacts extends NoticeFacts {
 export type LockScreenStatus =
     'showing' | 'idle' | 'disabled' | 'needs-permission';
 
-export type LockScreenFace = { timerId: string; subjectName: string } & (
+export type LockScreenFace = {
+    timerId: string;
+    subjectName: string;
+    /** The `HH:mm` after which reopening the app costs the points. */
+    finishBy: string;
+} & (
     | { state: 'running'; countsFrom: number }
     | { state: 'paused'; focusMs: number }
 );
@@ -49,8 +55,12 @@ export interface Display {
 // Rounding keeps that jitter from redrawing the Lock Screen.
 const OFFSET_STEP_MS = 250;
 
-function faceOf(timer: Timer, offsetMs: number): LockScreenFace {
-    const names = { timerId: timer.id, subjectName: timer.subjectName };
+function faceOf(timer: Timer, offsetMs: number, zone: string): LockScreenFace {
+    const names = {
+        timerId: timer.id,
+        subjectName: timer.subjectName,
+        finishBy: localTime(expiresAt(timer), zone),
+    };
     if (timer.pausedAt !== null) {
         return {
             ...names,
@@ -76,7 +86,7 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
     const shielded = timer && appBlockingOn && !hasExpired(timer, now);
 
     return {
-        lockScreen: timer && faceOf(timer, offsetMs),
+        lockScreen: timer && faceOf(timer, offsetMs, timezone),
         notices: {
             scheduled: scheduled.map((notice) => ({
                 ...notice,

@@ -40,7 +40,8 @@ function notificationOf(face: LockScreenFace): Notification {
     return {
         id: NOTIFICATION_ID,
         title: escapeHtml(face.subjectName),
-        body: running ? 'Focusing' : pausedLabel(face.focusMs),
+        // Android may deliver the last call late, so the limit is always here.
+        body: `${running ? 'Focusing' : pausedLabel(face.focusMs)} · finish by ${face.finishBy}`,
         android: {
             channelId: CHANNEL.id,
             category: AndroidCategory.STATUS,

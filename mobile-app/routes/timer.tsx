@@ -65,6 +65,8 @@ export function TimerCover({
     return (
         <View style={layout.fill}>
             <View
+                // Or hiding it would rebuild the native navigators inside.
+                collapsable={false}
                 aria-hidden={covering}
                 style={[layout.fill, covering && outOfTabOrder]}
             >

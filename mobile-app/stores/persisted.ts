@@ -9,6 +9,8 @@ export interface KeyValueStorage {
 export interface PersistedStore<T> extends StoreApi<T> {
     /** Takes what another browser tab has stored. */
     reload(): Promise<void>;
+    /** Whether the state is as it was read, with no change of ours since. */
+    isAsRead(): boolean;
 }
 
 interface Options<T> {
@@ -75,10 +77,12 @@ export async function openPersisted<T extends object>(
             }
         );
     }
-    store.subscribe((state) => state !== stored && save());
+    const isAsRead = () => store.getState() === stored;
+    store.subscribe(() => isAsRead() || save());
 
     return {
         ...store,
+        isAsRead,
         async reload() {
             stored = await read(options);
             store.setState(stored, true);

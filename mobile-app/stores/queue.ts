@@ -1,5 +1,11 @@
 import type { LedgerStore, QueuedWrite } from './ledger';
-import { createsRecord, deletesRecord, recordsOf, type Write } from './writes';
+import {
+    createsRecord,
+    deletesRecord,
+    recordsHeldBy,
+    recordsOf,
+    type Write,
+} from './writes';
 
 /** The first write that may go now. `failed` holds the keys to pass over. */
 export function nextToSend(
@@ -10,12 +16,12 @@ export function nextToSend(
     return queue.find(({ key, write, refusal }) => {
         // Later writes need a refused record to exist, but not a refused edit.
         if (refusal !== null && !createsRecord(write)) return false;
-        const records = recordsOf(write);
+
         const waits =
             refusal !== null ||
             failed.has(key) ||
-            records.some((record) => held.has(record));
-        if (waits) records.forEach((record) => held.add(record));
+            recordsOf(write).some((record) => held.has(record));
+        if (waits) recordsHeldBy(write).forEach((record) => held.add(record));
         return !waits;
     });
 }

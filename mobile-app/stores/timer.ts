@@ -3,6 +3,7 @@ import {
     pauseStopwatch,
     resumeStopwatch,
     type SessionSource,
+    shiftStopwatch,
     type Span,
     spanUntil,
     startStopwatch,
@@ -95,6 +96,19 @@ export function createTimerControls(
         ];
         commit({ timer: null }, writes, id);
     }
+
+    // A start in the future was stamped by a fast clock that we have only now
+    // learned of. Left there, the timer would stand at zero and lose her time.
+    clock.store.subscribe(({ offsetMs }, before) => {
+        const timer = current();
+        if (!timer || offsetMs >= before.offsetMs) return;
+        if (timer.startedAt <= clock.now()) return;
+        const byMs = Math.max(
+            offsetMs - before.offsetMs,
+            before.lastServerTime - timer.startedAt
+        );
+        commit({ timer: shiftStopwatch(timer, byMs) }, []);
+    });
 
     return {
         start(subject: SubjectChoice, task?: { id: string; title: string }) {

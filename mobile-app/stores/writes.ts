@@ -78,13 +78,24 @@ export const isSessionWrite = (write: Write): write is SessionWrite =>
 export const isTaskWrite = (write: Write): write is TaskWrite =>
     write.kind.startsWith('task.');
 
+export const isSettingsWrite = (write: Write): write is SettingsWrite =>
+    write.kind === 'settings.edit';
+
 /** Writes that share a record are sent in order. */
 export function recordsOf(write: Write): string[] {
     if (isTimerWrite(write)) return ['timer'];
     if (isSessionWrite(write)) return [`session:${write.id}`];
-    if (write.kind === 'settings.edit') return ['settings'];
+    if (isSettingsWrite(write)) return ['settings'];
     const ids = write.kind === 'task.reorder' ? write.ids : [write.id];
     return ids.map((id) => `task:${id}`);
+}
+
+/** The records whose later writes must wait for this one. */
+export function recordsHeldBy(write: Write): string[] {
+    // Or her squad would see a timer that she had chosen to hide.
+    const hides =
+        isSettingsWrite(write) && write.changes.sharePresence === false;
+    return hides ? [...recordsOf(write), 'timer'] : recordsOf(write);
 }
 
 export const createsRecord = ({ kind }: Write) =>

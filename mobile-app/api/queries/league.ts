@@ -1,10 +1,16 @@
-import { weekKeyOf } from '@study-timer-friends/rules';
+import { shiftWeekKey, weekKeyOf } from '@study-timer-friends/rules';
 import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../AccountContext';
 import { Busy } from '../errors';
 import { keys } from './keys';
 import { useToday } from './profile';
+
+/** At midnight the app's week can turn a moment before the server's. */
+function requireWeek(reply: { weekKey: string }, weekKey: string) {
+    if (reply.weekKey === weekKey) return;
+    throw new Busy('The new week is starting. Try again in a moment.');
+}
 
 /** The week is in the key, so last week's board is gone the moment it ends. */
 function useBoard<T extends { weekKey: string }>(
@@ -18,8 +24,8 @@ function useBoard<T extends { weekKey: string }>(
         enabled,
         async queryFn() {
             const { data } = await fetchBoard();
-            if (data.weekKey === weekKey) return data;
-            throw new Busy('The new week is starting. Try again in a moment.');
+            requireWeek(data, weekKey);
+            return data;
         },
     });
 }
@@ -46,6 +52,11 @@ export function useLastWeek() {
     const weekKey = weekKeyOf(useToday());
     return useQuery({
         queryKey: [...keys.league, weekKey, 'last-week'],
-        queryFn: async () => (await client.getLastWeek()).data,
+        async queryFn() {
+            const { data } = await client.getLastWeek();
+            if (data.result)
+                requireWeek(data.result, shiftWeekKey(weekKey, -1));
+            return data;
+        },
     });
 }

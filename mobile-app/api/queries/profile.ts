@@ -4,14 +4,11 @@ import { useStore } from 'zustand';
 
 import { useTicking } from '@/hooks/useTicking';
 import type { QueuedWrite } from '@/stores/ledger';
-import type { SettingsWrite, Write } from '@/stores/writes';
+import { isSettingsWrite, type SettingsWrite } from '@/stores/writes';
 
 import { useAccount } from '../AccountContext';
 import type { Me } from '../types';
 import { useQueued, waitingWrites } from './pending';
-
-const isSettingsWrite = (write: Write): write is SettingsWrite =>
-    write.kind === 'settings.edit';
 
 function withChanges(me: Me, { changes }: SettingsWrite): Me {
     const { examDates = {}, ...settings } = changes;

@@ -58,3 +58,17 @@ export async function cacheSession(
         refetchType: 'none',
     });
 }
+
+/** Her session from whichever cached list has it. */
+export function findCachedSession(queryClient: QueryClient, id: string) {
+    const history = queryClient.getQueryData<InfiniteData<HistoryPage>>(
+        keys.history
+    );
+    const ranges = queryClient.getQueriesData<Session[]>({
+        queryKey: keys.sessionRanges,
+    });
+    return [
+        ...(history?.pages.flatMap(({ items }) => items) ?? []),
+        ...ranges.flatMap(([, items]) => items ?? []),
+    ].find((session) => session.id === id);
+}

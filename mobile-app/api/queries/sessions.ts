@@ -24,7 +24,7 @@ import { type KnownSession, knownSessions } from './knownSessions';
 import { useLoad } from './load';
 import { useQueued } from './pending';
 import { useToday, useZone } from './profile';
-import { isWithin } from './sessionCache';
+import { findCachedSession, isWithin } from './sessionCache';
 
 const RANGE_PAGE_SIZE = 500;
 const HISTORY_PAGE_SIZE = 30;
@@ -67,9 +67,24 @@ function useKnown(saved: Session[] | undefined): KnownSession[] {
     );
 }
 
-export function useSessionsIn({ from, to }: DateRange) {
-    const query = useQuery(sessionRangeQuery(useAccount(), { from, to }));
-    const known = useKnown(query.data);
+/** `openedId` is one that another list showed, and this one may not have yet. */
+export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
+    const account = useAccount();
+    const query = useQuery(sessionRangeQuery(account, { from, to }));
+    const { data } = query;
+    const missingId =
+        openedId &&
+        !(query.isFetchedAfterMount && query.isSuccess) &&
+        !data?.some(({ id }) => id === openedId)
+            ? openedId
+            : null;
+    const saved = useMemo(() => {
+        const copy =
+            missingId &&
+            findCachedSession(account.cache.queryClient, missingId);
+        return copy ? [copy, ...(data ?? [])] : data;
+    }, [account, data, missingId]);
+    const known = useKnown(saved);
     const sessions = useMemo(
         () => known.filter((one) => isWithin({ from, to }, one.localDate)),
         [known, from, to]
@@ -78,10 +93,10 @@ export function useSessionsIn({ from, to }: DateRange) {
 }
 
 /** The week that holds the date, scored by the same recount as the server's. */
-export function useWeekOf(date: string) {
+export function useWeekOf(date: string, openedId?: string) {
     const weekKey = weekKeyOf(date);
     const range = useMemo(() => scoringRange(date), [date]);
-    const { sessions, load } = useSessionsIn(range);
+    const { sessions, load } = useSessionsIn(range, openedId);
     const week = useMemo(
         () => ({
             sessions: sessions.filter((one) => one.weekKey === weekKey),
@@ -89,7 +104,9 @@ export function useWeekOf(date: string) {
         }),
         [sessions, weekKey]
     );
-    return { ...week, weekKey, load };
+    // With no answer yet, a zero would be a guess. Offline, it is all she has.
+    const standing = load.hasData || load.failure ? week.score : null;
+    return { ...week, standing, weekKey, load };
 }
 
 export function historyQuery({ client }: Account) {

@@ -23,7 +23,7 @@ export function useFocusData() {
     const { subjects, yearGroup, timezone } = useProfile();
     const find = useSubjectLookup();
     const today = useToday();
-    const { sessions, score, load } = useWeekOf(today);
+    const { sessions, standing } = useWeekOf(today);
     const { subjectId, examOfferDismissed } = useStore(preferences);
     const elsewhere = useStore(account.status, (state) => state.elsewhere);
     const takenOver = useStore(account.ledger, (state) => state.takenOver);
@@ -36,17 +36,17 @@ export function useFocusData() {
     return {
         subjects,
         chosenId: chosen?.id ?? null,
-        todayMinutes:
-            load.hasData || load.failure ? totalMinutes(ofToday) : null,
+        todayMinutes: standing && totalMinutes(ofToday),
         todayTotals: subjectTotalsOf(ofToday, find),
-        week: score,
+        week: standing,
         nextExam: nextExam ?? null,
         offersExams:
             sitsFinalExams(yearGroup) && !nextExam && !examOfferDismissed,
         sync: useSyncState(),
-        elsewhereText:
-            elsewhere &&
-            `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Start here to take over.`,
+        elsewhereText: timing
+            ? null
+            : elsewhere &&
+              `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Start here to take over.`,
         takenOver: takenOver && {
             ...takenOver,
             localDate: localDate(takenOver.startedAt, timezone),

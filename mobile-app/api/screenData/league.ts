@@ -45,7 +45,7 @@ export function useLeagueData() {
     const account = useAccount();
     const { subjects, timezone, shareLeaderboards } = useProfile();
     const today = useToday();
-    const { score, sessions } = useWeekOf(today);
+    const { standing, sessions, load } = useWeekOf(today);
     const [tab, onTab] = useState<'division' | 'subjects' | 'universities'>(
         'division'
     );
@@ -56,19 +56,16 @@ export function useLeagueData() {
         subjects: useSubjectLeaders(subject, tab === 'subjects'),
         universities: useUniversityLeaders(tab === 'universities'),
     };
+    const left = useTicking(() =>
+        timeLeft(Math.max(0, weekEndsAt(today, timezone) - account.clock.now()))
+    );
     const { rank, lines } = boards.division;
     return {
-        standing: {
-            week: score,
+        standing: standing && {
+            week: standing,
             rankText: rankText(rank, lines.length),
-            timeLeft: useTicking(() =>
-                timeLeft(
-                    Math.max(
-                        0,
-                        weekEndsAt(today, timezone) - account.clock.now()
-                    )
-                )
-            ),
+            timeLeft: left,
+            partial: !load.hasData,
             includesWaiting: sessions.some(
                 (one) => one.waiting && one.source === 'timed'
             ),

@@ -50,7 +50,7 @@ export function useSessionSummaryData({ id, localDate }: SessionLink) {
     const { subjects } = useProfile();
     const find = useSubjectLookup();
     const today = useToday();
-    const { sessions, score, weekKey, load } = useWeekOf(localDate);
+    const { sessions, score, weekKey, load } = useWeekOf(localDate, id);
     const cheers = useCheersFor(id);
     const session = sessions.find((one) => one.id === id);
     if (!session) return { summary: null, load };

@@ -1,12 +1,14 @@
 import { sitsFinalExams } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
-import type { SettingsChanges } from '@/stores/writes';
+import type { Ledger } from '@/stores/ledger';
+import { isSettingsWrite, type SettingsChanges } from '@/stores/writes';
 import { SEGMENT_NAMES } from '@/wording';
 
 import { useAccount } from '../AccountContext';
 import { useLoad } from '../queries/load';
 import { useCredits } from '../queries/lookups';
+import { useQueued } from '../queries/pending';
 import { useProfile } from '../queries/profile';
 import { deleteAccount, signOutOf } from '../signIn';
 import type { Me } from '../types';
@@ -16,7 +18,8 @@ import { refreshPeople } from './safety';
 import { draftOf } from './studiesDraft';
 
 const PERMISSION_NOTES = {
-    granted: 'Reminders that protect a timer or its points always come.',
+    granted:
+        'This switch doesn’t silence the reminders that protect a timer or its points.',
     undetermined:
         'Notifications aren’t allowed yet, so nothing can remind you of a forgotten timer.',
     denied: 'Notifications are off for this app in your device’s settings.',
@@ -48,6 +51,14 @@ function useNotificationSettings() {
     };
 }
 
+function signOutWarningFor({ timer, queue }: Ledger): string {
+    if (timer)
+        return 'Your timer keeps counting with no reminders, and earns nothing after 6 hours. It’s best to finish it first.';
+    return queue.length > 0
+        ? 'Your unsent changes wait on this device until you sign in again.'
+        : 'Everything is saved to your account.';
+}
+
 function studiesTextOf(me: Me): string {
     if (me.segment === 'highschool')
         return `Year ${me.yearGroup}, ${me.schoolName}`;
@@ -59,10 +70,8 @@ export function useSettingsData(
 ) {
     const account = useAccount();
     const me = useProfile();
-    const unsent = useStore(
-        account.ledger,
-        ({ timer, queue }) => timer !== null || queue.length > 0
-    );
+    const signOutWarning = useStore(account.ledger, signOutWarningFor);
+    const offline = !useStore(account.status, ({ reachable }) => reachable);
     const change = (changes: SettingsChanges) =>
         account.writes.add({ kind: 'settings.edit', changes });
     function edit(step: Parameters<typeof openStep>[0]) {
@@ -79,12 +88,11 @@ export function useSettingsData(
             sitsFinalExams(me.yearGroup) ||
             me.subjects.some(({ examDate }) => examDate),
         sharing: me,
+        sharingWaits: useQueued(isSettingsWrite).length > 0 && offline,
         theme: me.theme,
         notifications: useNotificationSettings(),
         blocking: useAppBlocking(),
-        signOutWarning: unsent
-            ? 'Your timer and unsent changes wait on this device until you sign in again.'
-            : 'Everything is saved to your account.',
+        signOutWarning,
         async onNickname(nickname: string) {
             const { data } = await account.client.updateMe(null, { nickname });
             account.profile.setState({ me: data });

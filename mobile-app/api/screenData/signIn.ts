@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { toast } from '@/toast';
 
+import { Refusal } from '../errors';
 import type { Client } from '../generated/client';
 import { signInWith } from '../signIn';
 
@@ -48,6 +49,7 @@ export function useSignInCodeData(
             const { data } = await client.verifyCode(null, { email, code });
             await signInWith({ userId: data.userId, token: data.token });
         },
+        isSpent: (error: unknown) => error instanceof Refusal,
         async onResend() {
             await client.requestCode(null, { email });
             toast('A new code is on its way.');

@@ -45,7 +45,7 @@ const OFFERS = {
 
 export function useStickerData({ id, localDate }: SessionLink) {
     const find = useSubjectLookup();
-    const { sessions, load } = useWeekOf(localDate);
+    const { sessions, load } = useWeekOf(localDate, id);
     const { data: destination } = useQuery({
         queryKey: [...keys.lookup, 'sticker-destination'],
         queryFn: () => stickerExport.destination(),

@@ -8,8 +8,7 @@ import {
     localDate,
     localTime,
     pointsFor,
-    resumeStopwatch,
-    stopStopwatch,
+    spanUntil,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
@@ -137,13 +136,10 @@ export function useForgottenTimerData(timer: Timer, onSaved: OnSaved) {
             zone
         ),
         outcomeOf(time: string) {
-            const now = clock.now();
-            const paused = stopStopwatch(timer, now);
             // The minute that it was paused in keeps its seconds.
-            const span =
-                time === localTime(paused.endedAt, zone)
-                    ? paused
-                    : stopStopwatch(resumeStopwatch(timer, now), now);
+            const asPaused =
+                pausedAt !== null && time === localTime(pausedAt, zone);
+            const span = spanUntil(timer, asPaused ? pausedAt : clock.now());
             return forgottenEnd(span, time, zone);
         },
         onSave: (endedAt: number) => arrive(controls.finishAsAdded(endedAt)),

@@ -22,6 +22,8 @@ import { refreshProfile } from './refreshProfile';
 import { startSender } from './sender';
 import { stockForOffline } from './stockForOffline';
 
+const RECOVERY_GAP_MS = 30_000;
+
 function keysChangedBy(write: Write): (readonly string[])[] {
     if (isTimerWrite(write)) return [keys.squads];
     if (isTaskWrite(write)) return [keys.tasks];
@@ -67,6 +69,7 @@ export function runAccount(account: Account): () => void {
         },
     });
 
+    let recoveredAt = -Infinity;
     const shared = Object.entries({ ledger, preferences, profile });
     const stops = [
         sender.stop,
@@ -85,7 +88,11 @@ export function runAccount(account: Account): () => void {
             if (online) void sender.sync();
         }),
         status.subscribe(({ reachable }, before) => {
-            if (reachable && !before.reachable) catchUp();
+            if (!reachable || before.reachable) return;
+            // A filter that blocks only some calls flips this on every round.
+            if (performance.now() - recoveredAt < RECOVERY_GAP_MS) return;
+            recoveredAt = performance.now();
+            catchUp();
         }),
         onStorageChange((changedKey) => {
             for (const [key, store] of shared) {

@@ -90,6 +90,8 @@ export function startSender(
     }
 
     const unsubscribe = ledger.subscribe(({ queue }, before) => {
+        // Another browser tab sends its own writes: two copies could cross.
+        if (ledger.isAsRead()) return;
         const known = new Set(before.queue);
         if (queue.some((one) => !known.has(one) && !one.refusal)) void wake();
     });

@@ -162,6 +162,22 @@ describe('a wrong clock', () => {
         }
     );
 
+    test('moved ahead before Start, and found out during the session', async () => {
+        const { phone, student } = await begin();
+        phone.network = 'offline';
+        phone.clockErrorMs = 5 * HOUR_MS;
+        phone.timer.start(CHEMISTRY);
+        await phone.settled();
+        server.pass(20);
+        phone.network = 'online';
+        await phone.sync();
+        expect(digits(phone)).toBe('20:00');
+        server.pass(10);
+        phone.timer.finish();
+        await phone.settled();
+        expect(await student.division()).toMatchObject({ minutes: 30 });
+    });
+
     test('ten minutes fast, known from the last contact', async () => {
         const { phone, student } = await begin();
         phone.clockErrorMs = 10 * MINUTE_MS;
@@ -260,6 +276,22 @@ describe('the queue', () => {
             'task.edit',
         ]);
         expect(phone.calls).not.toContain(`PATCH /tasks/${id}`);
+    });
+
+    test('a timer is not announced ahead of her choice to hide it', async () => {
+        const { phone, student } = await begin();
+        phone.failing = /PATCH \/me/;
+        phone.account.writes.add({
+            kind: 'settings.edit',
+            changes: { sharePresence: false },
+        });
+        phone.timer.start(CHEMISTRY);
+        await phone.sync();
+        expect((await student.ask('/timer')).timer).toBeNull();
+        server.pass(30);
+        phone.timer.finish();
+        await phone.settled();
+        expect(await student.sessions()).toHaveLength(1);
     });
 
     test('case 18: waits through a 401, and another account gets none of it', async () => {

@@ -19,12 +19,17 @@ export interface StandingData {
     timeLeft: string;
     /** Her points include sessions that the boards have not seen. */
     includesWaiting: boolean;
+    /** The server's sessions for this week have never reached this device. */
+    partial: boolean;
 }
 
 export function StandingCard({ week, rankText, ...props }: StandingData) {
-    const footnote = props.includesWaiting
-        ? 'Includes changes waiting to sync. The boards catch up once they do.'
-        : undefined;
+    const footnote = [
+        props.partial &&
+            'This week hasn’t loaded, so only study on this device is counted here.',
+        props.includesWaiting &&
+            'Includes changes waiting to sync. The boards catch up once they do.',
+    ].find((caveat) => caveat !== false);
     return (
         <Group footnote={footnote}>
             <View style={layout.padded}>

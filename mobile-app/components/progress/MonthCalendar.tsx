@@ -1,7 +1,9 @@
 import { formatDate, formatMinutes } from '@study-timer-friends/rules';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import type { DateData } from 'react-native-calendars';
+// By its own path, since the index would bundle the agenda and timeline too.
+import Calendar from 'react-native-calendars/src/calendar';
 
 import { metrics } from '@/theme';
 

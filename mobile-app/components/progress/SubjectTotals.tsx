@@ -1,6 +1,7 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+// By its own path, since the index would bundle every other chart too.
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
 import { metrics, subjectColour, typeScale } from '@/theme';
 import type { SubjectTotal } from '@/viewModels';

@@ -14,6 +14,7 @@ import { DayRing } from '../focus/DayRing';
 import { Group } from '../Group';
 import { layout } from '../layout';
 import { TierProgress } from '../league/TierProgress';
+import { Spinner } from '../Loaded';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 import { Row } from '../Row';
@@ -23,10 +24,10 @@ import { SyncNotice } from '../SyncNotice';
 interface Props {
     subjects: SubjectTag[];
     chosenId: string | null;
-    /** Null until this device has first heard from the server. */
+    /** Null, like `week`, while this week's sessions first load. */
     todayMinutes: number | null;
     todayTotals: SubjectTotal[];
-    week: WeekStanding;
+    week: WeekStanding | null;
     nextExam: { name: string; days: number; dateText: string } | null;
     offersExams: boolean;
     /** A timer runs, and she has put it aside. */
@@ -60,7 +61,14 @@ export function Focus({ nextExam, takenOver, ...props }: Props) {
                         onPress={props.onOpenExams}
                     />
                 )}
-                <TierProgress week={props.week} onPress={props.onOpenLeague} />
+                {props.week ? (
+                    <TierProgress
+                        week={props.week}
+                        onPress={props.onOpenLeague}
+                    />
+                ) : (
+                    <Spinner />
+                )}
             </Group>
             {props.offersExams && (
                 <Notice

@@ -12,7 +12,7 @@ import { Board, BoardRow } from '../league/Board';
 import { PointsExplained } from '../league/PointsExplained';
 import { StandingCard, type StandingData } from '../league/StandingCard';
 import { TierBadge } from '../league/TierBadge';
-import { Loaded } from '../Loaded';
+import { Loaded, Spinner } from '../Loaded';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
 import { PersonMenu } from '../people/PersonMenu';
@@ -40,7 +40,7 @@ interface BoardData {
 }
 
 interface Props {
-    standing: StandingData;
+    standing: StandingData | null;
     lastWeek: { tier: Tier; summary: string; unseen: boolean } | null;
     hidden: boolean;
     tab: Tab;
@@ -83,7 +83,11 @@ export function League({ lastWeek, tab, board, ...props }: Props) {
     return (
         <Page inTab>
             {lastWeek?.unseen && <Group>{lastWeekRow}</Group>}
-            <StandingCard {...props.standing} />
+            {props.standing ? (
+                <StandingCard {...props.standing} />
+            ) : (
+                <Spinner />
+            )}
             <Segments
                 tabs
                 label="Board"

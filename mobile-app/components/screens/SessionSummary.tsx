@@ -13,7 +13,7 @@ import { Group } from '../Group';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { TierProgress } from '../league/TierProgress';
-import { Loaded } from '../Loaded';
+import { Loaded, Staleness } from '../Loaded';
 import { SubjectDot } from '../Marks';
 import { Page } from '../Page';
 import { Row } from '../Row';
@@ -88,7 +88,7 @@ function Outcome({ session, pointsEarned, tierReached, explanation }: Summary) {
     );
 }
 
-function Details(props: Summary & Navigation) {
+function Details(props: Summary & Navigation & { load: Load }) {
     const { session, cheeredBy, endTime } = props;
     const [sheet, setSheet] = useState<'subject' | 'end' | null>(null);
     const [noteValid, setNoteValid] = useState(true);
@@ -115,6 +115,7 @@ function Details(props: Summary & Navigation) {
     return (
         <Page footer={footer}>
             <Outcome {...props} />
+            {!props.load.hasData && <Staleness load={props.load} />}
             <Group>
                 <TierProgress week={props.week} past={props.weekIsOver} />
                 {cheeredBy.length > 0 && (
@@ -191,7 +192,7 @@ interface Props extends Navigation {
 }
 
 export function SessionSummary({ summary, load, ...navigation }: Props) {
-    if (summary) return <Details {...summary} {...navigation} />;
+    if (summary) return <Details {...summary} {...navigation} load={load} />;
     return (
         <Page>
             <Loaded load={load}>

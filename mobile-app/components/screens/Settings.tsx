@@ -42,6 +42,7 @@ interface Props {
     subjectCount: number;
     hasExams: boolean;
     sharing: Record<SharingKey, boolean>;
+    sharingWaits: boolean;
     theme: ThemeChoice;
     notifications: {
         on: boolean;
@@ -134,7 +135,11 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
             </Group>
             <Group
                 title="Sharing"
-                footnote="Your e-mail, school, plans, notes and single sessions are always private."
+                footnote={
+                    props.sharingWaits
+                        ? 'Your change is waiting to sync, and takes effect once you’re online.'
+                        : 'Your e-mail, school, plans, notes and single sessions are always private.'
+                }
             >
                 {SHARING.map(([key, title, detail]) => (
                     <SwitchRow

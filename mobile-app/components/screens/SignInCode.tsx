@@ -14,6 +14,8 @@ import { Text } from '../Text';
 interface Props {
     instruction: string;
     onVerify(code: string): Promise<void>;
+    /** Whether that failure means that the code is no good. */
+    isSpent(error: unknown): boolean;
     onResend(): Promise<void>;
 }
 
@@ -21,11 +23,16 @@ function digitsOf(typed: string): string {
     return typed.normalize('NFKC').replace(/\D/g, '');
 }
 
-export function SignInCode({ instruction, onVerify, onResend }: Props) {
+export function SignInCode({
+    instruction,
+    onVerify,
+    isSpent,
+    onResend,
+}: Props) {
     const [code, setCode] = useState('');
     const verify = useSubmit((complete: string) =>
         onVerify(complete).catch((error) => {
-            setCode('');
+            if (isSpent(error)) setCode('');
             throw error;
         })
     );
@@ -53,6 +60,12 @@ export function SignInCode({ instruction, onVerify, onResend }: Props) {
             />
             <View style={layout.centredStack}>
                 <Problem message={verify.error ?? resend.error} />
+                {verify.error && code.length === LIMITS.signInCodeLength && (
+                    <Button
+                        title="Try again"
+                        onPress={() => verify.submit(code)}
+                    />
+                )}
                 <Button
                     kind="plain"
                     title={verify.busy ? 'Checking' : 'Send a new code'}
