@@ -1,0 +1,78 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+
+import { launchChromium } from './support/browser';
+import { openPhone, type Phone } from './support/phone';
+import { startServer } from './support/server';
+import { tourOnboarding, tourSampleAccount } from './support/tour';
+
+const SHEET_SLIDE_MS = 300;
+const TIMEOUT_MS = 420_000;
+
+async function axeFaults(page: Page) {
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+            nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)
+        );
+}
+
+async function smallTargets(page: Page) {
+    const roles = ['button', 'radio', 'checkbox', 'tab'] as const;
+    const found = roles.map((role) =>
+        page.getByRole(role).evaluateAll((controls) =>
+            controls
+                .filter((control) => {
+                    const { width, height } = control.getBoundingClientRect();
+                    return Math.min(width, height) < 43.5;
+                })
+                .map(
+                    (control) =>
+                        `under 44 points: ${control.ariaLabel ?? control.textContent}`
+                )
+        )
+    );
+    return (await Promise.all(found)).flat();
+}
+
+test.each([
+    ['light', 320, 568],
+    ['dark', 390, 844],
+] as const)(
+    'no screen has a serious fault or a small target, in %s at %i wide',
+    async (colorScheme, width, height) => {
+        const server = await startServer({
+            date: '2027-09-23',
+            time: '17:00',
+            demo: true,
+        });
+        const browser = await launchChromium();
+        const faults: string[] = [];
+        const check = (phone: Phone) => async (screen: string) => {
+            await phone.page.waitForTimeout(SHEET_SLIDE_MS);
+            const found = [
+                ...(await axeFaults(phone.page)),
+                ...(await smallTargets(phone.page)),
+                ...phone.crashes,
+            ];
+            faults.push(...found.map((fault) => `${screen}: ${fault}`));
+        };
+        try {
+            const options = { colorScheme, viewport: { width, height } };
+            const newcomer = await openPhone(browser, server, options);
+            await tourOnboarding(newcomer, 'Newcomer', check(newcomer));
+            const regular = await openPhone(browser, server, options);
+            await tourSampleAccount(regular, server, check(regular));
+        } finally {
+            await browser.close();
+            await server.close();
+        }
+        expect(faults).toEqual([]);
+    },
+    TIMEOUT_MS
+);

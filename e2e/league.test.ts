@@ -1,0 +1,130 @@
+import { expect, test } from 'vitest';
+
+import { useWorld } from './support/world';
+
+const world = useWorld();
+
+test.each(['online', 'offline'])(
+    'check 9: on Monday points read 0 and the tier Bronze, %s',
+    async (network) => {
+        const student = await world.student(`Monday ${network}`);
+        await student.study('Wed 09:00', 240);
+        const phone = await student.phone();
+        await world.goTo('Sun 23:58');
+        await phone.tab('League');
+        await phone.see('40 points');
+        await phone.see('Silver · 1st of 1');
+        await phone.see(/^Only you so far/);
+        await phone.context.setOffline(network === 'offline');
+
+        await world.goTo('Mon+1 00:00');
+        await phone.see('0 points');
+        await phone.see('3 h to Silver');
+        await phone.notSee('40 pts');
+        await phone.context.setOffline(false);
+        await phone.see('Last week: Silver');
+        await phone.see('1st of 1 · 40 points · 4 h');
+        await phone.see('No division yet');
+        expect(await student.call('GET', '/league/division')).toMatchObject({
+            points: 0,
+            tier: 'Bronze',
+        });
+
+        await phone.tab('Focus');
+        await phone.see('0 points this week');
+        await phone.tab('League');
+        await phone.see('Last week: Silver');
+        expect(await phone.role('button', 'Dismiss last week').count()).toBe(0);
+    }
+);
+
+test('check 10: each appears only in their own segment’s division', async () => {
+    const pupil = await world.student('Pupil');
+    const undergrad = await world.student('Undergrad', {
+        segment: 'university',
+        universityId: 'anu',
+        units: ['Calculus'],
+    });
+    for (const [student, own, other] of [
+        [pupil, 'Pupil', 'Undergrad'],
+        [undergrad, 'Undergrad', 'Pupil'],
+    ] as const) {
+        const phone = await student.phone();
+        await world.timeSession(phone, 30);
+        await phone.tap('Done');
+        await phone.tab('League');
+        await phone.see(`${own} (you)`);
+        expect(await phone.page.getByText(other).count()).toBe(0);
+        if (student === pupil) continue;
+        await phone.tap('Universities', 'tab');
+        await phone.see('ANU');
+    }
+    expect((await pupil.call('GET', '/league/division')).items).toMatchObject([
+        { nickname: 'Pupil' },
+    ]);
+});
+
+test('a subject board opens at three people, and hiding is explained', async () => {
+    const viewer = await world.student('Viewer');
+    await viewer.study('Wed 09:00', 30);
+    await (await world.student('Second')).study('Wed 09:00', 60);
+    const phone = await viewer.phone();
+    await phone.tab('League');
+    await phone.tap('Subjects', 'tab');
+    await phone.see(/2 so far\. You’re on 30 min/);
+    await (await world.student('Third')).study('Wed 09:00', 90);
+    await phone.page.reload();
+    await phone.tab('League');
+    await phone.tap('Subjects', 'tab');
+    await phone.see('3 people timed it this week');
+    await phone.see('Viewer (you)');
+
+    await phone.tap('Settings');
+    await phone.tap('Show me on leaderboards', 'switch');
+    await phone.back();
+    await phone.see('You’re hidden from boards');
+    await phone.see('5 points');
+    await expect
+        .poll(() => viewer.call('GET', '/me'))
+        .toMatchObject({ shareLeaderboards: false });
+});
+
+test('case 7: a session past midnight belongs to the day it started', async () => {
+    const student = await world.student('Owl');
+    await student.study('Tue 23:00', 120);
+    const phone = await student.phone();
+    await phone.see('20 points this week');
+    expect(await phone.today()).toBe('Today: 0 min');
+    await phone.tab('Progress');
+    await phone.see('Yesterday');
+    expect(await phone.page.getByLabel(/^\d+ \w+, \d/).count()).toBe(1);
+    await phone.role('button', /^\d+ \w+, 2 h$/).waitFor();
+});
+
+test('exams count down, show the neglected subject, start it, and drop away', async () => {
+    const student = await world.student('Finalist');
+    await student.study('Wed 09:00', 90);
+    const phone = await student.phone();
+    await phone.tap(/^Add your exam dates/);
+    for (const [subject, day] of [
+        ['Chemistry', 'Fri'],
+        ['Physics', 'Wed+1'],
+    ] as const) {
+        await phone.tap(subject);
+        await phone.type('Date', world.date(day));
+        await phone.tap('Save');
+    }
+    await phone
+        .role('button', /^7 days Physics .* 0 min this week Least studied/)
+        .waitFor();
+    await phone.tap('Start Physics');
+    await phone.role('heading', 'Physics').waitFor();
+    await phone.tap('Discard');
+    await phone.back();
+    await phone.role('button', /^2 days Chemistry Next exam/).waitFor();
+    await world.goTo('Sat 09:00');
+    await phone.role('button', /^4 days Physics Next exam/).waitFor();
+    expect((await student.call('GET', '/me')).subjects[1].examDate).toBe(
+        world.date('Wed+1')
+    );
+});

@@ -1,0 +1,39 @@
+// Pictures every screen: tsx e2e/screenshots.ts [light|dark] [WIDTHxHEIGHT]
+import { launchChromium } from './support/browser';
+import { openPhone, type Phone } from './support/phone';
+import { startServer } from './support/server';
+import { tourOnboarding, tourSampleAccount } from './support/tour';
+
+const SETTLE_MS = 600;
+
+const [scheme = 'dark', size = '390x844'] = process.argv.slice(2);
+const [width = 0, height = 0] = size.split('x').map(Number);
+const options = {
+    colorScheme: scheme === 'light' ? 'light' : 'dark',
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+} as const;
+
+const picture = (phone: Phone) => async (screen: string) => {
+    await phone.page.mouse.move(0, 0);
+    await phone.page.waitForTimeout(SETTLE_MS);
+    await phone.page.screenshot({
+        path: `e2e/screenshots/${scheme}-${width}/${screen}.png`,
+    });
+};
+
+const server = await startServer({
+    date: '2027-09-23',
+    time: '17:00',
+    demo: true,
+});
+const browser = await launchChromium();
+try {
+    const newcomer = await openPhone(browser, server, options);
+    await tourOnboarding(newcomer, 'Banksia', picture(newcomer));
+    const regular = await openPhone(browser, server, options);
+    await tourSampleAccount(regular, server, picture(regular));
+} finally {
+    await browser.close();
+    await server.close();
+}

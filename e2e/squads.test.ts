@@ -1,0 +1,175 @@
+import { expect, test } from 'vitest';
+
+import type { Phone } from './support/phone';
+import { useWorld } from './support/world';
+
+const world = useWorld();
+
+async function openSquad(phone: Phone) {
+    await phone.tab('Squads');
+    await phone.tap(/^Library/);
+    await phone.see('Members');
+}
+
+/** An admin and a member of one squad, each with a phone. */
+async function pair(adminName: string, memberName: string) {
+    const [admin, member] = [
+        await world.student(adminName),
+        await world.student(memberName),
+    ];
+    const squad = await admin.call('POST', '/squads', { name: 'Library' });
+    await member.call('POST', '/squads/join', { inviteCode: squad.inviteCode });
+    return {
+        admin,
+        member,
+        squad,
+        adminPhone: await admin.phone(),
+        memberPhone: await member.phone(),
+    };
+}
+
+const dot = (phone: Phone, name: string) =>
+    phone.role('img', `${name} is studying`);
+
+test('create a squad, copy its code, and join with it as pasted', async () => {
+    const founder = await (await world.student('Founder')).phone();
+    await founder.tab('Squads');
+    await founder.tap('Create');
+    await founder.type('Squad name', '12 <Chem> 🧪');
+    await founder.tap('Create squad');
+    await founder.tap(/^Invite code/);
+    await founder.see('Invite code copied.');
+    const code = await founder.page.evaluate(() =>
+        navigator.clipboard.readText()
+    );
+    expect(code).toMatch(/^\w{4}-\w{4}$/);
+
+    const joiner = await (await world.student('Joiner')).phone();
+    await joiner.tab('Squads');
+    await joiner.tap('Join');
+    await joiner.type('Invite code', ` ${code.toLowerCase()} `);
+    await joiner.role('heading', '12 <Chem> 🧪').waitFor();
+    await founder.see('Joiner');
+    await founder.tap('Leave squad');
+    await founder.tap('Leave');
+    await founder.see('Make someone else an admin before you leave.');
+});
+
+test('checks 5 and 6: the live dot comes, outlasts a locked phone, and goes with sharing', async () => {
+    const { adminPhone: watcher, memberPhone: studier } = await pair(
+        'Watcher',
+        'Studier'
+    );
+    await openSquad(watcher);
+    await studier.tap('Start');
+    await dot(watcher, 'Studier').waitFor({ timeout: 5000 });
+    await watcher.tap('Cheer Studier');
+    await studier.see('Watcher cheered you on');
+    await watcher.role('button', 'Cheered Studier').waitFor();
+
+    await studier.kill();
+    await watcher.context.setOffline(true);
+    await dot(watcher, 'Studier').waitFor({ state: 'detached' });
+    await watcher.context.setOffline(false);
+    await dot(watcher, 'Studier').waitFor();
+
+    await studier.open();
+    await studier.tap('Hide timer');
+    await studier.tap('Settings');
+    await studier.tap('Share when I’m studying', 'switch');
+    await dot(watcher, 'Studier').waitFor({ state: 'detached' });
+    expect(await watcher.role('button', /^Cheer/).count()).toBe(0);
+    await studier.back();
+    await studier.tap('Show timer');
+    await studier.tap('Finish');
+    await studier.see('Cheered on by Watcher');
+});
+
+test('check 7: only an admin is offered Remove, and the removed lose access', async () => {
+    const { member, squad, adminPhone, memberPhone } = await pair(
+        'Captain',
+        'Crew'
+    );
+    await openSquad(memberPhone);
+    await memberPhone.tap('Options for Captain');
+    await memberPhone.see('Block');
+    expect(await memberPhone.role('button', 'Remove').count()).toBe(0);
+    await memberPhone.tap('Cancel');
+
+    await openSquad(adminPhone);
+    await adminPhone.tap('Options for Crew');
+    await adminPhone.tap('Remove');
+    await adminPhone.see('Remove Crew?');
+    await adminPhone.tap('Remove');
+    await memberPhone.see('You’re no longer in this squad');
+    await expect(member.call('GET', `/squads/${squad.id}`)).rejects.toThrow(
+        'not_a_member'
+    );
+});
+
+test('check 8: a blocked person vanishes from squad and boards, and cannot cheer', async () => {
+    const { admin, member, squad, adminPhone, memberPhone } = await pair(
+        'Blocker',
+        'Pest'
+    );
+    await admin.study('Wed 09:00', 30);
+    await member.study('Wed 09:00', 60);
+    await adminPhone.tab('League');
+    await adminPhone.tap('Options for Pest');
+    await adminPhone.tap('Report');
+    await adminPhone.tap('Spam', 'radio');
+    await adminPhone.tap('Send report');
+    await adminPhone.see(/A moderator will look at it/);
+    await adminPhone.tap('Options for Pest');
+    await adminPhone.tap('Block');
+    await adminPhone.see('Block Pest?');
+    await adminPhone.tap('Block');
+    await adminPhone.see(/1st of 1/);
+    await openSquad(adminPhone);
+    expect(await adminPhone.text('Pest').count()).toBe(0);
+
+    await adminPhone.back();
+    await adminPhone.tab('Focus');
+    await adminPhone.tap('Start');
+    await openSquad(memberPhone);
+    expect(await dot(memberPhone, 'Blocker').count()).toBe(0);
+    await expect(
+        member.call('POST', '/cheers', {
+            squadId: squad.id,
+            toUserId: admin.id,
+        })
+    ).rejects.toThrow('blocked');
+
+    await adminPhone.tap('Hide timer');
+    await adminPhone.tap('Settings');
+    await adminPhone.tap('Blocked people');
+    await adminPhone.tap('Unblock');
+    await dot(memberPhone, 'Blocker').waitFor();
+});
+
+test('someone added by nickname shares nothing until she taps Stay', async () => {
+    const admin = await world.student('Recruiter');
+    await admin.call('POST', '/squads', { name: 'Library' });
+    const added = await (await world.student('Newcomer')).phone();
+    await added.tap('Start');
+    await added.tap('Hide timer');
+    const phone = await admin.phone();
+    await openSquad(phone);
+    await phone.tap('Add member');
+    await phone.type('Their nickname', 'newcomer');
+    await phone.tap('Add');
+    await phone.see('Hasn’t chosen to stay yet');
+    expect(await dot(phone, 'Newcomer').count()).toBe(0);
+    await openSquad(added);
+    await added.tap('Stay');
+    await dot(phone, 'Newcomer').waitFor();
+
+    await phone.tap('Options for Newcomer');
+    await phone.tap('Make admin');
+    await phone.see('Make Newcomer an admin?');
+    await phone.tap('Make admin');
+    await added.tap('Rename');
+    await added.type('Squad name', 'Level 3');
+    await added.tap('Save');
+    await phone.role('heading', 'Level 3').waitFor();
+});

@@ -1,0 +1,15 @@
+import { execSync } from 'node:child_process';
+import { chromium } from 'playwright-core';
+
+export const SYDNEY = 'Australia/Sydney';
+export const PHONE = { width: 390, height: 844 };
+
+/** Chromium from the PATH, unless CHROMIUM names another. */
+export function launchChromium() {
+    const executablePath =
+        process.env.CHROMIUM ??
+        execSync('command -v chromium || command -v google-chrome')
+            .toString()
+            .trim();
+    return chromium.launch({ executablePath, args: ['--disable-quic'] });
+}

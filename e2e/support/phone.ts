@@ -1,0 +1,98 @@
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+
+import { PHONE, SYDNEY } from './browser';
+import type { TestServer } from './server';
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+/** One device with its own storage, driven by what a person can see. */
+export async function openPhone(
+    browser: Browser,
+    server: TestServer,
+    {
+        ownClock,
+        ...options
+    }: BrowserContextOptions & { ownClock?: boolean } = {}
+) {
+    const context = await browser.newContext({
+        viewport: PHONE,
+        timezoneId: SYDNEY,
+        locale: 'en-AU',
+        permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
+        ...options,
+    });
+    context.setDefaultTimeout(20_000);
+    // Playwright's clock replaces the page's timers, which a benchmark cannot have.
+    if (!ownClock) await context.clock.setSystemTime(server.now());
+    const crashes: Error[] = [];
+    context.on('weberror', (failure) => crashes.push(failure.error()));
+
+    const named = (name: string | RegExp) => ({ name, exact: true });
+    const phone = {
+        context,
+        crashes,
+        page: null as unknown as Page,
+        taps: 0,
+
+        async open() {
+            phone.page = await context.newPage();
+            await phone.page.goto(server.url);
+        },
+        /** As the system does: with no chance to tidy up. */
+        kill: () => phone.page.close(),
+
+        role: (role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
+            phone.page.getByRole(role, named(name)).last(),
+        text: (text: string | RegExp) =>
+            phone.page
+                .getByText(text, { exact: true })
+                .filter({ visible: true })
+                .last(),
+        field: (label: string) =>
+            phone.page
+                .getByLabel(label, { exact: true })
+                .filter({ visible: true })
+                .last(),
+        see: (text: string | RegExp) => phone.text(text).waitFor(),
+        notSee: (text: string | RegExp) =>
+            phone.text(text).waitFor({ state: 'detached' }),
+        async tap(
+            name: string | RegExp,
+            role: Parameters<Page['getByRole']>[0] = 'button'
+        ) {
+            phone.taps += 1;
+            await phone.role(role, name).click();
+        },
+        tab: (name: string) => phone.tap(name, 'tab'),
+        async back() {
+            await phone.page
+                .getByLabel(/back$/i)
+                .filter({ visible: true })
+                .last()
+                .click();
+        },
+        /** Counts a tap when the field did not have the keyboard already. */
+        async type(label: string, text: string) {
+            const field = phone.field(label);
+            const focused = await field.evaluate(
+                (input) => input === document.activeElement
+            );
+            if (!focused) phone.taps += 1;
+            await field.fill(text);
+        },
+        async signIn(email: string) {
+            await phone.type('E-mail', email);
+            await phone.tap('Send code');
+            await phone.field('Sign-in code').waitFor();
+            await phone.type(
+                'Sign-in code',
+                server.codeFor(email.trim().toLowerCase())
+            );
+        },
+        digits: () => phone.page.getByRole('timer').innerText(),
+        today: () =>
+            phone.page.getByLabel(/^Today: /).getAttribute('aria-label'),
+    };
+    await phone.open();
+    return phone;
+}

@@ -1,0 +1,154 @@
+import { MINUTE_MS } from '@study-timer-friends/rules';
+
+import type { Phone } from './phone';
+import type { TestServer } from './server';
+
+type Visit = (screen: string) => Promise<void>;
+
+/** A new student's first screens. `nickname` must be free. */
+export async function tourOnboarding(
+    phone: Phone,
+    nickname: string,
+    visit: Visit
+) {
+    await phone.see('Study Timer Friends');
+    await visit('welcome');
+    await phone.type('E-mail', `${nickname}@example.com`);
+    await phone.tap('Send code');
+    await phone.type('Sign-in code', '000');
+    await visit('code');
+    await phone.type('Sign-in code', '000000');
+    await phone.tap(/^University/, 'radio');
+    await phone.type('Nickname', nickname);
+    await phone.see('That one is free.');
+    await visit('about-you');
+    await phone.tap('Continue');
+    await phone.tap(/^Australian National University/);
+    await phone.type('Name a unit', 'MATH1013');
+    await phone.tap('Add unit');
+    await visit('units');
+    await phone.back();
+    await phone.back();
+    await phone.tap(/^High school/, 'radio');
+    await phone.tap('Continue');
+    await phone.type('Find your school', 'sydney');
+    await phone.role('button', /^Sydney Girls/).waitFor();
+    await visit('school');
+    await phone.tap('My school isn’t listed');
+    await visit('school-unlisted');
+    await phone.tap('Cancel');
+    await phone.tap(/^Sydney Girls/);
+    await phone.tap('Year 12', 'radio');
+    await phone.tap('MATH1013', 'checkbox');
+    await phone.tap('English Advanced', 'checkbox');
+    await visit('subjects');
+    await phone.tap('Save 1 subject');
+    await phone.see('0 min');
+    await visit('focus-new');
+    const empty = {
+        Plan: 'Nothing planned yet',
+        Progress: 'Start your first session',
+        Squads: 'Study with your friends',
+        League: 'No division yet',
+    };
+    for (const [tab, words] of Object.entries(empty)) {
+        await phone.tab(tab);
+        await phone.see(words);
+        await visit(`${tab.toLowerCase()}-empty`);
+    }
+    await phone.context.setOffline(true);
+    await phone.tap('Universities', 'tab');
+    await phone.see('You’re offline');
+    await visit('league-offline');
+}
+
+/** Every other screen, as the demo's sample account sees it. */
+export async function tourSampleAccount(
+    phone: Phone,
+    server: TestServer,
+    visit: Visit
+) {
+    const pass = (minutes: number) =>
+        server.moveClocks(server.now() + minutes * MINUTE_MS, [phone.context]);
+    async function open(
+        control: string | RegExp,
+        screen: string,
+        leave = phone.back
+    ) {
+        await phone.tap(control);
+        await visit(screen);
+        await leave();
+    }
+    const cancel = () => phone.tap('Cancel');
+
+    await phone.signIn('demo@example.com');
+    await phone.see(/Next exam/);
+    await visit('focus');
+    await open(/Next exam/, 'exams');
+
+    await phone.tab('Squads');
+    await phone.see(/studying now/);
+    await visit('squads');
+    await open('Join', 'join', cancel);
+    await phone.tap(/studying now/);
+    await phone.see('Members');
+    await visit('squad');
+    await phone.tap(/^Options for/);
+    await visit('person-menu');
+    await open('Report', 'report', cancel);
+    await phone.back();
+
+    await phone.tab('League');
+    await phone.see('1st');
+    await visit('league');
+    await phone.tap('Dismiss last week');
+    await visit('league-division');
+    for (const board of ['Subjects', 'Universities']) {
+        await phone.tap(board, 'tab');
+        await visit(`league-${board.toLowerCase()}`);
+    }
+    await open('How points work', 'points', () => phone.tap('Close'));
+
+    await phone.tab('Plan');
+    await visit('plan');
+    await open('Add task', 'task', cancel);
+
+    await phone.tab('Progress');
+    await visit('progress');
+    await open(/^\d+ \w+, \d/, 'day');
+    await open('Add past study', 'add-past-study');
+    await phone.text('History').scrollIntoViewIfNeeded();
+    await visit('history');
+
+    await phone.tap('Settings');
+    await visit('settings');
+    await open('Blocked people', 'blocked');
+    await open('Sync', 'sync');
+    await open('Data credits', 'credits');
+    await open('Delete account', 'delete-account', cancel);
+    await phone.back();
+
+    await phone.tab('Focus');
+    await phone.tap('Start');
+    await visit('timer-new');
+    await pass(47);
+    await visit('timer');
+    await phone.tap('Hide timer');
+    await visit('timer-hidden');
+    await phone.tap(/^Show timer/);
+    await pass(25);
+    await phone.tap('Pause');
+    await visit('timer-paused');
+    await phone.tap('Finish');
+    await visit('summary');
+    await open('I stopped earlier', 'stopped-earlier', cancel);
+    await open('Share sticker', 'sticker');
+    await phone.tap('Done');
+
+    await phone.tap('Start');
+    await phone.kill();
+    await pass(361);
+    await phone.open();
+    await phone.see('When did you stop?');
+    await visit('forgotten');
+}

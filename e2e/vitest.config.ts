@@ -1,0 +1,15 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    resolve: {
+        alias: { '@': fileURLToPath(new URL('../api/src', import.meta.url)) },
+    },
+    test: {
+        // Each file runs a database, a server and a browser.
+        maxWorkers: 2,
+        testTimeout: 180_000,
+        hookTimeout: 120_000,
+        expect: { poll: { timeout: 20_000 } },
+    },
+});
