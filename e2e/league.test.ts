@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 test.each(['online', 'offline'])(
     'check 9: on Monday points read 0 and the tier Bronze, %s',

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import type { Phone } from './support/phone';
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 /** Leaves the app's own files, which a phone has installed, and cuts the API. */
 async function cutApi(phone: Phone, signInPage = false) {

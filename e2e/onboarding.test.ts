@@ -6,7 +6,7 @@ import { readSchoolList } from '@/catalogue/schoolList';
 import { createCatalogueService } from '@/services/catalogue';
 
 import type { Phone } from './support/phone';
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
 const ACARA_LIST = fileURLToPath(
     new URL(
@@ -15,7 +15,7 @@ const ACARA_LIST = fileURLToPath(
     )
 );
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function introduce(nickname: string, segment: RegExp) {
     const phone = await world.phone();

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import type { Phone } from './support/phone';
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function addTask(phone: Phone, title: string, subject?: string) {
     await phone.tap('Add task');

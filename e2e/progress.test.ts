@@ -8,9 +8,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { SYDNEY } from './support/browser';
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('check 4: added study has its badge in the calendar, and points stay', async () => {
     const student = await world.student('Adder');

@@ -5,9 +5,9 @@ import { expect, test } from 'vitest';
 
 import { SYDNEY } from './support/browser';
 import type { Phone } from './support/phone';
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function downloadSticker(phone: Phone) {
     await phone.tap('Share sticker');

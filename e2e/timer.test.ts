@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { useWorld } from './support/world';
+import { setUpWorld } from './support/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('check 3: a 30-minute session is in history, and points rise by 5', async () => {
     const student = await world.student('Thirty');

@@ -29,7 +29,7 @@ const YEAR_12 = {
  * A server and a browser for one test file. Each test starts at 16:00 on the
  * Wednesday of a week that no other has used, so its boards are empty.
  */
-export function useWorld() {
+export function setUpWorld() {
     let browser: Browser;
     let monday = '2027-05-03';
     const phones: Phone[] = [];

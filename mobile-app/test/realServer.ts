@@ -13,11 +13,11 @@ export const CHEMISTRY = {
 };
 export const PHYSICS = { subjectId: 'hsc-physics', subjectName: 'Physics' };
 
-export type RealServer = ReturnType<typeof useRealServer>;
+export type RealServer = ReturnType<typeof setUpRealServer>;
 export type Student = Awaited<ReturnType<RealServer['student']>>;
 
 /** The real API on a real database, called in process, on a clock that we move. */
-export function useRealServer() {
+export function setUpRealServer() {
     let app: Awaited<ReturnType<typeof buildServer>>;
     let database: Awaited<ReturnType<typeof openDatabase>>;
     let students = 0;

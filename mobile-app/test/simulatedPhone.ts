@@ -21,7 +21,8 @@ export type SimulatedPhone = Awaited<ReturnType<typeof simulatePhone>>;
 export async function simulatePhone(
     server: RealServer,
     student: Student,
-    disk = memoryStorage()
+    disk = memoryStorage(),
+    network: Network = 'online'
 ) {
     const deviceId = randomUUID();
     let sender: Sender | undefined;
@@ -30,7 +31,7 @@ export async function simulatePhone(
     const phone = {
         disk,
         account: null as unknown as Account,
-        network: 'online' as Network,
+        network,
         /** Fails the matching calls only. */
         failing: null as RegExp | null,
         clockErrorMs: 0,
@@ -114,7 +115,10 @@ export async function simulatePhone(
                     queryClient,
                     queryClient.defaultQueryOptions(weekQuery())
                 );
-            sender = startSender(phone.account, () => undefined);
+            sender = startSender(phone.account, {
+                onDelivered() {},
+                whenIdle: async () => {},
+            });
             await phone.sync();
         },
 

@@ -10,7 +10,7 @@ import {
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { CHEMISTRY, PHYSICS, useRealServer } from '@/test/realServer';
+import { CHEMISTRY, PHYSICS, setUpRealServer } from '@/test/realServer';
 import {
     type Network,
     type SimulatedPhone,
@@ -20,7 +20,7 @@ import {
 const RUNS = 1000;
 const TIMEOUT_MS = 15 * MINUTE_MS;
 
-const server = useRealServer();
+const server = setUpRealServer();
 
 /** What she did, kept apart from the app: her timers' spans, by id. */
 interface Diary {

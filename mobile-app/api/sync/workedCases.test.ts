@@ -7,10 +7,10 @@ import {
 } from '@study-timer-friends/rules';
 import { describe, expect, test, vi } from 'vitest';
 
-import { CHEMISTRY, PHYSICS, useRealServer } from '@/test/realServer';
+import { CHEMISTRY, PHYSICS, setUpRealServer } from '@/test/realServer';
 import { type SimulatedPhone, simulatePhone } from '@/test/simulatedPhone';
 
-const server = useRealServer();
+const server = setUpRealServer();
 
 async function begin() {
     const student = await server.student();

@@ -1,0 +1,137 @@
+// The whole app on the phones' code paths, in airplane mode.
+import { beforeEach, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MINUTE_MS } from '@study-timer-friends/rules';
+import {
+    act,
+    fireEvent,
+    render,
+    screen,
+    waitFor,
+} from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { SELECTION_ID } from '@/device/screenTimeShield';
+import { tokenVault } from '@/device/tokenVault';
+import stored from '@/fixtures/0.1.0.json';
+
+import { drawnFaces } from './drawnFaces';
+import { pickApps, screenTime } from './fakes/screenTime';
+import { clock, wait } from './phone';
+
+jest.mock('expo-constants', () => ({
+    expoConfig: { extra: { hasScreenTime: true } },
+}));
+jest.mock(
+    'react-native-safe-area-context',
+    () =>
+        jest.requireActual<{ default: object }>(
+            'react-native-safe-area-context/jest/mock'
+        ).default
+);
+jest.mock('axios', () => ({
+    ...jest.requireActual<object>('axios'),
+    __esModule: true,
+    getAdapter: () => () => Promise.reject(new Error('Airplane mode')),
+}));
+jest.mock('socket.io-client', () => ({
+    io: () => ({ on() {}, connect() {}, disconnect() {} }),
+}));
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(2000));
+
+async function tap(name: string | RegExp, role = 'button') {
+    await settle();
+    fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+    await settle();
+}
+
+const openTab = async (name: string) => {
+    fireEvent.press(screen.getByLabelText(name));
+    await settle();
+};
+
+async function launch() {
+    render(<App />);
+    await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+    await settle();
+}
+
+beforeEach(async () => {
+    jest.useFakeTimers({ doNotFake: ['Date'] });
+    clock.trueNow = stored.now;
+    await AsyncStorage.multiSet(Object.entries(stored.items));
+    await tokenVault.write(`${stored.userId} a-token`);
+});
+
+it('recovers a paused timer, mirrors it on the Lock Screen, and clears it at Finish', async () => {
+    await launch();
+    expect(screen.getByText('Paused')).toBeTruthy();
+    expect(drawnFaces()).toMatchObject([
+        { ticking: false, text: expect.stringContaining('Physics') },
+    ]);
+
+    await tap('Resume');
+    wait(20 * MINUTE_MS);
+    await settle();
+    const [face] = drawnFaces();
+    expect(
+        screen.getByText(`30:0${Math.floor(face!.shownMs / 1000) % 60}`)
+    ).toBeTruthy();
+
+    await tap('Finish');
+    expect(screen.getByText('+5 points')).toBeTruthy();
+    expect(drawnFaces()).toEqual([]);
+    await tap('Share sticker');
+    expect(screen.getByRole('button', { name: 'Save to Photos' })).toBeTruthy();
+});
+
+it('draws every tab from what the device holds', async () => {
+    await launch();
+    await tap('Hide timer');
+    const expected = {
+        Plan: 'Past paper',
+        Progress: 'By subject',
+        Squads: 'You’re offline',
+        League: '12 points',
+    };
+    for (const [tab, words] of Object.entries(expected)) {
+        await openTab(tab);
+        expect(screen.getByText(words)).toBeTruthy();
+    }
+});
+
+it('check 12: the switch blocks mid-session once allowed, and Android says why it cannot', async () => {
+    await launch();
+    await tap('Hide timer');
+    await tap('Settings');
+    if (Platform.OS === 'android') {
+        expect(screen.getByText('Not available here')).toBeTruthy();
+        return;
+    }
+    const toggle = () => screen.getByLabelText('Block apps while timing');
+    async function turn(on: boolean) {
+        fireEvent(toggle(), 'valueChange', on);
+        await act(() => jest.advanceTimersByTimeAsync(10_000));
+        wait(1);
+    }
+    pickApps(SELECTION_ID, ['TikTok']);
+    Object.assign(screenTime, { status: 'undetermined', answer: 'denied' });
+    await turn(true);
+    expect(toggle().props.value).toBe(false);
+    expect(screen.getByText(/needs Screen Time access/)).toBeTruthy();
+
+    screenTime.answer = 'approved';
+    await turn(true);
+    expect([...screenTime.blocked]).toEqual(['TikTok']);
+    await turn(false);
+    expect([...screenTime.blocked]).toEqual([]);
+});
+
+it('drops a token that outlived a reinstall', async () => {
+    await AsyncStorage.clear();
+    await launch();
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeTruthy();
+    expect(await tokenVault.read()).toBeNull();
+});
