@@ -36,11 +36,7 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                     <Screen
                         name="SessionSummary"
                         component={SessionSummaryRoute}
-                        options={({ route }) =>
-                            route.params.justFinished
-                                ? { title: 'Session saved', animation: 'none' }
-                                : { title: 'Session' }
-                        }
+                        options={{ title: 'Session' }}
                     />
                     <Screen
                         name="ShareSticker"

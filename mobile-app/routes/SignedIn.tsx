@@ -11,12 +11,11 @@ import { useGateData } from '@/api/screenData/gate';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 import { pushGateway } from '@/device/pushGateway';
-import type { SessionLink } from '@/viewModels';
 
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';
 import type { AppParams } from './params';
-import { TimerCover } from './timer';
+import { TimerCover } from './TimerCover';
 
 function Gate() {
     const { stage, theme, refreshStale, ...stalled } = useGateData();
@@ -31,17 +30,12 @@ function Gate() {
         });
     }, [stage, navigation]);
 
-    const showSummary = (session: SessionLink) =>
-        navigation.navigate('SessionSummary', {
-            ...session,
-            justFinished: true,
-        });
     return (
         <Appearance choice={theme}>
             {stage === 'waiting' ? (
                 <Stalled {...stalled} />
             ) : (
-                <TimerCover onSaved={showSummary}>
+                <TimerCover navigation={navigation}>
                     <NavigationRoot
                         ref={navigation}
                         onStateChange={refreshStale}

@@ -28,8 +28,7 @@ export type AppParams = {
     PickSubjects: undefined;
     FindUniversity: undefined;
     NameUnits: undefined;
-    /** `justFinished` when the timer led here, not her history. */
-    SessionSummary: SessionLink & { justFinished?: boolean };
+    SessionSummary: SessionLink;
     ShareSticker: SessionLink;
     Exams: undefined;
     DayDetail: { date: string };

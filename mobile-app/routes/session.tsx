@@ -9,19 +9,12 @@ export function SessionSummaryRoute({
     navigation,
     route,
 }: AppRoute<'SessionSummary'>) {
-    const { id, localDate, justFinished } = route.params;
+    const session = route.params;
     return (
         <SessionSummary
-            key={id}
-            {...useSessionSummaryData(route.params)}
-            onShareSticker={() =>
-                navigation.navigate('ShareSticker', { id, localDate })
-            }
-            onDone={() =>
-                justFinished
-                    ? navigation.popTo('Tabs', { screen: 'Focus' })
-                    : navigation.goBack()
-            }
+            {...useSessionSummaryData(session)}
+            onShareSticker={() => navigation.navigate('ShareSticker', session)}
+            onDone={navigation.goBack}
         />
     );
 }

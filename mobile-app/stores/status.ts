@@ -14,6 +14,8 @@ export interface Status {
     elsewhere: { subjectName: string; startedAt: number } | null;
     /** The timer that she has put aside to use the rest of the app. */
     minimisedTimerId: string | null;
+    /** The session whose summary she has yet to leave. */
+    justFinished: { id: string; localDate: string } | null;
     lockScreen: LockScreenStatus;
 }
 
@@ -27,6 +29,7 @@ export function createStatusStore(now: number) {
         reopenedAt: now,
         elsewhere: null,
         minimisedTimerId: null,
+        justFinished: null,
         lockScreen: 'idle',
     }));
 }

@@ -22,7 +22,7 @@ dayjs.locale(
 const DATE_FORMAT = 'YYYY-MM-DD';
 const CACHE_LIMIT = 2000;
 
-/** Zone look-ups are slow, and the same few are asked for all day. */
+/** Date sums are slow, and the same few are asked for all day. */
 function remembered<T>(cache: Map<string, T>, key: string, make: () => T): T {
     const known = cache.get(key);
     if (known !== undefined) return known;
@@ -35,6 +35,7 @@ function remembered<T>(cache: Map<string, T>, key: string, make: () => T): T {
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const instants = new Map<string, number>();
 const weekKeys = new Map<string, string>();
+const weeks = new Map<string, DateRange>();
 
 function wallClock(at: number, zone: string) {
     const formatter = remembered(
@@ -96,9 +97,9 @@ export function formatDate(date: string, pattern: string): string {
 }
 
 export interface DateRange {
-    from: string;
+    readonly from: string;
     /** The last date that the range includes. */
-    to: string;
+    readonly to: string;
 }
 
 function rangeAround(date: string, unit: 'week' | 'month'): DateRange {
@@ -109,7 +110,8 @@ function rangeAround(date: string, unit: 'week' | 'month'): DateRange {
     };
 }
 
-export const weekAround = (date: string) => rangeAround(date, 'week');
+export const weekAround = (date: string) =>
+    remembered(weeks, date, () => rangeAround(date, 'week'));
 export const monthAround = (date: string) => rangeAround(date, 'month');
 
 /** Monday to Sunday of the week that holds the date. */

@@ -22,7 +22,7 @@ import type { Session } from '../types';
 import { keys } from './keys';
 import { type KnownSession, knownSessions } from './knownSessions';
 import { useLoad } from './load';
-import { useQueued } from './pending';
+import { useQueuedUnhurried } from './pending';
 import { useToday, useZone } from './profile';
 import { findCachedSession, isWithin } from './sessionCache';
 
@@ -57,7 +57,7 @@ export function scoringRange(date: string): DateRange {
 
 function useKnown(saved: Session[] | undefined): KnownSession[] {
     const { clock } = useAccount();
-    const queue = useQueued(isSessionWrite);
+    const queue = useQueuedUnhurried(isSessionWrite);
     const zone = useZone();
     const today = useToday();
     return useMemo(

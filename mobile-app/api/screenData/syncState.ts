@@ -11,7 +11,7 @@ import { isTimerWrite, type TimerWrite, type Write } from '@/stores/writes';
 import type { SyncState } from '@/viewModels';
 
 import { useAccount } from '../AccountContext';
-import { useQueued } from '../queries/pending';
+import { useQueuedUnhurried } from '../queries/pending';
 import { useZone } from '../queries/profile';
 
 type Change = Exclude<Write, TimerWrite>;
@@ -21,7 +21,7 @@ const isChange = (write: Write): write is Change => !isTimerWrite(write);
 
 export function useSyncState(): SyncState {
     const { status } = useAccount();
-    const queue = useQueued(isChange);
+    const queue = useQueuedUnhurried(isChange);
     return {
         offline: !useStore(status, ({ reachable }) => reachable),
         storageFailing: useStore(status, (state) => state.storageFailing),
@@ -63,7 +63,7 @@ function describe(change: Change, zone: string): string {
 export function useSyncQueueData() {
     const { writes } = useAccount();
     const zone = useZone();
-    const changes = useQueued(isChange).map((queued) => ({
+    const changes = useQueuedUnhurried(isChange).map((queued) => ({
         key: queued.key,
         title: describe(queued.write, zone),
         reason: queued.refusal ?? '',

@@ -17,7 +17,6 @@ import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
 import type { SessionPost } from '@/stores/writes';
-import type { SessionLink } from '@/viewModels';
 import { counted, dayTitle } from '@/wording';
 
 import { useAccount } from '../AccountContext';
@@ -26,9 +25,6 @@ import { useWeekOf } from '../queries/sessions';
 import { forgottenEnd } from './endTime';
 import { subjectTagOf } from './present';
 import { showTimer } from './startTimer';
-import { useTimerNotices } from './timerNotices';
-
-type OnSaved = (session: SessionLink) => void;
 
 /** Which face the timer shows, if there is one. */
 export function useTimerPresentation() {
@@ -66,15 +62,25 @@ function useTimerFace(timer: Timer) {
     };
 }
 
-function useArrival(onSaved: OnSaved) {
+export function useJustFinished() {
+    const { status } = useAccount();
+    const session = useStore(status, (state) => state.justFinished);
+    return (
+        session && {
+            session,
+            dismiss: () => status.setState({ justFinished: null }),
+        }
+    );
+}
+
+function useArrival() {
+    const { status } = useAccount();
     const zone = useZone();
     return (session: SessionPost | null) => {
         if (!session) return;
         haptic('success');
-        onSaved({
-            id: session.id,
-            localDate: localDate(session.span.startedAt, zone),
-        });
+        const date = localDate(session.span.startedAt, zone);
+        status.setState({ justFinished: { id: session.id, localDate: date } });
     };
 }
 
@@ -89,11 +95,11 @@ function worthOf(minutes: number, weekMinutes: number): string {
         : `+${counted(points, 'point')} so far`;
 }
 
-export function useRunningTimerData(timer: Timer, onSaved: OnSaved) {
+export function useRunningTimerData(timer: Timer) {
     const { clock, status, timer: controls } = useAccount();
     const face = useTimerFace(timer);
     const { score } = useWeekOf(localDate(timer.startedAt, useZone()));
-    const arrive = useArrival(onSaved);
+    const arrive = useArrival();
     const onFinish = () => arrive(controls.finish());
     const withTap = (action: () => unknown) => () => {
         action();
@@ -107,7 +113,7 @@ export function useRunningTimerData(timer: Timer, onSaved: OnSaved) {
         worth: useTicking(() =>
             worthOf(wholeMinutes(face.readMs()), score.minutes)
         ),
-        notices: useTimerNotices(timer, onFinish),
+
         onFinish,
         onPause: withTap(controls.pause),
         onResume: withTap(controls.resume),
@@ -121,11 +127,11 @@ export function useTimerBarData(timer: Timer) {
     return { ...useTimerFace(timer), onShow: () => showTimer(account) };
 }
 
-export function useForgottenTimerData(timer: Timer, onSaved: OnSaved) {
+export function useForgottenTimerData(timer: Timer) {
     const { clock, timer: controls } = useAccount();
     const zone = useZone();
     const today = useToday();
-    const arrive = useArrival(onSaved);
+    const arrive = useArrival();
     const { startedAt, pausedAt } = timer;
     const lastTouched = timer.pauses.at(-1)?.to ?? startedAt;
     return {

@@ -2,6 +2,7 @@ import { reconcileDevice } from '@/device/reconciler';
 
 import type { Account } from '../account';
 import { deviceFactsOf } from './deviceFacts';
+import { whenIdle } from './whenIdle';
 
 type Occasion = Parameters<typeof reconcileDevice>[1];
 
@@ -14,16 +15,24 @@ export async function reconcileAccount(account: Account, occasion: Occasion) {
 }
 
 /** Keeps the device in step with the stores. Returns what stops it. */
-export function mirrorToDevice(account: Account): (() => void)[] {
+export function mirrorToDevice(account: Account): () => void {
     const { ledger, profile, preferences, clock } = account;
-    const onChange = () => void reconcileAccount(account, 'change');
+    let stopped = false;
+    async function onChange() {
+        await whenIdle();
+        if (!stopped) await reconcileAccount(account, 'change');
+    }
     void reconcileAccount(account, 'launch');
-    return [
+    const subscriptions = [
         ledger.subscribe(onChange),
         profile.subscribe(onChange),
         preferences.subscribe(onChange),
         clock.store.subscribe((state, before) => {
-            if (state.offsetMs !== before.offsetMs) onChange();
+            if (state.offsetMs !== before.offsetMs) void onChange();
         }),
     ];
+    return () => {
+        stopped = true;
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
 }

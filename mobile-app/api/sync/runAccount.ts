@@ -21,6 +21,7 @@ import { mirrorToDevice, reconcileAccount } from './mirrorToDevice';
 import { refreshProfile } from './refreshProfile';
 import { startSender } from './sender';
 import { stockForOffline } from './stockForOffline';
+import { whenIdle } from './whenIdle';
 
 const RECOVERY_GAP_MS = 30_000;
 
@@ -35,12 +36,13 @@ function keysChangedBy(write: Write): (readonly string[])[] {
 export function runAccount(account: Account): () => void {
     const { cache, status, clock, ledger, preferences, profile } = account;
 
-    const sender = startSender(account, (delivered) => {
+    function onDelivered(delivered: Write[]) {
         for (const queryKey of new Set(delivered.flatMap(keysChangedBy))) {
             void cache.queryClient.invalidateQueries({ queryKey });
         }
         if (delivered.some(isTimerWrite)) link.announcePresence();
-    });
+    }
+    const sender = startSender(account, { onDelivered, whenIdle });
 
     function catchUp() {
         void cache.queryClient.invalidateQueries(undefined, {
@@ -75,7 +77,7 @@ export function runAccount(account: Account): () => void {
         sender.stop,
         link.close,
         cache.keepSaved(),
-        ...mirrorToDevice(account),
+        mirrorToDevice(account),
         onForeground(() => {
             status.setState({ reopenedAt: clock.now() });
             void reconcileAccount(account, 'foreground');

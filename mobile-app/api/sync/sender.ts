@@ -16,12 +16,18 @@ function backoffMs(failedRounds: number): number {
     return Math.min(ceiling, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 }
 
+interface SenderOptions {
+    onDelivered(writes: Write[]): void;
+    /** Awaited before a round, so that a tap's own work comes first. */
+    whenIdle(): Promise<void>;
+}
+
 export type Sender = ReturnType<typeof startSender>;
 
 /** Empties the queue, one call at a time, for as long as the account is open. */
 export function startSender(
     account: Account,
-    onDelivered: (writes: Write[]) => void
+    { onDelivered, whenIdle }: SenderOptions
 ) {
     const { ledger, writes, timer } = account;
     let stopped = false;
@@ -84,8 +90,7 @@ export function startSender(
     function wake(): Promise<void> {
         clearTimeout(retry);
         wokenMeanwhile = true;
-        // Deferred, so that a tap's own work comes first.
-        running ??= Promise.resolve().then(run);
+        running ??= whenIdle().then(run);
         return running;
     }
 

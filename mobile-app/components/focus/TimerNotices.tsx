@@ -10,7 +10,7 @@ interface Words {
     detail: string;
 }
 
-export interface TimerNoticesData {
+interface Props {
     storageFailing: boolean;
     longSession: Words | null;
     clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
@@ -19,7 +19,7 @@ export interface TimerNoticesData {
         | null;
 }
 
-export function TimerNotices(props: TimerNoticesData) {
+export function TimerNotices(props: Props) {
     const { storageFailing, longSession, clash, lockScreenTip: tip } = props;
     return (
         <View style={[layout.column, layout.stack]}>

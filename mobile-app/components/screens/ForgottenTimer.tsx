@@ -1,11 +1,9 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/hooks/useBackButton';
 
-import { usePalette } from '../Appearance';
 import { Blank } from '../Blank';
+import { Cover } from '../Cover';
 import { DestructiveRow } from '../DestructiveRow';
 import { Group } from '../Group';
-import { layout } from '../layout';
 import { Page } from '../Page';
 import { EndTimeForm, type EndTimeQuestion } from '../sessions/EndTimeForm';
 
@@ -15,32 +13,29 @@ interface Props extends EndTimeQuestion {
 }
 
 export function ForgottenTimer({ subjectName, onAbandon, ...question }: Props) {
-    const { page } = usePalette();
-    const { top } = useSafeAreaInsets();
+    useBackButton();
     return (
-        <View style={[layout.fill, { backgroundColor: page, paddingTop: top }]}>
-            <View style={[layout.fill, layout.column]}>
-                <Page>
-                    <Blank
-                        icon="timer-sand-complete"
-                        title="When did you stop?"
-                        description={`Your ${subjectName} timer started more than 6 hours ago. It goes in your history as added study, which earns no points.`}
+        <Cover>
+            <Page>
+                <Blank
+                    icon="timer-sand-complete"
+                    title="When did you stop?"
+                    description={`Your ${subjectName} timer started more than 6 hours ago. It goes in your history as added study, which earns no points.`}
+                />
+                <EndTimeForm {...question} />
+                <Group>
+                    <DestructiveRow
+                        icon="trash-can-outline"
+                        title="I didn’t study"
+                        confirmation={{
+                            title: 'Discard this timer?',
+                            description: 'Nothing will be saved.',
+                            actionTitle: 'Discard',
+                            action: onAbandon,
+                        }}
                     />
-                    <EndTimeForm {...question} />
-                    <Group>
-                        <DestructiveRow
-                            icon="trash-can-outline"
-                            title="I didn’t study"
-                            confirmation={{
-                                title: 'Discard this timer?',
-                                description: 'Nothing will be saved.',
-                                actionTitle: 'Discard',
-                                action: onAbandon,
-                            }}
-                        />
-                    </Group>
-                </Page>
-            </View>
-        </View>
+                </Group>
+            </Page>
+        </Cover>
     );
 }

@@ -1,16 +1,17 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScreenAwake } from '@/device/useScreenAwake';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useSettled } from '@/hooks/useSettled';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { usePalette } from '../Appearance';
 import { Button } from '../Button';
 import { Digits } from '../focus/Digits';
-import { TimerNotices, type TimerNoticesData } from '../focus/TimerNotices';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { SubjectDot } from '../Marks';
@@ -26,7 +27,8 @@ interface Props {
     canDiscard: boolean;
     /** What the time so far is worth. */
     worth: string;
-    notices: TimerNoticesData;
+    /** Whatever she needs to be told meanwhile. */
+    children: ReactNode;
     readMs(): number;
     onPause(): void;
     onResume(): void;
@@ -37,6 +39,7 @@ interface Props {
 
 export function RunningTimer({ subject, paused, ...props }: Props) {
     useScreenAwake();
+    useBackButton();
     const palette = usePalette();
     const { top } = useSafeAreaInsets();
     const guarded = !useSettled(paused);
@@ -124,7 +127,7 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
                         </Text>
                     </View>
                 </View>
-                <TimerNotices {...props.notices} />
+                <AfterFirstFrame>{props.children}</AfterFirstFrame>
             </Page>
         </View>
     );

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import type { SubjectTag } from '@/viewModels';
+
+import { DestructiveRow } from '../DestructiveRow';
+import { Group } from '../Group';
+import { Row } from '../Row';
+import { Sheet } from '../Sheet';
+import { SubjectSheet } from '../SubjectSheet';
+import { EndTimeForm, type EndTimeQuestion } from './EndTimeForm';
+
+export interface CorrectionsData {
+    session: { subject: SubjectTag };
+    whenText: string;
+    subjects: SubjectTag[];
+    endTime: EndTimeQuestion;
+    onSubject(subject: SubjectTag): void;
+    onDelete(): void;
+}
+
+export function Corrections({ endTime, ...props }: CorrectionsData) {
+    const [sheet, setSheet] = useState<'subject' | 'end' | null>(null);
+    const close = () => setSheet(null);
+    return (
+        <>
+            <Group footnote={props.whenText}>
+                <Row
+                    icon="book-outline"
+                    title="Change subject"
+                    onPress={() => setSheet('subject')}
+                />
+                <Row
+                    icon="clock-edit-outline"
+                    title="I stopped earlier"
+                    onPress={() => setSheet('end')}
+                />
+            </Group>
+            <Group>
+                <DestructiveRow
+                    icon="trash-can-outline"
+                    title="Delete session"
+                    confirmation={{
+                        title: 'Delete this session?',
+                        description:
+                            'Its time and points go with it. This can’t be undone.',
+                        actionTitle: 'Delete',
+                        action: props.onDelete,
+                    }}
+                />
+            </Group>
+            {sheet === 'subject' && (
+                <SubjectSheet
+                    title="Change subject"
+                    subjects={props.subjects}
+                    chosenId={props.session.subject.id}
+                    onChoose={props.onSubject}
+                    onClose={close}
+                />
+            )}
+            {sheet === 'end' && (
+                <Sheet
+                    title="When did you stop?"
+                    description="Once shortened, it can’t be made longer."
+                    onClose={close}
+                >
+                    <EndTimeForm
+                        {...endTime}
+                        onSave={(endedAt) => {
+                            endTime.onSave(endedAt);
+                            close();
+                        }}
+                    />
+                </Sheet>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,66 @@
+import { formatMinutes, type Tier } from '@study-timer-friends/rules';
+import { StyleSheet, View } from 'react-native';
+
+import type { SessionLine } from '@/viewModels';
+import { counted } from '@/wording';
+
+import { Icon } from '../Icon';
+import { layout } from '../layout';
+import { SubjectDot } from '../Marks';
+import { Text } from '../Text';
+import { SessionBadges } from './DayCard';
+import { TierUp } from './TierUp';
+
+export interface OutcomeData {
+    session: SessionLine;
+    /** Null when the session does not count. */
+    pointsEarned: number | null;
+    /** Why it earned nothing, or less than its length. */
+    explanation: string | null;
+    tierReached: Tier | null;
+}
+
+export function Outcome({
+    session,
+    pointsEarned,
+    tierReached,
+    explanation,
+}: OutcomeData) {
+    const counts = pointsEarned !== null;
+    return (
+        <View style={layout.centredStack}>
+            {tierReached ? (
+                <TierUp tier={tierReached} />
+            ) : (
+                <Icon
+                    name={counts ? 'check-decagram' : 'check-circle-outline'}
+                    tone={counts ? 'positive' : 'faint'}
+                    size={64}
+                />
+            )}
+            <Text size="hero" centred>
+                {formatMinutes(session.durationMin)}
+            </Text>
+            <View style={layout.line}>
+                <SubjectDot colour={session.subject.colour} />
+                <Text style={layout.shrink}>{session.subject.name}</Text>
+            </View>
+            <Text size="heading" tone={pointsEarned ? 'positive' : 'quiet'}>
+                {counts ? `+${counted(pointsEarned, 'point')}` : 'No points'}
+            </Text>
+            {explanation && (
+                <Text size="secondary" tone="quiet" centred>
+                    {explanation}
+                </Text>
+            )}
+            <View style={styles.badges}>
+                <SessionBadges {...session} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Keeps its height when empty, so that syncing moves nothing.
+    badges: { flexDirection: 'row', gap: 6, minHeight: 20, marginBottom: -8 },
+});

@@ -1,0 +1,92 @@
+import {
+    type NavigationContainerRef,
+    StackActions,
+} from '@react-navigation/native';
+import { type PropsWithChildren, useDeferredValue, useEffect } from 'react';
+import {
+    Keyboard,
+    Platform,
+    StyleSheet,
+    View,
+    type ViewStyle,
+} from 'react-native';
+
+import { useSessionSummaryData } from '@/api/screenData/sessionSummary';
+import { useJustFinished, useTimerPresentation } from '@/api/screenData/timer';
+import { Cover } from '@/components/Cover';
+import { layout } from '@/components/layout';
+import { SessionSummary } from '@/components/screens/SessionSummary';
+import { useBackButton } from '@/hooks/useBackButton';
+import type { SessionLink } from '@/viewModels';
+
+import type { AppParams } from './params';
+import { ForgottenTimerRoute, RunningTimerRoute } from './timer';
+
+const OUT_OF_TAB_ORDER = Platform.select({
+    web: { visibility: 'hidden' } as ViewStyle,
+});
+
+interface Props {
+    navigation: NavigationContainerRef<AppParams>;
+}
+
+function ArrivalRoute({
+    navigation,
+    session,
+    dismiss,
+}: Props & { session: SessionLink; dismiss(): void }) {
+    function onDone() {
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Focus' }));
+        dismiss();
+    }
+    function onShareSticker() {
+        onDone();
+        navigation.navigate('SessionSummary', session);
+        navigation.navigate('ShareSticker', session);
+    }
+    useBackButton(onDone);
+    return (
+        <Cover title="Session saved">
+            <SessionSummary
+                {...useSessionSummaryData(session)}
+                {...{ onDone, onShareSticker }}
+            />
+        </Cover>
+    );
+}
+
+function useFace({ navigation }: Props) {
+    const shown = useTimerPresentation();
+    const finished = useJustFinished();
+    if (finished) return <ArrivalRoute navigation={navigation} {...finished} />;
+    if (!shown || shown.face === 'bar') return null;
+    const Face =
+        shown.face === 'full' ? RunningTimerRoute : ForgottenTimerRoute;
+    return <Face key={shown.timer.id} timer={shown.timer} />;
+}
+
+/**
+ * The timer and its summary lie over the navigators, not in them: no back
+ * gesture can reach the timer, and no tap waits for a navigator to render.
+ */
+export function TimerCover({ children, ...props }: PropsWithChildren<Props>) {
+    const face = useFace(props);
+    const covering = face !== null;
+    const hidden = useDeferredValue(covering) && covering;
+    useEffect(() => {
+        if (covering) Keyboard.dismiss();
+    }, [covering]);
+    return (
+        <View style={layout.fill}>
+            <View
+                // Or hiding it would rebuild the native navigators inside.
+                collapsable={false}
+                aria-hidden={hidden}
+                style={[layout.fill, hidden && OUT_OF_TAB_ORDER]}
+            >
+                {children}
+            </View>
+            {covering && <View style={StyleSheet.absoluteFill}>{face}</View>}
+        </View>
+    );
+}
