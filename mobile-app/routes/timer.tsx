@@ -3,12 +3,14 @@ import {
     useRunningTimerData,
     useTimerBarData,
     useTimerPresentation,
+    useTimerWorth,
 } from '@/api/screenData/timer';
 import { useTimerNotices } from '@/api/screenData/timerNotices';
 import { TimerBar } from '@/components/focus/TimerBar';
 import { TimerNotices } from '@/components/focus/TimerNotices';
 import { ForgottenTimer } from '@/components/screens/ForgottenTimer';
 import { RunningTimer } from '@/components/screens/RunningTimer';
+import { Text } from '@/components/Text';
 import type { Timer } from '@/stores/ledger';
 
 interface Props {
@@ -19,10 +21,18 @@ function TimerNoticesRoute({ timer, onFinish }: Props & { onFinish(): void }) {
     return <TimerNotices {...useTimerNotices(timer, onFinish)} />;
 }
 
+function WorthRoute({ timer }: Props) {
+    return (
+        <Text size="secondary" tone="quiet" centred>
+            {useTimerWorth(timer)}
+        </Text>
+    );
+}
+
 export function RunningTimerRoute({ timer }: Props) {
     const data = useRunningTimerData(timer);
     return (
-        <RunningTimer {...data}>
+        <RunningTimer {...data} worth={<WorthRoute timer={timer} />}>
             <TimerNoticesRoute timer={timer} onFinish={data.onFinish} />
         </RunningTimer>
     );

@@ -95,10 +95,17 @@ function worthOf(minutes: number, weekMinutes: number): string {
         : `+${counted(points, 'point')} so far`;
 }
 
+export function useTimerWorth(timer: Timer): string {
+    const { clock } = useAccount();
+    const { score } = useWeekOf(localDate(timer.startedAt, useZone()));
+    return useTicking(() =>
+        worthOf(wholeMinutes(focusMs(timer, clock.now())), score.minutes)
+    );
+}
+
 export function useRunningTimerData(timer: Timer) {
     const { clock, status, timer: controls } = useAccount();
-    const face = useTimerFace(timer);
-    const { score } = useWeekOf(localDate(timer.startedAt, useZone()));
+
     const arrive = useArrival();
     const onFinish = () => arrive(controls.finish());
     const withTap = (action: () => unknown) => () => {
@@ -106,13 +113,10 @@ export function useRunningTimerData(timer: Timer) {
         haptic('tap');
     };
     return {
-        ...face,
+        ...useTimerFace(timer),
         taskTitle: timer.taskTitle,
         canPause: canPause(timer),
         canDiscard: useTicking(() => canDiscard(timer, clock.now())),
-        worth: useTicking(() =>
-            worthOf(wholeMinutes(face.readMs()), score.minutes)
-        ),
 
         onFinish,
         onPause: withTap(controls.pause),

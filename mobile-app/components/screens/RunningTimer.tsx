@@ -26,7 +26,7 @@ interface Props {
     canPause: boolean;
     canDiscard: boolean;
     /** What the time so far is worth. */
-    worth: string;
+    worth: ReactNode;
     /** Whatever she needs to be told meanwhile. */
     children: ReactNode;
     readMs(): number;
@@ -50,42 +50,46 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
     }, [paused, subject.name]);
 
     const controls = (
-        <View style={[layout.column, layout.line]}>
-            <Button
-                kind={paused ? 'primary' : 'secondary'}
-                title={paused ? 'Resume' : 'Pause'}
-                icon={paused ? 'play' : 'pause'}
-                disabled={!paused && !props.canPause}
-                guarded={guarded}
-                onPress={paused ? props.onResume : props.onPause}
-                style={styles.control}
-            />
-            <Button
-                kind="secondary"
-                title="Finish"
-                icon="check"
-                guarded={guarded}
-                onPress={props.onFinish}
-                style={styles.control}
-            />
+        <View style={[layout.column, layout.line, styles.controls]}>
+            <AfterFirstFrame>
+                <Button
+                    kind={paused ? 'primary' : 'secondary'}
+                    title={paused ? 'Resume' : 'Pause'}
+                    icon={paused ? 'play' : 'pause'}
+                    disabled={!paused && !props.canPause}
+                    guarded={guarded}
+                    onPress={paused ? props.onResume : props.onPause}
+                    style={[layout.fill, styles.controls]}
+                />
+                <Button
+                    kind="secondary"
+                    title="Finish"
+                    icon="check"
+                    guarded={guarded}
+                    onPress={props.onFinish}
+                    style={[layout.fill, styles.controls]}
+                />
+            </AfterFirstFrame>
         </View>
     );
     const backgroundColor = paused ? palette.pausedPage : palette.page;
     return (
         <View style={[layout.fill, { backgroundColor, paddingTop: top }]}>
             <View style={styles.bar}>
-                <IconTap
-                    icon="chevron-down"
-                    label="Hide timer"
-                    onPress={props.onMinimise}
-                />
-                {props.canDiscard && (
-                    <Button
-                        kind="destructive"
-                        title="Discard"
-                        onPress={props.onDiscard}
+                <AfterFirstFrame>
+                    <IconTap
+                        icon="chevron-down"
+                        label="Hide timer"
+                        onPress={props.onMinimise}
                     />
-                )}
+                    {props.canDiscard && (
+                        <Button
+                            kind="destructive"
+                            title="Discard"
+                            onPress={props.onDiscard}
+                        />
+                    )}
+                </AfterFirstFrame>
             </View>
             <Page footer={controls}>
                 <View style={[layout.middle, styles.face]}>
@@ -111,20 +115,20 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
                         tone={paused ? 'caution' : 'text'}
                     />
                     <View style={[layout.line, styles.state]}>
-                        {paused && (
-                            <Icon
-                                name="pause-circle"
-                                tone="caution"
-                                size={28}
-                            />
+                        {paused ? (
+                            <>
+                                <Icon
+                                    name="pause-circle"
+                                    tone="caution"
+                                    size={28}
+                                />
+                                <Text size="heading" tone="caution">
+                                    Paused
+                                </Text>
+                            </>
+                        ) : (
+                            <AfterFirstFrame>{props.worth}</AfterFirstFrame>
                         )}
-                        <Text
-                            size={paused ? 'heading' : 'secondary'}
-                            tone={paused ? 'caution' : 'quiet'}
-                            centred
-                        >
-                            {paused ? 'Paused' : props.worth}
-                        </Text>
                     </View>
                 </View>
                 <AfterFirstFrame>{props.children}</AfterFirstFrame>
@@ -143,5 +147,5 @@ const styles = StyleSheet.create({
     },
     face: { gap: 4 },
     state: { minHeight: 32 },
-    control: { flex: 1, minHeight: 60 },
+    controls: { minHeight: 60 },
 });
