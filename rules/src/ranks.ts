@@ -9,6 +9,7 @@ export function withRanks<T>(
     return sorted.map((row, index) => {
         if (scoreOf(row) < previous) rank = index + 1;
         previous = scoreOf(row);
-        return { ...row, rank };
+        // A field after the spread would be many times slower on Node 20.
+        return { rank, ...row };
     });
 }
