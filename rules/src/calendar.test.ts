@@ -62,6 +62,12 @@ test('case 12: a wall time from before daylight saving reads the same', () => {
     expect(localTime(instant, SYDNEY)).toBe('15:00');
 });
 
+test('midnight and noon read as on a 24-hour clock', () => {
+    for (const time of ['00:05', '11:59', '12:00', '23:59']) {
+        expect(localTime(at(`2027-01-05 ${time}`), SYDNEY)).toBe(time);
+    }
+});
+
 test('in any zone, the week turns at exactly one instant', () => {
     fc.assert(
         fc.property(anyInstant, anyZone, (instant, zone) => {

@@ -5,6 +5,7 @@ import weekOfYear from 'dayjs/plugin/weekOfYear.js';
 import weekYear from 'dayjs/plugin/weekYear.js';
 
 import { DAY_MS } from './duration';
+import { toIso } from './span';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -44,7 +45,8 @@ function wallClock(at: number, zone: string) {
         () =>
             new Intl.DateTimeFormat('en-US', {
                 timeZone: zone,
-                hourCycle: 'h23',
+                // Some Hermes builds get the 24-hour cycles wrong.
+                hour12: true,
                 year: 'numeric',
                 month: '2-digit',
                 day: '2-digit',
@@ -52,9 +54,13 @@ function wallClock(at: number, zone: string) {
                 minute: '2-digit',
             })
     );
-    const [month, day, year, hour, minute] =
-        formatter.format(at).match(/\d+/g) ?? [];
-    return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+    const text = formatter.format(at);
+    const [month, day, year, hour12, minute] = text.match(/\d+/g) ?? [];
+    const hour = (Number(hour12) % 12) + (text.includes('PM') ? 12 : 0);
+    return {
+        date: `${year}-${month}-${day}`,
+        time: `${String(hour).padStart(2, '0')}:${minute}`,
+    };
 }
 
 export function isTimeZone(zone: string): boolean {
@@ -84,7 +90,7 @@ export function instantAt(date: string, time: string, zone: string): number {
 }
 
 export function addDays(date: string, days: number): string {
-    return dayjs.utc(date).add(days, 'day').format(DATE_FORMAT);
+    return toIso(Date.parse(date) + days * DAY_MS).slice(0, DATE_FORMAT.length);
 }
 
 export function daysBetween(from: string, to: string): number {

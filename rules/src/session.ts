@@ -50,7 +50,7 @@ export function measureSpan(
 }
 
 /** The instant from which a session is history only. */
-export function syncDeadline(span: Span, zone: string): number {
+function syncDeadline(span: Span, zone: string): number {
     const date = localDate(span.startedAt, zone);
     const weekEnd = weekEndsAt(date, zone);
     // Without this grace, no session that crosses midnight could count.

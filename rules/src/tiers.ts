@@ -1,4 +1,4 @@
-export const MINUTES_PER_POINT = 6;
+const MINUTES_PER_POINT = 6;
 
 export const TIERS = [
     'Bronze',

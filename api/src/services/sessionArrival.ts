@@ -4,6 +4,7 @@ import {
     judgeSession,
     measureSpan,
     type SessionSource,
+    shiftIntervals,
     type Span,
     spanProblem,
 } from '@study-timer-friends/rules';
@@ -47,10 +48,7 @@ function shiftSpan({ startedAt, endedAt, pauses }: Span, by: number): Span {
     return {
         startedAt: startedAt + by,
         endedAt: endedAt + by,
-        pauses: pauses.map(({ from, to }) => ({
-            from: from + by,
-            to: to + by,
-        })),
+        pauses: shiftIntervals(pauses, by),
     };
 }
 
