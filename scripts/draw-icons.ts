@@ -1,7 +1,7 @@
 // Draws the app's icons into mobile-app/assets: `npx tsx scripts/draw-icons.ts`.
 import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
 
+import { launchChromium } from '../e2e/support/browser';
 import { brand } from '../mobile-app/theme';
 
 const ASSETS = new URL('../mobile-app/assets/', import.meta.url);
@@ -69,9 +69,7 @@ const ICONS: Icon[] = [
     { file: 'liveActivity/mark.png', pixels: 132, fill: 1, ...inBlue },
 ];
 
-const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-});
+const browser = await launchChromium();
 const tab = await browser.newPage();
 for (const icon of ICONS) {
     await tab.setViewportSize({ width: icon.pixels, height: icon.pixels });

@@ -1,0 +1,77 @@
+// Runs Expo's own command-line tools on the app.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const APP = fileURLToPath(new URL('../../mobile-app', import.meta.url));
+const PREBUILD_INPUTS = [
+    'app.config.ts',
+    'assets',
+    'package.json',
+    'plugins',
+    'theme.ts',
+];
+
+const requireFromApp = createRequire(join(APP, 'package.json'));
+
+export const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
+export const matches = (text: string, pattern: RegExp) =>
+    [...text.matchAll(pattern)].map((match) => match[1] ?? '');
+
+export function run(
+    bin: string,
+    args: string[],
+    cwd: string,
+    appleTeamId = ''
+): string {
+    return execFileSync(
+        process.execPath,
+        [requireFromApp.resolve(`expo/bin/${bin}`), ...args],
+        {
+            cwd,
+            encoding: 'utf8',
+            stdio: 'pipe',
+            env: {
+                ...process.env,
+                CI: '1',
+                EXPO_OFFLINE: '1',
+                EXPO_NO_DOTENV: '1',
+                APPLE_TEAM_ID: appleTeamId,
+            },
+        }
+    );
+}
+
+/** Prebuilds a copy of the app, so that the checkout stays as it is. */
+export function prebuild(
+    scratch: string,
+    platform: 'ios' | 'android',
+    appleTeamId = ''
+): string {
+    const copy = join(scratch, `${platform}${appleTeamId}`);
+    mkdirSync(copy);
+    for (const input of PREBUILD_INPUTS) {
+        cpSync(join(APP, input), join(copy, input), { recursive: true });
+    }
+    run(
+        'cli',
+        ['prebuild', '--clean', '--no-install', '--platform', platform],
+        copy,
+        appleTeamId
+    );
+    return join(copy, platform);
+}
+
+export function autolinking(command: string, platform: string) {
+    return JSON.parse(
+        run('autolinking', [command, '--platform', platform, '--json'], APP)
+    );
+}
+
+export function linkedLibraries(
+    platform: string
+): Record<string, { platforms: { android?: { sourceDir: string } } }> {
+    return autolinking('react-native-config', platform).dependencies;
+}
