@@ -34,7 +34,8 @@ it.each([
 
     const { items } = await call('getDivision');
     expect(items).toHaveLength(21);
-    for (const { nickname } of items) expect(nickname).toMatch(/^Demo$| \(sample\)$/);
+    for (const { nickname } of items)
+        expect(nickname).toMatch(/^Demo$| \(sample\)$/);
     for (const { id, examDate } of (await call('getMe')).subjects) {
         expect(Date.parse(examDate!)).toBeGreaterThan(now);
         const board = await call('getSubjectBoard', { subjectId: id });
