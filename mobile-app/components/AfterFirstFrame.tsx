@@ -1,6 +1,14 @@
-import { type PropsWithChildren, useDeferredValue } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 
-/** Holds back what can wait, so that a tap is answered in the next frame. */
+/**
+ * Holds back what can wait, so that a tap is answered in the next frame. Not
+ * a transition: each reply from the server would restart that.
+ */
 export function AfterFirstFrame({ children }: PropsWithChildren) {
-    return useDeferredValue(true, false) && children;
+    const [drawn, setDrawn] = useState(false);
+    useEffect(() => {
+        const frame = requestAnimationFrame(() => setDrawn(true));
+        return () => cancelAnimationFrame(frame);
+    }, []);
+    return drawn && children;
 }

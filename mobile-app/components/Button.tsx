@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 8,
-        paddingHorizontal: metrics.gutter,
+        paddingHorizontal: 12,
         paddingVertical: 8,
         borderRadius: metrics.radius,
     },

@@ -45,7 +45,12 @@ export function Row(props: Props) {
                 {props.children}
             </View>
             {value ? (
-                <Text tone="quiet" numberOfLines={2} style={styles.value}>
+                <Text
+                    size="secondary"
+                    tone="quiet"
+                    numberOfLines={2}
+                    style={styles.value}
+                >
                     {value}
                 </Text>
             ) : null}
@@ -87,7 +92,7 @@ const styles = StyleSheet.create({
         gap: 12,
         minHeight: metrics.rowHeight,
         paddingLeft: metrics.gutter,
-        paddingRight: 12,
+        paddingRight: 14,
         paddingVertical: 9,
     },
     beforeTail: { paddingRight: 4 },

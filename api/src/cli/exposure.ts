@@ -4,7 +4,7 @@ const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
 
-export function isLoopback(host: string): boolean {
+function isLoopback(host: string): boolean {
     return (
         host === 'localhost' ||
         LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4')

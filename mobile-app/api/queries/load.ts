@@ -5,12 +5,18 @@ import type { Load } from '@/viewModels';
 
 import { Unreachable } from '../errors';
 
-type QueryState = Pick<UseQueryResult, 'data' | 'error' | 'isFetching'> & {
+type QueryState = Pick<
+    UseQueryResult,
+    'data' | 'error' | 'failureReason' | 'isFetching'
+> & {
     refetch: () => unknown;
 };
 
 /** What a screen needs to say about a query that is slow or has failed. */
-export function useLoad({ data, error, isFetching, refetch }: QueryState) {
+export function useLoad(query: QueryState) {
+    const { data, isFetching, refetch } = query;
+    // The first failure is shown while the second try is still under way.
+    const error = query.error ?? query.failureReason;
     const hasData = data !== undefined;
     return useMemo(
         (): Load => ({

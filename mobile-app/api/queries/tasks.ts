@@ -16,7 +16,7 @@ import { useQueued, waitingWrites } from './pending';
 import { useToday } from './profile';
 
 /** Applying a write twice changes nothing, as on the server. */
-export function applyTaskWrite(tasks: Task[], write: TaskWrite): Task[] {
+function applyTaskWrite(tasks: Task[], write: TaskWrite): Task[] {
     const last = Math.max(-1, ...tasks.map(({ order }) => order));
     switch (write.kind) {
         case 'task.create': {

@@ -25,7 +25,7 @@ interface Entry {
 const TYPED_MINUTES = /^(\d+)\s*(m|mins?|minutes?)?$/i;
 
 /** Throws with the reason when the entry is not possible. */
-export function spanOfEntry(entry: Entry, zone: string, now: number) {
+function spanOfEntry(entry: Entry, zone: string, now: number) {
     const minutes = entry.minutes
         .normalize('NFKC')
         .trim()

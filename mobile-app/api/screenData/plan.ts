@@ -32,7 +32,7 @@ export function usePlanData() {
         writes.add({ kind: 'task.edit', id, changes });
 
     return {
-        dateText: formatDate(today, 'dddd D MMMM'),
+        dateText: formatDate(today, 'dddd D MMM'),
         tasks: todays.map((task) => ({
             ...task,
             subject: find(task.subjectId) ?? null,

@@ -144,7 +144,12 @@ const styles = StyleSheet.create({
     lower: { paddingTop: CIRCLES.first - CIRCLES.others },
     circleWithRank: { alignItems: 'center', gap: 2 },
     circle: { borderWidth: CIRCLES.border, borderRadius: CIRCLES.first },
-    name: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 4 },
+    name: {
+        alignSelf: 'stretch',
+        alignItems: 'center',
+        padding: 4,
+        paddingTop: 0,
+    },
     row: {
         minHeight: metrics.boardRowHeight,
         flexDirection: 'row',

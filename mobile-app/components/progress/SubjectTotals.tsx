@@ -27,7 +27,7 @@ export interface TotalsData {
 function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     const palette = usePalette();
     const screen = Math.min(useWindowDimensions().width, metrics.column);
-    const width = screen - 4 * metrics.gutter - CHART.axisWidth;
+    const width = screen - 5 * metrics.gutter - CHART.axisWidth;
     const slot = width / totals.length;
     const barWidth = Math.min(CHART.widestBar, slot * 0.7);
     const mostHours = Math.max(...totals.map(({ minutes }) => minutes / 60));

@@ -73,7 +73,7 @@ export function Squads({ squads, load, ...props }: Props) {
                                         {counted(squad.memberCount, 'member')}
                                     </Text>
                                     {squad.studyingCount > 0 && (
-                                        <>
+                                        <View style={layout.line}>
                                             <LiveDot label="Live" />
                                             <Text
                                                 size="footnote"
@@ -82,7 +82,7 @@ export function Squads({ squads, load, ...props }: Props) {
                                                 {squad.studyingCount} studying
                                                 now
                                             </Text>
-                                        </>
+                                        </View>
                                     )}
                                     {squad.pending && (
                                         <Badge

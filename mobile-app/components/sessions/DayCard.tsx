@@ -37,6 +37,7 @@ export function DayCard({ day, onOpen }: Props) {
                     lead={<SubjectDot colour={session.subject.colour} />}
                     title={session.subject.name}
                     value={formatMinutes(session.durationMin)}
+                    endIcon={null}
                     onPress={() =>
                         onOpen({ id: session.id, localDate: session.localDate })
                     }
