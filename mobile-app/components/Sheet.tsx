@@ -9,6 +9,7 @@ import {
     StyleSheet,
     View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { metrics } from '@/theme';
@@ -34,7 +35,8 @@ export function Sheet(props: PropsWithChildren<Props>) {
     const { title, description, onClose, closeTitle = 'Cancel' } = props;
     const palette = usePalette();
     const { top, bottom } = useSafeAreaInsets();
-    const [translateY] = useState(() => new Animated.Value(SLIDE.distance));
+    const from = useReducedMotion() ? 0 : SLIDE.distance;
+    const [translateY] = useState(() => new Animated.Value(from));
     useEffect(() => {
         Animated.timing(translateY, {
             toValue: 0,

@@ -30,6 +30,9 @@ export function DayRing({ size, minutes, totals }: Props) {
         (around - gap * totals.length);
     const total = minutes === null ? '–' : formatMinutes(minutes);
 
+    // From "0 min" to "10 h 25 min", it has to stay clear of the ring.
+    const fontSize = size * Math.min(0.16, 1.3 / total.length);
+
     return (
         <View style={{ width: size, height: size }}>
             <View aria-hidden style={styles.fromTheTop}>
@@ -69,8 +72,9 @@ export function DayRing({ size, minutes, totals }: Props) {
                     Today
                 </Text>
                 <Text
-                    size={size < 200 ? 'heading' : 'title'}
+                    size="title"
                     allowFontScaling={false}
+                    style={{ fontSize }}
                 >
                     {total}
                 </Text>

@@ -1,13 +1,15 @@
 import type { Tier } from '@study-timer-friends/rules';
 import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { layout } from '../layout';
 import { TierBadge } from '../league/TierBadge';
 import { Text } from '../Text';
 
 export function TierUp({ tier }: { tier: Tier }) {
-    const [scale] = useState(() => new Animated.Value(0.4));
+    const from = useReducedMotion() ? 1 : 0.4;
+    const [scale] = useState(() => new Animated.Value(from));
     useEffect(() => {
         Animated.spring(scale, {
             toValue: 1,
