@@ -82,6 +82,23 @@ test.each([false, true])(
     }
 );
 
+test('on wifi that is connected but dead, the timer answers and the session goes later', async () => {
+    const student = await world.student('Stalled');
+    const phone = await student.phone();
+    let dead = true;
+    await phone.context.route(
+        /\/(timer|sessions)/,
+        (route) => dead || route.continue()
+    );
+    await world.timeSession(phone, 30);
+    await phone.see('+5 points');
+    await phone.tap('Done');
+    await phone.see('1 session waiting to sync');
+    dead = false;
+    await expect.poll(student.sessions, { timeout: 60_000 }).toHaveLength(1);
+    await phone.notSee('1 session waiting to sync');
+});
+
 test('a filter that blocks one kind of call does not make the app hammer the API', async () => {
     const phone = await (await world.student('Filtered')).phone();
     let blocked = 0;

@@ -1,5 +1,5 @@
-// Pictures every screen: tsx e2e/screenshots.ts [light|dark] [WIDTHxHEIGHT]
-import { launchChromium } from './support/browser';
+// Pictures every screen: npm run screenshots -- [light|dark] [WIDTHxHEIGHT]
+import { launchChromium, SYDNEY } from './support/browser';
 import { openPhone, type Phone } from './support/phone';
 import { startServer } from './support/server';
 import { tourOnboarding, tourSampleAccount } from './support/tour';
@@ -22,9 +22,11 @@ const picture = (phone: Phone) => async (screen: string) => {
     });
 };
 
+// The demo fills its days in the server's own zone.
+process.env.TZ = SYDNEY;
 const server = await startServer({
     date: '2027-09-23',
-    time: '17:00',
+    time: '21:15',
     demo: true,
 });
 const browser = await launchChromium();

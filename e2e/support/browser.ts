@@ -4,10 +4,10 @@ import { chromium } from 'playwright-core';
 export const SYDNEY = 'Australia/Sydney';
 export const PHONE = { width: 390, height: 844 };
 
-/** Chromium from the PATH, unless CHROMIUM names another. */
+/** Chromium from the PATH, unless CHROMIUM_PATH names another. */
 export function launchChromium() {
     const executablePath =
-        process.env.CHROMIUM ??
+        process.env.CHROMIUM_PATH ??
         execSync('command -v chromium || command -v google-chrome')
             .toString()
             .trim();

@@ -3,6 +3,8 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { PHONE, SYDNEY } from './browser';
 import type { TestServer } from './server';
 
+const NOT_IN_A_HIDDEN_TAB = ':not([aria-hidden="true"] *)';
+
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 /** One device with its own storage, driven by what a person can see. */
@@ -18,6 +20,8 @@ export async function openPhone(
         viewport: PHONE,
         timezoneId: SYDNEY,
         locale: 'en-AU',
+        // A click that is aimed at a sliding sheet can miss.
+        reducedMotion: 'reduce',
         permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
         ...options,
     });
@@ -46,6 +50,7 @@ export async function openPhone(
         text: (text: string | RegExp) =>
             phone.page
                 .getByText(text, { exact: true })
+                .and(phone.page.locator(NOT_IN_A_HIDDEN_TAB))
                 .filter({ visible: true })
                 .last(),
         field: (label: string) =>

@@ -5,6 +5,7 @@ import {
     toIso,
 } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import type { Browser, BrowserContextOptions } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 
@@ -12,6 +13,9 @@ import { launchChromium, SYDNEY } from './browser';
 import { openPhone, type Phone } from './phone';
 import { startServer, type TestServer } from './server';
 
+const FAILURES = fileURLToPath(
+    new URL('../screenshots/failed', import.meta.url)
+);
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 // The clocks agree only to a second, and 29:59 is not half an hour.
@@ -118,8 +122,16 @@ export function setUpWorld() {
         monday = addDays(monday, 21);
         await world.goTo('Wed 16:00');
     });
-    afterEach(async () => {
+    afterEach(async ({ task }) => {
         const used = phones.splice(0);
+        if (task.result?.state === 'fail') {
+            const open = used.filter(({ page }) => !page.isClosed());
+            for (const [index, { page }] of open.entries()) {
+                await page.screenshot({
+                    path: `${FAILURES}/${task.id}-${index}.png`,
+                });
+            }
+        }
         await Promise.all(used.map(({ context }) => context.close()));
         expect(used.flatMap(({ crashes }) => crashes)).toEqual([]);
     });
