@@ -1,5 +1,7 @@
 export * from './calendar';
+export * from './choices';
 export * from './duration';
+export * from './events';
 export * from './inviteCode';
 export * from './limits';
 export * from './ranks';
