@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
 
 import { readSchoolList } from '@/catalogue/schoolList';
-import { createCatalogueService } from '@/services/catalogue';
+import { createCatalogueService } from '@/services/catalogue/catalogue';
 
 import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';

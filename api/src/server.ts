@@ -18,10 +18,13 @@ import { loggable } from '@/errors';
 import { acceptSockets } from '@/realtime/connections';
 import { createPublisher } from '@/realtime/publisher';
 import { attachSocketServer } from '@/realtime/socketServer';
-import { createCatalogueService } from '@/services/catalogue';
-import { type CodeDelivery, createCodeSender } from '@/services/codeDelivery';
+import {
+    type CodeDelivery,
+    createCodeSender,
+} from '@/services/account/codeDelivery';
+import { createCatalogueService } from '@/services/catalogue/catalogue';
 import type { Clock, ServiceContext } from '@/services/context';
-import { createHistogramCache } from '@/services/histogramCache';
+import { createHistogramCache } from '@/services/league/histogramCache';
 
 export type { CodeDelivery };
 

@@ -1,5 +1,5 @@
 import { readSchoolList } from '@/catalogue/schoolList';
-import { createCatalogueService } from '@/services/catalogue';
+import { createCatalogueService } from '@/services/catalogue/catalogue';
 
 import type { Settings } from './settings';
 import { describeStorage, openStorage } from './storage';

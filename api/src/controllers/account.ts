@@ -1,9 +1,9 @@
 import { SEGMENTS, STATES } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
-import { deleteAccount } from '@/services/accountDeletion';
-import * as profiles from '@/services/profiles';
-import { signOut } from '@/services/tokens';
+import { deleteAccount } from '@/services/account/accountDeletion';
+import * as profiles from '@/services/account/profiles';
+import { signOut } from '@/services/account/tokens';
 
 import {
     calendarDate,

@@ -2,8 +2,8 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import { requireProfile } from '@/services/accounts';
-import { authenticate } from '@/services/tokens';
+import { requireProfile } from '@/services/account/accounts';
+import { authenticate } from '@/services/account/tokens';
 
 import { accountRoutes, settingsRoutes } from './account';
 import { catalogueRoutes } from './catalogue';

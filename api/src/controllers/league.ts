@@ -1,8 +1,8 @@
 import { SEGMENTS, TIERS } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
-import * as league from '@/services/league';
-import { readSubjectBoard } from '@/services/subjectBoards';
+import * as league from '@/services/league/league';
+import { readSubjectBoard } from '@/services/league/subjectBoards';
 
 import { person, textId } from './fields';
 import type { Routes } from './routes';

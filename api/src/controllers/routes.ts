@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import type { Caller } from '@/services/account/tokens';
 import type { ServiceContext } from '@/services/context';
-import type { Caller } from '@/services/tokens';
 
 declare module 'fastify' {
     interface FastifyRequest {

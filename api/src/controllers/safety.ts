@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import * as safety from '@/services/safety';
+import * as safety from '@/services/squads/safety';
 
 import { itemsOf, person, typedText, uuid } from './fields';
 import type { Routes } from './routes';

@@ -5,9 +5,9 @@ import {
 } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
-import { listCheers } from '@/services/cheers';
-import { postSession } from '@/services/sessionArrival';
-import * as history from '@/services/sessionHistory';
+import { postSession } from '@/services/sessions/sessionArrival';
+import * as history from '@/services/sessions/sessionHistory';
+import { listCheers } from '@/services/squads/cheers';
 
 import {
     calendarDate,

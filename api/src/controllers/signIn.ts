@@ -1,9 +1,9 @@
 import { LIMITS } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
-import { CODE_CHANNELS } from '@/services/codeDelivery';
+import { CODE_CHANNELS } from '@/services/account/codeDelivery';
+import { requestCode, verifyCode } from '@/services/account/signIn';
 import { checkHealth } from '@/services/health';
-import { requestCode, verifyCode } from '@/services/signIn';
 
 import { email } from './fields';
 import type { Routes } from './routes';

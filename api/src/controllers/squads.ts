@@ -1,9 +1,9 @@
 import { INVITE_CODE_LENGTH, tidyInviteCode } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
-import { sendCheer } from '@/services/cheers';
-import * as squads from '@/services/squads';
-import { listSquads, readSquad } from '@/services/squadViews';
+import { sendCheer } from '@/services/squads/cheers';
+import * as squads from '@/services/squads/squads';
+import { listSquads, readSquad } from '@/services/squads/squadViews';
 
 import { idParams, instant, itemsOf, person, typedText, uuid } from './fields';
 import type { Routes } from './routes';

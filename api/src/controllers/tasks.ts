@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import * as tasks from '@/services/tasks';
+import * as tasks from '@/services/plan/tasks';
 
 import {
     calendarDate,

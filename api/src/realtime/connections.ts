@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@study-timer-friends/rules';
 import type { Server, Socket } from 'socket.io';
 
 import { Refusal } from '@/errors';
+import { authenticate, type Caller } from '@/services/account/tokens';
 import type { ServiceContext } from '@/services/context';
 import { refusalFor } from '@/services/failures';
-import { announcePresence } from '@/services/presence';
-import { authenticate, type Caller } from '@/services/tokens';
+import { announcePresence } from '@/services/squads/presence';
 
 import { tokenRoom, userRoom } from './publisher';
 

@@ -1,8 +1,7 @@
 import type { Database } from '@/db/database';
-
-import type { CatalogueService } from './catalogue';
-import type { CodeSender } from './codeDelivery';
-import type { HistogramCache } from './histogramCache';
+import type { CodeSender } from '@/services/account/codeDelivery';
+import type { CatalogueService } from '@/services/catalogue/catalogue';
+import type { HistogramCache } from '@/services/league/histogramCache';
 
 /** Milliseconds since the epoch: the server's only source of the time. */
 export type Clock = () => number;

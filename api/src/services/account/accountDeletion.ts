@@ -1,0 +1,23 @@
+import { withdrawFromUniversities } from '@/repositories/scores';
+import * as userRows from '@/repositories/users';
+import type { ServiceContext } from '@/services/context';
+import { listMateIds } from '@/services/squads/presence';
+import { vacateAllSquads } from '@/services/squads/squadSeats';
+
+import { withAccount } from './accounts';
+import { forgetEmail } from './signIn';
+
+export async function deleteAccount(context: ServiceContext, userId: string) {
+    const { database, publisher } = context;
+    const mateIds = await withAccount(context, userId, async () => {
+        const { email } = (await userRows.find(database, userId))!;
+        const mateIds = await listMateIds(context, userId);
+        await vacateAllSquads(context, userId);
+        await withdrawFromUniversities(database, userId);
+        await forgetEmail(context, email);
+        await userRows.remove(database, userId);
+        return mateIds.filter((id) => id !== userId);
+    });
+    publisher.disconnectUser(userId);
+    publisher.publish(mateIds, 'squads:changed', {});
+}

@@ -1,0 +1,70 @@
+import { Refusal } from '@/errors';
+import * as userRows from '@/repositories/users';
+import type { ServiceContext } from '@/services/context';
+
+const NOWHERE = {
+    schoolId: null,
+    schoolName: null,
+    schoolState: null,
+    yearGroup: null,
+    universityId: null,
+};
+
+export type Place = Pick<userRows.User, keyof typeof NOWHERE>;
+
+const missing = (what: string) =>
+    new Refusal('invalid_input', `Choose your ${what}.`);
+
+async function settleSchool(
+    { catalogue }: ServiceContext,
+    user: userRows.User,
+    changes: Partial<Place>
+): Promise<Place> {
+    const { schoolId, schoolName, schoolState, yearGroup } = user;
+    if (!yearGroup) throw missing('year group');
+    if (changes.schoolId && !(await catalogue.findSchool(changes.schoolId))) {
+        throw new Refusal('unknown_school');
+    }
+    const namedHerOwn = changes.schoolName && !changes.schoolId;
+    if (schoolId && !namedHerOwn) return { ...NOWHERE, schoolId, yearGroup };
+    if (!schoolName) throw missing('school');
+    if (!schoolState) throw missing("school's state");
+    return { ...NOWHERE, schoolName, schoolState, yearGroup };
+}
+
+/**
+ * Checks that a user, with her changes applied, has what her segment needs,
+ * and clears what belongs to the other segments.
+ */
+export async function settlePlace(
+    context: ServiceContext,
+    user: userRows.User,
+    changes: Partial<Place>
+): Promise<Place> {
+    if (user.segment === 'highschool') {
+        return settleSchool(context, user, changes);
+    }
+    if (user.segment !== 'university') return NOWHERE;
+    const { universityId } = user;
+    if (!universityId) throw missing('university');
+    if (!(await userRows.findUniversityName(context.database, universityId))) {
+        throw new Refusal('unknown_university');
+    }
+    return { ...NOWHERE, universityId };
+}
+
+/** Her school and university, as the catalogue names them today. */
+export async function describePlace(
+    { catalogue, database }: ServiceContext,
+    { schoolId, schoolName, schoolState, universityId }: Place
+) {
+    const school = schoolId ? await catalogue.findSchool(schoolId) : null;
+    return {
+        schoolId: school?.id ?? null,
+        schoolName: school?.name ?? schoolName,
+        schoolState: school?.state ?? schoolState,
+        universityName:
+            universityId &&
+            (await userRows.findUniversityName(database, universityId)),
+    };
+}

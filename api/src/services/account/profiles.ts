@@ -1,0 +1,111 @@
+import { canChangeZone, nicknameKey } from '@study-timer-friends/rules';
+
+import { Refusal } from '@/errors';
+import { failedOn } from '@/repositories/sqlState';
+import * as subjectRows from '@/repositories/subjects';
+import * as userRows from '@/repositories/users';
+import type { ServiceContext } from '@/services/context';
+import { recountCurrentWeeks } from '@/services/league/scores';
+import {
+    announcePresence,
+    listMateIds,
+    withdrawPresence,
+} from '@/services/squads/presence';
+
+import { requireProfile, withAccount } from './accounts';
+import { describePlace, settlePlace } from './placeOfStudy';
+import { chooseSubjects, setExamDates, type SubjectChoice } from './subjects';
+
+type User = userRows.User;
+
+export type ProfileChanges = SubjectChoice &
+    Partial<Omit<User, 'id' | 'email' | 'createdAt' | 'nicknameKey'>> & {
+        examDates?: Record<string, string | null>;
+    };
+
+export async function read(context: ServiceContext, userId: string) {
+    const { database } = context;
+    const user = await userRows.find(database, userId);
+    if (!user) throw new Refusal('unauthorized');
+    const held = await subjectRows.listHeld(database, userId);
+    return {
+        ...user,
+        ...(await describePlace(context, user)),
+        subjects: held.filter(({ dropped }) => !dropped),
+        droppedSubjects: held.filter(({ dropped }) => dropped),
+    };
+}
+
+export async function checkNickname(
+    { database }: ServiceContext,
+    userId: string,
+    nickname: string
+) {
+    const key = nicknameKey(nickname);
+    const holder = await userRows.idForNicknameKey(database, key);
+    return { available: holder === undefined || holder === userId };
+}
+
+async function save(
+    context: ServiceContext,
+    before: User,
+    { subjectIds, units, examDates = {}, ...fields }: ProfileChanges
+): Promise<User> {
+    const user = { ...before, ...fields };
+    Object.assign(user, await settlePlace(context, user, fields));
+    if (fields.nickname) user.nicknameKey = nicknameKey(fields.nickname);
+    if (
+        before.segment !== null &&
+        !canChangeZone(before.timezone, user.timezone, context.clock())
+    ) {
+        user.timezone = before.timezone;
+    }
+    await userRows.update(context.database, user).catch((error: unknown) => {
+        throw failedOn(error, 'duplicate')
+            ? new Refusal('nickname_taken')
+            : error;
+    });
+
+    if (subjectIds || units) {
+        const choice = { subjectIds, units };
+        await chooseSubjects(context, user.id, requireProfile(user), choice);
+    }
+    await setExamDates(context, user.id, examDates);
+    if (user.shareLeaderboards !== before.shareLeaderboards) {
+        await recountCurrentWeeks(context, user);
+    }
+    return user;
+}
+
+async function tellSquads(context: ServiceContext, before: User, user: User) {
+    const seenBySquads = ['nickname', 'sharePresence', 'shareTotals'] as const;
+    if (seenBySquads.every((field) => user[field] === before[field])) return;
+    if (user.sharePresence !== before.sharePresence) {
+        const tell = user.sharePresence ? announcePresence : withdrawPresence;
+        await tell(context, user.id);
+    }
+    const mateIds = await listMateIds(context, user.id);
+    context.publisher.publish(mateIds, 'squads:changed', {});
+}
+
+export async function update(
+    context: ServiceContext,
+    userId: string,
+    changes: ProfileChanges
+) {
+    const { before, user } = await withAccount(context, userId, async () => {
+        const before = (await userRows.find(context.database, userId))!;
+        return { before, user: await save(context, before, changes) };
+    });
+    await tellSquads(context, before, user);
+    return read(context, userId);
+}
+
+/** Sets the whole profile, so a retry arrives at the same one. */
+export function onboard(
+    context: ServiceContext,
+    userId: string,
+    answers: ProfileChanges
+) {
+    return update(context, userId, { subjectIds: [], units: [], ...answers });
+}

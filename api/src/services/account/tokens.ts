@@ -1,0 +1,61 @@
+import { DAY_MS } from '@study-timer-friends/rules';
+import { randomBytes } from 'node:crypto';
+
+import { Refusal } from '@/errors';
+import * as tokenRows from '@/repositories/tokens';
+import type { ServiceContext } from '@/services/context';
+import { digest } from '@/services/digest';
+import { recountMarkedWeeks } from '@/services/league/scores';
+
+import type { Account } from './accounts';
+
+export interface Caller extends Account {
+    tokenHash: string;
+}
+
+const TOKEN_LIFE_MS = 180 * DAY_MS;
+// Noting every use would turn each read into a write.
+const NOTE_USE_EVERY_MS = DAY_MS;
+
+export async function issueToken(
+    { database, clock }: ServiceContext,
+    userId: string
+): Promise<string> {
+    const now = clock();
+    const token = randomBytes(32).toString('base64url');
+    await tokenRows.removeUnusedSince(database, userId, now - TOKEN_LIFE_MS);
+    await tokenRows.insert(database, {
+        hash: digest(token),
+        userId,
+        lastUsedAt: now,
+    });
+    return token;
+}
+
+export async function authenticate(
+    context: ServiceContext,
+    token: unknown
+): Promise<Caller> {
+    if (typeof token !== 'string') throw new Refusal('unauthorized');
+    const { database, clock } = context;
+    const hash = digest(token);
+    const [holder] = await tokenRows.findHolder(database, { hash });
+    if (!holder) throw new Refusal('unauthorized');
+
+    const { lastUsedAt, weeksAreMarked, ...account } = holder;
+    const idleMs = clock() - lastUsedAt;
+    if (idleMs >= TOKEN_LIFE_MS) throw new Refusal('unauthorized');
+    if (idleMs >= NOTE_USE_EVERY_MS) {
+        await tokenRows.touch(database, hash, clock());
+    }
+    if (weeksAreMarked) await recountMarkedWeeks(context);
+    return { tokenHash: hash, ...account };
+}
+
+export async function signOut(
+    { database, publisher }: ServiceContext,
+    { tokenHash }: Caller
+) {
+    await tokenRows.remove(database, tokenHash);
+    publisher.disconnectToken(tokenHash);
+}

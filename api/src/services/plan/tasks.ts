@@ -1,0 +1,99 @@
+import { LIMITS } from '@study-timer-friends/rules';
+
+import { Refusal } from '@/errors';
+import { unlinkTask } from '@/repositories/sessions';
+import * as taskRows from '@/repositories/tasks';
+import { withAccount } from '@/services/account/accounts';
+import { requireSubject } from '@/services/account/subjects';
+import type { ServiceContext } from '@/services/context';
+
+type Task = taskRows.TaskRow;
+type TaskChanges = Partial<Pick<Task, 'title' | 'subjectId' | 'date' | 'done'>>;
+
+/** The day's tasks in order, then the unfinished ones from before it. */
+export async function list(
+    { database }: ServiceContext,
+    userId: string,
+    date: string
+) {
+    const planned = await taskRows.listOn(database, userId, date);
+    const unfinished = await taskRows.listUnfinishedBefore(
+        database,
+        userId,
+        date,
+        LIMITS.tasksPerDay
+    );
+    return { items: [...planned, ...unfinished] };
+}
+
+async function nextOrderOn(
+    { database }: ServiceContext,
+    userId: string,
+    date: string
+) {
+    const planned = await taskRows.listOn(database, userId, date);
+    if (planned.length >= LIMITS.tasksPerDay) {
+        throw new Refusal('too_many_tasks');
+    }
+    return (planned.at(-1)?.order ?? -1) + 1;
+}
+
+async function save(context: ServiceContext, task: Task) {
+    if (task.subjectId) {
+        await requireSubject(context, task.userId, task.subjectId);
+    }
+    await taskRows.save(context.database, task);
+    return task;
+}
+
+export function create(
+    context: ServiceContext,
+    userId: string,
+    draft: TaskChanges & Pick<Task, 'id' | 'title' | 'date'>
+) {
+    return withAccount(context, userId, async () => {
+        const stored = await taskRows.find(context.database, userId, draft.id);
+        if (stored) return stored;
+        const order = await nextOrderOn(context, userId, draft.date);
+        const blank = { subjectId: null, done: false };
+        return save(context, { ...blank, ...draft, userId, order });
+    });
+}
+
+export function update(
+    context: ServiceContext,
+    userId: string,
+    id: string,
+    changes: TaskChanges
+) {
+    return withAccount(context, userId, async () => {
+        const stored = await taskRows.find(context.database, userId, id);
+        if (!stored) throw new Refusal('task_not_found');
+        const task = { ...stored, ...changes };
+        if (task.date !== stored.date) {
+            task.order = await nextOrderOn(context, userId, task.date);
+        }
+        return save(context, task);
+    });
+}
+
+/** Tasks that the device did not know of follow the ones that it names. */
+export function reorder(
+    context: ServiceContext,
+    userId: string,
+    { date, ids }: { date: string; ids: string[] }
+) {
+    return withAccount(context, userId, async () => {
+        const planned = await taskRows.listOn(context.database, userId, date);
+        const known = new Set(planned.map(({ id }) => id));
+        const order = new Set([...ids.filter((id) => known.has(id)), ...known]);
+        await taskRows.setOrder(context.database, userId, [...order]);
+    });
+}
+
+export function remove(context: ServiceContext, userId: string, id: string) {
+    return withAccount(context, userId, async () => {
+        await taskRows.remove(context.database, userId, id);
+        await unlinkTask(context.database, userId, id);
+    });
+}

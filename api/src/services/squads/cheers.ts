@@ -1,0 +1,41 @@
+import { Refusal } from '@/errors';
+import * as cheerRows from '@/repositories/cheers';
+import type { ServiceContext } from '@/services/context';
+
+import { readMates, visibleRunningSince } from './squadViews';
+
+export async function sendCheer(
+    context: ServiceContext,
+    fromUserId: string,
+    { squadId, toUserId }: { squadId: string; toUserId: string }
+) {
+    const { mates, own } = await readMates(context, fromUserId, squadId);
+    const mate = mates.find(({ userId }) => userId === toUserId);
+    if (!mate) throw new Refusal('member_not_found');
+    if (mate === own) {
+        throw new Refusal('invalid_input', 'You cannot cheer yourself.');
+    }
+    if (mate.blockedByViewer || mate.blocksViewer) throw new Refusal('blocked');
+
+    const at = context.clock();
+    if (!mate.timer || visibleRunningSince(fromUserId, mate, at) === null) {
+        throw new Refusal('not_studying');
+    }
+    const cheer = { toUserId, timerId: mate.timer.id, fromUserId, at };
+    if (!(await cheerRows.insertIfNew(context.database, cheer))) {
+        throw new Refusal('already_cheered');
+    }
+    context.publisher.publish([toUserId], 'cheer:received', {
+        fromUserId,
+        nickname: own.nickname,
+        squadId,
+    });
+}
+
+export async function listCheers(
+    { database }: ServiceContext,
+    userId: string,
+    timerId: string
+) {
+    return { items: await cheerRows.listSenders(database, userId, timerId) };
+}

@@ -1,0 +1,63 @@
+import {
+    focusMs,
+    hasExpired,
+    type Stopwatch,
+    toIso,
+} from '@study-timer-friends/rules';
+
+import * as mateRows from '@/repositories/squadMates';
+import type { ServiceContext } from '@/services/context';
+
+/** Now minus her focus time, or null unless she is studying now. */
+export function runningSince(timer: Stopwatch | null, now: number) {
+    if (!timer || timer.pausedAt !== null || hasExpired(timer, now))
+        return null;
+    return now - focusMs(timer, now);
+}
+
+export function publishPresence(
+    { publisher }: ServiceContext,
+    audience: string[],
+    userId: string,
+    since: number | null
+) {
+    publisher.publish(audience, 'presence:update', {
+        userId,
+        studying: since !== null,
+        runningSince: since === null ? null : toIso(since),
+    });
+}
+
+/** Tells her own devices, and each mate who may know, what is stored. */
+export async function announcePresence(
+    context: ServiceContext,
+    userId: string
+) {
+    const [stored] = await mateRows.readPresence(context.database, { userId });
+    if (!stored) return;
+    const mates = stored.sharePresence ? stored.audience : [];
+    const since = runningSince(stored.timer, context.clock());
+    publishPresence(context, [userId, ...mates], userId, since);
+}
+
+/** Puts out her dot for those who could see it until now. */
+export async function withdrawPresence(
+    context: ServiceContext,
+    userId: string
+) {
+    const [stored] = await mateRows.readPresence(context.database, { userId });
+    publishPresence(context, stored?.audience ?? [], userId, null);
+}
+
+export async function announceTimer(context: ServiceContext, userId: string) {
+    context.publisher.publish([userId], 'timer:changed', {});
+    await announcePresence(context, userId);
+}
+
+export async function listMateIds(
+    { database }: ServiceContext,
+    userId: string
+) {
+    const mates = await mateRows.listIds(database, { userId });
+    return mates.map(({ id }) => id);
+}
