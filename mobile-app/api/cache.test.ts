@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { memoryStorage } from '@/test/memoryStorage';
 
 import { openCache } from './cache';
-import { keys } from './queries/keys';
+import { keys } from './resources/keys';
 
 test('years of browsing keep the stored cache small, and the newest in it', async () => {
     const storage = memoryStorage();

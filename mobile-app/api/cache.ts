@@ -15,7 +15,7 @@ import {
 import type { KeyValueStorage } from '@/stores/persisted';
 
 import { Refusal } from './errors';
-import { keys } from './queries/keys';
+import { keys } from './resources/keys';
 
 /** Change it when a reply's shape does: the cache is then fetched afresh. */
 const CACHE_VERSION = '1';

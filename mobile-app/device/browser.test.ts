@@ -2,8 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { lockScreen } from './lockScreen';
-import type { Notice } from './notices';
-import { pushGateway } from './pushGateway.web';
+import { pushGateway } from './pushGateway/index.web';
+import type { Notice } from './pushGateway/notices';
 
 beforeEach(() => {
     vi.useFakeTimers();

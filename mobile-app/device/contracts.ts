@@ -3,7 +3,7 @@
 import type { View } from 'react-native';
 
 import type { LockScreenFace, LockScreenStatus } from './display';
-import type { NoticePlan } from './notices';
+import type { NoticePlan } from './pushGateway/notices';
 
 export type Unsubscribe = () => void;
 

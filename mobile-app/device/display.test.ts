@@ -10,7 +10,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { deriveDisplay, type DeviceFacts } from './display';
-import type { NoticeKind } from './notices';
+import type { NoticeKind } from './pushGateway/notices';
 
 const ZONE = 'Australia/Sydney';
 const WEDNESDAY = '2027-01-06';

@@ -12,7 +12,7 @@ import {
     type NoticeFacts,
     type NoticePlan,
     planNotices,
-} from './notices';
+} from './pushGateway/notices';
 
 type Timer = Stopwatch & { id: string; subjectName: string };
 

@@ -12,7 +12,7 @@ import {
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
-import { SELECTION_ID } from '@/device/screenTimeShield';
+import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
 import { tokenVault } from '@/device/tokenVault';
 import stored from '@/fixtures/0.1.0.json';
 

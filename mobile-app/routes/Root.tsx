@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { followOtherTabs, launch, signInStore } from '@/api/signIn';
+import { followOtherTabs, launch, signInStore } from '@/account/signIn';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 

@@ -4,9 +4,9 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { Client } from '@/api/generated/client';
-import { useSignInCodeData, useWelcomeData } from '@/api/screenData/signIn';
 import { SignInCode } from '@/components/screens/SignInCode';
 import { Welcome } from '@/components/screens/Welcome';
+import { useSignInCodeData, useWelcomeData } from '@/screenData/signIn';
 
 import { HEADER, NavigationRoot } from './NavigationRoot';
 import type { SignInParams } from './params';

@@ -5,12 +5,12 @@ import {
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Account } from '@/api/account';
-import { AccountContext } from '@/api/AccountContext';
-import { useGateData } from '@/api/screenData/gate';
+import type { Account } from '@/account/account';
+import { AccountContext } from '@/account/AccountContext';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 import { pushGateway } from '@/device/pushGateway';
+import { useGateData } from '@/screenData/gate';
 
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';

@@ -11,12 +11,12 @@ import {
     type ViewStyle,
 } from 'react-native';
 
-import { useSessionSummaryData } from '@/api/screenData/sessionSummary';
-import { useJustFinished, useTimerPresentation } from '@/api/screenData/timer';
 import { Cover } from '@/components/Cover';
 import { layout } from '@/components/layout';
 import { SessionSummary } from '@/components/screens/SessionSummary';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useSessionSummaryData } from '@/screenData/sessionSummary';
+import { useJustFinished, useTimerPresentation } from '@/screenData/timer';
 import type { SessionLink } from '@/viewModels';
 
 import type { AppParams } from './params';

@@ -1,7 +1,7 @@
-import { useExamsData } from '@/api/screenData/exams';
-import { useFocusData } from '@/api/screenData/focus';
 import { Exams } from '@/components/screens/Exams';
 import { Focus } from '@/components/screens/Focus';
+import { useExamsData } from '@/screenData/exams';
+import { useFocusData } from '@/screenData/focus';
 
 import type { TabRoute } from './params';
 

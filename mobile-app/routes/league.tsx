@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useLeagueData } from '@/api/screenData/league';
 import { League } from '@/components/screens/League';
+import { useLeagueData } from '@/screenData/league';
 
 import type { TabRoute } from './params';
 

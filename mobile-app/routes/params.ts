@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CodeDelivery } from '@/api/screenData/signIn';
+import type { CodeDelivery } from '@/screenData/signIn';
 import type { SessionLink } from '@/viewModels';
 
 export type SignInParams = {

@@ -1,5 +1,5 @@
-import { usePlanData } from '@/api/screenData/plan';
 import { Plan } from '@/components/screens/Plan';
+import { usePlanData } from '@/screenData/plan';
 
 export function PlanRoute() {
     return <Plan {...usePlanData()} />;

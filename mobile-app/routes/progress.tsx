@@ -1,8 +1,8 @@
-import { useAddPastStudyData } from '@/api/screenData/addPastStudy';
-import { useDayDetailData, useProgressData } from '@/api/screenData/progress';
 import { AddPastStudy } from '@/components/screens/AddPastStudy';
 import { DayDetail } from '@/components/screens/DayDetail';
 import { Progress } from '@/components/screens/Progress';
+import { useAddPastStudyData } from '@/screenData/addPastStudy';
+import { useDayDetailData, useProgressData } from '@/screenData/progress';
 
 import type { AppRoute, TabRoute } from './params';
 

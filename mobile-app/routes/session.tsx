@@ -1,7 +1,7 @@
-import { useSessionSummaryData } from '@/api/screenData/sessionSummary';
-import { useStickerData } from '@/api/screenData/sticker';
 import { SessionSummary } from '@/components/screens/SessionSummary';
 import { ShareSticker } from '@/components/screens/ShareSticker';
+import { useSessionSummaryData } from '@/screenData/sessionSummary';
+import { useStickerData } from '@/screenData/sticker';
 
 import type { AppRoute } from './params';
 

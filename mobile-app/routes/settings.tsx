@@ -1,10 +1,10 @@
-import { useBlockedPeopleData } from '@/api/screenData/safety';
-import { useCreditsData, useSettingsData } from '@/api/screenData/settings';
-import { useSyncQueueData } from '@/api/screenData/syncState';
 import { BlockedPeople } from '@/components/screens/BlockedPeople';
 import { Credits } from '@/components/screens/Credits';
 import { Settings } from '@/components/screens/Settings';
 import { SyncQueue } from '@/components/screens/SyncQueue';
+import { useBlockedPeopleData } from '@/screenData/safety';
+import { useCreditsData, useSettingsData } from '@/screenData/settings';
+import { useSyncQueueData } from '@/screenData/syncState';
 
 import type { AppRoute } from './params';
 

@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 
-import { useSquadDetailData, useSquadsData } from '@/api/screenData/squads';
 import { SquadDetail } from '@/components/screens/SquadDetail';
 import { Squads } from '@/components/screens/Squads';
+import { useSquadDetailData, useSquadsData } from '@/screenData/squads';
 
 import type { AppRoute, TabRoute } from './params';
 

@@ -1,15 +1,15 @@
-import { usePickSubjectsData } from '@/api/screenData/pickSubjects';
-import {
-    useAboutYouData,
-    useFindSchoolData,
-    useFindUniversityData,
-    useNameUnitsData,
-} from '@/api/screenData/studiesSteps';
 import { AboutYou } from '@/components/screens/AboutYou';
 import { FindSchool } from '@/components/screens/FindSchool';
 import { FindUniversity } from '@/components/screens/FindUniversity';
 import { NameUnits } from '@/components/screens/NameUnits';
 import { PickSubjects } from '@/components/screens/PickSubjects';
+import { usePickSubjectsData } from '@/screenData/pickSubjects';
+import {
+    useAboutYouData,
+    useFindSchoolData,
+    useFindUniversityData,
+    useNameUnitsData,
+} from '@/screenData/studiesSteps';
 
 import type { AppParams, AppRoute } from './params';
 

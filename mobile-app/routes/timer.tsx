@@ -1,16 +1,16 @@
+import { TimerBar } from '@/components/focus/TimerBar';
+import { TimerNotices } from '@/components/focus/TimerNotices';
+import { ForgottenTimer } from '@/components/screens/ForgottenTimer';
+import { RunningTimer } from '@/components/screens/RunningTimer';
+import { Text } from '@/components/Text';
 import {
     useForgottenTimerData,
     useRunningTimerData,
     useTimerBarData,
     useTimerPresentation,
     useTimerWorth,
-} from '@/api/screenData/timer';
-import { useTimerNotices } from '@/api/screenData/timerNotices';
-import { TimerBar } from '@/components/focus/TimerBar';
-import { TimerNotices } from '@/components/focus/TimerNotices';
-import { ForgottenTimer } from '@/components/screens/ForgottenTimer';
-import { RunningTimer } from '@/components/screens/RunningTimer';
-import { Text } from '@/components/Text';
+} from '@/screenData/timer';
+import { useTimerNotices } from '@/screenData/timerNotices';
 import type { Timer } from '@/stores/ledger';
 
 interface Props {

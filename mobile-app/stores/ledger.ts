@@ -1,7 +1,8 @@
 import type { Stopwatch } from '@study-timer-friends/rules';
 
+import type { SubjectChoice, Write } from '@/api/queue/writes';
+
 import { type KeyValueStorage, openPersisted } from './persisted';
-import type { SubjectChoice, Write } from './writes';
 
 export interface Timer extends Stopwatch, SubjectChoice {
     id: string;

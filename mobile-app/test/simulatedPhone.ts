@@ -2,10 +2,13 @@ import { scoreWeek, weekKeyOf } from '@study-timer-friends/rules';
 import type { AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 
-import { type Account, openAccount } from '@/api/account';
-import { knownSessions } from '@/api/queries/knownSessions';
-import { scoringRange, sessionRangeQuery } from '@/api/queries/sessions';
-import { type Sender, startSender } from '@/api/sync/sender';
+import { type Account, openAccount } from '@/account/account';
+import { type Sender, startSender } from '@/api/queue/sender';
+import { knownSessions } from '@/api/resources/sessions/known';
+import {
+    scoringRange,
+    sessionRangeQuery,
+} from '@/api/resources/sessions/queries';
 import { openClock } from '@/stores/clock';
 import type { Credentials } from '@/stores/credentials';
 

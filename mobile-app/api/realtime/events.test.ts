@@ -2,11 +2,11 @@ import { QueryClient } from '@tanstack/react-query';
 import { EventEmitter } from 'node:events';
 import { expect, test, vi } from 'vitest';
 
+import type { Account } from '@/account/account';
+import { keys } from '@/api/resources/keys';
+import type { Squad } from '@/api/types';
 import { createStatusStore } from '@/stores/status';
 
-import type { Account } from '../account';
-import { keys } from '../queries/keys';
-import type { Squad } from '../types';
 import { listenForEvents } from './events';
 
 const LIVE = {

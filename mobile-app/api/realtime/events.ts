@@ -1,8 +1,8 @@
 import type { Socket } from 'socket.io-client';
 
-import type { Account } from '../account';
-import { keys } from '../queries/keys';
-import type { Squad } from '../types';
+import type { Account } from '@/account/account';
+import { keys } from '@/api/resources/keys';
+import type { Squad } from '@/api/types';
 
 interface Presence {
     userId: string;

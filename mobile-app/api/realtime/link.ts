@@ -1,7 +1,8 @@
 import { io } from 'socket.io-client';
 
-import type { Account } from '../account';
-import { API_URL } from '../client';
+import type { Account } from '@/account/account';
+import { API_URL } from '@/api/client';
+
 import { listenForEvents, type Reactions } from './events';
 
 const LONGEST_BACKOFF_MS = 15_000;

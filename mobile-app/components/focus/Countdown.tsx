@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../Text';
+import { Text } from '@/components/Text';
 
 /** Days to an exam, as the lead of a row. */
 export function Countdown({ days }: { days: number }) {

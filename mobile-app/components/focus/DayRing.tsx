@@ -2,12 +2,11 @@ import { formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { usePalette } from '@/components/Appearance';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/Text';
 import { subjectColour } from '@/theme';
 import type { SubjectTotal } from '@/viewModels';
-
-import { usePalette } from '../Appearance';
-import { layout } from '../layout';
-import { Text } from '../Text';
 
 const STROKE = 12;
 const GAP = STROKE + 5;

@@ -1,10 +1,9 @@
 import { formatStopwatch, wholeMinutes } from '@study-timer-friends/rules';
 import { useWindowDimensions } from 'react-native';
 
+import { Text, type Tone } from '@/components/Text';
 import { useTicking } from '@/hooks/useTicking';
 import { counted } from '@/wording';
-
-import { Text, type Tone } from '../Text';
 
 // Often enough that each second turns on time.
 const CHECK_EVERY_MS = 100;

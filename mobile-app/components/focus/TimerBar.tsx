@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import { usePalette } from '@/components/Appearance';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { SubjectDot } from '@/components/Marks';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 
-import { usePalette } from '../Appearance';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { SubjectDot } from '../Marks';
-import { Tap } from '../Tap';
-import { Text } from '../Text';
 import { SmallDigits } from './Digits';
 
 interface Props {

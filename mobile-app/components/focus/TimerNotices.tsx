@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Button } from '../Button';
-import { layout } from '../layout';
-import { Notice } from '../Notice';
-import { StorageNotice } from '../SyncNotice';
+import { Button } from '@/components/Button';
+import { layout } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { StorageNotice } from '@/components/SyncNotice';
 
 interface Words {
     title: string;

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { usePalette } from '@/components/Appearance';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { Avatar } from '@/components/Marks';
+import { IconTap, Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import { metrics } from '@/theme';
 import type { BoardLine } from '@/viewModels';
 import { ordinal } from '@/wording';
-
-import { usePalette } from '../Appearance';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Avatar } from '../Marks';
-import { IconTap, Tap } from '../Tap';
-import { Text } from '../Text';
 
 const CIRCLES = { first: 128, others: 96, overlap: 20, border: 4 };
 

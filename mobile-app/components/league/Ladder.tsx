@@ -1,7 +1,8 @@
 import { TIER_POINTS, TIERS } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../Text';
+import { Text } from '@/components/Text';
+
 import { TierBadge } from './TierBadge';
 
 const SPOKEN = TIERS.map((tier) => `${tier} ${TIER_POINTS[tier]}`).join(', ');

@@ -1,7 +1,7 @@
-import type { IconName } from '../Appearance';
-import { Group } from '../Group';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
+import type { IconName } from '@/components/Appearance';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
 
 const FACTS: [IconName, string, string][] = [
     [

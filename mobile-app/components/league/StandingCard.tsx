@@ -1,14 +1,14 @@
 import { climbFrom } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Meter } from '@/components/Marks';
+import { Text } from '@/components/Text';
 import { tierColours } from '@/theme';
 import type { WeekStanding } from '@/viewModels';
 import { counted } from '@/wording';
 
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { Meter } from '../Marks';
-import { Text } from '../Text';
 import { Ladder } from './Ladder';
 import { TierBadge } from './TierBadge';
 import { climbWords } from './TierProgress';

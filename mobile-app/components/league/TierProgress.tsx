@@ -1,13 +1,13 @@
 import { climbFrom, formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
+import { layout } from '@/components/layout';
+import { Meter } from '@/components/Marks';
+import { Row } from '@/components/Row';
 import { tierColours } from '@/theme';
 import type { WeekStanding } from '@/viewModels';
 import { counted } from '@/wording';
 
-import { layout } from '../layout';
-import { Meter } from '../Marks';
-import { Row } from '../Row';
 import { TierBadge } from './TierBadge';
 
 export function climbWords(minutes: number): string {

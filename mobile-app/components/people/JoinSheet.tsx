@@ -1,12 +1,11 @@
 import { INVITE_CODE_LENGTH, tidyInviteCode } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { CodeCells } from '@/components/CodeCells';
+import { Problem } from '@/components/Field';
+import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
-
-import { Button } from '../Button';
-import { CodeCells } from '../CodeCells';
-import { Problem } from '../Field';
-import { Sheet } from '../Sheet';
 
 interface Props {
     onJoin(inviteCode: string): Promise<void>;

@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 
+import { SmallDigits } from '@/components/focus/Digits';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { Avatar, LiveDot } from '@/components/Marks';
+import { Row } from '@/components/Row';
+import { IconTap, Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import type { Person } from '@/viewModels';
-
-import { SmallDigits } from '../focus/Digits';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { Avatar, LiveDot } from '../Marks';
-import { Row } from '../Row';
-import { IconTap, Tap } from '../Tap';
-import { Text } from '../Text';
 
 export interface MemberLine extends Person {
     own: boolean;

@@ -1,16 +1,15 @@
 import { textProblem } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
+import type { IconName } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { ConfirmAction, type Confirmation } from '@/components/ConfirmSheet';
+import { Field, Problem } from '@/components/Field';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Person, ReportReason, SafetyActions } from '@/viewModels';
-
-import type { IconName } from '../Appearance';
-import { Button } from '../Button';
-import { ConfirmAction, type Confirmation } from '../ConfirmSheet';
-import { Field, Problem } from '../Field';
-import { Group } from '../Group';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
 
 const REASONS: [ReportReason, string][] = [
     ['spam', 'Spam'],

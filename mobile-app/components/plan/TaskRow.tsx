@@ -1,13 +1,12 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { usePalette } from '@/components/Appearance';
+import { layout } from '@/components/layout';
+import { SubjectDot } from '@/components/Marks';
+import { IconTap, Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
-
-import { usePalette } from '../Appearance';
-import { layout } from '../layout';
-import { SubjectDot } from '../Marks';
-import { IconTap, Tap } from '../Tap';
-import { Text } from '../Text';
 
 export interface TaskLine {
     id: string;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { SubjectChips } from '@/components/SubjectChips';
+import { TextSheet } from '@/components/TextSheet';
 import type { SubjectTag } from '@/viewModels';
 
-import { Button } from '../Button';
-import { SubjectChips } from '../SubjectChips';
-import { TextSheet } from '../TextSheet';
 import type { TaskLine } from './TaskRow';
 
 interface Props {

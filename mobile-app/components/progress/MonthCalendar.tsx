@@ -5,13 +5,12 @@ import type { DateData } from 'react-native-calendars';
 // By its own path, since the index would bundle the agenda and timeline too.
 import Calendar from 'react-native-calendars/src/calendar';
 
+import { usePalette } from '@/components/Appearance';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { IconTap, Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import { metrics } from '@/theme';
-
-import { usePalette } from '../Appearance';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { IconTap, Tap } from '../Tap';
-import { Text } from '../Text';
 
 const MONDAY = 1;
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];

@@ -3,15 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // By its own path, since the index would bundle every other chart too.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
+import { usePalette } from '@/components/Appearance';
+import { Group, GroupHeading } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { SubjectDot } from '@/components/Marks';
+import { Row } from '@/components/Row';
+import { Segments } from '@/components/Segments';
 import { metrics, subjectColour, typeScale } from '@/theme';
 import type { SubjectTotal } from '@/viewModels';
-
-import { usePalette } from '../Appearance';
-import { Group, GroupHeading } from '../Group';
-import { layout } from '../layout';
-import { SubjectDot } from '../Marks';
-import { Row } from '../Row';
-import { Segments } from '../Segments';
 
 const CHART = { height: 110, axisWidth: 40, sections: 2, widestBar: 36 };
 

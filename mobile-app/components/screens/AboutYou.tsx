@@ -5,15 +5,14 @@ import {
 } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
+import type { IconName } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { Field, Problem } from '@/components/Field';
+import { Group } from '@/components/Group';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
 import { useSubmit } from '@/hooks/useSubmit';
 import { SEGMENT_NAMES } from '@/wording';
-
-import type { IconName } from '../Appearance';
-import { Button } from '../Button';
-import { Field, Problem } from '../Field';
-import { Group } from '../Group';
-import { Page } from '../Page';
-import { Row } from '../Row';
 
 const SEGMENT_DETAILS: Record<Segment, [IconName, string]> = {
     highschool: [

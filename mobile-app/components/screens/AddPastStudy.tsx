@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Group } from '@/components/Group';
+import { Page } from '@/components/Page';
+import { SubjectChips } from '@/components/SubjectChips';
+import { WhenRow } from '@/components/WhenRow';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { SubjectTag } from '@/viewModels';
-
-import { Button } from '../Button';
-import { Field } from '../Field';
-import { Group } from '../Group';
-import { Page } from '../Page';
-import { SubjectChips } from '../SubjectChips';
-import { WhenRow } from '../WhenRow';
 
 interface Entry {
     date: string;

@@ -1,12 +1,11 @@
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { Loaded } from '@/components/Loaded';
+import { Avatar } from '@/components/Marks';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
 import type { Load, Person } from '@/viewModels';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { Group } from '../Group';
-import { Loaded } from '../Loaded';
-import { Avatar } from '../Marks';
-import { Page } from '../Page';
-import { Row } from '../Row';
 
 interface Props {
     people: Person[];

@@ -1,9 +1,8 @@
+import { Group } from '@/components/Group';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
 import type { Load } from '@/viewModels';
-
-import { Group } from '../Group';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
-import { Row } from '../Row';
 
 interface Props {
     credits: { title: string; text: string }[];

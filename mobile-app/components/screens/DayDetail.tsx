@@ -1,10 +1,9 @@
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { DayCard } from '@/components/sessions/DayCard';
 import type { Load, SessionLink, StudyDay } from '@/viewModels';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
-import { DayCard } from '../sessions/DayCard';
 
 interface Props {
     day: StudyDay | undefined;

@@ -2,22 +2,21 @@ import { formatMinutes } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { usePalette } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { Problem } from '@/components/Field';
+import { Countdown } from '@/components/focus/Countdown';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Staleness } from '@/components/Loaded';
+import { Badge, Meter, SubjectDot } from '@/components/Marks';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { IconTap } from '@/components/Tap';
+import { WhenRow } from '@/components/WhenRow';
 import { subjectColour } from '@/theme';
 import type { Load, SubjectTag, SubjectTotal } from '@/viewModels';
-
-import { usePalette } from '../Appearance';
-import { Button } from '../Button';
-import { Problem } from '../Field';
-import { Countdown } from '../focus/Countdown';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { Staleness } from '../Loaded';
-import { Badge, Meter, SubjectDot } from '../Marks';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { IconTap } from '../Tap';
-import { WhenRow } from '../WhenRow';
 
 interface Exam extends SubjectTotal {
     date: string;

@@ -1,10 +1,13 @@
 import { type AustralianState, STATES } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
-import { Button } from '../Button';
-import { Segments } from '../Segments';
-import { PlaceSearch, type PlaceSearchData } from '../studies/PlaceSearch';
-import { TextSheet } from '../TextSheet';
+import { Button } from '@/components/Button';
+import { Segments } from '@/components/Segments';
+import {
+    PlaceSearch,
+    type PlaceSearchData,
+} from '@/components/studies/PlaceSearch';
+import { TextSheet } from '@/components/TextSheet';
 
 const STATE_ROWS = [STATES.slice(0, 4), STATES.slice(4)];
 

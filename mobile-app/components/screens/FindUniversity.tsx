@@ -1,4 +1,7 @@
-import { PlaceSearch, type PlaceSearchData } from '../studies/PlaceSearch';
+import {
+    PlaceSearch,
+    type PlaceSearchData,
+} from '@/components/studies/PlaceSearch';
 
 export function FindUniversity(search: PlaceSearchData) {
     return (

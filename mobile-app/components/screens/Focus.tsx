@@ -1,5 +1,17 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Countdown } from '@/components/focus/Countdown';
+import { DayRing } from '@/components/focus/DayRing';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { TierProgress } from '@/components/league/TierProgress';
+import { Spinner } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { SubjectChips } from '@/components/SubjectChips';
+import { SyncNotice } from '@/components/SyncNotice';
 import type {
     SessionLink,
     SubjectTag,
@@ -7,19 +19,6 @@ import type {
     SyncState,
     WeekStanding,
 } from '@/viewModels';
-
-import { Button } from '../Button';
-import { Countdown } from '../focus/Countdown';
-import { DayRing } from '../focus/DayRing';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { TierProgress } from '../league/TierProgress';
-import { Spinner } from '../Loaded';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { SubjectChips } from '../SubjectChips';
-import { SyncNotice } from '../SyncNotice';
 
 interface Props {
     subjects: SubjectTag[];

@@ -1,11 +1,13 @@
+import { Blank } from '@/components/Blank';
+import { Cover } from '@/components/Cover';
+import { DestructiveRow } from '@/components/DestructiveRow';
+import { Group } from '@/components/Group';
+import { Page } from '@/components/Page';
+import {
+    EndTimeForm,
+    type EndTimeQuestion,
+} from '@/components/sessions/EndTimeForm';
 import { useBackButton } from '@/hooks/useBackButton';
-
-import { Blank } from '../Blank';
-import { Cover } from '../Cover';
-import { DestructiveRow } from '../DestructiveRow';
-import { Group } from '../Group';
-import { Page } from '../Page';
-import { EndTimeForm, type EndTimeQuestion } from '../sessions/EndTimeForm';
 
 interface Props extends EndTimeQuestion {
     subjectName: string;

@@ -2,25 +2,27 @@ import type { Tier } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Board, BoardRow } from '@/components/league/Board';
+import { PointsExplained } from '@/components/league/PointsExplained';
+import {
+    StandingCard,
+    type StandingData,
+} from '@/components/league/StandingCard';
+import { TierBadge } from '@/components/league/TierBadge';
+import { Loaded, Spinner } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { PersonMenu } from '@/components/people/PersonMenu';
+import { Row } from '@/components/Row';
+import { Segments } from '@/components/Segments';
+import { SubjectChips } from '@/components/SubjectChips';
+import { IconTap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import type { BoardLine, Load, SafetyActions, SubjectTag } from '@/viewModels';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { Board, BoardRow } from '../league/Board';
-import { PointsExplained } from '../league/PointsExplained';
-import { StandingCard, type StandingData } from '../league/StandingCard';
-import { TierBadge } from '../league/TierBadge';
-import { Loaded, Spinner } from '../Loaded';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { PersonMenu } from '../people/PersonMenu';
-import { Row } from '../Row';
-import { Segments } from '../Segments';
-import { SubjectChips } from '../SubjectChips';
-import { IconTap } from '../Tap';
-import { Text } from '../Text';
 
 const TABS = [
     { value: 'division', title: 'Division' },

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { Field, Problem } from '@/components/Field';
+import { Group } from '@/components/Group';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { IconTap } from '@/components/Tap';
 import { useSubmit } from '@/hooks/useSubmit';
-
-import { Button } from '../Button';
-import { Field, Problem } from '../Field';
-import { Group } from '../Group';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { IconTap } from '../Tap';
 
 interface Props {
     noun: 'unit' | 'subject';

@@ -2,22 +2,24 @@ import { YEAR_GROUPS } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Field, Problem } from '@/components/Field';
+import { Group, GroupHeading } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Segments } from '@/components/Segments';
+import {
+    CourseArea,
+    type CourseAreaData,
+} from '@/components/studies/CourseArea';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { TextSheet } from '@/components/TextSheet';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { Load } from '@/viewModels';
 import { counted } from '@/wording';
-
-import { Button } from '../Button';
-import { Field, Problem } from '../Field';
-import { Group, GroupHeading } from '../Group';
-import { layout } from '../layout';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { Segments } from '../Segments';
-import { CourseArea, type CourseAreaData } from '../studies/CourseArea';
-import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
-import { TextSheet } from '../TextSheet';
 
 const YEARS = YEAR_GROUPS.map((year) => ({
     value: year as number,

@@ -2,20 +2,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { GroupHeading } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Spinner, Staleness } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { type TaskLine, TaskRow } from '@/components/plan/TaskRow';
+import { TaskSheet } from '@/components/plan/TaskSheet';
+import { SubjectSheet } from '@/components/SubjectSheet';
 import { metrics } from '@/theme';
 import type { Load, SubjectTag } from '@/viewModels';
 import { counted } from '@/wording';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { GroupHeading } from '../Group';
-import { layout } from '../layout';
-import { Spinner, Staleness } from '../Loaded';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { type TaskLine, TaskRow } from '../plan/TaskRow';
-import { TaskSheet } from '../plan/TaskSheet';
-import { SubjectSheet } from '../SubjectSheet';
 
 // Leaves a plain swipe to the list, so that it still scrolls.
 const DRAG_AFTER_POINTS = 8;

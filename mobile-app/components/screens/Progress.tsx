@@ -1,17 +1,22 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Loaded, Staleness } from '@/components/Loaded';
+import {
+    MonthCalendar,
+    type MonthData,
+} from '@/components/progress/MonthCalendar';
+import {
+    SubjectTotals,
+    type TotalsData,
+} from '@/components/progress/SubjectTotals';
+import { Row } from '@/components/Row';
+import { DayCard } from '@/components/sessions/DayCard';
+import { Text } from '@/components/Text';
 import type { Load, SessionLink, StudyDay } from '@/viewModels';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { Loaded, Staleness } from '../Loaded';
-import { MonthCalendar, type MonthData } from '../progress/MonthCalendar';
-import { SubjectTotals, type TotalsData } from '../progress/SubjectTotals';
-import { Row } from '../Row';
-import { DayCard } from '../sessions/DayCard';
-import { Text } from '../Text';
 
 interface Props {
     calendar: MonthData;

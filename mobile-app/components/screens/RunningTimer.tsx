@@ -2,22 +2,21 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
+import { usePalette } from '@/components/Appearance';
+import { Button } from '@/components/Button';
+import { Digits } from '@/components/focus/Digits';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { SubjectDot } from '@/components/Marks';
+import { Page } from '@/components/Page';
+import { IconTap } from '@/components/Tap';
+import { Text } from '@/components/Text';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSettled } from '@/hooks/useSettled';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
-
-import { AfterFirstFrame } from '../AfterFirstFrame';
-import { usePalette } from '../Appearance';
-import { Button } from '../Button';
-import { Digits } from '../focus/Digits';
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { SubjectDot } from '../Marks';
-import { Page } from '../Page';
-import { IconTap } from '../Tap';
-import { Text } from '../Text';
 
 interface Props {
     subject: SubjectTag;

@@ -1,21 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { TierProgress } from '@/components/league/TierProgress';
+import { Loaded, Staleness } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import {
+    Corrections,
+    type CorrectionsData,
+} from '@/components/sessions/Corrections';
+import { NoteField } from '@/components/sessions/NoteField';
+import { Outcome, type OutcomeData } from '@/components/sessions/Outcome';
 import { useSettled } from '@/hooks/useSettled';
 import type { Load, WeekStanding } from '@/viewModels';
-
-import { AfterFirstFrame } from '../AfterFirstFrame';
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { TierProgress } from '../league/TierProgress';
-import { Loaded, Staleness } from '../Loaded';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { Corrections, type CorrectionsData } from '../sessions/Corrections';
-import { NoteField } from '../sessions/NoteField';
-import { Outcome, type OutcomeData } from '../sessions/Outcome';
 
 type Summary = OutcomeData &
     CorrectionsData & {

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ShieldPicker } from '@/device/ShieldPicker';
-
-import { DestructiveRow } from '../DestructiveRow';
-import { Group, GroupHeading } from '../Group';
-import { layout } from '../layout';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { Segments } from '../Segments';
-import { SwitchRow } from '../SwitchRow';
-import { TextSheet } from '../TextSheet';
+import { DestructiveRow } from '@/components/DestructiveRow';
+import { Group, GroupHeading } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Segments } from '@/components/Segments';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TextSheet } from '@/components/TextSheet';
+import { ShieldPicker } from '@/device/appShield/ShieldPicker';
 
 const THEMES = [
     { value: 'system', title: 'System' },

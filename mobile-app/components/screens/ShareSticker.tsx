@@ -1,17 +1,16 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Problem } from '@/components/Field';
+import { layout } from '@/components/layout';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Sticker, type StickerFacts } from '@/components/sessions/Sticker';
+import { Text } from '@/components/Text';
 import { useSubmit } from '@/hooks/useSubmit';
 import { metrics, stickerColours } from '@/theme';
 import type { Load } from '@/viewModels';
-
-import { Button } from '../Button';
-import { Problem } from '../Field';
-import { layout } from '../layout';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
-import { Sticker, type StickerFacts } from '../sessions/Sticker';
-import { Text } from '../Text';
 
 interface Props {
     facts: StickerFacts | null;

@@ -2,14 +2,13 @@ import { LIMITS } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { CodeCells } from '@/components/CodeCells';
+import { Problem } from '@/components/Field';
+import { layout } from '@/components/layout';
+import { Page } from '@/components/Page';
+import { Text } from '@/components/Text';
 import { useSubmit } from '@/hooks/useSubmit';
-
-import { Button } from '../Button';
-import { CodeCells } from '../CodeCells';
-import { Problem } from '../Field';
-import { layout } from '../layout';
-import { Page } from '../Page';
-import { Text } from '../Text';
 
 interface Props {
     instruction: string;

@@ -1,19 +1,18 @@
 import { displayInviteCode } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { DestructiveRow } from '@/components/DestructiveRow';
+import { Group } from '@/components/Group';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { type MemberLine, MemberRow } from '@/components/people/MemberRow';
+import { type PersonAction, PersonMenu } from '@/components/people/PersonMenu';
+import { Row } from '@/components/Row';
+import { TextSheet } from '@/components/TextSheet';
 import type { Load, Person, SafetyActions } from '@/viewModels';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { DestructiveRow } from '../DestructiveRow';
-import { Group } from '../Group';
-import { Loaded } from '../Loaded';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { type MemberLine, MemberRow } from '../people/MemberRow';
-import { type PersonAction, PersonMenu } from '../people/PersonMenu';
-import { Row } from '../Row';
-import { TextSheet } from '../TextSheet';
 
 interface SquadData {
     name: string;

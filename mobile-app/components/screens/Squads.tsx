@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Loaded } from '@/components/Loaded';
+import { Avatar, Badge, LiveDot } from '@/components/Marks';
+import { Page } from '@/components/Page';
+import { JoinSheet } from '@/components/people/JoinSheet';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { TextSheet } from '@/components/TextSheet';
 import type { Load } from '@/viewModels';
 import { counted } from '@/wording';
-
-import { Blank } from '../Blank';
-import { Button } from '../Button';
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { Loaded } from '../Loaded';
-import { Avatar, Badge, LiveDot } from '../Marks';
-import { Page } from '../Page';
-import { JoinSheet } from '../people/JoinSheet';
-import { Row } from '../Row';
-import { Text } from '../Text';
-import { TextSheet } from '../TextSheet';
 
 interface SquadLine {
     id: string;

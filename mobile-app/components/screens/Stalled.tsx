@@ -1,8 +1,7 @@
+import { Button } from '@/components/Button';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
 import type { Load } from '@/viewModels';
-
-import { Button } from '../Button';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
 
 /** Before the app can open: a spinner, or the cause and Retry. */
 export function Stalled(props: { load: Load; onSignOut?(): void }) {

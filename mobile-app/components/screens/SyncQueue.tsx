@@ -1,8 +1,8 @@
-import { Blank } from '../Blank';
-import { DestructiveRow } from '../DestructiveRow';
-import { Group } from '../Group';
-import { Page } from '../Page';
-import { Row } from '../Row';
+import { Blank } from '@/components/Blank';
+import { DestructiveRow } from '@/components/DestructiveRow';
+import { Group } from '@/components/Group';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
 
 interface Change {
     key: string;

@@ -3,15 +3,14 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import appIcon from '@/assets/icon.png';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { layout } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Text } from '@/components/Text';
 import { useSubmit } from '@/hooks/useSubmit';
-
-import appIcon from '../../assets/icon.png';
-import { Button } from '../Button';
-import { Field } from '../Field';
-import { layout } from '../layout';
-import { Notice } from '../Notice';
-import { Page } from '../Page';
-import { Text } from '../Text';
 
 interface Props {
     notice: string | null;

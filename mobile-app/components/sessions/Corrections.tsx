@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { DestructiveRow } from '@/components/DestructiveRow';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { SubjectSheet } from '@/components/SubjectSheet';
 import type { SubjectTag } from '@/viewModels';
 
-import { DestructiveRow } from '../DestructiveRow';
-import { Group } from '../Group';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { SubjectSheet } from '../SubjectSheet';
 import { EndTimeForm, type EndTimeQuestion } from './EndTimeForm';
 
 export interface CorrectionsData {

@@ -1,13 +1,12 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { Badge, SubjectDot } from '@/components/Marks';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
 import type { SessionLine, SessionLink, StudyDay } from '@/viewModels';
-
-import { Group } from '../Group';
-import { layout } from '../layout';
-import { Badge, SubjectDot } from '../Marks';
-import { Row } from '../Row';
-import { Text } from '../Text';
 
 export function SessionBadges(
     session: Pick<SessionLine, 'added' | 'waiting' | 'refused'>

@@ -1,13 +1,12 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { Problem } from '@/components/Field';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { WhenRow } from '@/components/WhenRow';
 import type { EndTimeOutcome } from '@/viewModels';
-
-import { Button } from '../Button';
-import { Problem } from '../Field';
-import { Group } from '../Group';
-import { Row } from '../Row';
-import { WhenRow } from '../WhenRow';
 
 export interface EndTimeQuestion {
     startedText: string;

@@ -1,13 +1,13 @@
 import { formatMinutes, type Tier } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { SubjectDot } from '@/components/Marks';
+import { Text } from '@/components/Text';
 import type { SessionLine } from '@/viewModels';
 import { counted } from '@/wording';
 
-import { Icon } from '../Icon';
-import { layout } from '../layout';
-import { SubjectDot } from '../Marks';
-import { Text } from '../Text';
 import { SessionBadges } from './DayCard';
 import { TierUp } from './TierUp';
 

@@ -2,9 +2,8 @@ import { formatMinutes } from '@study-timer-friends/rules';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/Text';
 import { stickerColours } from '@/theme';
-
-import { Text } from '../Text';
 
 const WIDTH = 280;
 const BAR = { width: 24, tallest: 84, shortest: 8 };

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { layout } from '../layout';
-import { TierBadge } from '../league/TierBadge';
-import { Text } from '../Text';
+import { layout } from '@/components/layout';
+import { TierBadge } from '@/components/league/TierBadge';
+import { Text } from '@/components/Text';
 
 export function TierUp({ tier }: { tier: Tier }) {
     const from = useReducedMotion() ? 1 : 0.4;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Group } from '../Group';
-import { Row } from '../Row';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
 
 export interface CourseOption {
     key: string;

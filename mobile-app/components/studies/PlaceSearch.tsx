@@ -1,13 +1,12 @@
 import type { PropsWithChildren } from 'react';
 
+import { Field } from '@/components/Field';
+import { Group } from '@/components/Group';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
 import type { Load } from '@/viewModels';
-
-import { Field } from '../Field';
-import { Group } from '../Group';
-import { Loaded } from '../Loaded';
-import { Page } from '../Page';
-import { Row } from '../Row';
-import { Text } from '../Text';
 
 export interface Place {
     key: string;

@@ -1,10 +1,10 @@
 import { expect, it } from '@jest/globals';
 import { AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
 
-import { openApp } from '../app';
-import { drawnFaces } from '../drawnFaces';
-import { centre } from '../fakes/notificationCentre';
-import { shade } from '../fakes/notificationShade';
+import { openApp } from '@/native-test/app';
+import { drawnFaces } from '@/native-test/drawnFaces';
+import { centre } from '@/native-test/fakes/notificationCentre';
+import { shade } from '@/native-test/fakes/notificationShade';
 
 it('is ongoing, public and soundless, with no foreground service', async () => {
     const app = await openApp();

@@ -2,11 +2,10 @@ import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { SELECTION_ID } from '@/device/screenTimeShield';
-
-import { openApp } from '../app';
-import { pickApps, screenTime } from '../fakes/screenTime';
-import { at, clock, wait, waitUntil } from '../phone';
+import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
+import { openApp } from '@/native-test/app';
+import { pickApps, screenTime } from '@/native-test/fakes/screenTime';
+import { at, clock, wait, waitUntil } from '@/native-test/phone';
 
 /** The apps blocked once any late callbacks have had their turn. */
 function blockedApps() {
@@ -64,8 +63,8 @@ it('lifts at sign-out', async () => {
 it('follows a new pick mid-session, and closes the picker', async () => {
     await startBlocking();
     const { ShieldPicker } = jest.requireActual<
-        typeof import('@/device/ShieldPicker')
-    >('@/device/ShieldPicker');
+        typeof import('@/device/appShield/ShieldPicker')
+    >('@/device/appShield/ShieldPicker');
     const onClose = jest.fn();
     render(<ShieldPicker onClose={onClose} />);
 

@@ -2,11 +2,11 @@ import { expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
 
-import { openApp } from '../app';
-import { drawnFaces } from '../drawnFaces';
-import { activityKit } from '../fakes/activityKit';
-import { centre } from '../fakes/notificationCentre';
-import { wait } from '../phone';
+import { openApp } from '@/native-test/app';
+import { drawnFaces } from '@/native-test/drawnFaces';
+import { activityKit } from '@/native-test/fakes/activityKit';
+import { centre } from '@/native-test/fakes/notificationCentre';
+import { wait } from '@/native-test/phone';
 
 it('says when activities are disabled, and recovers once they are on', async () => {
     activityKit.enabled = false;

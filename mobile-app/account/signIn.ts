@@ -1,0 +1,135 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createClient } from '@/api/client';
+import { messageOf, Unreachable } from '@/api/errors';
+import type { Client } from '@/api/generated/client';
+import { newId } from '@/device/ids';
+import { reconcileDevice } from '@/device/reconciler';
+import { onStorageChange, storage } from '@/device/storage';
+import { ACCOUNT_KEYS } from '@/stores/accountStorage';
+import { type Clock, openClock } from '@/stores/clock';
+import {
+    type Credentials,
+    readCredentials,
+    readDeviceId,
+    SIGN_IN_SIGNAL_KEY,
+    storeCredentials,
+} from '@/stores/credentials';
+
+import { type Account, openAccount } from './account';
+import { SIGNED_OUT } from './deviceFacts';
+import { runAccount } from './runAccount';
+
+export type SignInState =
+    | { phase: 'launching' }
+    | { phase: 'unreadable'; message: string }
+    | { phase: 'signedOut'; client: Client; notice: string | null }
+    | { phase: 'signedIn'; account: Account; stop: () => void };
+
+export const signInStore = createStore<SignInState>(() => ({
+    phase: 'launching',
+}));
+
+/** The timer and queue are not here: they wait for her next sign-in. */
+const ERASED_AT_SIGN_OUT = ['profile', 'cache'];
+
+const become = (state: SignInState) => signInStore.setState(state, true);
+
+function showWelcome(clock: Clock, notice: string | null) {
+    void reconcileDevice(SIGNED_OUT, 'launch');
+    become({ phase: 'signedOut', client: createClient({ clock }), notice });
+}
+
+async function leave(account: Account, erasing: string[], notice?: string) {
+    const state = signInStore.getState();
+    // A late 401 for an earlier account must not sign out the present one.
+    if (state.phase !== 'signedIn' || state.account !== account) return;
+    state.stop();
+    become({ phase: 'launching' });
+    await Promise.allSettled([
+        account.storage.close(erasing),
+        storeCredentials(null),
+    ]);
+    showWelcome(account.clock, notice ?? null);
+}
+
+const beingDeleted = new WeakSet<Account>();
+
+function loseToken(account: Account) {
+    return beingDeleted.has(account)
+        ? leave(account, ACCOUNT_KEYS, 'Your account has been deleted.')
+        : leave(
+              account,
+              ERASED_AT_SIGN_OUT,
+              'You were signed out. Sign in again: your timer and unsent sessions are kept.'
+          );
+}
+
+async function openStoredAccount() {
+    const [deviceId, clock] = await Promise.all([
+        readDeviceId(),
+        openClock(storage, () => Date.now()),
+    ]);
+    const credentials = await readCredentials();
+    if (!credentials) return showWelcome(clock, null);
+
+    const account: Account = await openAccount({
+        ...credentials,
+        deviceId,
+        deviceStorage: storage,
+        clock,
+        newId,
+        onUnauthorised: () => void loseToken(account),
+    });
+    become({ phase: 'signedIn', account, stop: runAccount(account) });
+}
+
+let opening = Promise.resolve();
+
+/** Opens whichever account the device holds, with no network. */
+export function launch(): Promise<void> {
+    opening = opening
+        .then(async () => {
+            const state = signInStore.getState();
+            if (state.phase === 'signedIn') {
+                state.stop();
+                become({ phase: 'launching' });
+                await state.account.storage.close([]);
+            }
+            await openStoredAccount();
+        })
+        // A failed read is no reason to sign out or to start empty.
+        .catch((error) =>
+            become({ phase: 'unreadable', message: messageOf(error) })
+        );
+    return opening;
+}
+
+export function followOtherTabs() {
+    return onStorageChange((key) => {
+        if (key === SIGN_IN_SIGNAL_KEY) void launch();
+    });
+}
+
+export async function signInWith(credentials: Credentials) {
+    await storeCredentials(credentials);
+    await launch();
+}
+
+export async function signOutOf(account: Account) {
+    await leave(account, ERASED_AT_SIGN_OUT);
+    // Offline, the token is only forgotten, and lapses by itself.
+    await account.client.signOut().catch(() => undefined);
+}
+
+export async function deleteAccount(account: Account) {
+    // Proves that the token holds, so that a 401 from here on means "deleted".
+    await account.client.getMe();
+    beingDeleted.add(account);
+    await account.client.deleteMe().catch((error) => {
+        // With no reply, it may have happened all the same.
+        if (!(error instanceof Unreachable)) beingDeleted.delete(account);
+        throw error;
+    });
+    await loseToken(account);
+}

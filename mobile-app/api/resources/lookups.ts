@@ -1,0 +1,81 @@
+import {
+    type AustralianState,
+    MINUTE_MS,
+    textProblem,
+    tidyText,
+} from '@study-timer-friends/rules';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+
+import { useAccount } from '@/account/AccountContext';
+import { useDebounced } from '@/hooks/useDebounced';
+
+import { keys } from './keys';
+
+const TYPING_PAUSE_MS = 120;
+const briefly = { gcTime: 5 * MINUTE_MS };
+
+export function useSchoolSearch(typed: string) {
+    const { client } = useAccount();
+    const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+    return useQuery({
+        ...briefly,
+        queryKey: [...keys.lookup, 'schools', q],
+        queryFn: async () => (await client.searchSchools({ q })).data.items,
+        enabled: q !== '',
+        placeholderData: keepPreviousData,
+    });
+}
+
+export function useUniversitySearch(typed: string) {
+    const { client } = useAccount();
+    const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+    return useQuery({
+        ...briefly,
+        queryKey: [...keys.lookup, 'universities', q],
+        queryFn: async () =>
+            (await client.searchUniversities({ q })).data.items,
+        placeholderData: keepPreviousData,
+    });
+}
+
+type CourseFilter = {
+    state: AustralianState;
+    yearGroup: number;
+    ib: boolean;
+    senior: boolean;
+};
+
+export function useCourses(filter: CourseFilter | null) {
+    const { client } = useAccount();
+    return useQuery({
+        ...briefly,
+        queryKey: [...keys.lookup, 'courses', filter],
+        queryFn: filter
+            ? async () => (await client.listSubjects(filter)).data.items
+            : skipToken,
+        placeholderData: keepPreviousData,
+    });
+}
+
+/** Undefined until the server has answered for exactly this nickname. */
+export function useNicknameAvailable(typed: string): boolean | undefined {
+    const { client } = useAccount();
+    const settled = useDebounced(typed, 2 * TYPING_PAUSE_MS);
+    const nickname = tidyText('nickname', settled);
+    const { data } = useQuery({
+        gcTime: 0,
+        queryKey: [...keys.lookup, 'nickname', nickname],
+        queryFn: async () => (await client.checkNickname({ nickname })).data,
+        enabled: textProblem('nickname', nickname) === null,
+    });
+    return settled === typed ? data?.available : undefined;
+}
+
+export function useCredits() {
+    const { client } = useAccount();
+    return useQuery({
+        ...briefly,
+        queryKey: [...keys.lookup, 'credits'],
+        queryFn: async () => (await client.getCredits()).data.items,
+    });
+}

@@ -1,0 +1,91 @@
+import {
+    type JudgedSession,
+    judgeSession,
+    parseSpan,
+    type SessionSource,
+    shortenSession,
+} from '@study-timer-friends/rules';
+
+import {
+    isSessionWrite,
+    type SessionChanges,
+    type SessionPost,
+    type SubjectChoice,
+} from '@/api/queue/writes';
+import type { Session } from '@/api/types';
+import type { QueuedWrite } from '@/stores/ledger';
+
+/** A session as this device knows it: the server's, with her unsent changes. */
+export interface KnownSession extends JudgedSession, SubjectChoice {
+    id: string;
+    source: SessionSource;
+    counted: boolean;
+    note: string;
+    taskId: string | null;
+    timezone: string;
+    waiting: boolean;
+    /** Why the server would not take it. */
+    refusal: string | null;
+}
+
+function fromServer(session: Session): KnownSession {
+    return {
+        ...session,
+        ...parseSpan(session),
+        note: session.note ?? '',
+        waiting: false,
+        refusal: null,
+    };
+}
+
+function fromPost(
+    { kind, span, ...post }: SessionPost,
+    refusal: string | null,
+    now: number,
+    timezone: string
+): KnownSession {
+    const judged = judgeSession({ ...span, ...post }, now, timezone);
+    return {
+        ...post,
+        ...judged,
+        counted: judged.uncountedReason === null && refusal === null,
+        note: '',
+        timezone,
+        waiting: refusal === null,
+        refusal,
+    };
+}
+
+function edited(session: KnownSession, changes: SessionChanges): KnownSession {
+    const measured = shortenSession(session, changes.endedAt ?? Infinity);
+    return {
+        ...session,
+        ...measured,
+        ...changes.subject,
+        counted: session.counted && measured.uncountedReason === null,
+        note: changes.note ?? session.note,
+        waiting: session.refusal === null,
+    };
+}
+
+/** Newest first. Merging by id is what keeps a session from showing twice. */
+export function knownSessions(
+    saved: Session[],
+    queue: QueuedWrite[],
+    now: number,
+    timezone: string
+): KnownSession[] {
+    const byId = new Map(saved.map((one) => [one.id, fromServer(one)]));
+    for (const { write, refusal } of queue) {
+        if (!isSessionWrite(write)) continue;
+        const session = byId.get(write.id);
+        if (write.kind === 'session.post') {
+            if (session) continue;
+            byId.set(write.id, fromPost(write, refusal, now, timezone));
+        } else if (session && refusal === null) {
+            if (write.kind === 'session.delete') byId.delete(write.id);
+            else byId.set(write.id, edited(session, write.changes));
+        }
+    }
+    return [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);
+}

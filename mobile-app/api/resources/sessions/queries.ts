@@ -1,0 +1,153 @@
+import {
+    addDays,
+    type DateRange,
+    MINUTE_MS,
+    scoreWeek,
+    weekAround,
+    weekKeyOf,
+} from '@study-timer-friends/rules';
+import {
+    infiniteQueryOptions,
+    queryOptions,
+    useInfiniteQuery,
+    useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Account } from '@/account/account';
+import { useAccount } from '@/account/AccountContext';
+import { useQueuedUnhurried } from '@/api/queue/pending';
+import { isSessionWrite } from '@/api/queue/writes';
+import { keys } from '@/api/resources/keys';
+import { useLoad } from '@/api/resources/load';
+import { useToday, useZone } from '@/api/resources/profile/queries';
+import type { Session } from '@/api/types';
+
+import { findCachedSession, isWithin } from './cache';
+import { type KnownSession, knownSessions } from './known';
+
+const RANGE_PAGE_SIZE = 500;
+const HISTORY_PAGE_SIZE = 30;
+// The socket says when sessions change, so they rarely need asking for.
+const STALE_AFTER_MS = 5 * MINUTE_MS;
+
+export function sessionRangeQuery({ client }: Account, range: DateRange) {
+    return queryOptions({
+        queryKey: [...keys.sessionRanges, range],
+        staleTime: STALE_AFTER_MS,
+        async queryFn() {
+            const sessions: Session[] = [];
+            let cursor: string | undefined;
+            do {
+                const page = { ...range, cursor, limit: RANGE_PAGE_SIZE };
+                const { data } = await client.listSessions(page);
+                sessions.push(...data.items);
+                cursor = data.nextCursor ?? undefined;
+            } while (cursor);
+            return sessions;
+        },
+    });
+}
+
+/** With the Sunday before, whose last session can overlap Monday's first. */
+export function scoringRange(date: string): DateRange {
+    const { from, to } = weekAround(date);
+    return { from: addDays(from, -1), to };
+}
+
+function useKnown(saved: Session[] | undefined): KnownSession[] {
+    const { clock } = useAccount();
+    const queue = useQueuedUnhurried(isSessionWrite);
+    const zone = useZone();
+    const today = useToday();
+    return useMemo(
+        () => knownSessions(saved ?? [], queue, clock.now(), zone),
+        // eslint-disable-next-line react-hooks/exhaustive-deps -- A new day can make a waiting session late.
+        [saved, queue, clock, zone, today]
+    );
+}
+
+/** `openedId` is one that another list showed, and this one may not have yet. */
+export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
+    const account = useAccount();
+    const query = useQuery(sessionRangeQuery(account, { from, to }));
+    const { data } = query;
+    const missingId =
+        openedId &&
+        !(query.isFetchedAfterMount && query.isSuccess) &&
+        !data?.some(({ id }) => id === openedId)
+            ? openedId
+            : null;
+    const saved = useMemo(() => {
+        const copy =
+            missingId &&
+            findCachedSession(account.cache.queryClient, missingId);
+        return copy ? [copy, ...(data ?? [])] : data;
+    }, [account, data, missingId]);
+    const known = useKnown(saved);
+    const sessions = useMemo(
+        () => known.filter((one) => isWithin({ from, to }, one.localDate)),
+        [known, from, to]
+    );
+    return { sessions, load: useLoad(query) };
+}
+
+/** The week that holds the date, scored by the same recount as the server's. */
+export function useWeekOf(date: string, openedId?: string) {
+    const weekKey = weekKeyOf(date);
+    const range = useMemo(() => scoringRange(date), [date]);
+    const { sessions, load } = useSessionsIn(range, openedId);
+    const week = useMemo(
+        () => ({
+            sessions: sessions.filter((one) => one.weekKey === weekKey),
+            score: scoreWeek(sessions, weekKey),
+        }),
+        [sessions, weekKey]
+    );
+    // With no answer yet, a zero would be a guess. Offline, it is all she has.
+    const standing = load.hasData || load.failure ? week.score : null;
+    return { ...week, standing, weekKey, load };
+}
+
+export function historyQuery({ client }: Account) {
+    return infiniteQueryOptions({
+        queryKey: keys.history,
+        staleTime: STALE_AFTER_MS,
+        initialPageParam: null as string | null,
+        async queryFn({ pageParam }) {
+            const cursor = pageParam ?? undefined;
+            const page = { cursor, limit: HISTORY_PAGE_SIZE };
+            return (await client.listSessions(page)).data;
+        },
+        getNextPageParam: ({ nextCursor }) => nextCursor,
+    });
+}
+
+export function useHistory() {
+    const query = useInfiniteQuery(historyQuery(useAccount()));
+    const { data, hasNextPage, isFetching, fetchNextPage } = query;
+    const saved = useMemo(
+        () => data?.pages.flatMap(({ items }) => items),
+        [data]
+    );
+    return {
+        sessions: useKnown(saved),
+        load: useLoad(query),
+        hasMore: hasNextPage,
+        loadMore() {
+            if (hasNextPage && !isFetching) void fetchNextPage();
+        },
+    };
+}
+
+export function useCheersFor(id: string) {
+    const { client } = useAccount();
+    const { data } = useQuery({
+        queryKey: [...keys.cheers, id],
+        queryFn: async () => (await client.listSessionCheers({ id })).data,
+    });
+    return data?.items ?? [];
+}
+
+export const totalMinutes = (sessions: KnownSession[]) =>
+    sessions.reduce((sum, { durationMin }) => sum + durationMin, 0);

@@ -1,0 +1,50 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import type { FC } from 'react';
+import { Pressable, StyleSheet, Text } from 'react-native';
+
+import type { DateTimeInputProps } from '@/device/contracts';
+
+import { pickerValues } from './pickerValues';
+
+const SHOWN_FORMATS = { date: 'ddd D MMM YYYY', time: 'h:mm a' };
+const MONDAY = 1;
+
+/** A button that opens the system's dialog: Android has no inline picker. */
+export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
+    const values = pickerValues(props);
+    const shown = dayjs(values.value).format(SHOWN_FORMATS[props.mode]);
+    return (
+        <Pressable
+            accessibilityRole="button"
+            accessibilityLabel={props.label}
+            accessibilityValue={{ text: shown }}
+            onPress={() =>
+                DateTimePickerAndroid.open({
+                    ...values,
+                    firstDayOfWeek: MONDAY,
+                })
+            }
+            style={({ pressed }) => [
+                styles.button,
+                { backgroundColor: props.fillColour },
+                pressed && styles.pressed,
+            ]}
+        >
+            <Text style={[styles.text, { color: props.textColour }]}>
+                {shown}
+            </Text>
+        </Pressable>
+    );
+};
+
+const styles = StyleSheet.create({
+    button: {
+        minHeight: 44,
+        justifyContent: 'center',
+        paddingHorizontal: 12,
+        borderRadius: 8,
+    },
+    pressed: { opacity: 0.6 },
+    text: { fontSize: 17, fontVariant: ['tabular-nums'] },
+});

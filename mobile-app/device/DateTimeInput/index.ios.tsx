@@ -1,0 +1,22 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import type { FC } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { DateTimeInputProps } from '@/device/contracts';
+import { brand } from '@/theme';
+
+import { pickerValues } from './pickerValues';
+
+/** The system's compact control, which brings its own colours. */
+export const DateTimeInput: FC<DateTimeInputProps> = (props) => (
+    <DateTimePicker
+        {...pickerValues(props)}
+        display="compact"
+        themeVariant={props.dark ? 'dark' : 'light'}
+        accentColor={brand.primary}
+        accessibilityLabel={props.label}
+        style={styles.control}
+    />
+);
+
+const styles = StyleSheet.create({ control: { minHeight: 44 } });

@@ -1,0 +1,45 @@
+import { type CSSProperties, type FC, useState } from 'react';
+
+import type { DateTimeInputProps } from '@/device/contracts';
+
+// A year being typed passes through 0002, 0020 and 0202, and may run to six
+// digits. These bounds make each of those invalid.
+const WIDEST = { min: '1900-01-01', max: '9999-12-31' };
+
+const STYLE: CSSProperties = {
+    boxSizing: 'border-box',
+    minHeight: 44,
+    padding: '0 10px',
+    border: 'none',
+    borderRadius: 8,
+    fontFamily: 'system-ui, sans-serif',
+    fontSize: 17,
+    fontVariantNumeric: 'tabular-nums',
+};
+
+/** The browser's own input. */
+export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
+    const { mode, value, onChange, min = WIDEST.min, max = WIDEST.max } = props;
+    // What she has typed so far. Putting `value` back mid-way would undo it.
+    const [draft, setDraft] = useState<string | null>(null);
+    return (
+        <input
+            type={mode}
+            required
+            aria-label={props.label}
+            value={draft ?? value}
+            {...(mode === 'date' && { min, max })}
+            onChange={({ target }) => {
+                setDraft(target.value);
+                if (target.validity.valid) onChange(target.value);
+            }}
+            onBlur={() => setDraft(null)}
+            style={{
+                ...STYLE,
+                color: props.textColour,
+                backgroundColor: props.fillColour,
+                colorScheme: props.dark ? 'dark' : 'light',
+            }}
+        />
+    );
+};

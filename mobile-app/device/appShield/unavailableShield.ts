@@ -1,0 +1,11 @@
+import type { AppShield } from '@/device/contracts';
+
+export function unavailableShield(reason: string): AppShield {
+    return {
+        unavailableReason: reason,
+        authorise: async () => false,
+        isAuthorised: () => false,
+        hasSelection: () => false,
+        holdUntil: async (until) => until === null,
+    };
+}

@@ -1,0 +1,104 @@
+import { HOUR_MS } from '@study-timer-friends/rules';
+import {
+    type LiveActivityConfig,
+    type LiveActivityState,
+    startActivity,
+    stopActivity,
+    updateActivity,
+} from 'expo-live-activity';
+
+import type { LockScreen } from '@/device/contracts';
+import type { LockScreenFace, LockScreenStatus } from '@/device/display';
+import { brand } from '@/theme';
+
+import {
+    type LiveActivityRecord,
+    recallActivity,
+    rememberActivity,
+} from './liveActivityRecord';
+import { pausedLabel } from './pausedLabel';
+
+// iOS ends an activity at this age, and may leave it showing, deaf to updates.
+const ACTIVITY_LIFE_MS = 8 * HOUR_MS;
+// From the reasons in the package's LiveActivityExceptions.swift.
+const NOT_FOUND = /Activity with ID .* not found/;
+const DISABLED = /Live Activities are currently disabled/;
+
+// The package's plugin copies assets/liveActivity into the widget.
+const IMAGES = { imageName: 'mark', dynamicIslandImageName: 'mark' };
+
+const LOOK: LiveActivityConfig = {
+    backgroundColor: brand.night,
+    titleColor: brand.onNight,
+    subtitleColor: brand.quietOnNight,
+    progressViewTint: brand.live,
+    progressViewLabelColor: brand.live,
+    imagePosition: 'rightStretch',
+    imageAlign: 'center',
+    imageSize: { width: 44, height: 44 },
+    padding: 16,
+};
+
+function stateOf(face: LockScreenFace): LiveActivityState {
+    if (face.state === 'paused') {
+        return {
+            ...IMAGES,
+            title: pausedLabel(face.focusMs),
+            subtitle: face.subjectName,
+        };
+    }
+    return {
+        ...IMAGES,
+        title: face.subjectName,
+        progressBar: { elapsedTimer: { startDate: face.countsFrom } },
+    };
+}
+
+/** False when the activity is gone: swiped away, or removed by the system. */
+function reach(call: () => void): boolean {
+    try {
+        call();
+        return true;
+    } catch (error) {
+        if (NOT_FOUND.test(String(error))) return false;
+        throw error;
+    }
+}
+
+function update(record: LiveActivityRecord, face: LockScreenFace): boolean {
+    return (
+        record.timerId === face.timerId &&
+        Date.now() - record.startedAt < ACTIVITY_LIFE_MS &&
+        reach(() => updateActivity(record.activityId, stateOf(face)))
+    );
+}
+
+async function stop({ activityId }: LiveActivityRecord) {
+    reach(() => stopActivity(activityId, { title: 'Finished' }));
+    await rememberActivity(null);
+}
+
+async function start(face: LockScreenFace): Promise<LockScreenStatus> {
+    try {
+        const activityId = startActivity(stateOf(face), LOOK);
+        if (!activityId) return 'disabled';
+        await rememberActivity({
+            activityId,
+            timerId: face.timerId,
+            startedAt: Date.now(),
+        });
+        return 'showing';
+    } catch (error) {
+        if (DISABLED.test(String(error))) return 'disabled';
+        throw error;
+    }
+}
+
+export const lockScreen: LockScreen = {
+    async show(face) {
+        const record = await recallActivity();
+        if (record && face && update(record, face)) return 'showing';
+        if (record) await stop(record);
+        return face ? start(face) : 'idle';
+    },
+};

@@ -1,0 +1,11 @@
+// A browser has no keychain, so the token sits with the site's other data.
+import type { TokenVault } from '@/device/contracts';
+import { storage } from '@/device/storage';
+
+const KEY = 'session-token';
+
+export const tokenVault: TokenVault = {
+    read: () => storage.getItem(KEY),
+    write: (token) => storage.setItem(KEY, token),
+    clear: () => storage.removeItem(KEY),
+};

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { useAccount } from '@/account/AccountContext';
+import { reconcileAccount } from '@/account/mirrorToDevice';
+import { useProfile } from '@/api/resources/profile/queries';
+import { appShield } from '@/device/appShield';
+
+const DENIED =
+    'Blocking needs Screen Time access, which wasn’t given. Try the switch again, or allow it under Screen Time in your phone’s Settings.';
+
+export function useAppBlocking() {
+    const account = useAccount();
+    const { appBlockingOn } = useProfile();
+    const [denied, setDenied] = useState(false);
+    const [picking, setPicking] = useState(false);
+    const turn = (on: boolean) =>
+        account.writes.add({
+            kind: 'settings.edit',
+            changes: { appBlockingOn: on },
+        });
+
+    async function authorise() {
+        const allowed = await appShield.authorise();
+        setDenied(!allowed);
+        void reconcileAccount(account, 'foreground');
+        return allowed;
+    }
+    const chosen = appShield.hasSelection()
+        ? 'The apps you chose are blocked from Start to Finish, pauses included.'
+        : 'Choose the apps that distract you. None are chosen yet.';
+    return {
+        unavailableReason: appShield.unavailableReason,
+        // Access can be taken away in the phone's Settings.
+        on: appBlockingOn && appShield.isAuthorised(),
+        footnote: denied ? DENIED : chosen,
+        picking,
+        async onChange(on: boolean) {
+            if (!on) return turn(false);
+            if (!(await authorise())) return;
+            turn(true);
+            setPicking(!appShield.hasSelection());
+        },
+        onPick: async () => setPicking(await authorise()),
+        onPicked: () => setPicking(false),
+    };
+}

@@ -1,0 +1,64 @@
+import { addDays, daysBetween, formatDate } from '@study-timer-friends/rules';
+
+import { useAccount } from '@/account/AccountContext';
+import { useProfile, useToday } from '@/api/resources/profile/queries';
+import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import type { UserSubject } from '@/api/types';
+import type { SubjectTag } from '@/viewModels';
+
+import { startTimerOn } from './startTimer';
+
+const FIRST_SUGGESTION_DAYS = 14;
+
+/** Soonest first. A past exam drops away. */
+export function upcomingExams(subjects: UserSubject[], today: string) {
+    return subjects
+        .flatMap(({ examDate: date, ...subject }) =>
+            date !== null && date >= today
+                ? {
+                      ...subject,
+                      date,
+                      days: daysBetween(today, date),
+                      dateText: formatDate(date, 'ddd D MMM'),
+                  }
+                : []
+        )
+        .sort((a, b) => a.days - b.days);
+}
+
+export function useExamsData() {
+    const account = useAccount();
+    const { subjects } = useProfile();
+    const today = useToday();
+    const { sessions, load } = useWeekOf(today);
+    const exams = upcomingExams(subjects, today).map((exam) => ({
+        ...exam,
+        minutes: totalMinutes(
+            sessions.filter(({ subjectId }) => subjectId === exam.id)
+        ),
+    }));
+    const most = Math.max(0, ...exams.map(({ minutes }) => minutes));
+    const least = Math.min(...exams.map(({ minutes }) => minutes));
+    const neglected =
+        least < most && exams.find(({ minutes }) => minutes === least);
+    return {
+        exams: exams.map((exam) => ({
+            ...exam,
+            share: exam.minutes / (most || 1),
+            neglected: exam === neglected,
+        })),
+        undated: subjects.filter(
+            ({ id }) => !exams.some((exam) => exam.id === id)
+        ),
+        today,
+        suggestedDate:
+            exams.at(-1)?.date ?? addDays(today, FIRST_SUGGESTION_DAYS),
+        load,
+        onDate: ({ id }: SubjectTag, date: string | null) =>
+            account.writes.add({
+                kind: 'settings.edit',
+                changes: { examDates: { [id]: date } },
+            }),
+        onStart: (subject: SubjectTag) => startTimerOn(account, subject),
+    };
+}

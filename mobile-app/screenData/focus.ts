@@ -1,0 +1,69 @@
+import {
+    localDate,
+    localTime,
+    sitsFinalExams,
+} from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import {
+    useProfile,
+    useSubjectLookup,
+    useToday,
+} from '@/api/resources/profile/queries';
+import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import { haptic } from '@/device/haptics';
+import type { SubjectTag } from '@/viewModels';
+
+import { upcomingExams } from './exams';
+import { subjectTotalsOf } from './present/sessions';
+import { showTimer, startTimerOn } from './startTimer';
+import { useSyncState } from './syncState';
+import { useTimerIsAside } from './timer';
+
+export function useFocusData() {
+    const account = useAccount();
+    const { preferences } = account;
+    const { subjects, yearGroup, timezone } = useProfile();
+    const find = useSubjectLookup();
+    const today = useToday();
+    const { sessions, standing } = useWeekOf(today);
+    const { subjectId, examOfferDismissed } = useStore(preferences);
+    const elsewhere = useStore(account.status, (state) => state.elsewhere);
+    const takenOver = useStore(account.ledger, (state) => state.takenOver);
+
+    const timing = useTimerIsAside();
+
+    const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
+    const ofToday = sessions.filter((session) => session.localDate === today);
+    const [nextExam] = upcomingExams(subjects, today);
+    return {
+        subjects,
+        chosenId: chosen?.id ?? null,
+        todayMinutes: standing && totalMinutes(ofToday),
+        todayTotals: subjectTotalsOf(ofToday, find),
+        week: standing,
+        nextExam: nextExam ?? null,
+        offersExams:
+            sitsFinalExams(yearGroup) && !nextExam && !examOfferDismissed,
+        sync: useSyncState(),
+        elsewhereText: timing
+            ? null
+            : elsewhere &&
+              `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Start here to take over.`,
+        takenOver: takenOver && {
+            ...takenOver,
+            localDate: localDate(takenOver.startedAt, timezone),
+        },
+        onChoose({ id }: SubjectTag) {
+            haptic('tap');
+            preferences.setState({ subjectId: id });
+        },
+        onStart: () => chosen && startTimerOn(account, chosen),
+        timing,
+        onShowTimer: () => showTimer(account),
+        onDismissExamOffer: () =>
+            preferences.setState({ examOfferDismissed: true }),
+        onDismissTakenOver: account.timer.dismissTakenOver,
+    };
+}

@@ -1,0 +1,87 @@
+/** Turns sessions into the plain data that more than one screen shows. */
+import { localTime } from '@study-timer-friends/rules';
+
+import type { KnownSession } from '@/api/resources/sessions/known';
+import { totalMinutes } from '@/api/resources/sessions/queries';
+import type {
+    SessionLine,
+    StudyDay,
+    SubjectTag,
+    SubjectTotal,
+} from '@/viewModels';
+import { dayTitle } from '@/wording';
+
+type FindSubject = (id: string) => SubjectTag | undefined;
+
+export function subjectTagOf(
+    { subjectId, subjectName }: { subjectId: string; subjectName: string },
+    find: FindSubject
+): SubjectTag {
+    return (
+        find(subjectId) ?? { id: subjectId, name: subjectName, colour: null }
+    );
+}
+
+export const choiceOf = ({ id, name }: SubjectTag) => ({
+    subjectId: id,
+    subjectName: name,
+});
+
+export function sessionLineOf(
+    session: KnownSession,
+    find: FindSubject
+): SessionLine {
+    const { id, localDate, durationMin, note, waiting, timezone } = session;
+    const from = localTime(session.startedAt, timezone);
+    return {
+        id,
+        localDate,
+        durationMin,
+        note,
+        waiting,
+        subject: subjectTagOf(session, find),
+        times: `${from}–${localTime(session.endedAt, timezone)}`,
+        added: session.source === 'added',
+        refused: session.refusal !== null,
+    };
+}
+
+export function groupSessions(
+    sessions: KnownSession[],
+    by: 'localDate' | 'subjectId'
+): [string, [KnownSession, ...KnownSession[]]][] {
+    const groups = new Map<string, [KnownSession, ...KnownSession[]]>();
+    for (const session of sessions) {
+        const group = groups.get(session[by]);
+        if (group) group.push(session);
+        else groups.set(session[by], [session]);
+    }
+    return [...groups];
+}
+
+export function studyDaysOf(
+    sessions: KnownSession[],
+    today: string,
+    find: FindSubject
+): StudyDay[] {
+    return groupSessions(sessions, 'localDate').map(([date, ofDay]) => ({
+        date,
+        title: dayTitle(date, today),
+        minutes: totalMinutes(ofDay),
+        sessions: ofDay.map((session) => sessionLineOf(session, find)),
+    }));
+}
+
+/** Most studied first. */
+export function subjectTotalsOf(
+    sessions: KnownSession[],
+    find: FindSubject
+): SubjectTotal[] {
+    return groupSessions(sessions, 'subjectId')
+        .map(([, ofSubject]) => ({
+            ...subjectTagOf(ofSubject[0], find),
+            minutes: totalMinutes(ofSubject),
+        }))
+        .filter(({ minutes }) => minutes > 0)
+        .sort((a, b) => b.minutes - a.minutes);
+}

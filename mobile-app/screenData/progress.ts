@@ -1,0 +1,61 @@
+import { addDays, formatDate, monthAround } from '@study-timer-friends/rules';
+import { useMemo, useState } from 'react';
+
+import { useSubjectLookup, useToday } from '@/api/resources/profile/queries';
+import {
+    totalMinutes,
+    useHistory,
+    useSessionsIn,
+    useWeekOf,
+} from '@/api/resources/sessions/queries';
+
+import {
+    groupSessions,
+    studyDaysOf,
+    subjectTotalsOf,
+} from './present/sessions';
+
+export function useProgressData() {
+    const today = useToday();
+    const find = useSubjectLookup();
+    const [browsed, setBrowsed] = useState<string | null>(null);
+    const [period, onPeriod] = useState<'week' | 'month'>('week');
+    const range = monthAround(browsed ?? today);
+    const month = useSessionsIn(range);
+    const week = useWeekOf(today);
+    const { sessions, ...history } = useHistory();
+    const days = useMemo(
+        () => studyDaysOf(sessions, today, find),
+        [sessions, today, find]
+    );
+    return {
+        calendar: {
+            month: range.from,
+            today,
+            minutesByDate: new Map(
+                groupSessions(month.sessions, 'localDate').map(
+                    ([date, ofDay]) => [date, totalMinutes(ofDay)]
+                )
+            ),
+            onShiftMonth: (by: 1 | -1) =>
+                setBrowsed(addDays(by < 0 ? range.from : range.to, by)),
+        },
+        monthLoad: month.load,
+        totals: {
+            period,
+            onPeriod,
+            monthName: formatDate(range.from, 'MMMM'),
+            totals: subjectTotalsOf({ week, month }[period].sessions, find),
+        },
+        history: { ...history, days },
+    };
+}
+
+export function useDayDetailData(date: string) {
+    const today = useToday();
+    const find = useSubjectLookup();
+    // The calendar has the month already, so this opens at once and offline.
+    const { sessions, load } = useSessionsIn(monthAround(date));
+    const ofDay = sessions.filter(({ localDate }) => localDate === date);
+    return { day: studyDaysOf(ofDay, today, find)[0], load };
+}

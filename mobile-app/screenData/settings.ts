@@ -1,0 +1,115 @@
+import { sitsFinalExams } from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { deleteAccount, signOutOf } from '@/account/signIn';
+import { useQueued } from '@/api/queue/pending';
+import { isSettingsWrite, type SettingsChanges } from '@/api/queue/writes';
+import { useLoad } from '@/api/resources/load';
+import { useCredits } from '@/api/resources/lookups';
+import { useProfile } from '@/api/resources/profile/queries';
+import type { Me } from '@/api/types';
+import type { Ledger } from '@/stores/ledger';
+import { SEGMENT_NAMES } from '@/wording';
+
+import { useAppBlocking } from './appBlocking';
+import { useNotificationAccess } from './notificationAccess';
+import { refreshPeople } from './safety';
+import { draftOf } from './studiesDraft';
+
+const PERMISSION_NOTES = {
+    granted:
+        'This switch doesn’t silence the reminders that protect a timer or its points.',
+    undetermined:
+        'Notifications aren’t allowed yet, so nothing can remind you of a forgotten timer.',
+    denied: 'Notifications are off for this app in your device’s settings.',
+    unsupported:
+        'This browser has no notifications. Cheers show while the app is open.',
+};
+
+function useNotificationSettings() {
+    const { preferences } = useAccount();
+    const {
+        permission = 'granted',
+        ask,
+        openSystemSettings,
+    } = useNotificationAccess();
+    const remedies = {
+        undetermined: () => void ask(),
+        denied: openSystemSettings,
+        granted: null,
+        unsupported: null,
+    };
+    return {
+        on: useStore(preferences, (state) => state.notificationsOn),
+        footnote: PERMISSION_NOTES[permission],
+        onAllow: remedies[permission],
+        onChange(notificationsOn: boolean) {
+            preferences.setState({ notificationsOn });
+            if (notificationsOn && permission === 'undetermined') void ask();
+        },
+    };
+}
+
+function signOutWarningFor({ timer, queue }: Ledger): string {
+    if (timer)
+        return 'Your timer keeps counting with no reminders, and earns nothing after 6 hours. It’s best to finish it first.';
+    return queue.length > 0
+        ? 'Your unsent changes wait on this device until you sign in again.'
+        : 'Everything is saved to your account.';
+}
+
+function studiesTextOf(me: Me): string {
+    if (me.segment === 'highschool')
+        return `Year ${me.yearGroup}, ${me.schoolName}`;
+    return me.universityName ?? SEGMENT_NAMES.friends;
+}
+
+export function useSettingsData(
+    openStep: (step: 'AboutYou' | 'PickSubjects' | 'NameUnits') => void
+) {
+    const account = useAccount();
+    const me = useProfile();
+    const signOutWarning = useStore(account.ledger, signOutWarningFor);
+    const offline = !useStore(account.status, ({ reachable }) => reachable);
+    const change = (changes: SettingsChanges) =>
+        account.writes.add({ kind: 'settings.edit', changes });
+    function edit(step: Parameters<typeof openStep>[0]) {
+        account.studiesDraft.setState(draftOf(me));
+        openStep(step);
+    }
+    return {
+        email: me.email,
+        nickname: me.nickname ?? '',
+        studiesText: studiesTextOf(me),
+        subjectsTitle: me.segment === 'university' ? 'Units' : 'Subjects',
+        subjectCount: me.subjects.length,
+        hasExams:
+            sitsFinalExams(me.yearGroup) ||
+            me.subjects.some(({ examDate }) => examDate),
+        sharing: me,
+        sharingWaits: useQueued(isSettingsWrite).length > 0 && offline,
+        theme: me.theme,
+        notifications: useNotificationSettings(),
+        blocking: useAppBlocking(),
+        signOutWarning,
+        async onNickname(nickname: string) {
+            const { data } = await account.client.updateMe(null, { nickname });
+            account.profile.setState({ me: data });
+            void refreshPeople(account);
+        },
+        onSharing: (key: keyof SettingsChanges, on: boolean) =>
+            change({ [key]: on }),
+        onTheme: (theme: Me['theme']) => change({ theme }),
+        onSignOut: () => signOutOf(account),
+        onDeleteAccount: () => deleteAccount(account),
+        onEditStudies: () => edit('AboutYou'),
+        onEditSubjects: () =>
+            edit(me.segment === 'highschool' ? 'PickSubjects' : 'NameUnits'),
+    };
+}
+
+export function useCreditsData() {
+    const credits = useCredits();
+    return { credits: credits.data ?? [], load: useLoad(credits) };
+}

@@ -1,0 +1,86 @@
+import {
+    expiresAt,
+    focusMs,
+    LIMITS,
+    localTime,
+} from '@study-timer-friends/rules';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { useZone } from '@/api/resources/profile/queries';
+import { useTicking } from '@/hooks/useTicking';
+import type { Timer } from '@/stores/ledger';
+
+import { useNotificationAccess } from './notificationAccess';
+
+function longSessionTitle(timer: Timer, now: number): string | null {
+    if (now - timer.startedAt >= LIMITS.lastCallMs) return 'Time to finish';
+    const long = focusMs(timer, now) >= LIMITS.longSessionWarningMs;
+    return long ? 'Over 3 hours of focus. Take a break?' : null;
+}
+
+function useLongSession(timer: Timer) {
+    const { clock } = useAccount();
+    const deadline = localTime(expiresAt(timer), useZone());
+    const title = useTicking(() => longSessionTitle(timer, clock.now()));
+    const detail = `At most 6 hours count. If you reopen the app after ${deadline}, this session earns no points.`;
+    return title === null ? null : { title, detail };
+}
+
+function useLockScreenTip() {
+    const { status, preferences } = useAccount();
+    const lockScreen = useStore(status, (state) => state.lockScreen);
+    const dismissed = useStore(
+        preferences,
+        (state) => state.lockScreenTipDismissed
+    );
+    const { permission, ask, openSystemSettings } = useNotificationAccess();
+    if (dismissed) return null;
+    const onDismiss = () =>
+        preferences.setState({ lockScreenTipDismissed: true });
+
+    if (lockScreen === 'disabled' && openSystemSettings) {
+        const setting =
+            Platform.OS === 'ios' ? 'Live Activities' : 'notifications';
+        return {
+            title: 'Your timer isn’t on the Lock Screen',
+            detail: `It runs all the same. Turn on ${setting} for this app to see it there.`,
+            actionTitle: 'Open Settings',
+            onAct: openSystemSettings,
+            onDismiss,
+        };
+    }
+    const forLockScreen = lockScreen === 'needs-permission';
+    if (!forLockScreen && permission !== 'undetermined') return null;
+    return {
+        title: forLockScreen
+            ? 'See your timer on the Lock Screen'
+            : 'Don’t lose points to a forgotten timer',
+        detail: 'Notifications remind you at 3 hours, and before the 6-hour limit.',
+        actionTitle: 'Allow notifications',
+        onAct: () => void ask(),
+        onDismiss,
+    };
+}
+
+export function useTimerNotices(timer: Timer, finish: () => void) {
+    const { status, timer: controls } = useAccount();
+    const zone = useZone();
+    const elsewhere = useStore(status, (state) => state.elsewhere);
+    return {
+        storageFailing: useStore(status, (state) => state.storageFailing),
+        longSession: useLongSession(timer),
+        lockScreenTip: useLockScreenTip(),
+        clash: elsewhere && {
+            detail: `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,
+            onTakeOver() {
+                status.setState({ elsewhere: null });
+                controls.announce('takeOver');
+            },
+            onStopHere() {
+                if (!controls.discard()) finish();
+            },
+        },
+    };
+}
