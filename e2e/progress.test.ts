@@ -7,7 +7,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { SYDNEY } from './support/browser';
+import { SYDNEY } from '../testing/clock';
 import { setUpWorld } from './support/world';
 
 const world = setUpWorld();

@@ -1,5 +1,6 @@
 // Pictures every screen: npm run screenshots -- [light|dark] [WIDTHxHEIGHT]
-import { launchChromium, SYDNEY } from './support/browser';
+import { SYDNEY } from '../testing/clock';
+import { launchChromium } from './support/browser';
 import { openPhone, type Phone } from './support/phone';
 import { startServer } from './support/server';
 import { tourOnboarding, tourSampleAccount } from './support/tour';

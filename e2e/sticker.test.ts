@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { expect, test } from 'vitest';
 
-import { SYDNEY } from './support/browser';
+import { SYDNEY } from '../testing/clock';
 import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';
 

@@ -3,11 +3,11 @@
 import { symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { scratchFolder } from '../testing/scratch';
 import { checkAndroid } from './native/android';
 import { exportBundle } from './native/bundle';
 import { APP } from './native/expoTools';
 import { checkIos } from './native/ios';
-import { scratchFolder } from './support/scratch';
 
 const scratch = scratchFolder();
 try {

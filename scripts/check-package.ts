@@ -7,13 +7,14 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import manifest from '../package.json';
-import { importOneSchool } from './support/schoolImport';
-import { scratchFolder } from './support/scratch';
+import { call } from '../testing/requests';
+import { importOneSchool } from '../testing/schoolImport';
+import { scratchFolder } from '../testing/scratch';
 import {
     type ServerProcess,
     startServerProcess,
-} from './support/serverProcess';
-import { call, enrol, pointsOf, studyHalfAnHour } from './support/students';
+} from '../testing/serverProcess';
+import { enrol, pointsOf, studyHalfAnHour } from '../testing/students';
 
 // What `npm run` exports would tie the inner npm to this checkout.
 const env = Object.fromEntries(
@@ -60,7 +61,7 @@ async function checkInstall(source: string) {
         const student = await whileServing(async (server) => {
             await checkBrowserApp(server.url);
             const enrolled = await enrol(server, 'student');
-            await studyHalfAnHour(server.url, enrolled);
+            await studyHalfAnHour(enrolled);
             return enrolled;
         });
         assert.ok(existsSync(join(cwd, 'data/database')));

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { startLocalPostgres } from './support/localPostgres';
+import { startLocalPostgres } from '../testing/localPostgres';
 
 const given = process.env.TEST_DATABASE_URL;
 const postgres = given

@@ -2,12 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import { postgresProgram } from '../../scripts/support/localPostgres';
-import {
-    enrol,
-    pointsOf,
-    studyHalfAnHour,
-} from '../../scripts/support/students';
+import { postgresProgram } from '../../testing/localPostgres';
+import { enrol, pointsOf, studyHalfAnHour } from '../../testing/students';
 import { installation, sharedPostgres } from './rig';
 
 const postgres = sharedPostgres();
@@ -16,7 +12,7 @@ async function serverWithStudent(settings?: Record<string, string>) {
     const site = await installation(settings);
     const server = await site.start();
     const student = await enrol(server, 'student');
-    await studyHalfAnHour(site.url, student);
+    await studyHalfAnHour(student);
     return { server, student, cwd: site.cwd };
 }
 

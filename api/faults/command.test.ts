@@ -2,9 +2,10 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import { freePort } from '../../scripts/support/scratch';
-import { runCommand } from '../../scripts/support/serverProcess';
-import { enrol, send } from '../../scripts/support/students';
+import { send } from '../../testing/requests';
+import { freePort } from '../../testing/scratch';
+import { runCommand } from '../../testing/serverProcess';
+import { enrol } from '../../testing/students';
 import { installation } from './rig';
 
 describe('the command', () => {

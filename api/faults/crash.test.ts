@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import { launch } from '../../scripts/support/serverProcess';
-import { send } from '../../scripts/support/students';
+import { send } from '../../testing/requests';
+import { launch } from '../../testing/serverProcess';
 import { ENGINES, installation, installationOn, sharedPostgres } from './rig';
 import { startWriteLoad } from './writeLoad';
 

@@ -4,10 +4,10 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import {
     type LocalPostgres,
     startLocalPostgres,
-} from '../../scripts/support/localPostgres';
-import { freePort, scratchFolder } from '../../scripts/support/scratch';
-import { startServerProcess } from '../../scripts/support/serverProcess';
-import type { Student } from '../../scripts/support/students';
+} from '../../testing/localPostgres';
+import { freePort, scratchFolder } from '../../testing/scratch';
+import { startServerProcess } from '../../testing/serverProcess';
+import type { Student } from '../../testing/students';
 
 export const ENGINES = ['embedded', 'postgres'] as const;
 
@@ -55,7 +55,7 @@ export async function installationOn(
     );
 }
 
-/** Opens her socket, and collects the ids of the people it sees studying. */
+/** Opens the student's socket, and collects the ids of the people it sees studying. */
 export async function watchPresence(url: string, { token }: Student) {
     const socket = io(url, {
         auth: { token },

@@ -5,16 +5,9 @@ import { type IncomingMessage, request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import {
-    BUILT_COMMAND,
-    startServerProcess,
-} from '../../scripts/support/serverProcess';
-import {
-    enrol,
-    pointsOf,
-    send,
-    timedSession,
-} from '../../scripts/support/students';
+import { send } from '../../testing/requests';
+import { BUILT_COMMAND, startServerProcess } from '../../testing/serverProcess';
+import { enrol, pointsOf, timedSession } from '../../testing/students';
 import {
     ENGINES,
     installation,

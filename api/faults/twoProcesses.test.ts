@@ -1,10 +1,9 @@
-import { toIso } from '@study-timer-friends/rules';
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
-import { importOneSchool } from '../../scripts/support/schoolImport';
-import { runCommand } from '../../scripts/support/serverProcess';
-import { call, enrol, send } from '../../scripts/support/students';
+import { call, send } from '../../testing/requests';
+import { importOneSchool } from '../../testing/schoolImport';
+import { runCommand } from '../../testing/serverProcess';
+import { enrol, newTimer } from '../../testing/students';
 import { installation, sharedPostgres, watchPresence } from './rig';
 
 const postgres = sharedPostgres();
@@ -35,12 +34,12 @@ describe('two processes on one PostgreSQL', () => {
         const own = await watchPresence(first.url, studier);
         const { seen } = await watchPresence(second.url, mate);
 
-        await call(first.url, 'POST /timer/start', studier.token, {
-            id: randomUUID(),
-            deviceId: 'phone',
-            subjectId: studier.subjectId,
-            startedAt: toIso(Date.now()),
-        });
+        await call(
+            first.url,
+            'POST /timer/start',
+            studier.token,
+            newTimer(studier.subjectId, Date.now())
+        );
         await expect.poll(() => [...seen]).toEqual([studier.id]);
 
         await postgres().stop('fast');

@@ -3,15 +3,10 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 
-import type { ServerProcess } from '../../scripts/support/serverProcess';
-import {
-    call,
-    COUNTABLE_MIN,
-    enrol,
-    send,
-    type Student,
-    timedSession,
-} from '../../scripts/support/students';
+import { COUNTABLE_MIN } from '../../testing/clock';
+import { call, send } from '../../testing/requests';
+import type { ServerProcess } from '../../testing/serverProcess';
+import { enrol, type Student, timedSession } from '../../testing/students';
 
 const STUDENTS = 30;
 const RETRY_MS = 50;

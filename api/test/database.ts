@@ -1,38 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 
-import { type Database, openDatabase } from '@/db/database';
+import type { Database } from '@/db/database';
 
-const POSTGRES_URL = process.env.TEST_DATABASE_URL;
-
-export const onPostgres = Boolean(POSTGRES_URL);
-
-async function administer(command: string) {
-    const client = new pg.Client(POSTGRES_URL);
-    await client.connect();
-    await client.query(command).finally(() => client.end());
-}
-
-/** An empty database: in memory, or on the server at TEST_DATABASE_URL. */
-export async function openTestDatabase() {
-    if (!POSTGRES_URL) {
-        const database = await openDatabase({ kind: 'memory' });
-        return { database, discard: () => database.close() };
-    }
-    const name = `test_${randomUUID().replaceAll('-', '')}`;
-    await administer(`create database ${name}`);
-    const url = new URL(POSTGRES_URL);
-    url.pathname = name;
-    const database = await openDatabase({ kind: 'postgres', url: url.href });
-    return {
-        database,
-        async discard() {
-            await database.close();
-            await administer(`drop database ${name} with (force)`);
-        },
-    };
-}
+export { onPostgres, openTestDatabase } from '../../testing/database';
 
 /** Runs SQL as the moderator would, in the database console. */
 export async function runSql<Row = Record<string, unknown>>(

@@ -1,6 +1,7 @@
 import { toIso } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
 
+import { FIXED_CODE } from '../../testing/students';
 import type { Input, Operation } from './client';
 import { type Api, squadOf } from './harness';
 
@@ -37,7 +38,7 @@ export async function furnishedStudent(api: Api) {
     const inputs: Record<Operation, Input> = {
         getHealth: {},
         requestCode: { email },
-        verifyCode: { email, code: '000000' },
+        verifyCode: { email, code: FIXED_CODE },
         signOut: {},
         searchSchools: { q: 'high' },
         searchUniversities: { q: 'monash' },

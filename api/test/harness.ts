@@ -1,34 +1,24 @@
-import {
-    addDays,
-    instantAt,
-    MINUTE_MS,
-    toIso,
-} from '@study-timer-friends/rules';
+import { toIso } from '@study-timer-friends/rules';
 import type { FastifyInstance } from 'fastify';
-import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
 
 import type { Database } from '@/db/database';
 import { buildServer, type ServerOptions } from '@/server';
 
+import { testWeek } from '../../testing/clock';
+import { openTestDatabase } from '../../testing/database';
+import {
+    type Account,
+    newTimer,
+    signIn,
+    signUp,
+    timedSession,
+} from '../../testing/students';
 import { createClient, type Input } from './client';
-import { openTestDatabase } from './database';
 import { openSocket } from './sockets';
 
-export const SYDNEY = 'Australia/Sydney';
-export const CHEMISTRY = 'hsc-chemistry';
-export const PHYSICS = 'hsc-physics';
-export const BIOLOGY = 'hsc-biology';
-
-const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-
-const HIGH_SCHOOL = {
-    segment: 'highschool',
-    schoolName: 'Sample High',
-    schoolState: 'NSW',
-    yearGroup: 12,
-    subjectIds: [CHEMISTRY, PHYSICS],
-};
+export { SYDNEY } from '../../testing/clock';
+export { BIOLOGY, CHEMISTRY, PHYSICS } from '../../testing/students';
 
 export type Api = ReturnType<typeof setUpApi>;
 export type Student = Awaited<ReturnType<Api['student']>>;
@@ -38,8 +28,7 @@ export type Student = Awaited<ReturnType<Api['student']>>;
  * Wednesday of a week that no other has used, so its boards are empty.
  */
 export function setUpApi() {
-    let monday = '2027-06-07';
-    let students = 0;
+    const week = testWeek('2027-06-07');
     let discard: () => Promise<void>;
     const cleanUps: (() => unknown)[] = [];
 
@@ -48,19 +37,13 @@ export function setUpApi() {
         app: null as unknown as FastifyInstance,
         database: null as unknown as Database,
 
-        /** `Tue 16:00` in this test's week, `Mon+1 09:00` in the next. */
-        at(moment: string) {
-            const [day = '', time = ''] = moment.split(' ');
-            const days =
-                DAYS.indexOf(day.slice(0, 3)) + 7 * Number(day.slice(3));
-            return instantAt(addDays(monday, days), time, SYDNEY);
-        },
+        at: week.at,
         iso: (moment: string) => toIso(api.at(moment)),
         goTo(moment: string) {
             api.now = api.at(moment);
         },
         skipWeeks() {
-            monday = addDays(monday, 21);
+            week.moveToUnused();
             api.goTo('Wed 12:00');
         },
 
@@ -71,54 +54,23 @@ export function setUpApi() {
             return app;
         },
 
-        async signIn(email = `${randomUUID()}@example.com`) {
-            const guest = createClient(api.app);
-            await guest.call('requestCode', { email });
-            const { token, userId, isNew } = await guest.call('verifyCode', {
-                email,
-                code: '000000',
-            });
-            const client = createClient(api.app, token);
-            async function connect(app = api.app) {
-                const socket = await openSocket(app, token);
-                cleanUps.push(() => socket.close());
-                return socket;
-            }
-            return { ...client, id: userId, email, token, isNew, connect };
-        },
+        signIn: async (email?: string) =>
+            withClient(await signIn(api.app, { email })),
 
         /** A Year 12 student in Sydney, unless `answers` says otherwise. */
-        async student(answers: Input = {}) {
-            const account = await api.signIn();
-            students += 1;
-            const me = await account.call('completeOnboarding', {
-                ...(!answers.segment && HIGH_SCHOOL),
-                nickname: `Student ${students}`,
-                timezone: SYDNEY,
-                ...answers,
-            });
-            const subjectId = me.subjects[0]!.id;
-
+        async student(answers?: Input) {
+            const account = withClient(await signUp(api.app, answers));
+            const { subjectId } = account;
             const session = (start: string, minutes: number, rest?: Input) => ({
-                id: randomUUID(),
-                subjectId,
-                source: 'timed',
-                startedAt: api.iso(start),
-                endedAt: toIso(api.at(start) + minutes * MINUTE_MS),
+                ...timedSession(subjectId, api.at(start), minutes),
                 ...rest,
             });
             const timer = (rest?: Input) => ({
-                id: randomUUID(),
-                deviceId: 'phone',
-                subjectId,
-                startedAt: toIso(api.now),
+                ...newTimer(subjectId, api.now),
                 ...rest,
             });
             return {
                 ...account,
-                me,
-                nickname: me.nickname!,
-                subjectId,
                 session,
                 timer,
                 study: (...details: Parameters<typeof session>) =>
@@ -131,6 +83,15 @@ export function setUpApi() {
             };
         },
     };
+
+    function withClient<Holder extends Account>(account: Holder) {
+        async function connect(app = api.app) {
+            const socket = await openSocket(app, account.token);
+            cleanUps.push(() => socket.close());
+            return socket;
+        }
+        return { ...account, ...createClient(api.app, account.token), connect };
+    }
 
     async function serve(options: Partial<ServerOptions> = {}) {
         const app = await buildServer({

@@ -1,7 +1,6 @@
 import { execSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
 
-export const SYDNEY = 'Australia/Sydney';
 export const PHONE = { width: 390, height: 844 };
 
 /** Chromium from the PATH, unless CHROMIUM_PATH names another. */

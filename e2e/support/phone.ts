@@ -1,6 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
-import { PHONE, SYDNEY } from './browser';
+import { SYDNEY } from '../../testing/clock';
+import { PHONE } from './browser';
 import type { TestServer } from './server';
 
 const NOT_IN_A_HIDDEN_TAB = ':not([aria-hidden="true"] *)';

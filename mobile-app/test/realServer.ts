@@ -1,17 +1,18 @@
-import { addDays, instantAt, MINUTE_MS } from '@study-timer-friends/rules';
+import { addDays, MINUTE_MS } from '@study-timer-friends/rules';
 import type { AxiosAdapter } from 'axios';
-import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, beforeEach, vi } from 'vitest';
 
-import { openDatabase } from '../../api/src/db/database';
 import { buildServer } from '../../api/src/server';
+import { at } from '../../testing/clock';
+import { openTestDatabase } from '../../testing/database';
+import * as students from '../../testing/students';
 
-export const SYDNEY = 'Australia/Sydney';
+export { SYDNEY } from '../../testing/clock';
 export const CHEMISTRY = {
-    subjectId: 'hsc-chemistry',
+    subjectId: students.CHEMISTRY,
     subjectName: 'Chemistry',
 };
-export const PHYSICS = { subjectId: 'hsc-physics', subjectName: 'Physics' };
+export const PHYSICS = { subjectId: students.PHYSICS, subjectName: 'Physics' };
 
 export type RealServer = ReturnType<typeof setUpRealServer>;
 export type Student = Awaited<ReturnType<RealServer['student']>>;
@@ -19,20 +20,7 @@ export type Student = Awaited<ReturnType<RealServer['student']>>;
 /** The real API on a real database, called in process, on a clock that we move. */
 export function setUpRealServer() {
     let app: Awaited<ReturnType<typeof buildServer>>;
-    let database: Awaited<ReturnType<typeof openDatabase>>;
-    let students = 0;
-
-    async function call(token: string | null, url: string, payload?: object) {
-        const headers = token ? { authorization: `Bearer ${token}` } : {};
-        const reply = await app.inject({
-            method: payload ? 'POST' : 'GET',
-            url,
-            headers,
-            payload,
-        });
-        if (reply.statusCode >= 400) throw new Error(`${url}: ${reply.body}`);
-        return reply.body ? reply.json() : null;
-    }
+    let discard: () => Promise<void>;
 
     const transport: AxiosAdapter = async (config) => {
         const query = Object.entries(config.params ?? {}).filter(
@@ -63,11 +51,7 @@ export function setUpRealServer() {
         date: '2027-01-05',
         transport,
         goTo(time: string, daysLater = 0) {
-            server.now = instantAt(
-                addDays(server.date, daysLater),
-                time,
-                SYDNEY
-            );
+            server.now = at(`${addDays(server.date, daysLater)} ${time}`);
         },
         pass(minutes: number) {
             server.now += Math.round(minutes * MINUTE_MS);
@@ -77,43 +61,27 @@ export function setUpRealServer() {
             server.goTo('16:00');
         },
         async signIn(email: string) {
-            await call(null, '/auth/request-code', { email });
-            const { token, userId } = await call(null, '/auth/verify', {
-                email,
-                code: '000000',
-            });
-            return { token: token as string, userId: userId as string };
+            const { token, id } = await students.signIn(app, { email });
+            return { token, userId: id };
         },
-        async student() {
-            const email = `${randomUUID()}@example.com`;
-            const credentials = await server.signIn(email);
-            const ask = (url: string, payload?: object) =>
-                call(credentials.token, url, payload);
-            const me = await ask('/me/onboarding', {
-                segment: 'highschool',
-                nickname: `Student ${(students += 1)}`,
-                timezone: SYDNEY,
-                schoolName: 'Sample High',
-                schoolState: 'NSW',
-                yearGroup: 12,
-                subjectIds: [CHEMISTRY.subjectId, PHYSICS.subjectId],
-            });
+        async student(answers?: students.Answers) {
+            const student = await students.signUp(app, answers);
             return {
-                ...credentials,
-                email,
-                me,
-                ask,
-                sessions: async () => (await ask('/sessions?limit=500')).items,
-                division: () => ask('/league/division'),
+                ...student,
+                userId: student.id,
+                /** Posts `body`, or without one reads. */
+                ask: (path: string, body?: object) =>
+                    student.ask(`${body ? 'POST' : 'GET'} ${path}`, body),
             };
         },
     };
 
     beforeAll(async () => {
         server.goTo('16:00');
-        database = await openDatabase({ kind: 'memory' });
+        const opened = await openTestDatabase();
+        discard = opened.discard;
         app = await buildServer({
-            database,
+            database: opened.database,
             clock: () => server.now,
             codeDelivery: { kind: 'fixed' },
         });
@@ -127,7 +95,7 @@ export function setUpRealServer() {
     afterEach(() => void vi.useRealTimers());
     afterAll(async () => {
         await app.close();
-        await database.close();
+        await discard();
     });
     return server;
 }

@@ -1,15 +1,10 @@
 import fc from 'fast-check';
 
-import { instantAt, MINUTE_MS, type Span } from '../src';
+import { at, SYDNEY } from '../../testing/clock';
+import { MINUTE_MS, type Span } from '../src';
 
-export const SYDNEY = 'Australia/Sydney';
+export { at, SYDNEY };
 export const SEEDED = { seed: 2027, numRuns: 300 };
-
-/** `2027-01-05 16:00` on a Sydney wall. */
-export function at(moment: string): number {
-    const [date = '', time = ''] = moment.split(' ');
-    return instantAt(date, time, SYDNEY);
-}
 
 export function lasting(start: string, minutes: number): Span {
     const startedAt = at(start);

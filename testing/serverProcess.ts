@@ -61,3 +61,7 @@ export async function startServerProcess(options: Launch) {
     const running = launch(options);
     return { ...running, url: await running.waitFor(/running at (\S+)\n/) };
 }
+
+export function printedCode(server: ServerProcess, email: string) {
+    return server.waitFor(new RegExp(`code for ${email}: (\\d{6})`));
+}

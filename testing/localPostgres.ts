@@ -32,6 +32,23 @@ function unprivilegedAccount() {
     return { uid: id('-u'), gid: id('-g') };
 }
 
+/** Makes a new, empty database on the server at `serverUrl`. */
+export async function createDatabase(serverUrl: string) {
+    async function administer(command: string) {
+        const client = new pg.Client(serverUrl);
+        await client.connect();
+        await client.query(command).finally(() => client.end());
+    }
+    const name = `test_${randomUUID().replaceAll('-', '')}`;
+    await administer(`create database ${name}`);
+    const url = new URL(serverUrl);
+    url.pathname = name;
+    return {
+        url: url.href,
+        drop: () => administer(`drop database ${name} with (force)`),
+    };
+}
+
 export type LocalPostgres = Awaited<ReturnType<typeof startLocalPostgres>>;
 
 /** A throwaway server on loopback. `settings` are lines like `fsync=off`. */
@@ -73,8 +90,7 @@ export async function startLocalPostgres(settings: string[] = []) {
     );
     await start();
 
-    const urlOf = (name: string) =>
-        `postgres://postgres@127.0.0.1:${port}/${name}`;
+    const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
     async function remove() {
         process.off('SIGINT', removeAndExit).off('SIGTERM', removeAndExit);
         await stop('immediate').finally(folder.remove);
@@ -84,19 +100,11 @@ export async function startLocalPostgres(settings: string[] = []) {
     process.once('SIGINT', removeAndExit).once('SIGTERM', removeAndExit);
 
     return {
-        url: urlOf('postgres'),
+        url,
         start,
         stop,
         remove,
         /** Returns the URL of a new, empty database. */
-        async createDatabase(): Promise<string> {
-            const name = `test_${randomUUID().replaceAll('-', '')}`;
-            const client = new pg.Client(urlOf('postgres'));
-            await client.connect();
-            await client
-                .query(`create database ${name}`)
-                .finally(() => client.end());
-            return urlOf(name);
-        },
+        createDatabase: async () => (await createDatabase(url)).url,
     };
 }
