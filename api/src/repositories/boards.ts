@@ -1,10 +1,18 @@
 import { LIMITS, type Segment } from '@study-timer-friends/rules';
 import { and, eq, gt, type Placeholder, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '@/db/database';
-import { universities, universityWeeks } from '@/db/schema';
+import {
+    blocks,
+    subjectMinutes,
+    universities,
+    universityWeeks,
+    users,
+    weeklyScores,
+} from '@/db/schema';
 
-import { type Seat, seatJson, type UserWeek } from './scores';
+import { isUserWeek, type Seat, seatJson, type UserWeek } from './scores';
 import { statement } from './statement';
 import { usableSubject } from './subjects';
 
@@ -15,7 +23,10 @@ export interface Standing {
 }
 
 const blockedBy = (viewerId: Placeholder) =>
-    sql`array(select blocked_id from blocks where blocker_id = ${viewerId})`;
+    sql`array(select ${blocks.blockedId} from ${blocks}
+        where ${blocks.blockerId} = ${viewerId})`;
+
+const rival = alias(weeklyScores, 'rival');
 
 /**
  * Those in her division whom she may see, herself included, or no row if she
@@ -27,17 +38,22 @@ export const readDivision = statement<
 >(
     'read_division',
     ({ userId, weekKey }) => sql`
-        select segment, (
+        select ${weeklyScores.segment} as segment, (
             select json_agg(standing) from (
-                select user_id as "userId", nickname, minutes
-                from weekly_scores join users on users.id = user_id
-                where (week_key, weekly_scores.segment, division)
-                        = (own.week_key, own.segment, own.division)
-                    and (user_id = own.user_id or share_leaderboards
-                        and user_id <> all (${blockedBy(userId)}))
-                order by minutes desc, user_id) standing) as standings
-        from weekly_scores own
-        where user_id = ${userId} and week_key = ${weekKey}`
+                select ${rival.userId} as "userId",
+                    ${users.nickname} as nickname, ${rival.minutes} as minutes
+                from ${weeklyScores} ${rival}
+                    join ${users} on ${users.id} = ${rival.userId}
+                where ${rival.weekKey} = ${weeklyScores.weekKey}
+                    and ${rival.segment} = ${weeklyScores.segment}
+                    and ${rival.division} = ${weeklyScores.division}
+                    and (${rival.userId} = ${weeklyScores.userId}
+                        or ${users.shareLeaderboards}
+                        and ${rival.userId} <> all (${blockedBy(userId)}))
+                order by ${rival.minutes} desc, ${rival.userId}
+            ) standing) as standings
+        from ${weeklyScores}
+        where ${isUserWeek(weeklyScores, { userId, weekKey })}`
 );
 
 export interface BoardView {
@@ -55,36 +71,41 @@ export interface BoardView {
 export const readSubjectBoard = statement<
     UserWeek & { subjectId: string; boardKey: string },
     BoardView
->(
-    'read_subject_board',
-    ({ userId, weekKey, subjectId, boardKey }) => sql`
-        select case when own then name end as "ownName",
-            ${seatJson(userId, weekKey)} as seat,
+>('read_subject_board', ({ userId, weekKey, subjectId, boardKey }) => {
+    const { userId: entrant, minutes, visible } = subjectMinutes;
+    const onBoard = sql`${subjectMinutes.boardKey} = ${boardKey}`;
+    return sql`
+        select case when subject.own then subject.name end as "ownName",
+            ${seatJson({ userId, weekKey })} as seat,
             (select coalesce(json_agg(leader), '[]') from (
-                select user_id as "userId", minutes,
-                    (select nickname from users where id = user_id)
-                from subject_minutes
-                where board_key = ${boardKey} and visible
-                    and user_id <> all (${blockedBy(userId)})
-                order by minutes desc, user_id
+                select ${entrant} as "userId", ${minutes} as minutes,
+                    (select ${users.nickname} from ${users}
+                        where ${users.id} = ${entrant}) as nickname
+                from ${subjectMinutes}
+                where ${onBoard} and ${visible}
+                    and ${entrant} <> all (${blockedBy(userId)})
+                order by ${minutes} desc, ${entrant}
                 limit ${sql.raw(String(LIMITS.boardRows))}) leader) as top,
-            (select minutes from subject_minutes
-                where user_id = ${userId} and week_key = ${weekKey}
-                    and board_key = ${boardKey}) as "ownMinutes",
-            array(select minutes from subject_minutes
-                where user_id = any (${blockedBy(userId)})
-                    and week_key = ${weekKey} and board_key = ${boardKey}
-                    and visible) as "blockedMinutes"
-        from (${usableSubject(userId, subjectId)}) subject`
-);
+            (select ${minutes} from ${subjectMinutes}
+                where ${isUserWeek(subjectMinutes, { userId, weekKey })}
+                    and ${onBoard}) as "ownMinutes",
+            array(select ${minutes} from ${subjectMinutes}
+                where ${entrant} = any (${blockedBy(userId)})
+                    and ${subjectMinutes.weekKey} = ${weekKey}
+                    and ${onBoard} and ${visible}) as "blockedMinutes"
+        from (${usableSubject(userId, subjectId)}) subject`;
+});
 
 export type Histogram = { minutes: number; people: number }[];
 
 export const readHistogram = statement<{ boardKey: string }, Histogram[number]>(
     'read_histogram',
     ({ boardKey }) => sql`
-        select minutes, count(*)::int as people from subject_minutes
-        where board_key = ${boardKey} and visible group by minutes`
+        select ${subjectMinutes.minutes} as minutes, count(*)::int as people
+        from ${subjectMinutes}
+        where ${subjectMinutes.boardKey} = ${boardKey}
+            and ${subjectMinutes.visible}
+        group by ${subjectMinutes.minutes}`
 );
 
 export function readUniversities(database: Database, weekKey: string) {

@@ -9,6 +9,8 @@ import type {
 import type { Database } from '@/db/database';
 import { schools, subjects, universities } from '@/db/schema';
 
+import { excluded } from './sqlParts';
+
 type SchoolSource = (typeof schools.source.enumValues)[number];
 
 const CATALOGUE_LOCK = 7_002;
@@ -21,10 +23,7 @@ function fromNewRow<
     Field extends string,
 >(table: Table, fields: Field[]): Record<string, SQL> {
     return Object.fromEntries(
-        fields.map((field) => [
-            field,
-            sql`excluded.${sql.identifier(table[field].name)}`,
-        ])
+        fields.map((field) => [field, excluded(table[field])])
     );
 }
 

@@ -6,12 +6,29 @@ import {
     type Segment,
     toIso,
 } from '@study-timer-friends/rules';
-import { and, eq, type Placeholder, sql } from 'drizzle-orm';
+import { and, eq, gt, type Placeholder, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { markedWeeks } from '@/db/schema';
+import {
+    markedWeeks,
+    seatCounters,
+    sessions,
+    subjectMinutes,
+    subjects,
+    universityWeeks,
+    weeklyScores,
+} from '@/db/schema';
 
-import { epochMs, statement } from './statement';
+import {
+    bare,
+    epochMs,
+    excluded,
+    insertSelect,
+    jsonObject,
+    named,
+    setting,
+} from './sqlParts';
+import { statement } from './statement';
 
 export interface UserWeek {
     userId: string;
@@ -34,10 +51,33 @@ export interface WeekRecords {
     sessions: CountedSession[];
 }
 
-export const seatJson = (userId: Placeholder, weekKey: Placeholder) => sql`(
-    select json_build_object('segment', segment, 'universityId', university_id,
-        'sharedMinutes', shared_minutes)
-    from weekly_scores where user_id = ${userId} and week_key = ${weekKey})`;
+type WeekParams = Record<keyof UserWeek, Placeholder>;
+
+export const isUserWeek = (
+    table: typeof weeklyScores | typeof subjectMinutes,
+    { userId, weekKey }: WeekParams
+) => sql`${table.userId} = ${userId} and ${table.weekKey} = ${weekKey}`;
+
+export const seatJson = (week: WeekParams) => sql`(
+    select ${jsonObject({
+        segment: weeklyScores.segment,
+        universityId: weeklyScores.universityId,
+        sharedMinutes: weeklyScores.sharedMinutes,
+    })}
+    from ${weeklyScores} where ${isUserWeek(weeklyScores, week)})`;
+
+const COUNTED_SESSION = named({
+    id: sessions.id,
+    pauses: sessions.pauses,
+    counted: sql`true`,
+    subjectId: sessions.subjectId,
+    weekKey: sessions.weekKey,
+    startedAt: epochMs(sessions.startedAt),
+    endedAt: epochMs(sessions.endedAt),
+    ownName: sql`(select ${subjects.name} from ${subjects}
+        where ${subjects.id} = ${sessions.subjectId}
+            and ${subjects.ownerUserId} is not null)`,
+});
 
 const readWeekStatement = statement<
     UserWeek & { earliestStart: string; from: string; to: string },
@@ -45,18 +85,13 @@ const readWeekStatement = statement<
 >(
     'read_week',
     ({ userId, weekKey, earliestStart, from, to }) => sql`
-        select ${seatJson(userId, weekKey)} as seat, (
+        select ${seatJson({ userId, weekKey })} as seat, (
             select coalesce(json_agg(session), '[]') from (
-                select id, pauses, true as counted,
-                    subject_id as "subjectId", week_key as "weekKey",
-                    ${epochMs('started_at')} as "startedAt",
-                    ${epochMs('ended_at')} as "endedAt",
-                    (select name from subjects where id = subject_id
-                        and owner_user_id is not null) as "ownName"
-                from sessions
-                where user_id = ${userId} and uncounted_reason is null
-                    and started_at between ${earliestStart} and ${to}
-                    and ended_at >= ${from}) session) as sessions`
+                select ${COUNTED_SESSION} from ${sessions}
+                where ${sessions.userId} = ${userId}
+                    and ${sessions.uncountedReason} is null
+                    and ${sessions.startedAt} between ${earliestStart} and ${to}
+                    and ${sessions.endedAt} >= ${from}) session) as sessions`
 );
 
 /** Her seat, and each counted session that touches the week in any zone. */
@@ -76,15 +111,19 @@ export const takeSeat = statement<UserWeek & Seat>(
     'take_seat',
     ({ userId, weekKey, segment, universityId }) => sql`
         with counter as (
-            insert into seat_counters (week_key, segment, taken)
-            values (${weekKey}, ${segment}, 1)
-            on conflict (week_key, segment)
-                do update set taken = seat_counters.taken + 1
-            returning week_key, segment, taken)
-        insert into weekly_scores
-            (user_id, week_key, segment, university_id, division)
-        select ${userId}, week_key, segment, ${universityId},
-            (taken - 1) / ${LIMITS.divisionSeats}
+            ${insertSelect(seatCounters, { weekKey, segment, taken: sql`1` })}
+            on conflict (${bare(seatCounters.weekKey, seatCounters.segment)})
+            do update ${setting(seatCounters, {
+                taken: sql`${seatCounters.taken} + 1`,
+            })}
+            returning ${seatCounters.taken} as taken)
+        ${insertSelect(weeklyScores, {
+            userId,
+            weekKey,
+            segment,
+            universityId,
+            division: sql`(counter.taken - 1) / ${LIMITS.divisionSeats}`,
+        })}
         from counter`
 );
 
@@ -99,50 +138,83 @@ interface WeekTotals extends UserWeek {
     activeStudentsChange: number;
 }
 
+type TotalsParams = Record<keyof WeekTotals, Placeholder>;
+
+function upsertBoards(week: TotalsParams) {
+    const { userId, weekKey, boardKey, minutes, visible } = subjectMinutes;
+    return sql`
+        ${insertSelect(subjectMinutes, {
+            userId: week.userId,
+            weekKey: week.weekKey,
+            boardKey: sql`board.key`,
+            minutes: sql`board.minutes`,
+            visible: week.visible,
+        })}
+        from unnest(${week.boardKeys}::text[], ${week.boardMinutes}::int[])
+            as board (key, minutes)
+        on conflict (${bare(userId, weekKey, boardKey)})
+        do update ${setting(subjectMinutes, {
+            minutes: excluded(minutes),
+            visible: excluded(visible),
+        })}
+        where (${minutes}, ${visible})
+            <> (${excluded(minutes)}, ${excluded(visible)})`;
+}
+
+function addToUniversity(week: TotalsParams) {
+    const { weekKey, universityId, minutes, activeStudents } = universityWeeks;
+    return sql`
+        ${insertSelect(universityWeeks, {
+            weekKey: week.weekKey,
+            universityId: week.universityId,
+            minutes: week.sharedMinutesChange,
+            activeStudents: week.activeStudentsChange,
+        })}
+        where ${week.sharedMinutesChange}::int <> 0
+        on conflict (${bare(weekKey, universityId)})
+        do update ${setting(universityWeeks, {
+            minutes: sql`${minutes} + ${excluded(minutes)}`,
+            activeStudents: sql`${activeStudents} + ${excluded(activeStudents)}`,
+        })}`;
+}
+
 /** Writes her score, her subject rows and her part of a university's total. */
 export const writeWeek = statement<WeekTotals>(
     'write_week',
     (week) => sql`
         with score as (
-            update weekly_scores
-            set minutes = ${week.minutes}, shared_minutes = ${week.sharedMinutes}
-            where user_id = ${week.userId} and week_key = ${week.weekKey}),
+            update ${weeklyScores} ${setting(weeklyScores, {
+                minutes: week.minutes,
+                sharedMinutes: week.sharedMinutes,
+            })}
+            where ${isUserWeek(weeklyScores, week)}),
         emptied as (
-            delete from subject_minutes
-            where user_id = ${week.userId} and week_key = ${week.weekKey}
-                and board_key <> all (${week.boardKeys}::text[])),
-        boards as (
-            insert into subject_minutes as old
-                (user_id, week_key, board_key, minutes, visible)
-            select ${week.userId}, ${week.weekKey}, key, minutes, ${week.visible}
-            from unnest(${week.boardKeys}::text[], ${week.boardMinutes}::int[])
-                as board (key, minutes)
-            on conflict (user_id, week_key, board_key) do update
-                set minutes = excluded.minutes, visible = excluded.visible
-                where (old.minutes, old.visible)
-                    <> (excluded.minutes, excluded.visible))
-        insert into university_weeks as old
-            (week_key, university_id, minutes, active_students)
-        select ${week.weekKey}, ${week.universityId},
-            ${week.sharedMinutesChange}, ${week.activeStudentsChange}
-        where ${week.sharedMinutesChange}::int <> 0
-        on conflict (week_key, university_id) do update
-            set minutes = old.minutes + excluded.minutes,
-                active_students = old.active_students + excluded.active_students`
+            delete from ${subjectMinutes}
+            where ${isUserWeek(subjectMinutes, week)} and
+                ${subjectMinutes.boardKey} <> all (${week.boardKeys}::text[])),
+        boards as (${upsertBoards(week)})
+        ${addToUniversity(week)}`
 );
 
 export async function withdrawFromUniversities(
     database: Database,
     userId: string
 ) {
-    await database.sql.execute(sql`
-        update university_weeks total
-        set minutes = total.minutes - score.shared_minutes,
-            active_students = total.active_students - 1
-        from weekly_scores score
-        where score.user_id = ${userId} and score.shared_minutes > 0
-            and total.week_key = score.week_key
-            and total.university_id = score.university_id`);
+    await database.sql
+        .update(universityWeeks)
+        .set({
+            minutes: sql`${universityWeeks.minutes} - ${weeklyScores.sharedMinutes}`,
+            activeStudents: sql`${universityWeeks.activeStudents} - 1`,
+        })
+        .from(weeklyScores)
+        .where(
+            and(
+                eq(weeklyScores.userId, userId),
+                gt(weeklyScores.sharedMinutes, 0),
+                eq(universityWeeks.weekKey, weeklyScores.weekKey),
+                eq(universityWeeks.universityId, weeklyScores.universityId)
+            )
+        );
 }
 
 export function listMarkedWeeks(database: Database) {

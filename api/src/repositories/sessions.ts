@@ -2,8 +2,15 @@ import { DAY_MS, toIso } from '@study-timer-friends/rules';
 import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { deletedSessions, sessions, subjects } from '@/db/schema';
+import {
+    activeTimers,
+    deletedSessions,
+    sessions,
+    subjects,
+    tasks,
+} from '@/db/schema';
 
+import { insertSelect, named } from './sqlParts';
 import { statement } from './statement';
 import { usableSubject } from './subjects';
 
@@ -36,27 +43,37 @@ const insertStatement = statement<
     (row) => sql`
         with subject as (${usableSubject(row.userId, row.subjectId)}),
         saved as (
-            insert into sessions (
-                user_id, id, subject_id, task_id, started_at, ended_at, pauses,
-                paused_ms, duration_min, source, uncounted_reason, note,
-                local_date, week_key, timezone)
-            select ${row.userId}, ${row.id}, subject.id,
-                (select id from tasks
-                    where user_id = ${row.userId} and id = ${row.taskId}),
-                ${row.startedAt}, ${row.endedAt}, ${row.pauses},
-                ${row.pausedMs}, ${row.durationMin}, ${row.source},
-                ${row.uncountedReason}, ${row.note},
-                ${row.localDate}, ${row.weekKey}, ${row.timezone}
+            ${insertSelect(sessions, {
+                userId: row.userId,
+                id: row.id,
+                subjectId: sql`subject.id`,
+                taskId: sql`(select ${tasks.id} from ${tasks}
+                    where ${tasks.userId} = ${row.userId}
+                        and ${tasks.id} = ${row.taskId})`,
+                startedAt: row.startedAt,
+                endedAt: row.endedAt,
+                pauses: row.pauses,
+                pausedMs: row.pausedMs,
+                durationMin: row.durationMin,
+                source: row.source,
+                uncountedReason: row.uncountedReason,
+                note: row.note,
+                localDate: row.localDate,
+                weekKey: row.weekKey,
+                timezone: row.timezone,
+            })}
             from subject
-            where not exists (select from deleted_sessions
-                where user_id = ${row.userId} and id = ${row.id})
+            where not exists (select from ${deletedSessions}
+                where ${deletedSessions.userId} = ${row.userId}
+                    and ${deletedSessions.id} = ${row.id})
             on conflict do nothing
-            returning user_id, id, task_id),
+            returning ${named({ id: sessions.id, taskId: sessions.taskId })}),
         timer as (
-            delete from active_timers
-            where user_id = ${row.userId} and id = (select id from saved)
-            returning id)
-        select subject.name as "subjectName", saved.task_id as "taskId",
+            delete from ${activeTimers}
+            where ${activeTimers.userId} = ${row.userId}
+                and ${activeTimers.id} = (select id from saved)
+            returning true)
+        select subject.name as "subjectName", saved."taskId",
             exists (select from timer) as "endedTimer"
         from saved, subject`
 );

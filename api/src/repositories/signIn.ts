@@ -4,6 +4,8 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { signInCodes, signInWindows } from '@/db/schema';
 
+import { excluded } from './sqlParts';
+
 /** Counts one more call, and returns how many its window has had. */
 export async function countCall(
     database: Database,
@@ -19,7 +21,7 @@ export async function countCall(
             target: signInWindows.key,
             set: {
                 calls: sql`case when ${open} then ${signInWindows.calls} + 1 else 1 end`,
-                endsAt: sql`case when ${open} then ${signInWindows.endsAt} else excluded.ends_at end`,
+                endsAt: sql`case when ${open} then ${signInWindows.endsAt} else ${excluded(signInWindows.endsAt)} end`,
             },
         })
         .returning();

@@ -1,16 +1,31 @@
 import type { Stopwatch } from '@study-timer-friends/rules';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
+import {
+    activeTimers,
+    blocks,
+    cheers,
+    memberships,
+    squads,
+    users,
+    weeklyScores,
+} from '@/db/schema';
+
+import { epochMs, jsonObject, named } from './sqlParts';
 import type { Membership } from './squads';
-import { epochMs, statement } from './statement';
+import { statement } from './statement';
 
 export type MateTimer = Stopwatch & { id: string };
 
 const timerJson = sql`(
-    select json_build_object('id', id, 'pauses', pauses,
-        'startedAt', ${epochMs('started_at')},
-        'pausedAt', ${epochMs('paused_at')})
-    from active_timers where user_id = users.id)`;
+    select ${jsonObject({
+        id: activeTimers.id,
+        pauses: activeTimers.pauses,
+        startedAt: epochMs(activeTimers.startedAt),
+        pausedAt: epochMs(activeTimers.pausedAt),
+    })}
+    from ${activeTimers} where ${activeTimers.userId} = ${users.id})`;
 
 /** A member of one of the viewer's squads, before any privacy is applied. */
 export interface Mate extends Pick<
@@ -31,18 +46,27 @@ export interface DetailedMate extends Mate {
     cheered: boolean;
 }
 
-// Both statements call the viewer's membership `own`, and the mate's `mate`.
-const MATE_COLUMNS = sql`
-    mate.squad_id as "squadId", mate.user_id as "userId", mate.role,
-    mate.pending, share_presence as "sharePresence", ${timerJson} as timer,
-    exists (select from blocks where blocker_id = own.user_id
-        and blocked_id = mate.user_id) as "blockedByViewer",
-    exists (select from blocks where blocker_id = mate.user_id
-        and blocked_id = own.user_id) as "blocksViewer"`;
+// The viewer's membership of a squad, and each membership of that squad.
+const own = alias(memberships, 'own');
+const mate = alias(memberships, 'mate');
+const PAIRS = sql`${memberships} ${own}
+    join ${memberships} ${mate} on ${mate.squadId} = ${own.squadId}`;
+const MATES = sql`${PAIRS} join ${users} on ${users.id} = ${mate.userId}`;
 
-const MATES = sql`memberships own
-    join memberships mate using (squad_id)
-    join users on users.id = mate.user_id`;
+const hasBlocked = (blockerId: SQLWrapper, blockedId: SQLWrapper) => sql`
+    exists (select from ${blocks} where ${blocks.blockerId} = ${blockerId}
+        and ${blocks.blockedId} = ${blockedId})`;
+
+const MATE_COLUMNS = named({
+    squadId: mate.squadId,
+    userId: mate.userId,
+    role: mate.role,
+    pending: mate.pending,
+    sharePresence: users.sharePresence,
+    timer: timerJson,
+    blockedByViewer: hasBlocked(own.userId, mate.userId),
+    blocksViewer: hasBlocked(mate.userId, own.userId),
+});
 
 export const listInAllSquads = statement<
     { viewerId: string },
@@ -50,10 +74,10 @@ export const listInAllSquads = statement<
 >(
     'list_mates_in_all_squads',
     ({ viewerId }) => sql`
-        select ${MATE_COLUMNS}, squads.name as "squadName"
-        from ${MATES} join squads on squads.id = own.squad_id
-        where own.user_id = ${viewerId}
-        order by own.join_order`
+        select ${MATE_COLUMNS}, ${squads.name} as "squadName"
+        from ${MATES} join ${squads} on ${squads.id} = ${own.squadId}
+        where ${own.userId} = ${viewerId}
+        order by ${own.joinOrder}`
 );
 
 /** Empty unless the viewer is in that squad. */
@@ -63,44 +87,52 @@ export const listInSquad = statement<
 >(
     'list_mates_in_squad',
     ({ viewerId, squadId, sinceWeek }) => sql`
-        select ${MATE_COLUMNS}, nickname, timezone,
-            share_totals as "shareTotals",
-            (select json_object_agg(week_key, minutes) from weekly_scores
-                where user_id = mate.user_id and week_key >= ${sinceWeek})
-                as "minutesByWeek",
-            exists (select from cheers
-                where to_user_id = mate.user_id and from_user_id = own.user_id
-                    and timer_id = (select id from active_timers
-                        where user_id = mate.user_id)) as cheered
+        select ${MATE_COLUMNS}, ${named({
+            nickname: users.nickname,
+            timezone: users.timezone,
+            shareTotals: users.shareTotals,
+            minutesByWeek: sql`(
+                select json_object_agg(
+                    ${weeklyScores.weekKey}, ${weeklyScores.minutes})
+                from ${weeklyScores}
+                where ${weeklyScores.userId} = ${mate.userId}
+                    and ${weeklyScores.weekKey} >= ${sinceWeek})`,
+            cheered: sql`exists (select from ${cheers}
+                where ${cheers.toUserId} = ${mate.userId}
+                    and ${cheers.fromUserId} = ${own.userId}
+                    and ${cheers.timerId} = (
+                        select ${activeTimers.id} from ${activeTimers}
+                        where ${activeTimers.userId} = ${mate.userId}))`,
+        })}
         from ${MATES}
-        where own.user_id = ${viewerId} and own.squad_id = ${squadId}
-        order by mate.join_order`
+        where ${own.userId} = ${viewerId} and ${own.squadId} = ${squadId}
+        order by ${mate.joinOrder}`
 );
 
-/** Her timer, and the mates who may see it while she shares her presence. */
+/** A student's timer, and the mates who may see it while presence is shared. */
 export const readPresence = statement<
     { userId: string },
     { sharePresence: boolean; timer: MateTimer | null; audience: string[] }
 >(
     'read_presence',
     ({ userId }) => sql`
-        select share_presence as "sharePresence", ${timerJson} as timer,
+        select ${users.sharePresence} as "sharePresence", ${timerJson} as timer,
             to_json(array(
-                select mate.user_id
-                from memberships own join memberships mate using (squad_id)
-                where own.user_id = users.id and not own.pending
-                except select users.id
-                except select blocked_id from blocks where blocker_id = users.id
-                except select blocker_id from blocks where blocked_id = users.id
+                select ${mate.userId} from ${PAIRS}
+                where ${own.userId} = ${users.id} and not ${own.pending}
+                except select ${users.id}
+                except select ${blocks.blockedId} from ${blocks}
+                    where ${blocks.blockerId} = ${users.id}
+                except select ${blocks.blockerId} from ${blocks}
+                    where ${blocks.blockedId} = ${users.id}
             )) as audience
-        from users where id = ${userId}`
+        from ${users} where ${users.id} = ${userId}`
 );
 
-/** Everyone who shares a squad with her, herself included. */
+/** Everyone who shares a squad with the student, the student included. */
 export const listIds = statement<{ userId: string }, { id: string }>(
     'list_mate_ids',
     ({ userId }) => sql`
-        select distinct mate.user_id as id
-        from memberships own join memberships mate using (squad_id)
-        where own.user_id = ${userId}`
+        select distinct ${mate.userId} as id from ${PAIRS}
+        where ${own.userId} = ${userId}`
 );

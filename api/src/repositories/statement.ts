@@ -12,6 +12,7 @@ const placeholders = new Proxy(
 /**
  * A named statement for a busy route, compiled and planned once. Drizzle's own
  * `prepare` is tied to one handle, so it cannot follow a transaction.
+ * Name tables and columns through the schema, so that a rename fails `tsc`.
  */
 export function statement<Params extends object, Row = never>(
     name: string,
@@ -27,7 +28,3 @@ export function statement<Params extends object, Row = never>(
         return (result as { rows: Row[] }).rows;
     };
 }
-
-/** A `timestamptz` column as milliseconds since the epoch. */
-export const epochMs = (column: string) =>
-    sql.raw(`round(date_part('epoch', ${column}) * 1000)`);

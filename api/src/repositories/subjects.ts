@@ -3,14 +3,19 @@ import { and, eq, inArray, isNull, type Placeholder, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { subjects, userSubjects } from '@/db/schema';
 
+import { excluded, named } from './sqlParts';
 import { statement } from './statement';
 
 export type HeldSubject = Awaited<ReturnType<typeof listHeld>>[number];
 
+const isOwn = sql<boolean>`${subjects.ownerUserId} is not null`;
+
 /** Selects a subject if it is in the catalogue or is that user's own. */
 export const usableSubject = (userId: Placeholder, id: Placeholder) => sql`
-    select id, name, owner_user_id is not null as own from subjects
-    where id = ${id} and (owner_user_id is null or owner_user_id = ${userId})`;
+    select ${named({ id: subjects.id, name: subjects.name, own: isOwn })}
+    from ${subjects}
+    where ${subjects.id} = ${id} and (${subjects.ownerUserId} is null
+        or ${subjects.ownerUserId} = ${userId})`;
 
 export const findUsable = statement<
     { userId: string; id: string },
@@ -23,7 +28,7 @@ export function listHeld(database: Database, userId: string) {
         .select({
             id: subjects.id,
             name: subjects.name,
-            own: sql<boolean>`${subjects.ownerUserId} is not null`,
+            own: isOwn,
             colour: userSubjects.colour,
             examDate: userSubjects.examDate,
             dropped: userSubjects.dropped,
@@ -52,7 +57,7 @@ export async function saveOwn(
         .values(own.map(({ id, name }) => ({ id, name, ownerUserId })))
         .onConflictDoUpdate({
             target: subjects.id,
-            set: { name: sql`excluded.name` },
+            set: { name: excluded(subjects.name) },
         });
 }
 
@@ -80,8 +85,8 @@ export async function replaceHeld(
             target: [userSubjects.userId, userSubjects.subjectId],
             set: {
                 dropped: false,
-                colour: sql`excluded.colour`,
-                position: sql`excluded.position`,
+                colour: excluded(userSubjects.colour),
+                position: excluded(userSubjects.position),
             },
         });
 }

@@ -1,9 +1,10 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { tokens } from '@/db/schema';
+import { markedWeeks, tokens, users } from '@/db/schema';
 
-import { epochMs, statement } from './statement';
+import { epochMs } from './sqlParts';
+import { statement } from './statement';
 import { type Account, ACCOUNT_COLUMNS } from './users';
 
 interface TokenHolder extends Account {
@@ -16,10 +17,10 @@ export const findHolder = statement<{ hash: string }, TokenHolder>(
     'find_token_holder',
     ({ hash }) => sql`
         select ${ACCOUNT_COLUMNS},
-            ${epochMs('last_used_at')} as "lastUsedAt",
-            exists (select from marked_weeks) as "weeksAreMarked"
-        from tokens join users on users.id = tokens.user_id
-        where hash = ${hash}`
+            ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
+            exists (select from ${markedWeeks}) as "weeksAreMarked"
+        from ${tokens} join ${users} on ${users.id} = ${tokens.userId}
+        where ${tokens.hash} = ${hash}`
 );
 
 export async function insert(

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { universities, users } from '@/db/schema';
 
+import { named } from './sqlParts';
 import { statement } from './statement';
 
 export type User = typeof users.$inferSelect;
@@ -13,10 +14,13 @@ export type Account = Pick<
     'id' | 'segment' | 'universityId' | 'timezone' | 'shareLeaderboards'
 >;
 
-export const ACCOUNT_COLUMNS = sql`
-    users.id, users.segment, users.timezone,
-    users.university_id as "universityId",
-    users.share_leaderboards as "shareLeaderboards"`;
+export const ACCOUNT_COLUMNS = named({
+    id: users.id,
+    segment: users.segment,
+    timezone: users.timezone,
+    universityId: users.universityId,
+    shareLeaderboards: users.shareLeaderboards,
+});
 
 /** For people whom others can meet: they have all chosen a nickname. */
 export const NICKNAME = sql<string>`${users.nickname}`;
@@ -24,8 +28,8 @@ export const NICKNAME = sql<string>`${users.nickname}`;
 export const lock = statement<{ userId: string }, Account>(
     'lock_user',
     ({ userId }) => sql`
-        select ${ACCOUNT_COLUMNS} from users
-        where id = ${userId} for no key update`
+        select ${ACCOUNT_COLUMNS} from ${users}
+        where ${users.id} = ${userId} for no key update`
 );
 
 export async function find(database: Database, id: string) {
