@@ -1,4 +1,4 @@
-import { type Database, openDatabase } from '@/db/database';
+import { type Database, NewerDatabaseError, openDatabase } from '@/db/database';
 
 import type { Settings } from './settings';
 import { reasonOf } from './terminal';
@@ -8,6 +8,7 @@ export async function openStorage(settings: Settings): Promise<Database> {
     const { DATABASE_URL: url, DATA_DIR: dataDir } = settings;
     if (!url) return openDatabase({ kind: 'embedded', dataDir });
     return openDatabase({ kind: 'postgres', url }).catch((error) => {
+        if (error instanceof NewerDatabaseError) throw error;
         throw new Error(
             `Cannot use the database at DATABASE_URL: ${reasonOf(error)}.`
         );

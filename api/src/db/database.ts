@@ -3,6 +3,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import type { Driver, SqlHandle } from './driver';
 
 export type { SqlHandle } from './driver';
+export { NewerDatabaseError } from './schemaVersion';
 export { isDatabaseUnavailable } from './unavailable';
 
 export type DatabaseLocation =

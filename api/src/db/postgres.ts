@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import { type Driver, MIGRATIONS, type SqlHandle } from './driver';
+import { refuseNewerSchema } from './schemaVersion';
 
 const MIGRATION_LOCK = 7_001;
 const CONNECT_TIMEOUT_MS = 5_000;
@@ -18,7 +19,10 @@ async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
     await client.connect();
     try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-        await migrate(drizzle(client), MIGRATIONS);
+        const sql = drizzle(client);
+        await migrate(sql, MIGRATIONS);
+        const name = `The PostgreSQL database "${client.database}"`;
+        await refuseNewerSchema(sql as SqlHandle, name);
     } finally {
         await client.end();
     }
