@@ -1,9 +1,13 @@
+// Not a library: the fuzzy-search ones score letters or whole words, and
+// students type initials ("nsb"), "St" for "Saint", a suburb, or words run
+// together. Those need an index that knows which words of a name were used.
 import {
     buildIndex,
     type IndexedName,
     type Occurrence,
     type SearchIndex,
 } from './searchIndex';
+import { BONUS, FILLER_WEIGHT, LEAST, LIKENESS, WORTH } from './searchWeights';
 import { isFiller, likeness, prefixLikeness, wordsOf } from './searchWords';
 
 export interface SearchFields {
@@ -14,11 +18,6 @@ export interface SearchFields {
 }
 
 const MOST_TYPED_WORDS = 10;
-const PLACE_WORTH = 0.8;
-const RESPACED_WORTH = 0.9;
-/** A result explains this much of the query, and this much of what the best does. */
-const LEAST_MATCH = 0.35;
-const LEAST_SHARE_OF_BEST = 0.65;
 
 interface Hit {
     quality: number;
@@ -35,7 +34,7 @@ function findHits(index: SearchIndex, typed: string): TypedWord['hits'] {
     function record(occurrences: Occurrence[], likely: number) {
         if (likely === 0) return;
         for (const { name, bits } of occurrences) {
-            const hit = { quality: bits ? likely : likely * PLACE_WORTH, bits };
+            const hit = { quality: bits ? likely : likely * WORTH.place, bits };
             const known = hits.get(name);
             if (known) known.push(hit);
             else hits.set(name, [hit]);
@@ -48,9 +47,15 @@ function findHits(index: SearchIndex, typed: string): TypedWord['hits'] {
             const firstWord = name.words[Math.log2(bits & -bits)]!;
             return typed.length > firstWord.length + 1;
         });
-        record(intoSecondWord, 0.9 * prefixLikeness(typed, pair));
+        record(
+            intoSecondWord,
+            WORTH.spaceLeftOut * prefixLikeness(typed, pair)
+        );
     });
-    record(index.initials.get(typed) ?? [], typed.length > 2 ? 0.9 : 0.8);
+    record(
+        index.initials.get(typed) ?? [],
+        typed.length > 2 ? LIKENESS.initials : LIKENESS.twoInitials
+    );
     return hits;
 }
 
@@ -87,7 +92,7 @@ export function createSearch<T>(
     /** "Ruse" says more than "school", because fewer names hold it. */
     function weightOf(word: string, looseHolders = 1): number {
         // A filler is still looked up: it may be the start of a longer word.
-        if (isFiller(word)) return 0.1;
+        if (isFiller(word)) return FILLER_WEIGHT;
         const holders = index.words.get(word)?.length ?? looseHolders;
         return Math.log(1 + items.length / Math.max(holders, 1));
     }
@@ -131,18 +136,18 @@ export function createSearch<T>(
         if (!query.trim()) return items.slice(0, limit);
         const matches = readingsOf(
             wordsOf(query).slice(0, MOST_TYPED_WORDS)
-        ).flatMap((words, at) => matchesOf(words, at ? RESPACED_WORTH : 1));
+        ).flatMap((words, at) => matchesOf(words, at ? WORTH.spaceAdded : 1));
         const best = matches.reduce((top, one) => Math.max(top, one.match), 0);
-        const least = Math.max(LEAST_MATCH, best * LEAST_SHARE_OF_BEST);
+        const least = Math.max(LEAST.match, best * LEAST.shareOfBest);
         const ranked = matches
             .filter(({ match }) => match >= least)
             .map(({ name, match, used, leads }) => ({
                 item: name.item,
                 score:
                     match +
-                    0.2 * coverage(name, used) +
-                    (leads ? 0.05 : 0) -
-                    (name.isAlias ? 0.01 : 0),
+                    BONUS.wholeNameTyped * coverage(name, used) +
+                    (leads ? BONUS.firstWordFirst : 0) +
+                    (name.isAlias ? BONUS.alias : 0),
             }))
             .sort((a, b) => b.score - a.score || a.item - b.item);
         return [...new Set(ranked.map(({ item }) => item))]

@@ -1,5 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
+import { LIKENESS } from './searchWeights';
+
 const FILLERS = new Set(['and', 'at', 'for', 'in', 'of', 'the']);
 const SPELLINGS = [
     ['st', 'saint'],
@@ -49,7 +51,7 @@ function slipsAllowed(typed: string): number {
 export function prefixLikeness(typed: string, word: string): number {
     if (typed === word) return 1;
     return word.startsWith(typed)
-        ? 0.75 + (0.15 * typed.length) / word.length
+        ? LIKENESS.prefix + (LIKENESS.prefixGrowth * typed.length) / word.length
         : 0;
 }
 
@@ -60,13 +62,14 @@ export function likeness(typed: string, word: string): number {
     const allowed = slipsAllowed(typed);
     if (allowed > 0 && Math.abs(typed.length - word.length) <= allowed) {
         const slips = slipsBetween(typed, word);
-        if (slips <= allowed) return 0.8 - 0.12 * slips;
+        if (slips <= allowed)
+            return LIKENESS.misspelt - LIKENESS.slipCost * slips;
     }
     const unfinished = typed.length >= 5 && word.length > typed.length;
     if (unfinished && slipsBetween(typed, word.slice(0, typed.length)) <= 1) {
-        return 0.55;
+        return LIKENESS.misspeltPrefix;
     }
     // Some scripts put no spaces between their words.
     const telling = typed.length >= 4 || typed > '\u0e00';
-    return telling && word.includes(typed) ? 0.5 : 0;
+    return telling && word.includes(typed) ? LIKENESS.inside : 0;
 }
