@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@study-timer-friends/rules';
 import { Refusal } from '@/errors';
 import { requireProfile } from '@/services/account/accounts';
 import { authenticate } from '@/services/account/tokens';
+import { recountMarkedWeeks } from '@/services/league/scores';
 
 import { accountRoutes, settingsRoutes } from './account';
 import { catalogueRoutes } from './catalogue';
@@ -44,6 +45,10 @@ const signedInRoutes: Routes = async (app, options) => {
         timeWindow: MINUTE_MS,
         keyGenerator: ({ caller }) => caller.id,
         errorResponseBuilder: () => new Refusal('too_many_requests'),
+    });
+    // The console cannot call the API, so any request follows up a voiding.
+    app.addHook('preHandler', async ({ caller }) => {
+        if (caller.weeksAreMarked) await recountMarkedWeeks(options.context);
     });
     app.register(accountRoutes, options);
     app.register(catalogueRoutes, options);

@@ -5,12 +5,13 @@ import { Refusal } from '@/errors';
 import * as tokenRows from '@/repositories/tokens';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
-import { recountMarkedWeeks } from '@/services/league/scores';
 
 import type { Account } from './accounts';
 
 export interface Caller extends Account {
     tokenHash: string;
+    /** A moderator has voided a session, anyone's, whose scores must follow. */
+    weeksAreMarked: boolean;
 }
 
 const TOKEN_LIFE_MS = 180 * DAY_MS;
@@ -33,22 +34,20 @@ export async function issueToken(
 }
 
 export async function authenticate(
-    context: ServiceContext,
+    { database, clock }: ServiceContext,
     token: unknown
 ): Promise<Caller> {
     if (typeof token !== 'string') throw new Refusal('unauthorized');
-    const { database, clock } = context;
     const hash = digest(token);
     const [holder] = await tokenRows.findHolder(database, { hash });
     if (!holder) throw new Refusal('unauthorized');
 
-    const { lastUsedAt, weeksAreMarked, ...account } = holder;
+    const { lastUsedAt, ...account } = holder;
     const idleMs = clock() - lastUsedAt;
     if (idleMs >= TOKEN_LIFE_MS) throw new Refusal('unauthorized');
     if (idleMs >= NOTE_USE_EVERY_MS) {
         await tokenRows.touch(database, hash, clock());
     }
-    if (weeksAreMarked) await recountMarkedWeeks(context);
     return { tokenHash: hash, ...account };
 }
 
