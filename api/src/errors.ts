@@ -52,7 +52,7 @@ export const REFUSALS = {
     not_json: [415, 'Send the request as JSON.'],
     too_many_codes: [
         429,
-        'Too many codes went to that address. Try again in an hour.',
+        `Too many codes went to that address. Try again in ${LIMITS.codeWindowMin} minutes.`,
     ],
     too_many_requests: [429, 'Too many requests. Try again in a few minutes.'],
     internal: [500, 'Something went wrong on our side. Try again.'],

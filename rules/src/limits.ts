@@ -19,4 +19,5 @@ export const LIMITS = {
     boardRows: 50,
     boardOpensAt: 3,
     signInCodeLength: 6,
+    codeWindowMin: 60,
 } as const;

@@ -1,4 +1,4 @@
-import { SEGMENTS, STATES } from '@study-timer-friends/rules';
+import { SEGMENTS, STATES, THEMES } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
 import { deleteAccount } from '@/services/account/accountDeletion';
@@ -30,7 +30,7 @@ const preferences = z.object({
     shareTotals: z.boolean(),
     shareLeaderboards: z.boolean(),
     appBlockingOn: z.boolean(),
-    theme: z.enum(['system', 'light', 'dark']),
+    theme: z.enum(THEMES),
 });
 
 const me = z

@@ -1,3 +1,4 @@
+import { REPORT_REASONS } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
 import * as safety from '@/services/squads/safety';
@@ -38,7 +39,7 @@ export const safetyRoutes: Routes = async (app, { context }) => {
             schema: {
                 operationId: 'reportUser',
                 body: other.extend({
-                    reason: z.enum(['spam', 'harassment', 'cheating', 'other']),
+                    reason: z.enum(REPORT_REASONS),
                     text: typedText('reportText').nullish(),
                 }),
             },

@@ -1,3 +1,5 @@
+import type { ServerEvents } from '@study-timer-friends/rules';
+
 import type { Database } from '@/db/database';
 import type { CodeSender } from '@/services/account/codeDelivery';
 import type { CatalogueService } from '@/services/catalogue/catalogue';
@@ -5,18 +7,6 @@ import type { HistogramCache } from '@/services/league/histogramCache';
 
 /** Milliseconds since the epoch: the server's only source of the time. */
 export type Clock = () => number;
-
-export interface ServerEvents {
-    'presence:update': {
-        userId: string;
-        studying: boolean;
-        runningSince: string | null;
-    };
-    'cheer:received': { fromUserId: string; nickname: string; squadId: string };
-    'squads:changed': Record<string, never>;
-    'timer:changed': Record<string, never>;
-    'sessions:changed': Record<string, never>;
-}
 
 /** Reaches open sockets. Call it only after the transaction has committed. */
 export interface Publisher {

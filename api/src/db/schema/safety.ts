@@ -1,3 +1,4 @@
+import { REPORT_REASONS } from '@study-timer-friends/rules';
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
@@ -22,9 +23,7 @@ export const reports = pgTable(
         id: integer('id').primaryKey().generatedAlwaysAsIdentity(),
         reporterId: userColumn('reporter_id'),
         reportedId: userColumn('reported_id'),
-        reason: text('reason', {
-            enum: ['spam', 'harassment', 'cheating', 'other'],
-        }).notNull(),
+        reason: text('reason', { enum: REPORT_REASONS }).notNull(),
         text: text('text'),
         status: text('status', { enum: ['open', 'reviewed'] })
             .notNull()

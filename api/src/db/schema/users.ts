@@ -1,4 +1,8 @@
-import type { AustralianState, Segment } from '@study-timer-friends/rules';
+import {
+    type AustralianState,
+    type Segment,
+    THEMES,
+} from '@study-timer-friends/rules';
 import {
     type AnyPgColumn,
     boolean,
@@ -29,9 +33,7 @@ export const users = pgTable('users', {
     shareTotals: boolean('share_totals').notNull().default(true),
     shareLeaderboards: boolean('share_leaderboards').notNull().default(true),
     appBlockingOn: boolean('app_blocking_on').notNull().default(false),
-    theme: text('theme', { enum: ['system', 'light', 'dark'] })
-        .notNull()
-        .default('system'),
+    theme: text('theme', { enum: THEMES }).notNull().default('system'),
     createdAt: instant('created_at').notNull(),
 });
 

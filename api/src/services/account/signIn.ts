@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
+import { LIMITS, MINUTE_MS } from '@study-timer-friends/rules';
 
 import { Refusal, type RefusalCode } from '@/errors';
 import * as signInRows from '@/repositories/signIn';
@@ -13,7 +13,11 @@ const TRIES_PER_CODE = 5;
 
 // A school shares one IP address: 1,000 students, with resends and typos.
 export const SIGN_IN_LIMITS = {
-    email: { calls: 10, windowMs: HOUR_MS, refusal: 'too_many_codes' },
+    email: {
+        calls: 10,
+        windowMs: LIMITS.codeWindowMin * MINUTE_MS,
+        refusal: 'too_many_codes',
+    },
     requests: {
         calls: 3000,
         windowMs: 10 * MINUTE_MS,
