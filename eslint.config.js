@@ -4,13 +4,29 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', '**/native-test/**'];
 
+/** Each may import only those after it. */
+const APP_LAYERS = [
+    'screenData',
+    'account',
+    'timer',
+    'api',
+    'stores',
+    'device',
+];
+
 /** Forbids the files in a folder to import the named folders or packages. */
-function layer(folder, forbiddenFolders, forbiddenPackages = []) {
+function layer(
+    folder,
+    forbiddenFolders,
+    forbiddenPackages = [],
+    typesFrom = []
+) {
     const patterns = [
-        {
-            regex: `^(@/|(\\.\\./)+)(${forbiddenFolders.join('|')})(/|$)`,
+        ...forbiddenFolders.map((name) => ({
+            regex: `^(@/|(\\.\\./)+)${name}(/|$)`,
+            allowTypeImports: typesFrom.includes(name),
             message: 'Imports run one way: see docs/architecture.md.',
-        },
+        })),
         ...forbiddenPackages.map((name) => ({
             regex: `^${name}`,
             message: 'That job belongs to another layer.',
@@ -67,14 +83,33 @@ export default defineConfig(
         rules: { 'no-console': 'off' },
     },
     layer('rules/src', ['api', 'mobile-app'], ['node:', 'react', 'expo']),
-    layer('mobile-app/device', ['routes', 'components', 'api', 'stores']),
-    layer('mobile-app/stores', ['routes', 'components', 'api']),
-    layer('mobile-app/api', ['routes', 'components'], ['@react-navigation']),
+    ...APP_LAYERS.map((folder, index) =>
+        layer(
+            `mobile-app/${folder}`,
+            ['routes', 'components', ...APP_LAYERS.slice(0, index)],
+            ['@react-navigation'],
+            // A screen's hook is typed by that screen's props.
+            folder === 'screenData' ? ['components'] : []
+        )
+    ),
     layer(
         'mobile-app/components',
-        ['routes', 'api', 'stores'],
+        ['routes', ...APP_LAYERS.filter((folder) => folder !== 'device')],
         ['@react-navigation', '@tanstack', 'axios']
     ),
+    {
+        files: ['mobile-app/screenData/**'],
+        rules: {
+            'no-restricted-properties': [
+                'error',
+                {
+                    property: 'client',
+                    message:
+                        'Calls belong beside their queries, in api/resources.',
+                },
+            ],
+        },
+    },
     layer('api/src/controllers', ['repositories', 'db'], ['drizzle-orm']),
     layer('api/src/realtime', ['repositories', 'db'], ['drizzle-orm']),
     layer(

@@ -5,6 +5,7 @@ import {
     SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '@/routes/CrashBoundary';
 import { Root } from '@/routes/Root';
 
 export function App() {
@@ -12,7 +13,9 @@ export function App() {
         <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <RootSiblingParent>
-                    <Root />
+                    <CrashBoundary>
+                        <Root />
+                    </CrashBoundary>
                 </RootSiblingParent>
             </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 /** The plain data that screen-data hooks hand to more than one screen. */
-import type { Tier } from '@study-timer-friends/rules';
+import type { ReportReason, Tier } from '@study-timer-friends/rules';
 
 export interface Load {
     hasData: boolean;
@@ -66,8 +66,6 @@ export interface Person {
     userId: string;
     nickname: string;
 }
-
-export type ReportReason = 'spam' | 'harassment' | 'cheating' | 'other';
 
 export interface SafetyActions {
     block(person: Person): Promise<void>;

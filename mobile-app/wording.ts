@@ -3,6 +3,7 @@ import {
     formatDate,
     formatMinutes,
     HOUR_MS,
+    LIMITS,
     MINUTE_MS,
     type Segment,
 } from '@study-timer-friends/rules';
@@ -38,3 +39,9 @@ export function timeLeft(ms: number): string {
     const days = counted(Math.floor(hours / 24), 'day');
     return hours % 24 === 0 ? days : `${days} ${hours % 24} h`;
 }
+
+const inHours = (ms: number) => counted(ms / HOUR_MS, 'hour');
+
+export const LONG_SESSION = inHours(LIMITS.longSessionWarningMs);
+export const TIMER_LIFE = inHours(LIMITS.timerLifeMs);
+export const MOST_COUNTED = inHours(LIMITS.maxCountedMin * MINUTE_MS);

@@ -1,4 +1,4 @@
-import { withWaitingSettings } from '@/api/resources/profile/queries';
+import { withWaitingSettings } from '@/api/resources/profile/writes';
 import { knownSessions } from '@/api/resources/sessions/known';
 import type { DeviceFacts } from '@/device/display';
 

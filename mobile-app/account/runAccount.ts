@@ -1,13 +1,8 @@
-import { startSender } from '@/api/queue/sender';
-import {
-    isSessionWrite,
-    isTaskWrite,
-    isTimerWrite,
-    type Write,
-} from '@/api/queue/writes';
+import { logAppFault } from '@/api/errors';
 import { openLink } from '@/api/realtime/link';
 import { keys } from '@/api/resources/keys';
-import { refreshProfile } from '@/api/resources/profile/refresh';
+import { profileRefresh } from '@/api/resources/profile/refresh';
+import { isTimerWrite } from '@/api/resources/timer/writes';
 import {
     deviceTimeZone,
     onForeground,
@@ -21,43 +16,43 @@ import { toast } from '@/toast';
 import type { Account } from './account';
 import { mirrorToDevice, reconcileAccount } from './mirrorToDevice';
 import { stockForOffline } from './stockForOffline';
+import { syncAccount } from './syncAccount';
 import { whenIdle } from './whenIdle';
 
 const RECOVERY_GAP_MS = 30_000;
 
-function keysChangedBy(write: Write): (readonly string[])[] {
-    if (isTimerWrite(write)) return [keys.squads];
-    if (isTaskWrite(write)) return [keys.tasks];
-    const shared = [keys.league, keys.squads];
-    return isSessionWrite(write) ? [keys.sessions, ...shared] : shared;
-}
-
 /** Ties an open account to the network and the device. Returns what stops it. */
 export function runAccount(account: Account): () => void {
-    const { cache, status, clock, ledger, preferences, profile } = account;
+    const { cache, status, ledger, preferences, profile, timer } = account;
 
-    function onDelivered(delivered: Write[]) {
-        for (const queryKey of new Set(delivered.flatMap(keysChangedBy))) {
-            void cache.queryClient.invalidateQueries({ queryKey });
-        }
-        if (delivered.some(isTimerWrite)) link.announcePresence();
-    }
-    const sender = startSender(account, { onDelivered, whenIdle });
+    const sender = syncAccount(account, {
+        whenIdle,
+        onDelivered(delivered) {
+            if (delivered.some(isTimerWrite)) link.announcePresence();
+        },
+    });
 
-    function catchUp() {
-        void cache.queryClient.invalidateQueries(undefined, {
-            cancelRefetch: false,
-        });
-        sender
-            .sync()
-            .then(() => refreshProfile(account, deviceTimeZone()))
-            .then(() => stockForOffline(account))
-            // The stored profile serves until the next chance.
-            .catch(() => undefined);
+    const refreshProfile = () =>
+        cache.queryClient.fetchQuery(profileRefresh(account, deviceTimeZone));
+
+    async function fetchEverything() {
+        void cache.queryClient.invalidateQueries(
+            { predicate: ({ queryKey }) => queryKey !== keys.profileRefresh },
+            { cancelRefetch: false }
+        );
+        // At a first sign-in, only her profile says whether to ask for a timer.
+        if (!profile.getState().me) await refreshProfile();
+        await sender.sync();
+        await refreshProfile();
+        await stockForOffline(account);
     }
+    // What is stored serves until the next chance.
+    const catchUp = () =>
+        void fetchEverything().catch(logAppFault('Catching up'));
 
     const link = openLink(account, {
         onConnect: catchUp,
+        onUnavailable: catchUp,
         onTimerChanged: () => void sender.sync(),
         onCheer(nickname) {
             if (!preferences.getState().notificationsOn) return;
@@ -79,15 +74,17 @@ export function runAccount(account: Account): () => void {
         cache.keepSaved(),
         mirrorToDevice(account),
         onForeground(() => {
-            status.setState({ reopenedAt: clock.now() });
+            timer.noteReopened();
             void reconcileAccount(account, 'foreground');
-            link.reconnect(false);
-            catchUp();
+            if (link.isConnected()) return catchUp();
+            link.reconnect();
+            void sender.send();
         }),
         onNetworkChange((online) => {
             if (!online) status.setState({ reachable: false });
-            link.reconnect(!online);
-            if (online) void sender.sync();
+            // Offline, a socket that seems connected is known to be dead.
+            if (!online || !link.isConnected()) link.reconnect();
+            if (online) void sender.send();
         }),
         status.subscribe(({ reachable }, before) => {
             if (!reachable || before.reachable) return;
@@ -99,11 +96,12 @@ export function runAccount(account: Account): () => void {
         onStorageChange((changedKey) => {
             for (const [key, store] of shared) {
                 if (changedKey === accountKey(account.userId, key)) {
-                    void store.reload();
+                    store.reload().catch(logAppFault('Following another tab'));
                 }
             }
         }),
     ];
-    catchUp();
+    // The rest waits to hear of the socket, so that no change falls between.
+    void sender.send();
     return () => stops.forEach((stop) => stop());
 }

@@ -1,18 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createClient } from '@/api/client';
-import { messageOf, Unreachable } from '@/api/errors';
-import type { Client } from '@/api/generated/client';
+import { logAppFault, messageOf, Unreachable } from '@/api/errors';
+import { createSignInCalls, type SignInCalls } from '@/api/resources/signIn';
 import { newId } from '@/device/ids';
 import { reconcileDevice } from '@/device/reconciler';
-import { onStorageChange, storage } from '@/device/storage';
+import { storage } from '@/device/storage';
+import { logFault } from '@/log';
 import { ACCOUNT_KEYS } from '@/stores/accountStorage';
 import { type Clock, openClock } from '@/stores/clock';
 import {
     type Credentials,
     readCredentials,
     readDeviceId,
-    SIGN_IN_SIGNAL_KEY,
     storeCredentials,
 } from '@/stores/credentials';
 
@@ -23,7 +22,7 @@ import { runAccount } from './runAccount';
 export type SignInState =
     | { phase: 'launching' }
     | { phase: 'unreadable'; message: string }
-    | { phase: 'signedOut'; client: Client; notice: string | null }
+    | { phase: 'signedOut'; calls: SignInCalls; notice: string | null }
     | { phase: 'signedIn'; account: Account; stop: () => void };
 
 export const signInStore = createStore<SignInState>(() => ({
@@ -37,7 +36,7 @@ const become = (state: SignInState) => signInStore.setState(state, true);
 
 function showWelcome(clock: Clock, notice: string | null) {
     void reconcileDevice(SIGNED_OUT, 'launch');
-    become({ phase: 'signedOut', client: createClient({ clock }), notice });
+    become({ phase: 'signedOut', calls: createSignInCalls(clock), notice });
 }
 
 async function leave(account: Account, erasing: string[], notice?: string) {
@@ -99,16 +98,11 @@ export function launch(): Promise<void> {
             await openStoredAccount();
         })
         // A failed read is no reason to sign out or to start empty.
-        .catch((error) =>
-            become({ phase: 'unreadable', message: messageOf(error) })
-        );
+        .catch((error) => {
+            logFault('Opening what is stored', error);
+            become({ phase: 'unreadable', message: messageOf(error) });
+        });
     return opening;
-}
-
-export function followOtherTabs() {
-    return onStorageChange((key) => {
-        if (key === SIGN_IN_SIGNAL_KEY) void launch();
-    });
 }
 
 export async function signInWith(credentials: Credentials) {
@@ -119,7 +113,7 @@ export async function signInWith(credentials: Credentials) {
 export async function signOutOf(account: Account) {
     await leave(account, ERASED_AT_SIGN_OUT);
     // Offline, the token is only forgotten, and lapses by itself.
-    await account.client.signOut().catch(() => undefined);
+    await account.client.signOut().catch(logAppFault('Signing out'));
 }
 
 export async function deleteAccount(account: Account) {

@@ -1,12 +1,12 @@
 import {
     focusMs,
     formatStopwatch,
-    hasExpired,
     HOUR_MS,
     MINUTE_MS,
 } from '@study-timer-friends/rules';
 import { describe, expect, test, vi } from 'vitest';
 
+import { faultLog } from '@/log';
 import { CHEMISTRY, PHYSICS, setUpRealServer } from '@/test/realServer';
 import { type SimulatedPhone, simulatePhone } from '@/test/simulatedPhone';
 
@@ -85,12 +85,8 @@ describe('the timer survives', () => {
         await phone.settled();
         server.pass(361);
         await phone.launch();
-        expect(
-            hasExpired(
-                phone.ledger.timer!,
-                phone.account.status.getState().reopenedAt
-            )
-        ).toBe(true);
+        expect(phone.timer.isForgotten()).toBe(true);
+        expect(phone.timer.finish()).toBeNull();
         phone.timer.finishAsAdded(startedAt + HOUR_MS);
         await phone.settled();
         expect(await student.sessions()).toMatchObject([
@@ -245,10 +241,9 @@ describe('the queue', () => {
             { durationMin: 20 },
             { durationMin: 10 },
         ]);
-        expect(phone.ledger.queue.map(({ refusal }) => refusal)).toEqual([
-            expect.stringMatching(/future/),
-            null,
-        ]);
+        expect(
+            phone.ledger.queue.map(({ refusal }) => refusal && refusal.message)
+        ).toEqual([expect.stringMatching(/future/), null]);
 
         server.pass(300);
         phone.account.writes.retry(phone.ledger.queue[0]!.key);
@@ -256,6 +251,24 @@ describe('the queue', () => {
         expect(await student.sessions()).toContainEqual(
             expect.objectContaining({ id, note: 'Kept' })
         );
+    });
+
+    test('a fault in the app is logged and set aside, and tried again at the next launch', async () => {
+        const { phone, student } = await begin();
+        const post = vi.spyOn(phone.account.client, 'postSession');
+        post.mockRejectedValue(new TypeError('x is not a function'));
+        await study(phone, 30);
+        vi.advanceTimersByTime(HOUR_MS);
+        await phone.sync();
+        expect(post).toHaveBeenCalledOnce();
+        expect(phone.shown()[0]?.refusal).toMatch(/fault in the app/);
+        expect(faultLog.getState().entries[0]).toMatchObject({
+            doing: 'Sending session.post',
+            cause: 'TypeError: x is not a function',
+        });
+
+        await phone.launch();
+        expect(await student.sessions()).toMatchObject([{ durationMin: 30 }]);
     });
 
     test('a write that keeps failing holds up only its own record', async () => {
@@ -365,7 +378,7 @@ describe('two devices', () => {
         expect(tablet.account.status.getState().elsewhere).toMatchObject({
             subjectName: 'Chemistry',
         });
-        tablet.timer.announce('takeOver');
+        tablet.timer.takeOver();
         await tablet.settled();
         expect(await student.sessions()).toMatchObject([{ durationMin: 40 }]);
 
@@ -393,7 +406,7 @@ describe('two devices', () => {
         phone.timer.discard();
         server.pass(60);
         tablet.timer.start(PHYSICS);
-        tablet.timer.announce('takeOver');
+        tablet.timer.takeOver();
         await tablet.settled();
         phone.network = 'online';
         await phone.sync();

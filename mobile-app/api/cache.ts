@@ -3,6 +3,7 @@ import {
     type DehydratedState,
     type InfiniteData,
     type Query,
+    QueryCache,
     QueryClient,
 } from '@tanstack/react-query';
 import {
@@ -14,7 +15,8 @@ import {
 
 import type { KeyValueStorage } from '@/stores/persisted';
 
-import { Refusal } from './errors';
+import { logAppFault, Refusal } from './errors';
+import { createRefetcher } from './refetcher';
 import { keys } from './resources/keys';
 
 /** Change it when a reply's shape does: the cache is then fetched afresh. */
@@ -56,6 +58,10 @@ function serialise(client: PersistedClient): string {
 /** One account's copy of what the server has said. */
 export async function openCache(storage: KeyValueStorage) {
     const queryClient = new QueryClient({
+        queryCache: new QueryCache({
+            onError: (error, { queryKey }) =>
+                logAppFault(`Loading ${queryKey[0]}`)(error),
+        }),
         defaultOptions: {
             queries: {
                 staleTime: 30_000,
@@ -86,11 +92,12 @@ export async function openCache(storage: KeyValueStorage) {
 
     // An unreadable cache is dropped, and costs only a refetch.
     await persistQueryClientRestore({ ...atOnce, maxAge: Infinity }).catch(
-        () => undefined
+        logAppFault('Reading the cache')
     );
 
     return {
         queryClient,
+        ...createRefetcher(queryClient),
         save: () => persistQueryClientSave(atOnce),
         /** Returns the function that stops it. */
         keepSaved: () => persistQueryClientSubscribe(persistence(1000)),

@@ -1,3 +1,5 @@
+import { logFault } from '@/log';
+
 /** The API answered, and sending the same call again will not change that. */
 export class Refusal extends Error {
     constructor(
@@ -20,6 +22,16 @@ export class Unreachable extends Error {
 
 /** The API asked us to come back later. */
 export class Busy extends Error {}
+
+/** Anything else that a call throws is a fault in the app itself. */
+export function isAppFault(error: unknown): boolean {
+    return ![Refusal, Unreachable, Busy].some((sort) => error instanceof sort);
+}
+
+/** For work whose failure needs no answer, unless the app is at fault. */
+export const logAppFault = (doing: string) => (error: unknown) => {
+    if (isAppFault(error)) logFault(doing, error);
+};
 
 export function messageOf(error: unknown): string {
     return error instanceof Error ? error.message : String(error);

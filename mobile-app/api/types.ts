@@ -1,4 +1,4 @@
-import type { Components } from './generated/client';
+import type { Components, Paths } from './generated/client';
 
 export type Me = Components.Schemas.Me;
 export type UserSubject = Components.Schemas.UserSubject;
@@ -6,3 +6,5 @@ export type Session = Components.Schemas.Session;
 export type Task = Components.Schemas.Task;
 export type Squad = Components.Schemas.Squad;
 export type CatalogueSubject = Components.Schemas.CatalogueSubject;
+export type OnboardingAnswers = Paths.CompleteOnboarding.RequestBody;
+export type ProfileChanges = Paths.UpdateMe.RequestBody;

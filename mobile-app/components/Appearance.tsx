@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ThemeChoice } from '@study-timer-friends/rules';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, useEffect } from 'react';
@@ -55,7 +56,7 @@ export function usePalette(): Palette {
     return palettes[useIsDark() ? 'dark' : 'light'];
 }
 
-type Props = PropsWithChildren<{ choice: 'system' | 'light' | 'dark' }>;
+type Props = PropsWithChildren<{ choice: ThemeChoice }>;
 
 export function Appearance({ choice, children }: Props) {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-import type { Unsubscribe } from './contracts';
+import type { Unsubscribe } from './unsubscribe';
 
 // NetInfo would probe a third party's host. Only the API's own replies can
 // tell whether the API is reachable.

@@ -1,3 +1,5 @@
+import { logFault } from '@/log';
+
 import { appShield } from './appShield';
 import {
     deriveDisplay,
@@ -11,6 +13,8 @@ import { pushGateway } from './pushGateway';
 export type Occasion = 'launch' | 'foreground' | 'change';
 
 interface Part<Wanted, Outcome> {
+    /** For the log. */
+    doing: string;
     pick(display: Display): Wanted;
     apply(wanted: Wanted): Promise<Outcome>;
     /** An outcome that is not settled is tried again at the next call. */
@@ -39,24 +43,32 @@ function keepInStep<Wanted, Outcome>(part: Part<Wanted, Outcome>) {
     }
 
     return (facts: DeviceFacts, occasion: Occasion) => {
-        queue = queue.then(() => step(facts, occasion)).catch(() => null);
+        queue = queue
+            .then(() => step(facts, occasion))
+            .catch((error) => {
+                logFault(part.doing, error);
+                return null;
+            });
         return queue;
     };
 }
 
 const stepLockScreen = keepInStep({
+    doing: 'Showing the timer on the Lock Screen',
     pick: (display) => display.lockScreen,
     apply: (face) => lockScreen.show(face),
     isSettled: (status) => status === 'showing' || status === 'idle',
 });
 
 const stepNotices = keepInStep({
+    doing: 'Scheduling reminders',
     pick: (display) => display.notices,
     apply: (plan) => pushGateway.follow(plan),
     isSettled: (followed) => followed,
 });
 
 const stepShields = keepInStep({
+    doing: 'Blocking apps',
     pick: (display) => display.shieldUntil,
     apply: (until) => appShield.holdUntil(until),
     isSettled: (held) => held,

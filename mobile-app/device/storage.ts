@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-import type { Unsubscribe } from './contracts';
+import type { Unsubscribe } from './unsubscribe';
 
 export const storage = {
     getItem: (key: string) => AsyncStorage.getItem(key),

@@ -11,8 +11,13 @@ import {
 } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { launch as launchAccount, signInStore } from '@/account/signIn';
+import { startUp } from '@/account/startUp';
 import { App } from '@/App';
+import * as digits from '@/components/focus/Digits';
 import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
+import * as clipboard from '@/device/clipboard';
+import { lockScreen } from '@/device/lockScreen';
 import { tokenVault } from '@/device/tokenVault';
 import stored from '@/fixtures/0.1.0.json';
 
@@ -53,6 +58,7 @@ const openTab = async (name: string) => {
 };
 
 async function launch() {
+    await launchAccount();
     render(<App />);
     await waitFor(() => expect(screen.toJSON()).not.toBeNull());
     await settle();
@@ -134,4 +140,49 @@ it('drops a token that outlived a reinstall', async () => {
     await launch();
     expect(screen.getByRole('button', { name: 'Send code' })).toBeTruthy();
     expect(await tokenVault.read()).toBeNull();
+});
+
+it('opens the account and obeys a command with no screen at all', async () => {
+    await startUp();
+    const state = signInStore.getState();
+    if (state.phase !== 'signedIn') throw new Error(state.phase);
+    state.account.timer.resume();
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(drawnFaces()).toMatchObject([{ ticking: true }]);
+    const ledger = await AsyncStorage.getItem(
+        `account.${stored.userId}.ledger`
+    );
+    expect(JSON.parse(ledger!).state.timer.pausedAt).toBeNull();
+});
+
+it('a screen that throws offers Retry, and the timer has kept counting', async () => {
+    await launch();
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const broken = jest.spyOn(digits, 'Digits').mockImplementation(() => {
+        throw new TypeError('digits is undefined');
+    });
+    await tap('Resume');
+    expect(screen.getByText('Something went wrong')).toBeTruthy();
+    expect(drawnFaces()).toMatchObject([{ ticking: true }]);
+
+    wait(5 * MINUTE_MS);
+    broken.mockRestore();
+    await tap('Retry');
+    expect(screen.getByText(/^15:0\d$/)).toBeTruthy();
+});
+
+it('a native failure is in the log, which Settings shows and copies', async () => {
+    jest.spyOn(lockScreen, 'show').mockRejectedValue(new Error('No widget'));
+    const copy = jest.spyOn(clipboard, 'copyText').mockResolvedValue(true);
+    await launch();
+    await tap('Hide timer');
+    await tap('Settings');
+    await tap(/Log$/);
+    expect(screen.getByText('Error: No widget')).toBeTruthy();
+    await tap('Copy log');
+    expect(copy).toHaveBeenCalledWith(
+        expect.stringContaining(
+            'Showing the timer on the Lock Screen: Error: No widget'
+        )
+    );
 });

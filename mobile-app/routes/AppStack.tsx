@@ -8,6 +8,7 @@ import { SessionSummaryRoute, ShareStickerRoute } from './session';
 import {
     BlockedRoute,
     CreditsRoute,
+    LogRoute,
     SettingsRoute,
     SyncRoute,
 } from './settings';
@@ -62,6 +63,7 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                         options={{ title: 'Blocked people' }}
                     />
                     <Screen name="Sync" component={SyncRoute} />
+                    <Screen name="Log" component={LogRoute} />
                     <Screen
                         name="Credits"
                         component={CreditsRoute}

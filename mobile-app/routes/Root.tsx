@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { followOtherTabs, launch, signInStore } from '@/account/signIn';
+import { launch, signInStore } from '@/account/signIn';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 
@@ -10,17 +9,12 @@ import { SignInStack } from './SignInStack';
 
 export function Root() {
     const state = useStore(signInStore);
-    useEffect(() => {
-        void launch();
-        return followOtherTabs();
-    }, []);
-
     if (state.phase === 'launching') return null;
     if (state.phase === 'signedIn') return <SignedIn account={state.account} />;
     return (
         <Appearance choice="system">
             {state.phase === 'signedOut' ? (
-                <SignInStack client={state.client} notice={state.notice} />
+                <SignInStack calls={state.calls} notice={state.notice} />
             ) : (
                 <Stalled
                     load={{

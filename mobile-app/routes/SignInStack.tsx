@@ -3,7 +3,7 @@ import {
     type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Client } from '@/api/generated/client';
+import type { SignInCalls } from '@/api/resources/signIn';
 import { SignInCode } from '@/components/screens/SignInCode';
 import { Welcome } from '@/components/screens/Welcome';
 import { useSignInCodeData, useWelcomeData } from '@/screenData/signIn';
@@ -14,22 +14,22 @@ import type { SignInParams } from './params';
 const Stack = createNativeStackNavigator<SignInParams>();
 
 interface Props {
-    client: Client;
+    calls: SignInCalls;
     notice: string | null;
 }
 
 type RouteProps<Name extends keyof SignInParams> = Props &
     NativeStackScreenProps<SignInParams, Name>;
 
-function WelcomeRoute({ client, notice, navigation }: RouteProps<'Welcome'>) {
-    const data = useWelcomeData(client, (sent) =>
+function WelcomeRoute({ calls, notice, navigation }: RouteProps<'Welcome'>) {
+    const data = useWelcomeData(calls, (sent) =>
         navigation.navigate('SignInCode', sent)
     );
     return <Welcome {...data} notice={notice} />;
 }
 
-function SignInCodeRoute({ client, route }: RouteProps<'SignInCode'>) {
-    return <SignInCode {...useSignInCodeData(client, route.params)} />;
+function SignInCodeRoute({ calls, route }: RouteProps<'SignInCode'>) {
+    return <SignInCode {...useSignInCodeData(calls, route.params)} />;
 }
 
 export function SignInStack(props: Props) {

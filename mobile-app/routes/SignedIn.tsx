@@ -2,11 +2,10 @@ import {
     StackActions,
     useNavigationContainerRef,
 } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Account } from '@/account/account';
-import { AccountContext } from '@/account/AccountContext';
+import { AccountProvider } from '@/account/AccountContext';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 import { pushGateway } from '@/device/pushGateway';
@@ -50,10 +49,8 @@ function Gate() {
 
 export function SignedIn({ account }: { account: Account }) {
     return (
-        <AccountContext value={account}>
-            <QueryClientProvider client={account.cache.queryClient}>
-                <Gate />
-            </QueryClientProvider>
-        </AccountContext>
+        <AccountProvider account={account}>
+            <Gate />
+        </AccountProvider>
     );
 }

@@ -37,6 +37,7 @@ export type AppParams = {
     Settings: undefined;
     Blocked: undefined;
     Sync: undefined;
+    Log: undefined;
     Credits: undefined;
 };
 

@@ -1,7 +1,9 @@
 import { BlockedPeople } from '@/components/screens/BlockedPeople';
 import { Credits } from '@/components/screens/Credits';
+import { FaultLog } from '@/components/screens/FaultLog';
 import { Settings } from '@/components/screens/Settings';
 import { SyncQueue } from '@/components/screens/SyncQueue';
+import { useFaultLogData } from '@/screenData/log';
 import { useBlockedPeopleData } from '@/screenData/safety';
 import { useCreditsData, useSettingsData } from '@/screenData/settings';
 import { useSyncQueueData } from '@/screenData/syncState';
@@ -25,4 +27,8 @@ export function SyncRoute() {
 
 export function CreditsRoute() {
     return <Credits {...useCreditsData()} />;
+}
+
+export function LogRoute() {
+    return <FaultLog {...useFaultLogData()} />;
 }

@@ -17,8 +17,8 @@ interface Props {
     timer: Timer;
 }
 
-function TimerNoticesRoute({ timer, onFinish }: Props & { onFinish(): void }) {
-    return <TimerNotices {...useTimerNotices(timer, onFinish)} />;
+function TimerNoticesRoute({ timer }: Props) {
+    return <TimerNotices {...useTimerNotices(timer)} />;
 }
 
 function WorthRoute({ timer }: Props) {
@@ -33,7 +33,7 @@ export function RunningTimerRoute({ timer }: Props) {
     const data = useRunningTimerData(timer);
     return (
         <RunningTimer {...data} worth={<WorthRoute timer={timer} />}>
-            <TimerNoticesRoute timer={timer} onFinish={data.onFinish} />
+            <TimerNoticesRoute timer={timer} />
         </RunningTimer>
     );
 }

@@ -1,32 +1,18 @@
-import { addDays, daysBetween, formatDate } from '@study-timer-friends/rules';
+import { addDays } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/profile/queries';
 import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
-import type { UserSubject } from '@/api/types';
+import type { Exams } from '@/components/screens/Exams';
 import type { SubjectTag } from '@/viewModels';
 
+import { upcomingExams } from './present/exams';
+import type { ScreenData } from './ScreenData';
 import { startTimerOn } from './startTimer';
 
 const FIRST_SUGGESTION_DAYS = 14;
 
-/** Soonest first. A past exam drops away. */
-export function upcomingExams(subjects: UserSubject[], today: string) {
-    return subjects
-        .flatMap(({ examDate: date, ...subject }) =>
-            date !== null && date >= today
-                ? {
-                      ...subject,
-                      date,
-                      days: daysBetween(today, date),
-                      dateText: formatDate(date, 'ddd D MMM'),
-                  }
-                : []
-        )
-        .sort((a, b) => a.days - b.days);
-}
-
-export function useExamsData() {
+export function useExamsData(): ScreenData<typeof Exams> {
     const account = useAccount();
     const { subjects } = useProfile();
     const today = useToday();

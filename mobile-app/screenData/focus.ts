@@ -12,16 +12,21 @@ import {
     useToday,
 } from '@/api/resources/profile/queries';
 import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import type { Focus } from '@/components/screens/Focus';
 import { haptic } from '@/device/haptics';
 import type { SubjectTag } from '@/viewModels';
 
-import { upcomingExams } from './exams';
+import { upcomingExams } from './present/exams';
 import { subjectTotalsOf } from './present/sessions';
-import { showTimer, startTimerOn } from './startTimer';
+import type { ScreenData } from './ScreenData';
+import { startTimerOn } from './startTimer';
 import { useSyncState } from './syncState';
 import { useTimerIsAside } from './timer';
 
-export function useFocusData() {
+export function useFocusData(): ScreenData<
+    typeof Focus,
+    'onOpenSession' | 'onOpenExams' | 'onOpenLeague' | 'onOpenSync'
+> {
     const account = useAccount();
     const { preferences } = account;
     const { subjects, yearGroup, timezone } = useProfile();
@@ -61,7 +66,7 @@ export function useFocusData() {
         },
         onStart: () => chosen && startTimerOn(account, chosen),
         timing,
-        onShowTimer: () => showTimer(account),
+        onShowTimer: account.timer.show,
         onDismissExamOffer: () =>
             preferences.setState({ examOfferDismissed: true }),
         onDismissTakenOver: account.timer.dismissTakenOver,

@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/account/AccountContext';
 import { signOutOf } from '@/account/signIn';
-import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
 import { useProfileIfKnown } from '@/api/resources/profile/queries';
-import { refreshProfile } from '@/api/resources/profile/refresh';
+import { profileRefresh } from '@/api/resources/profile/refresh';
 import { deviceTimeZone } from '@/device/lifecycle';
 
 /** Decides between waiting for her profile, Onboarding and the app. */
@@ -13,10 +12,8 @@ export function useGateData() {
     const account = useAccount();
     const me = useProfileIfKnown();
     const firstFetch = useQuery({
-        queryKey: [...keys.lookup, 'profile'],
+        ...profileRefresh(account, deviceTimeZone),
         enabled: me === null,
-        queryFn: () =>
-            refreshProfile(account, deviceTimeZone()).then(() => null),
     });
     const load = useLoad(firstFetch);
     const stage = me === null ? 'waiting' : me.segment ? 'ready' : 'onboarding';

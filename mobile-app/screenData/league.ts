@@ -6,6 +6,7 @@ import { useAccount } from '@/account/AccountContext';
 import { useLastWeek } from '@/api/resources/league';
 import { useProfile, useToday } from '@/api/resources/profile/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
+import type { League } from '@/components/screens/League';
 import { useTicking } from '@/hooks/useTicking';
 import type { SubjectTag } from '@/viewModels';
 import { counted, ordinal, timeLeft } from '@/wording';
@@ -15,7 +16,8 @@ import {
     useSubjectLeaders,
     useUniversityLeaders,
 } from './leagueBoards';
-import { safetyActionsOf } from './safety';
+import { useSafetyActions } from './safety';
+import type { ScreenData } from './ScreenData';
 
 const rankText = (rank: number | null, size: number) =>
     rank === null ? null : `${ordinal(rank)} of ${size}`;
@@ -41,7 +43,10 @@ function useLastWeekResult() {
     };
 }
 
-export function useLeagueData() {
+export function useLeagueData(): ScreenData<
+    typeof League,
+    'onOpenFocus' | 'onOpenSettings'
+> {
     const account = useAccount();
     const { subjects, timezone, shareLeaderboards } = useProfile();
     const today = useToday();
@@ -78,6 +83,6 @@ export function useLeagueData() {
         subjects,
         subjectId: subject?.id ?? '',
         onSubject: ({ id }: SubjectTag) => setSubjectId(id),
-        safety: safetyActionsOf(account),
+        safety: useSafetyActions(),
     };
 }

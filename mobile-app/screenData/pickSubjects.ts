@@ -3,31 +3,20 @@ import { useMemo, useState } from 'react';
 
 import { useLoad } from '@/api/resources/load';
 import { useCourses } from '@/api/resources/lookups';
-import type { CatalogueSubject } from '@/api/types';
+import type { PickSubjects } from '@/components/screens/PickSubjects';
 import type { Named } from '@/stores/studiesDraft';
 import { toast } from '@/toast';
 
+import { areasOf, FOLDED_AREA } from './present/learningAreas';
+import type { ScreenData } from './ScreenData';
 import { useStudiesDraft } from './studiesDraft';
 
-const FIRST_AREAS = [
-    'English',
-    'Mathematics',
-    'Science',
-    'Humanities and Social Sciences',
-];
-const FOLDED_AREA = 'Languages';
 const MATCHES_SHOWN = 12;
 const JUNIOR_CURRICULA = ['AC', 'ELECTIVE'];
 
-/** The core first, the long list of languages last. */
-function areasOf(courses: CatalogueSubject[]): string[] {
-    const present = new Set(courses.map(({ learningArea }) => learningArea));
-    const middle = [...present].filter((area) => area !== FOLDED_AREA).sort();
-    const ordered = new Set([...FIRST_AREAS, ...middle, FOLDED_AREA]);
-    return [...ordered].filter((area) => present.has(area));
-}
-
-export function usePickSubjectsData(onSaved: () => void) {
+export function usePickSubjectsData(
+    onSaved: () => void
+): ScreenData<typeof PickSubjects> {
     const { draft, change, save, addOwnName, removeOwnName } =
         useStudiesDraft();
     const { courses: chosen, ownNames, yearGroup, school } = draft;

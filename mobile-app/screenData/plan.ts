@@ -1,13 +1,15 @@
 import { formatDate, LIMITS } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
-import type { TaskChanges } from '@/api/queue/writes';
 import { useProfile, useSubjectLookup } from '@/api/resources/profile/queries';
 import { useTasks } from '@/api/resources/tasks/queries';
+import type { TaskChanges } from '@/api/resources/tasks/writes';
+import type { Plan } from '@/components/screens/Plan';
 import { haptic } from '@/device/haptics';
 import { toast } from '@/toast';
 import type { SubjectTag } from '@/viewModels';
 
+import type { ScreenData } from './ScreenData';
 import { startTimerOn } from './startTimer';
 
 type TaskLink = {
@@ -19,7 +21,7 @@ type TaskLink = {
 
 const DAY_FULL = `A day can have at most ${LIMITS.tasksPerDay} tasks.`;
 
-export function usePlanData() {
+export function usePlanData(): ScreenData<typeof Plan> {
     const account = useAccount();
     const { writes } = account;
     const { subjects } = useProfile();

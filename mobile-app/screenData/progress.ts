@@ -8,14 +8,20 @@ import {
     useSessionsIn,
     useWeekOf,
 } from '@/api/resources/sessions/queries';
+import type { DayDetail } from '@/components/screens/DayDetail';
+import type { Progress } from '@/components/screens/Progress';
 
 import {
     groupSessions,
     studyDaysOf,
     subjectTotalsOf,
 } from './present/sessions';
+import type { ScreenData } from './ScreenData';
 
-export function useProgressData() {
+export function useProgressData(): ScreenData<
+    typeof Progress,
+    'onOpenDay' | 'onOpenSession' | 'onAddPastStudy' | 'onOpenFocus'
+> {
     const today = useToday();
     const find = useSubjectLookup();
     const [browsed, setBrowsed] = useState<string | null>(null);
@@ -51,7 +57,9 @@ export function useProgressData() {
     };
 }
 
-export function useDayDetailData(date: string) {
+export function useDayDetailData(
+    date: string
+): ScreenData<typeof DayDetail, 'onOpenSession' | 'onAddPastStudy'> {
     const today = useToday();
     const find = useSubjectLookup();
     // The calendar has the month already, so this opens at once and offline.

@@ -1,44 +1,31 @@
-import type { Account } from '@/account/account';
-import { useAccount } from '@/account/AccountContext';
-import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
-import { useBlockedPeople } from '@/api/resources/squads';
+import { useBlockedPeople, useSafetyMutations } from '@/api/resources/safety';
+import type { BlockedPeople } from '@/components/screens/BlockedPeople';
 import { toast, toastFailure } from '@/toast';
-import type { Person, SafetyActions } from '@/viewModels';
+import type { SafetyActions } from '@/viewModels';
 
-/** Resolves once everything that shows other people has been fetched again. */
-export async function refreshPeople({ cache }: Account) {
-    await Promise.all(
-        [keys.squads, keys.league, keys.blocks].map((queryKey) =>
-            cache.queryClient.invalidateQueries({ queryKey })
-        )
-    );
-}
+import type { ScreenData } from './ScreenData';
 
-export function safetyActionsOf(account: Account): SafetyActions {
-    const { client } = account;
+export function useSafetyActions(): SafetyActions {
+    const { block, report } = useSafetyMutations();
     return {
         async block({ userId, nickname }) {
-            await client.blockUser(null, { userId });
-            await refreshPeople(account);
+            await block(userId);
             toast(`${nickname} is blocked.`);
         },
         async report({ userId }, reason, text) {
-            await client.reportUser(null, { userId, reason, text });
+            await report(userId, reason, text);
             toast('Thanks. A moderator will look at it.');
         },
     };
 }
 
-export function useBlockedPeopleData() {
-    const account = useAccount();
+export function useBlockedPeopleData(): ScreenData<typeof BlockedPeople> {
     const blocked = useBlockedPeople();
+    const { unblock } = useSafetyMutations();
     return {
         people: blocked.data ?? [],
         load: useLoad(blocked),
-        onUnblock: ({ userId }: Person) =>
-            void account.client
-                .unblockUser({ userId })
-                .then(() => refreshPeople(account), toastFailure),
+        onUnblock: ({ userId }) => void unblock(userId).catch(toastFailure),
     };
 }

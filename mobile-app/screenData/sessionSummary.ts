@@ -1,55 +1,35 @@
 import {
     formatMinutes,
-    LIMITS,
     localTime,
-    type SessionCredit,
     tierFor,
-    type UncountedReason,
     weekKeyOf,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
-import type { SessionChanges } from '@/api/queue/writes';
 import {
     useProfile,
     useSubjectLookup,
     useToday,
 } from '@/api/resources/profile/queries';
-import type { KnownSession } from '@/api/resources/sessions/known';
 import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
+import type { SessionChanges } from '@/api/resources/sessions/writes';
+import type { SessionSummary } from '@/components/screens/SessionSummary';
 import type { SessionLink, SubjectTag } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
 import { earlierEnd } from './present/endTime';
+import { explainPoints } from './present/explainPoints';
 import { choiceOf, sessionLineOf } from './present/sessions';
+import type { ScreenData } from './ScreenData';
 
-const WHY_UNCOUNTED: Record<UncountedReason, string> = {
-    added: 'Added study is in your history and calendar, but only timed sessions earn points.',
-    too_short: `It’s in your history. Sessions count for points from ${LIMITS.minCountedMin} minutes.`,
-    synced_late:
-        'Its week ended before it could sync, so it’s in your history only.',
-    clock: 'This device’s clock put it in the future, so it’s in your history only.',
-    voided: 'A moderator took it out of the league. It stays in your history.',
-};
-
-function explain(session: KnownSession, credit: SessionCredit | undefined) {
-    if (session.refusal) {
-        return `The server didn’t take it: ${session.refusal} It’s kept under Sync in Settings.`;
-    }
-    if (session.uncountedReason) return WHY_UNCOUNTED[session.uncountedReason];
-    if (credit?.overlapMin) {
-        return `${formatMinutes(credit.overlapMin)} overlaps an earlier session, and time counts once.`;
-    }
-    if (session.durationMin > LIMITS.maxCountedMin) {
-        return 'The first 6 hours of a session count.';
-    }
-    return credit?.pointsAfter === credit?.pointsBefore
-        ? 'These minutes count toward your next point.'
-        : null;
-}
-
-export function useSessionSummaryData({ id, localDate }: SessionLink) {
+export function useSessionSummaryData({
+    id,
+    localDate,
+}: SessionLink): ScreenData<
+    typeof SessionSummary,
+    'onShareSticker' | 'onDone'
+> {
     const { writes } = useAccount();
     const { subjects } = useProfile();
     const find = useSubjectLookup();
@@ -77,7 +57,7 @@ export function useSessionSummaryData({ id, localDate }: SessionLink) {
             .filter(Boolean)
             .join(', '),
         pointsEarned: credit ? credit.pointsAfter - credit.pointsBefore : null,
-        explanation: explain(session, credit),
+        explanation: explainPoints(session, credit),
         tierReached:
             tierAfter && tierAfter !== tierFor(credit.pointsBefore)
                 ? tierAfter

@@ -3,19 +3,25 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { deleteAccount, signOutOf } from '@/account/signIn';
-import { useQueued } from '@/api/queue/pending';
-import { isSettingsWrite, type SettingsChanges } from '@/api/queue/writes';
+import { useQueued } from '@/api/queue/useQueued';
+import { type LedgerState } from '@/api/queue/writes';
 import { useLoad } from '@/api/resources/load';
 import { useCredits } from '@/api/resources/lookups';
+import { useProfileMutations } from '@/api/resources/profile/mutations';
 import { useProfile } from '@/api/resources/profile/queries';
+import {
+    isSettingsWrite,
+    type SettingsChanges,
+} from '@/api/resources/profile/writes';
 import type { Me } from '@/api/types';
-import type { Ledger } from '@/stores/ledger';
-import { SEGMENT_NAMES } from '@/wording';
+import type { Credits } from '@/components/screens/Credits';
+import type { Settings } from '@/components/screens/Settings';
+import { SEGMENT_NAMES, TIMER_LIFE } from '@/wording';
 
 import { useAppBlocking } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
-import { refreshPeople } from './safety';
-import { draftOf } from './studiesDraft';
+import { draftOf } from './present/studies';
+import type { ScreenData } from './ScreenData';
 
 const PERMISSION_NOTES = {
     granted:
@@ -51,9 +57,9 @@ function useNotificationSettings() {
     };
 }
 
-function signOutWarningFor({ timer, queue }: Ledger): string {
+function signOutWarningFor({ timer, queue }: LedgerState): string {
     if (timer)
-        return 'Your timer keeps counting with no reminders, and earns nothing after 6 hours. It’s best to finish it first.';
+        return `Your timer keeps counting with no reminders, and earns nothing after ${TIMER_LIFE}. It’s best to finish it first.`;
     return queue.length > 0
         ? 'Your unsent changes wait on this device until you sign in again.'
         : 'Everything is saved to your account.';
@@ -67,9 +73,10 @@ function studiesTextOf(me: Me): string {
 
 export function useSettingsData(
     openStep: (step: 'AboutYou' | 'PickSubjects' | 'NameUnits') => void
-) {
+): ScreenData<typeof Settings, 'onOpen'> {
     const account = useAccount();
     const me = useProfile();
+    const mutations = useProfileMutations();
     const signOutWarning = useStore(account.ledger, signOutWarningFor);
     const offline = !useStore(account.status, ({ reachable }) => reachable);
     const change = (changes: SettingsChanges) =>
@@ -93,11 +100,7 @@ export function useSettingsData(
         notifications: useNotificationSettings(),
         blocking: useAppBlocking(),
         signOutWarning,
-        async onNickname(nickname: string) {
-            const { data } = await account.client.updateMe(null, { nickname });
-            account.profile.setState({ me: data });
-            void refreshPeople(account);
-        },
+        onNickname: (nickname) => mutations.change({ nickname }),
         onSharing: (key: keyof SettingsChanges, on: boolean) =>
             change({ [key]: on }),
         onTheme: (theme: Me['theme']) => change({ theme }),
@@ -109,7 +112,7 @@ export function useSettingsData(
     };
 }
 
-export function useCreditsData() {
+export function useCreditsData(): ScreenData<typeof Credits> {
     const credits = useCredits();
     return { credits: credits.data ?? [], load: useLoad(credits) };
 }

@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { signInWith } from '@/account/signIn';
-import { Refusal } from '@/api/errors';
-import type { Client } from '@/api/generated/client';
+import { logAppFault, Refusal } from '@/api/errors';
+import type { SignInCalls } from '@/api/resources/signIn';
+import type { SignInCode } from '@/components/screens/SignInCode';
+import type { Welcome } from '@/components/screens/Welcome';
 import { toast } from '@/toast';
+
+import type { ScreenData } from './ScreenData';
 
 export type CodeDelivery = 'email' | 'terminal' | 'fixed';
 
@@ -15,42 +19,40 @@ const DELIVERY_HINTS: Record<CodeDelivery, string> = {
 };
 
 export function useWelcomeData(
-    client: Client,
+    calls: SignInCalls,
     onSent: (sent: { email: string; delivery: CodeDelivery }) => void
-) {
+): ScreenData<typeof Welcome, 'notice'> {
     const [delivery, setDelivery] = useState<CodeDelivery>('email');
     useEffect(() => {
-        client.getHealth().then(
-            ({ data }) => setDelivery(data.codeDelivery),
+        calls.readDelivery().then(
+            setDelivery,
             // Sending the code will say what is wrong.
-            () => undefined
+            logAppFault('Asking how codes are sent')
         );
-    }, [client]);
+    }, [calls]);
     return {
         deliveryHint: DELIVERY_HINTS[delivery],
         async onSendCode(email: string) {
-            const { data } = await client.requestCode(null, { email });
-            onSent({ email, delivery: data.codeDelivery });
+            onSent({ email, delivery: await calls.requestCode(email) });
         },
     };
 }
 
 export function useSignInCodeData(
-    client: Client,
+    calls: SignInCalls,
     { email, delivery }: { email: string; delivery: CodeDelivery }
-) {
+): ScreenData<typeof SignInCode> {
     return {
         instruction:
             delivery === 'email'
                 ? `Enter the code that we sent to ${email}. It lasts 10 minutes.`
                 : `Enter the code for ${email}. ${DELIVERY_HINTS[delivery]}`,
         async onVerify(code: string) {
-            const { data } = await client.verifyCode(null, { email, code });
-            await signInWith({ userId: data.userId, token: data.token });
+            await signInWith(await calls.verifyCode(email, code));
         },
         isSpent: (error: unknown) => error instanceof Refusal,
         async onResend() {
-            await client.requestCode(null, { email });
+            await calls.requestCode(email);
             toast('A new code is on its way.');
         },
     };

@@ -3,36 +3,39 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useLoad } from '@/api/resources/load';
-import { useSquad, useSquadList } from '@/api/resources/squads';
+import {
+    useSquad,
+    useSquadEntry,
+    useSquadList,
+    useSquadMutations,
+} from '@/api/resources/squads';
 import type { Squad } from '@/api/types';
-import { copyText } from '@/device/clipboard';
+import type { SquadDetail } from '@/components/screens/SquadDetail';
+import type { Squads } from '@/components/screens/Squads';
 import { toast, toastFailure } from '@/toast';
-import type { Person } from '@/viewModels';
 
-import { refreshPeople, safetyActionsOf } from './safety';
+import { copyAndSay } from './copyAndSay';
+import { useSafetyActions } from './safety';
+import type { ScreenData } from './ScreenData';
 
 /** Without the socket, who is studying could be out of date, so none is shown. */
 const useLive = () =>
     useStore(useAccount().status, (state) => state.socketConnected);
 
-export function useSquadsData(onOpen: (id: string) => void) {
-    const account = useAccount();
+export function useSquadsData(
+    onOpen: (id: string) => void
+): ScreenData<typeof Squads> {
+    const { create, join } = useSquadEntry();
     const list = useSquadList();
     const live = useLive();
-    function arrive({ data }: { data: { id: string } }) {
-        void refreshPeople(account);
-        onOpen(data.id);
-    }
     return {
         squads: (list.data ?? []).map((squad) =>
             live ? squad : { ...squad, studyingCount: 0 }
         ),
         load: useLoad(list),
         onOpen,
-        onCreate: (name: string) =>
-            account.client.createSquad(null, { name }).then(arrive),
-        onJoin: (inviteCode: string) =>
-            account.client.joinSquad(null, { inviteCode }).then(arrive),
+        onCreate: (name) => create(name).then(onOpen),
+        onJoin: (inviteCode) => join(inviteCode).then(onOpen),
     };
 }
 
@@ -49,13 +52,15 @@ function detailOf({ role, pending, weekMinutes }: Squad['members'][number]) {
         .join(' · ');
 }
 
-export function useSquadDetailData(id: string, onLeft: () => void) {
-    const account = useAccount();
-    const { client, clock, userId: ownId } = account;
+export function useSquadDetailData(
+    id: string,
+    onLeft: () => void
+): ScreenData<typeof SquadDetail, 'onBack'> {
+    const { clock, userId: ownId } = useAccount();
+    const mutations = useSquadMutations(id);
     const query = useSquad(id);
     const live = useLive();
     const squad = query.data ?? null;
-    const refresh = () => refreshPeople(account);
 
     const members = squad?.members.map((member) => {
         const since = live && member.studying && member.runningSince;
@@ -77,31 +82,22 @@ export function useSquadDetailData(id: string, onLeft: () => void) {
         },
         load: useLoad(query),
         live,
-        safety: safetyActionsOf(account),
-        onCheer: ({ userId, nickname }: Person) =>
-            void client
-                .sendCheer(null, { squadId: id, toUserId: userId })
-                .then(() => toast(`You cheered ${nickname}.`), toastFailure)
-                .then(refresh),
-        onStay: () =>
-            void client.stayInSquad({ id }).then(refresh, toastFailure),
-        async onCopyCode() {
-            if (await copyText(displayInviteCode(squad?.inviteCode ?? '')))
-                toast('Invite code copied.');
-            else toast('Couldn’t copy it. Read the code out instead.', 'error');
-        },
-        onRename: (name: string) =>
-            client.renameSquad({ id }, { name }).then(refresh),
-        onAddMember: (nickname: string) =>
-            client.addSquadMember({ id }, { nickname }).then(refresh),
-        onMakeAdmin: ({ userId }: Person) =>
-            client.makeSquadAdmin({ id }, { userId }).then(refresh),
-        onRemove: ({ userId }: Person) =>
-            client.removeSquadMember({ id, userId }).then(refresh),
-        async onLeave() {
-            await client.removeSquadMember({ id, userId: ownId });
-            onLeft();
-            void refresh();
-        },
+        safety: useSafetyActions(),
+        onCheer: ({ userId, nickname }) =>
+            void mutations
+                .cheer(userId)
+                .then(() => toast(`You cheered ${nickname}.`), toastFailure),
+        onStay: () => void mutations.stay().catch(toastFailure),
+        onCopyCode: () =>
+            void copyAndSay(
+                displayInviteCode(squad?.inviteCode ?? ''),
+                'Invite code copied.',
+                'Couldn’t copy it. Read the code out instead.'
+            ),
+        onRename: mutations.rename,
+        onAddMember: mutations.addMember,
+        onMakeAdmin: ({ userId }) => mutations.makeAdmin(userId),
+        onRemove: ({ userId }) => mutations.removeMember(userId),
+        onLeave: () => mutations.leave().then(onLeft),
     };
 }

@@ -5,11 +5,13 @@ import type { View } from 'react-native';
 import { keys } from '@/api/resources/keys';
 import { useSubjectLookup } from '@/api/resources/profile/queries';
 import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import type { ShareSticker } from '@/components/screens/ShareSticker';
 import { stickerExport } from '@/device/stickerExport';
 import { toast } from '@/toast';
 import type { SessionLink } from '@/viewModels';
 
 import { subjectTagOf } from './present/sessions';
+import type { ScreenData } from './ScreenData';
 
 async function saveToPhotos(view: View) {
     if ((await stickerExport.save(view)) === 'denied') {
@@ -43,7 +45,10 @@ const OFFERS = {
     },
 };
 
-export function useStickerData({ id, localDate }: SessionLink) {
+export function useStickerData({
+    id,
+    localDate,
+}: SessionLink): ScreenData<typeof ShareSticker> {
     const find = useSubjectLookup();
     const { sessions, load } = useWeekOf(localDate, id);
     const { data: destination } = useQuery({

@@ -15,11 +15,18 @@ import {
     useUniversitySearch,
 } from '@/api/resources/lookups';
 import { useProfile } from '@/api/resources/profile/queries';
+import type { AboutYou } from '@/components/screens/AboutYou';
+import type { FindSchool } from '@/components/screens/FindSchool';
+import type { FindUniversity } from '@/components/screens/FindUniversity';
+import type { NameUnits } from '@/components/screens/NameUnits';
 import type { StudiesDraft } from '@/stores/studiesDraft';
 
+import type { ScreenData } from './ScreenData';
 import { useStudiesDraft } from './studiesDraft';
 
-export function useAboutYouData(next: Record<Segment, () => void>) {
+export function useAboutYouData(
+    next: Record<Segment, () => void>
+): ScreenData<typeof AboutYou> {
     const account = useAccount();
     const me = useProfile();
     const { draft, change, save } = useStudiesDraft();
@@ -45,7 +52,9 @@ export function useAboutYouData(next: Record<Segment, () => void>) {
     };
 }
 
-export function useFindSchoolData(onChosen: () => void) {
+export function useFindSchoolData(
+    onChosen: () => void
+): ScreenData<typeof FindSchool> {
     const { draft, change } = useStudiesDraft();
     const [query, onQuery] = useState('');
     const search = useSchoolSearch(query);
@@ -74,7 +83,9 @@ export function useFindSchoolData(onChosen: () => void) {
     };
 }
 
-export function useFindUniversityData(onChosen: () => void) {
+export function useFindUniversityData(
+    onChosen: () => void
+): ScreenData<typeof FindUniversity> {
     const { draft, change } = useStudiesDraft();
     const [query, onQuery] = useState('');
     const search = useUniversitySearch(query);
@@ -95,7 +106,9 @@ export function useFindUniversityData(onChosen: () => void) {
     };
 }
 
-export function useNameUnitsData(onSaved: () => void) {
+export function useNameUnitsData(
+    onSaved: () => void
+): ScreenData<typeof NameUnits> {
     const { studiesDraft } = useAccount();
     const { draft, save, addOwnName, removeOwnName } = useStudiesDraft();
     const [noun, limit] =

@@ -2,46 +2,42 @@ import {
     canDiscard,
     canPause,
     focusMs,
-    hasExpired,
     HOUR_MS,
-    LIMITS,
     localDate,
     localTime,
-    pointsFor,
     spanUntil,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import type { SessionPost } from '@/api/queue/writes';
 import {
     useSubjectLookup,
     useToday,
     useZone,
 } from '@/api/resources/profile/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
+import type { TimerBar } from '@/components/focus/TimerBar';
+import type { ForgottenTimer } from '@/components/screens/ForgottenTimer';
+import type { RunningTimer } from '@/components/screens/RunningTimer';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
-import { counted, dayTitle } from '@/wording';
+import { dayTitle } from '@/wording';
 
 import { forgottenEnd } from './present/endTime';
 import { subjectTagOf } from './present/sessions';
-import { showTimer } from './startTimer';
+import { worthOf } from './present/timerWords';
+import type { ScreenData } from './ScreenData';
 
 /** Which face the timer shows, if there is one. */
 export function useTimerPresentation() {
-    const { ledger, status, clock } = useAccount();
+    const { ledger, status, timer: commands } = useAccount();
     const timer = useStore(ledger, (state) => state.timer);
-    const reopenedAt = useStore(status, (state) => state.reopenedAt);
     const minimisedId = useStore(status, (state) => state.minimisedTimerId);
-    // A wrong clock that has since been put right must not cost the points.
-    const forgotten = useTicking(
-        () =>
-            timer !== null &&
-            hasExpired(timer, Math.min(reopenedAt, clock.now()))
-    );
+    // Read at once on reopening, and each second in case the clock is put right.
+    useStore(status, (state) => state.reopenedAt);
+    const forgotten = useTicking(commands.isForgotten);
     if (!timer) return null;
     const face = forgotten
         ? 'forgotten'
@@ -67,36 +63,9 @@ function useTimerFace(timer: Timer) {
 }
 
 export function useJustFinished() {
-    const { status } = useAccount();
+    const { status, timer } = useAccount();
     const session = useStore(status, (state) => state.justFinished);
-    return (
-        session && {
-            session,
-            dismiss: () => status.setState({ justFinished: null }),
-        }
-    );
-}
-
-function useArrival() {
-    const { status } = useAccount();
-    const zone = useZone();
-    return (session: SessionPost | null) => {
-        if (!session) return;
-        haptic('success');
-        const date = localDate(session.span.startedAt, zone);
-        status.setState({ justFinished: { id: session.id, localDate: date } });
-    };
-}
-
-function worthOf(minutes: number, weekMinutes: number): string {
-    if (minutes < LIMITS.minCountedMin) {
-        return `Counts for points from ${LIMITS.minCountedMin} minutes`;
-    }
-    const after = weekMinutes + Math.min(minutes, LIMITS.maxCountedMin);
-    const points = pointsFor(after) - pointsFor(weekMinutes);
-    return points === 0
-        ? 'This session counts'
-        : `+${counted(points, 'point')} so far`;
+    return session && { session, dismiss: timer.dismissSummary };
 }
 
 export function useTimerWorth(timer: Timer): string {
@@ -107,11 +76,10 @@ export function useTimerWorth(timer: Timer): string {
     );
 }
 
-export function useRunningTimerData(timer: Timer) {
-    const { clock, status, timer: controls } = useAccount();
-
-    const arrive = useArrival();
-    const onFinish = () => arrive(controls.finish());
+export function useRunningTimerData(
+    timer: Timer
+): ScreenData<typeof RunningTimer, 'worth' | 'children'> {
+    const { clock, timer: commands } = useAccount();
     const withTap = (action: () => unknown) => () => {
         action();
         haptic('tap');
@@ -121,25 +89,24 @@ export function useRunningTimerData(timer: Timer) {
         taskTitle: timer.taskTitle,
         canPause: canPause(timer),
         canDiscard: useTicking(() => canDiscard(timer, clock.now())),
-
-        onFinish,
-        onPause: withTap(controls.pause),
-        onResume: withTap(controls.resume),
-        onDiscard: withTap(controls.discard),
-        onMinimise: () => status.setState({ minimisedTimerId: timer.id }),
+        onFinish: () => commands.finish() && haptic('success'),
+        onPause: withTap(commands.pause),
+        onResume: withTap(commands.resume),
+        onDiscard: withTap(commands.discard),
+        onMinimise: commands.hide,
     };
 }
 
-export function useTimerBarData(timer: Timer) {
-    const account = useAccount();
-    return { ...useTimerFace(timer), onShow: () => showTimer(account) };
+export function useTimerBarData(timer: Timer): ScreenData<typeof TimerBar> {
+    return { ...useTimerFace(timer), onShow: useAccount().timer.show };
 }
 
-export function useForgottenTimerData(timer: Timer) {
-    const { clock, timer: controls } = useAccount();
+export function useForgottenTimerData(
+    timer: Timer
+): ScreenData<typeof ForgottenTimer> {
+    const { clock, timer: commands } = useAccount();
     const zone = useZone();
     const today = useToday();
-    const arrive = useArrival();
     const { startedAt, pausedAt } = timer;
     const lastTouched = timer.pauses.at(-1)?.to ?? startedAt;
     return {
@@ -156,7 +123,8 @@ export function useForgottenTimerData(timer: Timer) {
             const span = spanUntil(timer, asPaused ? pausedAt : clock.now());
             return forgottenEnd(span, time, zone);
         },
-        onSave: (endedAt: number) => arrive(controls.finishAsAdded(endedAt)),
-        onAbandon: controls.abandon,
+        onSave: (endedAt) =>
+            commands.finishAsAdded(endedAt) && haptic('success'),
+        onAbandon: commands.abandon,
     };
 }

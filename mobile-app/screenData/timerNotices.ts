@@ -1,30 +1,23 @@
-import {
-    expiresAt,
-    focusMs,
-    LIMITS,
-    localTime,
-} from '@study-timer-friends/rules';
+import { expiresAt, localTime } from '@study-timer-friends/rules';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useZone } from '@/api/resources/profile/queries';
+import type { TimerNotices } from '@/components/focus/TimerNotices';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
+import { LONG_SESSION, MOST_COUNTED, TIMER_LIFE } from '@/wording';
 
 import { useNotificationAccess } from './notificationAccess';
-
-function longSessionTitle(timer: Timer, now: number): string | null {
-    if (now - timer.startedAt >= LIMITS.lastCallMs) return 'Time to finish';
-    const long = focusMs(timer, now) >= LIMITS.longSessionWarningMs;
-    return long ? 'Over 3 hours of focus. Take a break?' : null;
-}
+import { longSessionTitle } from './present/timerWords';
+import type { ScreenData } from './ScreenData';
 
 function useLongSession(timer: Timer) {
     const { clock } = useAccount();
     const deadline = localTime(expiresAt(timer), useZone());
     const title = useTicking(() => longSessionTitle(timer, clock.now()));
-    const detail = `At most 6 hours count. If you reopen the app after ${deadline}, this session earns no points.`;
+    const detail = `At most ${MOST_COUNTED} count. If you reopen the app after ${deadline}, this session earns no points.`;
     return title === null ? null : { title, detail };
 }
 
@@ -57,15 +50,15 @@ function useLockScreenTip() {
         title: forLockScreen
             ? 'See your timer on the Lock Screen'
             : 'Don’t lose points to a forgotten timer',
-        detail: 'Notifications remind you at 3 hours, and before the 6-hour limit.',
+        detail: `Notifications remind you at ${LONG_SESSION}, and before the limit of ${TIMER_LIFE}.`,
         actionTitle: 'Allow notifications',
         onAct: () => void ask(),
         onDismiss,
     };
 }
 
-export function useTimerNotices(timer: Timer, finish: () => void) {
-    const { status, timer: controls } = useAccount();
+export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
+    const { status, timer: commands } = useAccount();
     const zone = useZone();
     const elsewhere = useStore(status, (state) => state.elsewhere);
     return {
@@ -74,13 +67,8 @@ export function useTimerNotices(timer: Timer, finish: () => void) {
         lockScreenTip: useLockScreenTip(),
         clash: elsewhere && {
             detail: `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,
-            onTakeOver() {
-                status.setState({ elsewhere: null });
-                controls.announce('takeOver');
-            },
-            onStopHere() {
-                if (!controls.discard()) finish();
-            },
+            onTakeOver: commands.takeOver,
+            onStopHere: commands.keepOther,
         },
     };
 }

@@ -15,6 +15,7 @@ export async function openClock(
         storage,
         key: 'clock',
         initial: { offsetMs: 0, lastServerTime: 0 },
+        migrations: [],
     });
     const now = () => deviceNow() + store.getState().offsetMs;
 

@@ -1,8 +1,16 @@
 import type { Stopwatch } from '@study-timer-friends/rules';
 
-import type { SubjectChoice, Write } from '@/api/queue/writes';
+import { LEDGER_MIGRATIONS } from './ledgerMigrations';
+import {
+    type KeyValueStorage,
+    openPersisted,
+    type PersistedStore,
+} from './persisted';
 
-import { type KeyValueStorage, openPersisted } from './persisted';
+export interface SubjectChoice {
+    subjectId: string;
+    subjectName: string;
+}
 
 export interface Timer extends Stopwatch, SubjectChoice {
     id: string;
@@ -10,30 +18,33 @@ export interface Timer extends Stopwatch, SubjectChoice {
     taskTitle: string | null;
 }
 
-export interface QueuedWrite {
+export interface QueueEntry<Write> {
     key: string;
     write: Write;
-    /** The server's reason, once it has refused the write. */
-    refusal: string | null;
+    /** Why it was set aside, once it has been. */
+    refusal: { code: string; message: string } | null;
 }
 
 /**
  * What exists only on this device. The timer and the queue share one key, so
  * that Finish moves a session from one to the other in a single write.
  */
-export interface Ledger {
+export interface Ledger<Write> {
     timer: Timer | null;
-    queue: QueuedWrite[];
+    queue: QueueEntry<Write>[];
     /** A timer that another device ended, until she has been told. */
     takenOver: { id: string; startedAt: number; subjectName: string } | null;
 }
 
-export type LedgerStore = Awaited<ReturnType<typeof openLedger>>;
-
-export function openLedger(
+export function openLedger<Write>(
     storage: KeyValueStorage,
     onSave: (kept: boolean) => void
-) {
-    const initial: Ledger = { timer: null, queue: [], takenOver: null };
-    return openPersisted({ storage, key: 'ledger', initial, onSave });
+): Promise<PersistedStore<Ledger<Write>>> {
+    return openPersisted<Ledger<Write>>({
+        storage,
+        key: 'ledger',
+        initial: { timer: null, queue: [], takenOver: null },
+        migrations: LEDGER_MIGRATIONS,
+        onSave,
+    });
 }

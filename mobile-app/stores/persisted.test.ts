@@ -6,7 +6,13 @@ import { openAccountStorage } from './accountStorage';
 import { type KeyValueStorage, openPersisted } from './persisted';
 
 const open = (storage: KeyValueStorage, onSave?: (kept: boolean) => void) =>
-    openPersisted({ storage, key: 'tally', initial: { count: 0 }, onSave });
+    openPersisted({
+        storage,
+        key: 'tally',
+        initial: { count: 0 },
+        migrations: [],
+        onSave,
+    });
 
 afterEach(() => void vi.useRealTimers());
 
@@ -56,4 +62,24 @@ test('a closed account cannot overwrite what its next sign-in stores', async () 
     expect((await open(openAccountStorage(device, 'her'))).getState()).toEqual({
         count: 2,
     });
+});
+
+test('each store migrates from its own version, one step after another', async () => {
+    const storage = memoryStorage(
+        new Map([
+            ['old', '{"version":1,"state":{"hours":2}}'],
+            ['newer', '{"version":2,"state":{"minutes":5}}'],
+        ])
+    );
+    const migrations = [
+        ({ hours }: { hours: number }) => ({ minutes: hours * 60 }),
+        ({ minutes }: { minutes: number }) => ({ seconds: minutes * 60 }),
+    ];
+    const openAt = (key: string) =>
+        openPersisted({ storage, key, initial: { seconds: 0 }, migrations });
+    expect((await openAt('newer')).getState()).toEqual({ seconds: 300 });
+    (await openAt('old')).setState(({ seconds }) => ({ seconds: seconds + 1 }));
+    expect(storage.items.get('old')).toBe(
+        '{"version":3,"state":{"seconds":7201}}'
+    );
 });

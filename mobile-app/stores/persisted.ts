@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logFault } from '@/log';
+
 export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
@@ -13,21 +15,28 @@ export interface PersistedStore<T> extends StoreApi<T> {
     isAsRead(): boolean;
 }
 
+/** Turns one version's state into the next's. It declares what it reads. */
+export type Migration = (state: never) => object;
+
 interface Options<T> {
     storage: KeyValueStorage;
     key: string;
+    /** Also fills in any field that an older version did not have. */
     initial: T;
+    /** In order, from version 1. Adding one raises the store's version. */
+    migrations: Migration[];
     /** Told after each write whether the device kept it. */
     onSave?: (kept: boolean) => void;
 }
 
-const FORMAT_VERSION = 1;
 const RETRY_SAVE_MS = 5000;
+
+const versionOf = (migrations: Migration[]) => migrations.length + 1;
 
 function parseEnvelope(text: string) {
     try {
         const { version, state } = JSON.parse(text);
-        return typeof version === 'number' && typeof state === 'object'
+        return typeof version === 'number' && typeof state === 'object' && state
             ? { version, state: state as object }
             : null;
     } catch {
@@ -35,7 +44,8 @@ function parseEnvelope(text: string) {
     }
 }
 
-async function read<T>({ storage, key, initial }: Options<T>): Promise<T> {
+async function read<T>(options: Options<T>): Promise<T> {
+    const { storage, key, initial, migrations } = options;
     const text = await storage.getItem(key);
     if (text === null) return initial;
     const envelope = parseEnvelope(text);
@@ -44,12 +54,15 @@ async function read<T>({ storage, key, initial }: Options<T>): Promise<T> {
         await storage.setItem(`${key}.unreadable`, text);
         return initial;
     }
-    if (envelope.version > FORMAT_VERSION) {
+    if (envelope.version > versionOf(migrations)) {
         throw new Error(
             'A newer version of the app saved this data. Update the app to open it.'
         );
     }
-    return { ...initial, ...envelope.state };
+    const state = migrations
+        .slice(envelope.version - 1)
+        .reduce((older, migrate) => migrate(older as never), envelope.state);
+    return { ...initial, ...state };
 }
 
 /**
@@ -61,16 +74,24 @@ export async function openPersisted<T extends object>(
     options: Options<T>
 ): Promise<PersistedStore<T>> {
     const { storage, key, onSave } = options;
+    const version = versionOf(options.migrations);
     let stored = await read(options);
     const store = createStore<T>(() => stored);
+    // Logged once, since saving the log may be what fails.
+    let failing = false;
     let retry: ReturnType<typeof setTimeout> | undefined;
 
     function save() {
         clearTimeout(retry);
-        const envelope = { version: FORMAT_VERSION, state: store.getState() };
+        const envelope = { version, state: store.getState() };
         storage.setItem(key, JSON.stringify(envelope)).then(
-            () => onSave?.(true),
             () => {
+                failing = false;
+                onSave?.(true);
+            },
+            (error) => {
+                if (!failing) logFault(`Saving the ${key}`, error);
+                failing = true;
                 onSave?.(false);
                 clearTimeout(retry);
                 retry = setTimeout(save, RETRY_SAVE_MS);

@@ -19,5 +19,10 @@ const initial: Preferences = {
 };
 
 export function openPreferences(storage: KeyValueStorage) {
-    return openPersisted({ storage, key: 'preferences', initial });
+    return openPersisted({
+        storage,
+        key: 'preferences',
+        initial,
+        migrations: [],
+    });
 }

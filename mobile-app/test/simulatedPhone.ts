@@ -3,7 +3,8 @@ import type { AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
 
 import { type Account, openAccount } from '@/account/account';
-import { type Sender, startSender } from '@/api/queue/sender';
+import { syncAccount } from '@/account/syncAccount';
+import type { Sender } from '@/api/queue/sender';
 import { knownSessions } from '@/api/resources/sessions/known';
 import {
     scoringRange,
@@ -118,7 +119,7 @@ export async function simulatePhone(
                     queryClient,
                     queryClient.defaultQueryOptions(weekQuery())
                 );
-            sender = startSender(phone.account, {
+            sender = syncAccount(phone.account, {
                 onDelivered() {},
                 whenIdle: async () => {},
             });

@@ -1,89 +1,62 @@
 import {
     canDiscard,
+    hasExpired,
+    localDate,
     pauseStopwatch,
     resumeStopwatch,
     type SessionSource,
-    shiftStopwatch,
     type Span,
     spanUntil,
     startStopwatch,
     stopStopwatch,
 } from '@study-timer-friends/rules';
 
-import type { WriteQueue } from '@/api/queue/writeQueue';
-import {
-    isTimerWrite,
-    type SessionPost,
-    type SubjectChoice,
-    type TimerWrite,
-    type Write,
-} from '@/api/queue/writes';
-import type { Clock } from '@/stores/clock';
-import type { Ledger, LedgerStore, Timer } from '@/stores/ledger';
+import type { AccountData } from '@/api/accountData';
+import type { Write } from '@/api/queue/writes';
+import { zoneOf } from '@/api/resources/profile/store';
+import type { SubjectChoice, Timer } from '@/stores/ledger';
 
-function pausesOf({ id, pauses, pausedAt }: Timer): TimerWrite[] {
-    const past = pauses.flatMap(({ from, to }): TimerWrite[] => [
-        { kind: 'timer.pause', id, at: from },
-        { kind: 'timer.resume', id, at: to },
-    ]);
-    if (pausedAt === null) return past;
-    return [...past, { kind: 'timer.pause', id, at: pausedAt }];
-}
+import { commit } from './commit';
+import { openingOf, pausesOf, sessionOf } from './records';
 
-const startOf = ({ id, subjectId, startedAt }: Timer) => ({
-    id,
-    subjectId,
-    startedAt,
-});
-
-function sessionOf(
-    { id, subjectId, subjectName, taskId }: Timer,
-    span: Span,
-    source: SessionSource
-): SessionPost {
-    const subject = { subjectId, subjectName };
-    return { kind: 'session.post', id, ...subject, taskId, span, source };
-}
-
-export type TimerControls = ReturnType<typeof createTimerControls>;
-
-/** Each control is one write to the device, and never waits for the network. */
-export function createTimerControls(
-    ledger: LedgerStore,
-    writeQueue: WriteQueue,
-    clock: Clock,
-    newId: () => string
-) {
+/**
+ * All that can be done with the timer, from a screen or from anywhere else.
+ * Each command is one write to the device, and never waits for the network.
+ */
+export function createTimerCommands(account: AccountData) {
+    const { ledger, status, preferences, profile, clock } = account;
     const current = () => ledger.getState().timer;
 
-    function commit(
-        state: Partial<Ledger>,
-        writes: Write[],
-        droppingEventsOf?: string
-    ) {
-        const kept = ledger
-            .getState()
-            .queue.filter(
-                ({ write }) =>
-                    !(isTimerWrite(write) && write.id === droppingEventsOf)
-            );
-        const queue = [...kept, ...writes.map(writeQueue.wrap)];
-        ledger.setState({ ...state, queue });
+    /** It outlived its limit with the app away, so its end is not known. */
+    function isForgotten(): boolean {
+        const timer = current();
+        // A wrong clock that has since been put right must not cost the points.
+        const seenAt = Math.min(status.getState().reopenedAt, clock.now());
+        return timer !== null && hasExpired(timer, seenAt);
     }
 
     function togglePause(step: typeof pauseStopwatch) {
         const before = current();
-        const timer = before && step(before, clock.now());
-        if (!timer || timer === before) return;
-        commit({ timer }, pausesOf(timer).slice(-1));
+        if (!before || isForgotten()) return;
+        const timer = step(before, clock.now());
+        if (timer === before) return;
+        commit(account, { timer }, pausesOf(timer).slice(-1));
     }
 
     function save(spanOf: (timer: Timer) => Span, source: SessionSource) {
         const timer = current();
         if (!timer) return null;
         const session = sessionOf(timer, spanOf(timer), source);
-        commit({ timer: null }, [session], timer.id);
+        commit(account, { timer: null }, [session], timer.id);
+        const date = localDate(timer.startedAt, zoneOf(profile.getState()));
+        status.setState({ justFinished: { id: timer.id, localDate: date } });
         return session;
+    }
+
+    /** Null when there is no timer, or a forgotten one needs her answer. */
+    function finish() {
+        if (isForgotten()) return null;
+        return save((timer) => stopStopwatch(timer, clock.now()), 'timed');
     }
 
     function abandon() {
@@ -94,75 +67,66 @@ export function createTimerControls(
             // A Take over that we have not heard of may have saved it.
             { kind: 'session.delete', id },
         ];
-        commit({ timer: null }, writes, id);
+        commit(account, { timer: null }, writes, id);
     }
 
-    // A start in the future was stamped by a fast clock that we have only now
-    // learned of. Left there, the timer would stand at zero and lose her time.
-    clock.store.subscribe(({ offsetMs }, before) => {
+    /** Returns false once there is a minute to lose. */
+    function discard(): boolean {
         const timer = current();
-        if (!timer || offsetMs >= before.offsetMs) return;
-        if (timer.startedAt <= clock.now()) return;
-        const byMs = Math.max(
-            offsetMs - before.offsetMs,
-            before.lastServerTime - timer.startedAt
-        );
-        commit({ timer: shiftStopwatch(timer, byMs) }, []);
-    });
+        if (!timer || !canDiscard(timer, clock.now())) return false;
+        abandon();
+        return true;
+    }
 
     return {
+        isForgotten,
+        /** Returns false when this device has a timer already. */
         start(subject: SubjectChoice, task?: { id: string; title: string }) {
-            if (current()) return;
+            if (current()) return false;
             const timer: Timer = {
-                id: newId(),
+                id: account.newId(),
                 ...subject,
                 taskId: task?.id ?? null,
                 taskTitle: task?.title ?? null,
                 ...startStopwatch(clock.stampStart()),
             };
-            commit({ timer, takenOver: null }, [
-                { kind: 'timer.start', ...startOf(timer) },
+            commit(account, { timer, takenOver: null }, [
+                { kind: 'timer.start', ...openingOf(timer) },
             ]);
+            status.setState({ minimisedTimerId: null });
+            if (preferences.getState().subjectId !== subject.subjectId) {
+                preferences.setState({ subjectId: subject.subjectId });
+            }
+            return true;
         },
         pause: () => togglePause(pauseStopwatch),
         resume: () => togglePause(resumeStopwatch),
-        finish: () =>
-            save((timer) => stopStopwatch(timer, clock.now()), 'timed'),
+        finish,
+        discard,
         /** Saves a forgotten timer, with the end time that she gives. */
         finishAsAdded: (endedAt: number) =>
             save((timer) => spanUntil(timer, endedAt), 'added'),
         /** Drops a forgotten timer during which she did not study. */
         abandon,
-        /** Returns false once there is a minute to lose. */
-        discard(): boolean {
-            const timer = current();
-            if (!timer || !canDiscard(timer, clock.now())) return false;
-            abandon();
-            return true;
-        },
-        /** Tells the server the whole timer again, or takes over with it. */
-        announce(how: 'start' | 'takeOver') {
+        /** Ends her timer on the other device, and carries on with this one. */
+        takeOver() {
             const timer = current();
             if (!timer) return;
-            const start = startOf(timer);
-            const opening: TimerWrite =
-                how === 'start'
-                    ? { kind: 'timer.start', ...start }
-                    : { kind: 'timer.takeOver', ...start, at: clock.now() };
-            commit({}, [opening, ...pausesOf(timer)], timer.id);
+            status.setState({ elsewhere: null });
+            const opening = { ...openingOf(timer), at: clock.now() };
+            const writes: Write[] = [
+                { kind: 'timer.takeOver', ...opening },
+                ...pausesOf(timer),
+            ];
+            commit(account, {}, writes, timer.id);
         },
-        /** Another device took over: our own record ends at that moment. */
-        yieldAt(endedAt: number) {
-            const timer = current();
-            if (!timer) return;
-            const { id, startedAt, subjectName } = timer;
-            commit(
-                { timer: null, takenOver: { id, startedAt, subjectName } },
-                [sessionOf(timer, spanUntil(timer, endedAt), 'timed')],
-                id
-            );
-        },
-        dropEventsOf: (id: string) => commit({}, [], id),
+        /** Ends this timer in favour of the other device's, losing no minute. */
+        keepOther: () => (discard() ? null : finish()),
+        noteReopened: () => status.setState({ reopenedAt: clock.now() }),
+        hide: () =>
+            status.setState({ minimisedTimerId: current()?.id ?? null }),
+        show: () => status.setState({ minimisedTimerId: null }),
+        dismissSummary: () => status.setState({ justFinished: null }),
         dismissTakenOver: () => ledger.setState({ takenOver: null }),
     };
 }

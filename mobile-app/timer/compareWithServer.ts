@@ -1,21 +1,46 @@
-import { hasExpired, LIMITS } from '@study-timer-friends/rules';
+import { hasExpired, LIMITS, spanUntil } from '@study-timer-friends/rules';
 
-import type { Account } from '@/account/account';
-import { isTimerWrite } from '@/api/queue/writes';
+import type { AccountData } from '@/api/accountData';
+import type { Write } from '@/api/queue/writes';
+import { isTimerWrite } from '@/api/resources/timer/writes';
+import type { Timer } from '@/stores/ledger';
+
+import { commit } from './commit';
+import { openingOf, pausesOf, sessionOf } from './records';
+
+/** Another device took over: our own record ends at that moment. */
+function yieldAt(account: AccountData, timer: Timer, endedAt: number) {
+    const { id, startedAt, subjectName } = timer;
+    commit(
+        account,
+        { timer: null, takenOver: { id, startedAt, subjectName } },
+        [sessionOf(timer, spanUntil(timer, endedAt), 'timed')],
+        id
+    );
+}
+
+function announceAgain(account: AccountData, timer: Timer) {
+    const opening: Write = { kind: 'timer.start', ...openingOf(timer) };
+    commit(account, {}, [opening, ...pausesOf(timer)], timer.id);
+}
 
 /**
  * Compares this device's timer with the server's and settles any difference.
  * Resolves false when she acted meanwhile, so that the reply is out of date.
  */
-export async function checkTimer(account: Account): Promise<boolean> {
-    const { client, ledger, status, clock, timer, writes } = account;
-    const hasUnsentEvents = () =>
+export async function compareWithServer(
+    account: AccountData
+): Promise<boolean> {
+    const { client, ledger, status, clock, profile, writes } = account;
+    // Before onboarding there can be no timer.
+    if (profile.getState().me?.segment === null) return true;
+    const hasUnsentReports = () =>
         ledger.getState().queue.some(({ write }) => isTimerWrite(write));
-    if (hasUnsentEvents()) return false;
+    if (hasUnsentReports()) return false;
 
     const ours = ledger.getState().timer;
     const { data } = await client.getTimer({ id: ours?.id });
-    if (ledger.getState().timer !== ours || hasUnsentEvents()) return false;
+    if (ledger.getState().timer !== ours || hasUnsentReports()) return false;
 
     const theirs = data.timer?.id === ours?.id ? null : data.timer;
     const leftover = theirs?.deviceId === account.deviceId;
@@ -35,11 +60,11 @@ export async function checkTimer(account: Account): Promise<boolean> {
     }
     if (!ours) return true;
     if (data.endedAt !== null) {
-        timer.yieldAt(Date.parse(data.endedAt));
+        yieldAt(account, ours, Date.parse(data.endedAt));
     } else if (!data.timer || leftover) {
         // The margin keeps us from offering one that the server calls expired.
         const soon = clock.now() + LIMITS.clockToleranceMs;
-        if (!hasExpired(ours, soon)) timer.announce('start');
+        if (!hasExpired(ours, soon)) announceAgain(account, ours);
     }
     return true;
 }

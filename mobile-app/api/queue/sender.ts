@@ -1,14 +1,17 @@
-import type { Account } from '@/account/account';
-import { Refusal } from '@/api/errors';
-import type { QueuedWrite } from '@/stores/ledger';
-import { checkTimer } from '@/timer/compareWithServer';
+import type { AccountData } from '@/api/accountData';
+import { isAppFault, logAppFault, Refusal } from '@/api/errors';
+import { logFault } from '@/log';
 
-import { deliver } from './deliver';
 import { nextToSend } from './writeQueue';
-import { isTimerWrite, type Write } from './writes';
+import { handlerOf, isHerChange, type QueuedWrite, type Write } from './writes';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
+
+const APP_FAULT = {
+    code: 'app_fault',
+    message: 'A fault in the app stopped it. The log in Settings has more.',
+};
 
 /** Spread out, so that a whole library does not retry in step. */
 function backoffMs(failedRounds: number): number {
@@ -16,20 +19,25 @@ function backoffMs(failedRounds: number): number {
     return Math.min(ceiling, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 }
 
+/** After a 401 a write waits for her to sign in again. */
+const isFinal = (error: unknown): error is Refusal =>
+    error instanceof Refusal && error.status !== 401;
+
 interface SenderOptions {
     onDelivered(writes: Write[]): void;
     /** Awaited before a round, so that a tap's own work comes first. */
     whenIdle(): Promise<void>;
+    /** Takes a report that could not be made out of the queue. */
+    dropReport(queued: QueuedWrite): void;
+    /** Compares timers with the server. Resolves false to be asked again. */
+    compareTimers(): Promise<boolean>;
 }
 
 export type Sender = ReturnType<typeof startSender>;
 
 /** Empties the queue, one call at a time, for as long as the account is open. */
-export function startSender(
-    account: Account,
-    { onDelivered, whenIdle }: SenderOptions
-) {
-    const { ledger, writes, timer } = account;
+export function startSender(account: AccountData, options: SenderOptions) {
+    const { ledger, writes, cache } = account;
     let stopped = false;
     let running: Promise<void> | null = null;
     let wokenMeanwhile = false;
@@ -37,40 +45,59 @@ export function startSender(
     let failedRounds = 0;
     let retry: ReturnType<typeof setTimeout> | undefined;
 
-    function noteRefusal({ key, write }: QueuedWrite, refusal: Refusal) {
-        if (!isTimerWrite(write)) return writes.refuse(key, refusal.message);
-        // Timer events only report presence. The timer itself carries on.
-        timer.dropEventsOf(write.id);
-        if (refusal.status === 409) timerCheckWanted = true;
+    function setAside(
+        queued: QueuedWrite,
+        { code, message }: typeof APP_FAULT
+    ) {
+        if (isHerChange(queued.write)) writes.refuse(queued.key, code, message);
+        else options.dropReport(queued);
+    }
+
+    async function send(queued: QueuedWrite) {
+        const { key, write } = queued;
+        const handler = handlerOf(write);
+        try {
+            await handler.deliver(account, write);
+            writes.remove(key);
+            cache.refetchAfterWrites(...handler.makesStale);
+            return 'delivered';
+        } catch (error) {
+            if (isFinal(error)) {
+                setAside(queued, error);
+                const clash = error.status === 409;
+                timerCheckWanted ||= clash && handler.effect === 'reports';
+            } else if (isAppFault(error)) {
+                // Unlike bad wifi, this would only fail the same way again.
+                logFault(`Sending ${write.kind}`, error);
+                setAside(queued, APP_FAULT);
+            } else {
+                return 'failed';
+            }
+            return 'set aside';
+        }
     }
 
     /** Tries each write once. Resolves true when nothing needs another try. */
     async function round(): Promise<boolean> {
         const failed = new Set<string>();
         const delivered: Write[] = [];
-        while (!stopped) {
-            const next = nextToSend(ledger.getState().queue, failed);
-            if (!next) break;
-            try {
-                await deliver(account, next.write);
-                delivered.push(next.write);
-                writes.remove(next.key);
-            } catch (error) {
-                // After a 401 the write waits for her to sign in again.
-                if (error instanceof Refusal && error.status !== 401) {
-                    noteRefusal(next, error);
-                } else {
-                    failed.add(next.key);
-                }
+        await cache.whileWriting(async () => {
+            while (!stopped) {
+                const next = nextToSend(ledger.getState().queue, failed);
+                if (!next) break;
+                const outcome = await send(next);
+                if (outcome === 'delivered') delivered.push(next.write);
+                if (outcome === 'failed') failed.add(next.key);
             }
-        }
+        });
         if (stopped) return true;
-        if (delivered.length > 0) onDelivered(delivered);
+        if (delivered.length > 0) options.onDelivered(delivered);
         if (timerCheckWanted) {
             timerCheckWanted = false;
-            const settled = await checkTimer(account).catch(
-                (error) => error instanceof Refusal
-            );
+            const settled = await options.compareTimers().catch((error) => {
+                logAppFault('Comparing timers')(error);
+                return error instanceof Refusal || isAppFault(error);
+            });
             timerCheckWanted ||= !settled;
         }
         return failed.size === 0 && !timerCheckWanted;
@@ -90,8 +117,13 @@ export function startSender(
     function wake(): Promise<void> {
         clearTimeout(retry);
         wokenMeanwhile = true;
-        running ??= whenIdle().then(run);
+        running ??= options.whenIdle().then(run);
         return running;
+    }
+
+    // An update may have mended the fault since the last launch.
+    for (const { key, refusal } of ledger.getState().queue) {
+        if (refusal?.code === APP_FAULT.code) writes.retry(key);
     }
 
     const unsubscribe = ledger.subscribe(({ queue }, before) => {
@@ -102,6 +134,8 @@ export function startSender(
     });
 
     return {
+        /** Sends what waits. */
+        send: wake,
         /** Sends what waits, then compares timers with the server. */
         sync(): Promise<void> {
             timerCheckWanted = true;

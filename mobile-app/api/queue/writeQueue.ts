@@ -1,9 +1,9 @@
-import type { LedgerStore, QueuedWrite } from '@/stores/ledger';
+import type { StoreApi } from 'zustand/vanilla';
 
 import {
-    createsRecord,
-    deletesRecord,
-    recordsHeldBy,
+    handlerOf,
+    type LedgerState,
+    type QueuedWrite,
     recordsOf,
     type Write,
 } from './writes';
@@ -13,17 +13,24 @@ export function nextToSend(
     queue: QueuedWrite[],
     failed: Set<string>
 ): QueuedWrite | undefined {
-    const held = new Set<string>();
+    const missing = new Set<string>();
+    const delayed = new Set<string>();
     return queue.find(({ key, write, refusal }) => {
+        const { effect, alsoDelays } = handlerOf(write);
         // Later writes need a refused record to exist, but not a refused edit.
-        if (refusal !== null && !createsRecord(write)) return false;
+        if (refusal && effect !== 'creates') return false;
 
-        const waits =
-            refusal !== null ||
-            failed.has(key) ||
-            recordsOf(write).some((record) => held.has(record));
-        if (waits) recordsHeldBy(write).forEach((record) => held.add(record));
-        return !waits;
+        const records = recordsOf(write);
+        if (refusal || records.some((record) => missing.has(record))) {
+            records.forEach((record) => missing.add(record));
+            return false;
+        }
+        if (failed.has(key) || records.some((record) => delayed.has(record))) {
+            const held = [...records, ...(alsoDelays?.(write) ?? [])];
+            held.forEach((record) => delayed.add(record));
+            return false;
+        }
+        return true;
     });
 }
 
@@ -34,9 +41,10 @@ function withoutRecordOf(queue: QueuedWrite[], write: Write): QueuedWrite[] {
     );
 }
 
-export type WriteQueue = ReturnType<typeof createWriteQueue>;
-
-export function createWriteQueue(ledger: LedgerStore, newId: () => string) {
+export function createWriteQueue(
+    ledger: StoreApi<LedgerState>,
+    newId: () => string
+) {
     const wrap = (write: Write): QueuedWrite => ({
         key: newId(),
         write,
@@ -44,7 +52,7 @@ export function createWriteQueue(ledger: LedgerStore, newId: () => string) {
     });
     const change = (next: (queue: QueuedWrite[]) => QueuedWrite[]) =>
         ledger.setState(({ queue }) => ({ queue: next(queue) }));
-    const setRefusal = (key: string, refusal: string | null) =>
+    const setRefusal = (key: string, refusal: QueuedWrite['refusal']) =>
         change((queue) =>
             queue.map((one) => (one.key === key ? { ...one, refusal } : one))
         );
@@ -57,17 +65,18 @@ export function createWriteQueue(ledger: LedgerStore, newId: () => string) {
         add(write: Write) {
             change((queue) => [
                 // A deletion is still sent: an earlier try may have arrived.
-                ...(deletesRecord(write)
+                ...(handlerOf(write).effect === 'deletes'
                     ? withoutRecordOf(queue, write)
                     : queue),
                 wrap(write),
             ]);
         },
-        refuse: (key: string, reason: string) => setRefusal(key, reason),
+        refuse: (key: string, code: string, message: string) =>
+            setRefusal(key, { code, message }),
         retry: (key: string) => setRefusal(key, null),
         /** Gives up a refused write, and the writes that needed it. */
         abandon({ key, write }: QueuedWrite) {
-            if (!createsRecord(write)) return remove(key);
+            if (handlerOf(write).effect !== 'creates') return remove(key);
             change((queue) => withoutRecordOf(queue, write));
         },
     };

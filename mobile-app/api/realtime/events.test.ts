@@ -1,11 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
 import { EventEmitter } from 'node:events';
 import { expect, test, vi } from 'vitest';
 
-import type { Account } from '@/account/account';
+import type { AccountData } from '@/api/accountData';
+import { openCache } from '@/api/cache';
 import { keys } from '@/api/resources/keys';
 import type { Squad } from '@/api/types';
 import { createStatusStore } from '@/stores/status';
+import { memoryStorage } from '@/test/memoryStorage';
 
 import { listenForEvents } from './events';
 
@@ -15,9 +16,10 @@ const LIVE = {
     runningSince: '2027-01-05T05:00:00.000Z',
 };
 
-function listen() {
+async function listen() {
     const emitter = new EventEmitter();
-    const queryClient = new QueryClient();
+    const cache = await openCache(memoryStorage());
+    const { queryClient } = cache;
     const status = createStatusStore(0);
     const reactions = {
         onConnect: vi.fn(),
@@ -26,14 +28,14 @@ function listen() {
     };
     listenForEvents(
         emitter as never,
-        { cache: { queryClient }, status } as Account,
+        { cache, status } as AccountData,
         reactions
     );
-    return { emitter, queryClient, status, reactions };
+    return { emitter, cache, queryClient, status, reactions };
 }
 
-test('presence lights her dot, except in a squad where she has not tapped Stay', () => {
-    const { emitter, queryClient } = listen();
+test('presence lights her dot, except in a squad where she has not tapped Stay', async () => {
+    const { emitter, queryClient } = await listen();
     const squads = { joined: false, added: true };
     for (const [id, pending] of Object.entries(squads)) {
         const members = [{ userId: 'mate', pending, studying: false }];
@@ -46,8 +48,8 @@ test('presence lights her dot, except in a squad where she has not tapped Stay',
     expect(mateIn('added')?.studying).toBe(false);
 });
 
-test('dots are off while disconnected, and each connection catches up', () => {
-    const { emitter, status, reactions } = listen();
+test('dots are off while disconnected, and each connection catches up', async () => {
+    const { emitter, status, reactions } = await listen();
     const seen = ['connect', 'disconnect', 'connect'].map((event) => {
         emitter.emit(event);
         return status.getState().socketConnected;
@@ -60,27 +62,43 @@ test.each([
     ['sessions:changed', [keys.sessions, keys.league]],
     ['squads:changed', [keys.league, keys.squads, keys.blocks]],
     ['cheer:received', [keys.cheers]],
-])('%s refetches what it changes, and nothing else', (event, expected) => {
-    const { emitter, queryClient } = listen();
-    const all = [
-        keys.sessions,
-        keys.league,
-        keys.squads,
-        keys.blocks,
-        keys.cheers,
-        keys.tasks,
-    ];
-    for (const key of all) queryClient.setQueryData(key, []);
-    emitter.emit(event, { nickname: 'Mate' });
-    expect(
-        all.filter((key) => queryClient.getQueryState(key)?.isInvalidated)
-    ).toEqual(expected);
-});
+])(
+    '%s refetches what it changes, and nothing else',
+    async (event, expected) => {
+        const { emitter, queryClient } = await listen();
+        const all = [
+            keys.sessions,
+            keys.league,
+            keys.squads,
+            keys.blocks,
+            keys.cheers,
+            keys.tasks,
+        ];
+        for (const key of all) queryClient.setQueryData(key, []);
+        emitter.emit(event, { nickname: 'Mate' });
+        expect(
+            all.filter((key) => queryClient.getQueryState(key)?.isInvalidated)
+        ).toEqual(expected);
+    }
+);
 
-test('a cheer and another device’s timer reach their handlers', () => {
-    const { emitter, reactions } = listen();
+test('a cheer and another device’s timer reach their handlers', async () => {
+    const { emitter, reactions } = await listen();
     emitter.emit('cheer:received', { nickname: 'Mate' });
     emitter.emit('timer:changed');
     expect(reactions.onCheer).toHaveBeenCalledWith('Mate');
     expect(reactions.onTimerChanged).toHaveBeenCalledOnce();
+});
+
+test('a write and its echo from the server cost one refetch', async () => {
+    const { emitter, cache, queryClient } = await listen();
+    const invalidate = vi.spyOn(queryClient, 'invalidateQueries');
+    await cache.whileWriting(async () => {
+        emitter.emit('sessions:changed');
+        cache.refetchAfterWrites('sessions');
+    });
+    expect(invalidate.mock.calls).toEqual([
+        [{ queryKey: keys.sessions }],
+        [{ queryKey: keys.league }],
+    ]);
 });

@@ -1,18 +1,23 @@
 import { io } from 'socket.io-client';
 
-import type { Account } from '@/account/account';
+import type { AccountData } from '@/api/accountData';
 import { API_URL } from '@/api/client';
 
 import { listenForEvents, type Reactions } from './events';
 
 const LONGEST_BACKOFF_MS = 15_000;
+const CONNECT_TIMEOUT_MS = 5000;
 
 /** The account's one socket. It carries news, and never a write. */
-export function openLink(account: Account, reactions: Reactions) {
+export function openLink(
+    account: AccountData,
+    reactions: Reactions & { onUnavailable(): void }
+) {
     const socket = io(API_URL || '/', {
         auth: { token: account.token },
         transports: ['websocket'],
         reconnectionDelayMax: LONGEST_BACKOFF_MS,
+        timeout: CONNECT_TIMEOUT_MS,
         forceNew: true,
     });
     listenForEvents(socket, account, reactions);
@@ -30,13 +35,22 @@ export function openLink(account: Account, reactions: Reactions) {
     socket.on('disconnect', retryIfSentAway);
     socket.on('connect_error', retryIfSentAway);
 
+    // Some school networks pass ordinary calls and no sockets.
+    let outcomeAwaited = true;
+    socket.on('connect', () => void (outcomeAwaited = false));
+    socket.on('connect_error', () => {
+        if (outcomeAwaited) reactions.onUnavailable();
+        outcomeAwaited = false;
+    });
+
     return {
         announcePresence() {
             if (socket.connected) socket.emit('presence:set');
         },
-        /** Skips the backoff, and drops a connection that is known dead. */
-        reconnect(evenIfConnected: boolean) {
-            if (socket.connected && !evenIfConnected) return;
+        isConnected: () => socket.connected,
+        /** Skips the backoff. Either `onConnect` or `onUnavailable` follows. */
+        reconnect() {
+            outcomeAwaited = true;
             closed = true;
             socket.disconnect();
             closed = false;

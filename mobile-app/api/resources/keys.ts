@@ -11,4 +11,5 @@ export const keys = {
     blocks: ['blocks'],
     /** Searches and the like, which are never stored on the device. */
     lookup: ['lookup'],
+    profileRefresh: ['lookup', 'profile'],
 } as const;

@@ -1,7 +1,7 @@
 import { shiftWeekKey, weekKeyOf } from '@study-timer-friends/rules';
 import { useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '@/account/AccountContext';
+import { useAccountData } from '@/api/AccountDataContext';
 import { Busy } from '@/api/errors';
 
 import { keys } from './keys';
@@ -32,24 +32,24 @@ function useBoard<T extends { weekKey: string }>(
 }
 
 export function useDivision() {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useBoard(['division'], true, () => client.getDivision());
 }
 
 export function useSubjectBoard(subjectId: string, shown: boolean) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useBoard(['subject', subjectId], shown, () =>
         client.getSubjectBoard({ subjectId })
     );
 }
 
 export function useUniversityBoard(shown: boolean) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useBoard(['universities'], shown, () => client.getUniversityBoard());
 }
 
 export function useLastWeek() {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     const weekKey = weekKeyOf(useToday());
     return useQuery({
         queryKey: [...keys.league, weekKey, 'last-week'],

@@ -6,7 +6,7 @@ import {
 } from '@study-timer-friends/rules';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '@/account/AccountContext';
+import { useAccountData } from '@/api/AccountDataContext';
 import { useDebounced } from '@/hooks/useDebounced';
 
 import { keys } from './keys';
@@ -15,7 +15,7 @@ const TYPING_PAUSE_MS = 120;
 const briefly = { gcTime: 5 * MINUTE_MS };
 
 export function useSchoolSearch(typed: string) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
     return useQuery({
         ...briefly,
@@ -27,7 +27,7 @@ export function useSchoolSearch(typed: string) {
 }
 
 export function useUniversitySearch(typed: string) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
     return useQuery({
         ...briefly,
@@ -46,7 +46,7 @@ type CourseFilter = {
 };
 
 export function useCourses(filter: CourseFilter | null) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useQuery({
         ...briefly,
         queryKey: [...keys.lookup, 'courses', filter],
@@ -59,7 +59,7 @@ export function useCourses(filter: CourseFilter | null) {
 
 /** Undefined until the server has answered for exactly this nickname. */
 export function useNicknameAvailable(typed: string): boolean | undefined {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     const settled = useDebounced(typed, 2 * TYPING_PAUSE_MS);
     const nickname = tidyText('nickname', settled);
     const { data } = useQuery({
@@ -72,7 +72,7 @@ export function useNicknameAvailable(typed: string): boolean | undefined {
 }
 
 export function useCredits() {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useQuery({
         ...briefly,
         queryKey: [...keys.lookup, 'credits'],

@@ -1,12 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
+import type { ServerEvents } from '@study-timer-friends/rules';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 
-import { useAccount } from '@/account/AccountContext';
+import { useAccountData } from '@/api/AccountDataContext';
 import { Refusal } from '@/api/errors';
+import type { Squad } from '@/api/types';
 
 import { keys } from './keys';
 
 export function useSquadList() {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useQuery({
         queryKey: [...keys.squads, 'list'],
         queryFn: async () => (await client.listSquads()).data.items,
@@ -15,7 +17,7 @@ export function useSquadList() {
 
 /** Null once she has left it or been removed. */
 export function useSquad(id: string) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     return useQuery({
         queryKey: [...keys.squadDetails, id],
         queryFn: () =>
@@ -30,10 +32,60 @@ export function useSquad(id: string) {
     });
 }
 
-export function useBlockedPeople() {
-    const { client } = useAccount();
-    return useQuery({
-        queryKey: keys.blocks,
-        queryFn: async () => (await client.listBlocks()).data.items,
-    });
+export function cachePresence(
+    queryClient: QueryClient,
+    { userId, studying, runningSince }: ServerEvents['presence:update']
+) {
+    queryClient.setQueriesData<Squad>(
+        { queryKey: keys.squadDetails },
+        (squad) =>
+            squad && {
+                ...squad,
+                members: squad.members.map((member) =>
+                    // A mate may share with one of our squads and not another.
+                    member.userId === userId && !member.pending
+                        ? { ...member, studying, runningSince }
+                        : member
+                ),
+            }
+    );
+}
+
+/** Each resolves with the id of the squad that she is now in. */
+export function useSquadEntry() {
+    const { client, cache } = useAccountData();
+    function arrive({ data }: { data: { id: string } }) {
+        void cache.refetch('people');
+        return data.id;
+    }
+    return {
+        create: (name: string) =>
+            client.createSquad(null, { name }).then(arrive),
+        join: (inviteCode: string) =>
+            client.joinSquad(null, { inviteCode }).then(arrive),
+    };
+}
+
+export function useSquadMutations(id: string) {
+    const { client, cache, userId: ownId } = useAccountData();
+    const refetch = () => cache.refetch('people');
+    return {
+        cheer: (toUserId: string) =>
+            client
+                .sendCheer(null, { squadId: id, toUserId })
+                .finally(() => void cache.refetch('squads')),
+        stay: () => client.stayInSquad({ id }).then(refetch),
+        rename: (name: string) =>
+            client.renameSquad({ id }, { name }).then(refetch),
+        addMember: (nickname: string) =>
+            client.addSquadMember({ id }, { nickname }).then(refetch),
+        makeAdmin: (userId: string) =>
+            client.makeSquadAdmin({ id }, { userId }).then(refetch),
+        removeMember: (userId: string) =>
+            client.removeSquadMember({ id, userId }).then(refetch),
+        async leave() {
+            await client.removeSquadMember({ id, userId: ownId });
+            void refetch();
+        },
+    };
 }

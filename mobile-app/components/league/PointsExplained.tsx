@@ -1,7 +1,10 @@
+import { LIMITS } from '@study-timer-friends/rules';
+
 import type { IconName } from '@/components/Appearance';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { MOST_COUNTED } from '@/wording';
 
 const FACTS: [IconName, string, string][] = [
     [
@@ -12,7 +15,7 @@ const FACTS: [IconName, string, string][] = [
     [
         'timer-check-outline',
         'Timed sessions count',
-        'From 5 minutes, up to 6 hours each. Pauses and added study don’t.',
+        `From ${LIMITS.minCountedMin} minutes, up to ${MOST_COUNTED} each. Pauses and added study don’t.`,
     ],
     [
         'calendar-refresh-outline',
@@ -26,7 +29,7 @@ const FACTS: [IconName, string, string][] = [
     ],
     [
         'account-group-outline',
-        'Up to 30 in a division',
+        `Up to ${LIMITS.divisionSeats} in a division`,
         'Your first counted session of the week gets you a place.',
     ],
 ];

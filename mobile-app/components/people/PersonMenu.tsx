@@ -1,4 +1,8 @@
-import { textProblem } from '@study-timer-friends/rules';
+import {
+    REPORT_REASONS,
+    type ReportReason,
+    textProblem,
+} from '@study-timer-friends/rules';
 import { useState } from 'react';
 
 import type { IconName } from '@/components/Appearance';
@@ -9,14 +13,14 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { Person, ReportReason, SafetyActions } from '@/viewModels';
+import type { Person, SafetyActions } from '@/viewModels';
 
-const REASONS: [ReportReason, string][] = [
-    ['spam', 'Spam'],
-    ['harassment', 'Harassment'],
-    ['cheating', 'Cheating'],
-    ['other', 'Something else'],
-];
+const REASON_TITLES: Record<ReportReason, string> = {
+    spam: 'Spam',
+    harassment: 'Harassment',
+    cheating: 'Cheating',
+    other: 'Something else',
+};
 
 export interface PersonAction extends Confirmation {
     icon: IconName;
@@ -44,10 +48,10 @@ function ReportForm({ person, safety, onClose }: Props) {
     return (
         <>
             <Group>
-                {REASONS.map(([value, title]) => (
+                {REPORT_REASONS.map((value) => (
                     <Row
                         key={value}
-                        title={title}
+                        title={REASON_TITLES[value]}
                         choice={{ role: 'radio', checked: reason === value }}
                         onPress={() => setReason(value)}
                     />

@@ -8,6 +8,7 @@ import {
     type EndTimeQuestion,
 } from '@/components/sessions/EndTimeForm';
 import { useBackButton } from '@/hooks/useBackButton';
+import { TIMER_LIFE } from '@/wording';
 
 interface Props extends EndTimeQuestion {
     subjectName: string;
@@ -22,7 +23,7 @@ export function ForgottenTimer({ subjectName, onAbandon, ...question }: Props) {
                 <Blank
                     icon="timer-sand-complete"
                     title="When did you stop?"
-                    description={`Your ${subjectName} timer started more than 6 hours ago. It goes in your history as added study, which earns no points.`}
+                    description={`Your ${subjectName} timer started more than ${TIMER_LIFE} ago. It goes in your history as added study, which earns no points.`}
                 />
                 <EndTimeForm {...question} />
                 <Group>

@@ -1,3 +1,4 @@
+import { type ThemeChoice, THEMES } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,12 +12,15 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { TextSheet } from '@/components/TextSheet';
 import { ShieldPicker } from '@/device/appShield/ShieldPicker';
 
-const THEMES = [
-    { value: 'system', title: 'System' },
-    { value: 'light', title: 'Light' },
-    { value: 'dark', title: 'Dark' },
-] as const;
-type ThemeChoice = (typeof THEMES)[number]['value'];
+const THEME_TITLES: Record<ThemeChoice, string> = {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+};
+const THEME_OPTIONS = THEMES.map((value) => ({
+    value,
+    title: THEME_TITLES[value],
+}));
 
 const SHARING = [
     [
@@ -66,7 +70,7 @@ interface Props {
     onDeleteAccount(): Promise<void>;
     onEditStudies(): void;
     onEditSubjects(): void;
-    onOpen(screen: 'Exams' | 'Blocked' | 'Sync' | 'Credits'): void;
+    onOpen(screen: 'Exams' | 'Blocked' | 'Sync' | 'Log' | 'Credits'): void;
 }
 
 function AppBlocking({ blocking }: Pick<Props, 'blocking'>) {
@@ -156,7 +160,7 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                 <GroupHeading title="Theme" />
                 <Segments
                     label="Theme"
-                    options={THEMES}
+                    options={THEME_OPTIONS}
                     value={props.theme}
                     onChange={props.onTheme}
                 />
@@ -181,6 +185,11 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                     icon="cloud-sync-outline"
                     title="Sync"
                     onPress={() => onOpen('Sync')}
+                />
+                <Row
+                    icon="text-box-outline"
+                    title="Log"
+                    onPress={() => onOpen('Log')}
                 />
                 <Row
                     icon="information-outline"

@@ -3,8 +3,7 @@ import dayjs from 'dayjs';
 import type { FC } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
-import type { DateTimeInputProps } from '@/device/contracts';
-
+import type { DateTimeInputProps } from './contract';
 import { pickerValues } from './pickerValues';
 
 const SHOWN_FORMATS = { date: 'ddd D MMM YYYY', time: 'h:mm a' };

@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { DateTimeInputProps } from '@/device/contracts';
 import { brand } from '@/theme';
 
+import type { DateTimeInputProps } from './contract';
 import { pickerValues } from './pickerValues';
 
 /** The system's compact control, which brings its own colours. */

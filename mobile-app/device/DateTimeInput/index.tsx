@@ -1,6 +1,6 @@
 import { type CSSProperties, type FC, useState } from 'react';
 
-import type { DateTimeInputProps } from '@/device/contracts';
+import type { DateTimeInputProps } from './contract';
 
 // A year being typed passes through 0002, 0020 and 0202, and may run to six
 // digits. These bounds make each of those invalid.

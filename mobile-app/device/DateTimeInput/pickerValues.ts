@@ -2,7 +2,7 @@
 // wall-clock text.
 import dayjs from 'dayjs';
 
-import type { DateTimeInputProps } from '@/device/contracts';
+import type { DateTimeInputProps } from './contract';
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 // A day on which no zone changes its clocks, so that every time exists.

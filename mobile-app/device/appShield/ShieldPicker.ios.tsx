@@ -2,9 +2,9 @@ import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
 import { DeviceActivitySelectionSheetViewPersisted } from 'react-native-device-activity';
 
-import type { ShieldPickerProps } from '@/device/contracts';
 import { reconcileShields } from '@/device/reconciler';
 
+import type { ShieldPickerProps } from './contract';
 import { SELECTION_ID } from './screenTimeShield';
 
 /** Shows the system's app picker while mounted. */

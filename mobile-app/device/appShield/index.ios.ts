@@ -1,8 +1,7 @@
 import Constants from 'expo-constants';
 import { isAvailable } from 'react-native-device-activity';
 
-import type { AppShield } from '@/device/contracts';
-
+import type { AppShield } from './contract';
 import { screenTimeShield } from './screenTimeShield';
 import { unavailableShield } from './unavailableShield';
 

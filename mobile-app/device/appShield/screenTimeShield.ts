@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 import * as ScreenTime from 'react-native-device-activity';
 
-import type { AppShield } from '@/device/contracts';
 import { newId } from '@/device/ids';
+
+import type { AppShield } from './contract';
 
 /** The name under which the system picker keeps her choice of apps. */
 export const SELECTION_ID = 'distracting-apps';

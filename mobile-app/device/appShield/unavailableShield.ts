@@ -1,4 +1,4 @@
-import type { AppShield } from '@/device/contracts';
+import type { AppShield } from './contract';
 
 export function unavailableShield(reason: string): AppShield {
     return {

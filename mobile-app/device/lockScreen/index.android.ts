@@ -7,11 +7,11 @@ import notifications, {
     type Notification,
 } from 'react-native-notify-kit';
 
-import type { LockScreen } from '@/device/contracts';
 import type { LockScreenFace } from '@/device/display';
 import { pushGateway } from '@/device/pushGateway';
 import { brand } from '@/theme';
 
+import type { LockScreen } from './contract';
 import { pausedLabel } from './pausedLabel';
 
 const NOTIFICATION_ID = 'running-timer';

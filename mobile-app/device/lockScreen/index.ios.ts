@@ -7,10 +7,10 @@ import {
     updateActivity,
 } from 'expo-live-activity';
 
-import type { LockScreen } from '@/device/contracts';
 import type { LockScreenFace, LockScreenStatus } from '@/device/display';
 import { brand } from '@/theme';
 
+import type { LockScreen } from './contract';
 import {
     type LiveActivityRecord,
     recallActivity,

@@ -1,9 +1,9 @@
 // A browser has no Lock Screen, so the tab's title shows the time.
 import { formatStopwatch, SECOND_MS } from '@study-timer-friends/rules';
 
-import type { LockScreen } from '@/device/contracts';
 import type { LockScreenFace } from '@/device/display';
 
+import type { LockScreen } from './contract';
 import { pausedLabel } from './pausedLabel';
 
 let idleTitle: string | null = null;

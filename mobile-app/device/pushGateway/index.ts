@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { PushGateway, PushMessage } from '@/device/contracts';
+import { logFault } from '@/log';
 
+import type { PushGateway, PushMessage } from './contract';
 import { type Notice, NOTICE_KINDS } from './notices';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
@@ -93,8 +94,9 @@ export const pushGateway: PushGateway = {
         try {
             await ensureChannels();
             await post(message, { channelId: CHANNEL.audible });
-        } catch {
-            // Not permitted. The app shows the same news on its own screens.
+        } catch (error) {
+            // The app shows the same news on its own screens.
+            logFault('Showing a notification', error);
         }
     },
 

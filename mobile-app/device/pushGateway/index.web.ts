@@ -1,5 +1,7 @@
 // A browser can only notify while its tab is open, so plain timeouts do.
-import type { PushGateway, PushMessage } from '@/device/contracts';
+import { logFault } from '@/log';
+
+import type { PushGateway, PushMessage } from './contract';
 
 const handlers = new Set<(message: { kind: string }) => void>();
 let timeouts: ReturnType<typeof setTimeout>[] = [];
@@ -16,8 +18,9 @@ function post(message: PushMessage, silent = false) {
             shown.close();
             handlers.forEach((handler) => handler({ kind }));
         };
-    } catch {
+    } catch (error) {
         // Phones' browsers lack the constructor, or keep it for service workers.
+        logFault('Showing a notification', error);
     }
 }
 

@@ -12,6 +12,8 @@ import {
     weekAround,
 } from '@study-timer-friends/rules';
 
+import { LONG_SESSION, TIMER_LIFE } from '@/wording';
+
 const TIMER_KINDS = ['long-session', 'last-call'] as const;
 const SYNC_KINDS = ['sunday-sync', 'monday-sync'] as const;
 const OPTIONAL_KINDS = ['new-week', 'cheer'] as const;
@@ -78,7 +80,7 @@ function timerDrafts(
         kind: 'last-call',
         at: timer.startedAt + LIMITS.lastCallMs,
         title: `Finish by ${spokenTime(deadline, zone)} to keep your points`,
-        body: `After six hours, your ${timer.subjectName} session is saved to your history but earns no points.`,
+        body: `After ${TIMER_LIFE}, your ${timer.subjectName} session is saved to your history but earns no points.`,
     };
     const warning: Draft = {
         kind: 'long-session',
@@ -86,7 +88,7 @@ function timerDrafts(
             timer.startedAt +
             totalMs(timer.pauses) +
             LIMITS.longSessionWarningMs,
-        title: `Three hours of ${timer.subjectName}`,
+        title: `${LONG_SESSION} of ${timer.subjectName}`,
         body: 'Still studying? Take a break, or open the app to finish.',
     };
     const reachesWarning = timer.pausedAt === null && warning.at < deadline;

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { STICKER_SCALE, type StickerExport } from '@/device/contracts';
+import { STICKER_SCALE, type StickerExport } from './contract';
 
 function sizeOf(view: View): Promise<{ width: number; height: number }> {
     return new Promise((resolve) =>

@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-import { STICKER_SCALE, type StickerExport } from '@/device/contracts';
+import { STICKER_SCALE, type StickerExport } from './contract';
 
 // view-shot paints a white ground in a browser, so this calls its engine.
 async function download(view: View) {

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { TokenVault } from '@/device/contracts';
+import type { TokenVault } from './contract';
 
 const KEY = 'session-token';
 

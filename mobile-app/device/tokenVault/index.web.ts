@@ -1,6 +1,7 @@
 // A browser has no keychain, so the token sits with the site's other data.
-import type { TokenVault } from '@/device/contracts';
 import { storage } from '@/device/storage';
+
+import type { TokenVault } from './contract';
 
 const KEY = 'session-token';
 

@@ -2,30 +2,17 @@ import { localDate } from '@study-timer-friends/rules';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useAccount } from '@/account/AccountContext';
-import { useQueued, waitingWrites } from '@/api/queue/pending';
-import { isSettingsWrite, type SettingsWrite } from '@/api/queue/writes';
+import { useAccountData } from '@/api/AccountDataContext';
+import { useQueued } from '@/api/queue/useQueued';
 import type { Me } from '@/api/types';
 import { useTicking } from '@/hooks/useTicking';
-import type { QueuedWrite } from '@/stores/ledger';
 
-function withChanges(me: Me, { changes }: SettingsWrite): Me {
-    const { examDates = {}, ...settings } = changes;
-    const subjects = me.subjects.map((subject) => {
-        const examDate = examDates[subject.id];
-        return examDate === undefined ? subject : { ...subject, examDate };
-    });
-    return { ...me, ...settings, subjects };
-}
-
-/** Her profile as it will be once her unsent settings have arrived. */
-export function withWaitingSettings(me: Me, queue: QueuedWrite[]): Me {
-    return waitingWrites(queue).filter(isSettingsWrite).reduce(withChanges, me);
-}
+import { zoneOf } from './store';
+import { isSettingsWrite, withWaitingSettings } from './writes';
 
 /** Null until this device has fetched it for the first time. */
 export function useProfileIfKnown(): Me | null {
-    const me = useStore(useAccount().profile, (state) => state.me);
+    const me = useStore(useAccountData().profile, (state) => state.me);
     const queue = useQueued(isSettingsWrite);
     return useMemo(() => me && withWaitingSettings(me, queue), [me, queue]);
 }
@@ -37,12 +24,12 @@ export function useProfile(): Me {
 }
 
 export function useZone(): string {
-    return useStore(useAccount().profile, ({ me }) => me?.timezone ?? 'UTC');
+    return useStore(useAccountData().profile, zoneOf);
 }
 
 /** Turns at her midnight, whether or not there is a network. */
 export function useToday(): string {
-    const { clock } = useAccount();
+    const { clock } = useAccountData();
     const zone = useZone();
     return useTicking(() => localDate(clock.now(), zone));
 }

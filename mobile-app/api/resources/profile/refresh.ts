@@ -1,19 +1,18 @@
-import { canChangeZone } from '@study-timer-friends/rules';
+import { canChangeZone, SECOND_MS } from '@study-timer-friends/rules';
+import { queryOptions } from '@tanstack/react-query';
 
-import type { Account } from '@/account/account';
+import type { AccountData } from '@/api/accountData';
+import { keys } from '@/api/resources/keys';
+import { countWaitingSessions } from '@/api/resources/sessions/writes';
 
 /** Fetches her profile, and follows the device's time zone when it may. */
-export async function refreshProfile(account: Account, deviceZone: string) {
+export async function refreshProfile(account: AccountData, deviceZone: string) {
     const { client, profile, ledger, clock } = account;
     const before = profile.getState();
     let { data: me } = await client.getMe();
 
     // Waiting sessions go first, to land on the days that she was shown.
-    const sessionsWait = ledger
-        .getState()
-        .queue.some(
-            ({ write, refusal }) => write.kind === 'session.post' && !refusal
-        );
+    const sessionsWait = countWaitingSessions(ledger.getState().queue) > 0;
     if (
         me.segment !== null &&
         me.timezone !== deviceZone &&
@@ -29,4 +28,16 @@ export async function refreshProfile(account: Account, deviceZone: string) {
     const changed = JSON.stringify(me) !== JSON.stringify(before.me);
     // An edit that was saved meanwhile is newer than this reply.
     if (changed && profile.getState() === before) profile.setState({ me });
+}
+
+// At sign-in, the first screen and the socket both ask within a moment.
+const JUST_FETCHED_MS = 3 * SECOND_MS;
+
+/** The same as a query, so that callers share one call. Its data is not used. */
+export function profileRefresh(account: AccountData, deviceZone: () => string) {
+    return queryOptions({
+        queryKey: keys.profileRefresh,
+        staleTime: JUST_FETCHED_MS,
+        queryFn: () => refreshProfile(account, deviceZone()).then(() => null),
+    });
 }

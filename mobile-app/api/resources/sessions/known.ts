@@ -6,14 +6,15 @@ import {
     shortenSession,
 } from '@study-timer-friends/rules';
 
+import type { QueuedWrite } from '@/api/queue/writes';
+import type { Session } from '@/api/types';
+import type { SubjectChoice } from '@/stores/ledger';
+
 import {
     isSessionWrite,
     type SessionChanges,
     type SessionPost,
-    type SubjectChoice,
-} from '@/api/queue/writes';
-import type { Session } from '@/api/types';
-import type { QueuedWrite } from '@/stores/ledger';
+} from './writes';
 
 /** A session as this device knows it: the server's, with her unsent changes. */
 export interface KnownSession extends JudgedSession, SubjectChoice {
@@ -81,7 +82,10 @@ export function knownSessions(
         const session = byId.get(write.id);
         if (write.kind === 'session.post') {
             if (session) continue;
-            byId.set(write.id, fromPost(write, refusal, now, timezone));
+            byId.set(
+                write.id,
+                fromPost(write, refusal && refusal.message, now, timezone)
+            );
         } else if (session && refusal === null) {
             if (write.kind === 'session.delete') byId.delete(write.id);
             else byId.set(write.id, edited(session, write.changes));

@@ -14,10 +14,9 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Account } from '@/account/account';
-import { useAccount } from '@/account/AccountContext';
-import { useQueuedUnhurried } from '@/api/queue/pending';
-import { isSessionWrite } from '@/api/queue/writes';
+import type { AccountData } from '@/api/accountData';
+import { useAccountData } from '@/api/AccountDataContext';
+import { useQueuedUnhurried } from '@/api/queue/useQueued';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
 import { useToday, useZone } from '@/api/resources/profile/queries';
@@ -25,13 +24,14 @@ import type { Session } from '@/api/types';
 
 import { findCachedSession, isWithin } from './cache';
 import { type KnownSession, knownSessions } from './known';
+import { isSessionWrite } from './writes';
 
 const RANGE_PAGE_SIZE = 500;
 const HISTORY_PAGE_SIZE = 30;
 // The socket says when sessions change, so they rarely need asking for.
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 
-export function sessionRangeQuery({ client }: Account, range: DateRange) {
+export function sessionRangeQuery({ client }: AccountData, range: DateRange) {
     return queryOptions({
         queryKey: [...keys.sessionRanges, range],
         staleTime: STALE_AFTER_MS,
@@ -56,7 +56,7 @@ export function scoringRange(date: string): DateRange {
 }
 
 function useKnown(saved: Session[] | undefined): KnownSession[] {
-    const { clock } = useAccount();
+    const { clock } = useAccountData();
     const queue = useQueuedUnhurried(isSessionWrite);
     const zone = useZone();
     const today = useToday();
@@ -69,7 +69,7 @@ function useKnown(saved: Session[] | undefined): KnownSession[] {
 
 /** `openedId` is one that another list showed, and this one may not have yet. */
 export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
-    const account = useAccount();
+    const account = useAccountData();
     const query = useQuery(sessionRangeQuery(account, { from, to }));
     const { data } = query;
     const missingId =
@@ -109,7 +109,7 @@ export function useWeekOf(date: string, openedId?: string) {
     return { ...week, standing, weekKey, load };
 }
 
-export function historyQuery({ client }: Account) {
+export function historyQuery({ client }: AccountData) {
     return infiniteQueryOptions({
         queryKey: keys.history,
         staleTime: STALE_AFTER_MS,
@@ -124,7 +124,7 @@ export function historyQuery({ client }: Account) {
 }
 
 export function useHistory() {
-    const query = useInfiniteQuery(historyQuery(useAccount()));
+    const query = useInfiniteQuery(historyQuery(useAccountData()));
     const { data, hasNextPage, isFetching, fetchNextPage } = query;
     const saved = useMemo(
         () => data?.pages.flatMap(({ items }) => items),
@@ -141,7 +141,7 @@ export function useHistory() {
 }
 
 export function useCheersFor(id: string) {
-    const { client } = useAccount();
+    const { client } = useAccountData();
     const { data } = useQuery({
         queryKey: [...keys.cheers, id],
         queryFn: async () => (await client.listSessionCheers({ id })).data,

@@ -3,14 +3,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
 
-import { useAccount } from '@/account/AccountContext';
-import type { Ledger, QueuedWrite } from '@/stores/ledger';
+import { useAccountData } from '@/api/AccountDataContext';
 
-import type { Write } from './writes';
+import type { LedgerState, QueuedWrite, Write } from './writes';
 
 type Test<W extends Write> = (write: Write) => write is W;
 
-const only = <W extends Write>({ queue }: Ledger, isWanted: Test<W>) =>
+const only = <W extends Write>({ queue }: LedgerState, isWanted: Test<W>) =>
     queue.filter((one): one is QueuedWrite & { write: W } =>
         isWanted(one.write)
     );
@@ -18,7 +17,7 @@ const only = <W extends Write>({ queue }: Ledger, isWanted: Test<W>) =>
 /** The queued writes of one sort. Other sorts cause no render. */
 export function useQueued<W extends Write>(isWanted: Test<W>) {
     return useStore(
-        useAccount().ledger,
+        useAccountData().ledger,
         useShallow((ledger) => only(ledger, isWanted))
     );
 }
@@ -28,7 +27,7 @@ export function useQueued<W extends Write>(isWanted: Test<W>) {
  * Finish changes on every screen that lies under its summary.
  */
 export function useQueuedUnhurried<W extends Write>(isWanted: Test<W>) {
-    const { ledger } = useAccount();
+    const { ledger } = useAccountData();
     const [queue, setQueue] = useState(() => only(ledger.getState(), isWanted));
     useEffect(() => {
         function follow() {
@@ -39,11 +38,4 @@ export function useQueuedUnhurried<W extends Write>(isWanted: Test<W>) {
         return ledger.subscribe(follow);
     }, [ledger, isWanted, queue]);
     return queue;
-}
-
-/** Leaves out what the server has refused. */
-export function waitingWrites<W>(
-    queue: { write: W; refusal: string | null }[]
-): W[] {
-    return queue.filter(({ refusal }) => !refusal).map(({ write }) => write);
 }

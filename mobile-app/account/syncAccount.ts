@@ -1,0 +1,23 @@
+import { startSender } from '@/api/queue/sender';
+import type { QueuedWrite, Write } from '@/api/queue/writes';
+import { isTimerWrite } from '@/api/resources/timer/writes';
+import { commit } from '@/timer/commit';
+import { compareWithServer } from '@/timer/compareWithServer';
+
+import type { Account } from './account';
+
+/** Starts the account's sender, with the timer's part in it. */
+export function syncAccount(
+    account: Account,
+    hooks: { onDelivered(writes: Write[]): void; whenIdle(): Promise<void> }
+) {
+    return startSender(account, {
+        ...hooks,
+        // The timer itself carries on, and its later reports would fail too.
+        dropReport({ key, write }: QueuedWrite) {
+            if (isTimerWrite(write)) commit(account, {}, [], write.id);
+            account.writes.remove(key);
+        },
+        compareTimers: () => compareWithServer(account),
+    });
+}

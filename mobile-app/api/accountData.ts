@@ -1,0 +1,59 @@
+import type { AxiosAdapter } from 'axios';
+
+import { openAccountStorage } from '@/stores/accountStorage';
+import type { Clock } from '@/stores/clock';
+import type { Credentials } from '@/stores/credentials';
+import { openLedger } from '@/stores/ledger';
+import type { KeyValueStorage } from '@/stores/persisted';
+import { openPreferences } from '@/stores/preferences';
+import { createStatusStore } from '@/stores/status';
+
+import { openCache } from './cache';
+import { createClient } from './client';
+import { createWriteQueue } from './queue/writeQueue';
+import type { Write } from './queue/writes';
+import { openProfile } from './resources/profile/store';
+
+export interface AccountOptions extends Credentials {
+    deviceId: string;
+    deviceStorage: KeyValueStorage;
+    clock: Clock;
+    newId: () => string;
+    transport?: AxiosAdapter;
+    onUnauthorised: () => void;
+}
+
+export type AccountData = Awaited<ReturnType<typeof openAccountData>>;
+
+/** One person's stores, cache, queue and client. */
+export async function openAccountData(options: AccountOptions) {
+    const { userId, token, deviceId, clock, newId } = options;
+    const storage = openAccountStorage(options.deviceStorage, userId);
+    const status = createStatusStore(clock.now());
+    const [ledger, preferences, profile, cache] = await Promise.all([
+        openLedger<Write>(storage, (kept) =>
+            status.setState({ storageFailing: !kept })
+        ),
+        openPreferences(storage),
+        openProfile(storage),
+        openCache(storage),
+    ]);
+    return {
+        userId,
+        token,
+        deviceId,
+        clock,
+        newId,
+        storage,
+        status,
+        ledger,
+        preferences,
+        profile,
+        cache,
+        writes: createWriteQueue(ledger, newId),
+        client: createClient({
+            ...options,
+            onReachable: (reachable) => status.setState({ reachable }),
+        }),
+    };
+}

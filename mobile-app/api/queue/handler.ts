@@ -1,0 +1,34 @@
+import type { AccountData } from '@/api/accountData';
+import type { Topic } from '@/api/refetcher';
+
+/** All that the queue needs to know about one kind of write. */
+export interface WriteHandler<W> {
+    /** Writes that share a record are sent in order. */
+    recordsOf(write: W): string[];
+    /** Other records whose later writes wait while this one is being tried. */
+    alsoDelays?(write: W): string[];
+    /**
+     * What it does to its first record. A report only tells others what the
+     * device has already done, so a refused one is dropped.
+     */
+    effect: 'creates' | 'changes' | 'deletes' | 'reports';
+    /**
+     * Sends it, and stores the result on the device. Only then does it leave
+     * the queue, or a kill in between would hide it until the next connection.
+     */
+    deliver(account: AccountData, write: W): Promise<unknown>;
+    /** What to fetch again once it has arrived. */
+    makesStale: readonly Topic[];
+    /** Its line under Sync. */
+    describe(write: W, account: AccountData): string;
+}
+
+/** One handler for each kind in `W`, so that a kind without one fails tsc. */
+export type Handlers<W extends { kind: string }> = {
+    [Kind in W['kind']]: WriteHandler<W & { kind: Kind }>;
+};
+
+/** The test for whether a write belongs to the family with these handlers. */
+export function familyTest<W extends { kind: string }>(handlers: Handlers<W>) {
+    return (write: { kind: string }): write is W => write.kind in handlers;
+}

@@ -1,0 +1,51 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { keys } from './resources/keys';
+
+/** What to fetch again when something changes, by whatever route. */
+const STALE_AFTER = {
+    sessions: [keys.sessions, keys.league],
+    tasks: [keys.tasks],
+    cheers: [keys.cheers],
+    league: [keys.league],
+    squads: [keys.squads],
+    /** Everything that shows a name, or hides one. */
+    people: [keys.squads, keys.league, keys.blocks],
+};
+
+export type Topic = keyof typeof STALE_AFTER;
+
+export function createRefetcher(queryClient: QueryClient) {
+    let held: Topic[] | null = null;
+
+    /** Resolves once whatever is on screen has been fetched again. */
+    async function refetch(...topics: Topic[]) {
+        const stale = new Set(topics.flatMap((one) => [...STALE_AFTER[one]]));
+        await Promise.all(
+            [...stale].map((queryKey) =>
+                queryClient.invalidateQueries({ queryKey })
+            )
+        );
+    }
+
+    return {
+        refetch,
+        /**
+         * Waits for the writes under way. The server announces our own writes
+         * too, so this makes one refetch of a write and its echo.
+         */
+        refetchAfterWrites(...topics: Topic[]) {
+            if (held) held.push(...topics);
+            else void refetch(...topics);
+        },
+        async whileWriting(work: () => Promise<void>) {
+            const topics: Topic[] = (held = []);
+            try {
+                await work();
+            } finally {
+                held = null;
+                void refetch(...topics);
+            }
+        },
+    };
+}

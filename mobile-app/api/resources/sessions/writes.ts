@@ -1,0 +1,108 @@
+import {
+    formatDate,
+    formatMinutes,
+    localDate,
+    type SessionSource,
+    type Span,
+    spanFocusMs,
+    spanToIso,
+    toIso,
+    wholeMinutes,
+} from '@study-timer-friends/rules';
+
+import type { AccountData } from '@/api/accountData';
+import { Refusal } from '@/api/errors';
+import { familyTest, type Handlers } from '@/api/queue/handler';
+import { waitingWrites } from '@/api/queue/waiting';
+import { zoneOf } from '@/api/resources/profile/store';
+import type { Session } from '@/api/types';
+import type { QueueEntry, SubjectChoice } from '@/stores/ledger';
+
+import { cacheSession } from './cache';
+
+export interface SessionPost extends SubjectChoice {
+    kind: 'session.post';
+    id: string;
+    source: SessionSource;
+    span: Span;
+    taskId: string | null;
+}
+
+export interface SessionChanges {
+    subject?: SubjectChoice;
+    endedAt?: number;
+    note?: string;
+}
+
+export type SessionWrite =
+    | SessionPost
+    | { kind: 'session.edit'; id: string; changes: SessionChanges }
+    | { kind: 'session.delete'; id: string };
+
+function deletedElsewhere(error: unknown): null {
+    if (error instanceof Refusal && error.code === 'session_deleted') {
+        return null;
+    }
+    throw error;
+}
+
+/** `reply` holds the session as stored, or null once it is deleted. */
+async function storeReply(
+    { cache }: AccountData,
+    id: string,
+    reply: Promise<{ data: Session } | null>
+) {
+    const stored = await reply.catch(deletedElsewhere);
+    await cacheSession(cache.queryClient, id, stored && stored.data);
+    await cache.save();
+}
+
+const shared = {
+    recordsOf: ({ id }: SessionWrite) => [`session:${id}`],
+    makesStale: ['sessions', 'squads'],
+} as const;
+
+export const SESSION_WRITES: Handlers<SessionWrite> = {
+    'session.post': {
+        ...shared,
+        effect: 'creates',
+        deliver(account, { id, subjectId, source, taskId, span }) {
+            const body = { id, subjectId, source, taskId, ...spanToIso(span) };
+            const reply = account.client.postSession(null, body);
+            return storeReply(account, id, reply);
+        },
+        describe({ span, subjectName }, { profile }) {
+            const length = formatMinutes(wholeMinutes(spanFocusMs(span)));
+            const date = localDate(span.startedAt, zoneOf(profile.getState()));
+            return `${subjectName}, ${length} on ${formatDate(date, 'ddd D MMM')}`;
+        },
+    },
+    'session.edit': {
+        ...shared,
+        effect: 'changes',
+        deliver(account, { id, changes: { subject, endedAt, note } }) {
+            const body = {
+                subjectId: subject?.subjectId,
+                endedAt: endedAt === undefined ? undefined : toIso(endedAt),
+                note,
+            };
+            const reply = account.client.updateSession({ id }, body);
+            return storeReply(account, id, reply);
+        },
+        describe: () => 'A change to a session',
+    },
+    'session.delete': {
+        ...shared,
+        effect: 'deletes',
+        deliver(account, { id }) {
+            const reply = account.client.deleteSession({ id }).then(() => null);
+            return storeReply(account, id, reply);
+        },
+        describe: () => 'Removing a session',
+    },
+};
+
+export const isSessionWrite = familyTest<SessionWrite>(SESSION_WRITES);
+
+export const countWaitingSessions = (queue: QueueEntry<{ kind: string }>[]) =>
+    waitingWrites(queue).filter(({ kind }) => kind === 'session.post').length;

@@ -1,0 +1,102 @@
+import type { AccountData } from '@/api/accountData';
+import { familyTest, type Handlers } from '@/api/queue/handler';
+import { keys } from '@/api/resources/keys';
+import type { Task } from '@/api/types';
+
+export interface TaskFields {
+    title: string;
+    subjectId: string | null;
+    date: string;
+}
+
+export type TaskChanges = Partial<TaskFields & { done: boolean }>;
+
+export type TaskWrite =
+    | { kind: 'task.create'; id: string; fields: TaskFields }
+    | { kind: 'task.edit'; id: string; changes: TaskChanges }
+    | { kind: 'task.delete'; id: string }
+    | { kind: 'task.reorder'; date: string; ids: string[] };
+
+/** Applying a write twice changes nothing, as on the server. */
+export function applyTaskWrite(tasks: Task[], write: TaskWrite): Task[] {
+    const last = Math.max(-1, ...tasks.map(({ order }) => order));
+    switch (write.kind) {
+        case 'task.create': {
+            const { id, fields } = write;
+            if (tasks.some((task) => task.id === id)) return tasks;
+            return [...tasks, { id, ...fields, order: last + 1, done: false }];
+        }
+        case 'task.edit':
+            return tasks.map((task) => {
+                if (task.id !== write.id) return task;
+                const next = { ...task, ...write.changes };
+                const moved = next.date !== task.date;
+                return moved ? { ...next, order: last + 1 } : next;
+            });
+        case 'task.delete':
+            return tasks.filter(({ id }) => id !== write.id);
+        case 'task.reorder':
+            return tasks.map((task) => {
+                const order = write.ids.indexOf(task.id);
+                return order < 0 ? task : { ...task, order };
+            });
+    }
+}
+
+/** The cache takes the write itself, as screens did while it waited. */
+function sendThenStore<W extends TaskWrite>(
+    send: (client: AccountData['client'], write: W) => Promise<unknown>
+) {
+    return async ({ client, cache }: AccountData, write: W) => {
+        await send(client, write);
+        // A read that left before this write must not land after it.
+        await cache.queryClient.cancelQueries({ queryKey: keys.tasks });
+        cache.queryClient.setQueryData<Task[]>(keys.tasks, (tasks = []) =>
+            applyTaskWrite(tasks, write)
+        );
+        await cache.save();
+    };
+}
+
+const recordOf = (id: string) => `task:${id}`;
+
+const shared = {
+    recordsOf: ({ id }: { id: string }) => [recordOf(id)],
+    makesStale: ['tasks'],
+} as const;
+
+export const TASK_WRITES: Handlers<TaskWrite> = {
+    'task.create': {
+        ...shared,
+        effect: 'creates',
+        deliver: sendThenStore((client, { id, fields }) =>
+            client.createTask(null, { id, ...fields })
+        ),
+        describe: ({ fields }) => `New task: ${fields.title}`,
+    },
+    'task.edit': {
+        ...shared,
+        effect: 'changes',
+        deliver: sendThenStore((client, { id, changes }) =>
+            client.updateTask({ id }, changes)
+        ),
+        describe: ({ changes }) => `A change to ${changes.title ?? 'a task'}`,
+    },
+    'task.delete': {
+        ...shared,
+        effect: 'deletes',
+        deliver: sendThenStore((client, { id }) => client.deleteTask({ id })),
+        describe: () => 'Removing a task',
+    },
+    'task.reorder': {
+        ...shared,
+        recordsOf: ({ ids }) => ids.map(recordOf),
+        effect: 'changes',
+        deliver: sendThenStore((client, { date, ids }) =>
+            client.reorderTasks(null, { date, ids })
+        ),
+        describe: () => 'The order of your tasks',
+    },
+};
+
+export const isTaskWrite = familyTest<TaskWrite>(TASK_WRITES);

@@ -1,0 +1,31 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { Appearance } from '@/components/Appearance';
+import { Crashed } from '@/components/screens/Crashed';
+import { logFault } from '@/log';
+import { copyLog } from '@/screenData/log';
+
+/** Only screens are drawn again: the account and its timer live outside React. */
+export class CrashBoundary extends Component<PropsWithChildren> {
+    override state = { crashed: false };
+
+    static getDerivedStateFromError() {
+        return { crashed: true };
+    }
+
+    override componentDidCatch(error: unknown) {
+        logFault('Drawing a screen', error);
+    }
+
+    override render() {
+        if (!this.state.crashed) return this.props.children;
+        return (
+            <Appearance choice="system">
+                <Crashed
+                    onRetry={() => this.setState({ crashed: false })}
+                    onCopyLog={copyLog}
+                />
+            </Appearance>
+        );
+    }
+}

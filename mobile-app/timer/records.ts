@@ -1,0 +1,30 @@
+// The queued writes that describe a timer.
+import type { SessionSource, Span } from '@study-timer-friends/rules';
+
+import type { SessionPost } from '@/api/resources/sessions/writes';
+import type { TimerWrite } from '@/api/resources/timer/writes';
+import type { Timer } from '@/stores/ledger';
+
+export const openingOf = ({ id, subjectId, startedAt }: Timer) => ({
+    id,
+    subjectId,
+    startedAt,
+});
+
+export function pausesOf({ id, pauses, pausedAt }: Timer): TimerWrite[] {
+    const past = pauses.flatMap(({ from, to }): TimerWrite[] => [
+        { kind: 'timer.pause', id, at: from },
+        { kind: 'timer.resume', id, at: to },
+    ]);
+    if (pausedAt === null) return past;
+    return [...past, { kind: 'timer.pause', id, at: pausedAt }];
+}
+
+export function sessionOf(
+    { id, subjectId, subjectName, taskId }: Timer,
+    span: Span,
+    source: SessionSource
+): SessionPost {
+    const subject = { subjectId, subjectName };
+    return { kind: 'session.post', id, ...subject, taskId, span, source };
+}
