@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@study-timer-friends/rules';
 import Fastify, {
     type FastifyInstance,
     type FastifyLoggerOptions,
@@ -25,6 +26,7 @@ import {
 import { createCatalogueService } from '@/services/catalogue/catalogue';
 import type { Clock, ServiceContext } from '@/services/context';
 import { createHistogramCache } from '@/services/league/histogramCache';
+import { forgetExpired } from '@/services/upkeep';
 
 export type { CodeDelivery };
 
@@ -41,6 +43,17 @@ export interface ServerOptions {
 }
 
 const MAX_BODY_BYTES = 64 * 1024;
+
+/** On a timer, since a server that nobody calls must still forget. */
+async function scheduleUpkeep(app: FastifyInstance, context: ServiceContext) {
+    const run = () =>
+        forgetExpired(context).catch((error: unknown) =>
+            app.log.error({ error: loggable(error) }, 'upkeep_failure')
+        );
+    const timer = setInterval(run, HOUR_MS).unref();
+    app.addHook('preClose', async () => clearInterval(timer));
+    await run();
+}
 
 /** The API and its sockets, not yet listening. The caller closes the database. */
 export async function buildServer({
@@ -86,6 +99,7 @@ export async function buildServer({
     };
     acceptSockets(io, context, onFailure);
     await app.register(apiRoutes, { context });
+    await scheduleUpkeep(app, context);
 
     if (demo) await seedDemo(context);
     return app;

@@ -5,7 +5,7 @@ import weekOfYear from 'dayjs/plugin/weekOfYear.js';
 import weekYear from 'dayjs/plugin/weekYear.js';
 
 import { DAY_MS } from './duration';
-import { toIso } from './span';
+import { type Interval, toIso } from './span';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -141,6 +141,12 @@ export function weekKeyAt(at: number, zone: string): string {
 export function mondayOfWeekKey(weekKey: string): string {
     const [year, week] = weekKey.split('-W');
     return addDays(weekAround(`${year}-01-04`).from, (Number(week) - 1) * 7);
+}
+
+/** Instants between which the week lies, whatever the zone. */
+export function weekInAnyZone(weekKey: string): Interval {
+    const monday = Date.parse(mondayOfWeekKey(weekKey));
+    return { from: monday - DAY_MS, to: monday + 8 * DAY_MS };
 }
 
 export function shiftWeekKey(weekKey: string, weeks: number): string {

@@ -12,6 +12,8 @@ export interface ServerEvents {
     'squads:changed': Changed;
     'timer:changed': Changed;
     'sessions:changed': Changed;
+    'profile:changed': Changed;
+    'tasks:changed': Changed;
 }
 
 /** The same events in the shape that Socket.IO's types take. */

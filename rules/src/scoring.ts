@@ -1,6 +1,8 @@
 import { MINUTE_MS, wholeMinutes } from './duration';
 import { LIMITS } from './limits';
+import type { SessionSource } from './session';
 import { focusIntervals, type Interval, type Span, totalMs } from './span';
+import { sweep } from './sweep';
 import { pointsFor, type Tier, tierFor } from './tiers';
 
 export interface ScoredSpan extends Span {
@@ -8,13 +10,19 @@ export interface ScoredSpan extends Span {
     subjectId: string;
     weekKey: string;
     counted: boolean;
+    /** If set, only this much of its focus counts. */
+    countableMin?: number | null;
+}
+
+/** A session's part of the time that several may cover. */
+export interface TimeShare {
+    minutes: number;
+    /** Minutes left out because another session covers them. */
+    overlapMin: number;
 }
 
 /** What one counted session gave its week. */
-export interface SessionCredit {
-    minutes: number;
-    /** Minutes left out because an earlier session covers them. */
-    overlapMin: number;
+export interface SessionCredit extends TimeShare {
     pointsBefore: number;
     pointsAfter: number;
 }
@@ -28,24 +36,53 @@ export interface WeekScore {
     credits: Map<string, SessionCredit>;
 }
 
-/** The first 360 minutes of focus. */
-function countableIntervals(span: Span): Interval[] {
-    let left = LIMITS.maxCountedMin * MINUTE_MS;
-    return focusIntervals(span).map(({ from, to }) => {
+type IdentifiedSpan = Span & { id: string };
+
+const byStart = (a: IdentifiedSpan, b: IdentifiedSpan) =>
+    a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1);
+
+/** Rounds down what is uncovered, so that no sum exceeds the time that passed. */
+function shareTime<Session>(
+    inOrder: Session[],
+    intervalsOf: (session: Session) => Interval[]
+): [Session, TimeShare][] {
+    const claims = inOrder.map(intervalsOf);
+    return sweep(claims).map((wonMs, index) => {
+        const minutes = wholeMinutes(wonMs);
+        const overlapMin = wholeMinutes(totalMs(claims[index]!)) - minutes;
+        return [inOrder[index]!, { minutes, overlapMin }];
+    });
+}
+
+/**
+ * Each session's minutes in a personal total, by id. A moment belongs to timed
+ * study before added, and then to the earlier start.
+ */
+export function countOnce(
+    sessions: (IdentifiedSpan & { source: SessionSource })[]
+): Map<string, TimeShare & { overlaps: boolean }> {
+    const inOrder = [...sessions].sort(
+        (a, b) =>
+            Number(a.source === 'added') - Number(b.source === 'added') ||
+            byStart(a, b)
+    );
+    return new Map(
+        shareTime(inOrder, focusIntervals).map(([{ id }, share]) => [
+            id,
+            { ...share, overlaps: share.overlapMin > 0 },
+        ])
+    );
+}
+
+/** The session's focus, as far as it may earn points. */
+function countableIntervals(session: ScoredSpan): Interval[] {
+    const capMin = session.countableMin ?? Infinity;
+    let left = Math.min(capMin, LIMITS.maxCountedMin) * MINUTE_MS;
+    return focusIntervals(session).map(({ from, to }) => {
         const length = Math.min(to - from, left);
         left -= length;
         return { from, to: from + length };
     });
-}
-
-function union(intervals: Interval[]): Interval[] {
-    const merged: Interval[] = [];
-    for (const next of [...intervals].sort((a, b) => a.from - b.from)) {
-        const last = merged.at(-1);
-        if (last && next.from <= last.to) last.to = Math.max(last.to, next.to);
-        else merged.push({ ...next });
-    }
-    return merged;
 }
 
 /**
@@ -53,27 +90,16 @@ function union(intervals: Interval[]): Interval[] {
  * sessions too: one that runs past midnight can cover Monday's time.
  */
 export function scoreWeek(sessions: ScoredSpan[], weekKey: string): WeekScore {
-    const inOrder = sessions
-        .filter(({ counted }) => counted)
-        .sort((a, b) => a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1));
+    const inOrder = sessions.filter(({ counted }) => counted).sort(byStart);
     const minutesBySubject = new Map<string, number>();
     const credits = new Map<string, SessionCredit>();
     let total = 0;
-    let covered: Interval[] = [];
 
-    for (const session of inOrder) {
-        const own = countableIntervals(session);
-        const earlier = covered.filter(({ to }) => to > session.startedAt);
-        covered = union([...earlier, ...own]);
+    for (const [session, share] of shareTime(inOrder, countableIntervals)) {
         if (session.weekKey !== weekKey) continue;
-
-        const overlapMin = wholeMinutes(
-            totalMs(earlier) + totalMs(own) - totalMs(covered)
-        );
-        const minutes = wholeMinutes(totalMs(own)) - overlapMin;
+        const { minutes } = share;
         credits.set(session.id, {
-            minutes,
-            overlapMin,
+            ...share,
             pointsBefore: pointsFor(total),
             pointsAfter: pointsFor(total + minutes),
         });

@@ -2,6 +2,7 @@ import {
     instantAt,
     localDate,
     nextMonday,
+    weekAround,
     weekEndsAt,
     weekKeyOf,
 } from './calendar';
@@ -30,6 +31,8 @@ export interface MeasuredSpan extends Span {
 export interface JudgedSession extends MeasuredSpan {
     localDate: string;
     weekKey: string;
+    /** Set if it came late, and only what the server saw in time counts. */
+    countableMin: number | null;
 }
 
 /** `lastingReason` is one that no change of length can lift. */
@@ -49,34 +52,66 @@ export function measureSpan(
     };
 }
 
-/** The instant from which a session is history only. */
-function syncDeadline(span: Span, zone: string): number {
+/** Whether a timed session came in time for its week, and how much of it. */
+function judgeArrival(
+    span: Span,
+    arrivedAt: number,
+    zone: string,
+    seenFocusMs: number | null
+): Pick<JudgedSession, 'countableMin'> & { late: boolean } {
+    const whole = { late: false, countableMin: null };
+    const late = { late: true, countableMin: null };
     const date = localDate(span.startedAt, zone);
     const weekEnd = weekEndsAt(date, zone);
+    if (arrivedAt < weekEnd) return whole;
+    if (arrivedAt >= instantAt(nextMonday(date), '12:00', zone)) return late;
+
     // Without this grace, no session that crosses midnight could count.
-    return span.endedAt >= weekEnd - MINUTE_MS
-        ? instantAt(nextMonday(date), '12:00', zone)
-        : weekEnd;
+    const isSunday = date === weekAround(date).to;
+    if (isSunday && span.endedAt >= weekEnd - MINUTE_MS) return whole;
+
+    if (seenFocusMs === null) return late;
+    const seenMin = wholeMinutes(seenFocusMs);
+    if (wholeMinutes(spanFocusMs(span)) <= seenMin) return whole;
+    return seenMin < LIMITS.minCountedMin
+        ? late
+        : { late: false, countableMin: seenMin };
 }
 
-/** Fixes a session's length, day, week and standing as it arrives. */
+/**
+ * Fixes a session's length, day, week and standing as it arrives.
+ * `seenFocusMs` is its focus at the last pause that reached the server before
+ * its week closed.
+ */
 export function judgeSession(
     posted: Span & { source: SessionSource },
     arrivedAt: number,
-    zone: string
+    zone: string,
+    seenFocusMs: number | null = null
 ): JudgedSession {
     const date = localDate(posted.startedAt, zone);
-    const place = { localDate: date, weekKey: weekKeyOf(date) };
+    const judged = (
+        span: Span,
+        reason: UncountedReason | null,
+        countableMin: number | null = null
+    ) => ({
+        ...measureSpan(span, reason),
+        localDate: date,
+        weekKey: weekKeyOf(date),
+        countableMin,
+    });
     const latest = arrivedAt + LIMITS.clockToleranceMs;
-    if (posted.source === 'added') {
-        return { ...measureSpan(posted, 'added'), ...place };
-    }
-    if (posted.startedAt > latest) {
-        return { ...measureSpan(posted, 'clock'), ...place };
-    }
+    if (posted.source === 'added') return judged(posted, 'added');
+    if (posted.startedAt > latest) return judged(posted, 'clock');
+
     const span = posted.endedAt > latest ? cutSpan(posted, arrivedAt) : posted;
-    const late = arrivedAt >= syncDeadline(span, zone);
-    return { ...measureSpan(span, late ? 'synced_late' : null), ...place };
+    const { late, countableMin } = judgeArrival(
+        span,
+        arrivedAt,
+        zone,
+        seenFocusMs
+    );
+    return judged(span, late ? 'synced_late' : null, countableMin);
 }
 
 /** "I stopped earlier". A later end changes nothing. */

@@ -81,6 +81,12 @@ export function cutSpan(span: Span, at: number): Span {
     };
 }
 
+/** The span without any pause that runs on to its end. */
+export function untilLastFocus(span: Span): Span {
+    const stretches = focusIntervals(span).filter(({ from, to }) => to > from);
+    return cutSpan(span, stretches.at(-1)?.to ?? span.startedAt);
+}
+
 /** Why no timer could have made this span, or null. */
 export function spanProblem(span: Span): string | null {
     if (span.endedAt < span.startedAt) {

@@ -84,3 +84,17 @@ export function hasExpired(
 ): boolean {
     return now > expiresAt(watch);
 }
+
+/** When a pause ends the session by its length. Null while the timer runs. */
+export function pauseLapsesAt(watch: Stopwatch): number | null {
+    if (watch.pausedAt === null) return null;
+    return Math.min(watch.pausedAt + LIMITS.longPauseMs, expiresAt(watch));
+}
+
+export function hasLapsed(watch: Stopwatch, now: number): boolean {
+    return now >= (pauseLapsesAt(watch) ?? Infinity);
+}
+
+export function isLive(watch: Stopwatch, now: number): boolean {
+    return !hasExpired(watch, now) && !hasLapsed(watch, now);
+}

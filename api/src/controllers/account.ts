@@ -66,9 +66,20 @@ const answers = z.object({
     units: z.array(typedText('subjectName')).optional(),
 });
 
+const subjectChanges = z
+    .object({
+        addIds: z.array(textId),
+        addNames: z.array(typedText('subjectName')),
+        removeIds: z.array(textId),
+    })
+    .partial();
+
 const changes = answers
     .extend(preferences.shape)
-    .extend({ examDates: z.record(textId, calendarDate.nullable()) })
+    .extend({
+        subjectChanges,
+        examDates: z.record(textId, calendarDate.nullable()),
+    })
     .partial();
 
 /** What an account may do before it has a profile. */

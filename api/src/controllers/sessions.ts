@@ -37,6 +37,7 @@ const session = z
         source: z.enum(SESSION_SOURCES),
         counted: z.boolean(),
         uncountedReason: z.enum(UNCOUNTED_REASONS).nullable(),
+        countableMin: z.int().nullable(),
         note: z.string().nullable(),
         localDate: z.string(),
         weekKey: z.string(),

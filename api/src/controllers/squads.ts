@@ -67,8 +67,14 @@ export const squadRoutes: Routes = async (app, { context }) => {
 
     app.post(
         '/squads',
-        { schema: { operationId: 'createSquad', body: named, response } },
-        ({ caller, body }) => squads.create(context, caller.id, body.name)
+        {
+            schema: {
+                operationId: 'createSquad',
+                body: named.extend({ id: uuid.optional() }),
+                response,
+            },
+        },
+        ({ caller, body }) => squads.create(context, caller.id, body)
     );
 
     app.post(

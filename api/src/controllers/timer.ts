@@ -58,7 +58,9 @@ export const timerRoutes: Routes = async (app, { context }) => {
         {
             schema: {
                 operationId: 'takeOverTimer',
-                body: start.extend(tap.shape),
+                body: start
+                    .extend(tap.shape)
+                    .extend({ runningSince: instant.optional() }),
                 response,
             },
         },

@@ -1,10 +1,10 @@
 import {
     DAY_MS,
     LIMITS,
-    mondayOfWeekKey,
     type ScoredSpan,
     type Segment,
     toIso,
+    weekInAnyZone,
 } from '@study-timer-friends/rules';
 import { and, eq, gt, type Placeholder, sql } from 'drizzle-orm';
 
@@ -41,13 +41,18 @@ export interface Seat {
     universityId: string | null;
 }
 
+export interface HeldSeat extends Seat {
+    minutes: number;
+    sharedMinutes: number;
+}
+
 export interface CountedSession extends ScoredSpan {
     /** Set if she named the subject herself. */
     ownName: string | null;
 }
 
 export interface WeekRecords {
-    seat: (Seat & { sharedMinutes: number }) | null;
+    seat: HeldSeat | null;
     sessions: CountedSession[];
 }
 
@@ -62,6 +67,7 @@ export const seatJson = (week: WeekParams) => sql`(
     select ${jsonObject({
         segment: weeklyScores.segment,
         universityId: weeklyScores.universityId,
+        minutes: weeklyScores.minutes,
         sharedMinutes: weeklyScores.sharedMinutes,
     })}
     from ${weeklyScores} where ${isUserWeek(weeklyScores, week)})`;
@@ -70,6 +76,7 @@ const COUNTED_SESSION = named({
     id: sessions.id,
     pauses: sessions.pauses,
     counted: sql`true`,
+    countableMin: sessions.countableMin,
     subjectId: sessions.subjectId,
     weekKey: sessions.weekKey,
     startedAt: epochMs(sessions.startedAt),
@@ -96,15 +103,27 @@ const readWeekStatement = statement<
 
 /** Her seat, and each counted session that touches the week in any zone. */
 export async function readWeek(database: Database, week: UserWeek) {
-    const monday = Date.parse(mondayOfWeekKey(week.weekKey));
+    const { from, to } = weekInAnyZone(week.weekKey);
     const [records] = await readWeekStatement(database, {
-        earliestStart: toIso(monday - 8 * DAY_MS),
-        from: toIso(monday - DAY_MS),
-        to: toIso(monday + 8 * DAY_MS),
+        earliestStart: toIso(from - 7 * DAY_MS),
+        from: toIso(from),
+        to: toIso(to),
         ...week,
     });
     return records!;
 }
+
+/** What the last recount wrote: her seat, and her minutes by board key. */
+export const readTotals = statement<
+    UserWeek,
+    { seat: HeldSeat | null; boards: Record<string, number> | null }
+>(
+    'read_totals',
+    (week) => sql`
+        select ${seatJson(week)} as seat, json_object_agg(
+            ${subjectMinutes.boardKey}, ${subjectMinutes.minutes}) as boards
+        from ${subjectMinutes} where ${isUserWeek(subjectMinutes, week)}`
+);
 
 /** One counter hands out the seats, so that racing posts cannot overfill. */
 export const takeSeat = statement<UserWeek & Seat>(

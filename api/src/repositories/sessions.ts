@@ -1,10 +1,16 @@
-import { DAY_MS, toIso } from '@study-timer-friends/rules';
+import {
+    DAY_MS,
+    LIMITS,
+    toIso,
+    weekInAnyZone,
+} from '@study-timer-friends/rules';
 import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
     activeTimers,
     deletedSessions,
+    seenPauses,
     sessions,
     subjects,
     tasks,
@@ -36,7 +42,10 @@ const selectStored = (database: Database) =>
         .innerJoin(subjects, eq(subjects.id, sessions.subjectId));
 
 const insertStatement = statement<
-    Record<keyof NewSession, string | number | null>,
+    Record<
+        keyof NewSession | 'weekFrom' | 'weekTo' | 'weekLimit',
+        string | number | null
+    >,
     { subjectName: string; taskId: string | null; endedTimer: boolean }
 >(
     'insert_session',
@@ -57,6 +66,7 @@ const insertStatement = statement<
                 durationMin: row.durationMin,
                 source: row.source,
                 uncountedReason: row.uncountedReason,
+                countableMin: row.countableMin,
                 note: row.note,
                 localDate: row.localDate,
                 weekKey: row.weekKey,
@@ -66,13 +76,22 @@ const insertStatement = statement<
             where not exists (select from ${deletedSessions}
                 where ${deletedSessions.userId} = ${row.userId}
                     and ${deletedSessions.id} = ${row.id})
+                and ${row.weekLimit} > (select count(*) from ${sessions}
+                    where ${sessions.userId} = ${row.userId}
+                        and ${sessions.weekKey} = ${row.weekKey}
+                        and ${sessions.startedAt}
+                            between ${row.weekFrom} and ${row.weekTo})
             on conflict do nothing
             returning ${named({ id: sessions.id, taskId: sessions.taskId })}),
         timer as (
             delete from ${activeTimers}
             where ${activeTimers.userId} = ${row.userId}
                 and ${activeTimers.id} = (select id from saved)
-            returning true)
+            returning true),
+        pause as (
+            delete from ${seenPauses}
+            where ${seenPauses.userId} = ${row.userId}
+                and ${seenPauses.timerId} = (select id from saved))
         select subject.name as "subjectName", saved."taskId",
             exists (select from timer) as "endedTimer"
         from saved, subject`
@@ -80,11 +99,20 @@ const insertStatement = statement<
 
 /**
  * Saves a session, less a stale task link, and clears the timer of its id.
- * Does nothing if the id is known or the subject is not one that she may use.
+ * Does nothing if the id is known, the subject is not one that she may use, or
+ * its week already holds `weekLimit` sessions.
  */
-export async function insertIfNew(database: Database, session: NewSession) {
+export async function insertIfNew(
+    database: Database,
+    session: NewSession,
+    weekLimit: number = LIMITS.sessionsPerWeek
+) {
+    const week = weekInAnyZone(session.weekKey);
     const [saved] = await insertStatement(database, {
         ...session,
+        weekLimit,
+        weekFrom: toIso(week.from),
+        weekTo: toIso(week.to),
         startedAt: toIso(session.startedAt),
         endedAt: toIso(session.endedAt),
         pauses: JSON.stringify(session.pauses),
@@ -150,13 +178,17 @@ export async function unlinkTask(
         .where(and(eq(sessions.userId, userId), eq(sessions.taskId, taskId)));
 }
 
-export async function replaceWithTombstone(
+export async function remove(database: Database, userId: string, id: string) {
+    await database.sql.delete(sessions).where(isSession(userId, id));
+}
+
+const isTombstone = (userId: string, id: string) =>
+    and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id));
+
+export async function insertTombstone(
     database: Database,
     tombstone: typeof deletedSessions.$inferInsert
 ) {
-    await database.sql
-        .delete(sessions)
-        .where(isSession(tombstone.userId, tombstone.id));
     await database.sql.insert(deletedSessions).values(tombstone);
 }
 
@@ -168,8 +200,14 @@ export async function findTombstone(
     const [tombstone] = await database.sql
         .select()
         .from(deletedSessions)
-        .where(
-            and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id))
-        );
+        .where(isTombstone(userId, id));
     return tombstone;
+}
+
+export async function removeTombstone(
+    database: Database,
+    userId: string,
+    id: string
+) {
+    await database.sql.delete(deletedSessions).where(isTombstone(userId, id));
 }

@@ -9,12 +9,17 @@ export type Membership = typeof memberships.$inferSelect;
 const isMembership = (squadId: string, userId: string) =>
     and(eq(memberships.squadId, squadId), eq(memberships.userId, userId));
 
-export async function insert(
+/** Nothing if a squad has that id. */
+export async function insertIfNew(
     database: Database,
     squad: typeof squads.$inferInsert
 ) {
-    const [saved] = await database.sql.insert(squads).values(squad).returning();
-    return saved!;
+    const [saved] = await database.sql
+        .insert(squads)
+        .values(squad)
+        .onConflictDoNothing({ target: squads.id })
+        .returning();
+    return saved;
 }
 
 export async function find(database: Database, id: string) {

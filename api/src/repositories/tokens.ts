@@ -1,7 +1,8 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { toIso } from '@study-timer-friends/rules';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { markedWeeks, tokens, users } from '@/db/schema';
+import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
 
 import { epochMs } from './sqlParts';
 import { statement } from './statement';
@@ -49,4 +50,38 @@ export async function removeUnusedSince(
     await database.sql
         .delete(tokens)
         .where(and(eq(tokens.userId, userId), lte(tokens.lastUsedAt, since)));
+}
+
+/** Copies the hashes of an account's tokens to where they outlive it. */
+export async function orphanAll(
+    database: Database,
+    userId: string,
+    expiresAt: number
+) {
+    const hashes = database.sql
+        .select({
+            hash: tokens.hash,
+            expiresAt: sql`${toIso(expiresAt)}::timestamptz`.as('expiry'),
+        })
+        .from(tokens)
+        .where(eq(tokens.userId, userId));
+    await database.sql.insert(orphanedTokens).select(hashes);
+}
+
+export async function isOrphaned(
+    database: Database,
+    hash: string,
+    now: number
+) {
+    const found = await database.sql.$count(
+        orphanedTokens,
+        and(eq(orphanedTokens.hash, hash), gt(orphanedTokens.expiresAt, now))
+    );
+    return found > 0;
+}
+
+export async function removeExpiredOrphans(database: Database, now: number) {
+    await database.sql
+        .delete(orphanedTokens)
+        .where(lte(orphanedTokens.expiresAt, now));
 }

@@ -34,3 +34,9 @@ export const tokens = pgTable(
     },
     (table) => [index('tokens_user').on(table.userId)]
 );
+
+/** Lets a deleted account's other devices learn of it. Names no person. */
+export const orphanedTokens = pgTable('orphaned_tokens', {
+    hash: text('hash').primaryKey(),
+    expiresAt: instant('expires_at').notNull(),
+});

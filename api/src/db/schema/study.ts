@@ -40,6 +40,8 @@ export const sessions = pgTable(
         source: text('source').$type<SessionSource>().notNull(),
         /** Null for a session that counts. */
         uncountedReason: text('uncounted_reason').$type<UncountedReason>(),
+        /** Set if it came late, and only what the server saw in time counts. */
+        countableMin: integer('countable_min'),
         note: text('note'),
         localDate: date('local_date').notNull(),
         weekKey: text('week_key').notNull(),
@@ -60,7 +62,10 @@ export const sessions = pgTable(
     ]
 );
 
-/** Enough of a deleted session to refuse a retry that would revive it. */
+/**
+ * Enough of a deleted session to refuse a retry that would revive it. A timer
+ * that was taken over before its first whole minute leaves one too.
+ */
 export const deletedSessions = pgTable(
     'deleted_sessions',
     {
@@ -80,6 +85,38 @@ export const activeTimers = pgTable('active_timers', {
     pausedAt: instant('paused_at'),
     pauses: jsonb('pauses').$type<Interval[]>().notNull(),
 });
+
+/**
+ * The last pause of a timer that arrived within the timer's week. It is kept
+ * apart from the timer, which another device may displace.
+ */
+export const seenPauses = pgTable(
+    'seen_pauses',
+    {
+        userId: userColumn(),
+        timerId: uuid('timer_id').notNull(),
+        focusMs: bigint('focus_ms', { mode: 'number' }).notNull(),
+        seenAt: instant('seen_at').notNull(),
+    },
+    (table) => [primaryKey({ columns: [table.userId, table.timerId] })]
+);
+
+/** A timer that was taken over, until its device's own record arrives. */
+export const takeOvers = pgTable(
+    'take_overs',
+    {
+        userId: userColumn(),
+        timerId: uuid('timer_id').notNull(),
+        subjectId: text('subject_id').notNull(),
+        startedAt: instant('started_at').notNull(),
+        /** The record is cut here. */
+        endedAt: instant('ended_at').notNull(),
+        /** Its standing, which was fixed when the Take over arrived. */
+        uncountedReason: text('uncounted_reason').$type<UncountedReason>(),
+        countableMin: integer('countable_min'),
+    },
+    (table) => [primaryKey({ columns: [table.userId, table.timerId] })]
+);
 
 export const tasks = pgTable(
     'tasks',

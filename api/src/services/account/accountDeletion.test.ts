@@ -39,7 +39,7 @@ it('leaves no trace of the account in any table', async () => {
 
     await student.call('deleteMe');
     expect(await tablesWithTraces()).toEqual([]);
-    expect(await student.outcome('getMe')).toBe('401 unauthorized');
+    expect(await student.outcome('getMe')).toBe('401 account_deleted');
     expect((await api.signIn(email)).isNew).toBe(true);
 });
 

@@ -6,6 +6,7 @@ import { vacateAllSquads } from '@/services/squads/squadSeats';
 
 import { withAccount } from './accounts';
 import { forgetEmail } from './signIn';
+import { orphanTokens } from './tokens';
 
 export async function deleteAccount(context: ServiceContext, userId: string) {
     const { database, publisher } = context;
@@ -15,6 +16,7 @@ export async function deleteAccount(context: ServiceContext, userId: string) {
         await vacateAllSquads(context, userId);
         await withdrawFromUniversities(database, userId);
         await forgetEmail(context, email);
+        await orphanTokens(context, userId);
         await userRows.remove(database, userId);
         return mateIds.filter((id) => id !== userId);
     });

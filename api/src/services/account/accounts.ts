@@ -17,7 +17,8 @@ export function withAccount<T>(
 ): Promise<T> {
     return database.transaction(async () => {
         const [account] = await userRows.lock(database, { userId });
-        if (!account) throw new Refusal('unauthorized');
+        // Its token was good a moment ago.
+        if (!account) throw new Refusal('account_deleted');
         return work(account);
     });
 }

@@ -17,10 +17,11 @@ const missing = (what: string) =>
 
 async function settleSchool(
     { catalogue }: ServiceContext,
-    user: userRows.User,
+    before: userRows.User,
     changes: Partial<Place>
 ): Promise<Place> {
-    const { schoolId, schoolName, schoolState, yearGroup } = user;
+    const user = { ...before, ...changes };
+    const { schoolId, schoolName, yearGroup } = user;
     if (!yearGroup) throw missing('year group');
     if (changes.schoolId && !(await catalogue.findSchool(changes.schoolId))) {
         throw new Refusal('unknown_school');
@@ -28,6 +29,11 @@ async function settleSchool(
     const namedHerOwn = changes.schoolName && !changes.schoolId;
     if (schoolId && !namedHerOwn) return { ...NOWHERE, schoolId, yearGroup };
     if (!schoolName) throw missing('school');
+    // A listed school's state is the catalogue's, and stands until changed.
+    const schoolState =
+        user.schoolState ??
+        (before.schoolId &&
+            (await catalogue.findSchool(before.schoolId))?.state);
     if (!schoolState) throw missing("school's state");
     return { ...NOWHERE, schoolName, schoolState, yearGroup };
 }
@@ -38,11 +44,12 @@ async function settleSchool(
  */
 export async function settlePlace(
     context: ServiceContext,
-    user: userRows.User,
-    changes: Partial<Place>
+    before: userRows.User,
+    changes: Partial<userRows.User>
 ): Promise<Place> {
+    const user = { ...before, ...changes };
     if (user.segment === 'highschool') {
-        return settleSchool(context, user, changes);
+        return settleSchool(context, before, changes);
     }
     if (user.segment !== 'university') return NOWHERE;
     const { universityId } = user;

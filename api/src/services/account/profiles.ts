@@ -1,11 +1,12 @@
 import { canChangeZone, nicknameKey } from '@study-timer-friends/rules';
+import { isDeepStrictEqual } from 'node:util';
 
 import { Refusal } from '@/errors';
 import { failedOn } from '@/repositories/sqlState';
 import * as subjectRows from '@/repositories/subjects';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
-import { recountCurrentWeeks } from '@/services/league/scores';
+import { reshareCurrentWeeks } from '@/services/league/scores';
 import {
     announcePresence,
     listMateIds,
@@ -26,7 +27,7 @@ export type ProfileChanges = SubjectChoice &
 export async function read(context: ServiceContext, userId: string) {
     const { database } = context;
     const user = await userRows.find(database, userId);
-    if (!user) throw new Refusal('unauthorized');
+    if (!user) throw new Refusal('account_deleted');
     const held = await subjectRows.listHeld(database, userId);
     return {
         ...user,
@@ -49,10 +50,10 @@ export async function checkNickname(
 async function save(
     context: ServiceContext,
     before: User,
-    { subjectIds, units, examDates = {}, ...fields }: ProfileChanges
-): Promise<User> {
+    { subjectIds, units, subjectChanges, examDates, ...fields }: ProfileChanges
+) {
     const user = { ...before, ...fields };
-    Object.assign(user, await settlePlace(context, user, fields));
+    Object.assign(user, await settlePlace(context, before, fields));
     if (fields.nickname) user.nicknameKey = nicknameKey(fields.nickname);
     if (
         before.segment !== null &&
@@ -66,15 +67,19 @@ async function save(
             : error;
     });
 
-    if (subjectIds || units) {
-        const choice = { subjectIds, units };
+    const choosing = Boolean(subjectIds || units || subjectChanges);
+    if (choosing) {
+        const choice = { subjectIds, units, subjectChanges };
         await chooseSubjects(context, user.id, requireProfile(user), choice);
     }
-    await setExamDates(context, user.id, examDates);
+    await setExamDates(context, user.id, examDates ?? {});
     if (user.shareLeaderboards !== before.shareLeaderboards) {
-        await recountCurrentWeeks(context, user);
+        await reshareCurrentWeeks(context, user);
     }
-    return user;
+    // A zone that was not taken is no news, or its device would ask for ever.
+    const changed =
+        choosing || Boolean(examDates) || !isDeepStrictEqual(before, user);
+    return { before, user, changed };
 }
 
 async function tellSquads(context: ServiceContext, before: User, user: User) {
@@ -93,10 +98,15 @@ export async function update(
     userId: string,
     changes: ProfileChanges
 ) {
-    const { before, user } = await withAccount(context, userId, async () => {
-        const before = (await userRows.find(context.database, userId))!;
-        return { before, user: await save(context, before, changes) };
-    });
+    const { before, user, changed } = await withAccount(
+        context,
+        userId,
+        async () => {
+            const before = (await userRows.find(context.database, userId))!;
+            return save(context, before, changes);
+        }
+    );
+    if (changed) context.publisher.publish([userId], 'profile:changed', {});
     await tellSquads(context, before, user);
     return read(context, userId);
 }

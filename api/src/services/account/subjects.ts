@@ -12,10 +12,16 @@ import type { ServiceContext } from '@/services/context';
 
 type Held = subjectRows.HeldSubject;
 
-/** Each list that is given replaces her subjects of that kind. */
 export interface SubjectChoice {
+    /** If given, each of these lists replaces the subjects of its kind. */
     subjectIds?: string[];
     units?: string[];
+    /** Leaves the rest alone, so that a stale device undoes nothing. */
+    subjectChanges?: {
+        addIds?: string[];
+        addNames?: string[];
+        removeIds?: string[];
+    };
 }
 
 /** A catalogue subject or one of her own, whether or not she takes it now. */
@@ -66,6 +72,25 @@ function assignColours(ids: string[], held: Held[]) {
     });
 }
 
+/** The catalogue ids and own names that the choice leaves her with. */
+function applyChoice(choice: SubjectChoice, held: Held[]) {
+    const {
+        addIds = [],
+        addNames = [],
+        removeIds,
+    } = choice.subjectChanges ?? {};
+    const removed = new Set(removeIds);
+    const kept = held.filter(({ id, dropped }) => !dropped && !removed.has(id));
+    const courseIds =
+        choice.subjectIds ?? kept.filter(({ own }) => !own).map(({ id }) => id);
+    const names =
+        choice.units ?? kept.filter(({ own }) => own).map(({ name }) => name);
+    return {
+        courseIds: [...new Set([...courseIds, ...addIds])],
+        names: [...names, ...addNames],
+    };
+}
+
 export async function chooseSubjects(
     { database }: ServiceContext,
     userId: string,
@@ -73,18 +98,12 @@ export async function chooseSubjects(
     choice: SubjectChoice
 ) {
     const held = await subjectRows.listHeld(database, userId);
-    const current = held.filter(({ dropped }) => !dropped);
-    const courseIds = choice.subjectIds
-        ? [...new Set(choice.subjectIds)]
-        : current.filter(({ own }) => !own).map(({ id }) => id);
-    let names =
-        choice.units ??
-        current.filter(({ own }) => own).map(({ name }) => name);
+    const { courseIds, names } = applyChoice(choice, held);
     if (courseIds.length + names.length === 0) {
         if (segment !== 'friends') {
             throw new Refusal('invalid_input', 'Choose at least one subject.');
         }
-        names = [GENERAL_STUDY];
+        names.push(GENERAL_STUDY);
     }
 
     const units = identifyUnits(names, held);

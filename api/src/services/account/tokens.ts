@@ -17,6 +17,8 @@ export interface Caller extends Account {
 const TOKEN_LIFE_MS = 180 * DAY_MS;
 // Noting every use would turn each read into a write.
 const NOTE_USE_EVERY_MS = DAY_MS;
+// With upkeep's delay, within the 30 days that deletion may take.
+const ORPHAN_LIFE_DAYS = 29;
 
 export async function issueToken(
     { database, clock }: ServiceContext,
@@ -40,7 +42,11 @@ export async function authenticate(
     if (typeof token !== 'string') throw new Refusal('unauthorized');
     const hash = digest(token);
     const [holder] = await tokenRows.findHolder(database, { hash });
-    if (!holder) throw new Refusal('unauthorized');
+    if (!holder) {
+        // Devices erase their data on this code, so it is never a guess.
+        const deleted = await tokenRows.isOrphaned(database, hash, clock());
+        throw new Refusal(deleted ? 'account_deleted' : 'unauthorized');
+    }
 
     const { lastUsedAt, ...account } = holder;
     const idleMs = clock() - lastUsedAt;
@@ -57,4 +63,19 @@ export async function signOut(
 ) {
     await tokenRows.remove(database, tokenHash);
     publisher.disconnectToken(tokenHash);
+}
+
+/** Keeps what it takes to tell the account's other devices that it has gone. */
+export function orphanTokens(
+    { database, clock }: ServiceContext,
+    userId: string
+) {
+    // A whole day, so that the time does not single out one deletion.
+    const expiresAt =
+        (Math.floor(clock() / DAY_MS) + ORPHAN_LIFE_DAYS) * DAY_MS;
+    return tokenRows.orphanAll(database, userId, expiresAt);
+}
+
+export function forgetOrphanedTokens({ database, clock }: ServiceContext) {
+    return tokenRows.removeExpiredOrphans(database, clock());
 }

@@ -12,80 +12,115 @@ import type { ServiceContext } from '@/services/context';
 
 import { boardKeyFor, seatFor } from './boardKeys';
 
-/**
- * The one recount: her score, subject boards and university total for a week,
- * from its sessions alone. The caller holds her row. Returns what it read.
- */
-async function recountWeek(
+/** Stores a week's totals, shown or hidden as she now chooses. */
+function storeTotals(
     { database }: ServiceContext,
     account: Account,
-    weekKey: string
-): Promise<scoreRows.CountedSession[]> {
-    const week = { userId: account.id, weekKey };
-    const { seat: held, sessions } = await scoreRows.readWeek(database, week);
-    const { minutes, credits } = scoreWeek(sessions, weekKey);
-    if (!held && credits.size === 0) return sessions;
-
-    const seat = held ?? seatFor(account);
-    if (!held) await scoreRows.takeSeat(database, { ...week, ...seat });
-
-    const boards = new Map<string, number>();
-    for (const session of sessions) {
-        const credit = credits.get(session.id)?.minutes;
-        if (!credit) continue;
-        const key = boardKeyFor(weekKey, seat, session);
-        boards.set(key, (boards.get(key) ?? 0) + credit);
-    }
-
+    weekKey: string,
+    seat: scoreRows.HeldSeat,
+    boards: Record<string, number>
+) {
+    const { minutes, universityId, sharedMinutes: sharedBefore } = seat;
     const visible = account.shareLeaderboards;
-    const sharedMinutes = visible && seat.universityId ? minutes : 0;
-    const sharedBefore = held?.sharedMinutes ?? 0;
-    await scoreRows.writeWeek(database, {
+    const sharedMinutes = visible && universityId ? minutes : 0;
+    return scoreRows.writeWeek(database, {
         userId: account.id,
         weekKey,
         minutes,
         visible,
-        boardKeys: [...boards.keys()],
-        boardMinutes: [...boards.values()],
-        universityId: seat.universityId,
+        boardKeys: Object.keys(boards),
+        boardMinutes: Object.values(boards),
+        universityId,
         sharedMinutes,
         sharedMinutesChange: sharedMinutes - sharedBefore,
         activeStudentsChange:
             Math.sign(sharedMinutes) - Math.sign(sharedBefore),
     });
+}
+
+/**
+ * The one recount: her score, subject boards and university total for a week,
+ * from its sessions alone. The caller holds her row. Returns what it read.
+ */
+async function recountWeek(
+    context: ServiceContext,
+    account: Account,
+    weekKey: string
+): Promise<scoreRows.CountedSession[]> {
+    const { database } = context;
+    const week = { userId: account.id, weekKey };
+    const { seat: held, sessions } = await scoreRows.readWeek(database, week);
+    const { minutes, credits } = scoreWeek(sessions, weekKey);
+    if (!held && credits.size === 0) return sessions;
+
+    const seat = { sharedMinutes: 0, ...(held ?? seatFor(account)), minutes };
+    if (!held) await scoreRows.takeSeat(database, { ...week, ...seat });
+
+    const boards: Record<string, number> = {};
+    for (const session of sessions) {
+        const credit = credits.get(session.id)?.minutes;
+        if (!credit) continue;
+        const key = boardKeyFor(weekKey, seat, session);
+        boards[key] = (boards[key] ?? 0) + credit;
+    }
+    await storeTotals(context, account, weekKey, seat, boards);
     return sessions;
 }
 
-/** Recounts a session's week, and any other whose sessions it overlaps. */
-export async function recountAround(
+/**
+ * Recounts a week whose own sessions changed, then the neighbours that are
+ * still open. A finished week keeps its score, whatever the rules now say.
+ */
+async function recountWithNeighbours(
+    context: ServiceContext,
+    account: Account,
+    weekKey: string,
+    isAffected: (other: Span) => boolean = () => true
+) {
+    const nearby = await recountWeek(context, account, weekKey);
+    const others = nearby
+        .filter((other) => other.weekKey !== weekKey && isAffected(other))
+        .map((other) => other.weekKey);
+    for (const otherWeek of new Set(others)) {
+        if (otherWeek >= weekKeyAt(context.clock(), account.timezone)) {
+            await recountWeek(context, account, otherWeek);
+        }
+    }
+}
+
+/** Recounts a session's week, and any open one whose sessions it overlaps. */
+export function recountAround(
     context: ServiceContext,
     account: Account,
     { weekKey, startedAt, endedAt }: Span & { weekKey: string }
 ) {
-    const nearby = await recountWeek(context, account, weekKey);
-    const overlapped = nearby
-        .filter((other) => other.weekKey !== weekKey)
-        .filter((other) => other.startedAt < endedAt)
-        .filter((other) => other.endedAt > startedAt);
-    for (const otherWeek of new Set(overlapped.map((one) => one.weekKey))) {
-        await recountWeek(context, account, otherWeek);
-    }
+    return recountWithNeighbours(
+        context,
+        account,
+        weekKey,
+        (other) => other.startedAt < endedAt && other.endedAt > startedAt
+    );
 }
 
-async function recountWithNeighbours(
+/** Shows or hides each week that a board may be showing, in any zone. */
+export async function reshareCurrentWeeks(
     context: ServiceContext,
-    account: Account,
-    weekKey: string
+    account: Account
 ) {
+    const thisWeek = weekKeyAt(context.clock(), account.timezone);
     for (const offset of [-1, 0, 1]) {
-        await recountWeek(context, account, shiftWeekKey(weekKey, offset));
+        const weekKey = shiftWeekKey(thisWeek, offset);
+        const week = { userId: account.id, weekKey };
+        const [totals] = await scoreRows.readTotals(context.database, week);
+        if (!totals?.seat) continue;
+        await storeTotals(
+            context,
+            account,
+            weekKey,
+            totals.seat,
+            totals.boards ?? {}
+        );
     }
-}
-
-/** Recounts each week that a board may be showing, in any zone. */
-export function recountCurrentWeeks(context: ServiceContext, account: Account) {
-    const weekKey = weekKeyAt(context.clock(), account.timezone);
-    return recountWithNeighbours(context, account, weekKey);
 }
 
 /** Follows up the sessions that a moderator has voided. */

@@ -1,94 +1,43 @@
-import {
-    addedStudyProblem,
-    cutSpan,
-    judgeSession,
-    measureSpan,
-    type SessionSource,
-    shiftIntervals,
-    type Span,
-    spanProblem,
-} from '@study-timer-friends/rules';
+import { addedStudyProblem, spanProblem } from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
 import * as sessionRows from '@/repositories/sessions';
-import * as subjectRows from '@/repositories/subjects';
-import * as taskRows from '@/repositories/tasks';
+import * as takeOverRows from '@/repositories/takeOvers';
 import { type Account, withAccount } from '@/services/account/accounts';
+import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
-import { recountAround } from '@/services/league/scores';
 import { announceTimer } from '@/services/squads/presence';
 
+import { judgeOnArrival } from './grace';
 import { findLiving, withCounted } from './sessionHistory';
+import { type PostedSession, saveIfNew } from './sessionSaving';
+import { saveOwnRecord } from './takenOverPart';
 
-export interface PostedSession extends Span {
-    id: string;
-    subjectId: string;
-    source: SessionSource;
-    taskId: string | null;
-    note: string | null;
-}
-
-/** Judges, saves and scores a session. Null if nothing could be inserted. */
-export async function saveIfNew(
+/** Nothing if the post is neither a retry nor a taken-over timer's record. */
+async function receiveKnown(
     context: ServiceContext,
     account: Account,
-    posted: PostedSession
-) {
-    const { id: userId, timezone } = account;
-    const judged = judgeSession(posted, context.clock(), timezone);
-    const row = { userId, timezone, ...posted, ...judged };
-    const saved = await sessionRows.insertIfNew(context.database, row);
-    if (!saved) return null;
-    if (!row.uncountedReason) await recountAround(context, account, row);
-    const { endedTimer, ...links } = saved;
-    return { session: { ...row, ...links }, endedTimer };
-}
-
-function shiftSpan({ startedAt, endedAt, pauses }: Span, by: number): Span {
-    return {
-        startedAt: startedAt + by,
-        endedAt: endedAt + by,
-        pauses: shiftIntervals(pauses, by),
-    };
-}
-
-/** The device's own record replaces the one that Take over made. */
-async function replaceInterim(
-    context: ServiceContext,
-    account: Account,
-    interim: sessionRows.StoredSession,
     posted: PostedSession
 ) {
     const { database } = context;
-    const { userId, id, takenOverAt, uncountedReason } = interim;
-    const edited = new Set(interim.interimEdits);
+    const stored = await sessionRows.find(database, account.id, posted.id);
+    // Added study is a guess at an end, which a saved session already has.
+    const isFinal = stored?.interimEdits === null || posted.source === 'added';
+    if (stored && isFinal) return { session: stored, changed: false };
 
-    // The stored start differs only if the device's clock was ahead.
-    const span = shiftSpan(posted, interim.startedAt - posted.startedAt);
-    const latestEnd = edited.has('endedAt') ? interim.endedAt : takenOverAt;
-    const measured = measureSpan(
-        cutSpan(span, latestEnd ?? interim.endedAt),
-        uncountedReason === 'too_short' ? null : uncountedReason
-    );
-    const [subject] = await subjectRows.findUsable(database, {
-        userId,
-        id: edited.has('subjectId') ? interim.subjectId : posted.subjectId,
-    });
-    const task = posted.taskId
-        ? await taskRows.find(database, userId, posted.taskId)
-        : undefined;
-    await sessionRows.update(database, interim, {
-        ...measured,
-        subjectId: subject?.id ?? interim.subjectId,
-        taskId: task?.id ?? null,
-        note: edited.has('note') ? interim.note : posted.note,
-        interimEdits: null,
-    });
-    await recountAround(context, account, {
-        ...interim,
-        endedAt: Math.max(interim.endedAt, measured.endedAt),
-    });
-    return (await sessionRows.find(database, userId, id))!;
+    const takeOver = await takeOverRows.remove(database, account.id, posted.id);
+    if (takeOver) {
+        const session = await saveOwnRecord(
+            context,
+            account,
+            takeOver,
+            stored,
+            posted
+        );
+        return { session, changed: true };
+    }
+    const session = await findLiving(context, account.id, posted.id);
+    return session && { session, changed: false };
 }
 
 async function receive(
@@ -96,23 +45,23 @@ async function receive(
     account: Account,
     posted: PostedSession
 ) {
+    const { id: userId, timezone } = account;
     const problem =
         posted.source === 'added'
             ? addedStudyProblem(posted, context.clock())
             : null;
-    const saved = problem ? null : await saveIfNew(context, account, posted);
-    if (saved) return { ...saved, changed: true };
-
-    const stored = await findLiving(context, account.id, posted.id);
-    if (!stored) {
-        refuseProblem(problem);
-        throw new Refusal('unknown_subject');
+    if (!problem) {
+        const judged = await judgeOnArrival(context, account, posted);
+        const row = { userId, timezone, ...posted, ...judged };
+        const saved = await saveIfNew(context, account, row);
+        if (saved) return { ...saved, changed: true };
     }
-    const changed = stored.interimEdits !== null;
-    const session = changed
-        ? await replaceInterim(context, account, stored, posted)
-        : stored;
-    return { session, changed, endedTimer: false };
+    const known = await receiveKnown(context, account, posted);
+    if (known) return { ...known, endedTimer: false };
+
+    refuseProblem(problem);
+    await requireSubject(context, userId, posted.subjectId);
+    throw new Refusal('too_many_sessions');
 }
 
 /** Saves a session exactly once, however often it is posted. */
@@ -129,5 +78,7 @@ export async function postSession(
     );
     if (changed) context.publisher.publish([userId], 'sessions:changed', {});
     if (endedTimer) await announceTimer(context, userId);
+    // Refused only now, so that the interim record's removal has committed.
+    if (!session) throw new Refusal('session_deleted');
     return withCounted(session);
 }

@@ -3,6 +3,7 @@ import { shortenSession } from '@study-timer-friends/rules';
 import { Refusal } from '@/errors';
 import * as cheerRows from '@/repositories/cheers';
 import * as sessionRows from '@/repositories/sessions';
+import * as takeOverRows from '@/repositories/takeOvers';
 import { withAccount } from '@/services/account/accounts';
 import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
@@ -105,7 +106,10 @@ export async function correct(
             correction.subjectId ?? stored.subjectId
         );
         await sessionRows.update(context.database, stored, changes);
-        if (!stored.uncountedReason) {
+        const mayScoreAnew =
+            changes.endedAt !== stored.endedAt ||
+            changes.subjectId !== stored.subjectId;
+        if (mayScoreAnew && !stored.uncountedReason) {
             await recountAround(context, account, stored);
         }
         return { ...stored, ...changes, subjectName };
@@ -124,7 +128,9 @@ export async function remove(
         const stored = await sessionRows.find(database, userId, id);
         if (!stored) return false;
         const endedAt = timerEndOf(stored);
-        await sessionRows.replaceWithTombstone(database, {
+        await sessionRows.remove(database, userId, id);
+        await takeOverRows.remove(database, userId, id);
+        await sessionRows.insertTombstone(database, {
             userId,
             id,
             endedAt,

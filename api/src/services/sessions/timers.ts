@@ -1,27 +1,27 @@
 import {
-    hasExpired,
+    isLive,
     LIMITS,
     pauseStopwatch,
     resumeStopwatch,
-    spanUntil,
     startStopwatch,
 } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
 import * as cheerRows from '@/repositories/cheers';
-import * as sessionRows from '@/repositories/sessions';
 import * as timerRows from '@/repositories/timers';
 import { type Account, withAccount } from '@/services/account/accounts';
 import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
 import { announceTimer } from '@/services/squads/presence';
 
-import { saveIfNew } from './sessionArrival';
+import { notePause } from './grace';
 import { findTimerEnd } from './sessionHistory';
+import { saveInterim, wasTakenOver } from './takenOverPart';
 
 type Timer = timerRows.StoredTimer;
 type Start = Pick<Timer, 'id' | 'deviceId' | 'subjectId' | 'startedAt'>;
 type Tap = { id: string; at?: number };
+type TakeOverTap = Start & Tap & { runningSince?: number };
 
 function withState(timer: Timer) {
     const state = timer.pausedAt === null ? 'running' : 'paused';
@@ -40,86 +40,114 @@ export async function read(
 ) {
     // The timer is read first: one that has gone has then left its session.
     const timer = await timerRows.find(context.database, userId);
-    const live = timer && !hasExpired(timer, context.clock());
+    const live = timer && isLive(timer, context.clock());
     return {
         timer: live ? withState(timer) : null,
         endedAt: id ? await findTimerEnd(context, userId, id) : null,
     };
 }
 
-/** Starts a timer, once `clearWay` has dealt with any other that is live. */
+/** Makes this her timer, in place of any that is stored. */
 async function begin(
     context: ServiceContext,
     userId: string,
-    { id, deviceId, subjectId, startedAt }: Start,
-    clearWay: (account: Account, other: Timer) => Promise<void>
+    { id, deviceId, subjectId, startedAt }: Start
 ) {
-    const { database, clock } = context;
-    const timer = await withAccount(context, userId, async (account) => {
-        const stored = await timerRows.find(database, userId);
-        if (stored?.id === id) return stored;
-        if ((await findTimerEnd(context, userId, id)) !== null) {
+    const subject = await requireSubject(context, userId, subjectId);
+    const timer = {
+        ...startStopwatch(believable(startedAt, context.clock())),
+        userId,
+        id,
+        deviceId,
+        subjectId,
+        subjectName: subject.name,
+    };
+    await timerRows.save(context.database, timer);
+    return timer;
+}
+
+const hasEnded = async (context: ServiceContext, userId: string, id: string) =>
+    (await findTimerEnd(context, userId, id)) !== null;
+
+export async function start(
+    context: ServiceContext,
+    userId: string,
+    tap: Start
+) {
+    const timer = await withAccount(context, userId, async () => {
+        const stored = await timerRows.find(context.database, userId);
+        if (stored?.id === tap.id) return stored;
+        if (await hasEnded(context, userId, tap.id)) {
             throw new Refusal('timer_ended');
         }
-        const subject = await requireSubject(context, userId, subjectId);
-        if (stored && !hasExpired(stored, clock())) {
-            await clearWay(account, stored);
+        if (stored && isLive(stored, context.clock())) {
+            throw new Refusal('timer_running');
         }
-        const started = {
-            ...startStopwatch(believable(startedAt, clock())),
-            userId,
-            id,
-            deviceId,
-            subjectId,
-            subjectName: subject.name,
-        };
-        await timerRows.save(database, started);
-        return started;
+        return begin(context, userId, tap);
     });
     await announceTimer(context, userId);
     return withState(timer);
 }
 
-export function start(context: ServiceContext, userId: string, timer: Start) {
-    return begin(context, userId, timer, () => {
-        throw new Refusal('timer_running');
-    });
+/** When the other timer ends, or null if this choice does not end it. */
+function endOfOther(other: Timer, tap: TakeOverTap, now: number) {
+    const tappedAt = Math.min(tap.at ?? now, now);
+    const otherStart = Math.min(other.startedAt, now);
+    // A choice that waited offline must not end a timer begun since.
+    if (otherStart > tappedAt) return null;
+    // One begun during this timer's pause keeps the time until it resumed.
+    const handOverAt =
+        otherStart <= tap.startedAt
+            ? tap.startedAt
+            : (tap.runningSince ?? tap.startedAt);
+    const endedAt = Math.max(otherStart, Math.min(handOverAt, tappedAt));
+    return isLive(other, endedAt) ? endedAt : null;
 }
 
+async function applyTakeOver(
+    context: ServiceContext,
+    account: Account,
+    tap: TakeOverTap
+) {
+    const { id: userId } = account;
+    const now = context.clock();
+    const other = await timerRows.find(context.database, userId);
+    if (other?.id === tap.id) return { timer: other, endedOther: false };
+
+    const ended = await hasEnded(context, userId, tap.id);
+    // A late copy must not undo the later choice that took this timer over.
+    if (ended && (await wasTakenOver(context, userId, tap.id))) {
+        throw new Refusal('timer_ended');
+    }
+    const endedAt = other ? endOfOther(other, tap, now) : null;
+    if (other && endedAt !== null) {
+        await saveInterim(context, account, other, endedAt);
+    } else if (ended) {
+        throw new Refusal('timer_ended');
+    } else if (other && isLive(other, now)) {
+        throw new Refusal('timer_running');
+    }
+    return {
+        timer: ended ? null : await begin(context, userId, tap),
+        endedOther: endedAt !== null,
+    };
+}
+
+/** Ends the other timer even if this one has finished since she chose. */
 export async function takeOver(
     context: ServiceContext,
     userId: string,
-    { at = Infinity, ...timer }: Start & Tap
+    tap: TakeOverTap
 ) {
-    let savedOther = false;
-    const started = await begin(
+    const { timer, endedOther } = await withAccount(
         context,
         userId,
-        timer,
-        async (account, other) => {
-            const now = context.clock();
-            const takenOverAt = Math.min(at, now);
-            // A choice that waited offline must not end a timer begun since.
-            if (Math.min(other.startedAt, now) > takenOverAt) {
-                throw new Refusal('timer_running');
-            }
-            await saveIfNew(context, account, {
-                ...spanUntil(other, takenOverAt),
-                id: other.id,
-                subjectId: other.subjectId,
-                source: 'timed',
-                taskId: null,
-                note: null,
-            });
-            await sessionRows.update(context.database, other, {
-                takenOverAt,
-                interimEdits: [],
-            });
-            savedOther = true;
-        }
+        (account) => applyTakeOver(context, account, tap)
     );
-    if (savedOther) context.publisher.publish([userId], 'sessions:changed', {});
-    return started;
+    if (endedOther) context.publisher.publish([userId], 'sessions:changed', {});
+    await announceTimer(context, userId);
+    if (!timer) throw new Refusal('timer_ended');
+    return withState(timer);
 }
 
 async function change(
@@ -129,11 +157,14 @@ async function change(
     apply: (timer: Timer, at: number) => Timer
 ) {
     const { database, clock } = context;
-    const timer = await withAccount(context, userId, async () => {
+    const timer = await withAccount(context, userId, async (account) => {
         const stored = await timerRows.find(database, userId);
         if (stored?.id !== tap.id) throw new Refusal('timer_ended');
         const changed = apply(stored, believable(tap.at ?? clock(), clock()));
-        if (changed !== stored) await timerRows.save(database, changed);
+        if (changed === stored) return stored;
+        await timerRows.save(database, changed);
+        if (changed.pausedAt !== null)
+            await notePause(context, account, changed);
         return changed;
     });
     await announceTimer(context, userId);
@@ -176,7 +207,7 @@ export async function discard(
     id: string
 ) {
     await finish(context, userId, id);
-    if ((await findTimerEnd(context, userId, id)) === null) {
+    if (!(await hasEnded(context, userId, id))) {
         await cheerRows.removeForTimer(context.database, userId, id);
     }
 }

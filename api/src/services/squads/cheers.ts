@@ -4,6 +4,7 @@ import type { ServiceContext } from '@/services/context';
 
 import { readMates, visibleRunningSince } from './squadViews';
 
+/** A repeat succeeds, and is neither stored nor announced. */
 export async function sendCheer(
     context: ServiceContext,
     fromUserId: string,
@@ -22,9 +23,7 @@ export async function sendCheer(
         throw new Refusal('not_studying');
     }
     const cheer = { toUserId, timerId: mate.timer.id, fromUserId, at };
-    if (!(await cheerRows.insertIfNew(context.database, cheer))) {
-        throw new Refusal('already_cheered');
-    }
+    if (!(await cheerRows.insertIfNew(context.database, cheer))) return;
     context.publisher.publish([toUserId], 'cheer:received', {
         fromUserId,
         nickname: own.nickname,

@@ -190,7 +190,7 @@ describe('cheers', () => {
         expect(await cheer()).toBe('409 not_studying');
         const { id } = await ben.start();
         expect(await cheer()).toBe('204');
-        expect(await cheer(second.id)).toBe('409 already_cheered');
+        expect(await cheer(second.id)).toBe('204');
         expect((await squad.row(ada, ben))?.cheered).toBe(true);
 
         await ben.call('finishTimer', { id });

@@ -3,7 +3,7 @@ import {
     INVITE_CODE_LENGTH,
     nicknameKey,
 } from '@study-timer-friends/rules';
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { Refusal } from '@/errors';
 import * as safetyRows from '@/repositories/safety';
@@ -68,23 +68,31 @@ async function changeSquad(
     tellMembers(context, [...members, ...newcomers]);
 }
 
+/** A retry with the same id returns the squad that the first try made. */
 export async function create(
     context: ServiceContext,
     userId: string,
-    name: string
+    { id: squadId = randomUUID(), name }: { id?: string; name: string }
 ) {
-    const squadId = await withAccount(context, userId, async () => {
-        const { id: squadId } = await squadRows.insert(context.database, {
+    const { database, clock } = context;
+    const isNew = await withAccount(context, userId, async () => {
+        const made = await squadRows.insertIfNew(database, {
+            id: squadId,
             name,
             inviteCode: newInviteCode(),
             createdBy: userId,
-            createdAt: context.clock(),
+            createdAt: clock(),
         });
+        if (!made) {
+            const stored = await squadRows.find(database, squadId);
+            if (stored?.createdBy === userId) return false;
+            throw new Refusal('squad_id_taken');
+        }
         const founder = { squadId, userId, pending: false };
         await admit(context, [], { ...founder, role: 'admin' });
-        return squadId;
+        return true;
     });
-    tellMembers(context, [{ userId }]);
+    if (isNew) tellMembers(context, [{ userId }]);
     return readSquad(context, userId, squadId);
 }
 

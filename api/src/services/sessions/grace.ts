@@ -1,0 +1,54 @@
+import {
+    DAY_MS,
+    judgeSession,
+    type SessionSource,
+    type Span,
+    spanFocusMs,
+    spanUntil,
+    weekKeyAt,
+} from '@study-timer-friends/rules';
+
+import * as pauseRows from '@/repositories/seenPauses';
+import type { TimerRow } from '@/repositories/timers';
+import type { Account } from '@/services/account/accounts';
+import type { ServiceContext } from '@/services/context';
+
+// A pause seen as its week opens is of use until noon on the next Monday.
+const PAUSE_OF_USE_MS = 8 * DAY_MS;
+
+/** Keeps the focus at a pause that has just arrived, if its week is open. */
+export async function notePause(
+    { database, clock }: ServiceContext,
+    { timezone }: Account,
+    timer: TimerRow
+) {
+    const seenAt = clock();
+    if (weekKeyAt(seenAt, timezone) !== weekKeyAt(timer.startedAt, timezone)) {
+        return;
+    }
+    await pauseRows.save(database, {
+        userId: timer.userId,
+        timerId: timer.id,
+        focusMs: spanFocusMs(spanUntil(timer, seenAt)),
+        seenAt,
+    });
+}
+
+/** Judges a session now. Only a late one costs a look for a pause seen in time. */
+export async function judgeOnArrival(
+    { database, clock }: ServiceContext,
+    { id: userId, timezone }: Account,
+    session: Span & { id: string; source: SessionSource }
+) {
+    const now = clock();
+    const judged = judgeSession(session, now, timezone);
+    if (judged.uncountedReason !== 'synced_late') return judged;
+    const pause = await pauseRows.find(database, userId, session.id);
+    return pause && weekKeyAt(pause.seenAt, timezone) === judged.weekKey
+        ? judgeSession(session, now, timezone, pause.focusMs)
+        : judged;
+}
+
+export function forgetOldPauses({ database, clock }: ServiceContext) {
+    return pauseRows.removeSeenBefore(database, clock() - PAUSE_OF_USE_MS);
+}

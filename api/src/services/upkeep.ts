@@ -1,0 +1,10 @@
+import { forgetOrphanedTokens } from '@/services/account/tokens';
+import { forgetOldPauses } from '@/services/sessions/grace';
+
+import type { ServiceContext } from './context';
+
+/** Deletes the records that are kept only for a while. */
+export async function forgetExpired(context: ServiceContext) {
+    await forgetOrphanedTokens(context);
+    await forgetOldPauses(context);
+}
