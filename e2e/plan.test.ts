@@ -1,9 +1,15 @@
+import { MINUTE_MS } from '@study-timer-friends/rules';
 import { expect, test } from 'vitest';
 
+import type { Student } from '../testing/students';
 import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';
 
 const world = setUpWorld();
+
+async function todaysTasks({ ask }: Student) {
+    return (await ask(`GET /tasks?date=${world.date('Wed')}`)).items;
+}
 
 async function addTask(phone: Phone, title: string, subject?: string) {
     await phone.tap('Add task');
@@ -12,14 +18,27 @@ async function addTask(phone: Phone, title: string, subject?: string) {
     await phone.tap('Save');
 }
 
-async function drag(phone: Phone, title: string, byPoints: number) {
-    const handle = phone.role('button', `Reorder ${title}`);
-    await handle.hover();
-    const { x, y } = (await handle.boundingBox())!;
+/** Drags a task up past another, moving on as soon as the screen responds. */
+async function dragAbove(
+    phone: Phone,
+    title: string,
+    other: string,
+    onPress?: () => Promise<void>
+) {
+    const handleOf = (task: string) => phone.role('button', `Reorder ${task}`);
+    const boxOf = async (task: string) => (await handleOf(task).boundingBox())!;
+    const rowColour = () =>
+        handleOf(title).evaluate(
+            (handle) => getComputedStyle(handle.parentElement!).backgroundColor
+        );
+    const [resting, { x, y }] = await Promise.all([rowColour(), boxOf(other)]);
+
+    await handleOf(title).hover();
     await phone.page.mouse.down();
-    await phone.page.waitForTimeout(300);
-    await phone.page.mouse.move(x + 20, y + 20 + byPoints, { steps: 20 });
-    await phone.page.waitForTimeout(300);
+    await onPress?.();
+    await expect.poll(rowColour).not.toBe(resting);
+    await phone.page.mouse.move(x + 20, y, { steps: 20 });
+    await expect.poll(async () => (await boxOf(other)).y).toBeGreaterThan(y);
     await phone.page.mouse.up();
 }
 
@@ -37,19 +56,35 @@ test('tasks are added, edited, ticked, dragged and deleted offline, then sync', 
     await phone.type('Task', 'Essay plan');
     await phone.tap('Save');
     await phone.tap('Done: Flashcards', 'checkbox');
-    await drag(phone, 'Past paper', -150);
+    await dragAbove(phone, 'Past paper', 'Essay plan');
     await phone.context.setOffline(false);
     await expect
-        .poll(
-            async () =>
-                (await student.call('GET', `/tasks?date=${world.date('Wed')}`))
-                    .items
-        )
+        .poll(() => todaysTasks(student))
         .toMatchObject([
             { title: 'Past paper' },
             { title: 'Essay plan' },
             { title: 'Flashcards', done: true },
         ]);
+});
+
+test('a drag survives the end of an animation that began before it', async () => {
+    const student = await world.student('Hasty');
+    const phone = await student.phone();
+    await phone.tab('Plan');
+    for (const title of ['Essay', 'Flashcards', 'Mistake'])
+        await addTask(phone, title);
+
+    // However slow the machine, the sheet is still sliding when the drag begins.
+    const { clock } = phone.context;
+    await clock.pauseAt(world.server.now() + MINUTE_MS);
+    await phone.tap('Edit Mistake');
+    await phone.tap('Delete task');
+    await dragAbove(phone, 'Flashcards', 'Essay', () =>
+        clock.runFor(1000).then(() => clock.resume())
+    );
+    await expect
+        .poll(() => todaysTasks(student))
+        .toMatchObject([{ title: 'Flashcards' }, { title: 'Essay' }]);
 });
 
 test('Play links the session, asks for a missing subject, and leftovers carry over', async () => {
@@ -66,10 +101,7 @@ test('Play links the session, asks for a missing subject, and leftovers carry ov
     await world.pass(20);
     await phone.tap('Finish');
     await phone.tap('Done');
-    const { items } = await student.call(
-        'GET',
-        `/tasks?date=${world.date('Wed')}`
-    );
+    const items = await todaysTasks(student);
     await expect
         .poll(student.sessions)
         .toMatchObject([{ taskId: items[0].id, subjectName: 'Chemistry' }]);

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
+import '@/components/plan/promptListResets';
+
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
 import { GroupHeading } from '@/components/Group';
