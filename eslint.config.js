@@ -71,6 +71,11 @@ export default defineConfig(
                 'error',
                 {
                     selector:
+                        'JSXOpeningElement[name.name=/^(Pressable|Touchable)/]',
+                    message: 'Use Tap or BareTap, which stop a second tap.',
+                },
+                {
+                    selector:
                         "CallExpression[callee.property.name='tz'][callee.object.name!='dayjs']",
                     message:
                         'dayjs(x).tz() gives Invalid Date on Hermes. Use localDate from the rules.',

@@ -2,6 +2,7 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import { SYDNEY } from '../../testing/clock';
 import { PHONE } from './browser';
+import { tapDeliberately, watchTaps } from './deliberateTap';
 import type { TestServer } from './server';
 
 const NOT_IN_A_HIDDEN_TAB = ':not([aria-hidden="true"] *)';
@@ -29,6 +30,7 @@ export async function openPhone(
     context.setDefaultTimeout(20_000);
     // Playwright's clock replaces the page's timers, which a benchmark cannot have.
     if (!ownClock) await context.clock.setSystemTime(server.now());
+    await watchTaps(context);
     const crashes: Error[] = [];
     context.on('weberror', (failure) => crashes.push(failure.error()));
 
@@ -67,15 +69,11 @@ export async function openPhone(
             role: Parameters<Page['getByRole']>[0] = 'button'
         ) {
             phone.taps += 1;
-            await phone.role(role, name).click();
+            await tapDeliberately(phone.role(role, name));
         },
         tab: (name: string) => phone.tap(name, 'tab'),
         async back() {
-            await phone.page
-                .getByLabel(/back$/i)
-                .filter({ visible: true })
-                .last()
-                .click();
+            await tapDeliberately(phone.field('Go back'));
         },
         /** Counts a tap when the field did not have the keyboard already. */
         async type(label: string, text: string) {

@@ -22,8 +22,6 @@ interface Props {
     icon?: IconName;
     busy?: boolean;
     disabled?: boolean;
-    /** Ignores presses without looking disabled: see useSettled. */
-    guarded?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -33,7 +31,7 @@ export function Button({ kind = 'primary', icon, busy, ...props }: Props) {
     return (
         <Tap
             onPress={() => props.onPress()}
-            disabled={props.disabled || props.guarded || busy}
+            disabled={props.disabled || busy}
             aria-busy={busy}
             aria-label={props.title}
             style={[

@@ -4,7 +4,6 @@ import {
     KeyboardAvoidingView,
     Modal,
     Platform,
-    Pressable,
     ScrollView,
     StyleSheet,
     View,
@@ -17,6 +16,7 @@ import { metrics } from '@/theme';
 import { usePalette } from './Appearance';
 import { Button } from './Button';
 import { layout } from './layout';
+import { BareTap } from './Tap';
 import { Text } from './Text';
 
 const SLIDE = { distance: 240, duration: 200 };
@@ -57,7 +57,7 @@ export function Sheet(props: PropsWithChildren<Props>) {
                 behavior="padding"
                 style={[layout.fill, { backgroundColor: palette.backdrop }]}
             >
-                <Pressable
+                <BareTap
                     aria-hidden
                     disabled={props.holdsTyping}
                     tabIndex={-1}

@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
+
+import { type TapPlace, useTapGuard } from '@/hooks/useTapGuard';
 
 import { type IconName, usePalette } from './Appearance';
 import { Row } from './Row';
@@ -17,6 +20,13 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
     const palette = usePalette();
     // react-native-web colours the thumb of a switch that is on by this prop.
     const webThumb = { activeThumbColor: palette.onPrimary };
+    // A phone's switch takes its own touches, and does not say where they fell.
+    const touched = useRef<TapPlace>(undefined);
+    const admits = useTapGuard();
+    function onNativeSwitch(next: boolean) {
+        if (admits(touched.current)) onChange(next);
+        touched.current = undefined;
+    }
     return (
         <Row
             {...row}
@@ -27,13 +37,19 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
                     accessible={false}
                     tabIndex={-1}
                     onPress={() => onChange(!on)}
+                    onTouchStart={({ nativeEvent }) => {
+                        touched.current = nativeEvent;
+                    }}
                     style={styles.margin}
                 >
                     <Switch
                         {...webThumb}
                         aria-label={row.title}
                         value={on}
-                        onValueChange={onChange}
+                        // In a browser its click goes on to the margin.
+                        onValueChange={
+                            Platform.OS === 'web' ? undefined : onNativeSwitch
+                        }
                         thumbColor={palette.onPrimary}
                         trackColor={{
                             true: palette.primary,

@@ -6,6 +6,7 @@ import {
     type ViewStyle,
 } from 'react-native';
 
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { metrics } from '@/theme';
 
 import type { IconName } from './Appearance';
@@ -16,10 +17,22 @@ type TapProps = Omit<PressableProps, 'style'> & {
     style?: StyleProp<ViewStyle>;
 };
 
+/** A Pressable that the second half of a double tap cannot fall on. */
+export function BareTap({ onPress, ...props }: PressableProps) {
+    const admits = useTapGuard(props['aria-label']);
+    return (
+        // eslint-disable-next-line no-restricted-syntax
+        <Pressable
+            {...props}
+            onPress={(event) => admits(event?.nativeEvent) && onPress?.(event)}
+        />
+    );
+}
+
 /** Anything that can be pressed: thumb-sized, and dimmed under the finger. */
 export function Tap({ style, ...props }: TapProps) {
     return (
-        <Pressable
+        <BareTap
             role="button"
             {...props}
             style={({ pressed }) => [

@@ -93,6 +93,45 @@ it('recovers a paused timer, mirrors it on the Lock Screen, and clears it at Fin
     expect(screen.getByRole('button', { name: 'Save to Photos' })).toBeTruthy();
 });
 
+it('a double tap pauses once, finishes once, and leaves the summary open', async () => {
+    await launch();
+    const place = { nativeEvent: { pageX: 280, pageY: 760 } };
+    const press = (name: string) =>
+        fireEvent.press(screen.getByRole('button', { name }), place);
+    press('Resume');
+    press('Pause');
+    await settle();
+    expect(screen.queryByText('Paused')).toBeNull();
+
+    press('Finish');
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    press('Done');
+    await settle();
+    expect(screen.getByText('Session saved')).toBeTruthy();
+    press('Done');
+    expect(screen.queryByText('Session saved')).toBeNull();
+});
+
+it('a second tap does not turn the switch that a sheet was covering', async () => {
+    await launch();
+    await tap('Hide timer');
+    await tap('Settings');
+    await tap(/Sign out/);
+    const place = { nativeEvent: { pageX: 340, pageY: 760 } };
+    const toggle = () => screen.getByLabelText('Share weekly totals');
+    const isOn = () => toggle().props[Platform.OS === 'ios' ? 'value' : 'on'];
+    async function turnOff() {
+        fireEvent(toggle(), 'touchStart', place);
+        fireEvent(toggle(), 'valueChange', false);
+        await settle();
+    }
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }), place);
+    await turnOff();
+    expect(isOn()).toBe(true);
+    await turnOff();
+    expect(isOn()).toBe(false);
+});
+
 it('draws every tab from what the device holds', async () => {
     await launch();
     await tap('Hide timer');

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ExamsRoute } from './focus';
-import { HEADER } from './NavigationRoot';
+import { STACK_HEADER } from './NavigationRoot';
 import type { AppParams } from './params';
 import { AddPastStudyRoute, DayDetailRoute } from './progress';
 import { SessionSummaryRoute, ShareStickerRoute } from './session';
@@ -26,7 +26,7 @@ const { Navigator, Group, Screen } = createNativeStackNavigator<AppParams>();
 
 export function AppStack({ onboarded }: { onboarded: boolean }) {
     return (
-        <Navigator screenOptions={HEADER}>
+        <Navigator screenOptions={STACK_HEADER}>
             {onboarded && (
                 <Group>
                     <Screen

@@ -11,6 +11,7 @@ import { useIsDark, usePalette } from '@/components/Appearance';
 import { layout } from '@/components/layout';
 import { metrics, typeScale } from '@/theme';
 
+import { BackButton } from './BackButton';
 import type { AppParams } from './params';
 
 const { fontSize, fontWeight } = typeScale.strong;
@@ -18,8 +19,12 @@ const { fontSize, fontWeight } = typeScale.strong;
 export const HEADER = {
     headerTitleAlign: 'center',
     headerShadowVisible: false,
-    headerBackButtonDisplayMode: 'minimal',
     headerTitleStyle: { fontFamily: metrics.font, fontSize, fontWeight },
+} satisfies NativeStackNavigationOptions;
+
+export const STACK_HEADER = {
+    ...HEADER,
+    headerLeft: ({ canGoBack }) => canGoBack && <BackButton />,
 } satisfies NativeStackNavigationOptions;
 
 // The browser tab's title belongs to the running timer.

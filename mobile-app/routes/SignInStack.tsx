@@ -8,7 +8,7 @@ import { SignInCode } from '@/components/screens/SignInCode';
 import { Welcome } from '@/components/screens/Welcome';
 import { useSignInCodeData, useWelcomeData } from '@/screenData/signIn';
 
-import { HEADER, NavigationRoot } from './NavigationRoot';
+import { NavigationRoot, STACK_HEADER } from './NavigationRoot';
 import type { SignInParams } from './params';
 
 const Stack = createNativeStackNavigator<SignInParams>();
@@ -35,7 +35,7 @@ function SignInCodeRoute({ calls, route }: RouteProps<'SignInCode'>) {
 export function SignInStack(props: Props) {
     return (
         <NavigationRoot>
-            <Stack.Navigator screenOptions={HEADER}>
+            <Stack.Navigator screenOptions={STACK_HEADER}>
                 <Stack.Screen name="Welcome" options={{ headerShown: false }}>
                     {(route) => <WelcomeRoute {...props} {...route} />}
                 </Stack.Screen>

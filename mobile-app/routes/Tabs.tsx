@@ -1,5 +1,6 @@
 import {
     BottomTabBar,
+    type BottomTabBarButtonProps,
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type IconName, usePalette } from '@/components/Appearance';
 import { Icon } from '@/components/Icon';
-import { IconTap } from '@/components/Tap';
+import { BareTap, IconTap } from '@/components/Tap';
 import { metrics } from '@/theme';
 
 import { FocusRoute } from './focus';
@@ -30,6 +31,22 @@ const ICONS: Record<keyof TabParams, [idle: IconName, chosen: IconName]> = {
     League: ['trophy-outline', 'trophy'],
 };
 
+function TabButton(props: BottomTabBarButtonProps) {
+    const { role, style, onPress, children } = props;
+    return (
+        <BareTap
+            {...{ role, style, onPress, children }}
+            aria-label={props['aria-label']}
+            aria-selected={props['aria-selected']}
+            android_ripple={props.android_ripple}
+            accessibilityLargeContentTitle={
+                props.accessibilityLargeContentTitle
+            }
+            accessibilityShowsLargeContentViewer
+        />
+    );
+}
+
 export function Tabs({ navigation }: AppRoute<'Tabs'>) {
     const palette = usePalette();
     const { bottom } = useSafeAreaInsets();
@@ -51,6 +68,7 @@ export function Tabs({ navigation }: AppRoute<'Tabs'>) {
                         style={styles.settings}
                     />
                 ),
+                tabBarButton: (button) => <TabButton {...button} />,
                 tabBarAccessibilityLabel: route.name,
                 tabBarActiveTintColor: palette.link,
                 tabBarInactiveTintColor: palette.quiet,

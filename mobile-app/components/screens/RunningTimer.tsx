@@ -14,7 +14,6 @@ import { IconTap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useSettled } from '@/hooks/useSettled';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 
@@ -41,7 +40,6 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
     useBackButton();
     const palette = usePalette();
     const { top } = useSafeAreaInsets();
-    const guarded = !useSettled(paused);
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(
             paused ? 'Timer paused' : `Timing ${subject.name}`
@@ -56,7 +54,6 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
                     title={paused ? 'Resume' : 'Pause'}
                     icon={paused ? 'play' : 'pause'}
                     disabled={!paused && !props.canPause}
-                    guarded={guarded}
                     onPress={paused ? props.onResume : props.onPause}
                     style={[layout.fill, styles.controls]}
                 />
@@ -64,7 +61,6 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
                     kind="secondary"
                     title="Finish"
                     icon="check"
-                    guarded={guarded}
                     onPress={props.onFinish}
                     style={[layout.fill, styles.controls]}
                 />

@@ -16,7 +16,6 @@ import {
 } from '@/components/sessions/Corrections';
 import { NoteField } from '@/components/sessions/NoteField';
 import { Outcome, type OutcomeData } from '@/components/sessions/Outcome';
-import { useSettled } from '@/hooks/useSettled';
 import type { Load, WeekStanding } from '@/viewModels';
 
 type Summary = OutcomeData &
@@ -35,9 +34,7 @@ interface Props {
 }
 
 function Exits(props: Props & { noteValid: boolean }) {
-    // They take the place of Finish, which may have been tapped twice.
-    const guarded = !useSettled();
-    const shared = { guarded, disabled: !props.noteValid, style: layout.fill };
+    const shared = { disabled: !props.noteValid, style: layout.fill };
     return (
         <View style={layout.line}>
             <Button

@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import type { FC } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
+import { useTapGuard } from '@/hooks/useTapGuard';
+
 import type { DateTimeInputProps } from './contract';
 import { pickerValues } from './pickerValues';
 
@@ -13,12 +15,15 @@ const MONDAY = 1;
 export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
     const values = pickerValues(props);
     const shown = dayjs(values.value).format(SHOWN_FORMATS[props.mode]);
+    const admits = useTapGuard();
     return (
+        // eslint-disable-next-line no-restricted-syntax -- this layer is below Tap
         <Pressable
             accessibilityRole="button"
             accessibilityLabel={props.label}
             accessibilityValue={{ text: shown }}
-            onPress={() =>
+            onPress={(event) =>
+                admits(event?.nativeEvent) &&
                 DateTimePickerAndroid.open({
                     ...values,
                     firstDayOfWeek: MONDAY,
