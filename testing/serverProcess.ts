@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 export const BUILT_COMMAND = fileURLToPath(
-    new URL('../../api/dist/cli/main.js', import.meta.url)
+    new URL('../api/dist/cli/main.js', import.meta.url)
 );
 
 export interface Launch {
