@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { at, lasting, SEEDED } from '../test/sydney';
-import { MINUTE_MS } from './duration';
+import { MINUTE_MS, SECOND_MS } from './duration';
 import { withRanks } from './ranks';
-import { type ScoredSpan, scoreWeek } from './scoring';
-import type { Span } from './span';
+import { countOnce, type ScoredSpan, scoreWeek } from './scoring';
+import { SESSION_SOURCES, type SessionSource } from './session';
+import { focusIntervals, type Span } from './span';
 import { climbFrom, tierFor } from './tiers';
 
 const WEEK = '2027-W01';
@@ -94,6 +95,112 @@ test('the score equals a minute-by-minute count, in any order', () => {
                 [...score.minutesBySubject.values()].reduce((a, b) => a + b, 0)
             ).toBe(covered.size);
             expect(scoreWeek(counted(spans).reverse(), WEEK)).toEqual(score);
+        }),
+        SEEDED
+    );
+});
+
+const sourced = (source: SessionSource, spans: Span[]) =>
+    counted(spans).map((span) => ({ ...span, id: source + span.id, source }));
+
+const totalOf = (sessions: Parameters<typeof countOnce>[0]) =>
+    [...countOnce(sessions).values()].reduce(
+        (sum, one) => sum + one.minutes,
+        0
+    );
+
+test.each([
+    [2, SECOND_MS],
+    [1150, 1],
+])(
+    'case 25: %i sessions of 5 minutes, %i ms apart, make 5',
+    (length, gapMs) => {
+        const first = lasting('2027-01-05 16:00', 5);
+        const sessions = sourced(
+            'timed',
+            Array.from({ length }, (_, index) => ({
+                startedAt: first.startedAt + index * gapMs,
+                endedAt: first.endedAt + index * gapMs,
+                pauses: [],
+            }))
+        );
+        expect(scoreWeek(sessions, WEEK).minutes).toBe(5);
+        expect(totalOf(sessions)).toBe(5);
+    }
+);
+
+test('case 26: timed study comes before added, which also counts once', () => {
+    const shares = countOnce([
+        ...sourced('added', [lasting('2027-01-05 15:43', 60)]),
+        ...sourced('timed', [lasting('2027-01-05 16:00', 30)]),
+    ]);
+    expect(Object.fromEntries(shares)).toEqual({
+        timeds0: { minutes: 30, overlapMin: 0, overlaps: false },
+        addeds0: { minutes: 30, overlapMin: 30, overlaps: true },
+    });
+    const thrice = Array(3).fill(lasting('2027-01-05 08:00', 600));
+    expect(totalOf(sourced('added', thrice))).toBe(600);
+});
+
+test('a capped session counts its first minutes, and covers no others', () => {
+    const [capped, next] = counted([
+        lasting('2027-01-05 16:00', 60),
+        lasting('2027-01-05 16:30', 30),
+    ]);
+    const score = scoreWeek([{ ...capped!, countableMin: 20 }, next!], WEEK);
+    expect([...score.credits.values()]).toMatchObject([
+        { minutes: 20, overlapMin: 0 },
+        { minutes: 30, overlapMin: 0 },
+    ]);
+});
+
+test('no total exceeds the union of its sessions, in any order of arrival', () => {
+    // A session's start, pauses and end, in seconds.
+    const taps = fc.array(fc.nat(1800), { minLength: 2, maxLength: 8 });
+    const sessions = fc
+        .array(fc.tuple(taps, fc.constantFrom(...SESSION_SOURCES)))
+        .map((drawn) =>
+            drawn.map(([seconds, source], index) => {
+                const times = seconds
+                    .map((second) => second * SECOND_MS)
+                    .sort((a, b) => a - b);
+                const [startedAt, endedAt] = [times.shift()!, times.pop()!];
+                const pauses = times.flatMap((to, place) =>
+                    place % 2 ? [{ from: times[place - 1]!, to }] : []
+                );
+                const [span] = counted([{ startedAt, endedAt, pauses }]);
+                const id = `s${index}`;
+                return { ...span!, id, source, counted: source === 'timed' };
+            })
+        );
+    const withShuffle = sessions.chain((all) =>
+        fc.tuple(
+            fc.constant(all),
+            fc.shuffledSubarray(all, { minLength: all.length })
+        )
+    );
+    function unionMin(spans: Span[]) {
+        const seconds = new Set<number>();
+        for (const { from, to } of spans.flatMap(focusIntervals)) {
+            for (let ms = from; ms < to; ms += SECOND_MS) seconds.add(ms);
+        }
+        return seconds.size / 60;
+    }
+    fc.assert(
+        fc.property(withShuffle, ([all, shuffled]) => {
+            const timed = all.filter((session) => session.counted);
+            for (const [total, spans] of [
+                [totalOf(all), all],
+                [scoreWeek(all, WEEK).minutes, timed],
+            ] as const) {
+                expect(total).toBeLessThanOrEqual(unionMin(spans));
+                // Each session loses less than a minute to rounding.
+                expect(total).toBeGreaterThanOrEqual(
+                    unionMin(spans) - spans.length
+                );
+            }
+            expect(countOnce(shuffled)).toEqual(countOnce(all));
+            expect(scoreWeek(shuffled, WEEK)).toEqual(scoreWeek(all, WEEK));
         }),
         SEEDED
     );

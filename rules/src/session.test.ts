@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { at, lasting, SYDNEY } from '../test/sydney';
+import { MINUTE_MS } from './duration';
 import { addedStudyProblem, judgeSession, shortenSession } from './session';
 import { type Span, spanProblem } from './span';
 import { pauseStopwatch, startStopwatch, stopStopwatch } from './timer';
@@ -70,6 +71,40 @@ test('case 9: any other that arrives after its week is history only', () => {
     expect(judge(span, at('2027-01-10 23:59')).uncountedReason).toBeNull();
     expect(judge(span, at('2027-01-11 00:05'))).toMatchObject({
         durationMin: 60,
+        uncountedReason: 'synced_late',
+    });
+});
+
+test('case 23: a pause seen in time earns grace, for no more than was seen', () => {
+    const judgeSeen = (minutes: number, seenMin: number, arrival = '07:30') =>
+        judgeSession(
+            { ...lasting('2027-01-10 20:00', minutes), source: 'timed' },
+            at(`2027-01-11 ${arrival}`),
+            SYDNEY,
+            seenMin * MINUTE_MS
+        );
+    expect(judgeSeen(120, 120)).toMatchObject({
+        uncountedReason: null,
+        countableMin: null,
+    });
+    expect(judgeSeen(150, 120.5)).toMatchObject({
+        durationMin: 150,
+        uncountedReason: null,
+        countableMin: 120,
+    });
+    expect(judgeSeen(240, 120).countableMin).toBeNull();
+    expect(judgeSeen(120, 4).uncountedReason).toBe('synced_late');
+    expect(judgeSeen(120, 120, '12:00').uncountedReason).toBe('synced_late');
+});
+
+test('case 24: a pause from Tuesday to Sunday midnight earns no grace', () => {
+    const paused = pauseStopwatch(
+        startStopwatch(at('2027-01-05 16:00')),
+        at('2027-01-05 18:00')
+    );
+    const span = stopStopwatch(paused, at('2027-01-11 00:00'));
+    expect(judge(span, at('2027-01-11 09:00'))).toMatchObject({
+        durationMin: 120,
         uncountedReason: 'synced_late',
     });
 });

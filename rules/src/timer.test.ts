@@ -10,6 +10,9 @@ import {
     canPause,
     focusMs,
     hasExpired,
+    hasLapsed,
+    isLive,
+    pauseLapsesAt,
     pauseStopwatch,
     resumeStopwatch,
     spanUntil,
@@ -99,4 +102,22 @@ test('Discard goes by focus time, and expiry by time since the start', () => {
     expect(canDiscard(paused, START + HOUR_MS)).toBe(true);
     expect(hasExpired(paused, START + 6 * HOUR_MS)).toBe(false);
     expect(hasExpired(paused, START + 6 * HOUR_MS + 1)).toBe(true);
+});
+
+test('a pause lapses at 30 minutes, or at the timer’s sixth hour', () => {
+    const running = startStopwatch(START);
+    expect(pauseLapsesAt(running)).toBeNull();
+    expect(isLive(running, START + 6 * HOUR_MS)).toBe(true);
+    expect(isLive(running, START + 6 * HOUR_MS + 1)).toBe(false);
+    for (const [pause, lapse] of [
+        ['18:20', '18:50'],
+        ['21:50', '22:00'],
+    ]) {
+        const paused = pauseStopwatch(running, at(`2027-01-05 ${pause}`));
+        const lapsesAt = at(`2027-01-05 ${lapse}`);
+        expect(pauseLapsesAt(paused)).toBe(lapsesAt);
+        expect(isLive(paused, lapsesAt - 1)).toBe(true);
+        expect(hasLapsed(paused, lapsesAt)).toBe(true);
+        expect(isLive(paused, lapsesAt)).toBe(false);
+    }
 });

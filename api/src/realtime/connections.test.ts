@@ -1,4 +1,5 @@
 import { toIso } from '@study-timer-friends/rules';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { tally, times } from '../../test/client';
@@ -39,6 +40,35 @@ it('announces the stored timer, whatever presence:set claims', async () => {
     expect(heard.filter(([name]) => name === 'presence:update')).toEqual(
         Array(5).fill(['presence:update', idle(ada)])
     );
+});
+
+it('tells only a student’s own devices of profile and task changes', async () => {
+    const [ada, ben] = [await api.student(), await api.student()];
+    await squadOf(ada, ben);
+    const [adas, bens] = [await ada.connect(), await ben.connect()];
+    const task = { id: randomUUID(), title: 'Essay', date: '2030-01-01' };
+    await ada.call('updateMe', { theme: 'dark' });
+    await ada.call('updateMe', { theme: 'dark' });
+    await ada.call('updateMe', { subjectChanges: { addNames: ['Chess'] } });
+    await ada.call('createTask', task);
+    await ada.call('updateTask', { id: task.id, done: true });
+    await ada.call('reorderTasks', { date: task.date, ids: [task.id] });
+    await ada.call('deleteTask', { id: task.id });
+    expect(await adas.drain(ada.id)).toEqual([
+        ...Array(2).fill(['profile:changed', {}]),
+        ...Array(4).fill(['tasks:changed', {}]),
+    ]);
+    const toMate = await bens.drain(ben.id);
+    expect(toMate.filter(([name]) => name.endsWith(':changed'))).toEqual([]);
+
+    const newcomer = await api.signIn();
+    const waiting = await newcomer.connect();
+    await newcomer.call('completeOnboarding', {
+        segment: 'friends',
+        nickname: 'Newcomer',
+        timezone: 'UTC',
+    });
+    await waiting.hears('profile:changed');
 });
 
 it('refuses unknown events, floods and huge messages', async () => {

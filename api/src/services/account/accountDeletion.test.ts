@@ -1,3 +1,4 @@
+import { DAY_MS } from '@study-timer-friends/rules';
 import { expect, it } from 'vitest';
 
 import { digest } from '@/services/digest';
@@ -24,6 +25,8 @@ it('leaves no trace of the account in any table', async () => {
     await stranger.call('reportUser', { userId, reason: 'other' });
     await student.call('postSession', inputs.postSession);
     await student.call('deleteSession', { id: inputs.postSession.id });
+    const { id } = await student.call('takeOverTimer', student.timer());
+    await student.call('pauseTimer', { id });
     await createClient(api.app).call('requestCode', { email });
     await runSql(
         api.database,
@@ -35,12 +38,32 @@ it('leaves no trace of the account in any table', async () => {
         Object.entries(await dumpTables(api.database))
             .filter(([, rows]) => traces.some((trace) => rows.includes(trace)))
             .map(([table]) => table);
-    expect(await tablesWithTraces()).toHaveLength(19);
+    expect(await tablesWithTraces()).toHaveLength(21);
 
     await student.call('deleteMe');
     expect(await tablesWithTraces()).toEqual([]);
     expect(await student.outcome('getMe')).toBe('401 account_deleted');
     expect((await api.signIn(email)).isNew).toBe(true);
+});
+
+it('tells its other devices, and forgets their tokens within 30 days', async () => {
+    const mia = await api.student();
+    const [tablet, signedOut] = [
+        await api.signIn(mia.email),
+        await api.signIn(mia.email),
+    ];
+    await signedOut.call('signOut');
+    await mia.call('deleteMe');
+    expect(await signedOut.outcome('getMe')).toBe('401 unauthorized');
+    await expect(tablet.connect()).rejects.toThrow('account_deleted');
+
+    api.now += 28 * DAY_MS;
+    await api.secondServer();
+    expect(await tablet.outcome('getMe')).toBe('401 account_deleted');
+    api.now += DAY_MS;
+    expect(await tablet.outcome('getMe')).toBe('401 unauthorized');
+    await api.secondServer();
+    expect((await dumpTables(api.database)).orphaned_tokens).toBe('');
 });
 
 it('hands her squad to its longest-standing member, and clears the boards', async () => {

@@ -176,3 +176,63 @@ it('changes timezone only while both zones are in the same week', async () => {
     api.goTo('Mon+1 13:00');
     expect(await travel()).toBe('Europe/London');
 });
+
+describe('a change from a stale device', () => {
+    it('case 32: unticking a subject undoes neither a nickname nor a school', async () => {
+        const mia = await api.student();
+        const { items } = await mia.call('searchSchools', { q: 'james ruse' });
+        const changes = { nickname: 'Fresh Mia', schoolId: items[0]!.id };
+        await mia.call('updateMe', changes);
+        await mia.call('updateMe', {
+            subjectChanges: { addIds: [BIOLOGY], addNames: ['Debating'] },
+        });
+        expect(
+            await mia.call('updateMe', {
+                subjectChanges: { removeIds: [PHYSICS] },
+            })
+        ).toMatchObject({
+            ...changes,
+            subjects: [
+                { id: CHEMISTRY },
+                { id: BIOLOGY },
+                { name: 'Debating' },
+            ],
+            droppedSubjects: [{ id: PHYSICS }],
+        });
+    });
+
+    it('touches only the fields that it sends', async () => {
+        const mia = await api.student();
+        const { items } = await mia.call('searchSchools', { q: 'james ruse' });
+        let me = await mia.call('updateMe', { schoolId: items[0]!.id });
+        for (const change of [
+            { nickname: 'Lone field' },
+            { yearGroup: 11 },
+            { shareTotals: false },
+            { schoolId: null, schoolName: 'Home School' },
+            { schoolState: 'VIC' },
+        ]) {
+            const next = await mia.call('updateMe', change);
+            expect(next).toEqual({ ...me, ...change });
+            me = next;
+        }
+    });
+
+    it('can be sent twice, and meets the limits of a whole list', async () => {
+        const mia = await universityStudent(api, 'monash');
+        const change = (subjectChanges: object) =>
+            mia.outcome('updateMe', { subjectChanges });
+        const removeIds = [mia.subjectId];
+        expect(await change({ removeIds })).toBe('400 invalid_input');
+        expect(await change({ addIds: ['no-such'] })).toBe(
+            '400 unknown_subject'
+        );
+        expect(await change({ addNames: names(12) })).toBe(
+            '400 too_many_units'
+        );
+        const swap = { subjectChanges: { addNames: names(12), removeIds } };
+        const me = await mia.call('updateMe', swap);
+        expect(me.subjects.map(({ name }) => name)).toEqual(names(12));
+        expect(await mia.call('updateMe', swap)).toEqual(me);
+    });
+});

@@ -67,3 +67,15 @@ it('holds 200 tasks a day', async () => {
         '409 too_many_tasks'
     );
 });
+
+it('changes only the fields that are sent', async () => {
+    const mia = await api.student();
+    const { subjectId } = mia;
+    const task = await mia.call('createTask', { ...draft('a'), subjectId });
+    await mia.call('updateTask', { id: task.id, title: 'Newer' });
+    expect(await mia.call('updateTask', { id: task.id, done: true })).toEqual({
+        ...task,
+        title: 'Newer',
+        done: true,
+    });
+});

@@ -1,9 +1,10 @@
-import { MINUTE_MS, toIso } from '@study-timer-friends/rules';
+import { LIMITS, MINUTE_MS, toIso } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { times } from '../../../test/client';
-import { setUpApi } from '../../../test/harness';
+import { runSql } from '../../../test/database';
+import { setUpApi, type Student } from '../../../test/harness';
 
 const api = setUpApi();
 
@@ -209,5 +210,53 @@ describe('posting a session', () => {
         expect((await mia.division()).minutes).toBe(50);
         await mia.call('deleteSession', { id });
         expect((await mia.division()).minutes).toBe(60);
+    });
+});
+
+describe('a crowded week', () => {
+    /** Five minutes on Tuesday, and copies of it that each start 1 ms later. */
+    async function crowd(student: Student, count: number) {
+        const first = student.session('Tue 16:00', 5);
+        await student.call('postSession', first);
+        await runSql(
+            api.database,
+            `insert into sessions (user_id, id, subject_id, started_at, ended_at,
+                pauses, paused_ms, duration_min, source, local_date, week_key, timezone)
+            select user_id, gen_random_uuid(), subject_id,
+                started_at + step * interval '1 ms', ended_at + step * interval '1 ms',
+                pauses, paused_ms, duration_min, source, local_date, week_key, timezone
+            from sessions, generate_series(1, ${count - 1}) step
+            where id = '${first.id}'`
+        );
+        return first;
+    }
+
+    it.each([1, 1149])(
+        'case 25: one more on top of %i near copies leaves 5 minutes',
+        async (count) => {
+            const mia = await api.student();
+            await crowd(mia, count);
+            await mia.study('Tue 16:00', 5, {
+                startedAt: toIso(api.at('Tue 16:00') + 1000),
+                endedAt: toIso(api.at('Tue 16:05') + 1000),
+            });
+            expect((await mia.division()).minutes).toBe(5);
+        }
+    );
+
+    it('refuses a session past the limit, but no retry, Take over or other week', async () => {
+        const mia = await api.student();
+        const first = await crowd(mia, LIMITS.sessionsPerWeek - 1);
+        const post = (start: string) =>
+            mia.outcome('postSession', mia.session(start, 30));
+        expect(await post('Mon 08:00')).toBe('200');
+        expect(await post('Mon 09:00')).toBe('409 too_many_sessions');
+        expect(await post('Sun-1 23:00')).toBe('200');
+        expect(await mia.outcome('postSession', first)).toBe('200');
+
+        const { id } = await mia.start();
+        api.goTo('Wed 12:30');
+        await mia.call('takeOverTimer', mia.timer());
+        expect((await mia.study('Wed 12:00', 20, { id })).durationMin).toBe(20);
     });
 });

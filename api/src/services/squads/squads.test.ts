@@ -1,4 +1,5 @@
 import { displayInviteCode } from '@study-timer-friends/rules';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { tally, times } from '../../../test/client';
@@ -14,6 +15,19 @@ async function trio() {
     ];
     return { ada, ben, cai };
 }
+
+it('makes one squad of a retried creation, and keeps its id from others', async () => {
+    const { ada, ben } = await trio();
+    const draft = { id: randomUUID(), name: 'Library' };
+    const [first, ...retries] = await times(3, () =>
+        ada.call('createSquad', draft)
+    );
+    expect(first?.id).toBe(draft.id);
+    expect(retries).toEqual([first, first]);
+    expect((await ada.call('listSquads')).items).toHaveLength(1);
+    expect(await ben.outcome('createSquad', draft)).toBe('409 squad_id_taken');
+    expect((await ben.call('listSquads')).items).toEqual([]);
+});
 
 describe('membership', () => {
     it('is by a code that forgives case and dashes, once', async () => {
@@ -189,8 +203,10 @@ describe('cheers', () => {
             ada.outcome('sendCheer', { squadId, toUserId: ben.id });
         expect(await cheer()).toBe('409 not_studying');
         const { id } = await ben.start();
+        const socket = await ben.connect();
         expect(await cheer()).toBe('204');
         expect(await cheer(second.id)).toBe('204');
+        expect(await socket.drain(ben.id)).toHaveLength(1);
         expect((await squad.row(ada, ben))?.cheered).toBe(true);
 
         await ben.call('finishTimer', { id });

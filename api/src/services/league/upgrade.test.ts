@@ -1,0 +1,113 @@
+import { toIso } from '@study-timer-friends/rules';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+
+import { MIGRATIONS } from '@/db/driver';
+
+import { runSql } from '../../../test/database';
+import { setUpApi, universityStudent } from '../../../test/harness';
+
+const api = setUpApi();
+
+describe('a finished week that 0.1.0 scored', () => {
+    /** That release gave 6 minutes for two sessions of 5 that were 1 s apart. */
+    async function scoredAsBefore() {
+        const mia = await universityStudent(api, 'monash');
+        api.goTo('Mon+1 00:10');
+        const { id } = await mia.study('Sun 23:58', 5);
+        await mia.study('Sun 23:58', 5, {
+            startedAt: toIso(api.at('Sun 23:58') + 1000),
+            endedAt: toIso(api.at('Mon+1 00:03') + 1000),
+        });
+        const { weekKey } = (await mia.call('getLastWeek')).result!;
+        for (const update of [
+            'weekly_scores set minutes = 6, shared_minutes = 6',
+            'subject_minutes set minutes = 6',
+            'university_weeks set minutes = 6',
+        ]) {
+            await runSql(
+                api.database,
+                `update ${update} where week_key = '${weekKey}'`
+            );
+        }
+        async function totals() {
+            const rows = await runSql<{ minutes: number }>(
+                api.database,
+                ['weekly_scores', 'subject_minutes', 'university_weeks']
+                    .map(
+                        (table) =>
+                            `select minutes from ${table} where week_key = '${weekKey}'`
+                    )
+                    .join(' union all ')
+            );
+            return rows.map(({ minutes }) => minutes);
+        }
+        return { mia, id, totals };
+    }
+
+    it('keeps its score through sharing switches, a note, and the next week', async () => {
+        const { mia, id, totals } = await scoredAsBefore();
+        await mia.call('updateMe', { shareLeaderboards: false });
+        expect(await totals()).toEqual([6, 6, 0]);
+        await mia.call('updateMe', { shareLeaderboards: true });
+        await mia.call('updateSession', { id, note: 'Revised' });
+        const next = await mia.study('Mon+1 00:00', 10);
+        await runSql(
+            api.database,
+            `select void_session('${mia.id}', '${next.id}')`
+        );
+        expect((await mia.call('getLastWeek')).result?.points).toBe(1);
+        expect(await totals()).toEqual([6, 6, 6]);
+    });
+
+    it('is recounted once one of its own sessions changes', async () => {
+        const { mia, id, totals } = await scoredAsBefore();
+        await mia.call('deleteSession', { id });
+        expect(await totals()).toEqual([5, 5, 5]);
+    });
+});
+
+describe('a timer that 0.1.0 left', () => {
+    /** Empties the tables that 0.1.0 lacked, and fills them as the upgrade does. */
+    async function upgrade() {
+        const file = join(
+            MIGRATIONS.migrationsFolder,
+            '0002_counting_once.sql'
+        );
+        const statements = readFileSync(file, 'utf8').split(
+            '--> statement-breakpoint'
+        );
+        await runSql(api.database, 'truncate seen_pauses, take_overs');
+        for (const text of statements) {
+            if (text.includes('INSERT INTO')) await runSql(api.database, text);
+        }
+    }
+
+    it('has Monday’s grace if it was paused', async () => {
+        const mia = await api.student();
+        api.goTo('Sun 22:00');
+        const { id } = await mia.start({ startedAt: api.iso('Sun 20:00') });
+        await mia.call('pauseTimer', { id, at: api.iso('Sun 21:00') });
+        await mia.call('resumeTimer', { id, at: api.iso('Sun 21:10') });
+        await mia.call('pauseTimer', { id });
+        await upgrade();
+        api.goTo('Mon+1 07:30');
+        expect((await mia.study('Sun 20:00', 120, { id })).countableMin).toBe(
+            110
+        );
+    });
+
+    it('takes its device’s own record if it was taken over', async () => {
+        const mia = await api.student();
+        const { id } = await mia.start({ startedAt: api.iso('Wed 11:00') });
+        await mia.call('takeOverTimer', mia.timer());
+        await upgrade();
+        expect(
+            await mia.study('Wed 11:00', 90, { id, note: 'Own' })
+        ).toMatchObject({
+            durationMin: 60,
+            note: 'Own',
+        });
+    });
+});
