@@ -31,6 +31,8 @@ export interface SessionLine extends SessionLink {
     added: boolean;
     waiting: boolean;
     refused: boolean;
+    /** Why it adds less than its length to her points or totals. */
+    caveats: string[];
 }
 
 export interface StudyDay {

@@ -1,6 +1,7 @@
 import { type AccountOptions, openAccountData } from '@/api/accountData';
 import { createStudiesDraft } from '@/stores/studiesDraft';
 import { createTimerCommands } from '@/timer/commands';
+import { endIfLapsed } from '@/timer/endings';
 import { followClock } from '@/timer/followClock';
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
@@ -12,6 +13,7 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 export async function openAccount(options: AccountOptions) {
     const data = await openAccountData(options);
     followClock(data);
+    endIfLapsed(data);
     return {
         ...data,
         timer: createTimerCommands(data),

@@ -1,15 +1,22 @@
-import {
-    cutSpan,
-    MINUTE_MS,
-    type Span,
-    spanFocusMs,
-    stopStopwatch,
-    wholeMinutes,
-} from '@study-timer-friends/rules';
+import { localDate, MINUTE_MS } from '@study-timer-friends/rules';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { CHEMISTRY, PHYSICS, setUpRealServer } from '@/test/realServer';
+import {
+    focusUntil,
+    isOverByPause,
+    minutesCovered,
+    pausedSince,
+    type Sitting,
+    stop,
+} from '@/test/diary';
+import {
+    CHEMISTRY,
+    PHYSICS,
+    setUpRealServer,
+    type Student,
+    SYDNEY,
+} from '@/test/realServer';
 import {
     type Network,
     type SimulatedPhone,
@@ -18,68 +25,137 @@ import {
 
 const RUNS = Number(process.env.MODEL_RUNS ?? 100);
 const TIMEOUT_MS = 15 * MINUTE_MS;
+// A setting for each device, since across two the later arrival wins.
+const SETTINGS = ['sharePresence', 'shareTotals'] as const;
 
 const server = setUpRealServer();
 
-/** What she did, kept apart from the app: her timers' spans, by id. */
-interface Diary {
-    spans: Map<string, Span>;
-    erased: Set<string>;
-    /** Every moment at which she tapped Take over. */
-    takeOvers: number[];
+interface Device {
+    phone: SimulatedPhone;
+    sittings: Sitting[];
+    /** The one that she believes to be under way. */
+    open: Sitting | null;
+    tasks: { id: string; done: boolean }[];
+    setting: { name: (typeof SETTINGS)[number]; on: boolean };
 }
 
-function finish(phone: SimulatedPhone, diary: Diary) {
-    const { timer } = phone.ledger;
-    if (!timer) return;
-    const forgotten = phone.timer.isForgotten();
-    const session = forgotten
-        ? phone.timer.finishAsAdded(timer.startedAt + 60 * MINUTE_MS)
-        : phone.timer.finish();
-    if (wholeMinutes(spanFocusMs(session!.span)) > 0 || !forgotten)
-        diary.spans.set(timer.id, session!.span);
-    else erase(phone, diary, timer.id);
+interface Run {
+    devices: Device[];
+    /** Every moment at which a Take over may have ended the other timer. */
+    handovers: number[];
+    seen: Record<
+        'takeOvers' | 'lateTakeOvers' | 'longPauses' | 'sessions',
+        number
+    >;
 }
 
-function erase(phone: SimulatedPhone, diary: Diary, id: string) {
-    phone.account.writes.add({ kind: 'session.delete', id });
-    diary.erased.add(id);
+function noteStart(device: Device) {
+    const { id } = device.phone.ledger.timer!;
+    const focus = [{ from: server.now, to: Infinity }];
+    const marks = { erased: false, answered: false };
+    device.open = { id, startedAt: server.now, focus, ...marks };
+    device.sittings.push(device.open);
+}
+
+function close(device: Device) {
+    if (device.open) stop(device.open, server.now);
+    device.open = null;
+}
+
+function finish(device: Device) {
+    const { phone, open } = device;
+    close(device);
+    if (!open || !phone.timer.isForgotten()) return phone.timer.finish();
+    const endedAt = open.startedAt + 60 * MINUTE_MS;
+    Object.assign(open, {
+        answered: true,
+        focus: focusUntil(open.focus, endedAt),
+    });
+    if (minutesCovered(open.focus) > 0)
+        return phone.timer.finishAsAdded(endedAt);
+    phone.timer.abandon();
 }
 
 const ACTIONS = {
     /** The main button: whichever of Start, Take over and Finish is on offer. */
-    press(phone: SimulatedPhone, diary: Diary) {
-        if (!phone.ledger.timer) return phone.timer.start(CHEMISTRY);
-        if (!phone.account.status.getState().elsewhere)
-            return finish(phone, diary);
-        phone.timer.takeOver();
-        diary.takeOvers.push(server.now);
+    press(device: Device, { handovers, seen }: Run) {
+        const { phone, open } = device;
+        const { timer } = phone;
+        if (!timer.elsewhere() || timer.isForgotten()) {
+            if (open) return finish(device);
+            timer.start(CHEMISTRY);
+            return noteStart(device);
+        }
+        seen.takeOvers += 1;
+        if (!open) {
+            timer.startInstead(CHEMISTRY);
+            handovers.push(server.now);
+            return noteStart(device);
+        }
+        timer.takeOver();
+        seen.lateTakeOvers += 1;
+        const running = pausedSince(open) === null;
+        handovers.push(
+            open.startedAt,
+            running ? open.focus.at(-1)!.from : server.now
+        );
+    },
+    /** Play on a task, which starts whatever the other device is doing. */
+    startTask(device: Device) {
+        const taskId = device.tasks.at(-1)?.id;
+        if (device.phone.timer.start({ ...PHYSICS, taskId })) noteStart(device);
     },
     finish,
-    togglePause({ ledger, timer }: SimulatedPhone) {
-        if (ledger.timer?.pausedAt === null) timer.pause();
-        else timer.resume();
+    togglePause(device: Device) {
+        const { phone, open } = device;
+        if (phone.timer.isForgotten()) return;
+        if (open && pausedSince(open) === null) {
+            stop(open, server.now);
+            return phone.timer.pause();
+        }
+        open?.focus.push({ from: server.now, to: Infinity });
+        phone.timer.resume();
+        if (!open && phone.ledger.timer) noteStart(device);
     },
-    discard(phone: SimulatedPhone, diary: Diary) {
-        const id = phone.ledger.timer?.id;
-        if (id && phone.timer.discard()) diary.erased.add(id);
+    discard(device: Device) {
+        if (!device.phone.timer.discard()) return;
+        device.open!.erased = true;
+        close(device);
     },
-    changeSubject(phone: SimulatedPhone) {
+    changeSubject({ phone }: Device) {
         const [latest] = phone.shown();
+        if (!latest) return;
         const changes = { subject: PHYSICS };
-        if (latest)
-            phone.account.writes.add({
-                kind: 'session.edit',
-                id: latest.id,
-                changes,
-            });
+        phone.account.writes.add({
+            kind: 'session.edit',
+            id: latest.id,
+            changes,
+        });
     },
-    deleteLatest(phone: SimulatedPhone, diary: Diary) {
+    deleteLatest({ phone }: Device, { devices }: Run) {
         const [latest] = phone.shown();
-        if (latest) erase(phone, diary, latest.id);
+        if (!latest) return;
+        phone.account.writes.add({ kind: 'session.delete', id: latest.id });
+        const all = devices.flatMap(({ sittings }) => sittings);
+        all.find(({ id }) => id === latest.id)!.erased = true;
     },
-    relaunch: (phone: SimulatedPhone) => phone.launch(),
-    async foreground(phone: SimulatedPhone) {
+    addTask({ phone, tasks }: Device) {
+        tasks.push({ id: phone.addTask('Essay'), done: false });
+    },
+    tickTask({ phone, tasks: [task] }: Device) {
+        if (!task) return;
+        task.done = !task.done;
+        const changes = { done: task.done };
+        phone.account.writes.add({ kind: 'task.edit', id: task.id, changes });
+    },
+    flipSetting({ phone, setting }: Device) {
+        setting.on = !setting.on;
+        const changes = { [setting.name]: setting.on };
+        phone.account.writes.add({ kind: 'settings.edit', changes });
+    },
+    relaunch: ({ phone }: Device) => phone.launch(),
+    async foreground({ phone }: Device) {
+        phone.timer.noteReopened();
         await phone.sync();
         await phone.refetch();
     },
@@ -96,14 +172,18 @@ const weighted = <T>(weights: [T, number][]) =>
 const step = fc.record({
     device: fc.constantFrom(0, 1),
     action: weighted<keyof typeof ACTIONS>([
-        ['press', 10],
-        ['togglePause', 4],
+        ['press', 12],
+        ['togglePause', 7],
+        ['startTask', 2],
         ['relaunch', 2],
         ['foreground', 2],
+        ['addTask', 2],
         ['finish', 1],
         ['discard', 1],
         ['changeSubject', 1],
         ['deleteLatest', 1],
+        ['tickTask', 1],
+        ['flipSetting', 1],
     ]),
     network: weighted<Network>([
         ['online', 8],
@@ -128,91 +208,160 @@ const step = fc.record({
 
 type Step = typeof step extends fc.Arbitrary<infer T> ? T : never;
 
-async function play(
-    steps: Step[],
-    seen: { takeOvers: number; sessions: number }
-) {
-    server.nextWeek();
-    const student = await server.student();
-    const phones = [
-        await simulatePhone(server, student),
-        await simulatePhone(server, student),
-    ];
-    const diary: Diary = { spans: new Map(), erased: new Set(), takeOvers: [] };
-    const finishedOn = new Map<string, SimulatedPhone>();
+/** The least that may be left of a sitting, whichever Take over reached it. */
+function surelyKept({ focus, startedAt }: Sitting, { handovers }: Run) {
+    // A Take over by an older timer ends this one at that timer's last resume.
+    const cuts = handovers.map((at) => Math.max(at, startedAt));
+    return focusUntil(focus, Math.min(...cuts));
+}
 
-    /** Runs a move, and notes a timer that the app ended by itself. */
-    async function watching(phone: SimulatedPhone, move: () => unknown) {
-        const before = phone.ledger.timer;
-        await move();
-        await phone.settled();
-        if (phone.dead) await phone.launch();
-        if (!before || phone.ledger.timer?.id === before.id) return;
-        finishedOn.set(before.id, phone);
-        if (!diary.spans.has(before.id))
-            diary.spans.set(before.id, stopStopwatch(before, server.now));
+/** Runs a move, then follows what the app did by itself. */
+async function watching(device: Device, run: Run, move: () => unknown) {
+    const { phone } = device;
+    function followPause() {
+        if (!device.open || !isOverByPause(device.open, server.now)) return;
+        // With no whole minute, nothing is saved.
+        device.open.erased ||= minutesCovered(device.open.focus) === 0;
+        run.seen.longPauses += 1;
+        close(device);
     }
+    followPause();
+    phone.timer.settle();
+    await phone.settled();
+    await move();
+    await phone.settled();
+    if (phone.dead) await phone.launch();
+    followPause();
+    if (device.open && phone.ledger.takenOver?.id === device.open.id)
+        close(device);
+    expect(phone.ledger.timer?.id).toBe(device.open?.id);
 
-    for (const {
-        device,
-        action,
-        network,
-        minutesBefore,
-        killed,
-        killedAfter,
-    } of steps) {
-        const phone = phones[device]!;
-        server.pass(minutesBefore);
-        phone.network = network;
-        await watching(phone, () => {
-            const moved = ACTIONS[action](phone, diary);
-            if (killed) phone.dieAfter(killedAfter);
-            return moved;
-        });
-        const shown = phone.shown().map(({ id }) => id);
-        expect(new Set(shown).size).toBe(shown.length);
-        for (const [id, owner] of finishedOn) {
-            if (owner === phone && !diary.erased.has(id))
-                expect(shown).toContain(id);
+    const shown = phone.shown().map(({ id }) => id);
+    expect(new Set(shown).size).toBe(shown.length);
+    for (const sitting of device.sittings) {
+        if (sitting !== device.open && mustBeSaved(sitting, run)) {
+            expect(shown).toContain(sitting.id);
         }
     }
+}
 
-    for (const phone of phones) {
-        phone.network = 'online';
-        await watching(phone, phone.sync);
-        await watching(phone, () => finish(phone, diary));
-    }
-    for (const phone of phones) await phone.refetch();
+function mustBeSaved(sitting: Sitting, run: Run): boolean {
+    const untouched = run.handovers.length === 0 && !sitting.answered;
+    return (
+        !sitting.erased &&
+        (untouched || minutesCovered(surelyKept(sitting, run)) > 0)
+    );
+}
 
+async function expectSessionsTrue(student: Student, run: Run) {
     const saved: { id: string; durationMin: number }[] =
         await student.sessions();
-    const kept = [...diary.spans.keys()].filter((id) => !diary.erased.has(id));
-    expect(saved.map(({ id }) => id).sort()).toEqual(kept.sort());
+    const all = run.devices.flatMap(({ sittings }) => sittings);
+    const kept = all.filter(({ erased }) => !erased);
+    const savedIds = saved.map(({ id }) => id);
+    expect(kept.map(({ id }) => id)).toEqual(expect.arrayContaining(savedIds));
+    expect(savedIds).toEqual(
+        expect.arrayContaining(
+            all.filter((one) => mustBeSaved(one, run)).map(({ id }) => id)
+        )
+    );
     for (const { id, durationMin } of saved) {
-        const span = diary.spans.get(id)!;
-        const ends = [
-            span.endedAt,
-            ...diary.takeOvers.filter((at) => at >= span.startedAt),
-        ];
+        const sitting = kept.find((one) => one.id === id)!;
+        // Her answer cannot mend a record that the server made without her.
+        if (sitting.answered && run.handovers.length > 0) continue;
         expect(
-            ends.map((at) => wholeMinutes(spanFocusMs(cutSpan(span, at))))
+            [Infinity, ...run.handovers].map((at) =>
+                minutesCovered(focusUntil(sitting.focus, at))
+            )
         ).toContain(durationMin);
     }
+    run.seen.sessions += saved.length;
+    return kept;
+}
+
+/** Each day shows no more than really passed, and the days lose none of it. */
+function expectTotalsTrue(phone: SimulatedPhone, kept: Sitting[], run: Run) {
+    if (kept.some(({ answered }) => answered) && run.handovers.length > 0)
+        return;
+    const dateOf = ({ startedAt }: Sitting) => localDate(startedAt, SYDNEY);
+    let shownMin = 0;
+    for (const date of new Set(kept.map(dateOf))) {
+        const ofDay = kept.filter((one) => dateOf(one) === date);
+        expect(phone.today(date)).toBeLessThanOrEqual(
+            minutesCovered(ofDay.flatMap(({ focus }) => focus))
+        );
+        shownMin += phone.today(date);
+    }
+    expect(shownMin).toBeLessThanOrEqual(
+        minutesCovered(kept.flatMap(({ focus }) => focus))
+    );
+    // Each session rounds down, by under a minute.
+    expect(shownMin + kept.length).toBeGreaterThanOrEqual(
+        minutesCovered(kept.flatMap((one) => surelyKept(one, run)))
+    );
+}
+
+async function play(steps: Step[], seen: Run['seen']) {
+    server.nextWeek();
+    const student = await server.student();
+    const run: Run = { devices: [], handovers: [], seen };
+    for (const name of SETTINGS) {
+        const phone = await simulatePhone(server, student);
+        const setting = { name, on: true };
+        run.devices.push({
+            phone,
+            sittings: [],
+            open: null,
+            tasks: [],
+            setting,
+        });
+    }
+
+    for (const { action, network, minutesBefore, killed, ...rest } of steps) {
+        const device = run.devices[rest.device]!;
+        server.pass(minutesBefore);
+        device.phone.network = network;
+        await watching(device, run, () => {
+            const moved = ACTIONS[action](device, run);
+            if (killed) device.phone.dieAfter(rest.killedAfter);
+            return moved;
+        });
+    }
+
+    for (const device of run.devices) {
+        device.phone.network = 'online';
+        await watching(device, run, device.phone.sync);
+        await watching(device, run, () => finish(device));
+    }
+
+    const kept = await expectSessionsTrue(student, run);
     const { minutes, points } = await student.division();
-    for (const phone of phones) {
+    const { items } = await student.ask(`/tasks?date=${server.date}`);
+    const me = await student.ask('/me');
+    for (const { phone, tasks, setting } of run.devices) {
+        await phone.refetch();
         expect(phone.ledger).toMatchObject({ timer: null, queue: [] });
         expect(phone.score()).toMatchObject({ minutes, points });
+        expectTotalsTrue(phone, kept, run);
+        const own = items.filter((task: { id: string }) =>
+            tasks.some(({ id }) => id === task.id)
+        );
+        expect(own).toMatchObject(tasks);
+        expect(me[setting.name]).toBe(setting.on);
         await phone.kill();
     }
     expect((await student.ask('/timer')).timer).toBeNull();
-    seen.takeOvers += diary.takeOvers.length;
-    seen.sessions += saved.length;
 }
 
 test(
-    'no run of taps, kills and bad networks on two devices loses or doubles a session',
+    'no run of taps, kills and bad networks on two devices loses or doubles a minute',
     async () => {
-        const seen = { takeOvers: 0, sessions: 0 };
+        const seen = {
+            takeOvers: 0,
+            lateTakeOvers: 0,
+            longPauses: 0,
+            sessions: 0,
+        };
         await fc.assert(
             fc.asyncProperty(
                 fc.array(step, { minLength: 6, maxLength: 14 }),
@@ -222,6 +371,8 @@ test(
         );
         // Guards against a generator that no longer reaches the hard cases.
         expect(seen.takeOvers).toBeGreaterThan(RUNS / 10);
+        expect(seen.lateTakeOvers).toBeGreaterThan(RUNS / 20);
+        expect(seen.longPauses).toBeGreaterThan(RUNS / 10);
         expect(seen.sessions).toBeGreaterThan(RUNS);
     },
     TIMEOUT_MS

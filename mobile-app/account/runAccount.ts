@@ -5,12 +5,14 @@ import { profileRefresh } from '@/api/resources/profile/refresh';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 import {
     deviceTimeZone,
+    onBackground,
     onForeground,
     onNetworkChange,
 } from '@/device/lifecycle';
 import { pushGateway } from '@/device/pushGateway';
 import { onStorageChange } from '@/device/storage';
 import { accountKey } from '@/stores/accountStorage';
+import { watchPause } from '@/timer/watchPause';
 import { toast } from '@/toast';
 
 import type { Account } from './account';
@@ -73,6 +75,8 @@ export function runAccount(account: Account): () => void {
         link.close,
         cache.keepSaved(),
         mirrorToDevice(account),
+        watchPause(account, timer.settle),
+        onBackground(account.clock.remember),
         onForeground(() => {
             timer.noteReopened();
             void reconcileAccount(account, 'foreground');

@@ -67,7 +67,10 @@ function loseToken(account: Account) {
 async function openStoredAccount() {
     const [deviceId, clock] = await Promise.all([
         readDeviceId(),
-        openClock(storage, () => Date.now()),
+        openClock(storage, {
+            deviceNow: () => Date.now(),
+            steadyNow: () => performance.now(),
+        }),
     ]);
     const credentials = await readCredentials();
     if (!credentials) return showWelcome(clock, null);

@@ -15,6 +15,9 @@ export function syncAccount(
         ...hooks,
         // The timer itself carries on, and its later reports would fail too.
         dropReport({ key, write }: QueuedWrite) {
+            const { queue } = account.ledger.getState();
+            // A newer report may have replaced it while it was being sent.
+            if (!queue.some((one) => one.key === key)) return;
             if (isTimerWrite(write)) commit(account, {}, [], write.id);
             account.writes.remove(key);
         },

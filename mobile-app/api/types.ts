@@ -8,3 +8,4 @@ export type Squad = Components.Schemas.Squad;
 export type CatalogueSubject = Components.Schemas.CatalogueSubject;
 export type OnboardingAnswers = Paths.CompleteOnboarding.RequestBody;
 export type ProfileChanges = Paths.UpdateMe.RequestBody;
+export type ServerTimer = Components.Schemas.ActiveTimer;

@@ -85,7 +85,45 @@ describe('a running timer', () => {
             'last-call',
             'sunday-sync',
         ]);
-        expect(withdrawn).toEqual(['new-week', 'cheer']);
+        expect(withdrawn).toEqual(['break', 'new-week', 'cheer']);
+    });
+});
+
+describe('a paused timer', () => {
+    const pausedOn = (date: string, seenFocusMs?: number) => ({
+        ...timerFrom(at('20:00', date)),
+        pausedAt: at('21:00', date),
+        seenFocusMs,
+    });
+    const timer = pausedOn(WEDNESDAY);
+
+    it('shows and shields until the pause saves it', () => {
+        expect(display({ timer }, at('21:29'))).toMatchObject({
+            lockScreen: { state: 'paused', actBy: '21:30' },
+            shieldUntil: at('21:30'),
+        });
+        expect(display({ timer }, at('21:30'))).toMatchObject({
+            lockScreen: null,
+            shieldUntil: null,
+        });
+    });
+
+    it('calls her back once, and threatens no points', () => {
+        expect(notice('last-call', { timer }, at('21:00'))).toBeUndefined();
+        expect(notice('break', { timer }, at('21:00'))).toMatchObject({
+            at: at('21:15'),
+            body: expect.stringContaining('Resume by 9:30 pm'),
+        });
+    });
+
+    it('reminds her to open the app while its week can still take it', () => {
+        const now = at('21:00', SUNDAY);
+        const seen = { timer: pausedOn(SUNDAY, HOUR_MS) };
+        expect(notice('sunday-sync', seen, now)?.at).toBe(at('21:45', SUNDAY));
+        expect(notice('monday-sync', seen, now)?.at).toBe(at('09:00', MONDAY));
+        expect(
+            notice('monday-sync', { timer: pausedOn(SUNDAY) }, now)
+        ).toBeUndefined();
     });
 });
 

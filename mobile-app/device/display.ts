@@ -1,7 +1,8 @@
 import {
-    expiresAt,
     focusMs,
-    hasExpired,
+    hasLapsed,
+    isLive,
+    liveUntil,
     localTime,
     type Stopwatch,
     totalMs,
@@ -36,11 +37,11 @@ export type LockScreenStatus =
 export type LockScreenFace = {
     timerId: string;
     subjectName: string;
-    /** The `HH:mm` after which reopening the app costs the points. */
-    finishBy: string;
+    /** The `HH:mm` by which to finish if running, or to resume if paused. */
+    actBy: string;
 } & (
     | { state: 'running'; countsFrom: number }
-    | { state: 'paused'; focusMs: number }
+    | { state: 'paused'; focusMs: number; savedAt: number }
 );
 
 /** What the device should show. Its instants are on the device's own clock. */
@@ -59,13 +60,14 @@ function faceOf(timer: Timer, offsetMs: number, zone: string): LockScreenFace {
     const names = {
         timerId: timer.id,
         subjectName: timer.subjectName,
-        finishBy: localTime(expiresAt(timer), zone),
+        actBy: localTime(liveUntil(timer), zone),
     };
     if (timer.pausedAt !== null) {
         return {
             ...names,
             state: 'paused',
             focusMs: focusMs(timer, timer.pausedAt),
+            savedAt: liveUntil(timer) - offsetMs,
         };
     }
     // The system counts up from here by itself, with the app suspended.
@@ -83,10 +85,13 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
         Math.round(facts.clockOffsetMs / OFFSET_STEP_MS) * OFFSET_STEP_MS;
     const now = deviceNow + offsetMs;
     const { scheduled, withdrawn } = planNotices(facts, timezone, now);
-    const shielded = timer && appBlockingOn && !hasExpired(timer, now);
+    const shielded = timer && appBlockingOn && isLive(timer, now);
 
     return {
-        lockScreen: timer && faceOf(timer, offsetMs, timezone),
+        lockScreen:
+            timer && !hasLapsed(timer, now)
+                ? faceOf(timer, offsetMs, timezone)
+                : null,
         notices: {
             scheduled: scheduled.map((notice) => ({
                 ...notice,
@@ -94,6 +99,6 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
             })),
             withdrawn,
         },
-        shieldUntil: shielded ? expiresAt(timer) - offsetMs : null,
+        shieldUntil: shielded ? liveUntil(timer) - offsetMs : null,
     };
 }

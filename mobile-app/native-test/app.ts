@@ -3,6 +3,7 @@
 import { jest } from '@jest/globals';
 import {
     focusMs,
+    hasLapsed,
     pauseStopwatch,
     resumeStopwatch,
     startStopwatch,
@@ -56,8 +57,11 @@ export async function openApp(
 ) {
     let timersStarted = 0;
     const serverNow = (): number => Date.now() + app.facts.clockOffsetMs;
-    const reconcile = async (occasion: Occasion): Promise<LockScreenStatus> =>
-        (await app.device.reconcileDevice(app.facts, occasion)).lockScreen;
+    async function reconcile(occasion: Occasion): Promise<LockScreenStatus> {
+        if (app.hasLapsed()) app.facts = { ...app.facts, timer: null };
+        return (await app.device.reconcileDevice(app.facts, occasion))
+            .lockScreen;
+    }
 
     const app = {
         device: loadDeviceLayer(hasScreenTime),
@@ -74,6 +78,9 @@ export async function openApp(
         /** The time on the app's own running screen. */
         shownMs: (): number =>
             app.facts.timer ? focusMs(app.facts.timer, serverNow()) : 0,
+
+        hasLapsed: (): boolean =>
+            app.facts.timer !== null && hasLapsed(app.facts.timer, serverNow()),
 
         change(changes: Partial<DeviceFacts>) {
             app.facts = { ...app.facts, ...changes };

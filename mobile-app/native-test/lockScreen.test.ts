@@ -1,6 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
 import fc from 'fast-check';
+import { Platform } from 'react-native';
 
 import { type App, openApp } from './app';
 import { drawnFaces, swipeFacesAway } from './drawnFaces';
@@ -55,7 +56,9 @@ describe('acceptance check 2', () => {
     function expectFaceToMatch(app: App) {
         const { timer } = app.facts;
         const faces = drawnFaces();
-        expect(faces).toHaveLength(timer ? 1 : 0);
+        // Until the app runs again, only Android can take a saved one down.
+        if (app.hasLapsed()) expect(faces.length).toBeLessThan(2);
+        else expect(faces).toHaveLength(timer ? 1 : 0);
         for (const face of faces) {
             expect(face.ticking).toBe(timer?.pausedAt === null);
             expect(face.text).toContain('Chemistry');
@@ -97,7 +100,7 @@ describe('worked cases', () => {
         await app.start();
         waitUntil('16:30');
         await app.pause();
-        waitUntil('18:30');
+        waitUntil('16:50');
         expect(drawnFaces()).toMatchObject([
             {
                 ticking: false,
@@ -105,8 +108,25 @@ describe('worked cases', () => {
             },
         ]);
         await app.resume();
-        waitUntil('19:00');
+        waitUntil('17:20');
         expect(drawnFaces()).toMatchObject(ticking(HOUR_MS));
+    });
+
+    it('22: with the app closed, no face says that a saved session goes on', async () => {
+        const app = await openApp();
+        await app.start();
+        waitUntil('18:30');
+        await app.pause();
+        waitUntil('19:00');
+        const stillTrue = {
+            text: expect.stringContaining('saved at 19:00 unless resumed'),
+        };
+        expect(drawnFaces()).toMatchObject(
+            Platform.OS === 'ios' ? [stillTrue] : []
+        );
+        expect([...centre.delivered.keys()]).toEqual(['break']);
+        await app.killAndRelaunch();
+        expect([...drawnFaces(), ...centre.delivered]).toEqual([]);
     });
 
     it('17: kill, reopen and Finish leave no face or warning', async () => {

@@ -11,7 +11,11 @@ import {
     deliverDueNotifications,
     freshNotificationCentre,
 } from './fakes/notificationCentre';
-import { freshShade, shade } from './fakes/notificationShade';
+import {
+    dropTimedOutNotifications,
+    freshShade,
+    shade,
+} from './fakes/notificationShade';
 import {
     freshScreenTime,
     runMonitorExtension,
@@ -48,6 +52,7 @@ export async function resetPhone() {
 export function wait(ms: number) {
     clock.trueNow += ms;
     deliverDueNotifications();
+    dropTimedOutNotifications();
     runMonitorExtension();
 }
 

@@ -34,7 +34,8 @@ function ArrivalRoute({
     navigation,
     session,
     dismiss,
-}: Props & { session: SessionLink; dismiss(): void }) {
+    onResume,
+}: Props & { session: SessionLink; dismiss(): void; onResume?(): void }) {
     function onDone() {
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Focus' }));
         dismiss();
@@ -49,7 +50,7 @@ function ArrivalRoute({
         <Cover title="Session saved">
             <SessionSummary
                 {...useSessionSummaryData(session)}
-                {...{ onDone, onShareSticker }}
+                {...{ onDone, onShareSticker, onResume }}
             />
         </Cover>
     );

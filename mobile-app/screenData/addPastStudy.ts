@@ -1,12 +1,22 @@
-import { HOUR_MS, localDate, localTime } from '@study-timer-friends/rules';
+import {
+    HOUR_MS,
+    localDate,
+    monthAround,
+    stopStopwatch,
+} from '@study-timer-friends/rules';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/profile/queries';
-import type { AddPastStudy } from '@/components/screens/AddPastStudy';
+import { useSessionsIn } from '@/api/resources/sessions/queries';
+import type {
+    AddPastStudy,
+    PastEntry,
+} from '@/components/screens/AddPastStudy';
 import { toast } from '@/toast';
 
-import { spanOfEntry } from './present/pastStudy';
+import { clashText, proposedStart, readEntry } from './present/pastStudy';
 import { choiceOf } from './present/sessions';
 import type { ScreenData } from './ScreenData';
 
@@ -14,25 +24,35 @@ export function useAddPastStudyData(
     date: string | undefined,
     onSaved: () => void
 ): ScreenData<typeof AddPastStudy> {
-    const { clock, writes, newId, preferences } = useAccount();
+    const { clock, writes, newId, preferences, ledger } = useAccount();
     const { subjects, timezone } = useProfile();
-    const [anHourAgo] = useState(() => clock.now() - HOUR_MS);
+    const [openedAt] = useState(clock.now);
+    const [chosen, setChosen] = useState<Partial<PastEntry>>({});
     const lastUsed = preferences.getState().subjectId;
+    const given = {
+        date: date ?? localDate(openedAt - HOUR_MS, timezone),
+        minutes: '',
+        subject:
+            subjects.find(({ id }) => id === lastUsed) ?? subjects[0] ?? null,
+        ...chosen,
+    };
+    const { nearby } = useSessionsIn(monthAround(given.date));
+    const timer = useStore(ledger, (state) => state.timer);
+    const busy = timer ? [...nearby, stopStopwatch(timer, openedAt)] : nearby;
+    const time = chosen.time ?? proposedStart(given, busy, timezone, openedAt);
+    const entry = { ...given, time };
+    const shown = readEntry(entry, timezone, openedAt).span;
     return {
-        initial: {
-            date: date ?? localDate(anHourAgo, timezone),
-            time: localTime(anHourAgo, timezone),
-            minutes: '',
-            subject:
-                subjects.find(({ id }) => id === lastUsed) ??
-                subjects[0] ??
-                null,
-        },
+        entry,
+        clash: shown && clashText(shown, nearby, timezone),
         today: useToday(),
         subjects,
-        onSave({ subject, ...when }) {
+        onChange: (part) => setChosen({ ...chosen, ...part }),
+        onSave() {
+            const { subject } = entry;
             if (!subject) throw new Error('Choose a subject.');
-            const span = spanOfEntry(when, timezone, clock.now());
+            const { span, problem } = readEntry(entry, timezone, clock.now());
+            if (!span) throw new Error(problem);
             writes.add({
                 kind: 'session.post',
                 id: newId(),

@@ -2,7 +2,8 @@ import { addDays } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/profile/queries';
-import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import { totalMinutes } from '@/api/resources/sessions/known';
+import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { Exams } from '@/components/screens/Exams';
 import type { SubjectTag } from '@/viewModels';
 
@@ -26,7 +27,9 @@ export function useExamsData(): ScreenData<typeof Exams> {
     const most = Math.max(0, ...exams.map(({ minutes }) => minutes));
     const least = Math.min(...exams.map(({ minutes }) => minutes));
     const neglected =
-        least < most && exams.find(({ minutes }) => minutes === least);
+        load.hasData &&
+        least < most &&
+        exams.find(({ minutes }) => minutes === least);
     return {
         exams: exams.map((exam) => ({
             ...exam,

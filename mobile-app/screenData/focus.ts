@@ -1,8 +1,4 @@
-import {
-    localDate,
-    localTime,
-    sitsFinalExams,
-} from '@study-timer-friends/rules';
+import { localTime, sitsFinalExams } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
@@ -11,17 +7,19 @@ import {
     useSubjectLookup,
     useToday,
 } from '@/api/resources/profile/queries';
-import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import { totalMinutes } from '@/api/resources/sessions/known';
+import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { Focus } from '@/components/screens/Focus';
 import { haptic } from '@/device/haptics';
 import type { SubjectTag } from '@/viewModels';
 
 import { upcomingExams } from './present/exams';
-import { subjectTotalsOf } from './present/sessions';
+import { choiceOf, subjectTotalsOf } from './present/sessions';
 import type { ScreenData } from './ScreenData';
 import { startTimerOn } from './startTimer';
 import { useSyncState } from './syncState';
-import { useTimerIsAside } from './timer';
+import { useTakenOverNotice } from './takenOver';
+import { useElsewhere, useTimerIsAside } from './timer';
 
 export function useFocusData(): ScreenData<
     typeof Focus,
@@ -32,10 +30,9 @@ export function useFocusData(): ScreenData<
     const { subjects, yearGroup, timezone } = useProfile();
     const find = useSubjectLookup();
     const today = useToday();
-    const { sessions, standing } = useWeekOf(today);
+    const { sessions, standing, load } = useWeekOf(today);
     const { subjectId, examOfferDismissed } = useStore(preferences);
-    const elsewhere = useStore(account.status, (state) => state.elsewhere);
-    const takenOver = useStore(account.ledger, (state) => state.takenOver);
+    const elsewhere = useElsewhere();
 
     const timing = useTimerIsAside();
 
@@ -48,6 +45,7 @@ export function useFocusData(): ScreenData<
         todayMinutes: standing && totalMinutes(ofToday),
         todayTotals: subjectTotalsOf(ofToday, find),
         week: standing,
+        weekLoad: load,
         nextExam: nextExam ?? null,
         offersExams:
             sitsFinalExams(yearGroup) && !nextExam && !examOfferDismissed,
@@ -55,16 +53,17 @@ export function useFocusData(): ScreenData<
         elsewhereText: timing
             ? null
             : elsewhere &&
-              `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Start here to take over.`,
-        takenOver: takenOver && {
-            ...takenOver,
-            localDate: localDate(takenOver.startedAt, timezone),
-        },
+              `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Taking over saves that session.`,
+        takenOver: useTakenOverNotice(),
         onChoose({ id }: SubjectTag) {
             haptic('tap');
             preferences.setState({ subjectId: id });
         },
         onStart: () => chosen && startTimerOn(account, chosen),
+        onTakeOver() {
+            if (chosen && account.timer.startInstead(choiceOf(chosen)))
+                haptic('start');
+        },
         timing,
         onShowTimer: account.timer.show,
         onDismissExamOffer: () =>

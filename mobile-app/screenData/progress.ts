@@ -2,8 +2,8 @@ import { addDays, formatDate, monthAround } from '@study-timer-friends/rules';
 import { useMemo, useState } from 'react';
 
 import { useSubjectLookup, useToday } from '@/api/resources/profile/queries';
+import { totalMinutes } from '@/api/resources/sessions/known';
 import {
-    totalMinutes,
     useHistory,
     useSessionsIn,
     useWeekOf,
@@ -34,10 +34,12 @@ export function useProgressData(): ScreenData<
         () => studyDaysOf(sessions, today, find),
         [sessions, today, find]
     );
+    const shown = { week, month }[period];
     return {
         calendar: {
             month: range.from,
             today,
+            loaded: month.load.hasData,
             minutesByDate: new Map(
                 groupSessions(month.sessions, 'localDate').map(
                     ([date, ofDay]) => [date, totalMinutes(ofDay)]
@@ -51,7 +53,8 @@ export function useProgressData(): ScreenData<
             period,
             onPeriod,
             monthName: formatDate(range.from, 'MMMM'),
-            totals: subjectTotalsOf({ week, month }[period].sessions, find),
+            totals: subjectTotalsOf(shown.sessions, find),
+            load: shown.load,
         },
         history: { ...history, days },
     };

@@ -1,5 +1,6 @@
 import {
     formatMinutes,
+    hasExpired,
     localTime,
     tierFor,
     weekKeyOf,
@@ -28,7 +29,7 @@ export function useSessionSummaryData({
     localDate,
 }: SessionLink): ScreenData<
     typeof SessionSummary,
-    'onShareSticker' | 'onDone'
+    'onShareSticker' | 'onDone' | 'onResume'
 > {
     const { writes } = useAccount();
     const { subjects } = useProfile();
@@ -42,7 +43,9 @@ export function useSessionSummaryData({
     const edit = (changes: SessionChanges) =>
         writes.add({ kind: 'session.edit', id, changes });
     const credit = score.credits.get(id);
-    const tierAfter = credit && tierFor(credit.pointsAfter);
+    // Her other sessions decide what this one adds, and what tier it reaches.
+    const known = load.hasData ? credit : undefined;
+    const tierAfter = known && tierFor(known.pointsAfter);
     const line = sessionLineOf(session, find);
     const { timezone, startedAt, endedAt } = session;
     const day = dayTitle(session.localDate, today);
@@ -56,13 +59,16 @@ export function useSessionSummaryData({
         ]
             .filter(Boolean)
             .join(', '),
-        pointsEarned: credit ? credit.pointsAfter - credit.pointsBefore : null,
-        explanation: explainPoints(session, credit),
+        counts: credit !== undefined,
+        pointsEarned: known ? known.pointsAfter - known.pointsBefore : null,
+        explanation: explainPoints(session, known),
         tierReached:
-            tierAfter && tierAfter !== tierFor(credit.pointsBefore)
+            tierAfter && tierAfter !== tierFor(known.pointsBefore)
                 ? tierAfter
                 : null,
-        week: score,
+        week: load.hasData ? score : null,
+        mayHaveSlept:
+            session.source === 'timed' && hasExpired(session, endedAt),
         weekIsOver: weekKey !== weekKeyOf(today),
         cheeredBy: cheers.map(({ nickname }) => nickname),
         subjects,

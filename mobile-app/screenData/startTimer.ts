@@ -11,7 +11,12 @@ export function startTimerOn(
     subject: SubjectTag,
     task?: { id: string; title: string }
 ) {
-    if (timer.start(choiceOf(subject), task)) return haptic('start');
+    const topic = {
+        ...choiceOf(subject),
+        taskId: task?.id,
+        taskTitle: task?.title,
+    };
+    if (timer.start(topic)) return haptic('start');
     // With the timer on screen already, this was a second tap.
     if (status.getState().minimisedTimerId === null) return;
     timer.show();

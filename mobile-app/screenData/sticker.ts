@@ -4,7 +4,8 @@ import type { View } from 'react-native';
 
 import { keys } from '@/api/resources/keys';
 import { useSubjectLookup } from '@/api/resources/profile/queries';
-import { totalMinutes, useWeekOf } from '@/api/resources/sessions/queries';
+import { totalMinutes } from '@/api/resources/sessions/known';
+import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { ShareSticker } from '@/components/screens/ShareSticker';
 import { stickerExport } from '@/device/stickerExport';
 import { toast } from '@/toast';
@@ -55,7 +56,10 @@ export function useStickerData({
         queryKey: [...keys.lookup, 'sticker-destination'],
         queryFn: () => stickerExport.destination(),
     });
-    const session = sessions.find((one) => one.id === id);
+    // The bars of a week that has not loaded would be wrong, and she posts them.
+    const session = load.hasData
+        ? sessions.find((one) => one.id === id)
+        : undefined;
     const facts = session && {
         minutes: session.durationMin,
         subjectName: subjectTagOf(session, find).name,

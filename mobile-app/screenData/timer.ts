@@ -2,7 +2,6 @@ import {
     canDiscard,
     canPause,
     focusMs,
-    HOUR_MS,
     localDate,
     localTime,
     spanUntil,
@@ -25,7 +24,7 @@ import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
 import { dayTitle } from '@/wording';
 
-import { forgottenEnd } from './present/endTime';
+import { forgottenEnd, proposedEnd } from './present/endTime';
 import { subjectTagOf } from './present/sessions';
 import { worthOf } from './present/timerWords';
 import type { ScreenData } from './ScreenData';
@@ -62,10 +61,32 @@ function useTimerFace(timer: Timer) {
     };
 }
 
-export function useJustFinished() {
+export function useElsewhere() {
     const { status, timer } = useAccount();
-    const session = useStore(status, (state) => state.justFinished);
-    return session && { session, dismiss: timer.dismissSummary };
+    const other = useStore(status, (state) => state.elsewhere);
+    return useTicking(() => timer.elsewhere() !== null) ? other : null;
+}
+
+/** The session whose summary she has yet to leave, however it ended. */
+export function useJustFinished() {
+    const { status, ledger, timer } = useAccount();
+    const finished = useStore(status, (state) => state.justFinished);
+    const lapsed = useStore(ledger, (state) => state.lapsed);
+    const zone = useZone();
+    const dismiss = timer.dismissSummary;
+    if (finished) return { session: finished, dismiss };
+    if (!lapsed) return null;
+    return {
+        session: {
+            id: lapsed.id,
+            localDate: localDate(lapsed.startedAt, zone),
+        },
+        dismiss,
+        onResume() {
+            timer.resume();
+            haptic('start');
+        },
+    };
 }
 
 export function useTimerWorth(timer: Timer): string {
@@ -107,22 +128,13 @@ export function useForgottenTimerData(
     const { clock, timer: commands } = useAccount();
     const zone = useZone();
     const today = useToday();
-    const { startedAt, pausedAt } = timer;
-    const lastTouched = timer.pauses.at(-1)?.to ?? startedAt;
+    const { startedAt } = timer;
+    const soFar = () => spanUntil(timer, clock.now());
     return {
         subjectName: timer.subjectName,
         startedText: `${dayTitle(localDate(startedAt, zone), today)}, ${localTime(startedAt, zone)}`,
-        proposedTime: localTime(
-            pausedAt ?? Math.max(lastTouched, startedAt + HOUR_MS),
-            zone
-        ),
-        outcomeOf(time: string) {
-            // The minute that it was paused in keeps its seconds.
-            const asPaused =
-                pausedAt !== null && time === localTime(pausedAt, zone);
-            const span = spanUntil(timer, asPaused ? pausedAt : clock.now());
-            return forgottenEnd(span, time, zone);
-        },
+        proposedTime: localTime(proposedEnd(soFar()), zone),
+        outcomeOf: (time) => forgottenEnd(soFar(), time, zone),
         onSave: (endedAt) =>
             commands.finishAsAdded(endedAt) && haptic('success'),
         onAbandon: commands.abandon,

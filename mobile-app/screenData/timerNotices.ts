@@ -12,11 +12,14 @@ import { LONG_SESSION, MOST_COUNTED, TIMER_LIFE } from '@/wording';
 import { useNotificationAccess } from './notificationAccess';
 import { longSessionTitle } from './present/timerWords';
 import type { ScreenData } from './ScreenData';
+import { useElsewhere } from './timer';
 
 function useLongSession(timer: Timer) {
     const { clock } = useAccount();
     const deadline = localTime(expiresAt(timer), useZone());
     const title = useTicking(() => longSessionTitle(timer, clock.now()));
+    // A paused timer is saved by itself, with its points.
+    if (timer.pausedAt !== null) return null;
     const detail = `At most ${MOST_COUNTED} count. If you reopen the app after ${deadline}, this session earns no points.`;
     return title === null ? null : { title, detail };
 }
@@ -60,7 +63,7 @@ function useLockScreenTip() {
 export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
     const { status, timer: commands } = useAccount();
     const zone = useZone();
-    const elsewhere = useStore(status, (state) => state.elsewhere);
+    const elsewhere = useElsewhere();
     return {
         storageFailing: useStore(status, (state) => state.storageFailing),
         longSession: useLongSession(timer),

@@ -16,6 +16,17 @@ export interface Timer extends Stopwatch, SubjectChoice {
     id: string;
     taskId: string | null;
     taskTitle: string | null;
+    /** Its focus at the last pause that the server heard of within its week. */
+    seenFocusMs?: number;
+}
+
+export interface TakenOver {
+    id: string;
+    startedAt: number;
+    subjectName: string;
+    learnedAt: number;
+    /** `kept`: saved already, when she answered "When did you stop?". */
+    outcome: 'saved' | 'empty' | 'kept';
 }
 
 export interface QueueEntry<Write> {
@@ -33,7 +44,9 @@ export interface Ledger<Write> {
     timer: Timer | null;
     queue: QueueEntry<Write>[];
     /** A timer that another device ended, until she has been told. */
-    takenOver: { id: string; startedAt: number; subjectName: string } | null;
+    takenOver: TakenOver | null;
+    /** A timer that a long pause ended, until she has seen what it earned. */
+    lapsed: Timer | null;
 }
 
 export function openLedger<Write>(
@@ -43,7 +56,7 @@ export function openLedger<Write>(
     return openPersisted<Ledger<Write>>({
         storage,
         key: 'ledger',
-        initial: { timer: null, queue: [], takenOver: null },
+        initial: { timer: null, queue: [], takenOver: null, lapsed: null },
         migrations: LEDGER_MIGRATIONS,
         onSave,
     });

@@ -11,7 +11,11 @@ export interface Status {
     /** The last launch or return to the foreground. */
     reopenedAt: number;
     /** Her timer on another device. */
-    elsewhere: { subjectName: string; startedAt: number } | null;
+    elsewhere: {
+        subjectName: string;
+        startedAt: number;
+        liveUntil: number;
+    } | null;
     /** The timer that she has put aside to use the rest of the app. */
     minimisedTimerId: string | null;
     /** The session whose summary she has yet to leave. */

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { type Account, openAccount } from '@/account/account';
 import { syncAccount } from '@/account/syncAccount';
 import type { Sender } from '@/api/queue/sender';
-import { knownSessions } from '@/api/resources/sessions/known';
+import { knownSessions, totalMinutes } from '@/api/resources/sessions/known';
 import {
     scoringRange,
     sessionRangeQuery,
@@ -57,6 +57,17 @@ export async function simulatePhone(
         },
         settled: () => sender!.settled(),
         sync: () => sender!.sync(),
+        async reconnect() {
+            phone.network = 'online';
+            await phone.sync();
+            await phone.refetch();
+        },
+        addTask(title: string) {
+            const id = phone.account.newId();
+            const fields = { title, subjectId: null, date: server.date };
+            phone.account.writes.add({ kind: 'task.create', id, fields });
+            return id;
+        },
         async kill() {
             phone.dieAfter(0);
             sender?.stop();
@@ -103,14 +114,16 @@ export async function simulatePhone(
                 ...credentials,
                 deviceId,
                 deviceStorage,
-                clock: await openClock(
-                    deviceStorage,
-                    () => server.now + phone.clockErrorMs
-                ),
+                clock: await openClock(deviceStorage, {
+                    deviceNow: () => server.now + phone.clockErrorMs,
+                    steadyNow: () => server.now,
+                }),
                 newId: randomUUID,
                 transport,
                 onUnauthorised: () => void (phone.unauthorised = true),
             });
+            const { profile } = phone.account;
+            if (!profile.getState().me) profile.setState({ me: student.me });
             // As on every screen, this week's sessions are being watched.
             const { queryClient } = phone.account.cache;
             queryClient
@@ -146,6 +159,8 @@ export async function simulatePhone(
                 SYDNEY
             );
         },
+        today: (date = server.date) =>
+            totalMinutes(phone.shown().filter((one) => one.localDate === date)),
         score: () => scoreWeek(phone.shown(), weekKeyOf(server.date)),
     };
     const weekQuery = () =>

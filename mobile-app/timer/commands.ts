@@ -1,38 +1,74 @@
 import {
-    canDiscard,
     hasExpired,
-    localDate,
     pauseStopwatch,
     resumeStopwatch,
-    type SessionSource,
-    type Span,
     spanUntil,
     startStopwatch,
     stopStopwatch,
 } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
-import type { Write } from '@/api/queue/writes';
-import { zoneOf } from '@/api/resources/profile/store';
 import type { SubjectChoice, Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
-import { openingOf, pausesOf, sessionOf } from './records';
+import { discardIfEmpty, endIfLapsed, saveByHand } from './endings';
+import { openingOf, pausesOf, takeOverWith } from './records';
+
+type Topic = SubjectChoice & Partial<Pick<Timer, 'taskId' | 'taskTitle'>>;
 
 /**
  * All that can be done with the timer, from a screen or from anywhere else.
  * Each command is one write to the device, and never waits for the network.
  */
 export function createTimerCommands(account: AccountData) {
-    const { ledger, status, preferences, profile, clock } = account;
-    const current = () => ledger.getState().timer;
+    const { ledger, status, preferences, clock } = account;
 
-    /** It outlived its limit with the app away, so its end is not known. */
+    /** The timer as the clock says it stands, whether or not anything ticked. */
+    function current() {
+        endIfLapsed(account);
+        return ledger.getState().timer;
+    }
+
+    /** It ran past its limit with the app away, so its end is not known. */
     function isForgotten(): boolean {
-        const timer = current();
+        const { timer } = ledger.getState();
         // A wrong clock that has since been put right must not cost the points.
         const seenAt = Math.min(status.getState().reopenedAt, clock.now());
-        return timer !== null && hasExpired(timer, seenAt);
+        return timer?.pausedAt === null && hasExpired(timer, seenAt);
+    }
+
+    /** Her timer on another device, for as long as that can still be live. */
+    function elsewhere() {
+        const other = status.getState().elsewhere;
+        return other && clock.now() < other.liveUntil ? other : null;
+    }
+
+    function begin(topic: Topic, takingOver: boolean) {
+        if (current()) return false;
+        const {
+            subjectId,
+            subjectName,
+            taskId = null,
+            taskTitle = null,
+        } = topic;
+        const timer: Timer = {
+            id: account.newId(),
+            ...{ subjectId, subjectName, taskId, taskTitle },
+            ...startStopwatch(clock.stampStart()),
+        };
+        commit(account, { timer, takenOver: null, lapsed: null }, [
+            takingOver
+                ? takeOverWith(timer, timer.startedAt)
+                : { kind: 'timer.start', ...openingOf(timer) },
+        ]);
+        status.setState({
+            minimisedTimerId: null,
+            ...(takingOver && { elsewhere: null }),
+        });
+        if (preferences.getState().subjectId !== subjectId) {
+            preferences.setState({ subjectId });
+        }
+        return true;
     }
 
     function togglePause(step: typeof pauseStopwatch) {
@@ -43,90 +79,87 @@ export function createTimerCommands(account: AccountData) {
         commit(account, { timer }, pausesOf(timer).slice(-1));
     }
 
-    function save(spanOf: (timer: Timer) => Span, source: SessionSource) {
-        const timer = current();
-        if (!timer) return null;
-        const session = sessionOf(timer, spanOf(timer), source);
-        commit(account, { timer: null }, [session], timer.id);
-        const date = localDate(timer.startedAt, zoneOf(profile.getState()));
-        status.setState({ justFinished: { id: timer.id, localDate: date } });
-        return session;
-    }
-
     /** Null when there is no timer, or a forgotten one needs her answer. */
     function finish() {
-        if (isForgotten()) return null;
-        return save((timer) => stopStopwatch(timer, clock.now()), 'timed');
-    }
-
-    function abandon() {
-        const id = current()?.id;
-        if (!id) return;
-        const writes: Write[] = [
-            { kind: 'timer.discard', id, at: clock.now() },
-            // A Take over that we have not heard of may have saved it.
-            { kind: 'session.delete', id },
-        ];
-        commit(account, { timer: null }, writes, id);
+        const timer = current();
+        if (!timer || isForgotten()) return null;
+        const span = stopStopwatch(timer, clock.now());
+        return saveByHand(account, timer, span, 'timed');
     }
 
     /** Returns false once there is a minute to lose. */
     function discard(): boolean {
         const timer = current();
-        if (!timer || !canDiscard(timer, clock.now())) return false;
-        abandon();
-        return true;
+        return timer !== null && discardIfEmpty(account, timer);
     }
 
     return {
         isForgotten,
+        elsewhere,
         /** Returns false when this device has a timer already. */
-        start(subject: SubjectChoice, task?: { id: string; title: string }) {
-            if (current()) return false;
-            const timer: Timer = {
-                id: account.newId(),
-                ...subject,
-                taskId: task?.id ?? null,
-                taskTitle: task?.title ?? null,
-                ...startStopwatch(clock.stampStart()),
-            };
-            commit(account, { timer, takenOver: null }, [
-                { kind: 'timer.start', ...openingOf(timer) },
-            ]);
-            status.setState({ minimisedTimerId: null });
-            if (preferences.getState().subjectId !== subject.subjectId) {
-                preferences.setState({ subjectId: subject.subjectId });
-            }
-            return true;
+        start: (topic: Topic) => begin(topic, false),
+        /** Starts here and ends her timer on the other device, in one step. */
+        startInstead: (topic: Topic) => begin(topic, true),
+        pause() {
+            togglePause(pauseStopwatch);
+            // Past its sixth hour, there is no time left to pause in.
+            endIfLapsed(account);
         },
-        pause: () => togglePause(pauseStopwatch),
-        resume: () => togglePause(resumeStopwatch),
+        /** After a long pause this is a new session, on the same subject and task. */
+        resume() {
+            togglePause(resumeStopwatch);
+            const { lapsed } = ledger.getState();
+            if (lapsed) begin(lapsed, false);
+        },
         finish,
         discard,
-        /** Saves a forgotten timer, with the end time that she gives. */
-        finishAsAdded: (endedAt: number) =>
-            save((timer) => spanUntil(timer, endedAt), 'added'),
-        /** Drops a forgotten timer during which she did not study. */
-        abandon,
+        /** Answers "When did you stop?" with an end time. */
+        finishAsAdded(endedAt: number) {
+            const timer = current();
+            return (
+                timer &&
+                saveByHand(account, timer, spanUntil(timer, endedAt), 'added')
+            );
+        },
+        /** Answers "When did you stop?" with "I didn’t study". */
+        abandon() {
+            const timer = current();
+            if (!timer) return;
+            const { id, startedAt, subjectName } = timer;
+            const write = { id, startedAt, subjectName, at: clock.now() };
+            commit(
+                account,
+                { timer: null },
+                [{ kind: 'timer.abandon', ...write }],
+                id
+            );
+        },
         /** Ends her timer on the other device, and carries on with this one. */
         takeOver() {
             const timer = current();
             if (!timer) return;
             status.setState({ elsewhere: null });
-            const opening = { ...openingOf(timer), at: clock.now() };
-            const writes: Write[] = [
-                { kind: 'timer.takeOver', ...opening },
+            const writes = [
+                takeOverWith(timer, clock.now()),
                 ...pausesOf(timer),
             ];
             commit(account, {}, writes, timer.id);
         },
         /** Ends this timer in favour of the other device's, losing no minute. */
         keepOther: () => (discard() ? null : finish()),
-        noteReopened: () => status.setState({ reopenedAt: clock.now() }),
+        /** Applies whatever the passing of time has decided. */
+        settle: () => endIfLapsed(account),
+        noteReopened() {
+            status.setState({ reopenedAt: clock.now() });
+            endIfLapsed(account);
+        },
         hide: () =>
             status.setState({ minimisedTimerId: current()?.id ?? null }),
         show: () => status.setState({ minimisedTimerId: null }),
-        dismissSummary: () => status.setState({ justFinished: null }),
+        dismissSummary() {
+            status.setState({ justFinished: null });
+            if (ledger.getState().lapsed) ledger.setState({ lapsed: null });
+        },
         dismissTakenOver: () => ledger.setState({ takenOver: null }),
     };
 }

@@ -5,6 +5,7 @@ import { isTimerWrite } from '@/api/resources/timer/writes';
 /**
  * Changes the timer and the queue in one write to the device. Unsent reports
  * about `supersededId` are dropped, since `added` says all that they did.
+ * A Take over stays, since nothing else ends the other device's timer.
  */
 export function commit(
     { ledger, writes }: AccountData,
@@ -12,10 +13,12 @@ export function commit(
     added: Write[],
     supersededId?: string
 ) {
+    const isSuperseded = (write: Write) =>
+        isTimerWrite(write) &&
+        write.id === supersededId &&
+        write.kind !== 'timer.takeOver';
     const kept = ledger
         .getState()
-        .queue.filter(
-            ({ write }) => !(isTimerWrite(write) && write.id === supersededId)
-        );
+        .queue.filter(({ write }) => !isSuperseded(write));
     ledger.setState({ ...state, queue: [...kept, ...added.map(writes.wrap)] });
 }

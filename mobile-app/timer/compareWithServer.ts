@@ -1,22 +1,30 @@
-import { hasExpired, LIMITS, spanUntil } from '@study-timer-friends/rules';
+import {
+    isLive,
+    LIMITS,
+    liveUntil,
+    startStopwatch,
+} from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
 import type { Write } from '@/api/queue/writes';
 import { isTimerWrite } from '@/api/resources/timer/writes';
+import type { ServerTimer } from '@/api/types';
 import type { Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
-import { openingOf, pausesOf, sessionOf } from './records';
+import { yieldAt } from './endings';
+import { openingOf, pausesOf } from './records';
 
-/** Another device took over: our own record ends at that moment. */
-function yieldAt(account: AccountData, timer: Timer, endedAt: number) {
-    const { id, startedAt, subjectName } = timer;
-    commit(
-        account,
-        { timer: null, takenOver: { id, startedAt, subjectName } },
-        [sessionOf(timer, spanUntil(timer, endedAt), 'timed')],
-        id
-    );
+function sightingOf({ subjectName, startedAt, pausedAt }: ServerTimer) {
+    const watch = {
+        ...startStopwatch(Date.parse(startedAt)),
+        pausedAt: pausedAt === null ? null : Date.parse(pausedAt),
+    };
+    return {
+        subjectName,
+        startedAt: watch.startedAt,
+        liveUntil: liveUntil(watch),
+    };
 }
 
 function announceAgain(account: AccountData, timer: Timer) {
@@ -45,13 +53,7 @@ export async function compareWithServer(
     const theirs = data.timer?.id === ours?.id ? null : data.timer;
     const leftover = theirs?.deviceId === account.deviceId;
     status.setState({
-        elsewhere:
-            theirs && !leftover
-                ? {
-                      subjectName: theirs.subjectName,
-                      startedAt: Date.parse(theirs.startedAt),
-                  }
-                : null,
+        elsewhere: theirs && !leftover ? sightingOf(theirs) : null,
     });
 
     if (theirs && leftover) {
@@ -62,9 +64,9 @@ export async function compareWithServer(
     if (data.endedAt !== null) {
         yieldAt(account, ours, Date.parse(data.endedAt));
     } else if (!data.timer || leftover) {
-        // The margin keeps us from offering one that the server calls expired.
+        // The margin keeps us from offering one that the server calls ended.
         const soon = clock.now() + LIMITS.clockToleranceMs;
-        if (!hasExpired(ours, soon)) announceAgain(account, ours);
+        if (isLive(ours, soon)) announceAgain(account, ours);
     }
     return true;
 }

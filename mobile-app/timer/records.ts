@@ -20,11 +20,25 @@ export function pausesOf({ id, pauses, pausedAt }: Timer): TimerWrite[] {
     return [...past, { kind: 'timer.pause', id, at: pausedAt }];
 }
 
+export function takeOverWith(timer: Timer, at: number): TimerWrite {
+    const lastResume = timer.pauses.at(-1)?.to ?? timer.startedAt;
+    const runningSince = timer.pausedAt === null ? lastResume : at;
+    return { kind: 'timer.takeOver', ...openingOf(timer), at, runningSince };
+}
+
 export function sessionOf(
-    { id, subjectId, subjectName, taskId }: Timer,
+    { id, subjectId, subjectName, taskId, seenFocusMs }: Timer,
     span: Span,
     source: SessionSource
 ): SessionPost {
     const subject = { subjectId, subjectName };
-    return { kind: 'session.post', id, ...subject, taskId, span, source };
+    return {
+        kind: 'session.post',
+        id,
+        ...subject,
+        taskId,
+        span,
+        source,
+        seenFocusMs,
+    };
 }

@@ -4,6 +4,7 @@ export const LIMITS = {
     discardWithinMs: 60 * SECOND_MS,
     longSessionWarningMs: 3 * HOUR_MS,
     lastCallMs: 5 * HOUR_MS + 45 * MINUTE_MS,
+    breakReminderMs: 15 * MINUTE_MS,
     longPauseMs: 30 * MINUTE_MS,
     timerLifeMs: 6 * HOUR_MS,
     clockToleranceMs: 2 * MINUTE_MS,

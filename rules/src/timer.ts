@@ -95,6 +95,11 @@ export function hasLapsed(watch: Stopwatch, now: number): boolean {
     return now >= (pauseLapsesAt(watch) ?? Infinity);
 }
 
+/** When it stops being live, unless she acts first. */
+export function liveUntil(watch: Stopwatch): number {
+    return pauseLapsesAt(watch) ?? expiresAt(watch);
+}
+
 export function isLive(watch: Stopwatch, now: number): boolean {
     return !hasExpired(watch, now) && !hasLapsed(watch, now);
 }

@@ -7,6 +7,8 @@ export interface WriteHandler<W> {
     recordsOf(write: W): string[];
     /** Other records whose later writes wait while this one is being tried. */
     alsoDelays?(write: W): string[];
+    /** The same from the other side: it waits behind whatever delays these. */
+    alsoWaitsFor?(write: W): string[];
     /**
      * What it does to its first record. A report only tells others what the
      * device has already done, so a refused one is dropped.

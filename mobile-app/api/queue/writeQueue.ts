@@ -16,7 +16,7 @@ export function nextToSend(
     const missing = new Set<string>();
     const delayed = new Set<string>();
     return queue.find(({ key, write, refusal }) => {
-        const { effect, alsoDelays } = handlerOf(write);
+        const { effect, alsoDelays, alsoWaitsFor } = handlerOf(write);
         // Later writes need a refused record to exist, but not a refused edit.
         if (refusal && effect !== 'creates') return false;
 
@@ -25,7 +25,8 @@ export function nextToSend(
             records.forEach((record) => missing.add(record));
             return false;
         }
-        if (failed.has(key) || records.some((record) => delayed.has(record))) {
+        const awaited = [...records, ...(alsoWaitsFor?.(write) ?? [])];
+        if (failed.has(key) || awaited.some((record) => delayed.has(record))) {
             const held = [...records, ...(alsoDelays?.(write) ?? [])];
             held.forEach((record) => delayed.add(record));
             return false;

@@ -4,19 +4,25 @@ import { useMemo } from 'react';
 import { Unreachable } from '@/api/errors';
 import type { Load } from '@/viewModels';
 
+import { wasFetched } from './amend';
+
 type QueryState = Pick<
     UseQueryResult,
-    'data' | 'error' | 'failureReason' | 'isFetching'
+    | 'dataUpdatedAt'
+    | 'isPlaceholderData'
+    | 'error'
+    | 'failureReason'
+    | 'isFetching'
 > & {
     refetch: () => unknown;
 };
 
 /** What a screen needs to say about a query that is slow or has failed. */
 export function useLoad(query: QueryState) {
-    const { data, isFetching, refetch } = query;
+    const { isFetching, refetch } = query;
     // The first failure is shown while the second try is still under way.
     const error = query.error ?? query.failureReason;
-    const hasData = data !== undefined;
+    const hasData = wasFetched(query) || query.isPlaceholderData;
     return useMemo(
         (): Load => ({
             hasData,

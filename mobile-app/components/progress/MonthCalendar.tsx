@@ -19,6 +19,8 @@ export interface MonthData {
     /** The first day of the month shown. */
     month: string;
     today: string;
+    /** Until then, a day without a dot may still have study. */
+    loaded: boolean;
     minutesByDate: Map<string, number>;
     onShiftMonth(by: 1 | -1): void;
 }
@@ -36,8 +38,13 @@ function Day({ date }: { date?: DateData }) {
     const minutes = month.minutesByDate.get(dateString);
     const isToday = dateString === month.today;
     const ahead = dateString > month.today;
-    const studied = minutes === undefined ? 'no study' : formatMinutes(minutes);
-    const ink = isToday ? 'onPrimary' : ahead ? 'quiet' : 'text';
+    const known = minutes === undefined ? 'no study' : formatMinutes(minutes);
+    const studied = month.loaded ? known : 'not loaded';
+    const ink = isToday
+        ? 'onPrimary'
+        : ahead || !month.loaded
+          ? 'quiet'
+          : 'text';
     return (
         <Tap
             aria-label={`${formatDate(dateString, 'D MMMM')}, ${studied}`}

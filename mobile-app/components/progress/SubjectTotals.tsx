@@ -6,11 +6,12 @@ import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { usePalette } from '@/components/Appearance';
 import { Group, GroupHeading } from '@/components/Group';
 import { layout } from '@/components/layout';
+import { Loaded } from '@/components/Loaded';
 import { SubjectDot } from '@/components/Marks';
 import { Row } from '@/components/Row';
 import { Segments } from '@/components/Segments';
 import { metrics, subjectColour, typeScale } from '@/theme';
-import type { SubjectTotal } from '@/viewModels';
+import type { Load, SubjectTotal } from '@/viewModels';
 
 const CHART = { height: 110, axisWidth: 40, sections: 2, widestBar: 36 };
 
@@ -20,6 +21,7 @@ export interface TotalsData {
     period: Period;
     monthName: string;
     totals: SubjectTotal[];
+    load: Load;
     onPeriod(period: Period): void;
 }
 
@@ -66,11 +68,14 @@ function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     );
 }
 
-export function SubjectTotals({ totals, ...props }: TotalsData) {
+export function SubjectTotals({ totals, load, ...props }: TotalsData) {
     const minutes = totals.reduce((sum, total) => sum + total.minutes, 0);
     return (
         <View style={layout.stack}>
-            <GroupHeading title="By subject" aside={formatMinutes(minutes)} />
+            <GroupHeading
+                title="By subject"
+                aside={load.hasData ? formatMinutes(minutes) : undefined}
+            />
             <Segments<Period>
                 tabs
                 label="Period"
@@ -81,21 +86,25 @@ export function SubjectTotals({ totals, ...props }: TotalsData) {
                 value={props.period}
                 onChange={props.onPeriod}
             />
-            <Group>
-                {totals.length > 0 ? (
-                    <Chart totals={totals} />
-                ) : (
-                    <Row title="No study in this period" tone="quiet" />
-                )}
-                {totals.map((total) => (
-                    <Row
-                        key={total.id}
-                        lead={<SubjectDot colour={total.colour} />}
-                        title={total.name}
-                        value={formatMinutes(total.minutes)}
-                    />
-                ))}
-            </Group>
+            {!load.hasData ? (
+                <Loaded load={load} />
+            ) : (
+                <Group>
+                    {totals.length > 0 ? (
+                        <Chart totals={totals} />
+                    ) : (
+                        <Row title="No study in this period" tone="quiet" />
+                    )}
+                    {totals.map((total) => (
+                        <Row
+                            key={total.id}
+                            lead={<SubjectDot colour={total.colour} />}
+                            title={total.name}
+                            value={formatMinutes(total.minutes)}
+                        />
+                    ))}
+                </Group>
+            )}
         </View>
     );
 }

@@ -1,15 +1,14 @@
-import { useState } from 'react';
-
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Group } from '@/components/Group';
+import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { SubjectChips } from '@/components/SubjectChips';
 import { WhenRow } from '@/components/WhenRow';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { SubjectTag } from '@/viewModels';
 
-interface Entry {
+export interface PastEntry {
     date: string;
     time: string;
     minutes: string;
@@ -17,18 +16,26 @@ interface Entry {
 }
 
 interface Props {
-    initial: Entry;
+    entry: PastEntry;
+    /** Names any study that the entry overlaps. */
+    clash: string | null;
     today: string;
     subjects: SubjectTag[];
+    onChange(part: Partial<PastEntry>): void;
     /** Throws with the reason when the entry cannot be saved. */
-    onSave(entry: Entry): void;
+    onSave(): void;
 }
 
-export function AddPastStudy({ initial, today, subjects, onSave }: Props) {
-    const [entry, setEntry] = useState(initial);
-    const { submit, error, setError } = useSubmit(() => onSave(entry));
-    function change(part: Partial<Entry>) {
-        setEntry({ ...entry, ...part });
+export function AddPastStudy({
+    entry,
+    clash,
+    today,
+    subjects,
+    ...props
+}: Props) {
+    const { submit, error, setError } = useSubmit(props.onSave);
+    function change(part: Partial<PastEntry>) {
+        props.onChange(part);
         setError(null);
     }
     return (
@@ -56,6 +63,13 @@ export function AddPastStudy({ initial, today, subjects, onSave }: Props) {
                 error={error}
                 onChangeText={(minutes) => change({ minutes })}
             />
+            {clash && (
+                <Notice
+                    icon="layers-outline"
+                    title="Already in your history"
+                    detail={clash}
+                />
+            )}
             <SubjectChips
                 subjects={subjects}
                 chosenId={entry.subject?.id ?? null}

@@ -1,5 +1,6 @@
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
+import { Completeness } from '@/components/Completeness';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { DayCard } from '@/components/sessions/DayCard';
@@ -23,19 +24,20 @@ export function DayDetail({ day, load, ...props }: Props) {
                 />
             }
         >
-            <Loaded
-                load={{ ...load, hasData: load.hasData || day !== undefined }}
-            >
-                {day ? (
+            {day ? (
+                <>
+                    <Completeness what="This day" load={load} />
                     <DayCard day={day} onOpen={props.onOpenSession} />
-                ) : (
+                </>
+            ) : (
+                <Loaded load={load}>
                     <Blank
                         icon="calendar-blank-outline"
                         title="No study on this day"
                         description="Forgot to time it? Add it below."
                     />
-                )}
-            </Loaded>
+                </Loaded>
+            )}
         </Page>
     );
 }

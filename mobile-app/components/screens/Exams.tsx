@@ -85,7 +85,11 @@ export function Exams(props: Props) {
                         <Row
                             key={exam.id}
                             title={exam.name}
-                            detail={`${exam.dateText} · ${formatMinutes(exam.minutes)} this week`}
+                            detail={
+                                props.load.hasData
+                                    ? `${exam.dateText} · ${formatMinutes(exam.minutes)} this week`
+                                    : exam.dateText
+                            }
                             onPress={() => setDating(exam)}
                             lead={<Countdown days={exam.days} />}
                             tail={

@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { UnloadedRow } from '@/components/Completeness';
 import { Countdown } from '@/components/focus/Countdown';
 import { DayRing } from '@/components/focus/DayRing';
 import { Group } from '@/components/Group';
@@ -13,6 +14,7 @@ import { Row } from '@/components/Row';
 import { SubjectChips } from '@/components/SubjectChips';
 import { SyncNotice } from '@/components/SyncNotice';
 import type {
+    Load,
     SessionLink,
     SubjectTag,
     SubjectTotal,
@@ -23,19 +25,21 @@ import type {
 interface Props {
     subjects: SubjectTag[];
     chosenId: string | null;
-    /** Null, like `week`, while this week's sessions first load. */
+    /** Null, like `week`, until this week's sessions have loaded. */
     todayMinutes: number | null;
     todayTotals: SubjectTotal[];
     week: WeekStanding | null;
+    weekLoad: Load;
     nextExam: { name: string; days: number; dateText: string } | null;
     offersExams: boolean;
     /** A timer runs, and she has put it aside. */
     timing: boolean;
     sync: SyncState;
     elsewhereText: string | null;
-    takenOver: (SessionLink & { subjectName: string }) | null;
+    takenOver: { detail: string; session: SessionLink | null } | null;
     onChoose(subject: SubjectTag): void;
     onStart(): void;
+    onTakeOver(): void;
     onShowTimer(): void;
     onDismissExamOffer(): void;
     onDismissTakenOver(): void;
@@ -45,10 +49,21 @@ interface Props {
     onOpenSync(): void;
 }
 
+function MainButton(props: Omit<Props, 'nextExam' | 'takenOver'>) {
+    if (props.timing)
+        return <Button title="Show timer" onPress={props.onShowTimer} />;
+    return props.elsewhereText ? (
+        <Button title="Take over" icon="play" onPress={props.onTakeOver} />
+    ) : (
+        <Button title="Start" icon="play" onPress={props.onStart} />
+    );
+}
+
 export function Focus({ nextExam, takenOver, ...props }: Props) {
     const { height } = useWindowDimensions();
     // On a short screen the chips lead, so that she can start without scrolling.
     const short = height < 700;
+    const saved = takenOver?.session;
     const cards = (
         <>
             <Group>
@@ -66,7 +81,10 @@ export function Focus({ nextExam, takenOver, ...props }: Props) {
                         onPress={props.onOpenLeague}
                     />
                 ) : (
-                    <Spinner />
+                    !props.weekLoad.failure && <Spinner />
+                )}
+                {!props.weekLoad.hasData && props.weekLoad.failure && (
+                    <UnloadedRow what="This week" load={props.weekLoad} />
                 )}
             </Group>
             {props.offersExams && (
@@ -99,22 +117,15 @@ export function Focus({ nextExam, takenOver, ...props }: Props) {
     );
 
     return (
-        <Page
-            inTab
-            footer={
-                props.timing ? (
-                    <Button title="Show timer" onPress={props.onShowTimer} />
-                ) : (
-                    <Button title="Start" icon="play" onPress={props.onStart} />
-                )
-            }
-        >
+        <Page inTab footer={<MainButton {...props} />}>
             {takenOver && (
                 <Notice
                     icon="cellphone-link"
                     title="Another device took over"
-                    detail={`Your ${takenOver.subjectName} session ended then, and is saved.`}
-                    onPress={() => props.onOpenSession(takenOver)}
+                    detail={takenOver.detail}
+                    onPress={
+                        saved ? () => props.onOpenSession(saved) : undefined
+                    }
                     onDismiss={props.onDismissTakenOver}
                 />
             )}

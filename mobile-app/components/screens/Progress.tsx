@@ -2,9 +2,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
+import { Completeness } from '@/components/Completeness';
 import { Group } from '@/components/Group';
 import { layout } from '@/components/layout';
-import { Loaded, Staleness } from '@/components/Loaded';
+import { Loaded } from '@/components/Loaded';
 import {
     MonthCalendar,
     type MonthData,
@@ -38,7 +39,7 @@ export function Progress({ history, ...props }: Props) {
     const hasSessions = history.days.length > 0;
     const header = (
         <View style={styles.header}>
-            <Staleness load={props.monthLoad} />
+            <Completeness what="This month" load={props.monthLoad} />
             <MonthCalendar {...props.calendar} onOpenDay={props.onOpenDay} />
             <Group>
                 <Row
@@ -58,6 +59,9 @@ export function Progress({ history, ...props }: Props) {
                     >
                         History
                     </Text>
+                    {!history.load.hasData && (
+                        <Completeness what="Your history" load={history.load} />
+                    )}
                 </>
             )}
         </View>

@@ -16,11 +16,15 @@ import {
 } from '@/components/sessions/Corrections';
 import { NoteField } from '@/components/sessions/NoteField';
 import { Outcome, type OutcomeData } from '@/components/sessions/Outcome';
+import { StoppedEarlierQuestion } from '@/components/sessions/StoppedEarlier';
+import { Text } from '@/components/Text';
 import type { Load, WeekStanding } from '@/viewModels';
 
 type Summary = OutcomeData &
     CorrectionsData & {
-        week: WeekStanding;
+        /** Null until its week has loaded. */
+        week: WeekStanding | null;
+        mayHaveSlept: boolean;
         weekIsOver: boolean;
         cheeredBy: string[];
         onNote(note: string): void;
@@ -29,6 +33,8 @@ type Summary = OutcomeData &
 interface Props {
     summary: Summary | null;
     load: Load;
+    /** Given when a long pause ended the session. */
+    onResume?(): void;
     onShareSticker(): void;
     onDone(): void;
 }
@@ -40,8 +46,8 @@ function Exits(props: Props & { noteValid: boolean }) {
             <Button
                 {...shared}
                 kind="secondary"
-                title="Share sticker"
-                onPress={props.onShareSticker}
+                title={props.onResume ? 'Resume' : 'Share sticker'}
+                onPress={props.onResume ?? props.onShareSticker}
             />
             <Button {...shared} title="Done" onPress={props.onDone} />
         </View>
@@ -70,14 +76,25 @@ export function SessionSummary(props: Props) {
     );
     return (
         <Page footer={exits}>
+            {summary.mayHaveSlept && (
+                <StoppedEarlierQuestion endTime={summary.endTime} />
+            )}
             <Outcome {...summary} />
+            {props.onResume && (
+                <Text size="secondary" tone="quiet" centred>
+                    Your break ran on, so this session ended where you paused.
+                    Resume starts a new one.
+                </Text>
+            )}
             <AfterFirstFrame>
-                {!load.hasData && <Staleness load={load} />}
+                {(load.failure || !load.hasData) && <Staleness load={load} />}
                 <Group>
-                    <TierProgress
-                        week={summary.week}
-                        past={summary.weekIsOver}
-                    />
+                    {summary.week && (
+                        <TierProgress
+                            week={summary.week}
+                            past={summary.weekIsOver}
+                        />
+                    )}
                     {summary.cheeredBy.length > 0 && (
                         <Row
                             icon="hand-clap"

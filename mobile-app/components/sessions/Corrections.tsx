@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { DestructiveRow } from '@/components/DestructiveRow';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
 import { SubjectSheet } from '@/components/SubjectSheet';
 import type { SubjectTag } from '@/viewModels';
 
-import { EndTimeForm, type EndTimeQuestion } from './EndTimeForm';
+import { type EndTimeQuestion } from './EndTimeForm';
+import { StoppedEarlierSheet } from './StoppedEarlier';
 
 export interface CorrectionsData {
     session: { subject: SubjectTag };
@@ -58,19 +58,7 @@ export function Corrections({ endTime, ...props }: CorrectionsData) {
                 />
             )}
             {sheet === 'end' && (
-                <Sheet
-                    title="When did you stop?"
-                    description="Once shortened, it can’t be made longer."
-                    onClose={close}
-                >
-                    <EndTimeForm
-                        {...endTime}
-                        onSave={(endedAt) => {
-                            endTime.onSave(endedAt);
-                            close();
-                        }}
-                    />
-                </Sheet>
+                <StoppedEarlierSheet endTime={endTime} onClose={close} />
             )}
         </>
     );

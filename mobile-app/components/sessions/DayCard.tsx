@@ -47,6 +47,11 @@ export function DayCard({ day, onOpen }: Props) {
                         </Text>
                         <SessionBadges {...session} />
                     </View>
+                    {session.caveats.map((caveat) => (
+                        <Text key={caveat} size="footnote" tone="caution">
+                            {caveat}
+                        </Text>
+                    ))}
                     {session.note ? (
                         <Text size="footnote" tone="quiet" numberOfLines={1}>
                             {session.note}

@@ -13,7 +13,8 @@ import { TierUp } from './TierUp';
 
 export interface OutcomeData {
     session: SessionLine;
-    /** Null when the session does not count. */
+    counts: boolean;
+    /** Null when it does not count, or its week has not loaded. */
     pointsEarned: number | null;
     /** Why it earned nothing, or less than its length. */
     explanation: string | null;
@@ -22,11 +23,12 @@ export interface OutcomeData {
 
 export function Outcome({
     session,
+    counts,
     pointsEarned,
     tierReached,
     explanation,
 }: OutcomeData) {
-    const counts = pointsEarned !== null;
+    const unnumbered = counts ? 'Counts for points' : 'No points';
     return (
         <View style={layout.centredStack}>
             {tierReached ? (
@@ -46,7 +48,9 @@ export function Outcome({
                 <Text style={layout.shrink}>{session.subject.name}</Text>
             </View>
             <Text size="heading" tone={pointsEarned ? 'positive' : 'quiet'}>
-                {counts ? `+${counted(pointsEarned, 'point')}` : 'No points'}
+                {pointsEarned === null
+                    ? unnumbered
+                    : `+${counted(pointsEarned, 'point')}`}
             </Text>
             {explanation && (
                 <Text size="secondary" tone="quiet" centred>

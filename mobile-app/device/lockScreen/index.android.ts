@@ -12,7 +12,7 @@ import { pushGateway } from '@/device/pushGateway';
 import { brand } from '@/theme';
 
 import type { LockScreen } from './contract';
-import { pausedLabel } from './pausedLabel';
+import { pausedLabel, savingLabel } from './pausedLabel';
 
 const NOTIFICATION_ID = 'running-timer';
 
@@ -41,7 +41,9 @@ function notificationOf(face: LockScreenFace): Notification {
         id: NOTIFICATION_ID,
         title: escapeHtml(face.subjectName),
         // Android may deliver the last call late, so the limit is always here.
-        body: `${running ? 'Focusing' : pausedLabel(face.focusMs)} · finish by ${face.finishBy}`,
+        body: running
+            ? `Focusing · finish by ${face.actBy}`
+            : `${pausedLabel(face.focusMs)} · ${savingLabel(face.actBy)}`,
         android: {
             channelId: CHANNEL.id,
             category: AndroidCategory.STATUS,
@@ -52,6 +54,10 @@ function notificationOf(face: LockScreenFace): Notification {
             ongoing: true,
             autoCancel: false,
             onlyAlertOnce: true,
+            // A duration, whatever the library's validator calls it.
+            ...(!running && {
+                timeoutAfter: Math.max(1, face.savedAt - Date.now()),
+            }),
             ...(running && {
                 showChronometer: true,
                 showTimestamp: true,

@@ -16,7 +16,7 @@ import {
     recallActivity,
     rememberActivity,
 } from './liveActivityRecord';
-import { pausedLabel } from './pausedLabel';
+import { pausedLabel, savingLabel } from './pausedLabel';
 
 // iOS ends an activity at this age, and may leave it showing, deaf to updates.
 const ACTIVITY_LIFE_MS = 8 * HOUR_MS;
@@ -44,7 +44,7 @@ function stateOf(face: LockScreenFace): LiveActivityState {
         return {
             ...IMAGES,
             title: pausedLabel(face.focusMs),
-            subtitle: face.subjectName,
+            subtitle: `${face.subjectName} · ${savingLabel(face.actBy)}`,
         };
     }
     return {

@@ -1,8 +1,10 @@
 import {
     expiresAt,
+    focusMs,
     formatDate,
     instantAt,
     LIMITS,
+    liveUntil,
     localDate,
     localTime,
     nextMonday,
@@ -10,16 +12,23 @@ import {
     type Stopwatch,
     totalMs,
     weekAround,
+    wholeMinutes,
 } from '@study-timer-friends/rules';
 
 import { LONG_SESSION, TIMER_LIFE } from '@/wording';
 
-const TIMER_KINDS = ['long-session', 'last-call'] as const;
+const RUNNING_KINDS = ['long-session', 'last-call'] as const;
+const PAUSED_KINDS = ['break'] as const;
 const SYNC_KINDS = ['sunday-sync', 'monday-sync'] as const;
 const OPTIONAL_KINDS = ['new-week', 'cheer'] as const;
 
 /** A kind is also its notification's id, so a kind never shows twice. */
-export const NOTICE_KINDS = [...TIMER_KINDS, ...SYNC_KINDS, ...OPTIONAL_KINDS];
+export const NOTICE_KINDS = [
+    ...RUNNING_KINDS,
+    ...PAUSED_KINDS,
+    ...SYNC_KINDS,
+    ...OPTIONAL_KINDS,
+];
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export interface Notice {
@@ -37,8 +46,10 @@ export interface NoticePlan {
     withdrawn: NoticeKind[];
 }
 
+type NoticedTimer = Stopwatch & { subjectName: string; seenFocusMs?: number };
+
 export interface NoticeFacts {
-    timer: (Stopwatch & { subjectName: string }) | null;
+    timer: NoticedTimer | null;
     /** A session that could count is waiting to sync. */
     hasWaitingPoints: boolean;
     /** Silences the week and cheers, never what protects a timer or points. */
@@ -71,10 +82,7 @@ function spokenTime(at: number, zone: string): string {
     return formatDate(wallClock, 'h:mm a');
 }
 
-function timerDrafts(
-    timer: NonNullable<NoticeFacts['timer']>,
-    zone: string
-): Draft[] {
+function runningDrafts(timer: NoticedTimer, zone: string): Draft[] {
     const deadline = expiresAt(timer);
     const lastCall: Draft = {
         kind: 'last-call',
@@ -91,26 +99,62 @@ function timerDrafts(
         title: `${LONG_SESSION} of ${timer.subjectName}`,
         body: 'Still studying? Take a break, or open the app to finish.',
     };
-    const reachesWarning = timer.pausedAt === null && warning.at < deadline;
-    return reachesWarning ? [warning, lastCall] : [lastCall];
+    return warning.at < deadline ? [warning, lastCall] : [lastCall];
+}
+
+function pausedDrafts(
+    timer: NoticedTimer,
+    pausedAt: number,
+    zone: string
+): Draft[] {
+    const savedAt = liveUntil(timer);
+    const reminder: Draft = {
+        kind: 'break',
+        at: pausedAt + LIMITS.breakReminderMs,
+        title: `Back to ${timer.subjectName}?`,
+        body: `Resume by ${spokenTime(savedAt, zone)} to carry on. After that, the session is saved as it stands.`,
+    };
+    // The session that a long pause saves still needs the app, to be sent.
+    const date = localDate(timer.startedAt, zone);
+    const counts =
+        wholeMinutes(focusMs(timer, pausedAt)) >= LIMITS.minCountedMin;
+    const toSend = [
+        ...sundayDrafts(date, zone),
+        ...(timer.seenFocusMs ? [mondayDraft(nextMonday(date), zone)] : []),
+    ].filter(({ at }) => counts && at >= savedAt);
+    return reminder.at < savedAt ? [reminder, ...toSend] : toSend;
+}
+
+function timerDrafts(timer: NoticedTimer, zone: string): Draft[] {
+    return timer.pausedAt === null
+        ? runningDrafts(timer, zone)
+        : pausedDrafts(timer, timer.pausedAt, zone);
+}
+
+const WAITING = 'Your points are waiting to sync';
+
+function sundayDrafts(date: string, zone: string): Draft[] {
+    return SUNDAY_SYNC_TIMES.map((time) => ({
+        kind: 'sunday-sync',
+        at: instantAt(weekAround(date).to, time, zone),
+        title: WAITING,
+        body: 'Open the app online before the week closes at midnight.',
+    }));
+}
+
+function mondayDraft(monday: string, zone: string): Draft {
+    return {
+        kind: 'monday-sync',
+        at: instantAt(monday, MONDAY_SYNC_TIME, zone),
+        title: WAITING,
+        body: 'Open the app online before noon, so that your last session still counts.',
+    };
 }
 
 function syncDrafts(today: string, zone: string): Draft[] {
-    const { from: monday, to: sunday } = weekAround(today);
-    const title = 'Your points are waiting to sync';
     return [
-        {
-            kind: 'monday-sync',
-            at: instantAt(monday, MONDAY_SYNC_TIME, zone),
-            title,
-            body: 'Open the app online before noon, so that last night still counts.',
-        },
-        ...SUNDAY_SYNC_TIMES.map((time): Draft => ({
-            kind: 'sunday-sync',
-            at: instantAt(sunday, time, zone),
-            title,
-            body: 'Open the app online before the week closes at midnight.',
-        })),
+        mondayDraft(weekAround(today).from, zone),
+        ...sundayDrafts(today, zone),
     ];
 }
 
@@ -131,8 +175,8 @@ export function planNotices(
 ): NoticePlan {
     const today = localDate(now, zone);
     const upcoming = [
-        ...(timer ? timerDrafts(timer, zone) : []),
         ...(hasWaitingPoints ? syncDrafts(today, zone) : []),
+        ...(timer ? timerDrafts(timer, zone) : []),
         ...(notificationsOn ? newWeekDrafts(today, zone) : []),
     ].filter(({ at }) => at >= now + MIN_LEAD_MS);
     const next = NOTICE_KINDS.flatMap(
@@ -146,7 +190,8 @@ export function planNotices(
             quiet: isNight(draft.at, zone),
         })),
         withdrawn: [
-            ...(timer ? [] : TIMER_KINDS),
+            ...(timer?.pausedAt === null ? [] : RUNNING_KINDS),
+            ...(timer?.pausedAt == null ? PAUSED_KINDS : []),
             ...(hasWaitingPoints ? [] : SYNC_KINDS),
             ...(notificationsOn ? [] : OPTIONAL_KINDS),
         ],

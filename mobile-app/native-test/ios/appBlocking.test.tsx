@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
+import { MINUTE_MS } from '@study-timer-friends/rules';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
@@ -32,11 +32,13 @@ it('acceptance check 12: blocked while the timer runs, open after Finish', async
     expect(screenTime.monitors.size).toBe(0);
 });
 
-it('holds through a pause', async () => {
+it('holds through a pause, until that pause ends the session', async () => {
     const app = await startBlocking();
     await app.pause();
-    wait(HOUR_MS);
+    wait(29 * MINUTE_MS);
     expect(blockedApps()).toEqual(['TikTok']);
+    wait(MINUTE_MS);
+    expect(blockedApps()).toEqual([]);
 });
 
 it('follows the switch mid-session', async () => {

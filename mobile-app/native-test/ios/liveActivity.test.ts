@@ -38,10 +38,10 @@ it('does not blame the settings for a start refused in the background', async ()
 it('replaces an activity that iOS ended after eight hours', async () => {
     const app = await openApp();
     await app.start();
-    await app.pause();
     wait(9 * HOUR_MS);
-    await app.resume();
+    await app.foreground();
     expect(drawnFaces()).toMatchObject([{ ticking: true }]);
+    expect(activityKit.started).toBe(2);
 });
 
 it('stops its activity even though the id could not be stored', async () => {

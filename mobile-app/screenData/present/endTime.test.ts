@@ -1,7 +1,7 @@
 import { instantAt, MINUTE_MS } from '@study-timer-friends/rules';
 import { expect, test } from 'vitest';
 
-import { earlierEnd, forgottenEnd } from './endTime';
+import { earlierEnd, forgottenEnd, proposedEnd } from './endTime';
 
 const ZONE = 'Australia/Sydney';
 
@@ -48,4 +48,25 @@ test('a forgotten timer gives 1 to 600 minutes', () => {
     for (const time of ['14:00', '00:01']) {
         expect(forgottenEnd(overnight, time, ZONE).problem).toMatch(/1 to 600/);
     }
+});
+
+test('"I stopped earlier" must leave a minute', () => {
+    const hour = span('2027-01-05', '16:00', 60);
+    expect(earlierEnd(hour, '16:00', ZONE).problem).toMatch(
+        /less than a minute/
+    );
+    expect(earlierEnd(hour, '16:01', ZONE)).toMatchObject({ minutes: 1 });
+});
+
+test('a forgotten timer’s proposed end is never before her last tap', () => {
+    const evening = span('2027-01-05', '16:00', 365);
+    const after = (minutes: number) => evening.startedAt + minutes * MINUTE_MS;
+    const resumedAt = (minutes: number) =>
+        proposedEnd({
+            ...evening,
+            pauses: [{ from: after(minutes - 20), to: after(minutes) }],
+        });
+    expect(proposedEnd(evening)).toBe(after(60));
+    expect(resumedAt(200)).toBe(after(260));
+    expect(resumedAt(350)).toBe(evening.endedAt);
 });

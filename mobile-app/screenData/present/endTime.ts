@@ -2,6 +2,7 @@ import {
     addDays,
     addedStudyProblem,
     cutSpan,
+    HOUR_MS,
     instantAt,
     localDate,
     localTime,
@@ -23,11 +24,7 @@ function firstInstantAt(time: string, startedAt: number, zone: string): number {
 }
 
 /** What ending `span` at a picked `HH:mm` gives. It can only get shorter. */
-export function earlierEnd(
-    span: Span,
-    time: string,
-    zone: string
-): EndTimeOutcome {
+function endAt(span: Span, time: string, zone: string): EndTimeOutcome {
     const picked = firstInstantAt(time, span.startedAt, zone);
     if (picked > span.endedAt) {
         const [from, to] = [span.startedAt, span.endedAt].map((at) =>
@@ -45,13 +42,37 @@ export function earlierEnd(
     return { endedAt: cut.endedAt, minutes, problem: null };
 }
 
-/** The same for a forgotten timer, which is saved as added study. */
+/** "I stopped earlier". */
+export function earlierEnd(
+    span: Span,
+    time: string,
+    zone: string
+): EndTimeOutcome {
+    const outcome = endAt(span, time, zone);
+    const emptied =
+        outcome.problem === null &&
+        outcome.minutes === 0 &&
+        outcome.endedAt < span.endedAt;
+    return emptied
+        ? {
+              problem:
+                  'That leaves less than a minute. Choose a later time, or delete the session.',
+          }
+        : outcome;
+}
+
+/** A first guess for a forgotten timer: an hour after her last tap. */
+export function proposedEnd({ startedAt, endedAt, pauses }: Span): number {
+    return Math.min(endedAt, (pauses.at(-1)?.to ?? startedAt) + HOUR_MS);
+}
+
+/** For a forgotten timer, which is saved as added study. */
 export function forgottenEnd(
     span: Span,
     time: string,
     zone: string
 ): EndTimeOutcome {
-    const outcome = earlierEnd(span, time, zone);
+    const outcome = endAt(span, time, zone);
     if (outcome.problem !== null) return outcome;
     const problem = addedStudyProblem(
         cutSpan(span, outcome.endedAt),

@@ -26,13 +26,17 @@ export function explainPoints(
         return `The server didn’t take it: ${session.refusal} It’s kept under Sync in Settings.`;
     }
     if (session.uncountedReason) return WHY_UNCOUNTED[session.uncountedReason];
+    const { countableMin, durationMin } = session;
+    if (countableMin && countableMin < durationMin) {
+        return `Its week ended before it could sync, so the first ${formatMinutes(countableMin)} counts: that much had reached the server.`;
+    }
     if (credit?.overlapMin) {
         return `${formatMinutes(credit.overlapMin)} overlaps an earlier session, and time counts once.`;
     }
-    if (session.durationMin > LIMITS.maxCountedMin) {
+    if (durationMin > LIMITS.maxCountedMin) {
         return `The first ${MOST_COUNTED} of a session count.`;
     }
-    return credit?.pointsAfter === credit?.pointsBefore
+    return credit && credit.pointsAfter === credit.pointsBefore
         ? 'These minutes count toward your next point.'
         : null;
 }

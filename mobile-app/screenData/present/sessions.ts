@@ -1,8 +1,15 @@
 /** Turns sessions into the plain data that more than one screen shows. */
-import { localTime } from '@study-timer-friends/rules';
+import {
+    formatMinutes,
+    LIMITS,
+    localTime,
+    type UncountedReason,
+} from '@study-timer-friends/rules';
 
-import type { KnownSession } from '@/api/resources/sessions/known';
-import { totalMinutes } from '@/api/resources/sessions/queries';
+import {
+    type KnownSession,
+    totalMinutes,
+} from '@/api/resources/sessions/known';
 import type {
     SessionLine,
     StudyDay,
@@ -27,6 +34,24 @@ export const choiceOf = ({ id, name }: SubjectTag) => ({
     subjectName: name,
 });
 
+const WHY_NO_POINTS: Record<UncountedReason, string | null> = {
+    // Its badge says so.
+    added: null,
+    too_short: `No points: under ${LIMITS.minCountedMin} min`,
+    synced_late: 'No points: synced after its week',
+    clock: 'No points: the clock was wrong',
+    voided: 'No points: removed by a moderator',
+};
+
+function caveatsOf({ uncountedReason, overlapMin }: KnownSession): string[] {
+    return [
+        uncountedReason && WHY_NO_POINTS[uncountedReason],
+        overlapMin > 0
+            ? `${formatMinutes(overlapMin)} overlaps another session, and counts once`
+            : null,
+    ].filter((caveat) => caveat !== null);
+}
+
 export function sessionLineOf(
     session: KnownSession,
     find: FindSubject
@@ -43,6 +68,7 @@ export function sessionLineOf(
         times: `${from}–${localTime(session.endedAt, timezone)}`,
         added: session.source === 'added',
         refused: session.refusal !== null,
+        caveats: caveatsOf(session),
     };
 }
 

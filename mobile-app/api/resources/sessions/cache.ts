@@ -1,6 +1,11 @@
-import type { DateRange } from '@study-timer-friends/rules';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { addDays, type DateRange } from '@study-timer-friends/rules';
+import type {
+    InfiniteData,
+    QueryClient,
+    QueryKey,
+} from '@tanstack/react-query';
 
+import { amendCached, wasFetched } from '@/api/resources/amend';
 import { keys } from '@/api/resources/keys';
 import type { Session } from '@/api/types';
 
@@ -11,6 +16,12 @@ export interface HistoryPage {
 
 export const isWithin = ({ from, to }: DateRange, date: string) =>
     from <= date && date <= to;
+
+/** A range is fetched with a day each side, whose sessions can overlap its own. */
+export const withNeighbours = ({ from, to }: DateRange): DateRange => ({
+    from: addDays(from, -1),
+    to: addDays(to, 1),
+});
 
 /** Puts a saved session in every cached list, or takes a deleted one out. */
 export async function cacheSession(
@@ -27,14 +38,16 @@ export async function cacheSession(
     });
     for (const [key, items = []] of ranges) {
         const others = without(items);
-        if (session && isWithin(key[2] as DateRange, session.localDate)) {
-            queryClient.setQueryData(key, [session, ...others]);
+        const range = withNeighbours(key[2] as DateRange);
+        if (session && isWithin(range, session.localDate)) {
+            amendCached(queryClient, key, () => [session, ...others]);
         } else if (others.length < items.length) {
-            queryClient.setQueryData(key, others);
+            amendCached(queryClient, key, () => others);
         }
     }
 
-    queryClient.setQueryData<InfiniteData<HistoryPage>>(
+    amendCached<InfiniteData<HistoryPage>>(
+        queryClient,
         keys.history,
         (
             history = {
@@ -71,4 +84,31 @@ export function findCachedSession(queryClient: QueryClient, id: string) {
         ...(history?.pages.flatMap(({ items }) => items) ?? []),
         ...ranges.flatMap(([, items]) => items ?? []),
     ].find((session) => session.id === id);
+}
+
+/** The range's sessions, if a list that has been fetched holds them all. */
+export function findCoveredRange(queryClient: QueryClient, range: DateRange) {
+    const wanted = withNeighbours(range);
+    const isFetched = (key: QueryKey) =>
+        wasFetched(queryClient.getQueryState(key));
+    const wider = queryClient
+        .getQueriesData<Session[]>({ queryKey: keys.sessionRanges })
+        .find(([key]) => {
+            const { from, to } = key[2] as DateRange;
+            return from <= range.from && range.to <= to && isFetched(key);
+        })?.[1];
+
+    const pages = queryClient.getQueryData<InfiniteData<HistoryPage>>(
+        keys.history
+    )?.pages;
+    const last = pages?.at(-1);
+    const oldest = last?.items.at(-1)?.localDate ?? wanted.from;
+    const reachesBack = last?.nextCursor === null || oldest < wanted.from;
+    const history =
+        reachesBack && isFetched(keys.history)
+            ? pages?.flatMap(({ items }) => items)
+            : undefined;
+    return (wider ?? history)?.filter(({ localDate }) =>
+        isWithin(wanted, localDate)
+    );
 }

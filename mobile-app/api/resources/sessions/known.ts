@@ -1,9 +1,11 @@
 import {
+    countOnce,
     type JudgedSession,
     judgeSession,
     parseSpan,
     type SessionSource,
     shortenSession,
+    type TimeShare,
 } from '@study-timer-friends/rules';
 
 import type { QueuedWrite } from '@/api/queue/writes';
@@ -16,8 +18,7 @@ import {
     type SessionPost,
 } from './writes';
 
-/** A session as this device knows it: the server's, with her unsent changes. */
-export interface KnownSession extends JudgedSession, SubjectChoice {
+interface MergedSession extends JudgedSession, SubjectChoice {
     id: string;
     source: SessionSource;
     counted: boolean;
@@ -29,7 +30,13 @@ export interface KnownSession extends JudgedSession, SubjectChoice {
     refusal: string | null;
 }
 
-function fromServer(session: Session): KnownSession {
+/**
+ * A session as this device knows it: the server's, with her unsent changes.
+ * Totals add up `minutes`, which leaves out what another session covers.
+ */
+export type KnownSession = MergedSession & TimeShare;
+
+function fromServer(session: Session): MergedSession {
     return {
         ...session,
         ...parseSpan(session),
@@ -40,12 +47,17 @@ function fromServer(session: Session): KnownSession {
 }
 
 function fromPost(
-    { kind, span, ...post }: SessionPost,
+    { kind, span, seenFocusMs, ...post }: SessionPost,
     refusal: string | null,
     now: number,
     timezone: string
-): KnownSession {
-    const judged = judgeSession({ ...span, ...post }, now, timezone);
+): MergedSession {
+    const judged = judgeSession(
+        { ...span, ...post },
+        now,
+        timezone,
+        seenFocusMs
+    );
     return {
         ...post,
         ...judged,
@@ -57,7 +69,10 @@ function fromPost(
     };
 }
 
-function edited(session: KnownSession, changes: SessionChanges): KnownSession {
+function edited(
+    session: MergedSession,
+    changes: SessionChanges
+): MergedSession {
     const measured = shortenSession(session, changes.endedAt ?? Infinity);
     return {
         ...session,
@@ -91,5 +106,13 @@ export function knownSessions(
             else byId.set(write.id, edited(session, write.changes));
         }
     }
-    return [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);
+    const merged = [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);
+    const shares = countOnce(merged);
+    return merged.map((session) => ({
+        ...session,
+        ...shares.get(session.id)!,
+    }));
 }
+
+export const totalMinutes = (sessions: KnownSession[]) =>
+    sessions.reduce((sum, { minutes }) => sum + minutes, 0);

@@ -22,7 +22,12 @@ import { useLoad } from '@/api/resources/load';
 import { useToday, useZone } from '@/api/resources/profile/queries';
 import type { Session } from '@/api/types';
 
-import { findCachedSession, isWithin } from './cache';
+import {
+    findCachedSession,
+    findCoveredRange,
+    isWithin,
+    withNeighbours,
+} from './cache';
 import { type KnownSession, knownSessions } from './known';
 import { isSessionWrite } from './writes';
 
@@ -39,7 +44,11 @@ export function sessionRangeQuery({ client }: AccountData, range: DateRange) {
             const sessions: Session[] = [];
             let cursor: string | undefined;
             do {
-                const page = { ...range, cursor, limit: RANGE_PAGE_SIZE };
+                const page = {
+                    ...withNeighbours(range),
+                    cursor,
+                    limit: RANGE_PAGE_SIZE,
+                };
                 const { data } = await client.listSessions(page);
                 sessions.push(...data.items);
                 cursor = data.nextCursor ?? undefined;
@@ -70,7 +79,14 @@ function useKnown(saved: Session[] | undefined): KnownSession[] {
 /** `openedId` is one that another list showed, and this one may not have yet. */
 export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
     const account = useAccountData();
-    const query = useQuery(sessionRangeQuery(account, { from, to }));
+    const query = useQuery({
+        ...sessionRangeQuery(account, { from, to }),
+        // So a week that begins offline is known to be empty, and not unloaded.
+        initialData: () =>
+            findCoveredRange(account.cache.queryClient, { from, to }),
+        // Loaded, but long ago, so that it is asked for all the same.
+        initialDataUpdatedAt: 1,
+    });
     const { data } = query;
     const missingId =
         openedId &&
@@ -89,7 +105,7 @@ export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
         () => known.filter((one) => isWithin({ from, to }, one.localDate)),
         [known, from, to]
     );
-    return { sessions, load: useLoad(query) };
+    return { sessions, nearby: known, load: useLoad(query) };
 }
 
 /** The week that holds the date, scored by the same recount as the server's. */
@@ -104,8 +120,10 @@ export function useWeekOf(date: string, openedId?: string) {
         }),
         [sessions, weekKey]
     );
-    // With no answer yet, a zero would be a guess. Offline, it is all she has.
-    const standing = load.hasData || load.failure ? week.score : null;
+    // With no answer yet, a zero would be a guess. Offline, what this device
+    // has timed is still worth showing, as long as the screen says so.
+    const hasPart = load.failure !== null && week.sessions.length > 0;
+    const standing = load.hasData || hasPart ? week.score : null;
     return { ...week, standing, weekKey, load };
 }
 
@@ -130,8 +148,15 @@ export function useHistory() {
         () => data?.pages.flatMap(({ items }) => items),
         [data]
     );
+    const known = useKnown(saved);
+    const sessions = useMemo(() => {
+        // The rest of the last day loaded is on the next page.
+        const partDay = hasNextPage ? (saved?.at(-1)?.localDate ?? '') : '';
+        const whole = known.filter(({ localDate }) => localDate > partDay);
+        return whole.length > 0 ? whole : known;
+    }, [known, saved, hasNextPage]);
     return {
-        sessions: useKnown(saved),
+        sessions,
         load: useLoad(query),
         hasMore: hasNextPage,
         loadMore() {
@@ -148,6 +173,3 @@ export function useCheersFor(id: string) {
     });
     return data?.items ?? [];
 }
-
-export const totalMinutes = (sessions: KnownSession[]) =>
-    sessions.reduce((sum, { durationMin }) => sum + durationMin, 0);

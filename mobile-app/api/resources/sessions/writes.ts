@@ -15,6 +15,7 @@ import { Refusal } from '@/api/errors';
 import { familyTest, type Handlers } from '@/api/queue/handler';
 import { waitingWrites } from '@/api/queue/waiting';
 import { zoneOf } from '@/api/resources/profile/store';
+import { noteAlreadySaved } from '@/api/resources/timer/alreadySaved';
 import type { Session } from '@/api/types';
 import type { QueueEntry, SubjectChoice } from '@/stores/ledger';
 
@@ -26,6 +27,8 @@ export interface SessionPost extends SubjectChoice {
     source: SessionSource;
     span: Span;
     taskId: string | null;
+    /** See Timer. The server has its own record, so this is not sent. */
+    seenFocusMs?: number;
 }
 
 export interface SessionChanges {
@@ -52,9 +55,10 @@ async function storeReply(
     id: string,
     reply: Promise<{ data: Session } | null>
 ) {
-    const stored = await reply.catch(deletedElsewhere);
-    await cacheSession(cache.queryClient, id, stored && stored.data);
+    const stored = (await reply.catch(deletedElsewhere))?.data ?? null;
+    await cacheSession(cache.queryClient, id, stored);
     await cache.save();
+    return stored;
 }
 
 const shared = {
@@ -66,10 +70,14 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
     'session.post': {
         ...shared,
         effect: 'creates',
-        deliver(account, { id, subjectId, source, taskId, span }) {
+        async deliver(account, post) {
+            const { id, subjectId, source, taskId, span } = post;
             const body = { id, subjectId, source, taskId, ...spanToIso(span) };
             const reply = account.client.postSession(null, body);
-            return storeReply(account, id, reply);
+            const stored = await storeReply(account, id, reply);
+            if (source === 'added' && stored?.source === 'timed') {
+                noteAlreadySaved(account, { ...post, ...span });
+            }
         },
         describe({ span, subjectName }, { profile }) {
             const length = formatMinutes(wholeMinutes(spanFocusMs(span)));

@@ -1,5 +1,6 @@
 import type { AccountData } from '@/api/accountData';
 import { familyTest, type Handlers } from '@/api/queue/handler';
+import { amendCached } from '@/api/resources/amend';
 import { keys } from '@/api/resources/keys';
 import type { Task } from '@/api/types';
 
@@ -51,7 +52,7 @@ function sendThenStore<W extends TaskWrite>(
         await send(client, write);
         // A read that left before this write must not land after it.
         await cache.queryClient.cancelQueries({ queryKey: keys.tasks });
-        cache.queryClient.setQueryData<Task[]>(keys.tasks, (tasks = []) =>
+        amendCached<Task[]>(cache.queryClient, keys.tasks, (tasks = []) =>
             applyTaskWrite(tasks, write)
         );
         await cache.save();
@@ -60,8 +61,17 @@ function sendThenStore<W extends TaskWrite>(
 
 const recordOf = (id: string) => `task:${id}`;
 
+// The server appends, so the order of arrival is the order of her list.
+const placeOf = (write: TaskWrite) =>
+    write.kind === 'task.delete' ||
+    (write.kind === 'task.edit' && !write.changes.date)
+        ? []
+        : ['task order'];
+
 const shared = {
     recordsOf: ({ id }: { id: string }) => [recordOf(id)],
+    alsoDelays: placeOf,
+    alsoWaitsFor: placeOf,
     makesStale: ['tasks'],
 } as const;
 

@@ -1,7 +1,16 @@
-import { toIso } from '@study-timer-friends/rules';
+import {
+    localDate,
+    spanFocusMs,
+    spanUntil,
+    toIso,
+    weekEndsAt,
+} from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
 import { familyTest, type Handlers } from '@/api/queue/handler';
+import { zoneOf } from '@/api/resources/profile/store';
+
+import { noteAlreadySaved } from './alreadySaved';
 
 interface Opening {
     id: string;
@@ -16,7 +25,13 @@ interface Moment {
 
 export type TimerWrite =
     | ({ kind: 'timer.start' } & Opening)
-    | ({ kind: 'timer.takeOver' } & Opening & Moment)
+    | ({ kind: 'timer.takeOver' } & Opening &
+          Moment & { runningSince?: number })
+    | ({
+          kind: 'timer.abandon';
+          startedAt: number;
+          subjectName: string;
+      } & Moment)
     | ({
           kind:
               'timer.pause' | 'timer.resume' | 'timer.finish' | 'timer.discard';
@@ -30,6 +45,20 @@ const openingOf = (
 ) => ({ id, deviceId, subjectId, startedAt: toIso(startedAt) });
 
 const momentOf = ({ id, at }: Moment) => ({ id, at: toIso(at) });
+
+/** As the server does, so that a waiting session shows the points it will get. */
+function notePauseSeen(
+    { ledger, profile, clock }: AccountData,
+    { id, at }: Moment
+) {
+    const { timer } = ledger.getState();
+    if (timer?.id !== id) return;
+    const zone = zoneOf(profile.getState());
+    const weekEnd = weekEndsAt(localDate(timer.startedAt, zone), zone);
+    if (clock.now() >= weekEnd) return;
+    const seenFocusMs = spanFocusMs(spanUntil(timer, at));
+    ledger.setState({ timer: { ...timer, seenFocusMs } });
+}
 
 const report = {
     recordsOf: () => [TIMER_RECORD],
@@ -50,12 +79,16 @@ export const TIMER_WRITES: Handlers<TimerWrite> = {
             account.client.takeOverTimer(null, {
                 ...openingOf(account, write),
                 ...momentOf(write),
+                // One queued by release 0.1.0 has only the time of the tap.
+                runningSince: toIso(write.runningSince ?? write.at),
             }),
     },
     'timer.pause': {
         ...report,
-        deliver: ({ client }, write) =>
-            client.pauseTimer(null, momentOf(write)),
+        async deliver(account, write) {
+            await account.client.pauseTimer(null, momentOf(write));
+            notePauseSeen(account, write);
+        },
     },
     'timer.resume': {
         ...report,
@@ -66,6 +99,15 @@ export const TIMER_WRITES: Handlers<TimerWrite> = {
         ...report,
         deliver: ({ client }, write) =>
             client.finishTimer(null, momentOf(write)),
+    },
+    'timer.abandon': {
+        ...report,
+        async deliver(account, write) {
+            await account.client.discardTimer(null, momentOf(write));
+            const { data } = await account.client.getTimer({ id: write.id });
+            if (data.endedAt !== null) noteAlreadySaved(account, write);
+        },
+        makesStale: ['squads', 'sessions'],
     },
     'timer.discard': {
         ...report,

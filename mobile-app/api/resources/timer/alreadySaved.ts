@@ -1,0 +1,13 @@
+import type { AccountData } from '@/api/accountData';
+import type { TakenOver } from '@/stores/ledger';
+
+/** She answered "When did you stop?" for a timer that a Take over had saved. */
+export function noteAlreadySaved(
+    { ledger, clock }: AccountData,
+    { id, startedAt, subjectName }: Omit<TakenOver, 'learnedAt' | 'outcome'>
+) {
+    const learnedAt = clock.now();
+    ledger.setState({
+        takenOver: { id, startedAt, subjectName, learnedAt, outcome: 'kept' },
+    });
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { TIMER_LIFE } from '@/wording';
+
+import { EndTimeForm, type EndTimeQuestion } from './EndTimeForm';
+
+interface Props {
+    endTime: EndTimeQuestion;
+}
+
+export function StoppedEarlierSheet({
+    endTime,
+    onClose,
+}: Props & { onClose(): void }) {
+    return (
+        <Sheet
+            title="When did you stop?"
+            description="Once shortened, it can’t be made longer."
+            onClose={onClose}
+        >
+            <EndTimeForm
+                {...endTime}
+                onSave={(endedAt) => {
+                    endTime.onSave(endedAt);
+                    onClose();
+                }}
+            />
+        </Sheet>
+    );
+}
+
+/** Leads the summary of a very long session: she may have fallen asleep. */
+export function StoppedEarlierQuestion({ endTime }: Props) {
+    const [asking, setAsking] = useState(false);
+    return (
+        <>
+            <Notice
+                icon="sleep"
+                title="Did you stop earlier?"
+                detail={`This timer ran for over ${TIMER_LIFE}.`}
+            >
+                <Button
+                    kind="secondary"
+                    title="Set the real end"
+                    onPress={() => setAsking(true)}
+                />
+            </Notice>
+            {asking && (
+                <StoppedEarlierSheet
+                    endTime={endTime}
+                    onClose={() => setAsking(false)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,55 @@
+import { SECOND_MS } from '@study-timer-friends/rules';
+
+// Clocks are set by the minute. Anything less is drift.
+const LEAST_CHANGE_MS = 30 * SECOND_MS;
+const SAME_CHANGE_MS = 90 * SECOND_MS;
+
+export interface Timepieces {
+    /** The device's clock, which anyone can set. */
+    deviceNow(): number;
+    /** Cannot be set, but may stand still while the device sleeps. */
+    steadyNow(): number;
+}
+
+/**
+ * Notices the device's clock being set back, with no server to ask. A jump
+ * forward looks the same as sleep, so it is believed, unless it undoes the
+ * jump before it.
+ */
+export function watchClockChanges(
+    { deviceNow, steadyNow }: Timepieces,
+    lastDeviceTime: number
+) {
+    let last = {
+        device: Math.max(lastDeviceTime, deviceNow()),
+        steady: steadyNow(),
+    };
+    let lastJumpMs = 0;
+
+    return {
+        /** `errorMs` is how far it has been put wrong since the last reading. */
+        read() {
+            const next = { device: deviceNow(), steady: steadyNow() };
+            const jumpMs = Math.round(
+                next.device - last.device - (next.steady - last.steady)
+            );
+            last = next;
+            if (Math.abs(jumpMs) < LEAST_CHANGE_MS) {
+                return { time: next.device, errorMs: 0 };
+            }
+            const undoes =
+                jumpMs * lastJumpMs < 0 &&
+                Math.abs(jumpMs + lastJumpMs) < SAME_CHANGE_MS;
+            // Undoing takes back what the first jump was counted as.
+            const errorMs = undoes
+                ? Math.max(0, -lastJumpMs)
+                : Math.min(0, jumpMs);
+            lastJumpMs = undoes ? 0 : jumpMs;
+            return { time: next.device, errorMs };
+        },
+        /** The server has given the time, so earlier jumps are accounted for. */
+        forget() {
+            lastJumpMs = 0;
+        },
+    };
+}

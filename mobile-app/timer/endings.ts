@@ -1,0 +1,82 @@
+// Each way in which a timer leaves the ledger.
+import {
+    canDiscard,
+    hasLapsed,
+    localDate,
+    type SessionSource,
+    type Span,
+    spanFocusMs,
+    spanUntil,
+    untilLastFocus,
+    wholeMinutes,
+} from '@study-timer-friends/rules';
+
+import type { AccountData } from '@/api/accountData';
+import type { Write } from '@/api/queue/writes';
+import { zoneOf } from '@/api/resources/profile/store';
+import type { Timer } from '@/stores/ledger';
+
+import { commit } from './commit';
+import { sessionOf } from './records';
+
+/** Saves the session that she has just ended, and opens its summary. */
+export function saveByHand(
+    account: AccountData,
+    timer: Timer,
+    span: Span,
+    source: SessionSource
+) {
+    const session = sessionOf(timer, span, source);
+    commit(account, { timer: null }, [session], timer.id);
+    const date = localDate(timer.startedAt, zoneOf(account.profile.getState()));
+    account.status.setState({
+        justFinished: { id: timer.id, localDate: date },
+    });
+    return session;
+}
+
+/** Returns false, and keeps the timer, once there is a minute to lose. */
+export function discardIfEmpty(account: AccountData, timer: Timer): boolean {
+    const { id } = timer;
+    const at = account.clock.now();
+    if (!canDiscard(timer, at)) return false;
+    const writes: Write[] = [
+        { kind: 'timer.discard', id, at },
+        // A Take over that we have not heard of may have saved it.
+        { kind: 'session.delete', id },
+    ];
+    commit(account, { timer: null }, writes, id);
+    return true;
+}
+
+/** A long pause has ended the session where she paused, app open or not. */
+export function endIfLapsed(account: AccountData) {
+    const { timer } = account.ledger.getState();
+    const now = account.clock.now();
+    if (!timer || !hasLapsed(timer, now)) return;
+    if (discardIfEmpty(account, timer)) return;
+    const span = spanUntil(timer, timer.pausedAt ?? now);
+    commit(
+        account,
+        { timer: null, lapsed: timer },
+        [sessionOf(timer, span, 'timed')],
+        timer.id
+    );
+}
+
+/** Another device took over: our own record ends at that moment. */
+export function yieldAt(account: AccountData, timer: Timer, endedAt: number) {
+    const { id, startedAt, subjectName } = timer;
+    const span = untilLastFocus(spanUntil(timer, endedAt));
+    const empty = wholeMinutes(spanFocusMs(span)) === 0;
+    const takenOver = {
+        ...{ id, startedAt, subjectName },
+        learnedAt: account.clock.now(),
+        outcome: empty ? 'empty' : 'saved',
+    } as const;
+    const write: Write = empty
+        ? // The server may have counted through a pause that it never heard of.
+          { kind: 'session.delete', id }
+        : sessionOf(timer, span, 'timed');
+    commit(account, { timer: null, takenOver }, [write], id);
+}
