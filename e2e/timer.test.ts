@@ -68,6 +68,7 @@ test('left in the foreground, it warns at 3 hours and counts 360 minutes', async
     await phone.tap('Finish');
     await phone.see('+60 points');
     await phone.see('You reached Silver');
+    await phone.see('Did you stop earlier?');
     await expect.poll(student.points).toBe(60);
 });
 
@@ -132,7 +133,6 @@ test('Take over saves the other device’s session and tells it at once', async 
     await tablet.see('Timing on another device');
     await world.pass(24);
     await tablet.tap('Physics', 'radio');
-    await tablet.tap('Start');
     await tablet.tap('Take over');
     await phone.see('Another device took over');
     await expect.poll(phone.today).toBe('Today: 24 min');
