@@ -12,6 +12,7 @@ const [width = 0, height = 0] = size.split('x').map(Number);
 const options = {
     colorScheme: scheme === 'light' ? 'light' : 'dark',
     viewport: { width, height },
+    locale: 'en-AU',
     deviceScaleFactor: 2,
 } as const;
 

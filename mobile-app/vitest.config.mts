@@ -19,6 +19,7 @@ export default defineConfig({
         },
     ],
     test: {
+        setupFiles: ['test/twentyFourHours.ts'],
         include: ['**/*.test.ts'],
         exclude: ['**/node_modules/**', 'native-test/**'],
         testTimeout: 60_000,

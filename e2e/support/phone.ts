@@ -21,7 +21,8 @@ export async function openPhone(
     const context = await browser.newContext({
         viewport: PHONE,
         timezoneId: SYDNEY,
-        locale: 'en-AU',
+        // A 24-hour device.
+        locale: 'en-GB',
         // A click that is aimed at a sliding sheet can miss.
         reducedMotion: 'reduce',
         permissions: ['notifications', 'clipboard-read', 'clipboard-write'],

@@ -23,6 +23,7 @@ test('what release 0.1.0 stored on a device opens whole, and syncs', async () =>
     expect(phone.ledger.timer).toMatchObject({
         subjectName: 'Physics',
         taskTitle: 'Past paper',
+        length: null,
     });
     expect(
         wholeMinutes(focusMs(phone.ledger.timer!, server.now + 60_000))

@@ -22,6 +22,7 @@ const timerFrom = (start: number) => ({
     ...startStopwatch(start),
     id: 'timer',
     subjectName: 'Chemistry',
+    length: null,
 });
 
 function display(facts: Partial<DeviceFacts>, deviceNow: number) {
@@ -59,7 +60,7 @@ describe('a running timer', () => {
 
     it('names the time to finish by in its last call', () => {
         expect(notice('last-call', { timer }, at('16:00'))?.title).toBe(
-            'Finish by 10:00 pm to keep your points'
+            'Finish by 22:00 to keep your points'
         );
     });
 
@@ -112,7 +113,7 @@ describe('a paused timer', () => {
         expect(notice('last-call', { timer }, at('21:00'))).toBeUndefined();
         expect(notice('break', { timer }, at('21:00'))).toMatchObject({
             at: at('21:15'),
-            body: expect.stringContaining('Resume by 9:30 pm'),
+            body: expect.stringContaining('Resume by 21:30'),
         });
     });
 

@@ -3,19 +3,19 @@ import {
     hasLapsed,
     isLive,
     liveUntil,
-    localTime,
-    type Stopwatch,
     totalMs,
 } from '@study-timer-friends/rules';
 
+import { timeText } from './clockText';
 import {
     NO_NOTICES,
+    type NoticedTimer,
     type NoticeFacts,
     type NoticePlan,
     planNotices,
 } from './pushGateway/notices';
 
-type Timer = Stopwatch & { id: string; subjectName: string };
+type Timer = NoticedTimer & { id: string };
 
 export interface DeviceFacts extends NoticeFacts {
     /** Stamped in server time. */
@@ -37,7 +37,7 @@ export type LockScreenStatus =
 export type LockScreenFace = {
     timerId: string;
     subjectName: string;
-    /** The `HH:mm` by which to finish if running, or to resume if paused. */
+    /** The time by which to finish if running, or to resume if paused. */
     actBy: string;
 } & (
     | { state: 'running'; countsFrom: number }
@@ -60,7 +60,7 @@ function faceOf(timer: Timer, offsetMs: number, zone: string): LockScreenFace {
     const names = {
         timerId: timer.id,
         subjectName: timer.subjectName,
-        actBy: localTime(liveUntil(timer), zone),
+        actBy: timeText(liveUntil(timer), zone),
     };
     if (timer.pausedAt !== null) {
         return {

@@ -89,7 +89,12 @@ export async function openApp(
         start(subjectName = 'Chemistry') {
             const id = `timer-${++timersStarted}`;
             return app.change({
-                timer: { ...startStopwatch(serverNow()), id, subjectName },
+                timer: {
+                    ...startStopwatch(serverNow()),
+                    id,
+                    subjectName,
+                    length: null,
+                },
             });
         },
         pause() {

@@ -26,6 +26,8 @@ jest.mock('@react-native-community/netinfo', () =>
     jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
 
+jest.mock('@/device/hourCycle', () => ({ uses24Hours: () => true }));
+
 const FAKES: Record<string, object | null> = {
     // Absent, as in a development build.
     ExpoGo: null,

@@ -1,4 +1,4 @@
-import { localTime, sitsFinalExams } from '@study-timer-friends/rules';
+import { sitsFinalExams } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
@@ -10,6 +10,7 @@ import {
 import { totalMinutes } from '@/api/resources/sessions/known';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { Focus } from '@/components/screens/Focus';
+import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import type { SubjectTag } from '@/viewModels';
 
@@ -53,7 +54,7 @@ export function useFocusData(): ScreenData<
         elsewhereText: timing
             ? null
             : elsewhere &&
-              `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, timezone)}. Taking over saves that session.`,
+              `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, timezone)}. Taking over saves that session.`,
         takenOver: useTakenOverNotice(),
         onChoose({ id }: SubjectTag) {
             haptic('tap');

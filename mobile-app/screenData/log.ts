@@ -1,7 +1,8 @@
-import { formatDate, localDate, localTime } from '@study-timer-friends/rules';
+import { formatDate, localDate } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import type { FaultLog } from '@/components/screens/FaultLog';
+import { timeText } from '@/device/clockText';
 import { deviceTimeZone } from '@/device/lifecycle';
 import { faultLog, type LogEntry } from '@/log';
 
@@ -12,7 +13,7 @@ function lineOf({ at, doing, cause, times }: LogEntry) {
     const zone = deviceTimeZone();
     const day = formatDate(localDate(at, zone), 'D MMM');
     const repeats = times > 1 ? `, ${times} times in all` : '';
-    return { doing, cause, when: `${day} ${localTime(at, zone)}${repeats}` };
+    return { doing, cause, when: `${day} ${timeText(at, zone)}${repeats}` };
 }
 
 export function copyLog() {

@@ -16,6 +16,7 @@ import {
 import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
 import type { SessionChanges } from '@/api/resources/sessions/writes';
 import type { SessionSummary } from '@/components/screens/SessionSummary';
+import { timeText } from '@/device/clockText';
 import type { SessionLink, SubjectTag } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
@@ -73,7 +74,7 @@ export function useSessionSummaryData({
         cheeredBy: cheers.map(({ nickname }) => nickname),
         subjects,
         endTime: {
-            startedText: `${day}, ${localTime(startedAt, timezone)}`,
+            startedText: `${day}, ${timeText(startedAt, timezone)}`,
             proposedTime: localTime(endedAt, timezone),
             outcomeOf: (time: string) => earlierEnd(session, time, timezone),
             onSave: (earlier: number) =>

@@ -19,6 +19,7 @@ import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { TimerBar } from '@/components/focus/TimerBar';
 import type { ForgottenTimer } from '@/components/screens/ForgottenTimer';
 import type { RunningTimer } from '@/components/screens/RunningTimer';
+import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
@@ -132,7 +133,7 @@ export function useForgottenTimerData(
     const soFar = () => spanUntil(timer, clock.now());
     return {
         subjectName: timer.subjectName,
-        startedText: `${dayTitle(localDate(startedAt, zone), today)}, ${localTime(startedAt, zone)}`,
+        startedText: `${dayTitle(localDate(startedAt, zone), today)}, ${timeText(startedAt, zone)}`,
         proposedTime: localTime(proposedEnd(soFar()), zone),
         outcomeOf: (time) => forgottenEnd(soFar(), time, zone),
         onSave: (endedAt) =>

@@ -1,10 +1,11 @@
-import { expiresAt, localTime } from '@study-timer-friends/rules';
+import { expiresAt } from '@study-timer-friends/rules';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useZone } from '@/api/resources/profile/queries';
 import type { TimerNotices } from '@/components/focus/TimerNotices';
+import { timeText } from '@/device/clockText';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
 import { LONG_SESSION, MOST_COUNTED, TIMER_LIFE } from '@/wording';
@@ -16,7 +17,7 @@ import { useElsewhere } from './timer';
 
 function useLongSession(timer: Timer) {
     const { clock } = useAccount();
-    const deadline = localTime(expiresAt(timer), useZone());
+    const deadline = timeText(expiresAt(timer), useZone());
     const title = useTicking(() => longSessionTitle(timer, clock.now()));
     // A paused timer is saved by itself, with its points.
     if (timer.pausedAt !== null) return null;
@@ -69,7 +70,7 @@ export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
         longSession: useLongSession(timer),
         lockScreenTip: useLockScreenTip(),
         clash: elsewhere && {
-            detail: `${elsewhere.subjectName}, since ${localTime(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,
+            detail: `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,
             onTakeOver: commands.takeOver,
             onStopHere: commands.keepOther,
         },

@@ -1,4 +1,4 @@
-import type { Stopwatch } from '@study-timer-friends/rules';
+import type { Length, Stopwatch } from '@study-timer-friends/rules';
 
 import { LEDGER_MIGRATIONS } from './ledgerMigrations';
 import {
@@ -16,6 +16,8 @@ export interface Timer extends Stopwatch, SubjectChoice {
     id: string;
     taskId: string | null;
     taskTitle: string | null;
+    /** Null for an open timer, which counts up. */
+    length: Length | null;
     /** Its focus at the last pause that the server heard of within its week. */
     seenFocusMs?: number;
 }

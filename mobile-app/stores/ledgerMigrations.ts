@@ -2,14 +2,16 @@
 import type { Migration } from './persisted';
 
 interface Version1 {
+    timer: object | null;
     queue: { refusal: string | null }[];
     takenOver: { startedAt: number } | null;
 }
 
-/** A refusal gains its code, and a Take over its age and outcome. */
+/** A timer opens as Open, a refusal gains a code, and a Take over its age. */
 function toVersion2(ledger: Version1) {
     return {
         ...ledger,
+        timer: ledger.timer && { ...ledger.timer, length: null },
         takenOver: ledger.takenOver && {
             ...ledger.takenOver,
             learnedAt: ledger.takenOver.startedAt,

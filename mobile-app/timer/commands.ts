@@ -14,7 +14,8 @@ import { commit } from './commit';
 import { discardIfEmpty, endIfLapsed, saveByHand } from './endings';
 import { openingOf, pausesOf, takeOverWith } from './records';
 
-type Topic = SubjectChoice & Partial<Pick<Timer, 'taskId' | 'taskTitle'>>;
+type Topic = SubjectChoice &
+    Partial<Pick<Timer, 'taskId' | 'taskTitle' | 'length'>>;
 
 /**
  * All that can be done with the timer, from a screen or from anywhere else.
@@ -54,6 +55,7 @@ export function createTimerCommands(account: AccountData) {
         const timer: Timer = {
             id: account.newId(),
             ...{ subjectId, subjectName, taskId, taskTitle },
+            length: topic.length ?? null,
             ...startStopwatch(clock.stampStart()),
         };
         commit(account, { timer, takenOver: null, lapsed: null }, [

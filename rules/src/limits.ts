@@ -10,6 +10,8 @@ export const LIMITS = {
     clockToleranceMs: 2 * MINUTE_MS,
     minCountedMin: 5,
     maxCountedMin: 360,
+    maxLengthMin: 300,
+    nearlyOverMin: 10,
     maxAddedMin: 600,
     pausesPerSession: 200,
     sessionsPerWeek: 1200,

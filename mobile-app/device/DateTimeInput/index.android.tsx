@@ -3,18 +3,21 @@ import dayjs from 'dayjs';
 import type { FC } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
+import { wallTimeText } from '@/device/clockText';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
 import type { DateTimeInputProps } from './contract';
 import { pickerValues } from './pickerValues';
 
-const SHOWN_FORMATS = { date: 'ddd D MMM YYYY', time: 'h:mm a' };
 const MONDAY = 1;
 
 /** A button that opens the system's dialog: Android has no inline picker. */
 export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
     const values = pickerValues(props);
-    const shown = dayjs(values.value).format(SHOWN_FORMATS[props.mode]);
+    const shown =
+        props.mode === 'time'
+            ? wallTimeText(props.value)
+            : dayjs(values.value).format('ddd D MMM YYYY');
     const admits = useTapGuard();
     return (
         // eslint-disable-next-line no-restricted-syntax -- this layer is below Tap

@@ -1,8 +1,8 @@
 import {
     expiresAt,
     focusMs,
-    formatDate,
     instantAt,
+    type Length,
     LIMITS,
     liveUntil,
     localDate,
@@ -15,6 +15,7 @@ import {
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
+import { timeText } from '@/device/clockText';
 import { LONG_SESSION, TIMER_LIFE } from '@/wording';
 
 const RUNNING_KINDS = ['long-session', 'last-call'] as const;
@@ -46,7 +47,11 @@ export interface NoticePlan {
     withdrawn: NoticeKind[];
 }
 
-type NoticedTimer = Stopwatch & { subjectName: string; seenFocusMs?: number };
+export type NoticedTimer = Stopwatch & {
+    subjectName: string;
+    length: Length | null;
+    seenFocusMs?: number;
+};
 
 export interface NoticeFacts {
     timer: NoticedTimer | null;
@@ -77,17 +82,12 @@ function isNight(at: number, zone: string): boolean {
     return time >= NIGHT.from || time < NIGHT.to;
 }
 
-function spokenTime(at: number, zone: string): string {
-    const wallClock = `${localDate(at, zone)} ${localTime(at, zone)}`;
-    return formatDate(wallClock, 'h:mm a');
-}
-
 function runningDrafts(timer: NoticedTimer, zone: string): Draft[] {
     const deadline = expiresAt(timer);
     const lastCall: Draft = {
         kind: 'last-call',
         at: timer.startedAt + LIMITS.lastCallMs,
-        title: `Finish by ${spokenTime(deadline, zone)} to keep your points`,
+        title: `Finish by ${timeText(deadline, zone)} to keep your points`,
         body: `After ${TIMER_LIFE}, your ${timer.subjectName} session is saved to your history but earns no points.`,
     };
     const warning: Draft = {
@@ -112,7 +112,7 @@ function pausedDrafts(
         kind: 'break',
         at: pausedAt + LIMITS.breakReminderMs,
         title: `Back to ${timer.subjectName}?`,
-        body: `Resume by ${spokenTime(savedAt, zone)} to carry on. After that, the session is saved as it stands.`,
+        body: `Resume by ${timeText(savedAt, zone)} to carry on. After that, the session is saved as it stands.`,
     };
     // The session that a long pause saves still needs the app, to be sent.
     const date = localDate(timer.startedAt, zone);

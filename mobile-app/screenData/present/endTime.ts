@@ -5,13 +5,13 @@ import {
     HOUR_MS,
     instantAt,
     localDate,
-    localTime,
     MINUTE_MS,
     type Span,
     spanFocusMs,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
+import { timeText } from '@/device/clockText';
 import type { EndTimeOutcome } from '@/viewModels';
 
 /** A time on the wall means the first such time from the start onwards. */
@@ -28,7 +28,7 @@ function endAt(span: Span, time: string, zone: string): EndTimeOutcome {
     const picked = firstInstantAt(time, span.startedAt, zone);
     if (picked > span.endedAt) {
         const [from, to] = [span.startedAt, span.endedAt].map((at) =>
-            localTime(at, zone)
+            timeText(at, zone)
         );
         return { problem: `Choose a time between ${from} and ${to}.` };
     }

@@ -15,6 +15,7 @@ import {
 } from '@study-timer-friends/rules';
 
 import type { KnownSession } from '@/api/resources/sessions/known';
+import { timesText } from '@/device/clockText';
 
 interface Entry {
     date: string;
@@ -104,7 +105,7 @@ export function clashText(span: Span, sessions: KnownSession[], zone: string) {
     const clashes = near.filter((other) => addsTo([other]) < length);
     const [first] = clashes;
     if (!first) return null;
-    const times = `${localTime(first.startedAt, zone)}–${localTime(first.endedAt, zone)}`;
+    const times = timesText(first.startedAt, first.endedAt, zone);
     const more = clashes.length > 1 ? ` and ${clashes.length - 1} more` : '';
     const added = Math.max(0, addsTo(clashes));
     return `This overlaps ${first.subjectName}, ${times}${more}. Time counts once, so it adds ${added === 0 ? 'nothing' : formatMinutes(added)} to your totals.`;

@@ -2,7 +2,6 @@
 import {
     formatMinutes,
     LIMITS,
-    localTime,
     type UncountedReason,
 } from '@study-timer-friends/rules';
 
@@ -10,6 +9,7 @@ import {
     type KnownSession,
     totalMinutes,
 } from '@/api/resources/sessions/known';
+import { timesText } from '@/device/clockText';
 import type {
     SessionLine,
     StudyDay,
@@ -57,7 +57,6 @@ export function sessionLineOf(
     find: FindSubject
 ): SessionLine {
     const { id, localDate, durationMin, note, waiting, timezone } = session;
-    const from = localTime(session.startedAt, timezone);
     return {
         id,
         localDate,
@@ -65,7 +64,7 @@ export function sessionLineOf(
         note,
         waiting,
         subject: subjectTagOf(session, find),
-        times: `${from}–${localTime(session.endedAt, timezone)}`,
+        times: timesText(session.startedAt, session.endedAt, timezone),
         added: session.source === 'added',
         refused: session.refusal !== null,
         caveats: caveatsOf(session),
