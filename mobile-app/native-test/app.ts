@@ -17,9 +17,11 @@ import { ZONE } from './phone';
 // These hold none of the app's state and are slow to load, so launches share them.
 for (const name of [
     '@react-native-async-storage/async-storage',
+    '@react-native-community/netinfo',
     '@study-timer-friends/rules',
     'expo-crypto',
     'expo-live-activity',
+    'expo-localization',
     'expo-notifications',
     'react',
     'react-native',

@@ -21,6 +21,7 @@ import {
     runMonitorExtension,
     screenTime,
 } from './fakes/screenTime';
+import { freshSystem, system } from './fakes/system';
 
 export const ZONE = 'Australia/Sydney';
 
@@ -45,6 +46,7 @@ export async function resetPhone() {
     Object.assign(media, freshMedia());
     Object.assign(screenTime, freshScreenTime());
     Object.assign(shade, freshShade());
+    Object.assign(system, freshSystem());
     await AsyncStorage.clear();
 }
 

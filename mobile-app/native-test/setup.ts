@@ -15,6 +15,7 @@ import {
 } from './fakes/notificationCentre';
 import { NotifeeApiModule } from './fakes/notificationShade';
 import { ReactNativeDeviceActivity } from './fakes/screenTime';
+import { ExpoLocalization, ExpoScreenOrientation } from './fakes/system';
 import { resetPhone } from './phone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,8 +27,6 @@ jest.mock('@react-native-community/netinfo', () =>
     jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
 
-jest.mock('@/device/hourCycle', () => ({ uses24Hours: () => true }));
-
 const FAKES: Record<string, object | null> = {
     // Absent, as in a development build.
     ExpoGo: null,
@@ -35,12 +34,14 @@ const FAKES: Record<string, object | null> = {
     ExpoNotificationChannelGroupManager: {},
     ExpoCrypto: { randomUUID },
     ExpoLiveActivity,
+    ExpoLocalization,
     ExpoMediaLibraryNext,
     ExpoNotificationChannelManager,
     ExpoNotificationPermissionsModule,
     ExpoNotificationPresenter,
     ExpoNotificationScheduler,
     ExpoNotificationsEmitter,
+    ExpoScreenOrientation,
     ExpoSecureStore,
     ExpoSharing,
     ReactNativeDeviceActivity,

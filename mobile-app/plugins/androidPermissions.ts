@@ -5,6 +5,8 @@ const qualified = (name: string) => `android.permission.${name}`;
 export const USED_PERMISSIONS = [
     'INTERNET',
     'ACCESS_NETWORK_STATE',
+    // expo-audio, which plays the chime, declares it.
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     // Scheduled notices survive a restart.
     'RECEIVE_BOOT_COMPLETED',

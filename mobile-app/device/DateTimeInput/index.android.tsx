@@ -4,6 +4,7 @@ import type { FC } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
 import { wallTimeText } from '@/device/clockText';
+import { uses24Hours } from '@/device/hourCycle';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
 import type { DateTimeInputProps } from './contract';
@@ -30,6 +31,7 @@ export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
                 DateTimePickerAndroid.open({
                     ...values,
                     firstDayOfWeek: MONDAY,
+                    is24Hour: uses24Hours(),
                 })
             }
             style={({ pressed }) => [

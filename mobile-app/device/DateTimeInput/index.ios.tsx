@@ -7,7 +7,7 @@ import { brand } from '@/theme';
 import type { DateTimeInputProps } from './contract';
 import { pickerValues } from './pickerValues';
 
-/** The system's compact control, which brings its own colours. */
+/** The system's compact control, which brings its own colours and hours. */
 export const DateTimeInput: FC<DateTimeInputProps> = (props) => (
     <DateTimePicker
         {...pickerValues(props)}
