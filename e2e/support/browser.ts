@@ -12,3 +12,9 @@ export function launchChromium() {
             .trim();
     return chromium.launch({ executablePath, args: ['--disable-quic'] });
 }
+
+/** A tall phone has a notch and a home bar, a small one a status bar. */
+export function safeAreasOf({ width, height }: typeof PHONE) {
+    if (width > 500) return {};
+    return height > 800 ? { top: 47, bottom: 34 } : { top: 20 };
+}

@@ -1,7 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import { SYDNEY } from '../../testing/clock';
-import { PHONE } from './browser';
+import { PHONE, safeAreasOf } from './browser';
 import { tapDeliberately, watchTaps } from './deliberateTap';
 import type { TestServer } from './server';
 
@@ -44,7 +44,16 @@ export async function openPhone(
 
         async open() {
             phone.page = await context.newPage();
+            await phone.setSafeAreas(safeAreasOf(options.viewport ?? PHONE));
             await phone.page.goto(server.url);
+        },
+        async setSafeAreas(
+            insets: Partial<Record<'top' | 'bottom' | 'left' | 'right', number>>
+        ) {
+            const devTools = await context.newCDPSession(phone.page);
+            await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+                insets,
+            });
         },
         /** As the system does: with no chance to tidy up. */
         kill: () => phone.page.close(),

@@ -1,5 +1,7 @@
 import {
+    focusMs,
     hasExpired,
+    lengthAfter,
     pauseStopwatch,
     resumeStopwatch,
     spanUntil,
@@ -13,6 +15,15 @@ import type { SubjectChoice, Timer } from '@/stores/ledger';
 import { commit } from './commit';
 import { discardIfEmpty, endIfLapsed, saveByHand } from './endings';
 import { openingOf, pausesOf, takeOverWith } from './records';
+
+/** The same subject and task, with whatever is left of its length. */
+function anotherRoundOf(timer: Timer): Topic {
+    const doneMs = focusMs(timer, timer.pausedAt ?? timer.startedAt);
+    return {
+        ...timer,
+        length: timer.length && lengthAfter(timer.length, doneMs),
+    };
+}
 
 type Topic = SubjectChoice &
     Partial<Pick<Timer, 'taskId' | 'taskTitle' | 'length'>>;
@@ -73,19 +84,19 @@ export function createTimerCommands(account: AccountData) {
         return true;
     }
 
-    function togglePause(step: typeof pauseStopwatch) {
+    function togglePause(step: typeof pauseStopwatch, at: number) {
         const before = current();
         if (!before || isForgotten()) return;
-        const timer = step(before, clock.now());
+        const timer = step(before, at);
         if (timer === before) return;
         commit(account, { timer }, pausesOf(timer).slice(-1));
     }
 
     /** Null when there is no timer, or a forgotten one needs her answer. */
-    function finish() {
+    function finish(at = clock.now()) {
         const timer = current();
         if (!timer || isForgotten()) return null;
-        const span = stopStopwatch(timer, clock.now());
+        const span = stopStopwatch(timer, at);
         return saveByHand(account, timer, span, 'timed');
     }
 
@@ -102,16 +113,17 @@ export function createTimerCommands(account: AccountData) {
         start: (topic: Topic) => begin(topic, false),
         /** Starts here and ends her timer on the other device, in one step. */
         startInstead: (topic: Topic) => begin(topic, true),
-        pause() {
-            togglePause(pauseStopwatch);
+        /** Here and in `resume` and `finish`, `at` is when a button was pressed. */
+        pause(at = clock.now()) {
+            togglePause(pauseStopwatch, at);
             // Past its sixth hour, there is no time left to pause in.
             endIfLapsed(account);
         },
         /** After a long pause this is a new session, on the same subject and task. */
-        resume() {
-            togglePause(resumeStopwatch);
+        resume(at = clock.now()) {
+            togglePause(resumeStopwatch, at);
             const { lapsed } = ledger.getState();
-            if (lapsed) begin(lapsed, false);
+            if (lapsed) begin(anotherRoundOf(lapsed), false);
         },
         finish,
         discard,

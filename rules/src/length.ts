@@ -67,6 +67,15 @@ function placePhases({ phases, carriedMs }: Length) {
 export const lengthEndMs = (length: Length) =>
     placePhases(length).at(-1)?.to ?? 0;
 
+/** What is left after that much focus, or a fresh round once nothing is. */
+export function lengthAfter(length: Length, focusMs: number): Length | null {
+    if (focusMs < lengthEndMs(length)) {
+        return { ...length, carriedMs: length.carriedMs + focusMs };
+    }
+    // Nobody sits the same paper twice running.
+    return isPaper(length) ? null : { ...length, carriedMs: 0 };
+}
+
 export function readLength(
     length: Length | null,
     focusMs: number

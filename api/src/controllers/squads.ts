@@ -36,6 +36,7 @@ const squadSummary = z
         name: z.string(),
         memberCount: z.int(),
         studyingCount: z.int(),
+        studying: z.array(person),
         pending: z.boolean(),
     })
     .meta({ id: 'SquadSummary' });

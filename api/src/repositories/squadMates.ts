@@ -32,6 +32,7 @@ export interface Mate extends Pick<
     Membership,
     'squadId' | 'userId' | 'role' | 'pending'
 > {
+    nickname: string;
     sharePresence: boolean;
     timer: MateTimer | null;
     blockedByViewer: boolean;
@@ -39,7 +40,6 @@ export interface Mate extends Pick<
 }
 
 export interface DetailedMate extends Mate {
-    nickname: string;
     timezone: string;
     shareTotals: boolean;
     minutesByWeek: Record<string, number> | null;
@@ -62,6 +62,7 @@ const MATE_COLUMNS = named({
     userId: mate.userId,
     role: mate.role,
     pending: mate.pending,
+    nickname: users.nickname,
     sharePresence: users.sharePresence,
     timer: timerJson,
     blockedByViewer: hasBlocked(own.userId, mate.userId),
@@ -88,7 +89,6 @@ export const listInSquad = statement<
     'list_mates_in_squad',
     ({ viewerId, squadId, sinceWeek }) => sql`
         select ${MATE_COLUMNS}, ${named({
-            nickname: users.nickname,
             timezone: users.timezone,
             shareTotals: users.shareTotals,
             minutesByWeek: sql`(

@@ -99,6 +99,10 @@ export async function listSquads(
                 name: squadName,
                 memberCount: members.length,
                 studyingCount: studying.length,
+                studying: studying.map(({ userId, nickname }) => ({
+                    userId,
+                    nickname,
+                })),
                 pending,
             };
         });
