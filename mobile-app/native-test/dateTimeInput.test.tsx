@@ -5,7 +5,12 @@ import { Platform } from 'react-native';
 
 import { DateTimeInput } from '@/device/DateTimeInput';
 
-const LOOK = { dark: false, textColour: 'black', fillColour: 'white' };
+const LOOK = {
+    dark: false,
+    textColour: 'black',
+    fillColour: 'white',
+    onFault() {},
+};
 
 /** Picks in the system's control, and returns what the control first showed. */
 function pick(picked: Date): Date {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Group } from '@/components/Group';
@@ -34,12 +36,23 @@ export function AddPastStudy({
     ...props
 }: Props) {
     const { submit, error, setError } = useSubmit(props.onSave);
+    const [dateValid, setDateValid] = useState(true);
+    const [timeValid, setTimeValid] = useState(true);
+    const whenValid = dateValid && timeValid;
     function change(part: Partial<PastEntry>) {
         props.onChange(part);
         setError(null);
     }
     return (
-        <Page footer={<Button title="Add to history" onPress={submit} />}>
+        <Page
+            footer={
+                <Button
+                    title="Add to history"
+                    disabled={!whenValid}
+                    onPress={submit}
+                />
+            }
+        >
             <Group footnote="Added study shows in your calendar and totals. It earns no league points.">
                 <WhenRow
                     title="Date"
@@ -47,12 +60,14 @@ export function AddPastStudy({
                     max={today}
                     value={entry.date}
                     onChange={(date) => change({ date })}
+                    onValidChange={setDateValid}
                 />
                 <WhenRow
                     title="Start time"
                     mode="time"
                     value={entry.time}
                     onChange={(time) => change({ time })}
+                    onValidChange={setTimeValid}
                 />
             </Group>
             <Field
@@ -63,7 +78,7 @@ export function AddPastStudy({
                 error={error}
                 onChangeText={(minutes) => change({ minutes })}
             />
-            {clash && (
+            {clash && whenValid && (
                 <Notice
                     icon="layers-outline"
                     title="Already in your history"

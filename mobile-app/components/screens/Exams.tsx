@@ -43,6 +43,7 @@ type Dating = SubjectTag & { date?: string };
 function DateSheet(props: Props & { subject: Dating; onClose(): void }) {
     const { subject, today, onClose } = props;
     const [date, setDate] = useState(subject.date ?? props.suggestedDate);
+    const [dateValid, setDateValid] = useState(true);
     const past = date < today;
     function save(chosen: string | null) {
         props.onDate(subject, chosen);
@@ -57,10 +58,15 @@ function DateSheet(props: Props & { subject: Dating; onClose(): void }) {
                     min={today}
                     value={date}
                     onChange={setDate}
+                    onValidChange={setDateValid}
                 />
             </Group>
             <Problem message={past ? 'That date has passed.' : null} />
-            <Button title="Save" disabled={past} onPress={() => save(date)} />
+            <Button
+                title="Save"
+                disabled={past || !dateValid}
+                onPress={() => save(date)}
+            />
             {subject.date && (
                 <Button
                     kind="destructive"

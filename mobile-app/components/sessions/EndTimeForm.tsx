@@ -18,8 +18,9 @@ export interface EndTimeQuestion {
 /** Asks when she really stopped, and shows what that gives before saving. */
 export function EndTimeForm(props: EndTimeQuestion) {
     const [time, setTime] = useState(props.proposedTime);
+    const [timeValid, setTimeValid] = useState(true);
     const outcome = props.outcomeOf(time);
-    const valid = outcome.problem === null ? outcome : null;
+    const valid = timeValid && outcome.problem === null ? outcome : null;
     return (
         <>
             <Group>
@@ -29,13 +30,14 @@ export function EndTimeForm(props: EndTimeQuestion) {
                     mode="time"
                     value={time}
                     onChange={setTime}
+                    onValidChange={setTimeValid}
                 />
                 <Row
                     title="Focus time"
                     value={valid ? formatMinutes(valid.minutes) : '–'}
                 />
             </Group>
-            <Problem message={outcome.problem} />
+            {timeValid && <Problem message={outcome.problem} />}
             <Button
                 title="Save"
                 disabled={!valid}

@@ -1,8 +1,14 @@
+/** Why what she has typed is no value. A phone's picker cannot have one. */
+export type TypingFault =
+    { kind: 'incomplete' } | { kind: 'early' | 'late'; limit: string };
+
 export interface DateTimeInputProps {
     mode: 'date' | 'time';
     /** `YYYY-MM-DD` or `HH:mm` on the wall, with no zone. */
     value: string;
     onChange: (value: string) => void;
+    /** Told at each edit. `onChange` hears only of those with no fault. */
+    onFault: (fault: TypingFault | null) => void;
     /** For screen readers. */
     label: string;
     min?: string;

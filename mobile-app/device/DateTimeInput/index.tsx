@@ -1,10 +1,10 @@
 import { type CSSProperties, type FC, useState } from 'react';
 
-import type { DateTimeInputProps } from './contract';
+import type { DateTimeInputProps, TypingFault } from './contract';
 
 // A year being typed passes through 0002, 0020 and 0202, and may run to six
 // digits. These bounds make each of those invalid.
-const WIDEST = { min: '1900-01-01', max: '9999-12-31' };
+const WIDEST = { min: '2000-01-01', max: '2999-12-31' };
 
 const STYLE: CSSProperties = {
     boxSizing: 'border-box',
@@ -16,6 +16,12 @@ const STYLE: CSSProperties = {
     fontSize: 17,
     fontVariantNumeric: 'tabular-nums',
 };
+
+function faultIn({ validity, min, max }: HTMLInputElement): TypingFault | null {
+    if (validity.rangeUnderflow) return { kind: 'early', limit: min };
+    if (validity.rangeOverflow) return { kind: 'late', limit: max };
+    return validity.valid ? null : { kind: 'incomplete' };
+}
 
 /** The browser's own input. */
 export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
@@ -31,9 +37,11 @@ export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
             {...(mode === 'date' && { min, max })}
             onChange={({ target }) => {
                 setDraft(target.value);
-                if (target.validity.valid) onChange(target.value);
+                const fault = faultIn(target);
+                props.onFault(fault);
+                if (!fault) onChange(target.value);
             }}
-            onBlur={() => setDraft(null)}
+            onBlur={({ target }) => faultIn(target) || setDraft(null)}
             style={{
                 ...STYLE,
                 color: props.textColour,
