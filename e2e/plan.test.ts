@@ -52,6 +52,7 @@ test('tasks are added, edited, ticked, dragged and deleted offline, then sync', 
         await addTask(phone, title);
     await phone.tap('Edit Mistake');
     await phone.tap('Delete task');
+    await phone.tap('Delete');
     await phone.tap('Edit Essay');
     await phone.type('Task', 'Essay plan');
     await phone.tap('Save');
@@ -79,6 +80,7 @@ test('a drag survives the end of an animation that began before it', async () =>
     await clock.pauseAt(world.server.now() + MINUTE_MS);
     await phone.tap('Edit Mistake');
     await phone.tap('Delete task');
+    await phone.role('button', 'Delete').press('Enter');
     await dragAbove(phone, 'Flashcards', 'Essay', () =>
         clock.runFor(1000).then(() => clock.resume())
     );
@@ -111,4 +113,23 @@ test('Play links the session, asks for a missing subject, and leftovers carry ov
     await phone.see('2 unfinished tasks from earlier');
     await phone.tap('Bring to today');
     await phone.see('0 of 2 done');
+});
+
+test('Delete task asks first, and leftovers can be dismissed', async () => {
+    const student = await world.student('Tidy');
+    const phone = await student.phone();
+    await phone.tab('Plan');
+    for (const title of ['Essay', 'Flashcards']) await addTask(phone, title);
+    await phone.tap('Edit Essay');
+    await phone.type('Task', 'Essay plan');
+    await phone.tap('Delete task');
+    await phone.tap('Keep');
+    await phone.tap('Save');
+
+    await world.goTo('Thu 08:00');
+    await phone.see('Essay plan, Flashcards');
+    await phone.tap('Dismiss: 2 unfinished tasks from earlier');
+    await phone.tap('Delete');
+    await phone.notSee('2 unfinished tasks from earlier');
+    await expect.poll(() => todaysTasks(student)).toEqual([]);
 });

@@ -17,6 +17,8 @@ interface Props {
     kind: TextKind;
     label: string;
     initial?: string;
+    /** Its children hold a change too. With none at all, nothing is submitted. */
+    alsoChanged?: boolean;
     actionTitle: string;
     /** Throws or rejects with a message to show beside the field. */
     onSubmit(text: string): unknown;
@@ -27,12 +29,15 @@ interface Props {
 
 /** Asks for one piece of text, checked by the same rule as on the server. */
 export function TextSheet(props: PropsWithChildren<Props>) {
-    const { title, description, kind, initial = '', onClose } = props;
+    const { title, description, kind, onClose } = props;
+    // As it opened: another device may change it meanwhile.
+    const [initial] = useState(props.initial ?? '');
     const [text, setText] = useState(initial);
     const { submit, busy, error, setError } = useSubmit(async () => {
         const problem = textProblem(kind, text);
         if (problem) throw new Error(problem);
-        await props.onSubmit(tidyText(kind, text));
+        const tidy = tidyText(kind, text);
+        if (tidy !== initial || props.alsoChanged) await props.onSubmit(tidy);
         onClose();
     });
     return (

@@ -32,6 +32,8 @@ export function usePlanData(): ScreenData<typeof Plan> {
     const room = LIMITS.tasksPerDay - todays.length;
     const edit = (id: string, changes: TaskChanges) =>
         writes.add({ kind: 'task.edit', id, changes });
+    const remove = ({ id }: { id: string }) =>
+        writes.add({ kind: 'task.delete', id });
 
     return {
         dateText: formatDate(today, 'dddd D MMM'),
@@ -43,12 +45,21 @@ export function usePlanData(): ScreenData<typeof Plan> {
         subjects,
         load,
         onSave(task: TaskLink | null, title: string, subjectId: string | null) {
-            if (task) return edit(task.id, { title, subjectId });
+            if (task) {
+                // Only what she changed: another device may have the rest newer.
+                return edit(task.id, {
+                    ...(title !== task.title && { title }),
+                    ...(subjectId !== (task.subject?.id ?? null) && {
+                        subjectId,
+                    }),
+                });
+            }
             if (room <= 0) throw new Error(DAY_FULL);
             const fields = { title, subjectId, date: today };
             writes.add({ kind: 'task.create', id: account.newId(), fields });
         },
-        onDelete: ({ id }: TaskLink) => writes.add({ kind: 'task.delete', id }),
+        onDelete: remove,
+        onDeleteEarlier: () => earlier.forEach(remove),
         onTick({ id, done }: TaskLink) {
             haptic('tap');
             edit(id, { done: !done });

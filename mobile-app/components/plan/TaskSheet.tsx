@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { SubjectChips } from '@/components/SubjectChips';
 import { TextSheet } from '@/components/TextSheet';
 import type { SubjectTag } from '@/viewModels';
 
+import { DeleteTask } from './DeleteTask';
 import type { TaskLine } from './TaskRow';
 
 interface Props {
@@ -17,22 +17,22 @@ interface Props {
 }
 
 export function TaskSheet({ task, onClose, ...props }: Props) {
-    const [subjectId, setSubjectId] = useState(task?.subject?.id ?? null);
+    const openedWith = task?.subject?.id ?? null;
+    const [subjectId, setSubjectId] = useState(openedWith);
     return (
         <TextSheet
             title={task ? 'Edit task' : 'New task'}
             kind="taskTitle"
             label="Task"
             initial={task?.title}
+            alsoChanged={subjectId !== openedWith}
             actionTitle="Save"
             onSubmit={(title) => props.onSave(title, subjectId)}
             onClose={onClose}
             extraAction={
                 task && (
-                    <Button
-                        kind="destructive"
-                        title="Delete task"
-                        onPress={() => {
+                    <DeleteTask
+                        onDelete={() => {
                             props.onDelete(task);
                             onClose();
                         }}

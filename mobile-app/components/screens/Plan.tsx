@@ -9,14 +9,13 @@ import { Button } from '@/components/Button';
 import { GroupHeading } from '@/components/Group';
 import { layout } from '@/components/layout';
 import { Spinner, Staleness } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
+import { Leftovers } from '@/components/plan/Leftovers';
 import { type TaskLine, TaskRow } from '@/components/plan/TaskRow';
 import { TaskSheet } from '@/components/plan/TaskSheet';
 import { SubjectSheet } from '@/components/SubjectSheet';
 import { metrics } from '@/theme';
 import type { Load, SubjectTag } from '@/viewModels';
-import { counted } from '@/wording';
 
 // Leaves a plain swipe to the list, so that it still scrolls.
 const DRAG_AFTER_POINTS = 8;
@@ -36,6 +35,7 @@ interface Props {
     onTick(task: TaskLine): void;
     onReorder(tasks: TaskLine[]): void;
     onBringForward(): void;
+    onDeleteEarlier(): void;
     onStart(task: TaskLine, subject: SubjectTag): void;
 }
 
@@ -62,17 +62,11 @@ export function Plan({
         <View style={styles.header}>
             <Staleness load={load} />
             {earlierTitles.length > 0 && (
-                <Notice
-                    icon="history"
-                    title={`${counted(earlierTitles.length, 'unfinished task')} from earlier`}
-                    detail={earlierTitles.slice(0, 3).join(', ')}
-                >
-                    <Button
-                        kind="secondary"
-                        title="Bring to today"
-                        onPress={props.onBringForward}
-                    />
-                </Notice>
+                <Leftovers
+                    titles={earlierTitles}
+                    onBringForward={props.onBringForward}
+                    onDelete={props.onDeleteEarlier}
+                />
             )}
             <GroupHeading
                 title={props.dateText}
