@@ -173,3 +173,30 @@ test('someone added by nickname shares nothing until she taps Stay', async () =>
     await added.tap('Save');
     await phone.role('heading', 'Level 3').waitFor();
 });
+
+test('a repeated Cheer is no error, and Create squad after a lost reply makes one squad', async () => {
+    const { admin, adminPhone, memberPhone } = await pair('Keen', 'Cheered');
+    await memberPhone.tap('Start');
+    await openSquad(adminPhone);
+    await adminPhone.context.route('**/cheers', async (route) => {
+        await route.fetch();
+        await route.continue();
+    });
+    await adminPhone.tap('Cheer Cheered');
+    await adminPhone.see('You cheered Cheered.');
+    await adminPhone.back();
+
+    await adminPhone.tap('Create');
+    await adminPhone.type('Squad name', 'Night owls');
+    await adminPhone.context.route('**/squads', async (route) => {
+        if (route.request().method() !== 'POST') return route.continue();
+        await route.fetch();
+        await route.abort();
+    });
+    await adminPhone.tap('Create squad');
+    await adminPhone.see(/^This needs a connection/);
+    await adminPhone.context.unrouteAll();
+    await adminPhone.tap('Create squad');
+    await adminPhone.role('heading', 'Night owls').waitFor();
+    expect((await admin.ask('GET /squads')).items).toHaveLength(2);
+});

@@ -1,5 +1,6 @@
 import type { ServerEvents } from '@study-timer-friends/rules';
 import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useAccountData } from '@/api/AccountDataContext';
 import { Refusal } from '@/api/errors';
@@ -53,14 +54,24 @@ export function cachePresence(
 
 /** Each resolves with the id of the squad that she is now in. */
 export function useSquadEntry() {
-    const { client, cache } = useAccountData();
+    const { client, cache, newId } = useAccountData();
+    // By name: a try that had no answer may have made the squad all the same.
+    const [unanswered] = useState(() => new Map<string, string>());
     function arrive({ data }: { data: { id: string } }) {
         void cache.refetch('people');
         return data.id;
     }
     return {
-        create: (name: string) =>
-            client.createSquad(null, { name }).then(arrive),
+        async create(name: string) {
+            const id = unanswered.get(name) ?? newId();
+            unanswered.delete(name);
+            return client
+                .createSquad(null, { id, name })
+                .then(arrive, (error) => {
+                    if (!(error instanceof Refusal)) unanswered.set(name, id);
+                    throw error;
+                });
+        },
         join: (inviteCode: string) =>
             client.joinSquad(null, { inviteCode }).then(arrive),
     };
