@@ -48,8 +48,11 @@ export interface WeekStanding {
     tier: Tier;
 }
 
+/** Why a call had no answer: her connection, or the server's own trouble. */
+export type Outage = 'offline' | 'server';
+
 export interface SyncState {
-    offline: boolean;
+    outage: Outage | null;
     waitingSessions: number;
     refused: number;
     storageFailing: boolean;

@@ -14,6 +14,14 @@ export const SEGMENT_NAMES: Record<Segment, string> = {
     friends: 'Studying with friends',
 };
 
+export const SHARING_NAMES = {
+    sharePresence: 'Share when I’m studying',
+    shareTotals: 'Share weekly totals',
+    shareLeaderboards: 'Show me on leaderboards',
+};
+export type SharingKey = keyof typeof SHARING_NAMES;
+export const SHARING_KEYS = Object.keys(SHARING_NAMES) as SharingKey[];
+
 export function counted(count: number, noun: string, plural = `${noun}s`) {
     return `${count} ${count === 1 ? noun : plural}`;
 }

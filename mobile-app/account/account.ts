@@ -4,6 +4,8 @@ import { createTimerCommands } from '@/timer/commands';
 import { endIfLapsed } from '@/timer/endings';
 import { followClock } from '@/timer/followClock';
 
+import { createNotes } from './notes';
+
 export type Account = Awaited<ReturnType<typeof openAccount>>;
 
 /**
@@ -14,8 +16,11 @@ export async function openAccount(options: AccountOptions) {
     const data = await openAccountData(options);
     followClock(data);
     endIfLapsed(data);
+    const notes = createNotes(data);
+    notes.saveAll();
     return {
         ...data,
+        notes,
         timer: createTimerCommands(data),
         studiesDraft: createStudiesDraft(),
     };

@@ -1,6 +1,7 @@
 import { logAppFault } from '@/api/errors';
 import { openLink } from '@/api/realtime/link';
 import { keys } from '@/api/resources/keys';
+import { createProfileFollower } from '@/api/resources/profile/follow';
 import { profileRefresh } from '@/api/resources/profile/refresh';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 import {
@@ -25,7 +26,8 @@ const RECOVERY_GAP_MS = 30_000;
 
 /** Ties an open account to the network and the device. Returns what stops it. */
 export function runAccount(account: Account): () => void {
-    const { cache, status, ledger, preferences, profile, timer } = account;
+    const { cache, status, ledger, preferences, noteDrafts, profile, timer } =
+        account;
 
     const sender = syncAccount(account, {
         whenIdle,
@@ -56,6 +58,7 @@ export function runAccount(account: Account): () => void {
         onConnect: catchUp,
         onUnavailable: catchUp,
         onTimerChanged: () => void sender.sync(),
+        onProfileChanged: createProfileFollower(account),
         onCheer(nickname) {
             if (!preferences.getState().notificationsOn) return;
             const title = `${nickname} cheered you on`;
@@ -69,7 +72,7 @@ export function runAccount(account: Account): () => void {
     });
 
     let recoveredAt = -Infinity;
-    const shared = Object.entries({ ledger, preferences, profile });
+    const shared = Object.entries({ ledger, preferences, noteDrafts, profile });
     const stops = [
         sender.stop,
         link.close,
@@ -85,13 +88,13 @@ export function runAccount(account: Account): () => void {
             void sender.send();
         }),
         onNetworkChange((online) => {
-            if (!online) status.setState({ reachable: false });
+            if (!online) status.setState({ outage: 'offline' });
             // Offline, a socket that seems connected is known to be dead.
             if (!online || !link.isConnected()) link.reconnect();
             if (online) void sender.send();
         }),
-        status.subscribe(({ reachable }, before) => {
-            if (!reachable || before.reachable) return;
+        status.subscribe(({ outage }, before) => {
+            if (outage || !before.outage) return;
             // A filter that blocks only some calls flips this on every round.
             if (performance.now() - recoveredAt < RECOVERY_GAP_MS) return;
             recoveredAt = performance.now();

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { logAppFault, messageOf, Unreachable } from '@/api/errors';
+import { logAppFault, messageOf } from '@/api/errors';
 import { createSignInCalls, type SignInCalls } from '@/api/resources/signIn';
 import { newId } from '@/device/ids';
 import { reconcileDevice } from '@/device/reconciler';
@@ -52,16 +52,23 @@ async function leave(account: Account, erasing: string[], notice?: string) {
     showWelcome(account.clock, notice ?? null);
 }
 
+/** Her own deletion can come back as a 401 before its reply does. */
 const beingDeleted = new WeakSet<Account>();
 
-function loseToken(account: Account) {
-    return beingDeleted.has(account)
-        ? leave(account, ACCOUNT_KEYS, 'Your account has been deleted.')
-        : leave(
-              account,
-              ERASED_AT_SIGN_OUT,
-              'You were signed out. Sign in again: your timer and unsent sessions are kept.'
-          );
+function erase(account: Account) {
+    const notice = beingDeleted.has(account)
+        ? 'Your account has been deleted.'
+        : 'This account was deleted, so its data has been erased from this device.';
+    return leave(account, ACCOUNT_KEYS, notice);
+}
+
+function loseToken(account: Account, code: string) {
+    if (code === 'account_deleted') return erase(account);
+    return leave(
+        account,
+        ERASED_AT_SIGN_OUT,
+        'You were signed out. Sign in again: your timer and unsent sessions are kept.'
+    );
 }
 
 async function openStoredAccount() {
@@ -81,7 +88,7 @@ async function openStoredAccount() {
         deviceStorage: storage,
         clock,
         newId,
-        onUnauthorised: () => void loseToken(account),
+        onUnauthorised: (code) => void loseToken(account, code),
     });
     become({ phase: 'signedIn', account, stop: runAccount(account) });
 }
@@ -120,13 +127,7 @@ export async function signOutOf(account: Account) {
 }
 
 export async function deleteAccount(account: Account) {
-    // Proves that the token holds, so that a 401 from here on means "deleted".
-    await account.client.getMe();
     beingDeleted.add(account);
-    await account.client.deleteMe().catch((error) => {
-        // With no reply, it may have happened all the same.
-        if (!(error instanceof Unreachable)) beingDeleted.delete(account);
-        throw error;
-    });
-    await loseToken(account);
+    await account.client.deleteMe();
+    await erase(account);
 }

@@ -4,6 +4,7 @@ import { openAccountStorage } from '@/stores/accountStorage';
 import type { Clock } from '@/stores/clock';
 import type { Credentials } from '@/stores/credentials';
 import { openLedger } from '@/stores/ledger';
+import { openNoteDrafts } from '@/stores/noteDrafts';
 import type { KeyValueStorage } from '@/stores/persisted';
 import { openPreferences } from '@/stores/preferences';
 import { createStatusStore } from '@/stores/status';
@@ -20,7 +21,7 @@ export interface AccountOptions extends Credentials {
     clock: Clock;
     newId: () => string;
     transport?: AxiosAdapter;
-    onUnauthorised: () => void;
+    onUnauthorised: (code: string) => void;
 }
 
 export type AccountData = Awaited<ReturnType<typeof openAccountData>>;
@@ -30,14 +31,17 @@ export async function openAccountData(options: AccountOptions) {
     const { userId, token, deviceId, clock, newId } = options;
     const storage = openAccountStorage(options.deviceStorage, userId);
     const status = createStatusStore(clock.now());
-    const [ledger, preferences, profile, cache] = await Promise.all([
-        openLedger<Write>(storage, (kept) =>
-            status.setState({ storageFailing: !kept })
-        ),
-        openPreferences(storage),
-        openProfile(storage),
-        openCache(storage),
-    ]);
+    const [ledger, preferences, noteDrafts, profile, cache] = await Promise.all(
+        [
+            openLedger<Write>(storage, (kept) =>
+                status.setState({ storageFailing: !kept })
+            ),
+            openPreferences(storage),
+            openNoteDrafts(storage),
+            openProfile(storage),
+            openCache(storage),
+        ]
+    );
     return {
         userId,
         token,
@@ -48,12 +52,13 @@ export async function openAccountData(options: AccountOptions) {
         status,
         ledger,
         preferences,
+        noteDrafts,
         profile,
         cache,
         writes: createWriteQueue(ledger, newId),
         client: createClient({
             ...options,
-            onReachable: (reachable) => status.setState({ reachable }),
+            onOutcome: (outage) => status.setState({ outage }),
         }),
     };
 }

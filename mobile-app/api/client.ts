@@ -2,6 +2,7 @@ import { type AxiosAdapter, type AxiosResponse, getAdapter } from 'axios';
 import { type Document, OpenAPIClientAxios } from 'openapi-client-axios';
 
 import type { Clock } from '@/stores/clock';
+import type { Outage } from '@/viewModels';
 
 import { Busy, Refusal, Unreachable } from './errors';
 import type { Client } from './generated/client';
@@ -13,22 +14,29 @@ export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
 // Wifi that is connected but dead never fails by itself.
 const TIMEOUT_MS = 10_000;
 const BUSY_STATUSES = [408, 429];
+const WIFI_SIGN_IN_STATUS = 511;
+const SERVER_DOWN = 'The server isn’t answering. Try again soon.';
 
 interface ClientOptions {
     clock: Clock;
     token?: string;
     transport?: AxiosAdapter;
-    onReachable?: (reachable: boolean) => void;
-    onUnauthorised?: () => void;
+    onOutcome?: (outage: Outage | null) => void;
+    onUnauthorised?: (code: string) => void;
 }
 
 function isJson({ data }: AxiosResponse): boolean {
     return typeof data === 'object' && data !== null;
 }
 
+/** The API's own, or a proxy's page in its place. Either way she is online. */
+function isServerFailure({ status }: AxiosResponse): boolean {
+    return status >= 500 && status !== WIFI_SIGN_IN_STATUS;
+}
+
 /** Every call resolves with the API's own reply, or throws one of ./errors. */
 export function createClient(options: ClientOptions): Client {
-    const { clock, token, onReachable, onUnauthorised } = options;
+    const { clock, token, onOutcome, onUnauthorised } = options;
     const transport = options.transport ?? getAdapter('xhr');
 
     const timedTransport: AxiosAdapter = async (request) => {
@@ -36,8 +44,11 @@ export function createClient(options: ClientOptions): Client {
         const reply = await transport(request).catch(() => null);
         // Only the API sends this header, so it also unmasks impostors.
         const serverTime = Number(reply?.headers['x-server-time']);
-        onReachable?.(serverTime > 0);
-        if (!reply || !(serverTime > 0)) throw new Unreachable();
+        const fromApi = serverTime > 0;
+        const failing = reply !== null && isServerFailure(reply);
+        onOutcome?.(failing ? 'server' : fromApi ? null : 'offline');
+        if (!reply || !fromApi)
+            throw failing ? new Busy(SERVER_DOWN) : new Unreachable();
         noteServerTime(serverTime, TIMEOUT_MS);
         return reply;
     };
@@ -58,10 +69,10 @@ export function createClient(options: ClientOptions): Client {
         if (status !== 204 && !isJson(reply)) throw new Unreachable();
         if (status < 300) return reply;
         const { code, message } = reply.data.error;
-        if (status >= 500 || BUSY_STATUSES.includes(status)) {
+        if (isServerFailure(reply) || BUSY_STATUSES.includes(status)) {
             throw new Busy(message);
         }
-        if (status === 401) onUnauthorised?.();
+        if (status === 401) onUnauthorised?.(code);
         throw new Refusal(status, code, message);
     });
     return client;

@@ -20,7 +20,7 @@ export class Unreachable extends Error {
     }
 }
 
-/** The API asked us to come back later. */
+/** The server is failing, or has asked us to come back later. */
 export class Busy extends Error {}
 
 /** Anything else that a call throws is a fault in the app itself. */

@@ -16,7 +16,9 @@ const STALE_AFTER = {
 export type Topic = keyof typeof STALE_AFTER;
 
 export function createRefetcher(queryClient: QueryClient) {
-    let held: Topic[] | null = null;
+    let writers = 0;
+    const heldTopics: Topic[] = [];
+    const heldTasks = new Set<() => unknown>();
 
     /** Resolves once whatever is on screen has been fetched again. */
     async function refetch(...topics: Topic[]) {
@@ -28,6 +30,12 @@ export function createRefetcher(queryClient: QueryClient) {
         );
     }
 
+    function release() {
+        void refetch(...heldTopics.splice(0));
+        heldTasks.forEach((task) => task());
+        heldTasks.clear();
+    }
+
     return {
         refetch,
         /**
@@ -35,16 +43,21 @@ export function createRefetcher(queryClient: QueryClient) {
          * too, so this makes one refetch of a write and its echo.
          */
         refetchAfterWrites(...topics: Topic[]) {
-            if (held) held.push(...topics);
+            if (writers > 0) heldTopics.push(...topics);
             else void refetch(...topics);
         },
+        /** The same for a fetch that is not a query's. */
+        runAfterWrites(task: () => unknown) {
+            if (writers > 0) heldTasks.add(task);
+            else task();
+        },
         async whileWriting(work: () => Promise<void>) {
-            const topics: Topic[] = (held = []);
+            writers += 1;
             try {
                 await work();
             } finally {
-                held = null;
-                void refetch(...topics);
+                writers -= 1;
+                if (writers === 0) release();
             }
         },
     };

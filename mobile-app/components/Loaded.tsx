@@ -14,6 +14,9 @@ import { Text } from './Text';
 
 const SLOW_CALL_MS = 800;
 
+const iconFor = ({ failure }: Load) =>
+    failure?.offline ? 'cloud-off-outline' : 'alert-circle-outline';
+
 export function Spinner() {
     return (
         <View style={[layout.middle, styles.spinner]}>
@@ -34,7 +37,7 @@ export function Staleness({ load }: { load: Load }) {
             {load.busy ? (
                 <ActivityIndicator aria-hidden size={16} />
             ) : (
-                <Icon name="cloud-off-outline" size={18} />
+                <Icon name={iconFor(load)} size={18} />
             )}
             <Text size="footnote" tone="quiet" style={layout.shrink}>
                 {cause ?? 'Updating…'}
@@ -62,7 +65,7 @@ export function Loaded({ load, children }: PropsWithChildren<{ load: Load }>) {
     const { offline, message } = load.failure;
     return (
         <Blank
-            icon={offline ? 'cloud-off-outline' : 'alert-circle-outline'}
+            icon={iconFor(load)}
             title={offline ? 'You’re offline' : 'That didn’t load'}
             description={message}
         >

@@ -22,36 +22,61 @@ export function StorageNotice() {
     );
 }
 
-export function SyncNotice({ sync, onOpen }: Props) {
-    const { offline, waitingSessions, refused } = sync;
+const OUTAGES = {
+    offline: {
+        icon: 'cloud-off-outline',
+        title: 'You’re offline',
+        waiting: 'Safe on this device, and sent once you’re online.',
+    },
+    server: {
+        icon: 'cloud-alert-outline',
+        title: 'The server is having trouble',
+        waiting:
+            'Safe on this device. The server is having trouble, so the app keeps trying.',
+    },
+} as const;
+
+function ConnectionNotice({ sync, onOpen }: Props) {
+    const { waitingSessions } = sync;
+    const outage = sync.outage && OUTAGES[sync.outage];
     const lingering = useDebounced(waitingSessions > 0, WORTH_MENTIONING_MS);
-    if (sync.storageFailing) return <StorageNotice />;
-    if (refused > 0) {
-        return (
-            <Notice
-                icon="alert-circle-outline"
-                title={`${counted(refused, 'change')} couldn’t be saved`}
-                detail="See why, and try again."
-                onPress={onOpen}
-            />
-        );
-    }
-    if (waitingSessions > 0 && (offline || lingering)) {
+    if (waitingSessions > 0 && (outage || lingering)) {
         return (
             <Notice
                 icon="cloud-upload-outline"
                 title={`${counted(waitingSessions, 'session')} waiting to sync`}
-                detail="Safe on this device, and sent once you’re online."
+                detail={
+                    outage?.waiting ??
+                    'Safe on this device. The app keeps trying.'
+                }
                 onPress={onOpen}
             />
         );
     }
-    if (!offline) return null;
+    if (!outage) return null;
     return (
         <Notice
-            icon="cloud-off-outline"
-            title="You’re offline"
+            icon={outage.icon}
+            title={outage.title}
             detail="The timer works as usual. Sessions sync later."
         />
+    );
+}
+
+export function SyncNotice({ sync, onOpen }: Props) {
+    // It stands alone, since the others say that her sessions are safe here.
+    if (sync.storageFailing) return <StorageNotice />;
+    return (
+        <>
+            {sync.refused > 0 && (
+                <Notice
+                    icon="alert-circle-outline"
+                    title={`${counted(sync.refused, 'change')} couldn’t be saved`}
+                    detail="See which, and why."
+                    onPress={onOpen}
+                />
+            )}
+            <ConnectionNotice sync={sync} onOpen={onOpen} />
+        </>
     );
 }

@@ -20,6 +20,7 @@ import { timeText } from '@/device/clockText';
 import type { SessionLink, SubjectTag } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
+import { noteDataOf } from './note';
 import { earlierEnd } from './present/endTime';
 import { explainPoints } from './present/explainPoints';
 import { choiceOf, sessionLineOf } from './present/sessions';
@@ -32,7 +33,8 @@ export function useSessionSummaryData({
     typeof SessionSummary,
     'onShareSticker' | 'onDone' | 'onResume'
 > {
-    const { writes } = useAccount();
+    const account = useAccount();
+    const { writes, notes } = account;
     const { subjects } = useProfile();
     const find = useSubjectLookup();
     const today = useToday();
@@ -82,8 +84,11 @@ export function useSessionSummaryData({
         },
         onSubject: (subject: SubjectTag) =>
             edit({ subject: choiceOf(subject) }),
-        onNote: (note: string) => edit({ note }),
-        onDelete: () => writes.add({ kind: 'session.delete', id }),
+        note: noteDataOf(account, line),
+        onDelete() {
+            notes.drop(id);
+            writes.add({ kind: 'session.delete', id });
+        },
     };
     return { summary, load };
 }

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/account/AccountContext';
 import { deleteAccount, signOutOf } from '@/account/signIn';
 import { useQueued } from '@/api/queue/useQueued';
-import { type LedgerState } from '@/api/queue/writes';
 import { useLoad } from '@/api/resources/load';
 import { useCredits } from '@/api/resources/lookups';
 import { useProfileMutations } from '@/api/resources/profile/mutations';
@@ -16,10 +15,11 @@ import {
 import type { Me } from '@/api/types';
 import type { Credits } from '@/components/screens/Credits';
 import type { Settings } from '@/components/screens/Settings';
-import { SEGMENT_NAMES, TIMER_LIFE } from '@/wording';
+import { SEGMENT_NAMES } from '@/wording';
 
 import { useAppBlocking } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
+import { signOutWarningFor } from './present/signOutWarning';
 import { draftOf } from './present/studies';
 import type { ScreenData } from './ScreenData';
 
@@ -57,14 +57,6 @@ function useNotificationSettings() {
     };
 }
 
-function signOutWarningFor({ timer, queue }: LedgerState): string {
-    if (timer)
-        return `Your timer keeps counting with no reminders, and earns nothing after ${TIMER_LIFE}. It’s best to finish it first.`;
-    return queue.length > 0
-        ? 'Your unsent changes wait on this device until you sign in again.'
-        : 'Everything is saved to your account.';
-}
-
 function studiesTextOf(me: Me): string {
     if (me.segment === 'highschool')
         return `Year ${me.yearGroup}, ${me.schoolName}`;
@@ -77,12 +69,19 @@ export function useSettingsData(
     const account = useAccount();
     const me = useProfile();
     const mutations = useProfileMutations();
-    const signOutWarning = useStore(account.ledger, signOutWarningFor);
-    const offline = !useStore(account.status, ({ reachable }) => reachable);
+    const hasDrafts = useStore(
+        account.noteDrafts,
+        ({ bySession }) => Object.keys(bySession).length > 0
+    );
+    const signOutWarning = useStore(account.ledger, (ledger) =>
+        signOutWarningFor(ledger, hasDrafts)
+    );
+    const cutOff = useStore(account.status, ({ outage }) => outage !== null);
     const change = (changes: SettingsChanges) =>
         account.writes.add({ kind: 'settings.edit', changes });
     function edit(step: Parameters<typeof openStep>[0]) {
-        account.studiesDraft.setState(draftOf(me));
+        const openedWith = draftOf(me);
+        account.studiesDraft.setState({ ...openedWith, openedWith });
         openStep(step);
     }
     return {
@@ -95,7 +94,7 @@ export function useSettingsData(
             sitsFinalExams(me.yearGroup) ||
             me.subjects.some(({ examDate }) => examDate),
         sharing: me,
-        sharingWaits: useQueued(isSettingsWrite).length > 0 && offline,
+        sharingWaits: useQueued(isSettingsWrite).length > 0 && cutOff,
         theme: me.theme,
         notifications: useNotificationSettings(),
         blocking: useAppBlocking(),

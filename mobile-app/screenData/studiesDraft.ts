@@ -10,7 +10,7 @@ import { useProfileMutations } from '@/api/resources/profile/mutations';
 import { deviceTimeZone } from '@/device/lifecycle';
 import type { StudiesDraft } from '@/stores/studiesDraft';
 
-import { answersOf } from './present/studies';
+import { answersOf, changesOf } from './present/studies';
 
 /** The answers that onboarding and "Studies" in Settings both collect. */
 export function useStudiesDraft() {
@@ -21,10 +21,14 @@ export function useStudiesDraft() {
         change: (part: Partial<StudiesDraft>) => store.setState(part),
         save() {
             const draft = store.getState();
-            const answers = { ...answersOf(draft), nickname: draft.nickname };
-            return profile.getState().me?.segment
-                ? mutations.change(answers)
-                : mutations.onboard({ ...answers, timezone: deviceTimeZone() });
+            const { me } = profile.getState();
+            return me?.segment
+                ? mutations.change(changesOf(draft.openedWith, draft, me))
+                : mutations.onboard({
+                      ...answersOf(draft),
+                      nickname: draft.nickname,
+                      timezone: deviceTimeZone(),
+                  });
         },
         /** Throws with the reason. `room` is how many names she may have. */
         addOwnName(typed: string, room: number) {

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
+import { isWorthRetrying } from '@/api/queue/refusals';
 import { useQueuedUnhurried } from '@/api/queue/useQueued';
 import { handlerOf, isHerChange } from '@/api/queue/writes';
 import { countWaitingSessions } from '@/api/resources/sessions/writes';
@@ -13,7 +14,7 @@ export function useSyncState(): SyncState {
     const { status } = useAccount();
     const queue = useQueuedUnhurried(isHerChange);
     return {
-        offline: !useStore(status, ({ reachable }) => reachable),
+        outage: useStore(status, ({ outage }) => outage),
         storageFailing: useStore(status, (state) => state.storageFailing),
         waitingSessions: countWaitingSessions(queue),
         refused: queue.filter(({ refusal }) => refusal).length,
@@ -27,7 +28,7 @@ export function useSyncQueueData(): ScreenData<typeof SyncQueue> {
         key: queued.key,
         title: handlerOf(queued.write).describe(queued.write, account),
         reason: queued.refusal?.message ?? '',
-        retry: () => writes.retry(queued.key),
+        retry: isWorthRetrying(queued) ? () => writes.retry(queued.key) : null,
         abandon: () => writes.abandon(queued),
     }));
     return {

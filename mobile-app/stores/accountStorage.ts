@@ -1,6 +1,12 @@
 import type { KeyValueStorage } from './persisted';
 
-export const ACCOUNT_KEYS = ['ledger', 'preferences', 'profile', 'cache'];
+export const ACCOUNT_KEYS = [
+    'ledger',
+    'preferences',
+    'noteDrafts',
+    'profile',
+    'cache',
+];
 
 export const accountKey = (userId: string, key: string) =>
     `account.${userId}.${key}`;

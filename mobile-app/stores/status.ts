@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { LockScreenStatus } from '@/device/display';
+import type { Outage } from '@/viewModels';
 
 /** What is true only while the app runs. */
 export interface Status {
-    /** Whether the API answered the latest call. */
-    reachable: boolean;
+    /** Null when the API answered the latest call. */
+    outage: Outage | null;
     socketConnected: boolean;
     storageFailing: boolean;
     /** The last launch or return to the foreground. */
@@ -27,7 +28,7 @@ export type StatusStore = ReturnType<typeof createStatusStore>;
 
 export function createStatusStore(now: number) {
     return createStore<Status>(() => ({
-        reachable: true,
+        outage: null,
         socketConnected: false,
         storageFailing: false,
         reopenedAt: now,

@@ -19,14 +19,20 @@ export interface StudiesDraft {
     ownNames: string[];
 }
 
+const BLANK: StudiesDraft = {
+    segment: null,
+    nickname: '',
+    school: null,
+    yearGroup: null,
+    university: null,
+    courses: [],
+    ownNames: [],
+};
+
+/** `openedWith` tells what she has changed from what she has only seen. */
 export function createStudiesDraft() {
-    return createStore<StudiesDraft>(() => ({
-        segment: null,
-        nickname: '',
-        school: null,
-        yearGroup: null,
-        university: null,
-        courses: [],
-        ownNames: [],
+    return createStore<StudiesDraft & { openedWith: StudiesDraft }>(() => ({
+        ...BLANK,
+        openedWith: BLANK,
     }));
 }

@@ -21,7 +21,11 @@ export interface WriteHandler<W> {
     deliver(account: AccountData, write: W): Promise<unknown>;
     /** What to fetch again once it has arrived. */
     makesStale: readonly Topic[];
-    /** Its line under Sync. */
+    /** Refusals whose cause can pass, so that Try again is worth offering. */
+    mayPassLater?: readonly string[];
+    /** The refusal that says its record is gone, which leaves nothing to do. */
+    mootAfter?: string;
+    /** Its line under Sync, which names what it is about. */
     describe(write: W, account: AccountData): string;
 }
 

@@ -2,16 +2,12 @@ import type { AccountData } from '@/api/accountData';
 import { isAppFault, logAppFault, Refusal } from '@/api/errors';
 import { logFault } from '@/log';
 
+import { APP_FAULT } from './refusals';
 import { nextToSend } from './writeQueue';
 import { handlerOf, isHerChange, type QueuedWrite, type Write } from './writes';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
-
-const APP_FAULT = {
-    code: 'app_fault',
-    message: 'A fault in the app stopped it. The log in Settings has more.',
-};
 
 /** Spread out, so that a whole library does not retry in step. */
 function backoffMs(failedRounds: number): number {
@@ -49,8 +45,12 @@ export function startSender(account: AccountData, options: SenderOptions) {
         queued: QueuedWrite,
         { code, message }: typeof APP_FAULT
     ) {
-        if (isHerChange(queued.write)) writes.refuse(queued.key, code, message);
-        else options.dropReport(queued);
+        const { key, write } = queued;
+        const { mootAfter, makesStale } = handlerOf(write);
+        if (!isHerChange(write)) return options.dropReport(queued);
+        if (code !== mootAfter) return writes.refuse(key, code, message);
+        writes.remove(key);
+        cache.refetchAfterWrites(...makesStale);
     }
 
     async function send(queued: QueuedWrite) {

@@ -24,6 +24,7 @@ async function listen() {
     const reactions = {
         onConnect: vi.fn(),
         onTimerChanged: vi.fn(),
+        onProfileChanged: vi.fn(),
         onCheer: vi.fn(),
     };
     listenForEvents(
@@ -61,6 +62,8 @@ test('dots are off while disconnected, and each connection catches up', async ()
 test.each([
     ['sessions:changed', [keys.sessions, keys.league]],
     ['squads:changed', [keys.league, keys.squads, keys.blocks]],
+    ['tasks:changed', [keys.tasks]],
+    ['profile:changed', [keys.league, keys.squads]],
     ['cheer:received', [keys.cheers]],
 ])(
     '%s refetches what it changes, and nothing else',
@@ -101,4 +104,16 @@ test('a write and its echo from the server cost one refetch', async () => {
         [{ queryKey: keys.sessions }],
         [{ queryKey: keys.league }],
     ]);
+});
+
+test('echoes of her profile changes wait for every write, and cost one fetch', async () => {
+    const { emitter, cache, reactions } = await listen();
+    await cache.whileWriting(async () => {
+        await cache.whileWriting(
+            async () => void emitter.emit('profile:changed')
+        );
+        emitter.emit('profile:changed');
+        expect(reactions.onProfileChanged).not.toHaveBeenCalled();
+    });
+    expect(reactions.onProfileChanged).toHaveBeenCalledOnce();
 });

@@ -11,6 +11,7 @@ export interface Reactions {
     /** Events are lost while the link is down, so everything is asked again. */
     onConnect(): void;
     onTimerChanged(): void;
+    onProfileChanged(): unknown;
     onCheer(nickname: string): void;
 }
 
@@ -35,5 +36,10 @@ export function listenForEvents(
     });
     source.on('squads:changed', () => void cache.refetch('people'));
     source.on('sessions:changed', () => cache.refetchAfterWrites('sessions'));
+    source.on('tasks:changed', () => cache.refetchAfterWrites('tasks'));
+    source.on('profile:changed', () => {
+        cache.runAfterWrites(reactions.onProfileChanged);
+        cache.refetchAfterWrites('league', 'squads');
+    });
     source.on('timer:changed', reactions.onTimerChanged);
 }

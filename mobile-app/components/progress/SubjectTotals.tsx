@@ -53,7 +53,8 @@ function Chart({ totals }: Pick<TotalsData, 'totals'>) {
                     Math.max(1, Math.ceil(mostHours / CHART.sections)) *
                     CHART.sections
                 }
-                yAxisLabelSuffix=" h"
+                // The library pads its labels to the decimals of the data.
+                formatYLabel={(hours) => `${Number(hours)} h`}
                 yAxisLabelWidth={CHART.axisWidth}
                 yAxisThickness={0}
                 yAxisTextStyle={{ ...typeScale.footnote, color: palette.quiet }}

@@ -14,7 +14,7 @@ import {
     Corrections,
     type CorrectionsData,
 } from '@/components/sessions/Corrections';
-import { NoteField } from '@/components/sessions/NoteField';
+import { type NoteData, NoteField } from '@/components/sessions/NoteField';
 import { Outcome, type OutcomeData } from '@/components/sessions/Outcome';
 import { StoppedEarlierQuestion } from '@/components/sessions/StoppedEarlier';
 import { Text } from '@/components/Text';
@@ -27,7 +27,7 @@ type Summary = OutcomeData &
         mayHaveSlept: boolean;
         weekIsOver: boolean;
         cheeredBy: string[];
-        onNote(note: string): void;
+        note: NoteData;
     };
 
 interface Props {
@@ -103,8 +103,8 @@ export function SessionSummary(props: Props) {
                     )}
                 </Group>
                 <NoteField
-                    note={summary.session.note}
-                    onSave={summary.onNote}
+                    key={summary.session.id}
+                    {...summary.note}
                     onValidChange={setNoteValid}
                 />
                 <Corrections

@@ -11,6 +11,7 @@ import { Segments } from '@/components/Segments';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextSheet } from '@/components/TextSheet';
 import { ShieldPicker } from '@/device/appShield/ShieldPicker';
+import { SHARING_KEYS, SHARING_NAMES, type SharingKey } from '@/wording';
 
 const THEME_TITLES: Record<ThemeChoice, string> = {
     system: 'System',
@@ -22,20 +23,11 @@ const THEME_OPTIONS = THEMES.map((value) => ({
     title: THEME_TITLES[value],
 }));
 
-const SHARING = [
-    [
-        'sharePresence',
-        'Share when I’m studying',
-        'Squads see your live dot and running time.',
-    ],
-    ['shareTotals', 'Share weekly totals', 'Squads see your hours this week.'],
-    [
-        'shareLeaderboards',
-        'Show me on leaderboards',
-        'Off, you still earn your own tier.',
-    ],
-] as const;
-type SharingKey = (typeof SHARING)[number][0];
+const SHARING_DETAILS: Record<SharingKey, string> = {
+    sharePresence: 'Squads see your live dot and running time.',
+    shareTotals: 'Squads see your hours this week.',
+    shareLeaderboards: 'Off, you still earn your own tier.',
+};
 
 interface Props {
     email: string;
@@ -140,15 +132,15 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                 title="Sharing"
                 footnote={
                     props.sharingWaits
-                        ? 'Your change is waiting to sync, and takes effect once you’re online.'
+                        ? 'Your change is waiting to sync, and takes effect once it has.'
                         : 'Your e-mail, school, plans, notes and single sessions are always private.'
                 }
             >
-                {SHARING.map(([key, title, detail]) => (
+                {SHARING_KEYS.map((key) => (
                     <SwitchRow
                         key={key}
-                        title={title}
-                        detail={detail}
+                        title={SHARING_NAMES[key]}
+                        detail={SHARING_DETAILS[key]}
                         on={props.sharing[key]}
                         onChange={(on) => props.onSharing(key, on)}
                     />

@@ -77,7 +77,7 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                 footnote={
                     actions.live
                         ? undefined
-                        : 'Reconnecting. Who’s studying shows once you’re online.'
+                        : 'Reconnecting. Until then, who’s studying can’t be shown.'
                 }
             >
                 {squad.members.map((member) => (

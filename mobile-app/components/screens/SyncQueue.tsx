@@ -11,7 +11,12 @@ interface Change {
 
 interface Props {
     waiting: Change[];
-    refused: (Change & { reason: string; retry(): void; abandon(): void })[];
+    refused: (Change & {
+        reason: string;
+        /** Null when it would only be refused again. */
+        retry: (() => void) | null;
+        abandon(): void;
+    })[];
 }
 
 export function SyncQueue({ waiting, refused }: Props) {
@@ -31,12 +36,14 @@ export function SyncQueue({ waiting, refused }: Props) {
                         title={change.title}
                         detail={change.reason}
                     />
-                    <Row
-                        icon="refresh"
-                        tone="link"
-                        title="Try again"
-                        onPress={change.retry}
-                    />
+                    {change.retry && (
+                        <Row
+                            icon="refresh"
+                            tone="link"
+                            title="Try again"
+                            onPress={change.retry}
+                        />
+                    )}
                     <DestructiveRow
                         icon="trash-can-outline"
                         title="Give up"

@@ -5,26 +5,37 @@ import { Field } from '@/components/Field';
 
 const TYPING_PAUSE_MS = 800;
 
-interface Props {
-    note: string;
-    onSave(note: string): void;
-    onValidChange(valid: boolean): void;
+export interface NoteData {
+    saved: string;
+    /** What she has typed on this device that is not saved yet. */
+    readDraft(): string | undefined;
+    onType(text: string): void;
+    onPause(): void;
+    onLeave(): void;
 }
 
+type Props = NoteData & { onValidChange(valid: boolean): void };
+
 /** Saves as she types and as she leaves, so there is nothing to forget. */
-export function NoteField({ note, onSave, onValidChange }: Props) {
-    const [typed, setTyped] = useState<string | null>(null);
-    const text = typed ?? note;
+export function NoteField({ saved, onValidChange, ...note }: Props) {
+    const [text, setText] = useState(() => note.readDraft() ?? saved);
+    const [followed, setFollowed] = useState(saved);
+    if (saved !== followed) {
+        setFollowed(saved);
+        // Her own save comes back tidied, and must not move her cursor.
+        const isNews = saved !== tidyText('note', text);
+        if (isNews && note.readDraft() === undefined) setText(saved);
+    }
     const problem = textProblem('note', text);
-    const save = useEffectEvent(() => {
-        const tidy = tidyText('note', text);
-        if (!problem && tidy !== note) onSave(tidy);
-    });
+    useEffect(() => onValidChange(!problem), [problem, onValidChange]);
+
+    const pause = useEffectEvent(() => note.onPause());
+    const leave = useEffectEvent(() => note.onLeave());
     useEffect(() => {
-        const timeout = setTimeout(() => save(), TYPING_PAUSE_MS);
+        const timeout = setTimeout(() => pause(), TYPING_PAUSE_MS);
         return () => clearTimeout(timeout);
-    }, [typed]);
-    useEffect(() => () => save(), []);
+    }, [text]);
+    useEffect(() => () => leave(), []);
 
     return (
         <Field
@@ -33,9 +44,9 @@ export function NoteField({ note, onSave, onValidChange }: Props) {
             placeholder="What did you cover? Only you see this."
             value={text}
             error={problem}
-            onChangeText={(next) => {
-                setTyped(next);
-                onValidChange(textProblem('note', next) === null);
+            onChangeText={(typed) => {
+                note.onType(typed);
+                setText(typed);
             }}
         />
     );

@@ -4,14 +4,15 @@ import type { Me, OnboardingAnswers, ProfileChanges } from '@/api/types';
 /** Changes that the server must check, and so need a connection. */
 export function useProfileMutations() {
     const { client, profile, cache } = useAccountData();
-    function store({ data: me }: { data: Me }) {
-        profile.setState({ me });
-        void cache.refetch('people');
-    }
+    const save = (send: () => Promise<{ data: Me }>) =>
+        cache.whileWriting(async () => {
+            profile.setState({ me: (await send()).data });
+            cache.refetchAfterWrites('people');
+        });
     return {
         onboard: (answers: OnboardingAnswers) =>
-            client.completeOnboarding(null, answers).then(store),
+            save(() => client.completeOnboarding(null, answers)),
         change: (changes: ProfileChanges) =>
-            client.updateMe(null, changes).then(store),
+            save(() => client.updateMe(null, changes)),
     };
 }

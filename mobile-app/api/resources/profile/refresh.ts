@@ -4,6 +4,12 @@ import { queryOptions } from '@tanstack/react-query';
 import type { AccountData } from '@/api/accountData';
 import { keys } from '@/api/resources/keys';
 import { countWaitingSessions } from '@/api/resources/sessions/writes';
+import type { Me } from '@/api/types';
+
+export function storeIfChanged(profile: AccountData['profile'], me: Me) {
+    const same = JSON.stringify(me) === JSON.stringify(profile.getState().me);
+    if (!same) profile.setState({ me });
+}
 
 /** Fetches her profile, and follows the device's time zone when it may. */
 export async function refreshProfile(account: AccountData, deviceZone: string) {
@@ -25,9 +31,8 @@ export async function refreshProfile(account: AccountData, deviceZone: string) {
         );
     }
 
-    const changed = JSON.stringify(me) !== JSON.stringify(before.me);
     // An edit that was saved meanwhile is newer than this reply.
-    if (changed && profile.getState() === before) profile.setState({ me });
+    if (profile.getState() === before) storeIfChanged(profile, me);
 }
 
 // At sign-in, the first screen and the socket both ask within a moment.

@@ -5,6 +5,7 @@ import { waitingWrites } from '@/api/queue/waiting';
 import { TIMER_RECORD } from '@/api/resources/timer/writes';
 import type { Me } from '@/api/types';
 import type { QueueEntry } from '@/stores/ledger';
+import { SHARING_NAMES } from '@/wording';
 
 export interface SettingsChanges {
     sharePresence?: boolean;
@@ -20,6 +21,28 @@ export interface SettingsWrite {
     changes: SettingsChanges;
 }
 
+const SWITCH_NAMES = {
+    ...SHARING_NAMES,
+    appBlockingOn: 'Block apps while timing',
+};
+
+function nameChanges(changes: SettingsChanges, me: Me | null): string[] {
+    const { examDates = {}, theme, ...switches } = changes;
+    const subjects = me ? [...me.subjects, ...me.droppedSubjects] : [];
+    const subjectName = (id: string) =>
+        subjects.find((subject) => subject.id === id)?.name;
+    return [
+        ...Object.keys(examDates).map(
+            (id) => `The exam date for ${subjectName(id) ?? 'a subject'}`
+        ),
+        ...(theme ? [`The ${theme} theme`] : []),
+        ...Object.entries(switches).map(
+            ([key, on]) =>
+                `Turning ${on ? 'on' : 'off'} “${SWITCH_NAMES[key as keyof typeof switches]}”`
+        ),
+    ];
+}
+
 export const SETTINGS_WRITES: Handlers<SettingsWrite> = {
     'settings.edit': {
         recordsOf: () => ['settings'],
@@ -32,8 +55,8 @@ export const SETTINGS_WRITES: Handlers<SettingsWrite> = {
             profile.setState({ me: data });
         },
         makesStale: ['league', 'squads'],
-        describe: ({ changes }) =>
-            changes.examDates ? 'An exam date' : 'A setting',
+        describe: ({ changes }, { profile }) =>
+            nameChanges(changes, profile.getState().me).join(', '),
     },
 };
 

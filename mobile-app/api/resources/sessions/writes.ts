@@ -20,6 +20,7 @@ import type { Session } from '@/api/types';
 import type { QueueEntry, SubjectChoice } from '@/stores/ledger';
 
 import { cacheSession } from './cache';
+import { nameSession } from './describe';
 
 export interface SessionPost extends SubjectChoice {
     kind: 'session.post';
@@ -70,6 +71,8 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
     'session.post': {
         ...shared,
         effect: 'creates',
+        // The week's room, the time and the server's catalogue can all change.
+        mayPassLater: ['too_many_sessions', 'invalid_input', 'unknown_subject'],
         async deliver(account, post) {
             const { id, subjectId, source, taskId, span } = post;
             const body = { id, subjectId, source, taskId, ...spanToIso(span) };
@@ -88,6 +91,7 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
     'session.edit': {
         ...shared,
         effect: 'changes',
+        mootAfter: 'session_not_found',
         deliver(account, { id, changes: { subject, endedAt, note } }) {
             const body = {
                 subjectId: subject?.subjectId,
@@ -97,7 +101,14 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
             const reply = account.client.updateSession({ id }, body);
             return storeReply(account, id, reply);
         },
-        describe: () => 'A change to a session',
+        describe({ id, changes: { subject, note } }, account) {
+            const part = subject
+                ? 'subject of'
+                : note === undefined
+                  ? 'end of'
+                  : 'note on';
+            return `The ${part} ${nameSession(account, id)}`;
+        },
     },
     'session.delete': {
         ...shared,
@@ -106,7 +117,7 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
             const reply = account.client.deleteSession({ id }).then(() => null);
             return storeReply(account, id, reply);
         },
-        describe: () => 'Removing a session',
+        describe: ({ id }, account) => `Deleting ${nameSession(account, id)}`,
     },
 };
 

@@ -59,6 +59,16 @@ function sendThenStore<W extends TaskWrite>(
     };
 }
 
+function titleOf({ cache, ledger }: AccountData, id: string): string {
+    const saved = cache.queryClient.getQueryData<Task[]>(keys.tasks) ?? [];
+    const tasks = ledger
+        .getState()
+        .queue.map(({ write }) => write)
+        .filter((write) => write.kind === 'task.create')
+        .reduce(applyTaskWrite, saved);
+    return tasks.find((task) => task.id === id)?.title ?? 'a task';
+}
+
 const recordOf = (id: string) => `task:${id}`;
 
 // The server appends, so the order of arrival is the order of her list.
@@ -73,6 +83,8 @@ const shared = {
     alsoDelays: placeOf,
     alsoWaitsFor: placeOf,
     makesStale: ['tasks'],
+    mayPassLater: ['too_many_tasks'],
+    mootAfter: 'task_not_found',
 } as const;
 
 export const TASK_WRITES: Handlers<TaskWrite> = {
@@ -90,13 +102,14 @@ export const TASK_WRITES: Handlers<TaskWrite> = {
         deliver: sendThenStore((client, { id, changes }) =>
             client.updateTask({ id }, changes)
         ),
-        describe: ({ changes }) => `A change to ${changes.title ?? 'a task'}`,
+        describe: ({ id, changes }, account) =>
+            `A change to ${changes.title ?? titleOf(account, id)}`,
     },
     'task.delete': {
         ...shared,
         effect: 'deletes',
         deliver: sendThenStore((client, { id }) => client.deleteTask({ id })),
-        describe: () => 'Removing a task',
+        describe: ({ id }, account) => `Deleting ${titleOf(account, id)}`,
     },
     'task.reorder': {
         ...shared,
