@@ -5,6 +5,10 @@ export const REFUSALS = {
     invalid_input: [400, 'That request could not be read.'],
     wrong_code: [400, 'That code is not right. Check it and try again.'],
     code_expired: [400, 'That code no longer works. Ask for a new one.'],
+    address_rejected: [
+        400,
+        'That address does not take e-mail. Check its spelling.',
+    ],
     unknown_school: [400, 'That school is not in the list.'],
     unknown_university: [400, 'That university is not in the list.'],
     unknown_subject: [400, 'That subject could not be found.'],
@@ -57,7 +61,7 @@ export const REFUSALS = {
     not_json: [415, 'Send the request as JSON.'],
     too_many_codes: [
         429,
-        `Too many codes went to that address. Try again in ${LIMITS.codeWindowMin} minutes.`,
+        `Too many codes went to that address. Enter one that you asked for, or try again in ${LIMITS.codeWindowMin} minutes.`,
     ],
     too_many_requests: [429, 'Too many requests. Try again in a few minutes.'],
     internal: [500, 'Something went wrong on our side. Try again.'],

@@ -94,9 +94,10 @@ export async function buildServer({
         clock,
         catalogue,
         publisher: createPublisher(io),
-        codeSender: createCodeSender(codeDelivery),
+        codeSender: createCodeSender(codeDelivery, app.log),
         histograms: createHistogramCache(database, clock),
     };
+    app.addHook('onClose', async () => context.codeSender.close());
     acceptSockets(io, context, onFailure);
     await app.register(apiRoutes, { context });
     await scheduleUpkeep(app, context);

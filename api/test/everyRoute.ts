@@ -37,9 +37,10 @@ export async function furnishedStudent(api: Api) {
     };
     const inputs: Record<Operation, Input> = {
         getHealth: {},
-        requestCode: { email },
-        verifyCode: { email, code: FIXED_CODE },
+        requestCode: { email, deviceId: 'phone' },
+        verifyCode: { email, deviceId: 'phone', code: FIXED_CODE },
         signOut: {},
+        signOutOthers: {},
         searchSchools: { q: 'high' },
         searchUniversities: { q: 'monash' },
         listSchoolSubjects: { id: schoolId, ...courses },

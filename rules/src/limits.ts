@@ -24,5 +24,6 @@ export const LIMITS = {
     boardRows: 50,
     boardOpensAt: 3,
     signInCodeLength: 6,
+    codeLifeMin: 10,
     codeWindowMin: 60,
 } as const;

@@ -1,15 +1,4 @@
-import { BlockList, isIPv6 } from 'node:net';
-
-const LOOPBACK = new BlockList();
-LOOPBACK.addSubnet('127.0.0.0', 8);
-LOOPBACK.addAddress('::1', 'ipv6');
-
-function isLoopback(host: string): boolean {
-    return (
-        host === 'localhost' ||
-        LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4')
-    );
-}
+import { isLoopback } from '@/loopback';
 
 /** Only e-mailed codes are fit for a server that other machines can reach. */
 export function refuseUnsafeExposure(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { deleteAccount } from '@/services/account/accountDeletion';
 import * as profiles from '@/services/account/profiles';
-import { signOut } from '@/services/account/tokens';
+import { signOut, signOutOthers } from '@/services/account/tokens';
 
 import {
     calendarDate,
@@ -88,6 +88,12 @@ export const accountRoutes: Routes = async (app, { context }) => {
         '/auth/sign-out',
         { schema: { operationId: 'signOut' } },
         ({ caller }) => signOut(context, caller)
+    );
+
+    app.post(
+        '/auth/sign-out-others',
+        { schema: { operationId: 'signOutOthers' } },
+        ({ caller }) => signOutOthers(context, caller)
     );
 
     app.get(

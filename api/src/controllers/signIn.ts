@@ -5,10 +5,12 @@ import { CODE_CHANNELS } from '@/services/account/codeDelivery';
 import { requestCode, verifyCode } from '@/services/account/signIn';
 import { checkHealth } from '@/services/health';
 
-import { email } from './fields';
+import { email, textId } from './fields';
 import type { Routes } from './routes';
 
 const codeDelivery = z.enum(CODE_CHANNELS);
+
+const applicant = z.object({ email, deviceId: textId.optional() });
 
 const code = z
     .string()
@@ -41,11 +43,11 @@ export const signInRoutes: Routes = async (app, { context }) => {
             schema: {
                 operationId: 'requestCode',
                 security: [],
-                body: z.object({ email }),
+                body: applicant,
                 response: { 200: z.object({ codeDelivery }) },
             },
         },
-        ({ body, ip }) => requestCode(context, body.email, ip)
+        ({ body, ip }) => requestCode(context, body, ip)
     );
 
     app.post(
@@ -54,7 +56,7 @@ export const signInRoutes: Routes = async (app, { context }) => {
             schema: {
                 operationId: 'verifyCode',
                 security: [],
-                body: z.object({ email, code }),
+                body: applicant.extend({ code }),
                 response: {
                     200: z.object({
                         token: z.string(),

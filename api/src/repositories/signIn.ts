@@ -6,13 +6,17 @@ import { signInCodes, signInWindows } from '@/db/schema';
 
 import { excluded } from './sqlParts';
 
-/** Counts one more call, and returns how many its window has had. */
+const EMAIL_LOCKS = 7_101;
+
+type Window = Pick<typeof signInWindows.$inferSelect, 'key' | 'endsAt'>;
+
+/** Counts one more call and returns its window, unless that is full. */
 export async function countCall(
     database: Database,
     key: string,
     now: number,
-    windowMs: number
-): Promise<number> {
+    { calls, windowMs }: { calls: number; windowMs: number }
+): Promise<Window | undefined> {
     const open = sql`${signInWindows.endsAt} > ${toIso(now)}`;
     const [window] = await database.sql
         .insert(signInWindows)
@@ -23,49 +27,78 @@ export async function countCall(
                 calls: sql`case when ${open} then ${signInWindows.calls} + 1 else 1 end`,
                 endsAt: sql`case when ${open} then ${signInWindows.endsAt} else ${excluded(signInWindows.endsAt)} end`,
             },
+            setWhere: sql`not ${open} or ${signInWindows.calls} < ${calls}`,
         })
         .returning();
-    return window!.calls;
+    return window;
 }
 
-export async function uncountCall(database: Database, key: string) {
+export async function uncountCall(database: Database, { key, endsAt }: Window) {
     await database.sql
         .update(signInWindows)
         .set({ calls: sql`${signInWindows.calls} - 1` })
-        .where(eq(signInWindows.key, key));
+        .where(
+            and(eq(signInWindows.key, key), eq(signInWindows.endsAt, endsAt))
+        );
 }
 
 export async function deleteWindow(database: Database, key: string) {
     await database.sql.delete(signInWindows).where(eq(signInWindows.key, key));
 }
 
-export async function saveCode(
+export async function insertCode(
     database: Database,
     code: typeof signInCodes.$inferInsert
 ) {
-    await database.sql
+    const [saved] = await database.sql
         .insert(signInCodes)
         .values(code)
-        .onConflictDoUpdate({ target: signInCodes.email, set: code });
+        .returning({ id: signInCodes.id });
+    return saved!.id;
 }
 
-/** Uses up one try of the address's code, if it has a live one. */
-export async function spendTry(database: Database, email: string, now: number) {
-    const [code] = await database.sql
+/** Makes other tries for the address wait until this transaction ends. */
+export async function lockEmail(database: Database, email: string) {
+    await database.sql.execute(
+        sql`select pg_advisory_xact_lock(${EMAIL_LOCKS}, hashtext(${email}))`
+    );
+}
+
+/** Uses up one try of each live code of that device, and returns their hashes. */
+export async function spendTries(
+    database: Database,
+    { email, deviceId }: { email: string; deviceId: string },
+    now: number
+) {
+    const codes = await database.sql
         .update(signInCodes)
         .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
         .where(
             and(
                 eq(signInCodes.email, email),
+                eq(signInCodes.deviceId, deviceId),
                 gt(signInCodes.triesLeft, 0),
                 gt(signInCodes.expiresAt, now)
             )
         )
         .returning();
-    return code;
+    return codes.map(({ codeHash }) => codeHash);
 }
 
-export async function deleteCode(database: Database, email: string) {
+/** Deletes the code if it still has all its tries, and says whether it did. */
+export async function deleteUntried(
+    database: Database,
+    id: string,
+    allTries: number
+) {
+    const deleted = await database.sql
+        .delete(signInCodes)
+        .where(and(eq(signInCodes.id, id), eq(signInCodes.triesLeft, allTries)))
+        .returning();
+    return deleted.length > 0;
+}
+
+export async function deleteCodes(database: Database, email: string) {
     await database.sql.delete(signInCodes).where(eq(signInCodes.email, email));
 }
 

@@ -1,5 +1,5 @@
 import { toIso } from '@study-timer-friends/rules';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
@@ -40,6 +40,19 @@ export async function touch(database: Database, hash: string, now: number) {
 
 export async function remove(database: Database, hash: string) {
     await database.sql.delete(tokens).where(eq(tokens.hash, hash));
+}
+
+/** Returns the hashes that it removed. */
+export async function removeOthers(
+    database: Database,
+    userId: string,
+    keptHash: string
+) {
+    const removed = await database.sql
+        .delete(tokens)
+        .where(and(eq(tokens.userId, userId), ne(tokens.hash, keptHash)))
+        .returning();
+    return removed.map(({ hash }) => hash);
 }
 
 export async function removeUnusedSince(

@@ -8,6 +8,11 @@ import type { HistogramCache } from '@/services/league/histogramCache';
 /** Milliseconds since the epoch: the server's only source of the time. */
 export type Clock = () => number;
 
+/** Takes nothing private: pass an error through `loggable`. */
+export interface Log {
+    warn(details: object, event: string): void;
+}
+
 /** Reaches open sockets. Call it only after the transaction has committed. */
 export interface Publisher {
     publish<Name extends keyof ServerEvents>(

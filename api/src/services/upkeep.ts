@@ -1,3 +1,4 @@
+import { forgetExpiredCodes } from '@/services/account/signIn';
 import { forgetOrphanedTokens } from '@/services/account/tokens';
 import { forgetOldPauses } from '@/services/sessions/grace';
 
@@ -5,6 +6,7 @@ import type { ServiceContext } from './context';
 
 /** Deletes the records that are kept only for a while. */
 export async function forgetExpired(context: ServiceContext) {
+    await forgetExpiredCodes(context);
     await forgetOrphanedTokens(context);
     await forgetOldPauses(context);
 }

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 import { userColumn } from './users';
@@ -6,12 +6,18 @@ import { userColumn } from './users';
 export const signInCodes = pgTable(
     'sign_in_codes',
     {
-        email: text('email').primaryKey(),
+        id: uuid('id').primaryKey().defaultRandom(),
+        email: text('email').notNull(),
+        /** Empty when the call named no device. */
+        deviceId: text('device_id').notNull().default(''),
         codeHash: text('code_hash').notNull(),
         triesLeft: integer('tries_left').notNull(),
         expiresAt: instant('expires_at').notNull(),
     },
-    (table) => [index('sign_in_codes_expiry').on(table.expiresAt)]
+    (table) => [
+        index('sign_in_codes_email').on(table.email),
+        index('sign_in_codes_expiry').on(table.expiresAt),
+    ]
 );
 
 /** Sign-in limits live here so that they hold across API processes. */

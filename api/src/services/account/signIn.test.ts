@@ -1,51 +1,44 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
-import type { AddressInfo } from 'node:net';
-import { SMTPServer } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createClient, tally, times } from '../../../test/client';
 import { dumpTables, runSql } from '../../../test/database';
 import { setUpApi } from '../../../test/harness';
-import { SIGN_IN_LIMITS } from './signIn';
+import { SIGN_IN_LIMITS } from './signInLimits';
 
 const api = setUpApi();
 const guest = () => createClient(api.app);
 
-async function mailServer() {
-    const mail = {
-        refusing: false,
-        inbox: [] as { to: string[]; text: string }[],
-    };
-    const server = new SMTPServer({
-        authOptional: true,
-        disabledCommands: ['STARTTLS'],
-        disableReverseLookup: true,
-        onRcptTo: ({ address }, _session, done) =>
-            done(mail.refusing ? new Error(`No mail for ${address}`) : null),
-        async onData(stream, { envelope }, done) {
-            const text = Buffer.concat(await stream.toArray()).toString();
-            const to = envelope.rcptTo.map(({ address }) => address);
-            mail.inbox.push({ to, text });
-            done();
+/** A server with random codes, and the calls of one device for one address. */
+async function printingServer(email: string) {
+    const lines: string[] = [];
+    const client = createClient(
+        await api.secondServer({
+            codeDelivery: { kind: 'terminal', print: (l) => lines.push(l) },
+        })
+    );
+    const device = (deviceId?: string) => ({
+        ask: () => client.outcome('requestCode', { email, deviceId }),
+        async getCode() {
+            await client.call('requestCode', { email, deviceId });
+            return lines.at(-1)!.slice(-6);
         },
+        enter: (code: string) =>
+            client.outcome('verifyCode', { email, deviceId, code }),
     });
-    await new Promise<void>((done) => server.listen(0, '127.0.0.1', done));
-    const { port } = server.server.address() as AddressInfo;
-    const stop = () => new Promise<void>((done) => server.close(done));
-    onTestFinished(async () => {
-        if (server.server.listening) await stop();
-    });
-    const logs: string[] = [];
-    const app = await api.secondServer({
-        logger: { stream: { write: (line) => logs.push(line) } },
-        codeDelivery: {
-            kind: 'smtp',
-            url: `smtp://127.0.0.1:${port}`,
-            from: 'codes@example.com',
-        },
-    });
-    const lastCode = () => /code is (\d{6})/.exec(mail.inbox.at(-1)!.text)![1];
-    return { mail, logs, stop, lastCode, client: createClient(app) };
+    /** A code that was never sent. */
+    const wrong = () =>
+        ['111111', '222222'].find((code) => !lines.join().includes(code))!;
+    return { device, wrong };
+}
+
+/** Leaves the tests' IP address this many more calls of one kind. */
+function leaveRoomFor(limit: 'requests' | 'tries', calls: number) {
+    return runSql(
+        api.database,
+        `update sign_in_windows set calls = ${SIGN_IN_LIMITS[limit].calls - calls}
+            where key like '${limit}:%'`
+    );
 }
 
 describe('sign-in codes', () => {
@@ -108,33 +101,79 @@ describe('sign-in codes', () => {
     });
 });
 
-describe('e-mail', () => {
-    it('sends the code to that one address', async () => {
-        const { client, mail, lastCode } = await mailServer();
-        const email = "o'neil+hsc@example.com";
-        expect(await client.call('requestCode', { email })).toEqual({
-            codeDelivery: 'email',
-        });
-        expect(mail.inbox.map(({ to }) => to)).toEqual([[email]]);
-        const code = lastCode();
-        expect(await client.outcome('verifyCode', { email, code })).toBe('200');
+describe('several codes', () => {
+    it('each last their ten minutes, and using one ends them all', async () => {
+        const { device } = await printingServer('resend@example.com');
+        const [phone, tablet] = [device('phone'), device('tablet')];
+        const lapsed = await phone.getCode();
+        api.now += MINUTE_MS;
+        const slow = await phone.getCode();
+        api.now += 9 * MINUTE_MS;
+        const [latest, tablets] = [
+            await phone.getCode(),
+            await tablet.getCode(),
+        ];
+        expect(await phone.enter(lapsed)).toBe('400 wrong_code');
+        expect(await phone.enter(slow)).toBe('200');
+        expect(await phone.enter(latest)).toBe('400 code_expired');
+        expect(await tablet.enter(tablets)).toBe('400 code_expired');
     });
 
-    it('says when mail fails, and keeps her last code and her allowance', async () => {
-        const { client, mail, logs, stop, lastCode } = await mailServer();
-        const email = 'unlucky@example.com';
-        await client.call('requestCode', { email });
-        mail.refusing = true;
-        for (let attempt = 0; attempt < 12; attempt += 1) {
-            if (attempt === 2) await stop();
-            expect(await client.outcome('requestCode', { email })).toBe(
-                '503 mail_unavailable'
-            );
+    it('get five guesses each, which asking again does not renew', async () => {
+        const { device, wrong } = await printingServer('guess@example.com');
+        const phone = device('phone');
+        const first = await phone.getCode();
+        await times(3, () => phone.enter(wrong()));
+        const second = await phone.getCode();
+        await times(2, () => phone.enter(wrong()));
+        expect(await phone.enter(first)).toBe('400 wrong_code');
+        expect(await phone.enter(second)).toBe('200');
+    });
+
+    it.each(['his', undefined])(
+        'are safe from a classmate whose device is %s',
+        async (id) => {
+            const { device, wrong } = await printingServer(`${id}@example.com`);
+            const [hers, his] = [device('hers'), device(id)];
+            const code = await hers.getCode();
+            await times(10, his.ask);
+            await times(8, () => his.enter(wrong()));
+            await leaveRoomFor('tries', 0);
+            expect(await his.enter(code)).toBe('400 code_expired');
+            expect(await hers.ask()).toBe('429 too_many_codes');
+            expect(await hers.enter(code)).toBe('200');
         }
-        const code = lastCode();
-        expect(await client.outcome('verifyCode', { email, code })).toBe('200');
-        expect(logs.join()).toContain('mail_unavailable');
-        expect(logs.join()).not.toContain('unlucky');
+    );
+
+    it('allow fifty guesses an hour, however many devices ask', async () => {
+        const { device, wrong } = await printingServer('many@example.com');
+        const guesses = await times(15, async (index) => {
+            const another = device(`device-${index}`);
+            await another.ask();
+            return times(6, () => another.enter(wrong()));
+        });
+        expect(tally(guesses.flat())['400 wrong_code']).toBe(50);
+    });
+
+    it('sign in once when two devices race', async () => {
+        const { device } = await printingServer('race@example.com');
+        const devices = [device('phone'), device('tablet')];
+        const codes = [
+            await devices[0]!.getCode(),
+            await devices[1]!.getCode(),
+        ];
+        const outcomes = await times(2, (at) => devices[at]!.enter(codes[at]!));
+        expect(outcomes.sort()).toEqual(['200', '400 code_expired']);
+    });
+
+    it('are forgotten once they have expired', async () => {
+        await guest().call('requestCode', { email: 'unused@example.com' });
+        api.now += HOUR_MS;
+        await api.secondServer();
+        expect(await dumpTables(api.database)).toMatchObject({
+            sign_in_codes: '',
+            sign_in_windows: '',
+        });
     });
 });
 
@@ -160,12 +199,8 @@ describe('limits', () => {
 
     it('limits an IP address, and believes only a trusted proxy', async () => {
         await api.signIn();
-        await runSql(
-            api.database,
-            `update sign_in_windows set calls = case
-                when key like 'requests:%' then ${SIGN_IN_LIMITS.requests.calls}
-                else ${SIGN_IN_LIMITS.tries.calls} end`
-        );
+        await leaveRoomFor('requests', 0);
+        await leaveRoomFor('tries', 0);
         const proxied = await api.secondServer({ trustProxy: '127.0.0.1' });
         for (const url of ['/auth/request-code', '/auth/verify']) {
             const request = {
@@ -177,6 +212,34 @@ describe('limits', () => {
             expect((await api.app.inject(request)).statusCode).toBe(429);
             expect((await proxied.inject(request)).statusCode).toBe(200);
         }
+    });
+
+    it('charges the IP address nothing for a refused call', async () => {
+        const email = 'pestered@example.com';
+        await api.signIn();
+        await times(10, () => guest().call('requestCode', { email }));
+        await leaveRoomFor('requests', 1);
+        await leaveRoomFor('tries', 1);
+        const codeless = { email: 'codeless@example.com', code: '000000' };
+        const outcomes = await times(20, (index) =>
+            index % 2
+                ? guest().outcome('requestCode', { email })
+                : guest().outcome('verifyCode', codeless)
+        );
+        expect(tally(outcomes)).toEqual({
+            '429 too_many_codes': 10,
+            '400 code_expired': 10,
+        });
+        expect((await api.signIn()).isNew).toBe(true);
+    });
+
+    it('charges an address nothing while its IP address is full', async () => {
+        const input = { email: 'patient@example.com' };
+        await api.signIn();
+        await leaveRoomFor('requests', 0);
+        await times(10, () => guest().outcome('requestCode', input));
+        api.now += 10 * MINUTE_MS;
+        expect(await guest().outcome('requestCode', input)).toBe('200');
     });
 
     it('allows an account 1,200 calls a minute', async () => {
@@ -202,6 +265,18 @@ describe('tokens', () => {
         await phone.call('signOut');
         expect(await phone.outcome('getMe')).toBe('401 unauthorized');
         expect(await tablet.outcome('getMe')).toBe('200');
+    });
+
+    it('are revoked, with their sockets, by signing out other devices', async () => {
+        const [phone, stranger] = [await api.signIn(), await api.signIn()];
+        const lost = await api.signIn(phone.email);
+        const [kept, cut] = [await phone.connect(), await lost.connect()];
+        await phone.call('signOutOthers');
+        expect(await cut.disconnected).toBe('io server disconnect');
+        expect(await lost.outcome('getMe')).toBe('401 unauthorized');
+        expect(await kept.ask('presence:set')).toEqual({});
+        expect(await phone.outcome('getMe')).toBe('200');
+        expect(await stranger.outcome('getMe')).toBe('200');
     });
 
     it('last 180 days from their last use', async () => {

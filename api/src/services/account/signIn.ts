@@ -1,93 +1,109 @@
-import { LIMITS, MINUTE_MS } from '@study-timer-friends/rules';
+import { LIMITS, MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
 
-import { Refusal, type RefusalCode } from '@/errors';
+import { Refusal } from '@/errors';
 import * as signInRows from '@/repositories/signIn';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
 
-import { CODE_LIFE_MIN } from './codeDelivery';
+import { countAgainst, forgetCodeCount } from './signInLimits';
 import { issueToken } from './tokens';
 
 const TRIES_PER_CODE = 5;
+// The app gives up on a call after 10 seconds.
+const MAIL_PATIENCE_MS = 8 * SECOND_MS;
 
-// A school shares one IP address: 1,000 students, with resends and typos.
-export const SIGN_IN_LIMITS = {
-    email: {
-        calls: 10,
-        windowMs: LIMITS.codeWindowMin * MINUTE_MS,
-        refusal: 'too_many_codes',
-    },
-    requests: {
-        calls: 3000,
-        windowMs: 10 * MINUTE_MS,
-        refusal: 'too_many_requests',
-    },
-    tries: {
-        calls: 6000,
-        windowMs: 10 * MINUTE_MS,
-        refusal: 'too_many_requests',
-    },
-} satisfies Record<
-    string,
-    { calls: number; windowMs: number; refusal: RefusalCode }
->;
-type LimitName = keyof typeof SIGN_IN_LIMITS;
+/** A code belongs to the device that asked, so that no other can spoil it. */
+interface Applicant {
+    email: string;
+    deviceId?: string;
+}
 
-const windowKey = (limit: LimitName, who: string) => `${limit}:${digest(who)}`;
+const holderOf = ({ email, deviceId = '' }: Applicant) => ({ email, deviceId });
 const codeHash = (email: string, code: string) => digest(`${email} ${code}`);
 
-async function countAgainst(
-    { database, clock }: ServiceContext,
-    limit: LimitName,
-    who: string
+/** Counts and stores a code. Returns the function that takes both back. */
+async function issueCode(
+    context: ServiceContext,
+    applicant: Applicant,
+    code: string,
+    ip: string
 ) {
-    const { calls, windowMs, refusal } = SIGN_IN_LIMITS[limit];
-    const key = windowKey(limit, who);
-    const made = await signInRows.countCall(database, key, clock(), windowMs);
-    if (made > calls) throw new Refusal(refusal);
+    const { database, clock } = context;
+    const { id, windows } = await database.transaction(async () => {
+        const forEmail = await countAgainst(context, 'email', applicant.email);
+        const id = await signInRows.insertCode(database, {
+            ...holderOf(applicant),
+            codeHash: codeHash(applicant.email, code),
+            triesLeft: TRIES_PER_CODE,
+            expiresAt: clock() + LIMITS.codeLifeMin * MINUTE_MS,
+        });
+        // Last, since the whole school waits for this row.
+        const forIp = await countAgainst(context, 'requests', ip);
+        return { id, windows: [forEmail, forIp] };
+    });
+    return async function withdraw() {
+        // One that was guessed at stays counted, or guesses would be free.
+        if (await signInRows.deleteUntried(database, id, TRIES_PER_CODE)) {
+            for (const window of windows) {
+                await signInRows.uncountCall(database, window);
+            }
+        }
+    };
+}
+
+function unlessSlow<T>(work: Promise<T>): Promise<T | 'slow'> {
+    return new Promise((resolve, reject) => {
+        const timer = setTimeout(resolve, MAIL_PATIENCE_MS, 'slow');
+        work.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
 }
 
 export async function requestCode(
     context: ServiceContext,
-    email: string,
+    applicant: Applicant,
     ip: string
 ) {
-    const { database, clock, codeSender } = context;
-    await countAgainst(context, 'requests', ip);
-    await countAgainst(context, 'email', email);
-    await signInRows.deleteExpired(database, clock());
+    const { codeSender } = context;
+    const code = codeSender.newCode();
+    // Stored first, so that a mail works and counts however late it arrives.
+    const withdraw = await issueCode(context, applicant, code, ip);
+    const sending = codeSender
+        .send(applicant.email, code)
+        .then(async (failure) => {
+            if (failure && failure !== 'cutOff') await withdraw();
+            return failure;
+        });
 
-    // Sent first, so that a failure costs neither her last code nor her hour.
-    const code = await codeSender.send(email).catch(async (cause: unknown) => {
-        await signInRows.uncountCall(database, windowKey('email', email));
-        throw new Refusal('mail_unavailable', undefined, { cause });
-    });
-    await signInRows.saveCode(database, {
-        email,
-        codeHash: codeHash(email, code),
-        triesLeft: TRIES_PER_CODE,
-        expiresAt: clock() + CODE_LIFE_MIN * MINUTE_MS,
-    });
+    const failure = await unlessSlow(sending);
+    if (failure === 'addressRejected') throw new Refusal('address_rejected');
+    if (failure === 'slow' ? codeSender.isFailing() : failure) {
+        throw new Refusal('mail_unavailable');
+    }
     return { codeDelivery: codeSender.channel };
 }
 
 export async function verifyCode(
     context: ServiceContext,
-    { email, code }: { email: string; code: string },
+    { code, ...applicant }: Applicant & { code: string },
     ip: string
 ) {
     const { database, clock } = context;
-    await countAgainst(context, 'tries', ip);
+    const { email, deviceId } = applicant;
 
     // A refusal is returned and not thrown, so that the spent try commits.
     const outcome = await database.transaction(async () => {
-        const sent = await signInRows.spendTry(database, email, clock());
-        if (!sent) return new Refusal('code_expired');
-        if (sent.codeHash !== codeHash(email, code)) {
+        await signInRows.lockEmail(database, email);
+        const holder = holderOf(applicant);
+        const hashes = await signInRows.spendTries(database, holder, clock());
+        if (hashes.length === 0) return new Refusal('code_expired');
+        // A device guesses only at its own codes, which were counted. A shared
+        // limit would let a classmate stop her from entering hers.
+        if (!deviceId) await countAgainst(context, 'tries', ip);
+        if (!hashes.includes(codeHash(email, code))) {
             return new Refusal('wrong_code');
         }
-        await signInRows.deleteCode(database, email);
+        await signInRows.deleteCodes(database, email);
         const user = await userRows.findOrCreate(database, email, clock());
         const token = await issueToken(context, user.id);
         return { token, isNew: user.segment === null, userId: user.id };
@@ -96,7 +112,11 @@ export async function verifyCode(
     return outcome;
 }
 
-export async function forgetEmail({ database }: ServiceContext, email: string) {
-    await signInRows.deleteCode(database, email);
-    await signInRows.deleteWindow(database, windowKey('email', email));
+export async function forgetEmail(context: ServiceContext, email: string) {
+    await signInRows.deleteCodes(context.database, email);
+    await forgetCodeCount(context, email);
+}
+
+export function forgetExpiredCodes({ database, clock }: ServiceContext) {
+    return signInRows.deleteExpired(database, clock());
 }

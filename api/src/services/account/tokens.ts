@@ -65,6 +65,14 @@ export async function signOut(
     publisher.disconnectToken(tokenHash);
 }
 
+export async function signOutOthers(
+    { database, publisher }: ServiceContext,
+    { id, tokenHash }: Caller
+) {
+    const hashes = await tokenRows.removeOthers(database, id, tokenHash);
+    for (const hash of hashes) publisher.disconnectToken(hash);
+}
+
 /** Keeps what it takes to tell the account's other devices that it has gone. */
 export function orphanTokens(
     { database, clock }: ServiceContext,

@@ -1,0 +1,53 @@
+import { LIMITS, MINUTE_MS } from '@study-timer-friends/rules';
+
+import { Refusal, type RefusalCode } from '@/errors';
+import * as signInRows from '@/repositories/signIn';
+import type { ServiceContext } from '@/services/context';
+import { digest } from '@/services/digest';
+
+// A school shares one IP address: 1,200 students, with resends and typos.
+export const SIGN_IN_LIMITS = {
+    email: {
+        calls: 10,
+        windowMs: LIMITS.codeWindowMin * MINUTE_MS,
+        refusal: 'too_many_codes',
+    },
+    requests: {
+        calls: 3000,
+        windowMs: 10 * MINUTE_MS,
+        refusal: 'too_many_requests',
+    },
+    tries: {
+        calls: 6000,
+        windowMs: 10 * MINUTE_MS,
+        refusal: 'too_many_requests',
+    },
+} satisfies Record<
+    string,
+    { calls: number; windowMs: number; refusal: RefusalCode }
+>;
+type LimitName = keyof typeof SIGN_IN_LIMITS;
+
+const windowKey = (limit: LimitName, who: string) => `${limit}:${digest(who)}`;
+
+/** Counts a call, or refuses it uncounted. Returns the window that counted it. */
+export async function countAgainst(
+    { database, clock }: ServiceContext,
+    limit: LimitName,
+    who: string
+) {
+    const { refusal, ...allowance } = SIGN_IN_LIMITS[limit];
+    const key = windowKey(limit, who);
+    const window = await signInRows.countCall(
+        database,
+        key,
+        clock(),
+        allowance
+    );
+    if (!window) throw new Refusal(refusal);
+    return window;
+}
+
+export function forgetCodeCount({ database }: ServiceContext, email: string) {
+    return signInRows.deleteWindow(database, windowKey('email', email));
+}
