@@ -31,20 +31,25 @@ function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     const width = screen - 5 * metrics.gutter - CHART.axisWidth;
     const slot = width / totals.length;
     const barWidth = Math.min(CHART.widestBar, slot * 0.7);
+    // An empty bar, since in a browser `initialSpacing` is applied twice.
+    const lead = { value: 0, barWidth: (slot - barWidth) / 2, spacing: 0 };
     const mostHours = Math.max(...totals.map(({ minutes }) => minutes / 60));
     return (
         // The rows below say the same in words.
         <View aria-hidden style={styles.chart}>
             <BarChart
-                data={totals.map(({ minutes, colour }) => ({
-                    value: minutes / 60,
-                    frontColor: subjectColour(palette, colour),
-                }))}
+                data={[
+                    lead,
+                    ...totals.map(({ minutes, colour }) => ({
+                        value: minutes / 60,
+                        frontColor: subjectColour(palette, colour),
+                    })),
+                ]}
                 height={CHART.height}
                 width={width}
                 barWidth={barWidth}
                 spacing={slot - barWidth}
-                initialSpacing={(slot - barWidth) / 2}
+                initialSpacing={0}
                 endSpacing={0}
                 barBorderTopLeftRadius={4}
                 barBorderTopRightRadius={4}
