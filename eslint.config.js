@@ -76,9 +76,9 @@ export default defineConfig(
                 },
                 {
                     selector:
-                        "CallExpression[callee.property.name='tz'][callee.object.name!='dayjs']",
+                        'CallExpression[callee.property.name=/^(tz|formatToParts)$/]',
                     message:
-                        'dayjs(x).tz() gives Invalid Date on Hermes. Use localDate from the rules.',
+                        'This is wrong on Hermes. Use localDate and instantAt from the rules.',
                 },
             ],
         },

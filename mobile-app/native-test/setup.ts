@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { NativeModules, Platform } from 'react-native';
 
 import { ExpoLiveActivity } from './fakes/activityKit';
+import { appleFormatToParts } from './fakes/appleIntl';
 import { ExpoSecureStore } from './fakes/keychain';
 import { ExpoMediaLibraryNext, ExpoSharing, RNViewShot } from './fakes/media';
 import {
@@ -66,6 +67,9 @@ Object.defineProperties(NativeModules, {
 Object.defineProperty(Platform, 'Version', {
     value: Platform.select<unknown>({ ios: '16.4', android: 35 }),
 });
+if (Platform.OS === 'ios') {
+    Intl.DateTimeFormat.prototype.formatToParts = appleFormatToParts;
+}
 
 beforeEach(resetPhone);
 afterEach(() => {

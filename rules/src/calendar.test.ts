@@ -62,6 +62,19 @@ test('case 12: a wall time from before daylight saving reads the same', () => {
     expect(localTime(instant, SYDNEY)).toBe('15:00');
 });
 
+test.each([
+    ['2027-04-04', '02:30', SYDNEY, '+11:00'],
+    ['2027-04-04', '03:00', SYDNEY, '+10:00'],
+    ['2027-10-03', '02:30', SYDNEY, '+10:00'],
+    ['2027-10-03', '03:00', SYDNEY, '+11:00'],
+    ['2027-10-03', '02:30', 'Australia/Lord_Howe', '+11:00'],
+    ['2027-11-07', '01:30', 'America/New_York', '-04:00'],
+])('as the clocks change, %s %s in %s is at %s', (date, time, zone, offset) => {
+    expect(instantAt(date, time, zone)).toBe(
+        Date.parse(`${date}T${time}${offset}`)
+    );
+});
+
 test('midnight and noon read as on a 24-hour clock', () => {
     for (const time of ['00:05', '11:59', '12:00', '23:59']) {
         expect(localTime(at(`2027-01-05 ${time}`), SYDNEY)).toBe(time);

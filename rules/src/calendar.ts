@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import weekOfYear from 'dayjs/plugin/weekOfYear.js';
 import weekYear from 'dayjs/plugin/weekYear.js';
@@ -8,7 +7,6 @@ import { DAY_MS } from './duration';
 import { type Interval, toIso } from './span';
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 dayjs.extend(weekOfYear);
 dayjs.extend(weekYear);
 
@@ -54,11 +52,12 @@ function wallClock(at: number, zone: string) {
                 minute: '2-digit',
             })
     );
+    // On iPhones, Hermes's `formatToParts` mislabels some of its numbers.
     const text = formatter.format(at);
     const [month, day, year, hour12, minute] = text.match(/\d+/g) ?? [];
     const hour = (Number(hour12) % 12) + (text.includes('PM') ? 12 : 0);
     return {
-        date: `${year}-${month}-${day}`,
+        date: `${year?.padStart(4, '0')}-${month}-${day}`,
         time: `${String(hour).padStart(2, '0')}:${minute}`,
     };
 }
@@ -82,11 +81,29 @@ export function localTime(at: number, zone: string): string {
     return wallClock(at, zone).time;
 }
 
-/** The instant at which the wall shows that date and `HH:mm`. */
+const asUtc = (date: string, time: string) =>
+    dayjs.utc(`${date} ${time}`).valueOf();
+
+/** How far the wall is ahead of UTC, at an instant on a whole minute. */
+function offsetAt(at: number, zone: string): number {
+    const { date, time } = wallClock(at, zone);
+    return asUtc(date, time) - at;
+}
+
+/**
+ * The instant at which the wall shows that date and `HH:mm`. A time that
+ * happens twice is the first, and one that the clocks skip moves on with them.
+ */
 export function instantAt(date: string, time: string, zone: string): number {
-    return remembered(instants, `${date} ${time} ${zone}`, () =>
-        dayjs.tz(`${date} ${time}`, zone).valueOf()
-    );
+    return remembered(instants, `${date} ${time} ${zone}`, () => {
+        const wall = asUtc(date, time);
+        const before = offsetAt(wall - DAY_MS, zone);
+        const after = offsetAt(wall + DAY_MS, zone);
+        const offset = [before, after].find(
+            (guess) => offsetAt(wall - guess, zone) === guess
+        );
+        return wall - (offset ?? before);
+    });
 }
 
 export function addDays(date: string, days: number): string {
