@@ -7,7 +7,8 @@ import { BLOCKED_PERMISSIONS } from './plugins/androidPermissions';
 import { brand } from './theme';
 
 const appId = process.env.APP_ID || 'app.studytimerfriends';
-// Screen Time needs entitlements that only a paid Apple team can sign.
+// Screen Time, and sounding through a Focus, need entitlements
+// that only a paid Apple team can sign.
 const appleTeamId = process.env.APPLE_TEAM_ID || undefined;
 
 const screenTimePlugins: ExpoConfig['plugins'] = [
@@ -26,6 +27,9 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: appId,
         appleTeamId,
+        entitlements: appleTeamId
+            ? { 'com.apple.developer.usernotifications.time-sensitive': true }
+            : {},
         config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -46,10 +50,17 @@ const config: ExpoConfig = {
         './plugins/withoutRemotePush.ts',
         './plugins/withInstagramQuery.ts',
         './plugins/withDebugOnlyLocalHttp.ts',
+        './plugins/withApiUrl.ts',
+        // Built with Xcode 27, an app with no scene manifest crashes at launch.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         'expo-live-activity',
         [
             'expo-notifications',
-            { icon: './assets/notification-icon.png', color: brand.primary },
+            {
+                icon: './assets/notification-icon.png',
+                color: brand.primary,
+                sounds: ['./assets/chime.wav'],
+            },
         ],
         ['expo-secure-store', { faceIDPermission: false }],
         [

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { scratchFolder } from '../testing/scratch';
 import { checkAndroid } from './native/android';
+import { checkApiUrl } from './native/apiUrl';
 import { exportBundle } from './native/bundle';
 import { APP } from './native/expoTools';
 import { checkIos } from './native/ios';
@@ -15,6 +16,7 @@ try {
         join(APP, '../node_modules'),
         join(scratch.path, 'node_modules')
     );
+    checkApiUrl(scratch.path);
     checkIos(scratch.path);
     checkAndroid(scratch.path);
     exportBundle(scratch.path, 'ios');

@@ -66,7 +66,9 @@ const ICONS: Icon[] = [
         accent: WHITE,
     },
     { file: 'splash-icon.png', pixels: 1024, fill: 0.8, ...inBlue },
-    { file: 'liveActivity/mark.png', pixels: 132, fill: 1, ...inBlue },
+    // An activity may not start with an image over 4 kB, or larger than its slot.
+    { file: 'liveActivity/mark.png', pixels: 90, fill: 1, ...inBlue },
+    { file: 'liveActivity/island.png', pixels: 36, fill: 1, ...inBlue },
 ];
 
 const browser = await launchChromium();

@@ -51,12 +51,12 @@ export function checkAndroid(scratch: string) {
     assert.doesNotMatch(everyManifest, cleartext);
     assert.match(read(sources, 'debug/AndroidManifest.xml'), cleartext);
     assert.match(manifest, /android:scheme="instagram"/);
-    assert.ok(
-        existsSync(
-            join(sources, 'main/res/drawable-xxhdpi/notification_icon.png')
-        ),
-        'No notification icon'
-    );
+    for (const file of [
+        'drawable-xxhdpi/notification_icon.png',
+        'raw/chime.wav',
+    ]) {
+        assert.ok(existsSync(join(sources, 'main/res', file)), `No ${file}`);
+    }
     console.log(
         `Android: ${kept.size} permissions used, ${removed.length} blocked; http only in debug`
     );

@@ -1,6 +1,6 @@
 // Runs Expo's own command-line tools on the app.
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, readFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -20,11 +20,15 @@ export const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
 export const matches = (text: string, pattern: RegExp) =>
     [...text.matchAll(pattern)].map((match) => match[1] ?? '');
 
+export type Settings = Partial<
+    Record<'APPLE_TEAM_ID' | 'EXPO_PUBLIC_API_URL', string>
+>;
+
 export function run(
     bin: string,
     args: string[],
     cwd: string,
-    appleTeamId = ''
+    settings: Settings = {}
 ): string {
     return execFileSync(
         process.execPath,
@@ -38,7 +42,9 @@ export function run(
                 CI: '1',
                 EXPO_OFFLINE: '1',
                 EXPO_NO_DOTENV: '1',
-                APPLE_TEAM_ID: appleTeamId,
+                APPLE_TEAM_ID: '',
+                EXPO_PUBLIC_API_URL: 'https://api.example',
+                ...settings,
             },
         }
     );
@@ -48,10 +54,9 @@ export function run(
 export function prebuild(
     scratch: string,
     platform: 'ios' | 'android',
-    appleTeamId = ''
+    settings: Settings = {}
 ): string {
-    const copy = join(scratch, `${platform}${appleTeamId}`);
-    mkdirSync(copy);
+    const copy = mkdtempSync(join(scratch, platform));
     for (const input of PREBUILD_INPUTS) {
         cpSync(join(APP, input), join(copy, input), { recursive: true });
     }
@@ -59,7 +64,7 @@ export function prebuild(
         'cli',
         ['prebuild', '--clean', '--no-install', '--platform', platform],
         copy,
-        appleTeamId
+        settings
     );
     return join(copy, platform);
 }

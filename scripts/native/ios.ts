@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { linkedLibraries, matches, prebuild, read } from './expoTools';
@@ -11,6 +11,8 @@ const SCREEN_TIME_EXTENSIONS = [
     'ShieldConfiguration',
 ];
 const FAMILY_CONTROLS = 'com.apple.developer.family-controls';
+const TIME_SENSITIVE = 'com.apple.developer.usernotifications.time-sensitive';
+const WIDGET_IMAGES = { mark: 90, island: 36 };
 const SAMPLE_TEAM_ID = 'ABCDE12345';
 
 function plistSays(plist: string, key: string, value: boolean): boolean {
@@ -48,10 +50,19 @@ function checkLiveActivity(ios: string) {
         /countsDown: false,\s*showsHours/,
         'The widget cannot count up'
     );
-    assert.ok(
-        existsSync(join(ios, 'LiveActivity/Assets.xcassets/mark.imageset')),
-        'The widget lacks its image'
-    );
+    for (const [name, mostPixels] of Object.entries(WIDGET_IMAGES)) {
+        const png = readFileSync(
+            join(
+                ios,
+                `LiveActivity/Assets.xcassets/${name}.imageset/${name}.png`
+            )
+        );
+        const widthInHeader = png.readUInt32BE(16);
+        assert.ok(
+            png.length < 4000 && widthInHeader <= mostPixels,
+            `${name}.png is too large for a live activity`
+        );
+    }
     for (const plist of ['Info.plist', 'Info-Debug.plist']) {
         assert.ok(
             plistSays(
@@ -71,6 +82,27 @@ function checkIosApp(ios: string) {
         release,
         /LSApplicationQueriesSchemes<\/key>\s*<array>\s*<string>instagram</
     );
+    for (const plist of [release, debug]) {
+        assert.match(plist, /UIApplicationSceneManifest/, 'No scene manifest');
+        // A tap on the live activity opens the first scheme.
+        assert.equal(
+            matches(
+                plist,
+                /CFBundleURLSchemes<\/key>\s*<array>\s*<string>([^<]+)/g
+            )[0],
+            'studytimerfriends'
+        );
+    }
+    assert.match(
+        read(ios, IOS_APP, 'AppDelegate.swift'),
+        /ExpoReactNativeFactoryProvider/,
+        'The scene cannot start React Native'
+    );
+    assert.match(
+        read(ios, `${IOS_APP}.xcodeproj`, 'project.pbxproj'),
+        /chime\.wav in Resources/
+    );
+    assert.doesNotMatch(release, /NSMicrophoneUsageDescription|<string>audio</);
     assert.match(release, /NSPhotoLibraryAddUsageDescription/);
     assert.doesNotMatch(release, /remote-notification/);
     assert.doesNotMatch(
@@ -98,7 +130,9 @@ function checkIosApp(ios: string) {
 
 export function checkIos(scratch: string) {
     const plain = prebuild(scratch, 'ios');
-    const withTeam = prebuild(scratch, 'ios', SAMPLE_TEAM_ID);
+    const withTeam = prebuild(scratch, 'ios', {
+        APPLE_TEAM_ID: SAMPLE_TEAM_ID,
+    });
     for (const ios of [plain, withTeam]) {
         checkLiveActivity(ios);
         checkIosApp(ios);
@@ -106,14 +140,10 @@ export function checkIos(scratch: string) {
 
     const entitlements = (ios: string) =>
         read(ios, IOS_APP, `${IOS_APP}.entitlements`);
-    assert.ok(
-        !entitlements(plain).includes(FAMILY_CONTROLS),
-        'Screen Time without a team'
-    );
-    assert.ok(
-        plistSays(entitlements(withTeam), FAMILY_CONTROLS, true),
-        'No Screen Time entitlement'
-    );
+    for (const key of [FAMILY_CONTROLS, TIME_SENSITIVE]) {
+        assert.ok(!entitlements(plain).includes(key), `${key} without a team`);
+        assert.ok(plistSays(entitlements(withTeam), key, true), `No ${key}`);
+    }
 
     // The plain build has the version of Expo's template, untouched by plugins.
     const appVersions = minimumIos(plain, IOS_APP);
@@ -137,6 +167,6 @@ export function checkIos(scratch: string) {
         'notify-kit is linked on iOS'
     );
     console.log(
-        `iOS ${appVersions[0]}: live activity; Screen Time only with a team; no remote push; http only in Debug`
+        `iOS ${appVersions[0]}: scenes; live activity; Screen Time only with a team; no remote push; http only in Debug`
     );
 }

@@ -25,7 +25,7 @@ const NOT_FOUND = /Activity with ID .* not found/;
 const DISABLED = /Live Activities are currently disabled/;
 
 // The package's plugin copies assets/liveActivity into the widget.
-const IMAGES = { imageName: 'mark', dynamicIslandImageName: 'mark' };
+const IMAGES = { imageName: 'mark', dynamicIslandImageName: 'island' };
 
 const LOOK: LiveActivityConfig = {
     backgroundColor: brand.night,
@@ -35,7 +35,7 @@ const LOOK: LiveActivityConfig = {
     progressViewLabelColor: brand.live,
     imagePosition: 'rightStretch',
     imageAlign: 'center',
-    imageSize: { width: 44, height: 44 },
+    imageSize: { width: 30, height: 30 },
     padding: 16,
 };
 
