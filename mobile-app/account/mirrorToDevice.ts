@@ -7,11 +7,9 @@ import { whenIdle } from './whenIdle';
 type Occasion = Parameters<typeof reconcileDevice>[1];
 
 export async function reconcileAccount(account: Account, occasion: Occasion) {
-    const { lockScreen } = await reconcileDevice(
-        deviceFactsOf(account),
-        occasion
+    account.status.setState(
+        await reconcileDevice(deviceFactsOf(account), occasion)
     );
-    account.status.setState({ lockScreen });
 }
 
 /** Keeps the device in step with the stores. Returns what stops it. */

@@ -13,6 +13,7 @@ import {
     useTheme,
 } from 'react-native-paper';
 
+import { setSystemTheme } from '@/device/systemTheme';
 import { metrics, type Palette, palettes } from '@/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -61,6 +62,7 @@ type Props = PropsWithChildren<{ choice: ThemeChoice }>;
 export function Appearance({ choice, children }: Props) {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';
     const scheme = choice === 'system' ? system : choice;
+    useEffect(() => setSystemTheme(choice), [choice]);
     useEffect(() => {
         void setBackgroundColorAsync(palettes[scheme].page);
     }, [scheme]);

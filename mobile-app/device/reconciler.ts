@@ -1,6 +1,7 @@
 import { logFault } from '@/log';
 
 import { appShield } from './appShield';
+import type { ShieldStatus } from './appShield/contract';
 import {
     deriveDisplay,
     type DeviceFacts,
@@ -71,7 +72,7 @@ const stepShields = keepInStep({
     doing: 'Blocking apps',
     pick: (display) => display.shieldUntil,
     apply: (until) => appShield.holdUntil(until),
-    isSettled: (held) => held,
+    isSettled: (status) => status === 'up' || status === 'down',
 });
 
 let latestFacts: DeviceFacts | null = null;
@@ -80,14 +81,14 @@ let latestFacts: DeviceFacts | null = null;
 export async function reconcileDevice(
     facts: DeviceFacts,
     occasion: Occasion
-): Promise<{ lockScreen: LockScreenStatus }> {
+): Promise<{ lockScreen: LockScreenStatus; shields: ShieldStatus }> {
     latestFacts = facts;
-    const [status] = await Promise.all([
+    const [face, , shields] = await Promise.all([
         stepLockScreen(facts, occasion),
         stepNotices(facts, occasion),
         stepShields(facts, occasion),
     ]);
-    return { lockScreen: status ?? 'idle' };
+    return { lockScreen: face ?? 'idle', shields: shields ?? 'failed' };
 }
 
 /** The system keeps the picked apps, so a new pick changes none of the facts. */

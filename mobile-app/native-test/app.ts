@@ -61,12 +61,14 @@ export async function openApp(
     const serverNow = (): number => Date.now() + app.facts.clockOffsetMs;
     async function reconcile(occasion: Occasion): Promise<LockScreenStatus> {
         if (app.hasLapsed()) app.facts = { ...app.facts, timer: null };
-        return (await app.device.reconcileDevice(app.facts, occasion))
-            .lockScreen;
+        const status = await app.device.reconcileDevice(app.facts, occasion);
+        app.shields = status.shields;
+        return status.lockScreen;
     }
 
     const app = {
         device: loadDeviceLayer(hasScreenTime),
+        shields: 'down',
         facts: {
             timer: null,
             clockOffsetMs: 0,

@@ -9,10 +9,11 @@ import {
     screen,
     waitFor,
 } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { launch as launchAccount, signInStore } from '@/account/signIn';
 import { startUp } from '@/account/startUp';
+import type { SettingsChanges } from '@/api/resources/profile/writes';
 import { App } from '@/App';
 import * as digits from '@/components/focus/Digits';
 import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
@@ -61,6 +62,17 @@ async function launch() {
     await launchAccount();
     render(<App />);
     await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+    await settle();
+}
+
+function signedIn() {
+    const state = signInStore.getState();
+    if (state.phase !== 'signedIn') throw new Error(state.phase);
+    return state.account;
+}
+
+async function changeSettings(changes: SettingsChanges) {
+    act(() => void signedIn().writes.add({ kind: 'settings.edit', changes }));
     await settle();
 }
 
@@ -174,6 +186,32 @@ it('check 12: the switch blocks mid-session once allowed, and Android says why i
     expect([...screenTime.blocked]).toEqual([]);
 });
 
+it('tells her, and the log, when an iPhone could not block her apps', async () => {
+    pickApps(SELECTION_ID, ['TikTok']);
+    screenTime.blockingFails = true;
+    await launch();
+    await changeSettings({ appBlockingOn: true });
+    const onIphone = Platform.OS === 'ios';
+    expect(screen.queryByText('Your apps aren’t blocked') !== null).toBe(
+        onIphone
+    );
+    await tap('Hide timer');
+    await tap('Settings');
+    await tap(/Log$/);
+    expect(screen.queryByText(/No shield went up/) !== null).toBe(onIphone);
+});
+
+it('has the keyboard and dialogs follow her theme', async () => {
+    const told = jest.spyOn(Appearance, 'setColorScheme');
+    await launch();
+    for (const theme of ['light', 'dark', 'system'] as const) {
+        await changeSettings({ theme });
+        expect(told).toHaveBeenLastCalledWith(
+            theme === 'system' ? 'unspecified' : theme
+        );
+    }
+});
+
 it('drops a token that outlived a reinstall', async () => {
     await AsyncStorage.clear();
     await launch();
@@ -183,9 +221,7 @@ it('drops a token that outlived a reinstall', async () => {
 
 it('opens the account and obeys a command with no screen at all', async () => {
     await startUp();
-    const state = signInStore.getState();
-    if (state.phase !== 'signedIn') throw new Error(state.phase);
-    state.account.timer.resume();
+    signedIn().timer.resume();
     await jest.advanceTimersByTimeAsync(2000);
     expect(drawnFaces()).toMatchObject([{ ticking: true }]);
     const ledger = await AsyncStorage.getItem(

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { reconcileAccount } from '@/account/mirrorToDevice';
@@ -7,6 +8,25 @@ import { appShield } from '@/device/appShield';
 
 const DENIED =
     'Blocking needs Screen Time access, which wasn’t given. Try the switch again, or allow it under Screen Time in your phone’s Settings.';
+
+const WHY_UNBLOCKED = {
+    'no-apps': 'None are chosen. Choose them in Settings.',
+    'no-access':
+        'Screen Time access is off. Turn blocking on again in Settings.',
+    failed: 'Screen Time refused. It will be tried again when you next open the app.',
+};
+
+/** Tells her when the apps that she thinks are blocked are not. */
+export function useUnblockedNotice() {
+    const shields = useStore(useAccount().status, (state) => state.shields);
+    const [dismissed, setDismissed] = useState(false);
+    if (dismissed || shields === 'up' || shields === 'down') return null;
+    return {
+        title: 'Your apps aren’t blocked',
+        detail: WHY_UNBLOCKED[shields],
+        onDismiss: () => setDismissed(true),
+    };
+}
 
 export function useAppBlocking() {
     const account = useAccount();
@@ -26,7 +46,7 @@ export function useAppBlocking() {
         return allowed;
     }
     const chosen = appShield.hasSelection()
-        ? 'The apps you chose are blocked from Start to Finish, pauses included.'
+        ? 'The apps you chose are blocked from Start to Finish. A pause long enough to save the session frees them too.'
         : 'Choose the apps that distract you. None are chosen yet.';
     return {
         unavailableReason: appShield.unavailableReason,
@@ -41,6 +61,9 @@ export function useAppBlocking() {
             setPicking(!appShield.hasSelection());
         },
         onPick: async () => setPicking(await authorise()),
-        onPicked: () => setPicking(false),
+        onPicked() {
+            setPicking(false);
+            void reconcileAccount(account, 'foreground');
+        },
     };
 }

@@ -10,6 +10,7 @@ import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
 import { LONG_SESSION, MOST_COUNTED, TIMER_LIFE } from '@/wording';
 
+import { useUnblockedNotice } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
 import { longSessionTitle } from './present/timerWords';
 import type { ScreenData } from './ScreenData';
@@ -68,6 +69,7 @@ export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
     return {
         storageFailing: useStore(status, (state) => state.storageFailing),
         longSession: useLongSession(timer),
+        unblocked: useUnblockedNotice(),
         lockScreenTip: useLockScreenTip(),
         clash: elsewhere && {
             detail: `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { ShieldStatus } from '@/device/appShield/contract';
 import type { LockScreenStatus } from '@/device/display';
 import type { Outage } from '@/viewModels';
 
@@ -22,6 +23,7 @@ export interface Status {
     /** The session whose summary she has yet to leave. */
     justFinished: { id: string; localDate: string } | null;
     lockScreen: LockScreenStatus;
+    shields: ShieldStatus;
 }
 
 export type StatusStore = ReturnType<typeof createStatusStore>;
@@ -36,5 +38,6 @@ export function createStatusStore(now: number) {
         minimisedTimerId: null,
         justFinished: null,
         lockScreen: 'idle',
+        shields: 'down',
     }));
 }

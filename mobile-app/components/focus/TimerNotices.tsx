@@ -13,6 +13,7 @@ interface Words {
 interface Props {
     storageFailing: boolean;
     longSession: Words | null;
+    unblocked: (Words & { onDismiss(): void }) | null;
     clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
     lockScreenTip:
         | (Words & { actionTitle: string; onAct(): void; onDismiss(): void })
@@ -26,6 +27,9 @@ export function TimerNotices(props: Props) {
             {storageFailing && <StorageNotice />}
             {longSession && (
                 <Notice icon="timer-alert-outline" {...longSession} />
+            )}
+            {props.unblocked && (
+                <Notice icon="shield-off-outline" {...props.unblocked} />
             )}
             {clash && (
                 <Notice

@@ -12,6 +12,8 @@ export const ShieldPicker: FC<ShieldPickerProps> = ({ onClose }) => (
     <DeviceActivitySelectionSheetViewPersisted
         style={styles.anchor}
         familyActivitySelectionId={SELECTION_ID}
+        // Without this prop the picker opens empty, and saves that.
+        includeEntireCategory={false}
         headerText="Choose the apps to block while your timer runs."
         onSelectionChange={reconcileShields}
         onDismissRequest={() => onClose()}

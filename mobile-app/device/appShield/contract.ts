@@ -1,3 +1,6 @@
+/** The last three are why shields that she wants are not up. */
+export type ShieldStatus = 'up' | 'down' | 'no-apps' | 'no-access' | 'failed';
+
 export interface AppShield {
     /** A sentence for the student where this device cannot block apps. */
     unavailableReason: string | null;
@@ -5,8 +8,8 @@ export interface AppShield {
     authorise(): Promise<boolean>;
     isAuthorised(): boolean;
     hasSelection(): boolean;
-    /** Shields until that instant, or lifts. False when no shield went up. */
-    holdUntil(until: number | null): Promise<boolean>;
+    /** Shields until that instant, or lifts. */
+    holdUntil(until: number | null): Promise<ShieldStatus>;
 }
 
 export interface ShieldPickerProps {

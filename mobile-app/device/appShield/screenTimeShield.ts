@@ -2,15 +2,17 @@ import { MINUTE_MS } from '@study-timer-friends/rules';
 import * as ScreenTime from 'react-native-device-activity';
 
 import { newId } from '@/device/ids';
+import { logFault } from '@/log';
 
-import type { AppShield } from './contract';
+import type { AppShield, ShieldStatus } from './contract';
 
 /** The name under which the system picker keeps her choice of apps. */
 export const SELECTION_ID = 'distracting-apps';
 
-// iOS refuses to monitor less than 15 minutes.
-const SHORTEST_MONITOR_MS = 16 * MINUTE_MS;
-const { approved } = ScreenTime.AuthorizationStatus;
+// iOS refuses to monitor less than 15 minutes, and may miss the end of an
+// interval that starts as it is asked for.
+const BACKDATE_MS = 16 * MINUTE_MS;
+const { approved, notDetermined } = ScreenTime.AuthorizationStatus;
 
 function componentsOf(at: number): ScreenTime.DateComponents {
     const date = new Date(at);
@@ -24,19 +26,22 @@ function componentsOf(at: number): ScreenTime.DateComponents {
     };
 }
 
-/** The status reads undetermined for a moment after a launch or a prompt. */
-async function settlesAsApproved(): Promise<boolean> {
-    return (await ScreenTime.pollAuthorizationStatus()) === approved;
+/** Access reads undetermined for a moment after a launch or a prompt. */
+const settledAccess = () => ScreenTime.pollAuthorizationStatus();
+
+function stopReleases(names: string[]) {
+    // Given no names, iOS stops them all.
+    if (names.length === 0) return;
+    // Stopping a monitor fires its end a little later. With its action still
+    // in place, that would lift the shields that come after it.
+    names.forEach((name) => ScreenTime.cleanUpAfterActivity(name));
+    ScreenTime.stopMonitoring(names);
 }
 
-function lift() {
+function lift(status: ShieldStatus): ShieldStatus {
     ScreenTime.resetBlocks();
-    // Stopping a monitor fires its end a little later. With its action still
-    // in place, that would lift the next timer's shields.
-    ScreenTime.getActivities().forEach((name) =>
-        ScreenTime.cleanUpAfterActivity(name)
-    );
-    ScreenTime.stopMonitoring();
+    stopReleases(ScreenTime.getActivities());
+    return status;
 }
 
 /** Has iOS lift the shields by itself, even if the app never runs again. */
@@ -51,17 +56,19 @@ async function armRelease(until: number) {
     await ScreenTime.startMonitoring(
         activityName,
         {
-            intervalStart: componentsOf(now),
-            intervalEnd: componentsOf(
-                Math.max(until, now + SHORTEST_MONITOR_MS)
-            ),
+            intervalStart: componentsOf(now - BACKDATE_MS),
+            intervalEnd: componentsOf(Math.max(until, now + MINUTE_MS)),
             repeats: false,
         },
         []
     );
 }
 
-function raise() {
+/** Whatever is up stays up until its replacement is ready. */
+async function raise(until: number) {
+    const earlierReleases = ScreenTime.getActivities();
+    await armRelease(until);
+    stopReleases(earlierReleases);
     ScreenTime.updateShield(
         {
             title: 'You’re focusing',
@@ -71,7 +78,11 @@ function raise() {
         },
         { primary: { behavior: 'close' } }
     );
+    // Blocking only ever adds apps, so each hold starts from nothing.
+    ScreenTime.resetBlocks();
     ScreenTime.blockSelection({ activitySelectionId: SELECTION_ID });
+    // blockSelection swallows its errors.
+    if (!ScreenTime.isShieldActive()) throw new Error('No shield went up.');
 }
 
 export const screenTimeShield: AppShield = {
@@ -84,7 +95,7 @@ export const screenTimeShield: AppShield = {
             // Declining the prompt arrives as an error.
             return false;
         }
-        return settlesAsApproved();
+        return (await settledAccess()) === approved;
     },
 
     isAuthorised: () => ScreenTime.getAuthorizationStatus() === approved,
@@ -94,15 +105,19 @@ export const screenTimeShield: AppShield = {
         Boolean(ScreenTime.getFamilyActivitySelectionId(SELECTION_ID)),
 
     async holdUntil(until) {
-        // Blocking only ever adds apps, so each hold starts from nothing.
-        lift();
-        if (until === null) return true;
-        if (!screenTimeShield.hasSelection()) return false;
-        if (!(await settlesAsApproved())) return false;
-
-        await armRelease(until);
-        raise();
-        // blockSelection swallows its errors.
-        return ScreenTime.isShieldActive();
+        if (until === null) return lift('down');
+        const access = await settledAccess();
+        // Slow to answer is not withdrawn, and these have their release.
+        if (access === notDetermined && ScreenTime.isShieldActive())
+            return 'up';
+        if (access !== approved) return lift('no-access');
+        if (!screenTimeShield.hasSelection()) return lift('no-apps');
+        try {
+            await raise(until);
+            return 'up';
+        } catch (error) {
+            logFault('Blocking apps', error);
+            return lift('failed');
+        }
     },
 };

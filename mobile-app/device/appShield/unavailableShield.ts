@@ -6,6 +6,6 @@ export function unavailableShield(reason: string): AppShield {
         authorise: async () => false,
         isAuthorised: () => false,
         hasSelection: () => false,
-        holdUntil: async (until) => until === null,
+        holdUntil: async () => 'down',
     };
 }

@@ -4,7 +4,11 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
 import { openApp } from '@/native-test/app';
-import { pickApps, screenTime } from '@/native-test/fakes/screenTime';
+import {
+    openPicker,
+    pickApps,
+    screenTime,
+} from '@/native-test/fakes/screenTime';
 import { at, clock, wait, waitUntil } from '@/native-test/phone';
 
 /** The apps blocked once any late callbacks have had their turn. */
@@ -70,11 +74,30 @@ it('follows a new pick mid-session, and closes the picker', async () => {
     const onClose = jest.fn();
     render(<ShieldPicker onClose={onClose} />);
 
+    openPicker(screen.UNSAFE_getByProps({ showNavigationBar: true }).props);
+    await screen.root.props.onSelectionChange();
+    expect(blockedApps()).toEqual(['TikTok']);
+
     pickApps(screen.root.props.familyActivitySelectionId, ['YouTube']);
     await screen.root.props.onSelectionChange();
     expect(blockedApps()).toEqual(['YouTube']);
     fireEvent(screen.root, 'dismissRequest');
     expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('keeps its shields up while iOS is slow to confirm access', async () => {
+    const app = await startBlocking();
+    jest.useFakeTimers({ doNotFake: ['Date'] });
+    screenTime.status = 'undetermined';
+    const reopened = app.foreground();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(blockedApps()).toEqual(['TikTok']);
+    await jest.runAllTimersAsync();
+    await reopened;
+    jest.useRealTimers();
+    expect([blockedApps(), app.shields]).toEqual([['TikTok'], 'up']);
+    waitUntil('22:00');
+    expect(blockedApps()).toEqual([]);
 });
 
 describe('after a crash', () => {
@@ -120,7 +143,7 @@ describe('after a crash', () => {
         waitUntil('21:55');
         await app.killAndRelaunch();
         expect(blockedApps()).toEqual(['TikTok']);
-        waitUntil('22:12');
+        waitUntil('22:00');
         expect(blockedApps()).toEqual([]);
     });
 });
@@ -130,20 +153,29 @@ describe('raises no shield', () => {
         screenTime.monitoringFails = true;
         const app = await openApp({ appBlockingOn: true });
         expect(await app.start()).toBe('showing');
-        expect(blockedApps()).toEqual([]);
+        expect([blockedApps(), app.shields]).toEqual([[], 'failed']);
+    });
+
+    it('when iOS silently fails to block, and tries again later', async () => {
+        screenTime.blockingFails = true;
+        const app = await startBlocking();
+        expect([screenTime.monitors.size, app.shields]).toEqual([0, 'failed']);
+        screenTime.blockingFails = false;
+        await app.change({});
+        expect([blockedApps(), app.shields]).toEqual([['TikTok'], 'up']);
     });
 
     it('when no app is picked', async () => {
         pickApps(SELECTION_ID, []);
         const app = await startBlocking();
         expect(app.device.appShield.hasSelection()).toBe(false);
-        expect(screenTime.monitors.size).toBe(0);
+        expect([screenTime.monitors.size, app.shields]).toEqual([0, 'no-apps']);
     });
 
     it('when Screen Time access was withdrawn', async () => {
         screenTime.status = 'denied';
-        await startBlocking();
-        expect(blockedApps()).toEqual([]);
+        const app = await startBlocking();
+        expect([blockedApps(), app.shields]).toEqual([[], 'no-access']);
     });
 
     it('in a build without the extensions, and says why', async () => {
