@@ -23,9 +23,13 @@ import {
     type CodeDelivery,
     createCodeSender,
 } from '@/services/account/codeDelivery';
+import { storedAddressKey } from '@/services/account/deletedAccounts';
 import { createCatalogueService } from '@/services/catalogue/catalogue';
 import type { Clock, ServiceContext } from '@/services/context';
 import { createHistogramCache } from '@/services/league/histogramCache';
+import { watchModerator } from '@/services/moderation/followUp';
+import { fillMissingLooks } from '@/services/names/names';
+import { createTotalsNews } from '@/services/squads/totalsNews';
 import { forgetExpired } from '@/services/upkeep';
 
 export type { CodeDelivery };
@@ -40,6 +44,10 @@ export interface ServerOptions {
     logger?: boolean | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
     /** Seeds sample accounts. Only for a database that is thrown away. */
     demo?: boolean;
+    /** The operator's address, for the Privacy page. */
+    contactEmail?: string;
+    /** In place of the key that the server makes and keeps in the database. */
+    addressKey?: string;
 }
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -63,6 +71,8 @@ export async function buildServer({
     trustProxy = false,
     logger = false,
     demo = false,
+    contactEmail,
+    addressKey,
 }: ServerOptions): Promise<FastifyInstance> {
     const catalogue = createCatalogueService(database);
     await catalogue.seed();
@@ -89,15 +99,22 @@ export async function buildServer({
     const onFailure = (error: unknown) =>
         app.log.error({ error: loggable(error) }, 'realtime_failure');
     const io = await attachSocketServer(app, database.postgresUrl, onFailure);
+    const publisher = createPublisher(io);
     const context: ServiceContext = {
         database,
         clock,
         catalogue,
-        publisher: createPublisher(io),
         codeSender: createCodeSender(codeDelivery, app.log),
+        publisher,
         histograms: createHistogramCache(database, clock),
+        totalsNews: createTotalsNews(database, publisher, onFailure),
+        addressKey: addressKey ?? (await storedAddressKey(database)),
+        contactEmail: contactEmail ?? null,
     };
     app.addHook('onClose', async () => context.codeSender.close());
+    await fillMissingLooks(context);
+    app.addHook('onClose', context.totalsNews.stop);
+    app.addHook('preClose', await watchModerator(context, onFailure));
     acceptSockets(io, context, onFailure);
     await app.register(apiRoutes, { context });
     await scheduleUpkeep(app, context);

@@ -37,6 +37,7 @@ export async function furnishedStudent(api: Api) {
     };
     const inputs: Record<Operation, Input> = {
         getHealth: {},
+        getContact: {},
         requestCode: { email, deviceId: 'phone' },
         verifyCode: { email, deviceId: 'phone', code: FIXED_CODE },
         signOut: {},
@@ -98,6 +99,7 @@ export async function furnishedStudent(api: Api) {
         renameSquad: { id, name: 'Renamed' },
         addSquadMember: { id, nickname: stranger.nickname },
         removeSquadMember: { id, userId: mate.id },
+        removeBlockedMembers: { id },
         makeSquadAdmin: { id, userId: mate.id },
         stayInSquad: { id },
         sendCheer: { squadId: id, toUserId: mate.id },

@@ -10,6 +10,7 @@ export interface ServerEvents {
     };
     'cheer:received': { fromUserId: string; nickname: string; squadId: string };
     'squads:changed': Changed;
+    'totals:changed': Changed;
     'timer:changed': Changed;
     'sessions:changed': Changed;
     'profile:changed': Changed;

@@ -19,6 +19,7 @@ export const LIMITS = {
     unitsPerStudent: 12,
     tasksPerDay: 200,
     squadsPerUser: 50,
+    pendingAddsPerUser: 5,
     squadMembers: 50,
     divisionSeats: 30,
     boardRows: 50,

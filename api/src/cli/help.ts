@@ -17,5 +17,8 @@ Settings, from the environment or a .env file in the current folder:
   DATABASE_URL   Use this PostgreSQL instead
   SMTP_URL       E-mail the sign-in codes, instead of printing them
   MAIL_FROM      The sender of those e-mails
+  CONTACT_EMAIL  Your address, which the Privacy page shows
+  ADDRESS_HASH_KEY
+                 Keys the hashes of deleted accounts' addresses (made for you)
   TRUST_PROXY    The addresses or ranges of your reverse proxies
   LOG_LEVEL      warn (failures, the default), debug (each request) or silent`;

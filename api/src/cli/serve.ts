@@ -73,6 +73,8 @@ export async function serve(settings: Settings, options: ServeOptions) {
             trustProxy: settings.TRUST_PROXY?.join(','),
             logger: { level: settings.LOG_LEVEL },
             demo: options.demo,
+            contactEmail: settings.CONTACT_EMAIL,
+            addressKey: settings.ADDRESS_HASH_KEY,
         });
         if (!options.apiOnly) await serveBrowserApp(app, BROWSER_APP);
         const stopped = stopSignal();

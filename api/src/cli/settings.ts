@@ -48,6 +48,11 @@ const settingsSchema = z.object({
         .string()
         .regex(/^.+@.+$/, 'must hold an e-mail address')
         .default('Study Timer Friends <no-reply@localhost>'),
+    CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+    ADDRESS_HASH_KEY: z
+        .string()
+        .min(32, 'must have at least 32 characters')
+        .optional(),
     TRUST_PROXY: z
         .string()
         .transform((list) => list.split(',').map((entry) => entry.trim()))

@@ -22,7 +22,7 @@ async function readEverything(reader: Student, { inputs }: Furnished) {
     return replies;
 }
 
-it('refuses a missing or wrong token everywhere but health and sign-in', async () => {
+it('refuses a missing or wrong token everywhere but health, contact and sign-in', async () => {
     const { inputs } = await furnishedStudent(api);
     const operations = listOperations(api.app);
     expect(operations.map(({ name }) => name).sort()).toEqual(
@@ -30,7 +30,7 @@ it('refuses a missing or wrong token everywhere but health and sign-in', async (
     );
     expect(
         operations.filter(({ isOpen }) => isOpen).map(({ name }) => name)
-    ).toEqual(['getHealth', 'requestCode', 'verifyCode']);
+    ).toEqual(['getHealth', 'getContact', 'requestCode', 'verifyCode']);
 
     for (const { name } of operations.filter(({ isOpen }) => !isOpen)) {
         for (const token of [undefined, 'wrong']) {

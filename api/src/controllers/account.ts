@@ -47,6 +47,7 @@ const me = z
         universityName: z.string().nullable(),
         timezone: z.string(),
         ...preferences.shape,
+        suspended: z.boolean(),
         createdAt: instant,
         subjects: z.array(userSubject),
         droppedSubjects: z.array(userSubject),
@@ -84,9 +85,11 @@ const changes = answers
 
 /** What an account may do before it has a profile. */
 export const accountRoutes: Routes = async (app, { context }) => {
+    const config = { allowSuspended: true };
+
     app.post(
         '/auth/sign-out',
-        { schema: { operationId: 'signOut' } },
+        { config, schema: { operationId: 'signOut' } },
         ({ caller }) => signOut(context, caller)
     );
 
@@ -98,7 +101,7 @@ export const accountRoutes: Routes = async (app, { context }) => {
 
     app.get(
         '/me',
-        { schema: { operationId: 'getMe', response: { 200: me } } },
+        { config, schema: { operationId: 'getMe', response: { 200: me } } },
         ({ caller }) => profiles.read(context, caller.id)
     );
 
@@ -114,8 +117,10 @@ export const accountRoutes: Routes = async (app, { context }) => {
         ({ caller, body }) => profiles.onboard(context, caller.id, body)
     );
 
-    app.delete('/me', { schema: { operationId: 'deleteMe' } }, ({ caller }) =>
-        deleteAccount(context, caller.id)
+    app.delete(
+        '/me',
+        { config, schema: { operationId: 'deleteMe' } },
+        ({ caller }) => deleteAccount(context, caller.id)
     );
 
     app.get(

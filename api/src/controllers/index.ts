@@ -38,7 +38,11 @@ const signedInRoutes: Routes = async (app, options) => {
         const bearer = /^Bearer (\S+)$/i.exec(
             request.headers.authorization ?? ''
         );
-        request.caller = await authenticate(options.context, bearer?.[1]);
+        request.caller = await authenticate(
+            options.context,
+            bearer?.[1],
+            request.routeOptions.config
+        );
     });
     await app.register(rateLimit, {
         max: CALLS_PER_MINUTE,

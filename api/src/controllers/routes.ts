@@ -8,6 +8,10 @@ declare module 'fastify' {
         /** Set on every route that needs a token. */
         caller: Caller;
     }
+    interface FastifyContextConfig {
+        /** A suspended account may still call this route. */
+        allowSuspended?: boolean;
+    }
 }
 
 /** One resource's routes. A route with no response schema answers 204. */

@@ -37,6 +37,18 @@ export const signInRoutes: Routes = async (app, { context }) => {
         () => checkHealth(context)
     );
 
+    app.get(
+        '/contact',
+        {
+            schema: {
+                operationId: 'getContact',
+                security: [],
+                response: { 200: z.object({ email: z.string().nullable() }) },
+            },
+        },
+        () => ({ email: context.contactEmail })
+    );
+
     app.post(
         '/auth/request-code',
         {

@@ -26,6 +26,10 @@ const squad = z
         name: z.string(),
         inviteCode: z.string(),
         ...standing,
+        addedBy: person.nullable(),
+        weekKey: z.string(),
+        blockedCount: z.int(),
+        lastMember: z.boolean(),
         members: z.array(squadMember),
     })
     .meta({ id: 'Squad' });
@@ -136,6 +140,13 @@ export const squadRoutes: Routes = async (app, { context }) => {
             params.userId === caller.id
                 ? squads.leave(context, caller.id, params.id)
                 : squads.expel(context, caller.id, params.id, params.userId)
+    );
+
+    app.delete(
+        '/squads/:id/blocked-members',
+        { schema: { operationId: 'removeBlockedMembers', params } },
+        ({ caller, params }) =>
+            squads.expelBlocked(context, caller.id, params.id)
     );
 
     app.post(

@@ -48,7 +48,7 @@ export const readDivision = statement<
                     and ${rival.segment} = ${weeklyScores.segment}
                     and ${rival.division} = ${weeklyScores.division}
                     and (${rival.userId} = ${weeklyScores.userId}
-                        or ${users.shareLeaderboards}
+                        or ${users.shareLeaderboards} and not ${users.suspended}
                         and ${rival.userId} <> all (${blockedBy(userId)}))
                 order by ${rival.minutes} desc, ${rival.userId}
             ) standing) as standings

@@ -1,4 +1,4 @@
-import { and, eq, or, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { blocks, reports, users } from '@/db/schema';
@@ -15,17 +15,31 @@ const isBlock = (blocker: Person, blocked: Person) =>
 export const isBlockBetween = (one: Person, other: Person) =>
     or(isBlock(one, other), isBlock(other, one));
 
-export async function eitherBlocks(
+/** The blocks, in either direction, between one person and any of the others. */
+export function listBetween(
     database: Database,
-    one: string,
-    other: string
+    userId: string,
+    otherIds: string[]
 ) {
-    return (await database.sql.$count(blocks, isBlockBetween(one, other))) > 0;
+    const { blockerId, blockedId } = blocks;
+    return database.sql
+        .select({ blockerId, blockedId })
+        .from(blocks)
+        .where(
+            or(
+                and(eq(blockerId, userId), inArray(blockedId, otherIds)),
+                and(eq(blockedId, userId), inArray(blockerId, otherIds))
+            )
+        );
 }
 
 export function listBlocked(database: Database, blockerId: string) {
     return database.sql
-        .select({ userId: users.id, nickname: NICKNAME })
+        .select({
+            userId: users.id,
+            nickname: NICKNAME,
+            carriedOver: blocks.carriedOver,
+        })
         .from(blocks)
         .innerJoin(users, eq(users.id, blocks.blockedId))
         .where(eq(blocks.blockerId, blockerId))
@@ -49,4 +63,33 @@ export async function removeBlock(
 
 export async function insertReport(database: Database, report: NewReport) {
     await database.sql.insert(reports).values(report);
+}
+
+export async function findOpenReport(
+    database: Database,
+    reporterId: string,
+    reportedId: string
+) {
+    const [report] = await database.sql
+        .select()
+        .from(reports)
+        .where(
+            and(
+                eq(reports.reporterId, reporterId),
+                eq(reports.reportedId, reportedId),
+                eq(reports.status, 'open')
+            )
+        )
+        .orderBy(desc(reports.id))
+        .limit(1)
+        .for('update');
+    return report;
+}
+
+export async function setReportText(
+    database: Database,
+    id: number,
+    text: string
+) {
+    await database.sql.update(reports).set({ text }).where(eq(reports.id, id));
 }

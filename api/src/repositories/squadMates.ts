@@ -30,7 +30,7 @@ const timerJson = sql`(
 /** A member of one of the viewer's squads, before any privacy is applied. */
 export interface Mate extends Pick<
     Membership,
-    'squadId' | 'userId' | 'role' | 'pending'
+    'squadId' | 'userId' | 'role' | 'pending' | 'addedBy'
 > {
     nickname: string;
     sharePresence: boolean;
@@ -57,13 +57,18 @@ const hasBlocked = (blockerId: SQLWrapper, blockedId: SQLWrapper) => sql`
     exists (select from ${blocks} where ${blocks.blockerId} = ${blockerId}
         and ${blocks.blockedId} = ${blockedId})`;
 
+// A suspended account shares nothing, whatever its switches say.
+const SHARES_PRESENCE = sql`(${users.sharePresence} and not ${users.suspended})`;
+const SHARES_TOTALS = sql`(${users.shareTotals} and not ${users.suspended})`;
+
 const MATE_COLUMNS = named({
     squadId: mate.squadId,
     userId: mate.userId,
     role: mate.role,
     pending: mate.pending,
     nickname: users.nickname,
-    sharePresence: users.sharePresence,
+    addedBy: mate.addedBy,
+    sharePresence: SHARES_PRESENCE,
     timer: timerJson,
     blockedByViewer: hasBlocked(own.userId, mate.userId),
     blocksViewer: hasBlocked(mate.userId, own.userId),
@@ -90,7 +95,7 @@ export const listInSquad = statement<
     ({ viewerId, squadId, sinceWeek }) => sql`
         select ${MATE_COLUMNS}, ${named({
             timezone: users.timezone,
-            shareTotals: users.shareTotals,
+            shareTotals: SHARES_TOTALS,
             minutesByWeek: sql`(
                 select json_object_agg(
                     ${weeklyScores.weekKey}, ${weeklyScores.minutes})
@@ -116,7 +121,7 @@ export const readPresence = statement<
 >(
     'read_presence',
     ({ userId }) => sql`
-        select ${users.sharePresence} as "sharePresence", ${timerJson} as timer,
+        select ${SHARES_PRESENCE} as "sharePresence", ${timerJson} as timer,
             to_json(array(
                 select ${mate.userId} from ${PAIRS}
                 where ${own.userId} = ${users.id} and not ${own.pending}
@@ -127,6 +132,22 @@ export const readPresence = statement<
                     where ${blocks.blockedId} = ${users.id}
             )) as audience
         from ${users} where ${users.id} = ${userId}`
+);
+
+/** Everyone who has one of these students' weekly totals in a squad, their own included. */
+export const listTotalViewers = statement<
+    { userIds: string[] },
+    { id: string }
+>(
+    'list_total_viewers',
+    ({ userIds }) => sql`
+        select distinct ${mate.userId} as id
+        from ${PAIRS} join ${users} on ${users.id} = ${own.userId}
+        where ${own.userId} = any (${userIds}::uuid[])
+            and (${mate.userId} = ${own.userId}
+                or ${SHARES_TOTALS} and not ${own.pending}
+                and not ${hasBlocked(own.userId, mate.userId)}
+                and not ${hasBlocked(mate.userId, own.userId)})`
 );
 
 /** Everyone who shares a squad with the student, the student included. */

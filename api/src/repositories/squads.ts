@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, exists, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '@/db/database';
 import { departures, memberships, squads } from '@/db/schema';
@@ -66,13 +67,42 @@ export function listMemberships(database: Database, squadId: string) {
 }
 
 /** In a fixed order, so that callers who lock them all cannot deadlock. */
-export async function listIdsOf(database: Database, userId: string) {
-    const rows = await database.sql
-        .select({ id: memberships.squadId })
+export function listMembershipsOf(database: Database, userId: string) {
+    return database.sql
+        .select()
         .from(memberships)
         .where(eq(memberships.userId, userId))
         .orderBy(memberships.squadId);
-    return rows.map(({ id }) => id);
+}
+
+const admin = alias(memberships, 'admin');
+
+/** Pending adds that this person made, or that are to a squad which this person runs. */
+export function listAddsFrom(
+    database: Database,
+    adminId: string,
+    toUserId?: string
+) {
+    const asAdmin = database.sql
+        .select()
+        .from(admin)
+        .where(
+            and(
+                eq(admin.squadId, memberships.squadId),
+                eq(admin.userId, adminId),
+                eq(admin.role, 'admin')
+            )
+        );
+    return database.sql
+        .select()
+        .from(memberships)
+        .where(
+            and(
+                eq(memberships.pending, true),
+                toUserId ? eq(memberships.userId, toUserId) : undefined,
+                or(eq(memberships.addedBy, adminId), exists(asAdmin))
+            )
+        );
 }
 
 export async function insertMembership(
@@ -85,7 +115,7 @@ export async function insertMembership(
 export async function updateMembership(
     database: Database,
     { squadId, userId }: Membership,
-    changes: Partial<Pick<Membership, 'role' | 'pending'>>
+    changes: Partial<Pick<Membership, 'role' | 'pending' | 'addedBy'>>
 ) {
     await database.sql
         .update(memberships)
@@ -110,6 +140,17 @@ export async function recordDeparture(
         .onConflictDoNothing();
 }
 
+const isDeparture = (squadId: string, userId: string) =>
+    and(eq(departures.squadId, squadId), eq(departures.userId, userId));
+
+export async function forgetDeparture(
+    database: Database,
+    squadId: string,
+    userId: string
+) {
+    await database.sql.delete(departures).where(isDeparture(squadId, userId));
+}
+
 export async function hasDeparted(
     database: Database,
     squadId: string,
@@ -117,7 +158,7 @@ export async function hasDeparted(
 ) {
     const found = await database.sql.$count(
         departures,
-        and(eq(departures.squadId, squadId), eq(departures.userId, userId))
+        isDeparture(squadId, userId)
     );
     return found > 0;
 }

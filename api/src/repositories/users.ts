@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { universities, users } from '@/db/schema';
@@ -11,7 +11,12 @@ export type User = typeof users.$inferSelect;
 /** The part of a user that most decisions need. */
 export type Account = Pick<
     User,
-    'id' | 'segment' | 'universityId' | 'timezone' | 'shareLeaderboards'
+    | 'id'
+    | 'segment'
+    | 'universityId'
+    | 'timezone'
+    | 'shareLeaderboards'
+    | 'suspended'
 >;
 
 export const ACCOUNT_COLUMNS = named({
@@ -20,6 +25,7 @@ export const ACCOUNT_COLUMNS = named({
     timezone: users.timezone,
     universityId: users.universityId,
     shareLeaderboards: users.shareLeaderboards,
+    suspended: users.suspended,
 });
 
 /** For people whom others can meet: they have all chosen a nickname. */
@@ -40,12 +46,20 @@ export async function find(database: Database, id: string) {
     return user;
 }
 
+/** A suspended account is not to be found. */
 export async function idForNicknameKey(database: Database, key: string) {
     const [user] = await database.sql
         .select({ id: users.id })
         .from(users)
-        .where(eq(users.nicknameKey, key));
+        .where(and(eq(users.nicknameKey, key), eq(users.suspended, false)));
     return user?.id;
+}
+
+export async function suspend(database: Database, id: string) {
+    await database.sql
+        .update(users)
+        .set({ suspended: true })
+        .where(eq(users.id, id));
 }
 
 export async function findOrCreate(

@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import type { CodeSender } from '@/services/account/codeDelivery';
 import type { CatalogueService } from '@/services/catalogue/catalogue';
 import type { HistogramCache } from '@/services/league/histogramCache';
+import type { TotalsNews } from '@/services/squads/totalsNews';
 
 /** Milliseconds since the epoch: the server's only source of the time. */
 export type Clock = () => number;
@@ -32,4 +33,9 @@ export interface ServiceContext {
     codeSender: CodeSender;
     catalogue: CatalogueService;
     histograms: HistogramCache;
+    totalsNews: TotalsNews;
+    /** Keys the hash under which a deleted account's record is held. */
+    addressKey: string;
+    /** The operator's address, for the Privacy page. */
+    contactEmail: string | null;
 }

@@ -1,3 +1,4 @@
+import { forgetDeletedAccounts } from '@/services/account/deletedAccounts';
 import { forgetExpiredCodes } from '@/services/account/signIn';
 import { forgetOrphanedTokens } from '@/services/account/tokens';
 import { forgetOldPauses } from '@/services/sessions/grace';
@@ -9,4 +10,5 @@ export async function forgetExpired(context: ServiceContext) {
     await forgetExpiredCodes(context);
     await forgetOrphanedTokens(context);
     await forgetOldPauses(context);
+    await forgetDeletedAccounts(context);
 }

@@ -16,6 +16,8 @@ export const squads = pgTable(
     {
         id: uuid('id').primaryKey().defaultRandom(),
         name: text('name').notNull(),
+        /** The last name that a moderator took away. */
+        resetName: text('reset_name'),
         inviteCode: text('invite_code').notNull().unique(),
         createdBy: uuid('created_by').references(() => users.id, {
             onDelete: 'set null',
@@ -36,14 +38,19 @@ export const memberships = pgTable(
         squadId: squadColumn(),
         userId: userColumn(),
         role: text('role', { enum: ['admin', 'member'] }).notNull(),
-        /** Added by an admin, and sharing nothing until she taps Stay. */
+        /** Added by an admin, and sharing nothing before Stay. */
         pending: boolean('pending').notNull(),
+        /** That admin, while the add is pending and the admin is known. */
+        addedBy: uuid('added_by').references(() => users.id, {
+            onDelete: 'set null',
+        }),
         joinedAt: instant('joined_at').notNull(),
         joinOrder: bigserial('join_order', { mode: 'number' }),
     },
     (table) => [
         primaryKey({ columns: [table.squadId, table.userId] }),
         index('memberships_user').on(table.userId),
+        index('memberships_adder').on(table.addedBy),
     ]
 );
 

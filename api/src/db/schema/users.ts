@@ -6,6 +6,7 @@ import {
 import {
     type AnyPgColumn,
     boolean,
+    index,
     integer,
     pgTable,
     text,
@@ -15,27 +16,38 @@ import {
 import { schools, universities } from './catalogue';
 import { instant } from './columns';
 
-export const users = pgTable('users', {
-    id: uuid('id').primaryKey().defaultRandom(),
-    email: text('email').notNull().unique(),
-    nickname: text('nickname'),
-    nicknameKey: text('nickname_key').unique(),
-    /** Null until onboarding is finished. */
-    segment: text('segment').$type<Segment>(),
-    schoolId: text('school_id').references(() => schools.id),
-    /** With `schoolState`, a school that the catalogue does not list. */
-    schoolName: text('school_name'),
-    schoolState: text('school_state').$type<AustralianState>(),
-    yearGroup: integer('year_group'),
-    universityId: text('university_id').references(() => universities.id),
-    timezone: text('timezone').notNull().default('UTC'),
-    sharePresence: boolean('share_presence').notNull().default(true),
-    shareTotals: boolean('share_totals').notNull().default(true),
-    shareLeaderboards: boolean('share_leaderboards').notNull().default(true),
-    appBlockingOn: boolean('app_blocking_on').notNull().default(false),
-    theme: text('theme', { enum: THEMES }).notNull().default('system'),
-    createdAt: instant('created_at').notNull(),
-});
+export const users = pgTable(
+    'users',
+    {
+        id: uuid('id').primaryKey().defaultRandom(),
+        email: text('email').notNull().unique(),
+        nickname: text('nickname'),
+        nicknameKey: text('nickname_key').unique(),
+        /** Shared with any nickname that looks the same. Null until worked out. */
+        nicknameLooks: text('nickname_looks').array(),
+        /** The last nickname that a moderator took away. */
+        resetNickname: text('reset_nickname'),
+        suspended: boolean('suspended').notNull().default(false),
+        /** Null until onboarding is finished. */
+        segment: text('segment').$type<Segment>(),
+        schoolId: text('school_id').references(() => schools.id),
+        /** With `schoolState`, a school that the catalogue does not list. */
+        schoolName: text('school_name'),
+        schoolState: text('school_state').$type<AustralianState>(),
+        yearGroup: integer('year_group'),
+        universityId: text('university_id').references(() => universities.id),
+        timezone: text('timezone').notNull().default('UTC'),
+        sharePresence: boolean('share_presence').notNull().default(true),
+        shareTotals: boolean('share_totals').notNull().default(true),
+        shareLeaderboards: boolean('share_leaderboards')
+            .notNull()
+            .default(true),
+        appBlockingOn: boolean('app_blocking_on').notNull().default(false),
+        theme: text('theme', { enum: THEMES }).notNull().default('system'),
+        createdAt: instant('created_at').notNull(),
+    },
+    (table) => [index('users_nickname_looks').using('gin', table.nicknameLooks)]
+);
 
 /** A column whose row goes when that account is deleted. */
 export const userColumn = (name = 'user_id') =>

@@ -5,17 +5,19 @@ import { listMateIds } from '@/services/squads/presence';
 import { vacateAllSquads } from '@/services/squads/squadSeats';
 
 import { withAccount } from './accounts';
+import { holdRecord } from './deletedAccounts';
 import { forgetEmail } from './signIn';
 import { orphanTokens } from './tokens';
 
 export async function deleteAccount(context: ServiceContext, userId: string) {
     const { database, publisher } = context;
     const mateIds = await withAccount(context, userId, async () => {
-        const { email } = (await userRows.find(database, userId))!;
+        const user = (await userRows.find(database, userId))!;
         const mateIds = await listMateIds(context, userId);
         await vacateAllSquads(context, userId);
         await withdrawFromUniversities(database, userId);
-        await forgetEmail(context, email);
+        await forgetEmail(context, user.email);
+        await holdRecord(context, user);
         await orphanTokens(context, userId);
         await userRows.remove(database, userId);
         return mateIds.filter((id) => id !== userId);

@@ -1,4 +1,4 @@
-import { canChangeZone, nicknameKey } from '@study-timer-friends/rules';
+import { canChangeZone } from '@study-timer-friends/rules';
 import { isDeepStrictEqual } from 'node:util';
 
 import { Refusal } from '@/errors';
@@ -7,6 +7,7 @@ import * as subjectRows from '@/repositories/subjects';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
 import { reshareCurrentWeeks } from '@/services/league/scores';
+import { claimNickname, nicknameRefusal } from '@/services/names/names';
 import {
     announcePresence,
     listMateIds,
@@ -20,7 +21,18 @@ import { chooseSubjects, setExamDates, type SubjectChoice } from './subjects';
 type User = userRows.User;
 
 export type ProfileChanges = SubjectChoice &
-    Partial<Omit<User, 'id' | 'email' | 'createdAt' | 'nicknameKey'>> & {
+    Partial<
+        Omit<
+            User,
+            | 'id'
+            | 'email'
+            | 'createdAt'
+            | 'nicknameKey'
+            | 'nicknameLooks'
+            | 'resetNickname'
+            | 'suspended'
+        >
+    > & {
         examDates?: Record<string, string | null>;
     };
 
@@ -38,13 +50,15 @@ export async function read(context: ServiceContext, userId: string) {
 }
 
 export async function checkNickname(
-    { database }: ServiceContext,
+    context: ServiceContext,
     userId: string,
     nickname: string
 ) {
-    const key = nicknameKey(nickname);
-    const holder = await userRows.idForNicknameKey(database, key);
-    return { available: holder === undefined || holder === userId };
+    const user = await userRows.find(context.database, userId);
+    if (!user) throw new Refusal('account_deleted');
+    const refusal = await nicknameRefusal(context, user, nickname);
+    if (refusal && refusal.code !== 'nickname_taken') throw refusal;
+    return { available: refusal === null };
 }
 
 async function save(
@@ -54,7 +68,12 @@ async function save(
 ) {
     const user = { ...before, ...fields };
     Object.assign(user, await settlePlace(context, before, fields));
-    if (fields.nickname) user.nicknameKey = nicknameKey(fields.nickname);
+    if (fields.nickname && fields.nickname !== before.nickname) {
+        Object.assign(
+            user,
+            await claimNickname(context, before, fields.nickname)
+        );
+    }
     if (
         before.segment !== null &&
         !canChangeZone(before.timezone, user.timezone, context.clock())

@@ -6,6 +6,7 @@ import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
 
+import { restoreRecord } from './deletedAccounts';
 import { countAgainst, forgetCodeCount } from './signInLimits';
 import { issueToken } from './tokens';
 
@@ -105,6 +106,7 @@ export async function verifyCode(
         }
         await signInRows.deleteCodes(database, email);
         const user = await userRows.findOrCreate(database, email, clock());
+        if (user.segment === null) await restoreRecord(context, user);
         const token = await issueToken(context, user.id);
         return { token, isNew: user.segment === null, userId: user.id };
     });

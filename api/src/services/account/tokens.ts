@@ -37,7 +37,8 @@ export async function issueToken(
 
 export async function authenticate(
     { database, clock }: ServiceContext,
-    token: unknown
+    token: unknown,
+    { allowSuspended = false } = {}
 ): Promise<Caller> {
     if (typeof token !== 'string') throw new Refusal('unauthorized');
     const hash = digest(token);
@@ -51,6 +52,9 @@ export async function authenticate(
     const { lastUsedAt, ...account } = holder;
     const idleMs = clock() - lastUsedAt;
     if (idleMs >= TOKEN_LIFE_MS) throw new Refusal('unauthorized');
+    if (account.suspended && !allowSuspended) {
+        throw new Refusal('account_suspended');
+    }
     if (idleMs >= NOTE_USE_EVERY_MS) {
         await tokenRows.touch(database, hash, clock());
     }

@@ -9,6 +9,7 @@ import * as scoreRows from '@/repositories/scores';
 import * as userRows from '@/repositories/users';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
+import { noteTotal } from '@/services/squads/totalsNews';
 
 import { boardKeyFor, seatFor } from './boardKeys';
 
@@ -21,7 +22,7 @@ function storeTotals(
     boards: Record<string, number>
 ) {
     const { minutes, universityId, sharedMinutes: sharedBefore } = seat;
-    const visible = account.shareLeaderboards;
+    const visible = account.shareLeaderboards && !account.suspended;
     const sharedMinutes = visible && universityId ? minutes : 0;
     return scoreRows.writeWeek(database, {
         userId: account.id,
@@ -64,6 +65,7 @@ async function recountWeek(
         boards[key] = (boards[key] ?? 0) + credit;
     }
     await storeTotals(context, account, weekKey, seat, boards);
+    noteTotal(context, account, weekKey, minutes - (held?.minutes ?? 0));
     return sessions;
 }
 

@@ -1,14 +1,22 @@
 import { Refusal } from '@/errors';
 import * as safetyRows from '@/repositories/safety';
+import * as squadRows from '@/repositories/squads';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
+import { DELETED_ACCOUNT } from '@/services/names/labels';
 
 import { announcePresence, listMateIds, publishPresence } from './presence';
+import { withdrawAdds } from './squadSeats';
 
-async function requireOther(
-    { database }: ServiceContext,
+/** Room for several reports' worth of text. */
+const LONGEST_REPORT = 4000;
+
+/** Holds both people's rows, so that no add, join or deletion slips between. */
+async function withPair(
+    context: ServiceContext,
     userId: string,
-    otherId: string
+    otherId: string,
+    work: () => Promise<void>
 ) {
     if (otherId === userId) {
         throw new Refusal(
@@ -16,8 +24,14 @@ async function requireOther(
             'Choose someone other than yourself.'
         );
     }
-    const other = await userRows.find(database, otherId);
-    if (!other?.nickname) throw new Refusal('user_not_found');
+    const { database } = context;
+    await database.transaction(async () => {
+        for (const id of [userId, otherId].sort()) {
+            const [account] = await userRows.lock(database, { userId: id });
+            if (!account?.segment) throw new Refusal('user_not_found');
+        }
+        await work();
+    });
 }
 
 /** Only a squad mate has a screen to update, so a stranger hears nothing. */
@@ -33,7 +47,13 @@ async function tellPair(
 }
 
 export async function listBlocks({ database }: ServiceContext, userId: string) {
-    return { items: await safetyRows.listBlocked(database, userId) };
+    const blocked = await safetyRows.listBlocked(database, userId);
+    // Or blocking someone would be a way to follow them to a new account.
+    const items = blocked.map(({ userId, nickname, carriedOver }) => ({
+        userId,
+        nickname: carriedOver ? DELETED_ACCOUNT : nickname,
+    }));
+    return { items };
 }
 
 export async function block(
@@ -41,12 +61,17 @@ export async function block(
     blockerId: string,
     blockedId: string
 ) {
-    await requireOther(context, blockerId, blockedId);
-    const at = context.clock();
-    await safetyRows.insertBlock(context.database, {
-        blockerId,
-        blockedId,
-        at,
+    const { database, clock } = context;
+    await withPair(context, blockerId, blockedId, async () => {
+        await safetyRows.insertBlock(database, {
+            blockerId,
+            blockedId,
+            at: clock(),
+        });
+        await withdrawAdds(context, [
+            ...(await squadRows.listAddsFrom(database, blockedId, blockerId)),
+            ...(await squadRows.listAddsFrom(database, blockerId, blockedId)),
+        ]);
     });
     if (await tellPair(context, blockerId, blockedId)) {
         publishPresence(context, [blockerId], blockedId, null);
@@ -66,17 +91,38 @@ export async function unblock(
     }
 }
 
-export async function report(
+/** A pair has one open report. A further one adds its words to that. */
+export function report(
     context: ServiceContext,
     reporterId: string,
-    details: { userId: string } & Pick<safetyRows.NewReport, 'reason' | 'text'>
+    {
+        userId: reportedId,
+        reason,
+        text,
+    }: { userId: string } & Pick<safetyRows.NewReport, 'reason' | 'text'>
 ) {
-    await requireOther(context, reporterId, details.userId);
-    await safetyRows.insertReport(context.database, {
-        reporterId,
-        reportedId: details.userId,
-        reason: details.reason,
-        text: details.text || null,
-        at: context.clock(),
+    const { database, clock } = context;
+    return withPair(context, reporterId, reportedId, async () => {
+        const open = await safetyRows.findOpenReport(
+            database,
+            reporterId,
+            reportedId
+        );
+        if (!open) {
+            return safetyRows.insertReport(database, {
+                reporterId,
+                reportedId,
+                reason,
+                text: text || null,
+                at: clock(),
+            });
+        }
+        const entry = `[${reason}] ${text ?? ''}`.trim();
+        const isRepeat = `[${open.reason}] ${open.text ?? ''}`.includes(entry);
+        if (isRepeat) return;
+        const whole = open.text ? `${open.text}\n${entry}` : entry;
+        if (whole.length > LONGEST_REPORT)
+            throw new Refusal('already_reported');
+        await safetyRows.setReportText(database, open.id, whole);
     });
 }

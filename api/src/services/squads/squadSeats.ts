@@ -1,10 +1,24 @@
 import { LIMITS } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
+import * as safetyRows from '@/repositories/safety';
 import * as squadRows from '@/repositories/squads';
 import type { ServiceContext } from '@/services/context';
 
 type Membership = squadRows.Membership;
+
+export const memberIn = (members: Membership[], userId: string) =>
+    members.find((member) => member.userId === userId);
+
+export function tellMembers(
+    { database, publisher }: ServiceContext,
+    members: { userId: string }[]
+) {
+    const userIds = members.map(({ userId }) => userId);
+    database.afterCommit(() =>
+        publisher.publish(userIds, 'squads:changed', {})
+    );
+}
 
 /** Locks a squad until the transaction ends, and lists its members. */
 export async function lockMembers(
@@ -15,44 +29,104 @@ export async function lockMembers(
     return squadRows.listMemberships(database, squadId);
 }
 
-/** The caller holds the newcomer's row and the squad's. */
-export async function admit(
-    { database, clock }: ServiceContext,
+/** The blocks, in either direction, between someone and a squad's admins. */
+export function blocksWithAdmins(
+    { database }: ServiceContext,
     members: Membership[],
-    newcomer: Pick<Membership, 'squadId' | 'userId' | 'role' | 'pending'>
+    userId: string
 ) {
-    if (members.length >= LIMITS.squadMembers) throw new Refusal('squad_full');
-    const squadIds = await squadRows.listIdsOf(database, newcomer.userId);
-    if (squadIds.length >= LIMITS.squadsPerUser) {
-        throw new Refusal('too_many_squads');
-    }
-    await squadRows.insertMembership(database, {
-        ...newcomer,
-        joinedAt: clock(),
-    });
+    const admins = members.filter(({ role }) => role === 'admin');
+    return safetyRows.listBetween(
+        database,
+        userId,
+        admins.map((admin) => admin.userId)
+    );
 }
 
-/** Takes a member out, leaving neither an empty squad nor one with no admin. */
-export async function vacate(
+export async function membersBlockedBy(
     { database }: ServiceContext,
+    members: Membership[],
+    blockerId: string
+) {
+    const blocked = await safetyRows.listBlocked(database, blockerId);
+    return members.filter((member) =>
+        blocked.some(({ userId }) => userId === member.userId)
+    );
+}
+
+/** Pending adds have their own limit, so that strangers cannot use up a student's squads. */
+export async function requireRoom(
+    { database }: ServiceContext,
+    { userId, pending }: Pick<Membership, 'userId' | 'pending'>
+) {
+    const held = await squadRows.listMembershipsOf(database, userId);
+    const adds = held.filter((membership) => membership.pending).length;
+    if (held.length - adds >= LIMITS.squadsPerUser)
+        throw new Refusal('too_many_squads');
+    if (pending && adds >= LIMITS.pendingAddsPerUser)
+        throw new Refusal('too_many_adds');
+}
+
+/** The caller holds the newcomer's row and the squad's. */
+export async function admit(
+    context: ServiceContext,
+    members: Membership[],
+    newcomer: Pick<Membership, 'squadId' | 'userId' | 'role' | 'addedBy'>
+) {
+    if (members.length >= LIMITS.squadMembers) throw new Refusal('squad_full');
+    const membership = {
+        ...newcomer,
+        pending: newcomer.addedBy !== null,
+        joinedAt: context.clock(),
+    };
+    await requireRoom(context, membership);
+    await squadRows.insertMembership(context.database, membership);
+}
+
+/** Takes a member out. Someone who has stayed is always an admin, or the squad ends. */
+export async function vacate(
+    context: ServiceContext,
     members: Membership[],
     leaver: Membership
 ) {
-    const rest = members.filter((member) => member !== leaver);
-    const successor = rest.find(({ pending }) => !pending) ?? rest[0];
-    if (!successor) return squadRows.remove(database, leaver.squadId);
+    const { database } = context;
+    const stayers = members.filter(
+        (member) => member !== leaver && !member.pending
+    );
+    if (stayers.length === 0) return squadRows.remove(database, leaver.squadId);
     await squadRows.removeMembership(database, leaver);
-    if (rest.every(({ role }) => role !== 'admin')) {
-        await squadRows.updateMembership(database, successor, {
-            role: 'admin',
-        });
-    }
+    if (stayers.some(({ role }) => role === 'admin')) return;
+
+    const blocked = await membersBlockedBy(context, stayers, leaver.userId);
+    const successor =
+        stayers.find((member) => !blocked.includes(member)) ?? stayers[0]!;
+    await squadRows.updateMembership(database, successor, { role: 'admin' });
 }
 
 export async function vacateAllSquads(context: ServiceContext, userId: string) {
-    for (const squadId of await squadRows.listIdsOf(context.database, userId)) {
+    for (const { squadId } of await squadRows.listMembershipsOf(
+        context.database,
+        userId
+    )) {
         const members = await lockMembers(context, squadId);
-        const own = members.find((member) => member.userId === userId);
+        const own = memberIn(members, userId);
         if (own) await vacate(context, members, own);
+    }
+}
+
+/** Ends each of these adds that is still pending, inside the caller's transaction. */
+export async function withdrawAdds(
+    context: ServiceContext,
+    adds: Membership[]
+) {
+    const inLockOrder = [...adds].sort((a, b) =>
+        a.squadId.localeCompare(b.squadId)
+    );
+    for (const { squadId, userId } of inLockOrder) {
+        const members = await lockMembers(context, squadId);
+        const added = memberIn(members, userId);
+        if (!added?.pending) continue;
+        await vacate(context, members, added);
+        tellMembers(context, members);
     }
 }

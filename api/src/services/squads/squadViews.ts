@@ -3,11 +3,12 @@ import { DAY_MS, weekKeyAt } from '@study-timer-friends/rules';
 import { Refusal } from '@/errors';
 import * as mateRows from '@/repositories/squadMates';
 import * as squadRows from '@/repositories/squads';
+import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
 
 import { runningSince } from './presence';
 
-/** She always sees her own row. Others need Stay, no block, and the toggle. */
+/** The viewer's own row is always whole. Others need Stay, no block, and the toggle. */
 function maySee(viewerId: string, mate: mateRows.Mate, toggle: boolean) {
     if (mate.userId === viewerId) return true;
     return toggle && !mate.pending && !mate.blocksViewer;
@@ -60,6 +61,15 @@ function memberAsSeenBy(
     };
 }
 
+/** The admin may have left the squad since. */
+async function findAdder(
+    { database }: ServiceContext,
+    { addedBy }: mateRows.Mate
+) {
+    const adder = addedBy && (await userRows.find(database, addedBy));
+    return adder ? { userId: adder.id, nickname: adder.nickname! } : null;
+}
+
 export async function readSquad(
     context: ServiceContext,
     viewerId: string,
@@ -74,6 +84,10 @@ export async function readSquad(
         ...squad,
         role: own.role,
         pending: own.pending,
+        addedBy: await findAdder(context, own),
+        weekKey: weekKeyAt(now, own.timezone),
+        blockedCount: mates.filter((mate) => mate.blockedByViewer).length,
+        lastMember: mates.every((mate) => mate === own || mate.pending),
         members: mates
             .filter(({ blockedByViewer }) => !blockedByViewer)
             .map((mate) => memberAsSeenBy(viewerId, mate, now)),

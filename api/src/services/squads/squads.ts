@@ -6,14 +6,23 @@ import {
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { Refusal } from '@/errors';
-import * as safetyRows from '@/repositories/safety';
 import * as squadRows from '@/repositories/squads';
 import * as userRows from '@/repositories/users';
 import { withAccount } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
+import { requireSquadName } from '@/services/names/names';
 
 import { announcePresence } from './presence';
-import { admit, lockMembers, vacate } from './squadSeats';
+import {
+    admit,
+    blocksWithAdmins,
+    lockMembers,
+    memberIn,
+    membersBlockedBy,
+    requireRoom,
+    tellMembers,
+    vacate,
+} from './squadSeats';
 import { readSquad } from './squadViews';
 
 type Membership = squadRows.Membership;
@@ -25,9 +34,6 @@ function newInviteCode(): string {
     ).join('');
 }
 
-const memberIn = (members: Membership[], userId: string) =>
-    members.find((member) => member.userId === userId);
-
 function requireMember(members: Membership[], userId: string) {
     const member = memberIn(members, userId);
     if (!member) throw new Refusal('member_not_found');
@@ -38,15 +44,19 @@ function requireAdmin({ role }: Membership) {
     if (role !== 'admin') throw new Refusal('not_an_admin');
 }
 
-function tellMembers(
-    { publisher }: ServiceContext,
-    members: { userId: string }[]
+/** Nobody comes into a squad whose admin has blocked them. */
+async function requireWelcome(
+    context: ServiceContext,
+    members: Membership[],
+    userId: string
 ) {
-    const userIds = members.map(({ userId }) => userId);
-    publisher.publish(userIds, 'squads:changed', {});
+    const blocks = await blocksWithAdmins(context, members, userId);
+    if (blocks.some(({ blockedId }) => blockedId === userId)) {
+        throw new Refusal('blocked', 'You cannot join this squad.');
+    }
 }
 
-/** A member's change to her squad, made under its lock and then announced. */
+/** A member's change to a squad, made under its lock and then announced. */
 async function changeSquad(
     context: ServiceContext,
     userId: string,
@@ -75,6 +85,7 @@ export async function create(
     { id: squadId = randomUUID(), name }: { id?: string; name: string }
 ) {
     const { database, clock } = context;
+    requireSquadName(name);
     const isNew = await withAccount(context, userId, async () => {
         const made = await squadRows.insertIfNew(database, {
             id: squadId,
@@ -88,7 +99,7 @@ export async function create(
             if (stored?.createdBy === userId) return false;
             throw new Refusal('squad_id_taken');
         }
-        const founder = { squadId, userId, pending: false };
+        const founder = { squadId, userId, addedBy: null };
         await admit(context, [], { ...founder, role: 'admin' });
         return true;
     });
@@ -96,7 +107,7 @@ export async function create(
     return readSquad(context, userId, squadId);
 }
 
-/** Joining a squad that she is in changes nothing, but counts as Stay. */
+/** For someone who is already in the squad, this only counts as Stay. */
 export async function join(
     context: ServiceContext,
     userId: string,
@@ -112,8 +123,10 @@ export async function join(
         if (!squad) throw new Refusal('invite_not_found');
         const members = await squadRows.listMemberships(database, squad.id);
         if (!memberIn(members, userId)) {
-            const newcomer = { squadId: squad.id, userId, pending: false };
+            await requireWelcome(context, members, userId);
+            const newcomer = { squadId: squad.id, userId, addedBy: null };
             await admit(context, members, { ...newcomer, role: 'member' });
+            await squadRows.forgetDeparture(database, squad.id, userId);
         }
         return squad.id;
     });
@@ -125,9 +138,16 @@ export async function stay(
     userId: string,
     squadId: string
 ) {
-    await changeSquad(context, userId, squadId, (own) =>
-        squadRows.updateMembership(context.database, own, { pending: false })
-    );
+    const accept = async (own: Membership, members: Membership[]) => {
+        if (!own.pending) return;
+        await requireWelcome(context, members, userId);
+        await requireRoom(context, { userId, pending: false });
+        await squadRows.updateMembership(context.database, own, {
+            pending: false,
+            addedBy: null,
+        });
+    };
+    await changeSquad(context, userId, squadId, accept, userId);
     await announcePresence(context, userId);
     return readSquad(context, userId, squadId);
 }
@@ -140,6 +160,7 @@ export async function rename(
 ) {
     await changeSquad(context, userId, squadId, async (own) => {
         requireAdmin(own);
+        requireSquadName(name, await squadRows.find(context.database, squadId));
         await squadRows.update(context.database, squadId, { name });
     });
     return readSquad(context, userId, squadId);
@@ -159,14 +180,13 @@ export async function addMember(
         if (!userId) {
             throw new Refusal('user_not_found', 'Nobody has that nickname.');
         }
-        if (await safetyRows.eitherBlocks(database, adminId, userId)) {
-            throw new Refusal('blocked');
-        }
+        const blocks = await blocksWithAdmins(context, members, userId);
+        if (blocks.length > 0) throw new Refusal('blocked');
         if (memberIn(members, userId)) throw new Refusal('already_member');
         if (await squadRows.hasDeparted(database, squadId, userId)) {
             throw new Refusal('left_squad');
         }
-        const newcomer = { squadId, userId, pending: true };
+        const newcomer = { squadId, userId, addedBy: adminId };
         await admit(context, members, { ...newcomer, role: 'member' });
     };
     await changeSquad(context, adminId, squadId, add, userId);
@@ -182,11 +202,24 @@ export async function makeAdmin(
     await changeSquad(context, adminId, squadId, async (own, members) => {
         requireAdmin(own);
         const member = requireMember(members, userId);
+        if (member.pending) throw new Refusal('not_stayed');
         await squadRows.updateMembership(context.database, member, {
             role: 'admin',
         });
     });
     return readSquad(context, adminId, squadId);
+}
+
+/** Whoever is removed knows the invite code, so it changes. */
+async function removeMembers(
+    { database }: ServiceContext,
+    squadId: string,
+    members: Membership[]
+) {
+    if (members.length === 0) return;
+    for (const member of members)
+        await squadRows.removeMembership(database, member);
+    await squadRows.update(database, squadId, { inviteCode: newInviteCode() });
 }
 
 export function expel(
@@ -197,9 +230,20 @@ export function expel(
 ) {
     return changeSquad(context, adminId, squadId, async (own, members) => {
         requireAdmin(own);
-        await vacate(context, members, requireMember(members, userId));
-        const inviteCode = newInviteCode();
-        await squadRows.update(context.database, squadId, { inviteCode });
+        await removeMembers(context, squadId, [requireMember(members, userId)]);
+    });
+}
+
+/** The admin cannot see these members' rows, so cannot pick them one by one. */
+export function expelBlocked(
+    context: ServiceContext,
+    adminId: string,
+    squadId: string
+) {
+    return changeSquad(context, adminId, squadId, async (own, members) => {
+        requireAdmin(own);
+        const blocked = await membersBlockedBy(context, members, adminId);
+        await removeMembers(context, squadId, blocked);
     });
 }
 
@@ -208,18 +252,20 @@ export function leave(
     userId: string,
     squadId: string
 ) {
-    const { database } = context;
     return changeSquad(context, userId, squadId, async (own, members) => {
-        const rest = members.filter((member) => member !== own);
-        if (rest.every(({ role }) => role !== 'admin')) {
-            // She cannot name someone she has blocked, and must not be trapped.
-            const blocked = await safetyRows.listBlocked(database, userId);
-            const canName = rest.some((member) =>
-                blocked.every((person) => person.userId !== member.userId)
-            );
-            if (canName) throw new Refusal('last_admin');
+        const stayers = members.filter(
+            (member) => member !== own && !member.pending
+        );
+        if (
+            own.role === 'admin' &&
+            stayers.every(({ role }) => role !== 'admin')
+        ) {
+            // An admin cannot name a blocked member, and must not be trapped.
+            const blocked = await membersBlockedBy(context, stayers, userId);
+            if (blocked.length < stayers.length)
+                throw new Refusal('last_admin');
         }
-        await squadRows.recordDeparture(database, own);
+        await squadRows.recordDeparture(context.database, own);
         await vacate(context, members, own);
     });
 }
