@@ -50,6 +50,7 @@ test('case 27: a late Take over ends the other timer where this one began', asyn
     ]);
 
     await phone.tap(/^Another device took over/);
+    await phone.tap(/^Correct this session/);
     await phone.tap('Delete session');
     await phone.tap('Delete');
     await expect.poll(phone.today).toBe('Today: 30 min');

@@ -40,6 +40,7 @@ test('a second tap on the timer or its summary does nothing', async () => {
     expect(await isChosen(phone.role('tab', 'Focus'))).toBe('true');
 
     await world.timeSession(phone, 10);
+    await phone.tap(/^Correct this session/);
     await phone.tap('Delete session');
     await doubleTap(phone, 'Delete');
     expect(await phone.page.getByRole('timer').count()).toBe(0);

@@ -80,7 +80,7 @@ test('checks 5 and 6: the live dot comes, outlasts a locked phone, and goes with
     await dot(watcher, 'Studier').waitFor({ state: 'detached' });
     expect(await watcher.role('button', /^Cheer/).count()).toBe(0);
     await studier.back();
-    await studier.tap('Show timer');
+    await studier.tap(/^Show timer/);
     await studier.tap('Finish');
     await studier.see('Cheered on by Watcher');
 });

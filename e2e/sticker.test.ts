@@ -89,6 +89,7 @@ test('check 13, case 19: a transparent PNG with the time, the subject and seven 
     expect(textLines).toHaveLength(3);
 
     // Missing glyphs would draw the same boxes for both names.
+    await phone.tap(/^Correct this session/);
     await phone.tap('Change subject');
     await phone.tap('日本', 'radio');
     const renamed = readSticker(await downloadSticker(phone)).textLines;

@@ -109,6 +109,7 @@ test('case 2: she corrects the end and the subject, then deletes it', async () =
     const student = await world.student('Careful');
     const phone = await student.phone();
     await world.timeSession(phone, 180);
+    await phone.tap(/^Correct this session/);
     await phone.tap('I stopped earlier');
     await phone.type('Stopped at', '16:42');
     await phone.tap('Save');

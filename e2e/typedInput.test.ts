@@ -76,6 +76,7 @@ test('past study with an impossible or half-typed start says why, and saves noth
 test('so do an exam date and an earlier end', async () => {
     const phone = await (await world.student('Examinee')).phone();
     await world.timeSession(phone, 30);
+    await phone.tap(/^Correct this session/);
     await phone.tap('I stopped earlier');
     await halfType(phone, 'Stopped at');
     await phone.see('That time is incomplete.');

@@ -18,6 +18,14 @@ export interface SubjectTotal extends SubjectTag {
     minutes: number;
 }
 
+export interface DayTotal {
+    minutes: number;
+    bySubject: SubjectTotal[];
+    /** Yesterday's total in the small hours, and otherwise 0. */
+    lastNightMin: number;
+    goalMin: number | null;
+}
+
 export interface SessionLink {
     id: string;
     localDate: string;

@@ -48,6 +48,23 @@ export function timeLeft(ms: number): string {
     return hours % 24 === 0 ? days : `${days} ${hours % 24} h`;
 }
 
+const NAMES_LISTED = 2;
+
+export function listNames(names: string[]): string {
+    const [first = '', second, third] = names;
+    if (!second) return first;
+    if (!third) return `${first} and ${second}`;
+    const rest = names.length - NAMES_LISTED;
+    return `${first}, ${second} and ${rest === 1 ? third : `${rest} others`}`;
+}
+
+export function goalWords(minutes: number, goalMin: number): string {
+    const goal = formatMinutes(goalMin);
+    return minutes >= goalMin
+        ? `Goal of ${goal} reached`
+        : `${formatMinutes(goalMin - minutes)} to your ${goal} goal`;
+}
+
 const inHours = (ms: number) => counted(ms / HOUR_MS, 'hour');
 
 export const LONG_SESSION = inHours(LIMITS.longSessionWarningMs);

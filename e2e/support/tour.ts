@@ -141,6 +141,7 @@ export async function tourSampleAccount(
     await visit('timer-paused');
     await phone.tap('Finish');
     await visit('summary');
+    await phone.tap(/^Correct this session/);
     await open('I stopped earlier', 'stopped-earlier', cancel);
     await open('Share sticker', 'sticker');
     await phone.tap('Done');

@@ -48,6 +48,8 @@ export function Sheet(props: PropsWithChildren<Props>) {
     return (
         <Modal
             transparent
+            // The timer's sheets open in landscape too.
+            supportedOrientations={['portrait', 'landscape']}
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}

@@ -11,10 +11,12 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 interface Props {
-    subjects: SubjectTag[];
+    subjects: (SubjectTag & { shortName?: string })[];
     chosenId: string | null;
     onChoose(subject: SubjectTag): void;
     centred?: boolean;
+    /** Two to a line, so that their height follows from their number. */
+    inColumns?: boolean;
     /** One line that scrolls sideways, where height is scarce. */
     oneLine?: boolean;
 }
@@ -25,7 +27,11 @@ export function SubjectChips(props: Props) {
         <View
             role="radiogroup"
             aria-label="Subject"
-            style={[styles.chips, props.centred && styles.centred]}
+            style={[
+                styles.chips,
+                props.centred && styles.centred,
+                props.inColumns && styles.columns,
+            ]}
         >
             {props.subjects.map((subject) => {
                 const chosen = subject.id === props.chosenId;
@@ -35,10 +41,12 @@ export function SubjectChips(props: Props) {
                         key={subject.id}
                         role="radio"
                         aria-checked={chosen}
+                        aria-label={subject.name}
                         onPress={() => props.onChoose(subject)}
                         style={[
                             layout.line,
                             styles.chip,
+                            props.inColumns && styles.cell,
                             {
                                 backgroundColor: palette.card,
                                 borderColor: chosen ? colour : palette.card,
@@ -56,8 +64,12 @@ export function SubjectChips(props: Props) {
                                 <SubjectDot colour={subject.colour} />
                             )}
                         </View>
-                        <Text size="secondary" style={layout.shrink}>
-                            {subject.name}
+                        <Text
+                            size="secondary"
+                            numberOfLines={2}
+                            style={[layout.shrink, styles.name]}
+                        >
+                            {subject.shortName ?? subject.name}
                         </Text>
                     </Tap>
                 );
@@ -89,5 +101,13 @@ const styles = StyleSheet.create({
         borderRadius: metrics.touch / 2,
         borderWidth: 2,
     },
+    columns: { gap: 6 },
+    cell: {
+        flexBasis: '40%',
+        flexGrow: 1,
+        paddingRight: 8,
+        borderRadius: metrics.radius,
+    },
+    name: { lineHeight: 18 },
     mark: { width: 18, alignItems: 'center' },
 });

@@ -5,15 +5,22 @@ import { SubjectChips } from './SubjectChips';
 
 interface Props {
     title: string;
+    description?: string;
     subjects: SubjectTag[];
     chosenId: string | null;
     onChoose(subject: SubjectTag): void;
     onClose(): void;
 }
 
-export function SubjectSheet({ title, onChoose, onClose, ...chips }: Props) {
+export function SubjectSheet({
+    title,
+    description,
+    onChoose,
+    onClose,
+    ...chips
+}: Props) {
     return (
-        <Sheet title={title} onClose={onClose}>
+        <Sheet title={title} description={description} onClose={onClose}>
             <SubjectChips
                 {...chips}
                 centred

@@ -13,13 +13,11 @@ import {
 
 import { Cover } from '@/components/Cover';
 import { layout } from '@/components/layout';
-import { SessionSummary } from '@/components/screens/SessionSummary';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useSessionSummaryData } from '@/screenData/sessionSummary';
 import { useJustFinished, useTimerPresentation } from '@/screenData/timer';
-import type { SessionLink } from '@/viewModels';
 
 import type { AppParams } from './params';
+import { Summary } from './summary';
 import { ForgottenTimerRoute, RunningTimerRoute } from './timer';
 
 const OUT_OF_TAB_ORDER = Platform.select({
@@ -34,8 +32,8 @@ function ArrivalRoute({
     navigation,
     session,
     dismiss,
-    onResume,
-}: Props & { session: SessionLink; dismiss(): void; onResume?(): void }) {
+    carryOn,
+}: Props & NonNullable<ReturnType<typeof useJustFinished>>) {
     function onDone() {
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Focus' }));
         dismiss();
@@ -48,10 +46,7 @@ function ArrivalRoute({
     useBackButton(onDone);
     return (
         <Cover title="Session saved">
-            <SessionSummary
-                {...useSessionSummaryData(session)}
-                {...{ onDone, onShareSticker, onResume }}
-            />
+            <Summary {...{ session, onDone, onShareSticker, carryOn }} />
         </Cover>
     );
 }

@@ -1,9 +1,8 @@
-import { SessionSummary } from '@/components/screens/SessionSummary';
 import { ShareSticker } from '@/components/screens/ShareSticker';
-import { useSessionSummaryData } from '@/screenData/sessionSummary';
 import { useStickerData } from '@/screenData/sticker';
 
 import type { AppRoute } from './params';
+import { Summary } from './summary';
 
 export function SessionSummaryRoute({
     navigation,
@@ -11,8 +10,8 @@ export function SessionSummaryRoute({
 }: AppRoute<'SessionSummary'>) {
     const session = route.params;
     return (
-        <SessionSummary
-            {...useSessionSummaryData(session)}
+        <Summary
+            session={session}
             onShareSticker={() => navigation.navigate('ShareSticker', session)}
             onDone={navigation.goBack}
         />

@@ -1,14 +1,16 @@
+import { TimerAsides } from '@/components/focus/TimerAsides';
 import { TimerBar } from '@/components/focus/TimerBar';
 import { TimerNotices } from '@/components/focus/TimerNotices';
 import { ForgottenTimer } from '@/components/screens/ForgottenTimer';
 import { RunningTimer } from '@/components/screens/RunningTimer';
-import { Text } from '@/components/Text';
+import {
+    useRunningTimerData,
+    useTimerAsidesData,
+    useTimerBarData,
+} from '@/screenData/runningTimer';
 import {
     useForgottenTimerData,
-    useRunningTimerData,
-    useTimerBarData,
     useTimerPresentation,
-    useTimerWorth,
 } from '@/screenData/timer';
 import { useTimerNotices } from '@/screenData/timerNotices';
 import type { Timer } from '@/stores/ledger';
@@ -21,18 +23,16 @@ function TimerNoticesRoute({ timer }: Props) {
     return <TimerNotices {...useTimerNotices(timer)} />;
 }
 
-function WorthRoute({ timer }: Props) {
-    return (
-        <Text size="secondary" tone="quiet" centred>
-            {useTimerWorth(timer)}
-        </Text>
-    );
+function AsidesRoute({ timer, wide }: Props & { wide: boolean }) {
+    return <TimerAsides {...useTimerAsidesData(timer)} wide={wide} />;
 }
 
 export function RunningTimerRoute({ timer }: Props) {
-    const data = useRunningTimerData(timer);
     return (
-        <RunningTimer {...data} worth={<WorthRoute timer={timer} />}>
+        <RunningTimer
+            {...useRunningTimerData(timer)}
+            asides={(wide) => <AsidesRoute timer={timer} wide={wide} />}
+        >
             <TimerNoticesRoute timer={timer} />
         </RunningTimer>
     );

@@ -77,7 +77,10 @@ export function usePlanData(): ScreenData<typeof Plan> {
         },
         onStart(task: TaskLink, subject: SubjectTag) {
             if (!task.subject) edit(task.id, { subjectId: subject.id });
-            startTimerOn(account, subject, task);
+            startTimerOn(account, subject, {
+                taskId: task.id,
+                taskTitle: task.title,
+            });
         },
     };
 }

@@ -3,7 +3,6 @@ import {
     hasExpired,
     localTime,
     tierFor,
-    weekKeyOf,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
@@ -13,7 +12,7 @@ import {
     useSubjectLookup,
     useToday,
 } from '@/api/resources/profile/queries';
-import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
+import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { SessionChanges } from '@/api/resources/sessions/writes';
 import type { SessionSummary } from '@/components/screens/SessionSummary';
 import { timeText } from '@/device/clockText';
@@ -31,15 +30,14 @@ export function useSessionSummaryData({
     localDate,
 }: SessionLink): ScreenData<
     typeof SessionSummary,
-    'onShareSticker' | 'onDone' | 'onResume'
+    'onShareSticker' | 'onDone' | 'carryOn' | 'children'
 > {
     const account = useAccount();
     const { writes, notes } = account;
     const { subjects } = useProfile();
     const find = useSubjectLookup();
     const today = useToday();
-    const { sessions, score, weekKey, load } = useWeekOf(localDate, id);
-    const cheers = useCheersFor(id);
+    const { sessions, score, load } = useWeekOf(localDate, id);
     const session = sessions.find((one) => one.id === id);
     if (!session) return { summary: null, load };
 
@@ -69,11 +67,8 @@ export function useSessionSummaryData({
             tierAfter && tierAfter !== tierFor(known.pointsBefore)
                 ? tierAfter
                 : null,
-        week: load.hasData ? score : null,
         mayHaveSlept:
             session.source === 'timed' && hasExpired(session, endedAt),
-        weekIsOver: weekKey !== weekKeyOf(today),
-        cheeredBy: cheers.map(({ nickname }) => nickname),
         subjects,
         endTime: {
             startedText: `${day}, ${timeText(startedAt, timezone)}`,

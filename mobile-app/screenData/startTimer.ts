@@ -1,22 +1,24 @@
+import { focusLength } from '@study-timer-friends/rules';
+
 import type { Account } from '@/account/account';
 import { haptic } from '@/device/haptics';
+import type { Topic } from '@/timer/topics';
 import { toast } from '@/toast';
 import type { SubjectTag } from '@/viewModels';
 
 import { choiceOf } from './present/sessions';
 
-/** Start, from wherever it is tapped: Focus, a task or an exam. */
+/** Start, from wherever it is tapped. It takes her remembered length unless told. */
 export function startTimerOn(
-    { timer, status }: Account,
+    { timer, status, preferences }: Account,
     subject: SubjectTag,
-    task?: { id: string; title: string }
+    { takesOver, ...details }: Partial<Topic> & { takesOver?: boolean } = {}
 ) {
-    const topic = {
-        ...choiceOf(subject),
-        taskId: task?.id,
-        taskTitle: task?.title,
-    };
-    if (timer.start(topic)) return haptic('start');
+    const { lengthMin } = preferences.getState();
+    const length = lengthMin === null ? null : focusLength(lengthMin);
+    const start = takesOver ? timer.startInstead : timer.start;
+    if (start({ ...choiceOf(subject), length, ...details }))
+        return haptic('start');
     // With the timer on screen already, this was a second tap.
     if (status.getState().minimisedTimerId === null) return;
     timer.show();

@@ -1,33 +1,18 @@
-import {
-    canDiscard,
-    canPause,
-    focusMs,
-    localDate,
-    localTime,
-    spanUntil,
-    wholeMinutes,
-} from '@study-timer-friends/rules';
+import { localDate, localTime, spanUntil } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import {
-    useSubjectLookup,
-    useToday,
-    useZone,
-} from '@/api/resources/profile/queries';
-import { useWeekOf } from '@/api/resources/sessions/queries';
-import type { TimerBar } from '@/components/focus/TimerBar';
+import { useToday, useZone } from '@/api/resources/profile/queries';
 import type { ForgottenTimer } from '@/components/screens/ForgottenTimer';
-import type { RunningTimer } from '@/components/screens/RunningTimer';
 import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
+import type { SubjectTag } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
 import { forgottenEnd, proposedEnd } from './present/endTime';
-import { subjectTagOf } from './present/sessions';
-import { worthOf } from './present/timerWords';
+import { choiceOf } from './present/sessions';
 import type { ScreenData } from './ScreenData';
 
 /** Which face the timer shows, if there is one. */
@@ -47,19 +32,13 @@ export function useTimerPresentation() {
     return { timer, face } as const;
 }
 
-export function useTimerIsAside(): boolean {
+/** The timer, while she has put it aside. Start alone renders nothing here. */
+export function useTimerAside(): Timer | null {
     const { ledger, status } = useAccount();
     const minimisedId = useStore(status, (state) => state.minimisedTimerId);
-    return useStore(ledger, ({ timer }) => timer?.id === minimisedId);
-}
-
-function useTimerFace(timer: Timer) {
-    const { clock } = useAccount();
-    return {
-        subject: subjectTagOf(timer, useSubjectLookup()),
-        paused: timer.pausedAt !== null,
-        readMs: () => focusMs(timer, clock.now()),
-    };
+    return useStore(ledger, ({ timer }) =>
+        timer?.id === minimisedId ? timer : null
+    );
 }
 
 export function useElsewhere() {
@@ -74,53 +53,20 @@ export function useJustFinished() {
     const finished = useStore(status, (state) => state.justFinished);
     const lapsed = useStore(ledger, (state) => state.lapsed);
     const zone = useZone();
-    const dismiss = timer.dismissSummary;
-    if (finished) return { session: finished, dismiss };
-    if (!lapsed) return null;
+    const ended = finished?.timer ?? lapsed;
+    if (!ended) return null;
     return {
-        session: {
-            id: lapsed.id,
-            localDate: localDate(lapsed.startedAt, zone),
+        session: { id: ended.id, localDate: localDate(ended.startedAt, zone) },
+        dismiss: timer.dismissSummary,
+        carryOn: {
+            afterLongPause: !finished,
+            // She may have corrected the subject on the summary.
+            onPress(subject: SubjectTag) {
+                timer.keepGoing(choiceOf(subject));
+                haptic('start');
+            },
         },
-        dismiss,
-        onResume() {
-            timer.resume();
-            haptic('start');
-        },
     };
-}
-
-export function useTimerWorth(timer: Timer): string {
-    const { clock } = useAccount();
-    const { score } = useWeekOf(localDate(timer.startedAt, useZone()));
-    return useTicking(() =>
-        worthOf(wholeMinutes(focusMs(timer, clock.now())), score.minutes)
-    );
-}
-
-export function useRunningTimerData(
-    timer: Timer
-): ScreenData<typeof RunningTimer, 'worth' | 'children'> {
-    const { clock, timer: commands } = useAccount();
-    const withTap = (action: () => unknown) => () => {
-        action();
-        haptic('tap');
-    };
-    return {
-        ...useTimerFace(timer),
-        taskTitle: timer.taskTitle,
-        canPause: canPause(timer),
-        canDiscard: useTicking(() => canDiscard(timer, clock.now())),
-        onFinish: () => commands.finish() && haptic('success'),
-        onPause: withTap(commands.pause),
-        onResume: withTap(commands.resume),
-        onDiscard: withTap(commands.discard),
-        onMinimise: commands.hide,
-    };
-}
-
-export function useTimerBarData(timer: Timer): ScreenData<typeof TimerBar> {
-    return { ...useTimerFace(timer), onShow: useAccount().timer.show };
 }
 
 export function useForgottenTimerData(

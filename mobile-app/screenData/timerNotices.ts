@@ -1,29 +1,31 @@
-import { expiresAt } from '@study-timer-friends/rules';
+import { localDate } from '@study-timer-friends/rules';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useZone } from '@/api/resources/profile/queries';
+import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { TimerNotices } from '@/components/focus/TimerNotices';
 import { timeText } from '@/device/clockText';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
-import { LONG_SESSION, MOST_COUNTED, TIMER_LIFE } from '@/wording';
+import { LONG_SESSION, TIMER_LIFE } from '@/wording';
 
 import { useUnblockedNotice } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
-import { longSessionTitle } from './present/timerWords';
+import { finishByLine, longSessionTitle } from './present/timerWords';
 import type { ScreenData } from './ScreenData';
 import { useElsewhere } from './timer';
 
 function useLongSession(timer: Timer) {
     const { clock } = useAccount();
-    const deadline = timeText(expiresAt(timer), useZone());
+    const zone = useZone();
+    const { score } = useWeekOf(localDate(timer.startedAt, zone));
     const title = useTicking(() => longSessionTitle(timer, clock.now()));
-    // A paused timer is saved by itself, with its points.
-    if (timer.pausedAt !== null) return null;
-    const detail = `At most ${MOST_COUNTED} count. If you reopen the app after ${deadline}, this session earns no points.`;
-    return title === null ? null : { title, detail };
+    const detail = useTicking(
+        () => title && finishByLine(timer, clock.now(), zone, score.minutes)
+    );
+    return title && detail ? { title, detail } : null;
 }
 
 function useLockScreenTip() {

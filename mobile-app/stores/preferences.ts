@@ -3,6 +3,10 @@ import { type KeyValueStorage, openPersisted } from './persisted';
 /** Choices that stay on this device. */
 export interface Preferences {
     subjectId: string | null;
+    /** What Start counts down from, or null for an open timer. */
+    lengthMin: number | null;
+    ownLengthMin: number | null;
+    dailyGoalMin: number | null;
     notificationsOn: boolean;
     /** The latest week whose result she has been shown. */
     seenResultOf: string | null;
@@ -12,6 +16,9 @@ export interface Preferences {
 
 const initial: Preferences = {
     subjectId: null,
+    lengthMin: null,
+    ownLengthMin: null,
+    dailyGoalMin: null,
     notificationsOn: true,
     seenResultOf: null,
     examOfferDismissed: false,

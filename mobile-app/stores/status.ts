@@ -4,6 +4,8 @@ import type { ShieldStatus } from '@/device/appShield/contract';
 import type { LockScreenStatus } from '@/device/display';
 import type { Outage } from '@/viewModels';
 
+import type { Timer } from './ledger';
+
 /** What is true only while the app runs. */
 export interface Status {
     /** Null when the API answered the latest call. */
@@ -21,7 +23,7 @@ export interface Status {
     /** The timer that she has put aside to use the rest of the app. */
     minimisedTimerId: string | null;
     /** The session whose summary she has yet to leave. */
-    justFinished: { id: string; localDate: string } | null;
+    justFinished: { timer: Timer; endedAt: number } | null;
     lockScreen: LockScreenStatus;
     shields: ShieldStatus;
 }

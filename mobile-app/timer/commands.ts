@@ -1,32 +1,23 @@
 import {
-    focusMs,
     hasExpired,
-    lengthAfter,
+    MINUTE_MS,
     pauseStopwatch,
     resumeStopwatch,
     spanUntil,
-    startStopwatch,
     stopStopwatch,
 } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
-import type { SubjectChoice, Timer } from '@/stores/ledger';
+import type { SubjectChoice } from '@/stores/ledger';
 
 import { commit } from './commit';
 import { discardIfEmpty, endIfLapsed, saveByHand } from './endings';
 import { openingOf, pausesOf, takeOverWith } from './records';
+import { switchSubject } from './switchSubject';
+import { sequelTo, timerFor, type Topic } from './topics';
 
-/** The same subject and task, with whatever is left of its length. */
-function anotherRoundOf(timer: Timer): Topic {
-    const doneMs = focusMs(timer, timer.pausedAt ?? timer.startedAt);
-    return {
-        ...timer,
-        length: timer.length && lengthAfter(timer.length, doneMs),
-    };
-}
-
-type Topic = SubjectChoice &
-    Partial<Pick<Timer, 'taskId' | 'taskTitle' | 'length'>>;
+// A Finish undone this soon was a slip, and she never stopped studying.
+const SLIP_MS = MINUTE_MS;
 
 /**
  * All that can be done with the timer, from a screen or from anywhere else.
@@ -55,20 +46,14 @@ export function createTimerCommands(account: AccountData) {
         return other && clock.now() < other.liveUntil ? other : null;
     }
 
-    function begin(topic: Topic, takingOver: boolean) {
+    function rememberSubject({ subjectId }: SubjectChoice) {
+        if (preferences.getState().subjectId !== subjectId)
+            preferences.setState({ subjectId });
+    }
+
+    function begin(topic: Topic, takingOver: boolean, at = clock.stampStart()) {
         if (current()) return false;
-        const {
-            subjectId,
-            subjectName,
-            taskId = null,
-            taskTitle = null,
-        } = topic;
-        const timer: Timer = {
-            id: account.newId(),
-            ...{ subjectId, subjectName, taskId, taskTitle },
-            length: topic.length ?? null,
-            ...startStopwatch(clock.stampStart()),
-        };
+        const timer = timerFor(topic, account.newId(), at);
         commit(account, { timer, takenOver: null, lapsed: null }, [
             takingOver
                 ? takeOverWith(timer, timer.startedAt)
@@ -76,11 +61,10 @@ export function createTimerCommands(account: AccountData) {
         ]);
         status.setState({
             minimisedTimerId: null,
+            justFinished: null,
             ...(takingOver && { elsewhere: null }),
         });
-        if (preferences.getState().subjectId !== subjectId) {
-            preferences.setState({ subjectId });
-        }
+        rememberSubject(topic);
         return true;
     }
 
@@ -123,10 +107,37 @@ export function createTimerCommands(account: AccountData) {
         resume(at = clock.now()) {
             togglePause(resumeStopwatch, at);
             const { lapsed } = ledger.getState();
-            if (lapsed) begin(anotherRoundOf(lapsed), false);
+            if (lapsed) begin(sequelTo(lapsed, at), false);
+        },
+        switchSubject(subject: SubjectChoice) {
+            const timer = current();
+            if (
+                !timer ||
+                isForgotten() ||
+                timer.subjectId === subject.subjectId
+            )
+                return;
+            switchSubject(account, timer, subject);
+            rememberSubject(subject);
         },
         finish,
         discard,
+        /** From a summary: a new session that takes up where that one ended. */
+        keepGoing(changes: Partial<Topic> = {}) {
+            const { lapsed } = ledger.getState();
+            const finished = status.getState().justFinished;
+            const now = clock.stampStart();
+            const ended =
+                finished ?? (lapsed && { timer: lapsed, endedAt: now });
+            if (!ended) return;
+            const { timer, endedAt } = ended;
+            const slipped = timer.pausedAt === null && now - endedAt < SLIP_MS;
+            begin(
+                { ...sequelTo(timer, endedAt), ...changes },
+                false,
+                slipped ? endedAt : now
+            );
+        },
         /** Answers "When did you stop?" with an end time. */
         finishAsAdded(endedAt: number) {
             const timer = current();

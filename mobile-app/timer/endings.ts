@@ -2,7 +2,6 @@
 import {
     canDiscard,
     hasLapsed,
-    localDate,
     type SessionSource,
     type Span,
     spanFocusMs,
@@ -13,7 +12,6 @@ import {
 
 import type { AccountData } from '@/api/accountData';
 import type { Write } from '@/api/queue/writes';
-import { zoneOf } from '@/api/resources/profile/store';
 import type { Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
@@ -28,9 +26,8 @@ export function saveByHand(
 ) {
     const session = sessionOf(timer, span, source);
     commit(account, { timer: null }, [session], timer.id);
-    const date = localDate(timer.startedAt, zoneOf(account.profile.getState()));
     account.status.setState({
-        justFinished: { id: timer.id, localDate: date },
+        justFinished: { timer, endedAt: span.endedAt },
     });
     return session;
 }

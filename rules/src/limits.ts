@@ -10,6 +10,7 @@ export const LIMITS = {
     clockToleranceMs: 2 * MINUTE_MS,
     minCountedMin: 5,
     maxCountedMin: 360,
+    maxGoalMin: 720,
     maxLengthMin: 300,
     nearlyOverMin: 10,
     maxAddedMin: 600,

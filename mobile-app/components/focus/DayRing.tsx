@@ -6,59 +6,47 @@ import { usePalette } from '@/components/Appearance';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { subjectColour } from '@/theme';
-import type { SubjectTotal } from '@/viewModels';
+import type { DayTotal } from '@/viewModels';
 
-const STROKE = 12;
-const GAP = STROKE + 5;
-
-interface Props {
-    size: number;
-    minutes: number | null;
-    /** How today divides between her subjects. */
-    totals: SubjectTotal[];
+/** How far round each subject reaches, last first, so that earlier ones lie on top. */
+function arcsOf({ minutes, bySubject, goalMin }: DayTotal) {
+    if (!goalMin) return [];
+    let reached = 0;
+    return bySubject
+        .map(({ id, colour, minutes: own }) => {
+            reached += own;
+            return { id, colour, reach: reached / Math.max(goalMin, minutes) };
+        })
+        .reverse();
 }
 
-export function DayRing({ size, minutes, totals }: Props) {
+/** Fills toward her goal, in her subjects' colours. With no goal it stays empty. */
+export function DayRing({ size, day }: { size: number; day: DayTotal | null }) {
     const palette = usePalette();
-    const radius = (size - STROKE) / 2;
-    const around = 2 * Math.PI * radius;
-    const ring = { cx: size / 2, cy: size / 2, r: radius, fill: 'none' };
-    const gap = totals.length > 1 ? GAP : 0;
-    const lengthOf = (part: SubjectTotal[]) =>
-        (part.reduce((sum, total) => sum + total.minutes, 0) / (minutes || 1)) *
-        (around - gap * totals.length);
-    const total = minutes === null ? '–' : formatMinutes(minutes);
+    const strokeWidth = Math.round(size / 14);
+    const r = (size - strokeWidth) / 2;
+    const around = 2 * Math.PI * r;
+    const ring = { cx: size / 2, cy: size / 2, r, strokeWidth, fill: 'none' };
+    const total = day ? formatMinutes(day.minutes) : '–';
 
     // From "0 min" to "10 h 25 min", it has to stay clear of the ring.
-    const fontSize = size * Math.min(0.16, 1.3 / total.length);
+    const fontSize = size * Math.min(0.18, 1.25 / total.length);
 
     return (
         <View style={{ width: size, height: size }}>
             <View aria-hidden style={styles.fromTheTop}>
                 <Svg width={size} height={size}>
-                    {totals.length === 0 && (
-                        <Circle
-                            {...ring}
-                            stroke={palette.track}
-                            strokeWidth={STROKE}
-                        />
-                    )}
-                    {totals.map((subject, index) => (
-                        <Circle
-                            {...ring}
-                            key={subject.id}
-                            stroke={subjectColour(palette, subject.colour)}
-                            strokeWidth={STROKE}
-                            strokeLinecap="round"
-                            strokeDasharray={[lengthOf([subject]), around]}
-                            strokeDashoffset={
-                                -(
-                                    lengthOf(totals.slice(0, index)) +
-                                    gap * (index + 0.5)
-                                )
-                            }
-                        />
-                    ))}
+                    <Circle {...ring} stroke={palette.track} />
+                    {day &&
+                        arcsOf(day).map(({ id, colour, reach }) => (
+                            <Circle
+                                {...ring}
+                                key={id}
+                                stroke={subjectColour(palette, colour)}
+                                strokeLinecap="round"
+                                strokeDasharray={[reach * around, around]}
+                            />
+                        ))}
                 </Svg>
             </View>
             <View
@@ -67,13 +55,13 @@ export function DayRing({ size, minutes, totals }: Props) {
                 aria-label={`Today: ${total}`}
                 style={[StyleSheet.absoluteFill, layout.middle]}
             >
-                <Text size="secondary" tone="quiet" maxFontSizeMultiplier={1.3}>
+                <Text size="footnote" tone="quiet" maxFontSizeMultiplier={1.3}>
                     Today
                 </Text>
                 <Text
                     size="title"
                     allowFontScaling={false}
-                    style={{ fontSize }}
+                    style={{ fontSize, lineHeight: fontSize * 1.25 }}
                 >
                     {total}
                 </Text>

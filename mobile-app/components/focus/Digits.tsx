@@ -1,5 +1,10 @@
-import { formatStopwatch, wholeMinutes } from '@study-timer-friends/rules';
+import {
+    formatStopwatch,
+    type TimerReading,
+    wholeMinutes,
+} from '@study-timer-friends/rules';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text, type Tone } from '@/components/Text';
 import { useTicking } from '@/hooks/useTicking';
@@ -10,39 +15,47 @@ const CHECK_EVERY_MS = 100;
 /** Widths in ems, with room for the widest system font. */
 const WIDTH = { digit: 0.64, colon: 0.34 };
 const MARGIN = 52;
+const SPOKEN = { open: 'of focus', counting: 'left', overtime: 'of overtime' };
 
 interface Props {
-    readMs(): number;
+    read(): TimerReading;
     tone: Tone;
 }
 
-/** The only thing that renders on a tick. */
-export function Digits({ readMs, tone }: Props) {
-    const reading = useTicking(() => formatStopwatch(readMs()), CHECK_EVERY_MS);
-    const minutes = useTicking(() => wholeMinutes(readMs()), CHECK_EVERY_MS);
+const digitsOf = ({ state, shownMs }: TimerReading) =>
+    `${state === 'overtime' ? '+' : ''}${formatStopwatch(shownMs)}`;
+
+const spoken = ({ state, shownMs }: TimerReading) =>
+    `${counted(wholeMinutes(shownMs), 'minute')} ${SPOKEN[state]}`;
+
+/** The only thing that renders on every tick. */
+export function Digits({ read, tone }: Props) {
+    const digits = useTicking(() => digitsOf(read()), CHECK_EVERY_MS);
+    const label = useTicking(() => spoken(read()), CHECK_EVERY_MS);
     const { width, height } = useWindowDimensions();
-    const colons = reading.split(':').length - 1;
-    const ems = (reading.length - colons) * WIDTH.digit + colons * WIDTH.colon;
-    const fontSize = Math.min((width - MARGIN) / ems, height / 4);
+    const { left, right } = useSafeAreaInsets();
+    const colons = digits.split(':').length - 1;
+    const ems = (digits.length - colons) * WIDTH.digit + colons * WIDTH.colon;
+    const tallest = height * (width > height ? 0.4 : 0.25);
+    const fontSize = Math.min((width - left - right - MARGIN) / ems, tallest);
     return (
         <Text
             role="timer"
-            aria-label={`${counted(minutes, 'minute')} of focus`}
+            aria-label={label}
             centred
             tone={tone}
             allowFontScaling={false}
-            style={{ fontSize, lineHeight: fontSize * 1.15, fontWeight: '500' }}
+            style={{ fontSize, lineHeight: fontSize * 1.1, fontWeight: '500' }}
         >
-            {reading}
+            {digits}
         </Text>
     );
 }
 
-export function SmallDigits({ readMs, tone }: Props) {
-    const reading = useTicking(() => formatStopwatch(readMs()), CHECK_EVERY_MS);
+export function SmallDigits({ read, tone }: Props) {
     return (
         <Text size="secondary" tone={tone}>
-            {reading}
+            {useTicking(() => digitsOf(read()), CHECK_EVERY_MS)}
         </Text>
     );
 }

@@ -1,3 +1,4 @@
+import type { TimerReading } from '@study-timer-friends/rules';
 import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/components/Appearance';
@@ -14,12 +15,12 @@ import { SmallDigits } from './Digits';
 interface Props {
     subject: SubjectTag;
     paused: boolean;
-    readMs(): number;
+    read(): TimerReading;
     onShow(): void;
 }
 
 /** The running timer, put aside above the tabs. */
-export function TimerBar({ subject, paused, readMs, onShow }: Props) {
+export function TimerBar({ subject, paused, read, onShow }: Props) {
     const palette = usePalette();
     const backgroundColor = paused ? palette.pausedPage : palette.ownRow;
     return (
@@ -32,7 +33,7 @@ export function TimerBar({ subject, paused, readMs, onShow }: Props) {
             <Text size="secondary" numberOfLines={1} style={layout.fill}>
                 {paused ? `Paused · ${subject.name}` : subject.name}
             </Text>
-            <SmallDigits readMs={readMs} tone={paused ? 'caution' : 'text'} />
+            <SmallDigits read={read} tone={paused ? 'caution' : 'text'} />
             <Icon name="chevron-up" />
         </Tap>
     );

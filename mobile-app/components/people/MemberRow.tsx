@@ -63,7 +63,10 @@ export function MemberRow({ member, onCheer, onMenu }: Props) {
             {readMs && (
                 <View style={layout.line}>
                     <LiveDot label={`${nickname} is studying`} />
-                    <SmallDigits readMs={readMs} tone="positive" />
+                    <SmallDigits
+                        read={() => ({ state: 'open', shownMs: readMs() })}
+                        tone="positive"
+                    />
                 </View>
             )}
         </Row>

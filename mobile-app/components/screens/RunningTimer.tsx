@@ -1,82 +1,158 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { TimerReading } from '@study-timer-friends/rules';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+    AccessibilityInfo,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { usePalette } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { Digits } from '@/components/focus/Digits';
-import { Icon } from '@/components/Icon';
+import { LengthMeter } from '@/components/focus/LengthMeter';
+import {
+    CONTROLS_HEIGHT,
+    TimerControls,
+    type TimerControlsData,
+} from '@/components/focus/TimerControls';
 import { layout } from '@/components/layout';
 import { SubjectDot } from '@/components/Marks';
 import { Page } from '@/components/Page';
+import { SubjectSheet } from '@/components/SubjectSheet';
 import { IconTap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useAnyOrientation } from '@/device/orientation';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
-import { metrics } from '@/theme';
+import { metrics, subjectColour } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 
-interface Props {
+// A phone on its side, and not a laptop.
+const LANDSCAPE_BELOW = 500;
+
+interface Props extends TimerControlsData {
     subject: SubjectTag;
     taskTitle: string | null;
-    paused: boolean;
-    canPause: boolean;
+    hasLength: boolean;
+    /** Such as "Reading time" or "Overtime". */
+    phaseTitle: string | null;
     canDiscard: boolean;
-    /** What the time so far is worth. */
-    worth: ReactNode;
+    /** Null when there is nothing to switch to. */
+    switching: {
+        subjects: SubjectTag[];
+        readHint(): string;
+        onChoose(subject: SubjectTag): void;
+    } | null;
+    asides(wide: boolean): ReactNode;
     /** Whatever she needs to be told meanwhile. */
     children: ReactNode;
-    readMs(): number;
-    onPause(): void;
-    onResume(): void;
-    onFinish(): void;
+    read(): TimerReading;
     onDiscard(): void;
     onMinimise(): void;
 }
 
-export function RunningTimer({ subject, paused, ...props }: Props) {
+function SubjectSwitch({
+    switching,
+    subject,
+}: Pick<Props, 'switching' | 'subject'>) {
+    const [hint, setHint] = useState<string | null>(null);
+    if (!switching) return null;
+    return (
+        <>
+            <IconTap
+                icon="swap-horizontal"
+                label="Switch subject"
+                onPress={() => setHint(switching.readHint())}
+            />
+            {hint && (
+                <SubjectSheet
+                    title="Switch subject"
+                    description={hint}
+                    subjects={switching.subjects}
+                    chosenId={subject.id}
+                    onChoose={switching.onChoose}
+                    onClose={() => setHint(null)}
+                />
+            )}
+        </>
+    );
+}
+
+function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
+    return (
+        <>
+            <View style={[layout.line, layout.shrink]}>
+                <SubjectDot colour={subject.colour} size={14} />
+                <Text
+                    role="heading"
+                    aria-level={1}
+                    size="figure"
+                    centred
+                    numberOfLines={2}
+                    style={layout.shrink}
+                >
+                    {subject.name}
+                </Text>
+            </View>
+            {taskTitle && (
+                <Text
+                    size="secondary"
+                    tone="quiet"
+                    centred
+                    numberOfLines={2}
+                    style={layout.shrink}
+                >
+                    {taskTitle}
+                </Text>
+            )}
+        </>
+    );
+}
+
+export function RunningTimer(props: Props) {
+    const { subject, paused, read } = props;
     useScreenAwake();
+    useAnyOrientation();
     useBackButton();
     const palette = usePalette();
-    const { top } = useSafeAreaInsets();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
+    const wide = width > height && height < LANDSCAPE_BELOW;
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(
             paused ? 'Timer paused' : `Timing ${subject.name}`
         );
     }, [paused, subject.name]);
 
-    const controls = (
+    const stateTitle = paused ? 'Paused' : props.phaseTitle;
+    const footer = !wide && (
         <View style={[layout.column, layout.line, styles.controls]}>
             <AfterFirstFrame>
-                <Button
-                    kind={paused ? 'primary' : 'secondary'}
-                    title={paused ? 'Resume' : 'Pause'}
-                    icon={paused ? 'play' : 'pause'}
-                    disabled={!paused && !props.canPause}
-                    onPress={paused ? props.onResume : props.onPause}
-                    style={[layout.fill, styles.controls]}
-                />
-                <Button
-                    kind="secondary"
-                    title="Finish"
-                    icon="check"
-                    onPress={props.onFinish}
-                    style={[layout.fill, styles.controls]}
-                />
+                <TimerControls {...props} compact={false} />
             </AfterFirstFrame>
         </View>
     );
-    const backgroundColor = paused ? palette.pausedPage : palette.page;
+    const frame = {
+        backgroundColor: paused ? palette.pausedPage : palette.page,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    };
     return (
-        <View style={[layout.fill, { backgroundColor, paddingTop: top }]}>
-            <View style={styles.bar}>
+        <View style={[layout.fill, frame]}>
+            <View style={[layout.line, styles.bar]}>
                 <AfterFirstFrame>
                     <IconTap
                         icon="chevron-down"
                         label="Hide timer"
                         onPress={props.onMinimise}
                     />
+                    <View style={[layout.line, layout.fill]}>
+                        {wide && <Title {...props} />}
+                    </View>
                     {props.canDiscard && (
                         <Button
                             kind="destructive"
@@ -84,46 +160,31 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
                             onPress={props.onDiscard}
                         />
                     )}
+                    <SubjectSwitch {...props} />
+                    {wide && <TimerControls {...props} compact />}
                 </AfterFirstFrame>
             </View>
-            <Page footer={controls}>
+            <Page footer={footer}>
                 <View style={[layout.middle, styles.face]}>
-                    <View style={layout.line}>
-                        <SubjectDot colour={subject.colour} size={14} />
+                    {!wide && <Title {...props} />}
+                    <Digits read={read} tone={paused ? 'caution' : 'text'} />
+                    {props.hasLength && (
+                        <LengthMeter
+                            read={read}
+                            colour={subjectColour(palette, subject.colour)}
+                        />
+                    )}
+                    {stateTitle && (
                         <Text
-                            role="heading"
-                            aria-level={1}
-                            size="figure"
-                            centred
-                            style={layout.shrink}
+                            aria-live="polite"
+                            size="heading"
+                            tone={paused ? 'caution' : 'positive'}
                         >
-                            {subject.name}
-                        </Text>
-                    </View>
-                    {props.taskTitle && (
-                        <Text size="secondary" tone="quiet" centred>
-                            {props.taskTitle}
+                            {stateTitle}
                         </Text>
                     )}
-                    <Digits
-                        readMs={props.readMs}
-                        tone={paused ? 'caution' : 'text'}
-                    />
-                    <View style={[layout.line, styles.state]}>
-                        {paused ? (
-                            <>
-                                <Icon
-                                    name="pause-circle"
-                                    tone="caution"
-                                    size={28}
-                                />
-                                <Text size="heading" tone="caution">
-                                    Paused
-                                </Text>
-                            </>
-                        ) : (
-                            <AfterFirstFrame>{props.worth}</AfterFirstFrame>
-                        )}
+                    <View style={!wide && styles.asides}>
+                        <AfterFirstFrame>{props.asides(wide)}</AfterFirstFrame>
                     </View>
                 </View>
                 <AfterFirstFrame>{props.children}</AfterFirstFrame>
@@ -133,14 +194,9 @@ export function RunningTimer({ subject, paused, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-    bar: {
-        minHeight: 56,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        paddingLeft: metrics.gutter / 2,
-    },
+    bar: { minHeight: 56, paddingHorizontal: metrics.gutter / 2 },
     face: { gap: 4 },
-    state: { minHeight: 32 },
-    controls: { minHeight: 60 },
+    // Room for all four lines, so that the digits stay put as friends come and go.
+    asides: { minHeight: 104, paddingTop: 4 },
+    controls: { minHeight: CONTROLS_HEIGHT },
 });

@@ -1,15 +1,12 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
-import { Group } from '@/components/Group';
 import { layout } from '@/components/layout';
-import { TierProgress } from '@/components/league/TierProgress';
 import { Loaded, Staleness } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Row } from '@/components/Row';
 import {
     Corrections,
     type CorrectionsData,
@@ -18,39 +15,46 @@ import { type NoteData, NoteField } from '@/components/sessions/NoteField';
 import { Outcome, type OutcomeData } from '@/components/sessions/Outcome';
 import { StoppedEarlierQuestion } from '@/components/sessions/StoppedEarlier';
 import { Text } from '@/components/Text';
-import type { Load, WeekStanding } from '@/viewModels';
+import type { Load, SubjectTag } from '@/viewModels';
 
 type Summary = OutcomeData &
     CorrectionsData & {
-        /** Null until its week has loaded. */
-        week: WeekStanding | null;
         mayHaveSlept: boolean;
-        weekIsOver: boolean;
-        cheeredBy: string[];
         note: NoteData;
     };
 
 interface Props {
     summary: Summary | null;
     load: Load;
-    /** Given when a long pause ended the session. */
-    onResume?(): void;
+    /** What the session did for her day and week. */
+    children: ReactNode;
+    /** Given when the session has only just ended. */
+    carryOn?: { afterLongPause: boolean; onPress(subject: SubjectTag): void };
     onShareSticker(): void;
     onDone(): void;
 }
 
-function Exits(props: Props & { noteValid: boolean }) {
-    const shared = { disabled: !props.noteValid, style: layout.fill };
+function Exits({ carryOn, summary, ...props }: Props & { noteValid: boolean }) {
+    const disabled = !props.noteValid;
+    const shared = { disabled, kind: 'secondary', style: layout.fill } as const;
     return (
-        <View style={layout.line}>
-            <Button
-                {...shared}
-                kind="secondary"
-                title={props.onResume ? 'Resume' : 'Share sticker'}
-                onPress={props.onResume ?? props.onShareSticker}
-            />
-            <Button {...shared} title="Done" onPress={props.onDone} />
-        </View>
+        <>
+            <View style={layout.line}>
+                <Button
+                    {...shared}
+                    title="Share sticker"
+                    onPress={props.onShareSticker}
+                />
+                {carryOn && summary && (
+                    <Button
+                        {...shared}
+                        title={carryOn.afterLongPause ? 'Resume' : 'Keep going'}
+                        onPress={() => carryOn.onPress(summary.session.subject)}
+                    />
+                )}
+            </View>
+            <Button disabled={disabled} title="Done" onPress={props.onDone} />
+        </>
     );
 }
 
@@ -80,7 +84,7 @@ export function SessionSummary(props: Props) {
                 <StoppedEarlierQuestion endTime={summary.endTime} />
             )}
             <Outcome {...summary} />
-            {props.onResume && (
+            {props.carryOn?.afterLongPause && (
                 <Text size="secondary" tone="quiet" centred>
                     Your break ran on, so this session ended where you paused.
                     Resume starts a new one.
@@ -88,20 +92,7 @@ export function SessionSummary(props: Props) {
             )}
             <AfterFirstFrame>
                 {(load.failure || !load.hasData) && <Staleness load={load} />}
-                <Group>
-                    {summary.week && (
-                        <TierProgress
-                            week={summary.week}
-                            past={summary.weekIsOver}
-                        />
-                    )}
-                    {summary.cheeredBy.length > 0 && (
-                        <Row
-                            icon="hand-clap"
-                            title={`Cheered on by ${summary.cheeredBy.join(', ')}`}
-                        />
-                    )}
-                </Group>
+                {props.children}
                 <NoteField
                     key={summary.session.id}
                     {...summary.note}

@@ -20,7 +20,21 @@ export interface CorrectionsData {
 
 export function Corrections({ endTime, ...props }: CorrectionsData) {
     const [sheet, setSheet] = useState<'subject' | 'end' | null>(null);
+    const [open, setOpen] = useState(false);
     const close = () => setSheet(null);
+    if (!open) {
+        return (
+            <Group>
+                <Row
+                    icon="pencil-outline"
+                    title="Correct this session"
+                    detail={props.whenText}
+                    endIcon="chevron-down"
+                    onPress={() => setOpen(true)}
+                />
+            </Group>
+        );
+    }
     return (
         <>
             <Group footnote={props.whenText}>

@@ -17,21 +17,16 @@ import {
 import type { KnownSession } from '@/api/resources/sessions/known';
 import { timesText } from '@/device/clockText';
 
+import { minutesProblem, minutesTyped } from './typedMinutes';
+
 interface Entry {
     date: string;
     time: string;
     minutes: string;
 }
 
-const TYPED_MINUTES = /^(\d+)\s*(m|mins?|minutes?)?$/i;
-
 const USUAL_MINUTES = 60;
 const USUAL_END = '18:00';
-
-function minutesTyped(text: string): number | null {
-    const digits = text.normalize('NFKC').trim().match(TYPED_MINUTES)?.[1];
-    return digits === undefined ? null : Number(digits);
-}
 
 /** The entry's span, or why it is not possible. */
 export function readEntry(
@@ -41,7 +36,7 @@ export function readEntry(
 ): { span: Span; problem: null } | { span: null; problem: string } {
     const minutes = minutesTyped(entry.minutes);
     if (minutes === null) {
-        const problem = `Enter whole minutes, from 1 to ${LIMITS.maxAddedMin}.`;
+        const problem = minutesProblem(1, LIMITS.maxAddedMin);
         return { span: null, problem };
     }
     const startedAt = instantAt(entry.date, entry.time, zone);

@@ -5,12 +5,13 @@ import {
     parseSpan,
     type SessionSource,
     shortenSession,
+    stopStopwatch,
     type TimeShare,
 } from '@study-timer-friends/rules';
 
 import type { QueuedWrite } from '@/api/queue/writes';
 import type { Session } from '@/api/types';
-import type { SubjectChoice } from '@/stores/ledger';
+import type { SubjectChoice, Timer } from '@/stores/ledger';
 
 import {
     isSessionWrite,
@@ -84,6 +85,13 @@ function edited(
     };
 }
 
+function withShares(sessions: MergedSession[]): KnownSession[] {
+    const shares = countOnce(sessions);
+    return sessions
+        .map((session) => ({ ...session, ...shares.get(session.id)! }))
+        .sort((a, b) => b.startedAt - a.startedAt);
+}
+
 /** Newest first. Merging by id is what keeps a session from showing twice. */
 export function knownSessions(
     saved: Session[],
@@ -106,12 +114,25 @@ export function knownSessions(
             else byId.set(write.id, edited(session, write.changes));
         }
     }
-    const merged = [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);
-    const shares = countOnce(merged);
-    return merged.map((session) => ({
-        ...session,
-        ...shares.get(session.id)!,
-    }));
+    return withShares([...byId.values()]);
+}
+
+/** The same sessions, and her timer as if she finished it now. */
+export function withRunningTimer(
+    sessions: KnownSession[],
+    timer: Timer,
+    now: number,
+    timezone: string
+): KnownSession[] {
+    const span = stopStopwatch(timer, now);
+    const post = {
+        ...timer,
+        kind: 'session.post',
+        source: 'timed',
+        span,
+    } as const;
+    const others = sessions.filter(({ id }) => id !== timer.id);
+    return withShares([...others, fromPost(post, null, now, timezone)]);
 }
 
 export const totalMinutes = (sessions: KnownSession[]) =>

@@ -112,7 +112,7 @@ export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
 export function useWeekOf(date: string, openedId?: string) {
     const weekKey = weekKeyOf(date);
     const range = useMemo(() => scoringRange(date), [date]);
-    const { sessions, load } = useSessionsIn(range, openedId);
+    const { sessions, nearby, load } = useSessionsIn(range, openedId);
     const week = useMemo(
         () => ({
             sessions: sessions.filter((one) => one.weekKey === weekKey),
@@ -124,7 +124,7 @@ export function useWeekOf(date: string, openedId?: string) {
     // has timed is still worth showing, as long as the screen says so.
     const hasPart = load.failure !== null && week.sessions.length > 0;
     const standing = load.hasData || hasPart ? week.score : null;
-    return { ...week, standing, weekKey, load };
+    return { ...week, nearby, standing, weekKey, load };
 }
 
 export function historyQuery({ client }: AccountData) {

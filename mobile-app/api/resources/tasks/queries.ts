@@ -19,12 +19,14 @@ export function tasksQuery({ client }: AccountData, date: string) {
     });
 }
 
-export function useTasks() {
+export function useTasks({ enabled = true } = {}) {
     const today = useToday();
     const queue = useQueued(isTaskWrite);
-    const query = useQuery(tasksQuery(useAccountData(), today));
+    const query = useQuery({ ...tasksQuery(useAccountData(), today), enabled });
     const { data, refetch } = query;
-    useEffect(() => void refetch({ cancelRefetch: false }), [today, refetch]);
+    useEffect(() => {
+        if (enabled) void refetch({ cancelRefetch: false });
+    }, [today, enabled, refetch]);
 
     const tasks = useMemo(
         () =>
@@ -34,4 +36,9 @@ export function useTasks() {
         [data, queue]
     );
     return { tasks, today, load: useLoad(query) };
+}
+
+export function useTask(id: string | null) {
+    const { tasks } = useTasks({ enabled: id !== null });
+    return tasks.find((task) => task.id === id) ?? null;
 }

@@ -1,0 +1,73 @@
+import { formatMinutes } from '@study-timer-friends/rules';
+import { View } from 'react-native';
+
+import { usePalette } from '@/components/Appearance';
+import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
+import { TierProgress } from '@/components/league/TierProgress';
+import { Meter } from '@/components/Marks';
+import { Row } from '@/components/Row';
+import type { WeekStanding } from '@/viewModels';
+import { goalWords } from '@/wording';
+
+interface Standing {
+    dayTitle: string;
+    dayMinutes: number;
+    goalMin: number | null;
+    week: WeekStanding;
+    weekIsOver: boolean;
+}
+
+interface Props {
+    /** Null until the session's week has loaded. */
+    standing: Standing | null;
+    task: { title: string; done: boolean; onTick(): void } | null;
+    cheeredBy: string[];
+}
+
+function DayRow({ dayTitle, dayMinutes, goalMin }: Standing) {
+    const { positive } = usePalette();
+    return (
+        <Row
+            icon={
+                goalMin && dayMinutes >= goalMin
+                    ? 'flag-checkered'
+                    : 'calendar-today-outline'
+            }
+            title={`${dayTitle}: ${formatMinutes(dayMinutes)}`}
+            detail={goalMin ? goalWords(dayMinutes, goalMin) : undefined}
+        >
+            {goalMin && (
+                <View style={layout.underText}>
+                    <Meter fraction={dayMinutes / goalMin} colour={positive} />
+                </View>
+            )}
+        </Row>
+    );
+}
+
+/** What a session did for her day, her week and her plan. */
+export function Achievements({ standing, task, cheeredBy }: Props) {
+    return (
+        <Group>
+            {standing && <DayRow {...standing} />}
+            {standing && (
+                <TierProgress week={standing.week} past={standing.weekIsOver} />
+            )}
+            {task && (
+                <Row
+                    icon="format-list-checks"
+                    title={task.title}
+                    choice={{ role: 'checkbox', checked: task.done }}
+                    onPress={task.onTick}
+                />
+            )}
+            {cheeredBy.length > 0 && (
+                <Row
+                    icon="hand-clap"
+                    title={`Cheered on by ${cheeredBy.join(', ')}`}
+                />
+            )}
+        </Group>
+    );
+}
