@@ -92,6 +92,7 @@ export async function furnishedStudent(api: Api) {
         getSubjectBoard: { subjectId },
         getUniversityBoard: {},
         getLastWeek: {},
+        listWeeks: { cursor: '2090-W01' },
         listSquads: {},
         createSquad: { name: 'Another' },
         joinSquad: { inviteCode },

@@ -179,6 +179,11 @@ export function weekEndsAt(date: string, zone: string): number {
     return instantAt(nextMonday(date), '00:00', zone);
 }
 
+/** Monday 12:00, until when a session can still reach the week that has ended. */
+export function weekSettlesAt(date: string, zone: string): number {
+    return instantAt(nextMonday(date), '12:00', zone);
+}
+
 /** Travel may never reopen or skip a week. */
 export function canChangeZone(from: string, to: string, now: number): boolean {
     return weekKeyAt(now, from) === weekKeyAt(now, to);

@@ -3,6 +3,7 @@ export * from './choices';
 export * from './duration';
 export * from './events';
 export * from './inviteCode';
+export * from './league';
 export * from './length';
 export * from './limits';
 export * from './ranks';

@@ -11,6 +11,7 @@ export const LIMITS = {
     minCountedMin: 5,
     maxCountedMin: 360,
     maxGoalMin: 720,
+    longestRankedDayMin: 18 * 60,
     maxLengthMin: 300,
     nearlyOverMin: 10,
     maxAddedMin: 600,

@@ -1,17 +1,28 @@
 import { MINUTE_MS, wholeMinutes } from './duration';
 import { LIMITS } from './limits';
 import type { SessionSource } from './session';
-import { focusIntervals, type Interval, type Span, totalMs } from './span';
+import {
+    focusIntervals,
+    type Interval,
+    type Span,
+    subtractIntervals,
+    totalMs,
+} from './span';
 import { sweep } from './sweep';
 import { pointsFor, type Tier, tierFor } from './tiers';
 
-export interface ScoredSpan extends Span {
+interface CountableSpan extends Span {
+    /** If set, only this much of its focus counts. */
+    countableMin?: number | null;
+    /** Time that a moderator voided, under this id or another. */
+    voidedTime?: Interval[] | null;
+}
+
+export interface ScoredSpan extends CountableSpan {
     id: string;
     subjectId: string;
     weekKey: string;
     counted: boolean;
-    /** If set, only this much of its focus counts. */
-    countableMin?: number | null;
 }
 
 /** A session's part of the time that several may cover. */
@@ -74,8 +85,8 @@ export function countOnce(
     );
 }
 
-/** The session's focus, as far as it may earn points. */
-function countableIntervals(session: ScoredSpan): Interval[] {
+/** The session's focus, up to the most of it that may count. */
+function cappedIntervals(session: CountableSpan): Interval[] {
     const capMin = session.countableMin ?? Infinity;
     let left = Math.min(capMin, LIMITS.maxCountedMin) * MINUTE_MS;
     return focusIntervals(session).map(({ from, to }) => {
@@ -83,6 +94,28 @@ function countableIntervals(session: ScoredSpan): Interval[] {
         left -= length;
         return { from, to: from + length };
     });
+}
+
+function countableIntervals(session: CountableSpan): Interval[] {
+    const capped = cappedIntervals(session);
+    const { voidedTime } = session;
+    return voidedTime ? subtractIntervals(capped, voidedTime) : capped;
+}
+
+/** The minutes that a session loses by lying over voided time. */
+export function voidedMinutes(session: CountableSpan): number {
+    return (
+        wholeMinutes(totalMs(cappedIntervals(session))) -
+        wholeMinutes(totalMs(countableIntervals(session)))
+    );
+}
+
+/** Whether it only repeats voided time, with no whole minute of its own. */
+export function isWhollyVoided(session: CountableSpan): boolean {
+    return (
+        Boolean(session.voidedTime) &&
+        totalMs(countableIntervals(session)) < MINUTE_MS
+    );
 }
 
 /**

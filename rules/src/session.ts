@@ -1,10 +1,9 @@
 import {
-    instantAt,
     localDate,
-    nextMonday,
     weekAround,
     weekEndsAt,
     weekKeyOf,
+    weekSettlesAt,
 } from './calendar';
 import { MINUTE_MS, wholeMinutes } from './duration';
 import { LIMITS } from './limits';
@@ -64,7 +63,7 @@ function judgeArrival(
     const date = localDate(span.startedAt, zone);
     const weekEnd = weekEndsAt(date, zone);
     if (arrivedAt < weekEnd) return whole;
-    if (arrivedAt >= instantAt(nextMonday(date), '12:00', zone)) return late;
+    if (arrivedAt >= weekSettlesAt(date, zone)) return late;
 
     // Without this grace, no session that crosses midnight could count.
     const isSunday = date === weekAround(date).to;

@@ -20,14 +20,17 @@ export interface IsoSpan {
 
 export const toIso = (at: number) => new Date(at).toISOString();
 
+export const parseIntervals = (intervals: IsoSpan['pauses']): Interval[] =>
+    intervals.map(({ from, to }) => ({
+        from: Date.parse(from),
+        to: Date.parse(to),
+    }));
+
 export function parseSpan(span: IsoSpan): Span {
     return {
         startedAt: Date.parse(span.startedAt),
         endedAt: Date.parse(span.endedAt),
-        pauses: span.pauses.map(({ from, to }) => ({
-            from: Date.parse(from),
-            to: Date.parse(to),
-        })),
+        pauses: parseIntervals(span.pauses),
     };
 }
 
@@ -54,6 +57,25 @@ export function shiftIntervals(
 
 export function totalMs(intervals: Interval[]): number {
     return intervals.reduce((sum, { from, to }) => sum + to - from, 0);
+}
+
+/** What is left of the intervals outside the holes, which may overlap. */
+export function subtractIntervals(
+    intervals: Interval[],
+    holes: Interval[]
+): Interval[] {
+    const inOrder = [...holes].sort((a, b) => a.from - b.from);
+    const left: Interval[] = [];
+    for (const { from, to } of intervals) {
+        let at = from;
+        for (const hole of inOrder) {
+            if (hole.from >= to) break;
+            if (hole.from > at) left.push({ from: at, to: hole.from });
+            at = Math.max(at, hole.to);
+        }
+        if (at < to) left.push({ from: at, to });
+    }
+    return left;
 }
 
 export function spanFocusMs(span: Span): number {

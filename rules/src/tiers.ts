@@ -1,4 +1,4 @@
-const MINUTES_PER_POINT = 6;
+export const MINUTES_PER_POINT = 6;
 
 export const TIERS = [
     'Bronze',

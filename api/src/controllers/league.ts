@@ -1,16 +1,22 @@
-import { SEGMENTS, TIERS } from '@study-timer-friends/rules';
+import {
+    OFF_BOARDS_REASONS,
+    SEGMENTS,
+    TIERS,
+} from '@study-timer-friends/rules';
 import { z } from 'zod';
 
 import * as league from '@/services/league/league';
+import * as results from '@/services/league/results';
 import { readSubjectBoard } from '@/services/league/subjectBoards';
 
-import { person, textId } from './fields';
+import { itemsOf, person, textId } from './fields';
 import type { Routes } from './routes';
 
 const weekKey = z.string();
 const minutes = z.int();
 const rank = z.int();
 const score = { points: z.int(), tier: z.enum(TIERS) };
+const offBoards = z.enum(OFF_BOARDS_REASONS).nullable();
 
 const division = z
     .object({
@@ -20,6 +26,7 @@ const division = z
         minutes,
         rank: rank.nullable(),
         hidden: z.boolean(),
+        offBoards,
         items: z.array(person.extend({ ...score, rank })),
     })
     .meta({ id: 'Division' });
@@ -51,8 +58,20 @@ const universityBoard = z
     .meta({ id: 'UniversityBoard' });
 
 const weekResult = z
-    .object({ weekKey, ...score, minutes, rank, size: z.int() })
+    .object({
+        weekKey,
+        ...score,
+        minutes,
+        rank,
+        size: z.int(),
+        offBoards,
+        personalBest: z.boolean(),
+    })
     .meta({ id: 'WeekResult' });
+
+const cursor = z
+    .string()
+    .regex(/^\d{4}-W\d\d$/, 'Expected the nextCursor of an earlier page');
 
 export const leagueRoutes: Routes = async (app, { context }) => {
     // These long lists hold no times to encode, and zod compiles only parsing.
@@ -100,6 +119,22 @@ export const leagueRoutes: Routes = async (app, { context }) => {
                 response: { 200: z.object({ result: weekResult.nullable() }) },
             },
         },
-        ({ caller }) => league.readLastWeek(context, caller)
+        ({ caller }) => results.readLastWeek(context, caller)
+    );
+
+    app.get(
+        '/league/weeks',
+        {
+            schema: {
+                operationId: 'listWeeks',
+                querystring: z.object({ cursor: cursor.optional() }),
+                response: {
+                    200: itemsOf(weekResult).extend({
+                        nextCursor: z.string().nullable(),
+                    }),
+                },
+            },
+        },
+        ({ caller, query }) => results.listWeeks(context, caller, query.cursor)
     );
 };

@@ -38,6 +38,7 @@ const session = z
         counted: z.boolean(),
         uncountedReason: z.enum(UNCOUNTED_REASONS).nullable(),
         countableMin: z.int().nullable(),
+        voidedTime: pauses.nullable(),
         note: z.string().nullable(),
         localDate: z.string(),
         weekKey: z.string(),

@@ -17,6 +17,22 @@ interface Expected {
     replies: { token: string; path: string; body: object }[];
 }
 
+const WITHOUT_BLOCKER = [
+    { nickname: 'blocked', rank: 1 },
+    { nickname: 'member', rank: 2 },
+];
+
+/** Where a later rule changes a reply on purpose, by release, reader and path. */
+const CHANGED_SINCE: Record<string, object> = {
+    // A block now takes each of the pair off the other's boards.
+    '0.1.0 blocked /league/division': { rank: 1, items: WITHOUT_BLOCKER },
+    '0.1.0 blocked /league/subjects/hsc-chemistry': {
+        participants: 2,
+        items: WITHOUT_BLOCKER,
+        own: { minutes: 54, rank: 1 },
+    },
+};
+
 it.each(readdirSync(FIXTURES))(
     'opens the database of release %s whole',
     async (release) => {
@@ -43,12 +59,19 @@ it.each(readdirSync(FIXTURES))(
             codeDelivery: { kind: 'fixed' },
         });
         onTestFinished(() => app.close());
+        async function get(url: string, token: string) {
+            const headers = { authorization: `Bearer ${token}` };
+            return (await app.inject({ url, headers })).json();
+        }
         for (const { token, path, body } of expected.replies) {
-            const reply = await app.inject({
-                url: path,
-                headers: { authorization: `Bearer ${token}` },
+            const { nickname } = await get('/me', token);
+            expect(await get(path, token), path).toMatchObject({
+                ...body,
+                ...CHANGED_SINCE[`${release} ${nickname} ${path}`],
             });
-            expect(reply.json(), path).toMatchObject(body);
+            if (path !== '/league/last-week') continue;
+            const { items } = await get('/league/weeks', token);
+            expect({ result: items[0] }).toMatchObject(body);
         }
     }
 );

@@ -1,4 +1,8 @@
-import { LIMITS, type Segment } from '@study-timer-friends/rules';
+import {
+    LIMITS,
+    type OffBoardsReason,
+    type Segment,
+} from '@study-timer-friends/rules';
 import { and, eq, gt, type Placeholder, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -9,10 +13,12 @@ import {
     universities,
     universityWeeks,
     users,
+    userSubjects,
     weeklyScores,
 } from '@/db/schema';
 
-import { isUserWeek, type Seat, seatJson, type UserWeek } from './scores';
+import { isUserWeek, type Seat, type UserWeek } from './scores';
+import { jsonObject } from './sqlParts';
 import { statement } from './statement';
 import { usableSubject } from './subjects';
 
@@ -22,11 +28,20 @@ export interface Standing {
     minutes: number;
 }
 
-const blockedBy = (viewerId: Placeholder) =>
-    sql`array(select ${blocks.blockedId} from ${blocks}
-        where ${blocks.blockerId} = ${viewerId})`;
+/** Everyone with a block between them and the viewer, whoever made it. */
+const hiddenFrom = (viewerId: Placeholder) => sql`array(
+    select ${blocks.blockedId} from ${blocks}
+        where ${blocks.blockerId} = ${viewerId}
+    union all
+    select ${blocks.blockerId} from ${blocks}
+        where ${blocks.blockedId} = ${viewerId})`;
 
-const rival = alias(weeklyScores, 'rival');
+export const rival = alias(weeklyScores, 'rival');
+
+export const SHARE_A_DIVISION = sql`
+    ${rival.weekKey} = ${weeklyScores.weekKey}
+    and ${rival.segment} = ${weeklyScores.segment}
+    and ${rival.division} = ${weeklyScores.division}`;
 
 /**
  * Those in her division whom she may see, herself included, or no row if she
@@ -34,22 +49,26 @@ const rival = alias(weeklyScores, 'rival');
  */
 export const readDivision = statement<
     UserWeek,
-    { segment: Segment; standings: Standing[] }
+    {
+        segment: Segment;
+        offBoards: OffBoardsReason | null;
+        standings: Standing[];
+    }
 >(
     'read_division',
     ({ userId, weekKey }) => sql`
-        select ${weeklyScores.segment} as segment, (
+        select ${weeklyScores.segment} as segment,
+            ${weeklyScores.offBoards} as "offBoards", (
             select json_agg(standing) from (
                 select ${rival.userId} as "userId",
                     ${users.nickname} as nickname, ${rival.minutes} as minutes
                 from ${weeklyScores} ${rival}
                     join ${users} on ${users.id} = ${rival.userId}
-                where ${rival.weekKey} = ${weeklyScores.weekKey}
-                    and ${rival.segment} = ${weeklyScores.segment}
-                    and ${rival.division} = ${weeklyScores.division}
+                where ${SHARE_A_DIVISION}
                     and (${rival.userId} = ${weeklyScores.userId}
-                        or ${users.shareLeaderboards} and not ${users.suspended}
-                        and ${rival.userId} <> all (${blockedBy(userId)}))
+                        or ${rival.listed} and ${users.shareLeaderboards}
+                        and not ${users.suspended}
+                        and ${rival.userId} <> all (${hiddenFrom(userId)}))
                 order by ${rival.minutes} desc, ${rival.userId}
             ) standing) as standings
         from ${weeklyScores}
@@ -59,15 +78,15 @@ export const readDivision = statement<
 export interface BoardView {
     /** Her name for the subject, if it is her own. */
     ownName: string | null;
-    seat: Seat | null;
+    seat: (Seat & { offBoards: OffBoardsReason | null }) | null;
     /** The leaders whom she may see. */
     top: Standing[];
     ownMinutes: number | null;
-    /** The minutes of each person on the board whom she has blocked. */
+    /** The minutes of each person on the board whom a block hides. */
     blockedMinutes: number[];
 }
 
-/** No row unless the subject is one that she may use. */
+/** No row unless the subject is on her list. */
 export const readSubjectBoard = statement<
     UserWeek & { subjectId: string; boardKey: string },
     BoardView
@@ -76,24 +95,33 @@ export const readSubjectBoard = statement<
     const onBoard = sql`${subjectMinutes.boardKey} = ${boardKey}`;
     return sql`
         select case when subject.own then subject.name end as "ownName",
-            ${seatJson({ userId, weekKey })} as seat,
+            (select ${jsonObject({
+                segment: weeklyScores.segment,
+                universityId: weeklyScores.universityId,
+                offBoards: weeklyScores.offBoards,
+            })} from ${weeklyScores}
+                where ${isUserWeek(weeklyScores, { userId, weekKey })}) as seat,
             (select coalesce(json_agg(leader), '[]') from (
                 select ${entrant} as "userId", ${minutes} as minutes,
                     (select ${users.nickname} from ${users}
                         where ${users.id} = ${entrant}) as nickname
                 from ${subjectMinutes}
                 where ${onBoard} and ${visible}
-                    and ${entrant} <> all (${blockedBy(userId)})
+                    and ${entrant} <> all (${hiddenFrom(userId)})
                 order by ${minutes} desc, ${entrant}
                 limit ${sql.raw(String(LIMITS.boardRows))}) leader) as top,
             (select ${minutes} from ${subjectMinutes}
                 where ${isUserWeek(subjectMinutes, { userId, weekKey })}
                     and ${onBoard}) as "ownMinutes",
             array(select ${minutes} from ${subjectMinutes}
-                where ${entrant} = any (${blockedBy(userId)})
+                where ${entrant} = any (${hiddenFrom(userId)})
                     and ${subjectMinutes.weekKey} = ${weekKey}
                     and ${onBoard} and ${visible}) as "blockedMinutes"
-        from (${usableSubject(userId, subjectId)}) subject`;
+        from (${usableSubject(userId, subjectId)}) subject
+        where exists (select from ${userSubjects}
+            where ${userSubjects.userId} = ${userId}
+                and ${userSubjects.subjectId} = subject.id
+                and not ${userSubjects.dropped})`;
 });
 
 export type Histogram = { minutes: number; people: number }[];

@@ -1,6 +1,8 @@
 import {
     DAY_MS,
     LIMITS,
+    type OffBoardsReason,
+    type Ruling,
     type ScoredSpan,
     type Segment,
     toIso,
@@ -41,12 +43,22 @@ export interface Seat {
     universityId: string | null;
 }
 
-export interface HeldSeat extends Seat {
+/** What a recount stores on a seat. */
+export interface SeatTotals {
     minutes: number;
     sharedMinutes: number;
+    longestDayMin: number;
+    offBoards: OffBoardsReason | null;
+    listed: boolean;
+    settledMinutes: number | null;
+}
+
+export interface HeldSeat extends Seat, SeatTotals {
+    ruling: Ruling | null;
 }
 
 export interface CountedSession extends ScoredSpan {
+    localDate: string;
     /** Set if she named the subject herself. */
     ownName: string | null;
 }
@@ -63,12 +75,17 @@ export const isUserWeek = (
     { userId, weekKey }: WeekParams
 ) => sql`${table.userId} = ${userId} and ${table.weekKey} = ${weekKey}`;
 
-export const seatJson = (week: WeekParams) => sql`(
+const seatJson = (week: WeekParams) => sql`(
     select ${jsonObject({
         segment: weeklyScores.segment,
         universityId: weeklyScores.universityId,
         minutes: weeklyScores.minutes,
         sharedMinutes: weeklyScores.sharedMinutes,
+        longestDayMin: weeklyScores.longestDayMin,
+        offBoards: weeklyScores.offBoards,
+        listed: weeklyScores.listed,
+        settledMinutes: weeklyScores.settledMinutes,
+        ruling: weeklyScores.ruling,
     })}
     from ${weeklyScores} where ${isUserWeek(weeklyScores, week)})`;
 
@@ -77,6 +94,8 @@ const COUNTED_SESSION = named({
     pauses: sessions.pauses,
     counted: sql`true`,
     countableMin: sessions.countableMin,
+    voidedTime: sessions.voidedTime,
+    localDate: sessions.localDate,
     subjectId: sessions.subjectId,
     weekKey: sessions.weekKey,
     startedAt: epochMs(sessions.startedAt),
@@ -146,13 +165,11 @@ export const takeSeat = statement<UserWeek & Seat>(
         from counter`
 );
 
-interface WeekTotals extends UserWeek {
-    minutes: number;
+interface WeekTotals extends UserWeek, SeatTotals {
     visible: boolean;
     boardKeys: string[];
     boardMinutes: number[];
     universityId: string | null;
-    sharedMinutes: number;
     sharedMinutesChange: number;
     activeStudentsChange: number;
 }
@@ -205,6 +222,10 @@ export const writeWeek = statement<WeekTotals>(
             update ${weeklyScores} ${setting(weeklyScores, {
                 minutes: week.minutes,
                 sharedMinutes: week.sharedMinutes,
+                longestDayMin: week.longestDayMin,
+                offBoards: week.offBoards,
+                listed: week.listed,
+                settledMinutes: week.settledMinutes,
             })}
             where ${isUserWeek(weeklyScores, week)}),
         emptied as (
@@ -215,9 +236,11 @@ export const writeWeek = statement<WeekTotals>(
         ${addToUniversity(week)}`
 );
 
+/** Takes back her part of each week's total, or only of that week's. */
 export async function withdrawFromUniversities(
     database: Database,
-    userId: string
+    userId: string,
+    weekKey?: string
 ) {
     await database.sql
         .update(universityWeeks)
@@ -229,9 +252,32 @@ export async function withdrawFromUniversities(
         .where(
             and(
                 eq(weeklyScores.userId, userId),
+                weekKey ? eq(weeklyScores.weekKey, weekKey) : undefined,
                 gt(weeklyScores.sharedMinutes, 0),
                 eq(universityWeeks.weekKey, weeklyScores.weekKey),
                 eq(universityWeeks.universityId, weeklyScores.universityId)
+            )
+        );
+}
+
+/** Reseats her with nothing shared, so a recount must follow in the transaction. */
+export async function moveToUniversity(
+    database: Database,
+    { userId, weekKey }: UserWeek,
+    universityId: string
+) {
+    // Two students swapping would lock the same two totals in opposite orders.
+    await database.sql.execute(
+        sql`select pg_advisory_xact_lock(hashtext('move_to_university'))`
+    );
+    await withdrawFromUniversities(database, userId, weekKey);
+    await database.sql
+        .update(weeklyScores)
+        .set({ universityId, sharedMinutes: 0 })
+        .where(
+            and(
+                eq(weeklyScores.userId, userId),
+                eq(weeklyScores.weekKey, weekKey)
             )
         );
 }

@@ -1,28 +1,45 @@
 import {
     DAY_MS,
+    type Interval,
     LIMITS,
     toIso,
     weekInAnyZone,
 } from '@study-timer-friends/rules';
-import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
+import {
+    and,
+    desc,
+    eq,
+    getTableColumns,
+    gte,
+    lt,
+    lte,
+    type Placeholder,
+    sql,
+} from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
     activeTimers,
     deletedSessions,
     seenPauses,
+    seenStarts,
     sessions,
     subjects,
+    takeOvers,
     tasks,
+    voidedTime,
 } from '@/db/schema';
 
-import { insertSelect, named } from './sqlParts';
+import { epochMs, insertSelect, jsonObject, named } from './sqlParts';
 import { statement } from './statement';
 import { usableSubject } from './subjects';
 
 export type SessionRow = typeof sessions.$inferSelect;
 export type StoredSession = SessionRow & { subjectName: string };
-export type NewSession = Omit<SessionRow, 'takenOverAt' | 'interimEdits'>;
+export type NewSession = Omit<
+    SessionRow,
+    'takenOverAt' | 'interimEdits' | 'voidedTime' | 'arrivedAt' | 'timerSeenAt'
+>;
 
 export interface HistoryQuery {
     /** The last session of the page before. */
@@ -41,12 +58,32 @@ const selectStored = (database: Database) =>
         .from(sessions)
         .innerJoin(subjects, eq(subjects.id, sessions.subjectId));
 
+const voidedDuring = (
+    span: Record<'userId' | 'startedAt' | 'endedAt', Placeholder>
+) => sql`(
+    select jsonb_agg(${jsonObject({
+        from: epochMs(voidedTime.startedAt),
+        to: epochMs(voidedTime.endedAt),
+    })})
+    from ${voidedTime}
+    where ${voidedTime.userId} = ${span.userId}
+        and ${voidedTime.startedAt} < ${span.endedAt}
+        and ${voidedTime.endedAt} > ${span.startedAt})`;
+
+const isStartOf = (row: Record<'userId' | 'id', Placeholder>) =>
+    sql`${seenStarts.userId} = ${row.userId} and ${seenStarts.timerId} = ${row.id}`;
+
 const insertStatement = statement<
     Record<
-        keyof NewSession | 'weekFrom' | 'weekTo' | 'weekLimit',
+        keyof NewSession | 'arrivedAt' | 'weekFrom' | 'weekTo' | 'weekLimit',
         string | number | null
     >,
-    { subjectName: string; taskId: string | null; endedTimer: boolean }
+    {
+        subjectName: string;
+        taskId: string | null;
+        voidedTime: Interval[] | null;
+        endedTimer: boolean;
+    }
 >(
     'insert_session',
     (row) => sql`
@@ -67,6 +104,10 @@ const insertStatement = statement<
                 source: row.source,
                 uncountedReason: row.uncountedReason,
                 countableMin: row.countableMin,
+                voidedTime: voidedDuring(row),
+                arrivedAt: row.arrivedAt,
+                timerSeenAt: sql`(select ${seenStarts.seenAt}
+                    from ${seenStarts} where ${isStartOf(row)})`,
                 note: row.note,
                 localDate: row.localDate,
                 weekKey: row.weekKey,
@@ -82,7 +123,7 @@ const insertStatement = statement<
                         and ${sessions.startedAt}
                             between ${row.weekFrom} and ${row.weekTo})
             on conflict do nothing
-            returning ${named({ id: sessions.id, taskId: sessions.taskId })}),
+            returning ${named({ id: sessions.id, taskId: sessions.taskId, voidedTime: sessions.voidedTime })}),
         timer as (
             delete from ${activeTimers}
             where ${activeTimers.userId} = ${row.userId}
@@ -91,8 +132,14 @@ const insertStatement = statement<
         pause as (
             delete from ${seenPauses}
             where ${seenPauses.userId} = ${row.userId}
-                and ${seenPauses.timerId} = (select id from saved))
-        select subject.name as "subjectName", saved."taskId",
+                and ${seenPauses.timerId} = (select id from saved)),
+        sighting as (
+            delete from ${seenStarts}
+            where ${isStartOf(row)} and exists (select from saved)
+                and not exists (select from ${takeOvers}
+                    where ${takeOvers.userId} = ${row.userId}
+                        and ${takeOvers.timerId} = ${row.id}))
+        select subject.name as "subjectName", saved."taskId", saved."voidedTime",
             exists (select from timer) as "endedTimer"
         from saved, subject`
 );
@@ -105,12 +152,14 @@ const insertStatement = statement<
 export async function insertIfNew(
     database: Database,
     session: NewSession,
+    arrivedAt: number,
     weekLimit: number = LIMITS.sessionsPerWeek
 ) {
     const week = weekInAnyZone(session.weekKey);
     const [saved] = await insertStatement(database, {
         ...session,
         weekLimit,
+        arrivedAt: toIso(arrivedAt),
         weekFrom: toIso(week.from),
         weekTo: toIso(week.to),
         startedAt: toIso(session.startedAt),

@@ -1,7 +1,7 @@
 import { forgetDeletedAccounts } from '@/services/account/deletedAccounts';
 import { forgetExpiredCodes } from '@/services/account/signIn';
 import { forgetOrphanedTokens } from '@/services/account/tokens';
-import { forgetOldPauses } from '@/services/sessions/grace';
+import { forgetOldSightings } from '@/services/sessions/grace';
 
 import type { ServiceContext } from './context';
 
@@ -9,6 +9,6 @@ import type { ServiceContext } from './context';
 export async function forgetExpired(context: ServiceContext) {
     await forgetExpiredCodes(context);
     await forgetOrphanedTokens(context);
-    await forgetOldPauses(context);
+    await forgetOldSightings(context);
     await forgetDeletedAccounts(context);
 }

@@ -3,6 +3,7 @@ import {
     LIMITS,
     type SessionCredit,
     type UncountedReason,
+    voidedMinutes,
 } from '@study-timer-friends/rules';
 
 import type { KnownSession } from '@/api/resources/sessions/known';
@@ -26,6 +27,10 @@ export function explainPoints(
         return `The server didn’t take it: ${session.refusal} It’s kept under Sync in Settings.`;
     }
     if (session.uncountedReason) return WHY_UNCOUNTED[session.uncountedReason];
+    const voidedMin = voidedMinutes(session);
+    if (voidedMin > 0) {
+        return `${formatMinutes(voidedMin)} of it is time that a moderator took out of the league.`;
+    }
     const { countableMin, durationMin } = session;
     if (countableMin && countableMin < durationMin) {
         return `Its week ended before it could sync, so the first ${formatMinutes(countableMin)} counts: that much had reached the server.`;

@@ -1,4 +1,8 @@
-import type { Segment } from '@study-timer-friends/rules';
+import type {
+    OffBoardsReason,
+    Ruling,
+    Segment,
+} from '@study-timer-friends/rules';
 import { sql } from 'drizzle-orm';
 import {
     boolean,
@@ -7,11 +11,13 @@ import {
     pgTable,
     primaryKey,
     text,
+    uuid,
 } from 'drizzle-orm/pg-core';
 
+import { instant } from './columns';
 import { userColumn } from './users';
 
-/** A row is a seat: its segment, university and division last the week. */
+/** A row is a seat: its segment and division last the week. */
 export const weeklyScores = pgTable(
     'weekly_scores',
     {
@@ -24,6 +30,15 @@ export const weeklyScores = pgTable(
         minutes: integer('minutes').notNull().default(0),
         /** What this row has added to its university's total. */
         sharedMinutes: integer('shared_minutes').notNull().default(0),
+        longestDayMin: integer('longest_day_min').notNull().default(0),
+        ruling: text('ruling').$type<Ruling>(),
+        offBoards: text('off_boards').$type<OffBoardsReason>(),
+        /** Whether the division sees it. Sharing moves it until the week ends. */
+        listed: boolean('listed').notNull().default(true),
+        /** What it is ranked by, once its owner has corrected a settled week. */
+        settledMinutes: integer('settled_minutes'),
+        /** The minutes of rivals whose accounts went after the week ended. */
+        departedMinutes: integer('departed_minutes').array(),
     },
     (table) => [
         primaryKey({ columns: [table.userId, table.weekKey] }),
@@ -32,6 +47,38 @@ export const weeklyScores = pgTable(
             table.segment,
             table.division
         ),
+    ]
+);
+
+/** Whether a student saw a rival as their week ended, if a block came or went since. */
+export const pastRivals = pgTable(
+    'past_rivals',
+    {
+        userId: userColumn(),
+        weekKey: text('week_key').notNull(),
+        rivalId: userColumn('rival_id'),
+        seen: boolean('seen').notNull(),
+    },
+    (table) => [
+        primaryKey({ columns: [table.userId, table.weekKey, table.rivalId] }),
+        index('past_rivals_rival').on(table.rivalId),
+    ]
+);
+
+/** Each stretch of focus in a voided session. It outlasts the session. */
+export const voidedTime = pgTable(
+    'voided_time',
+    {
+        userId: userColumn(),
+        sessionId: uuid('session_id').notNull(),
+        weekKey: text('week_key').notNull(),
+        startedAt: instant('started_at').notNull(),
+        endedAt: instant('ended_at').notNull(),
+    },
+    (table) => [
+        primaryKey({
+            columns: [table.userId, table.sessionId, table.startedAt],
+        }),
     ]
 );
 
@@ -74,7 +121,7 @@ export const universityWeeks = pgTable(
     (table) => [primaryKey({ columns: [table.weekKey, table.universityId] })]
 );
 
-/** Weeks in which a moderator voided a session, until the API recounts. */
+/** Weeks that a moderator has changed, until the API recounts. */
 export const markedWeeks = pgTable(
     'marked_weeks',
     { userId: userColumn(), weekKey: text('week_key').notNull() },

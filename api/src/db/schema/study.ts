@@ -42,6 +42,12 @@ export const sessions = pgTable(
         uncountedReason: text('uncounted_reason').$type<UncountedReason>(),
         /** Set if it came late, and only what the server saw in time counts. */
         countableMin: integer('countable_min'),
+        /** The voided time that it lies over, which earns nothing. */
+        voidedTime: jsonb('voided_time').$type<Interval[]>(),
+        /** Null for a session from before arrivals were recorded. */
+        arrivedAt: instant('arrived_at'),
+        /** When the server heard its timer start, if it ever did. */
+        timerSeenAt: instant('timer_seen_at'),
         note: text('note'),
         localDate: date('local_date').notNull(),
         weekKey: text('week_key').notNull(),
@@ -85,6 +91,17 @@ export const activeTimers = pgTable('active_timers', {
     pausedAt: instant('paused_at'),
     pauses: jsonb('pauses').$type<Interval[]>().notNull(),
 });
+
+/** When each timer's start arrived, until its session does. */
+export const seenStarts = pgTable(
+    'seen_starts',
+    {
+        userId: userColumn(),
+        timerId: uuid('timer_id').notNull(),
+        seenAt: instant('seen_at').notNull(),
+    },
+    (table) => [primaryKey({ columns: [table.userId, table.timerId] })]
+);
 
 /**
  * The last pause of a timer that arrived within the timer's week. It is kept

@@ -1,6 +1,6 @@
-import { withdrawFromUniversities } from '@/repositories/scores';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
+import { leaveLeague } from '@/services/league/results';
 import { listMateIds } from '@/services/squads/presence';
 import { vacateAllSquads } from '@/services/squads/squadSeats';
 
@@ -11,11 +11,11 @@ import { orphanTokens } from './tokens';
 
 export async function deleteAccount(context: ServiceContext, userId: string) {
     const { database, publisher } = context;
-    const mateIds = await withAccount(context, userId, async () => {
+    const mateIds = await withAccount(context, userId, async (account) => {
+        await leaveLeague(context, account);
         const user = (await userRows.find(database, userId))!;
         const mateIds = await listMateIds(context, userId);
         await vacateAllSquads(context, userId);
-        await withdrawFromUniversities(database, userId);
         await forgetEmail(context, user.email);
         await holdRecord(context, user);
         await orphanTokens(context, userId);

@@ -6,7 +6,10 @@ import { failedOn } from '@/repositories/sqlState';
 import * as subjectRows from '@/repositories/subjects';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
-import { reshareCurrentWeeks } from '@/services/league/scores';
+import {
+    followUniversity,
+    reshareCurrentWeeks,
+} from '@/services/league/scores';
 import { claimNickname, nicknameRefusal } from '@/services/names/names';
 import {
     announcePresence,
@@ -92,6 +95,9 @@ async function save(
         await chooseSubjects(context, user.id, requireProfile(user), choice);
     }
     await setExamDates(context, user.id, examDates ?? {});
+    if (user.universityId !== before.universityId) {
+        await followUniversity(context, user);
+    }
     if (user.shareLeaderboards !== before.shareLeaderboards) {
         await reshareCurrentWeeks(context, user);
     }

@@ -1,29 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
-import { tally, times } from '../../../test/client';
+import { tally } from '../../../test/client';
 import {
+    BIOLOGY,
     CHEMISTRY,
     setUpApi,
-    type Student,
     universityStudent,
 } from '../../../test/harness';
+import { studentsWith, universityLines } from '../../../test/league';
 
 const api = setUpApi();
-
-async function studentsWith(...minutes: number[]) {
-    const students = await times(minutes.length, () => api.student());
-    await times(minutes.length, (index) =>
-        students[index]!.study('Tue 08:00', minutes[index]!)
-    );
-    return students as [Student, Student, Student, ...Student[]];
-}
 
 const ranks = ({ items }: { items: { rank: number }[] }) =>
     items.map(({ rank }) => rank);
 
 describe('divisions', () => {
     it('share a rank between ties, and reset on Monday', async () => {
-        const [top, tied] = await studentsWith(200, 60, 65, 30);
+        const [top, tied] = await studentsWith(api, 200, 60, 65, 30);
         expect(ranks(await tied.division())).toEqual([1, 2, 2, 4]);
         const { weekKey, ...score } = await top.division();
         expect(score).toMatchObject({ points: 33, tier: 'Silver', rank: 1 });
@@ -42,11 +35,13 @@ describe('divisions', () => {
             minutes: 60,
             rank: 2,
             size: 4,
+            offBoards: null,
+            personalBest: false,
         });
     });
 
     it('keep segments apart, and a seat lasts the week', async () => {
-        const [mia] = await studentsWith(30);
+        const [mia] = await studentsWith(api, 30);
         const uni = await universityStudent(api, 'monash');
         await uni.study('Tue 08:00', 30);
         await mia.call('updateMe', { segment: 'friends' });
@@ -66,7 +61,7 @@ describe('divisions', () => {
     });
 
     it('rank only those whom the viewer may see', async () => {
-        const [shy, blocked, mia] = await studentsWith(90, 60, 30);
+        const [shy, blocked, mia] = await studentsWith(api, 90, 60, 30);
         await shy.call('updateMe', { shareLeaderboards: false });
         await mia.call('blockUser', { userId: blocked.id });
         expect(await mia.division()).toMatchObject({
@@ -81,7 +76,10 @@ describe('divisions', () => {
     });
 
     it('seat 300 first sessions at once in ten divisions of 30', async () => {
-        const students = await studentsWith(...Array<number>(300).fill(30));
+        const students = await studentsWith(
+            api,
+            ...Array<number>(300).fill(30)
+        );
         const divisions = await Promise.all(students.map((s) => s.division()));
         expect(tally(divisions.map(({ items }) => items.length))).toEqual({
             30: 300,
@@ -93,7 +91,7 @@ describe('divisions', () => {
 
 describe('subject boards', () => {
     it('open at three who share, and follow the toggle at once', async () => {
-        const [shy, mia, zoe] = await studentsWith(90, 60, 30);
+        const [shy, mia, zoe] = await studentsWith(api, 90, 60, 30);
         await shy.call('updateMe', { shareLeaderboards: false });
         expect(await mia.board()).toMatchObject({
             open: false,
@@ -114,7 +112,7 @@ describe('subject boards', () => {
 
     it('show the top 50, and her own rank below them', async () => {
         const minutes = Array.from({ length: 60 }, (_, index) => 200 - index);
-        const students = await studentsWith(...minutes, 145);
+        const students = await studentsWith(api, ...minutes, 145);
         const mia = students[58]!;
         const board = await mia.board();
         expect(board.items).toHaveLength(50);
@@ -144,9 +142,26 @@ describe('subject boards', () => {
     });
 
     it('are separate for each segment', async () => {
-        await studentsWith(30, 30, 30);
-        const friend = await api.student({ segment: 'friends' });
+        await studentsWith(api, 30, 30, 30);
+        const friend = await api.student({
+            segment: 'friends',
+            subjectIds: [CHEMISTRY],
+        });
         expect((await friend.board(CHEMISTRY)).participants).toBe(0);
+    });
+
+    it('are served only for the subjects on her list', async () => {
+        const mia = await api.student();
+        const biology = () =>
+            mia.outcome('getSubjectBoard', { subjectId: BIOLOGY });
+        expect(await biology()).toBe('400 unknown_subject');
+        await mia.call('updateMe', { subjectChanges: { addIds: [BIOLOGY] } });
+        await mia.study('Tue 08:00', 30, { subjectId: BIOLOGY });
+        expect((await mia.board(BIOLOGY)).own?.minutes).toBe(30);
+        await mia.call('updateMe', {
+            subjectChanges: { removeIds: [BIOLOGY] },
+        });
+        expect(await biology()).toBe('400 unknown_subject');
     });
 });
 
@@ -162,11 +177,7 @@ it('totals each university, less those who hide or go', async () => {
         ben.study('Tue 08:00', 30),
         cai.study('Tue 08:00', 60),
     ]);
-    const totals = async () =>
-        (await viewer.call('getUniversityBoard')).items.map(
-            (row) =>
-                `${row.rank} ${row.name} ${row.minutes}/${row.activeStudents}`
-        );
+    const totals = () => universityLines(viewer);
     expect(await totals()).toEqual([
         '1 Monash University 70/2',
         '2 Deakin University 60/1',
@@ -174,4 +185,47 @@ it('totals each university, less those who hide or go', async () => {
     await ben.call('updateMe', { shareLeaderboards: false });
     await cai.call('deleteMe');
     expect(await totals()).toEqual(['1 Monash University 40/1']);
+});
+
+it('takes each of a blocked pair off the other’s boards', async () => {
+    const [blocker, blocked, third] = await studentsWith(api, 90, 60, 30);
+    await blocker.call('blockUser', { userId: blocked.id });
+    for (const viewer of [blocker, blocked]) {
+        const items = [{ userId: viewer.id, rank: 1 }, { userId: third.id }];
+        expect(await viewer.division()).toMatchObject({ items });
+        expect(await viewer.board()).toMatchObject({ items, participants: 2 });
+    }
+    await blocker.call('unblockUser', { userId: blocked.id });
+    expect((await blocked.division()).rank).toBe(2);
+});
+
+it('moves this week’s hours, and no earlier week’s, to a corrected university', async () => {
+    const [moving, staying, joined] = [
+        await universityStudent(api, 'monash'),
+        await universityStudent(api, 'monash'),
+        await universityStudent(api, 'deakin'),
+    ];
+    await moving.study('Tue 08:00', 50);
+    api.goTo('Wed+1 12:00');
+    await moving.study('Tue+1 08:00', 60);
+    await staying.study('Tue+1 08:00', 30);
+    await joined.study('Tue+1 08:00', 20);
+    await moving.call('updateMe', { universityId: joined.me.universityId });
+    expect(await universityLines(moving)).toEqual([
+        '1 Deakin University 80/2',
+        '2 Monash University 30/1',
+    ]);
+    expect((await joined.board()).participants).toBe(2);
+    expect((await staying.board()).participants).toBe(1);
+
+    await Promise.all([
+        staying.call('updateMe', { universityId: joined.me.universityId }),
+        joined.call('updateMe', { universityId: staying.me.universityId }),
+    ]);
+    expect(await universityLines(moving)).toEqual([
+        '1 Deakin University 90/2',
+        '2 Monash University 20/1',
+    ]);
+    api.goTo('Sun 12:00');
+    expect(await universityLines(moving)).toEqual(['1 Monash University 50/1']);
 });

@@ -1,8 +1,12 @@
 import {
+    countedByDay,
+    mondayOfWeekKey,
+    offBoardsReason,
     scoreWeek,
     shiftWeekKey,
     type Span,
     weekKeyAt,
+    weekSettlesAt,
 } from '@study-timer-friends/rules';
 
 import * as scoreRows from '@/repositories/scores';
@@ -13,7 +17,12 @@ import { noteTotal } from '@/services/squads/totalsNews';
 
 import { boardKeyFor, seatFor } from './boardKeys';
 
-/** Stores a week's totals, shown or hidden as she now chooses. */
+type Cause = 'student' | 'moderator';
+
+const showsOnBoards = (account: Account) =>
+    account.shareLeaderboards && !account.suspended;
+
+/** Stores a seat's totals, shown or hidden as she now chooses. */
 function storeTotals(
     { database }: ServiceContext,
     account: Account,
@@ -22,12 +31,16 @@ function storeTotals(
     boards: Record<string, number>
 ) {
     const { minutes, universityId, sharedMinutes: sharedBefore } = seat;
-    const visible = account.shareLeaderboards && !account.suspended;
+    const visible = showsOnBoards(account) && !seat.offBoards;
     const sharedMinutes = visible && universityId ? minutes : 0;
     return scoreRows.writeWeek(database, {
         userId: account.id,
         weekKey,
         minutes,
+        longestDayMin: seat.longestDayMin,
+        offBoards: seat.offBoards,
+        listed: seat.listed,
+        settledMinutes: seat.settledMinutes,
         visible,
         boardKeys: Object.keys(boards),
         boardMinutes: Object.values(boards),
@@ -39,6 +52,48 @@ function storeTotals(
     });
 }
 
+async function takeSeat(
+    { database }: ServiceContext,
+    account: Account,
+    weekKey: string
+): Promise<scoreRows.HeldSeat> {
+    const seat = seatFor(account);
+    await scoreRows.takeSeat(database, {
+        userId: account.id,
+        weekKey,
+        ...seat,
+    });
+    return {
+        minutes: 0,
+        sharedMinutes: 0,
+        longestDayMin: 0,
+        offBoards: null,
+        listed: showsOnBoards(account),
+        settledMinutes: null,
+        ruling: null,
+        ...seat,
+    };
+}
+
+/** How her division is to see the seat, now that its longest day is known. */
+function placeInDivision(
+    { clock }: ServiceContext,
+    account: Account,
+    weekKey: string,
+    held: scoreRows.HeldSeat,
+    { longestDayMin, cause }: { longestDayMin: number; cause: Cause }
+): Pick<scoreRows.SeatTotals, 'offBoards' | 'listed' | 'settledMinutes'> {
+    const settlesAt = weekSettlesAt(mondayOfWeekKey(weekKey), account.timezone);
+    if (cause === 'student' && clock() >= settlesAt) {
+        const { offBoards, listed, settledMinutes, minutes } = held;
+        return { offBoards, listed, settledMinutes: settledMinutes ?? minutes };
+    }
+    const offBoards = offBoardsReason(longestDayMin, held.ruling);
+    // Otherwise `listed` holds her choice, as it stood when the week ended.
+    const shares = held.offBoards ? showsOnBoards(account) : held.listed;
+    return { offBoards, listed: shares && !offBoards, settledMinutes: null };
+}
+
 /**
  * The one recount: her score, subject boards and university total for a week,
  * from its sessions alone. The caller holds her row. Returns what it read.
@@ -46,26 +101,35 @@ function storeTotals(
 async function recountWeek(
     context: ServiceContext,
     account: Account,
-    weekKey: string
+    weekKey: string,
+    cause: Cause = 'student'
 ): Promise<scoreRows.CountedSession[]> {
-    const { database } = context;
     const week = { userId: account.id, weekKey };
-    const { seat: held, sessions } = await scoreRows.readWeek(database, week);
-    const { minutes, credits } = scoreWeek(sessions, weekKey);
-    if (!held && credits.size === 0) return sessions;
-
-    const seat = { sharedMinutes: 0, ...(held ?? seatFor(account)), minutes };
-    if (!held) await scoreRows.takeSeat(database, { ...week, ...seat });
+    const { seat, sessions } = await scoreRows.readWeek(context.database, week);
+    const score = scoreWeek(sessions, weekKey);
+    if (!seat && score.credits.size === 0) return sessions;
+    const held = seat ?? (await takeSeat(context, account, weekKey));
 
     const boards: Record<string, number> = {};
     for (const session of sessions) {
-        const credit = credits.get(session.id)?.minutes;
+        const credit = score.credits.get(session.id)?.minutes;
         if (!credit) continue;
-        const key = boardKeyFor(weekKey, seat, session);
+        const key = boardKeyFor(weekKey, held, session);
         boards[key] = (boards[key] ?? 0) + credit;
     }
-    await storeTotals(context, account, weekKey, seat, boards);
-    noteTotal(context, account, weekKey, minutes - (held?.minutes ?? 0));
+    const longestDayMin = Math.max(
+        0,
+        ...countedByDay(sessions, score).values()
+    );
+    const totals = Object.assign(
+        { ...held, minutes: score.minutes, longestDayMin },
+        placeInDivision(context, account, weekKey, held, {
+            longestDayMin,
+            cause,
+        })
+    );
+    await storeTotals(context, account, weekKey, totals, boards);
+    noteTotal(context, account, weekKey, score.minutes - held.minutes);
     return sessions;
 }
 
@@ -77,9 +141,10 @@ async function recountWithNeighbours(
     context: ServiceContext,
     account: Account,
     weekKey: string,
+    cause: Cause,
     isAffected: (other: Span) => boolean = () => true
 ) {
-    const nearby = await recountWeek(context, account, weekKey);
+    const nearby = await recountWeek(context, account, weekKey, cause);
     const others = nearby
         .filter((other) => other.weekKey !== weekKey && isAffected(other))
         .map((other) => other.weekKey);
@@ -100,6 +165,7 @@ export function recountAround(
         context,
         account,
         weekKey,
+        'student',
         (other) => other.startedAt < endedAt && other.endedAt > startedAt
     );
 }
@@ -115,24 +181,41 @@ export async function reshareCurrentWeeks(
         const week = { userId: account.id, weekKey };
         const [totals] = await scoreRows.readTotals(context.database, week);
         if (!totals?.seat) continue;
-        await storeTotals(
-            context,
-            account,
-            weekKey,
-            totals.seat,
-            totals.boards ?? {}
-        );
+        const { seat, boards } = totals;
+        if (weekKey >= thisWeek) {
+            seat.listed = showsOnBoards(account) && !seat.offBoards;
+        }
+        await storeTotals(context, account, weekKey, seat, boards ?? {});
     }
 }
 
-/** Follows up the sessions that a moderator has voided. */
+/** Takes this week's hours, and her units' boards, to her corrected university. */
+export async function followUniversity(
+    context: ServiceContext,
+    account: Account
+) {
+    const { database, clock } = context;
+    const { id: userId, universityId, timezone } = account;
+    const week = { userId, weekKey: weekKeyAt(clock(), timezone) };
+    const [totals] = await scoreRows.readTotals(database, week);
+    if (!universityId || totals?.seat?.segment !== 'university') return;
+    await scoreRows.moveToUniversity(database, week, universityId);
+    await recountWeek(context, account, week.weekKey);
+}
+
+/** Follows up what a moderator has done in the console. */
 export async function recountMarkedWeeks(context: ServiceContext) {
     const { database } = context;
     for (const week of await scoreRows.listMarkedWeeks(database)) {
         await database.transaction(async () => {
             const [account] = await userRows.lock(database, week);
             if (account && (await scoreRows.unmarkWeek(database, week))) {
-                await recountWithNeighbours(context, account, week.weekKey);
+                await recountWithNeighbours(
+                    context,
+                    account,
+                    week.weekKey,
+                    'moderator'
+                );
             }
         });
         context.publisher.publish([week.userId], 'sessions:changed', {});

@@ -74,7 +74,7 @@ export async function readSubjectBoard(
 
     // Blocking someone does not close a board that has opened.
     const open = top.length + blockedMinutes.length >= LIMITS.boardOpensAt;
-    const ranked = open && viewer.shareLeaderboards;
+    const ranked = open && viewer.shareLeaderboards && !board.seat?.offBoards;
     const own =
         ownMinutes === null
             ? null

@@ -1,5 +1,5 @@
 import { toIso } from '@study-timer-friends/rules';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
@@ -9,6 +9,16 @@ import { runSql } from '../../../test/database';
 import { setUpApi, universityStudent } from '../../../test/harness';
 
 const api = setUpApi();
+
+/** Runs some of a migration's statements again. */
+async function replay(ending: string, wanted: RegExp) {
+    const folder = MIGRATIONS.migrationsFolder;
+    const file = readdirSync(folder).find((name) => name.endsWith(ending))!;
+    const text = readFileSync(join(folder, file), 'utf8');
+    for (const statement of text.split('--> statement-breakpoint')) {
+        if (wanted.test(statement)) await runSql(api.database, statement);
+    }
+}
 
 describe('a finished week that 0.1.0 scored', () => {
     /** That release gave 6 minutes for two sessions of 5 that were 1 s apart. */
@@ -71,17 +81,8 @@ describe('a finished week that 0.1.0 scored', () => {
 describe('a timer that 0.1.0 left', () => {
     /** Empties the tables that 0.1.0 lacked, and fills them as the upgrade does. */
     async function upgrade() {
-        const file = join(
-            MIGRATIONS.migrationsFolder,
-            '0002_counting_once.sql'
-        );
-        const statements = readFileSync(file, 'utf8').split(
-            '--> statement-breakpoint'
-        );
         await runSql(api.database, 'truncate seen_pauses, take_overs');
-        for (const text of statements) {
-            if (text.includes('INSERT INTO')) await runSql(api.database, text);
-        }
+        await replay('_counting_once.sql', /INSERT INTO/);
     }
 
     it('has Monday’s grace if it was paused', async () => {
@@ -110,4 +111,15 @@ describe('a timer that 0.1.0 left', () => {
             note: 'Own',
         });
     });
+});
+
+it('keeps time that was voided before the upgrade uncounted', async () => {
+    const cheat = await api.student();
+    const { id } = await cheat.study('Tue 08:00', 60);
+    await runSql(api.database, `select void_session('${cheat.id}', '${id}')`);
+    await runSql(api.database, 'truncate voided_time');
+    await replay('_fair_league.sql', /^\s*INSERT INTO voided_time/);
+    await cheat.call('deleteSession', { id });
+    await cheat.study('Tue 08:00', 90);
+    expect((await cheat.division()).minutes).toBe(30);
 });

@@ -9,12 +9,13 @@ import {
 } from '@study-timer-friends/rules';
 
 import * as pauseRows from '@/repositories/seenPauses';
+import * as startRows from '@/repositories/seenStarts';
 import type { TimerRow } from '@/repositories/timers';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 
-// A pause seen as its week opens is of use until noon on the next Monday.
-const PAUSE_OF_USE_MS = 8 * DAY_MS;
+// A start or pause seen as its week opens is of use until noon on the next Monday.
+const SIGHTING_OF_USE_MS = 8 * DAY_MS;
 
 /** Keeps the focus at a pause that has just arrived, if its week is open. */
 export async function notePause(
@@ -49,6 +50,8 @@ export async function judgeOnArrival(
         : judged;
 }
 
-export function forgetOldPauses({ database, clock }: ServiceContext) {
-    return pauseRows.removeSeenBefore(database, clock() - PAUSE_OF_USE_MS);
+export async function forgetOldSightings({ database, clock }: ServiceContext) {
+    const before = clock() - SIGHTING_OF_USE_MS;
+    await pauseRows.removeSeenBefore(database, before);
+    await startRows.removeSeenBefore(database, before);
 }

@@ -1,4 +1,8 @@
-import type { SessionSource, Span } from '@study-timer-friends/rules';
+import {
+    isWhollyVoided,
+    type SessionSource,
+    type Span,
+} from '@study-timer-friends/rules';
 
 import * as sessionRows from '@/repositories/sessions';
 import type { Account } from '@/services/account/accounts';
@@ -20,13 +24,20 @@ export async function saveIfNew(
     row: sessionRows.NewSession,
     weekLimit?: number
 ) {
+    const { database, clock } = context;
     const saved = await sessionRows.insertIfNew(
-        context.database,
+        database,
         row,
+        clock(),
         weekLimit
     );
     if (!saved) return null;
-    if (!row.uncountedReason) await recountAround(context, account, row);
-    const { endedTimer, ...links } = saved;
-    return { session: { ...row, ...links }, endedTimer };
+    const { endedTimer, ...found } = saved;
+    const session = { ...row, ...found };
+    if (!session.uncountedReason && isWhollyVoided(session)) {
+        session.uncountedReason = 'voided';
+        await sessionRows.update(database, row, { uncountedReason: 'voided' });
+    }
+    if (!session.uncountedReason) await recountAround(context, account, row);
+    return { session, endedTimer };
 }

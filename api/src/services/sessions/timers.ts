@@ -8,6 +8,7 @@ import {
 
 import { Refusal } from '@/errors';
 import * as cheerRows from '@/repositories/cheers';
+import * as startRows from '@/repositories/seenStarts';
 import * as timerRows from '@/repositories/timers';
 import { type Account, withAccount } from '@/services/account/accounts';
 import { requireSubject } from '@/services/account/subjects';
@@ -63,6 +64,8 @@ async function begin(
         subjectName: subject.name,
     };
     await timerRows.save(context.database, timer);
+    const sighting = { userId, timerId: id, seenAt: context.clock() };
+    await startRows.insert(context.database, sighting);
     return timer;
 }
 

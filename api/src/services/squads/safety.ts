@@ -3,6 +3,7 @@ import * as safetyRows from '@/repositories/safety';
 import * as squadRows from '@/repositories/squads';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
+import { keepResultsBetween } from '@/services/league/results';
 import { DELETED_ACCOUNT } from '@/services/names/labels';
 
 import { announcePresence, listMateIds, publishPresence } from './presence';
@@ -63,6 +64,7 @@ export async function block(
 ) {
     const { database, clock } = context;
     await withPair(context, blockerId, blockedId, async () => {
+        await keepResultsBetween(context, blockerId, blockedId);
         await safetyRows.insertBlock(database, {
             blockerId,
             blockedId,
@@ -84,6 +86,7 @@ export async function unblock(
     blockerId: string,
     blockedId: string
 ) {
+    await keepResultsBetween(context, blockerId, blockedId);
     await safetyRows.removeBlock(context.database, blockerId, blockedId);
     if (await tellPair(context, blockerId, blockedId)) {
         await announcePresence(context, blockerId);

@@ -1,7 +1,9 @@
 import {
     countOnce,
+    type Interval,
     type JudgedSession,
     judgeSession,
+    parseIntervals,
     parseSpan,
     type SessionSource,
     shortenSession,
@@ -23,6 +25,7 @@ interface MergedSession extends JudgedSession, SubjectChoice {
     id: string;
     source: SessionSource;
     counted: boolean;
+    voidedTime?: Interval[] | null;
     note: string;
     taskId: string | null;
     timezone: string;
@@ -41,6 +44,7 @@ function fromServer(session: Session): MergedSession {
     return {
         ...session,
         ...parseSpan(session),
+        voidedTime: session.voidedTime && parseIntervals(session.voidedTime),
         note: session.note ?? '',
         waiting: false,
         refusal: null,
