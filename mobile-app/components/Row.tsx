@@ -9,6 +9,11 @@ import { layout } from './layout';
 import { Tap } from './Tap';
 import { Text, type Tone } from './Text';
 
+const MARKS = {
+    radio: { on: 'check-circle', off: 'circle-outline' },
+    checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
+} as const;
+
 interface Props {
     title: string;
     detail?: string;
@@ -56,7 +61,7 @@ export function Row(props: Props) {
             ) : null}
             {choice && (
                 <Icon
-                    name={choice.checked ? 'check-circle' : 'circle-outline'}
+                    name={MARKS[choice.role][choice.checked ? 'on' : 'off']}
                     tone={choice.checked ? 'link' : 'faint'}
                 />
             )}

@@ -16,7 +16,12 @@ interface Props {
     description?: string;
     kind: TextKind;
     label: string;
+    /** What is stored, which is not submitted again. */
     initial?: string;
+    /** A start for something new, which she may submit as it is. */
+    suggested?: string;
+    /** What its children hold: changing that clears the error too. */
+    otherAnswers?: unknown;
     /** Its children hold a change too. With none at all, nothing is submitted. */
     alsoChanged?: boolean;
     actionTitle: string;
@@ -32,14 +37,14 @@ export function TextSheet(props: PropsWithChildren<Props>) {
     const { title, description, kind, onClose } = props;
     // As it opened: another device may change it meanwhile.
     const [initial] = useState(props.initial ?? '');
-    const [text, setText] = useState(initial);
-    const { submit, busy, error, setError } = useSubmit(async () => {
+    const [text, setText] = useState(props.suggested ?? initial);
+    const { submit, busy, error } = useSubmit(async () => {
         const problem = textProblem(kind, text);
         if (problem) throw new Error(problem);
         const tidy = tidyText(kind, text);
         if (tidy !== initial || props.alsoChanged) await props.onSubmit(tidy);
         onClose();
-    });
+    }, [text, props.otherAnswers]);
     return (
         <Sheet
             title={title}
@@ -53,10 +58,7 @@ export function TextSheet(props: PropsWithChildren<Props>) {
                 value={text}
                 error={error}
                 autoCapitalize={kind === 'nickname' ? 'none' : 'sentences'}
-                onChangeText={(typed) => {
-                    setText(typed);
-                    setError(null);
-                }}
+                onChangeText={setText}
                 onSubmitEditing={() => submit()}
             />
             {props.children}

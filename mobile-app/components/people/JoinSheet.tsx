@@ -17,7 +17,7 @@ export function JoinSheet({ onJoin, onClose }: Props) {
     const { submit, busy, error } = useSubmit(async (complete: string) => {
         await onJoin(complete);
         onClose();
-    });
+    }, code);
     return (
         <Sheet
             title="Join a squad"

@@ -44,7 +44,7 @@ function ReportForm({ person, safety, onClose }: Props) {
         if (!reason) throw new Error('Choose a reason first.');
         await safety.report(person, reason, text);
         onClose();
-    });
+    }, [reason, text]);
     return (
         <>
             <Group>

@@ -35,7 +35,8 @@ export function FindSchool({ onUnlisted, ...search }: Props) {
                     description="Its state decides which subjects you’re offered."
                     kind="schoolName"
                     label="School name"
-                    initial={search.query}
+                    suggested={search.query}
+                    otherAnswers={state}
                     actionTitle="Use this school"
                     onClose={() => setNaming(false)}
                     onSubmit={(name) => {

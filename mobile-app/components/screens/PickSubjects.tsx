@@ -50,7 +50,7 @@ interface Props {
 
 export function PickSubjects({ yearGroup, chosenNames, ...props }: Props) {
     const [naming, setNaming] = useState(false);
-    const { submit, busy, error } = useSubmit(props.onSave);
+    const { submit, busy, error } = useSubmit(props.onSave, chosenNames);
     const count = chosenNames.length;
     const footer = (
         <>
@@ -125,7 +125,7 @@ export function PickSubjects({ yearGroup, chosenNames, ...props }: Props) {
                     title="Your own subject"
                     kind="subjectName"
                     label="Subject name"
-                    initial={props.query}
+                    suggested={props.query}
                     actionTitle="Add"
                     onSubmit={props.onAddOwn}
                     onClose={() => setNaming(false)}
