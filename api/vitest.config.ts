@@ -7,6 +7,8 @@ export default defineConfig({
     },
     test: {
         include: ['src/**/*.test.ts'],
+        // A worker loads and warms up the server once, not once for each file.
+        isolate: false,
         // Each file starts a database, and CI shares its two cores.
         testTimeout: 120_000,
         hookTimeout: 120_000,

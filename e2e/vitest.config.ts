@@ -8,6 +8,8 @@ export default defineConfig({
     test: {
         // Each file runs a database, a server and a browser.
         maxWorkers: 2,
+        // A worker loads and warms up the server once, not once for each file.
+        isolate: false,
         testTimeout: 180_000,
         hookTimeout: 120_000,
         expect: { poll: { timeout: 20_000 } },

@@ -4,13 +4,14 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { generateTypesForDocument } from 'openapi-client-axios-typegen';
 import type { OpenAPIV3 } from 'openapi-types';
 
-import { openDatabase } from '@/db/database';
 import { buildServer } from '@/server';
+
+import { openEmbeddedTestDatabase } from '../testing/database';
 
 const OUTPUT = new URL('../mobile-app/api/generated/', import.meta.url);
 
 async function describeApi() {
-    const database = await openDatabase({ kind: 'memory' });
+    const { database, discard } = await openEmbeddedTestDatabase();
     const app = await buildServer({
         database,
         clock: Date.now,
@@ -19,7 +20,7 @@ async function describeApi() {
     await app.ready();
     const document = app.swagger() as OpenAPIV3.Document;
     await app.close();
-    await database.close();
+    await discard();
 
     // Each named schema gets an input twin, which no request here uses.
     const schemas = Object.entries(document.components?.schemas ?? {}).filter(

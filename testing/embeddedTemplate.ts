@@ -1,0 +1,49 @@
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { createHash } from 'node:crypto';
+import {
+    cpSync,
+    existsSync,
+    mkdirSync,
+    mkdtempSync,
+    renameSync,
+    rmSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { openDatabase } from '../api/src/db/database';
+import { MIGRATIONS } from '../api/src/db/driver';
+import { dependencies } from '../package.json';
+
+const CACHE = fileURLToPath(
+    new URL('../node_modules/.cache/test-databases', import.meta.url)
+);
+
+function fingerprint(): string {
+    return createHash('sha256')
+        .update(dependencies['@electric-sql/pglite'])
+        .update(JSON.stringify(readMigrationFiles(MIGRATIONS)))
+        .digest('hex');
+}
+
+/** Made aside and renamed, since several test files may be at it together. */
+async function makeTemplate(template: string) {
+    mkdirSync(CACHE, { recursive: true });
+    const draft = mkdtempSync(join(CACHE, 'draft-'));
+    const database = await openDatabase({ kind: 'embedded', dataDir: draft });
+    await database.sql.execute('alter system set fsync = off');
+    await database.close();
+    try {
+        renameSync(draft, template);
+    } catch (error) {
+        rmSync(draft, { recursive: true });
+        if (!existsSync(template)) throw error;
+    }
+}
+
+/** Fills `dataDir` with a migrated database. Creating one takes far longer. */
+export async function copyEmbeddedTemplate(dataDir: string) {
+    const template = join(CACHE, fingerprint());
+    if (!existsSync(template)) await makeTemplate(template);
+    cpSync(template, dataDir, { recursive: true });
+}
