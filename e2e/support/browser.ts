@@ -3,11 +3,14 @@ import { chromium } from 'playwright-core';
 
 export const PHONE = { width: 390, height: 844 };
 
+// The headless shell draws no browser window, which saves a third of the work.
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'google-chrome'];
+
 /** Chromium from the PATH, unless CHROMIUM_PATH names another. */
 export function launchChromium() {
     const executablePath =
         process.env.CHROMIUM_PATH ??
-        execSync('command -v chromium || command -v google-chrome')
+        execSync(BROWSERS.map((name) => `command -v ${name}`).join(' || '))
             .toString()
             .trim();
     return chromium.launch({ executablePath, args: ['--disable-quic'] });

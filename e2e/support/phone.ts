@@ -29,6 +29,9 @@ export async function openPhone(
         ...options,
     });
     context.setDefaultTimeout(20_000);
+    // The headless shell never reports a change here. Without it, as in Safari
+    // and Firefox, NetInfo listens to the `online` and `offline` events.
+    await context.addInitScript('delete Navigator.prototype.connection');
     // Playwright's clock replaces the page's timers, which a benchmark cannot have.
     if (!ownClock) await context.clock.setSystemTime(server.now());
     await watchTaps(context);
