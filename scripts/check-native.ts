@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { scratchFolder } from '../testing/scratch';
 import { checkAndroid } from './native/android';
 import { checkApiUrl } from './native/apiUrl';
-import { exportBundle } from './native/bundle';
+import { exportBundles } from './native/bundle';
 import { APP } from './native/expoTools';
 import { checkIos } from './native/ios';
 
@@ -19,8 +19,7 @@ try {
     checkApiUrl(scratch.path);
     checkIos(scratch.path);
     checkAndroid(scratch.path);
-    exportBundle(scratch.path, 'ios');
-    exportBundle(scratch.path, 'android');
+    exportBundles(scratch.path);
 } finally {
     scratch.remove();
 }

@@ -24,7 +24,7 @@ const env = Object.fromEntries(
     )
 );
 const npm = (cwd: string, ...args: string[]) =>
-    execFileSync('npm', [...args, '--loglevel=error'], {
+    execFileSync('npm', [...args, '--prefer-offline', '--loglevel=error'], {
         cwd,
         env,
         stdio: ['ignore', 'ignore', 'inherit'],

@@ -9,7 +9,8 @@ import type { ServerProcess } from '../../testing/serverProcess';
 import { enrol, type Student, timedSession } from '../../testing/students';
 
 const STUDENTS = 30;
-const RETRY_MS = 50;
+// Any shorter, and the retries take the processor from the server that is starting.
+const RETRY_MS = 250;
 
 /** What one phone believes that the server has saved. */
 interface Ledger {

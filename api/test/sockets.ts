@@ -33,8 +33,8 @@ export async function openSocket(app: FastifyInstance, token: unknown) {
                 PATIENCE
             ),
         /**
-         * Returns and forgets all that was sent so far, but her own presence.
-         * Events keep their order, so that, asked for now, arrives last.
+         * Returns and forgets all that was sent so far, but the listener's own
+         * presence. Events keep their order, so that, asked for now, arrives last.
          */
         async drain(ownId: string) {
             const isOwn = ([, payload]: (typeof heard)[number]) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { exportBundle } from './bundle';
+import { exportBundles } from './bundle';
 import { prebuild } from './expoTools';
 
 const saying = (words: RegExp) => (error: { stdout: string; stderr: string }) =>
@@ -13,7 +13,7 @@ export function checkApiUrl(scratch: string) {
     );
     assert.throws(
         () =>
-            exportBundle(scratch, 'ios', {
+            exportBundles(scratch, {
                 EXPO_PUBLIC_API_URL: 'http://api.example',
             }),
         saying(/must start with https/)
