@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { send } from '../../testing/requests';
+import { madeUpSchools } from '../../testing/schoolImport';
 import { freePort } from '../../testing/scratch';
 import { runCommand } from '../../testing/serverProcess';
 import { enrol } from '../../testing/students';
@@ -15,6 +16,7 @@ describe('the command', () => {
         ['import-schools', {}, /takes one file/],
         ['import-schools none.xlsx', {}, /no such file.*Nothing was changed/],
         ['import-schools none.xlsx --in-memory', {}, /option of serve only/],
+        ['--allow-large-removal', {}, /option of import-schools only/],
         ['console', {}, /no database in/],
         ['serve', { PORT: 'eighty' }, /PORT must be a number/],
         ['serve', { HOST: '0.0.0.0' }, /without SMTP_URL/],
@@ -70,6 +72,26 @@ describe('the command', () => {
         });
         await server.waitFor(/(mail_unavailable)/);
         expect(server.output()).not.toContain('student@');
+    });
+
+    it('imports a list that is cut short only when asked by name', async () => {
+        const site = await installation();
+        function importing(schools: number, ...flags: string[]) {
+            writeFileSync(join(site.cwd, 'list.csv'), madeUpSchools(schools));
+            const args = ['import-schools', 'list.csv', ...flags];
+            return runCommand({ ...site, args });
+        }
+        await importing(100);
+        expect(await importing(20)).toEqual({
+            code: 1,
+            output: expect.stringMatching(
+                /lacks 80 of the 100.*Nothing was changed.*--allow-large-removal/
+            ),
+        });
+        expect(await importing(20, '--allow-large-removal')).toEqual({
+            code: 0,
+            output: expect.stringContaining('80 schools of the last import'),
+        });
     });
 
     it('has a console that runs whole statements only', async () => {

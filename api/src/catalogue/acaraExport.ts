@@ -23,13 +23,16 @@ const oneOf = <const Word extends string>(words: readonly Word[]) =>
         .pipe(z.enum(words, `one of ${words.join(', ')}`));
 const text = z.string().regex(/^[^\p{Cc}]+$/u, 'some text');
 
+// A spreadsheet may write a whole number as 48096.0.
+const digits = z.string().overwrite((cell) => cell.replace(/[.,]0{1,2}$/, ''));
+
 const campusRow = z.object({
-    id: z.string().regex(/^\d+$/, 'a whole number'),
+    id: digits.regex(/^\d+$/, 'a whole number'),
     name: text,
     suburb: text,
     state: oneOf(STATES),
     type: oneOf(KINDS),
-    parentId: z.string().regex(/^\d*$/, 'a whole number or nothing'),
+    parentId: digits.regex(/^\d*$/, 'a whole number or nothing'),
 });
 export type Campus = z.output<typeof campusRow>;
 
@@ -63,7 +66,7 @@ function findTable(sheets: Sheet[]) {
         return { rows, headerAt, positions };
     }
     throw new Error(
-        `The file has no "${HEADINGS.id}" column. It must be ACARA's Australian Schools List from asl.acara.edu.au, as xlsx or as CSV with commas.`
+        `The file has no "${HEADINGS.id}" column. It must be ACARA's Australian Schools List from asl.acara.edu.au, as xlsx or CSV.`
     );
 }
 
@@ -82,7 +85,7 @@ export function readOpenCampuses(sheets: Sheet[]): Campus[] {
             );
 
         const isNote = Object.values(cells).filter(Boolean).length <= 1;
-        if (isNote && !/^\d+$/.test(cells.id)) return;
+        if (isNote && !campusRow.shape.id.safeParse(cells.id).success) return;
         if (/^(closed|proposed)$/i.test(cells.status)) return;
         if (!/^open$/i.test(cells.status)) {
             throw refuse('status', 'Open, Closed or Proposed');

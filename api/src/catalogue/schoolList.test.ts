@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -51,13 +52,34 @@ describe('reading a school list', () => {
             `Australian Schools List\n\n${CSV}\nEnd of results\n`,
         ],
         ['saved on Windows', `\uFEFF${CSV.replaceAll('\n', '\r\n')}`],
+        ['with semicolons', CSV.replaceAll(',', ';')],
+        ['with tabs', CSV.replaceAll(',', '\t')],
+        [
+            'with semicolons, under a title',
+            `Schools, May 2025\n\n${CSV.replaceAll(',', ';')}`,
+        ],
+        [
+            'with mixed line ends',
+            CSV.replace('\n', '\r\n').replace('\n3', '\r3'),
+        ],
+        ['in Windows-1252', iconv.encode(CSV, 'windows-1252')],
+        [
+            'as Excel’s Unicode text',
+            iconv.encode(CSV.replaceAll(',', '\t'), 'utf-16'),
+        ],
+        ['with ids like 1.0', CSV.replace(/\d+/g, '$&.0')],
     ])('keeps and folds the open secondary schools %s', async (_, text) => {
         expect(await read(text)).toEqual(SCHOOLS);
     });
 
     it.each([
         ['another list', 'id,name\n1,Example', /no "ACARA ID" column/],
-        ['semicolons', CSV.replaceAll(',', ';'), /CSV with commas/],
+        [
+            'an unclosed quote',
+            CSV.replace('St Ex', '"St Ex'),
+            /Quoted field unterminated in row 6/,
+        ],
+        ['a fractional id', CSV.replace('\n5,', '\n5.5,'), /a whole number/],
         ['a missing column', CSV.replace('Suburb', 'Town'), /no "Suburb"/],
         [
             'a wrong state',
@@ -67,14 +89,18 @@ describe('reading a school list', () => {
         ['a cut-off row', `${CSV}7,Example Col`, /Row 8 has "" under "Status"/],
         ['a reused id', CSV.replace('\n5,', '\n3,'), /no other school has/],
         ['only a header', CSV.split('\n')[0]!, /no open secondary school/],
-        [
-            'another encoding',
-            Buffer.from(CSV.replace('’', 'é'), 'latin1'),
-            /UTF-8/,
-        ],
     ])('names the cause for %s', async (_, content, cause) => {
         await expect(read(content)).rejects.toThrow(cause);
     });
+
+    it.each(['utf-8', 'windows-1252', 'utf-16'])(
+        'keeps an accent in %s',
+        async (encoding) => {
+            const text = CSV.replace('St Example’s  School', 'Lycée Example');
+            const [, school] = await read(iconv.encode(text, encoding));
+            expect(school!.name).toBe('Lycée Example');
+        }
+    );
 
     it('refuses a workbook that is not one', async () => {
         await expect(read(CSV, 'schools.xlsx')).rejects.toThrow(

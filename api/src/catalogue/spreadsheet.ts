@@ -1,31 +1,36 @@
-import { parse } from 'csv-parse/sync';
+import { detect } from 'chardet';
+import iconv from 'iconv-lite';
 import { readFile } from 'node:fs/promises';
 import { extname } from 'node:path';
+import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 
 /** Rows of text cells. */
 export type Sheet = string[][];
 
-async function readCells(file: string): Promise<unknown[][][]> {
-    const bytes = await readFile(file);
-    if (extname(file).toLowerCase() === '.xlsx') {
-        return (await readWorkbook(bytes)).map(({ data }) => data);
-    }
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    return [
-        parse(text, {
-            record_delimiter: ['\r\n', '\n', '\r'],
-            relax_column_count: true,
-            trim: true,
-        }),
-    ];
+function readDelimited(bytes: Buffer): Sheet {
+    const text = iconv.decode(bytes, detect(bytes) ?? 'utf-8');
+    const { data, errors } = Papa.parse<string[]>(
+        // Papa Parse expects one kind of line end in a file.
+        text.replace(/\r\n?/g, '\n')
+    );
+    const broken = errors.find(({ type }) => type === 'Quotes');
+    if (broken) throw new Error(`${broken.message} in row ${broken.row! + 1}`);
+    return data;
 }
 
-/** Every sheet of an xlsx workbook, or the one of a CSV file. */
+async function readCells(file: string): Promise<unknown[][][]> {
+    const bytes = await readFile(file);
+    return extname(file).toLowerCase() === '.xlsx'
+        ? (await readWorkbook(bytes)).map(({ data }) => data)
+        : [readDelimited(bytes)];
+}
+
+/** Every sheet of an xlsx workbook, or the one of a text file such as CSV. */
 export async function readSheets(file: string): Promise<Sheet[]> {
     const sheets = await readCells(file).catch((error: Error) => {
         throw new Error(
-            `${file} cannot be read as an .xlsx workbook or a UTF-8 CSV file: ${error.message}.`
+            `${file} cannot be read as an .xlsx workbook or a CSV file: ${error.message}.`
         );
     });
     return sheets.map((rows) =>

@@ -11,6 +11,9 @@ Options of serve:
   --demo                     As --in-memory, with sample classmates
   --allow-insecure-sign-in   Listen beyond this machine without e-mailed codes
 
+Options of import-schools:
+  --allow-large-removal      Import a file that lacks many schools of the last one
+
 Settings, from the environment or a .env file in the current folder:
   PORT, HOST     Where to listen (3000, 127.0.0.1)
   DATA_DIR       The embedded database's folder (./data)

@@ -1,18 +1,26 @@
 import { readSchoolList } from '@/catalogue/schoolList';
-import { createCatalogueService } from '@/services/catalogue/catalogue';
+import {
+    createCatalogueService,
+    LargeRemovalError,
+} from '@/services/catalogue/catalogue';
 
 import type { Settings } from './settings';
 import { describeStorage, openStorage } from './storage';
 import { print, reasonOf } from './terminal';
 
-export async function importSchools(settings: Settings, file: string) {
+export async function importSchools(
+    settings: Settings,
+    file: string,
+    options: { allowLargeRemoval?: boolean }
+) {
     const schools = await readSchoolList(file).catch((error) => {
         throw new Error(`${reasonOf(error)} Nothing was changed.`);
     });
     const database = await openStorage(settings);
     try {
-        const { listed, added, unlisted } =
-            await createCatalogueService(database).importSchools(schools);
+        const { listed, added, unlisted } = await createCatalogueService(
+            database
+        ).importSchools(schools, options);
         print(
             `Imported ${listed} schools (${added} new) into ${describeStorage(settings)}.`
         );
@@ -21,6 +29,11 @@ export async function importSchools(settings: Settings, file: string) {
                 `${unlisted} schools of the last import are not in this file, and have left search. Their students keep them.`
             );
         }
+    } catch (error) {
+        if (!(error instanceof LargeRemovalError)) throw error;
+        throw new Error(
+            `${error.message} Nothing was changed. To remove them from search, add --allow-large-removal.`
+        );
     } finally {
         await database.close();
     }

@@ -20,6 +20,7 @@ function readArguments() {
                 'in-memory': flag,
                 demo: flag,
                 'allow-insecure-sign-in': flag,
+                'allow-large-removal': flag,
                 help: { ...flag, short: 'h' },
             },
         });
@@ -33,9 +34,12 @@ async function main(): Promise<void> {
     const { values: flags, positionals } = readArguments();
     if (flags.help) return print(HELP);
     const [command = 'serve', ...files] = positionals;
-    const [firstFlag] = Object.keys(flags);
-    if (command !== 'serve' && firstFlag) {
-        throw usageError(`--${firstFlag} is an option of serve only.`);
+    for (const name of Object.keys(flags)) {
+        const owner =
+            name === 'allow-large-removal' ? 'import-schools' : 'serve';
+        if (command !== owner) {
+            throw usageError(`--${name} is an option of ${owner} only.`);
+        }
     }
 
     if (existsSync('.env')) process.loadEnvFile();
@@ -47,7 +51,9 @@ async function main(): Promise<void> {
         if (!file || files.length > 1) {
             throw usageError('import-schools takes one file, xlsx or CSV.');
         }
-        return (await import('./importSchools')).importSchools(settings, file);
+        return (await import('./importSchools')).importSchools(settings, file, {
+            allowLargeRemoval: flags['allow-large-removal'],
+        });
     }
     if (command === 'console' && files.length === 0) {
         return (await import('./sqlConsole')).runSqlConsole(settings);

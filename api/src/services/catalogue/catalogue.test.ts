@@ -127,6 +127,25 @@ describe('an import by another process', () => {
         await expect(importing([ruse, ruse])).rejects.toThrow();
         expect(await firstFor('renamed')).toMatchObject({ id: '2' });
     });
+
+    it('removes a few schools, and many only when asked to', async () => {
+        const list = Array.from({ length: 400 }, (_, at) =>
+            school(
+                `${100 + at}`,
+                at === 300 ? 'Later College' : 'Other',
+                'Oldtown'
+            )
+        );
+        await importing(list);
+        expect(await importing(list.slice(0, 380))).toMatchObject({
+            unlisted: 20,
+        });
+        const cut = list.slice(0, 200);
+        await expect(importing(cut)).rejects.toThrow('lacks 180 of the 380');
+        expect(await firstFor('later')).toMatchObject({ id: '400' });
+        await catalogue.importSchools([ruse], { allowLargeRemoval: true });
+        expect(await firstFor('later')).toBeUndefined();
+    });
 });
 
 describe.skipIf(!existsSync(FULL_LIST))(

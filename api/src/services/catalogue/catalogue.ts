@@ -12,11 +12,19 @@ import { createCatalogueRepository } from '@/repositories/catalogue';
 
 const SCHOOLS_SHOWN = 20;
 
+/** Few schools close between exports, so more than this means a partial file. */
+const usualRemovals = (listed: number) => Math.max(10, listed * 0.05);
+
+export class LargeRemovalError extends Error {}
+
 export type CatalogueService = ReturnType<typeof createCatalogueService>;
 
 function describeSchool({ id, name, suburb, state }: CatalogueSchool) {
     return { id, name, suburb, state };
 }
+
+const isFromLastImport = (school: { listed: boolean; source: string }) =>
+    school.listed && school.source === 'acara';
 
 export function createCatalogueService(database: Database) {
     const stored = createCatalogueRepository(database);
@@ -65,12 +73,22 @@ export function createCatalogueService(database: Database) {
         },
 
         /** Replaces the schools in search, all at once or not at all. */
-        importSchools(list: CatalogueSchool[]) {
+        importSchools(
+            list: CatalogueSchool[],
+            { allowLargeRemoval = false } = {}
+        ) {
             return database.transaction(async () => {
                 await stored.lock();
                 const ids = new Set(list.map(({ id }) => id));
                 const before = await stored.allSchools();
                 const absent = before.filter(({ id }) => !ids.has(id));
+                const imported = before.filter(isFromLastImport).length;
+                const unlisted = absent.filter(isFromLastImport).length;
+                if (unlisted > usualRemovals(imported) && !allowLargeRemoval) {
+                    throw new LargeRemovalError(
+                        `This file lacks ${unlisted} of the ${imported} schools of the last import, so it may be cut short or filtered.`
+                    );
+                }
                 await stored.listOnly(list, 'acara');
                 for (const { id, replacedBy } of findSuccessors(absent, list)) {
                     await stored.setSuccessor(id, replacedBy);
@@ -78,9 +96,7 @@ export function createCatalogueService(database: Database) {
                 return {
                     listed: list.length,
                     added: list.length - (before.length - absent.length),
-                    unlisted: absent.filter(
-                        ({ listed, source }) => listed && source === 'acara'
-                    ).length,
+                    unlisted,
                 };
             });
         },
