@@ -7,6 +7,7 @@ import { reconcileDevice } from '@/device/reconciler';
 import { storage } from '@/device/storage';
 import { logFault } from '@/log';
 import { ACCOUNT_KEYS } from '@/stores/accountStorage';
+import { type AwaitedCode, readAwaitedCode } from '@/stores/awaitedCode';
 import { type Clock, openClock } from '@/stores/clock';
 import {
     type Credentials,
@@ -22,7 +23,12 @@ import { runAccount } from './runAccount';
 export type SignInState =
     | { phase: 'launching' }
     | { phase: 'unreadable'; message: string }
-    | { phase: 'signedOut'; calls: SignInCalls; notice: string | null }
+    | {
+          phase: 'signedOut';
+          calls: SignInCalls;
+          notice: string | null;
+          awaited: AwaitedCode | null;
+      }
     | { phase: 'signedIn'; account: Account; stop: () => void };
 
 export const signInStore = createStore<SignInState>(() => ({
@@ -34,9 +40,17 @@ const ERASED_AT_SIGN_OUT = ['profile', 'cache'];
 
 const become = (state: SignInState) => signInStore.setState(state, true);
 
-function showWelcome(clock: Clock, notice: string | null) {
+async function showWelcome(
+    { clock, deviceId }: { clock: Clock; deviceId: string },
+    notice: string | null
+) {
     void reconcileDevice(SIGNED_OUT, 'launch');
-    become({ phase: 'signedOut', calls: createSignInCalls(clock), notice });
+    become({
+        phase: 'signedOut',
+        calls: createSignInCalls(clock, deviceId),
+        notice,
+        awaited: await readAwaitedCode(clock.now()),
+    });
 }
 
 async function leave(account: Account, erasing: string[], notice?: string) {
@@ -49,7 +63,7 @@ async function leave(account: Account, erasing: string[], notice?: string) {
         account.storage.close(erasing),
         storeCredentials(null),
     ]);
-    showWelcome(account.clock, notice ?? null);
+    await showWelcome(account, notice ?? null);
 }
 
 /** Her own deletion can come back as a 401 before its reply does. */
@@ -80,7 +94,7 @@ async function openStoredAccount() {
         }),
     ]);
     const credentials = await readCredentials();
-    if (!credentials) return showWelcome(clock, null);
+    if (!credentials) return showWelcome({ clock, deviceId }, null);
 
     const account: Account = await openAccount({
         ...credentials,

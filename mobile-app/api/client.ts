@@ -70,7 +70,7 @@ export function createClient(options: ClientOptions): Client {
         if (status < 300) return reply;
         const { code, message } = reply.data.error;
         if (isServerFailure(reply) || BUSY_STATUSES.includes(status)) {
-            throw new Busy(message);
+            throw new Busy(message, status);
         }
         if (status === 401) onUnauthorised?.(code);
         throw new Refusal(status, code, message);

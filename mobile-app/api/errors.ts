@@ -21,7 +21,14 @@ export class Unreachable extends Error {
 }
 
 /** The server is failing, or has asked us to come back later. */
-export class Busy extends Error {}
+export class Busy extends Error {
+    constructor(
+        message: string,
+        readonly status?: number
+    ) {
+        super(message);
+    }
+}
 
 /** Anything else that a call throws is a fault in the app itself. */
 export function isAppFault(error: unknown): boolean {

@@ -14,7 +14,11 @@ export function Root() {
     return (
         <Appearance choice="system">
             {state.phase === 'signedOut' ? (
-                <SignInStack calls={state.calls} notice={state.notice} />
+                <SignInStack
+                    calls={state.calls}
+                    notice={state.notice}
+                    awaited={state.awaited}
+                />
             ) : (
                 <Stalled
                     load={{

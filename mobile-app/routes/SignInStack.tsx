@@ -6,7 +6,12 @@ import {
 import type { SignInCalls } from '@/api/resources/signIn';
 import { SignInCode } from '@/components/screens/SignInCode';
 import { Welcome } from '@/components/screens/Welcome';
-import { useSignInCodeData, useWelcomeData } from '@/screenData/signIn';
+import {
+    leaveCodeScreen,
+    useSignInCodeData,
+    useWelcomeData,
+} from '@/screenData/signIn';
+import type { AwaitedCode } from '@/stores/awaitedCode';
 
 import { NavigationRoot, STACK_HEADER } from './NavigationRoot';
 import type { SignInParams } from './params';
@@ -22,8 +27,8 @@ type RouteProps<Name extends keyof SignInParams> = Props &
     NativeStackScreenProps<SignInParams, Name>;
 
 function WelcomeRoute({ calls, notice, navigation }: RouteProps<'Welcome'>) {
-    const data = useWelcomeData(calls, (sent) =>
-        navigation.navigate('SignInCode', sent)
+    const data = useWelcomeData(calls, (request) =>
+        navigation.navigate('SignInCode', request)
     );
     return <Welcome {...data} notice={notice} />;
 }
@@ -32,9 +37,18 @@ function SignInCodeRoute({ calls, route }: RouteProps<'SignInCode'>) {
     return <SignInCode {...useSignInCodeData(calls, route.params)} />;
 }
 
-export function SignInStack(props: Props) {
+const onCodeScreen = (params: AwaitedCode) => ({
+    routes: [{ name: 'Welcome' }, { name: 'SignInCode', params }],
+});
+
+export function SignInStack({
+    awaited,
+    ...props
+}: Props & { awaited: AwaitedCode | null }) {
     return (
-        <NavigationRoot>
+        <NavigationRoot
+            initialState={awaited ? onCodeScreen(awaited) : undefined}
+        >
             <Stack.Navigator screenOptions={STACK_HEADER}>
                 <Stack.Screen name="Welcome" options={{ headerShown: false }}>
                     {(route) => <WelcomeRoute {...props} {...route} />}
@@ -42,6 +56,7 @@ export function SignInStack(props: Props) {
                 <Stack.Screen
                     name="SignInCode"
                     options={{ title: 'Your code' }}
+                    listeners={{ beforeRemove: leaveCodeScreen }}
                 >
                     {(route) => <SignInCodeRoute {...props} {...route} />}
                 </Stack.Screen>

@@ -5,12 +5,12 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CodeDelivery } from '@/screenData/signIn';
+import type { CodeRequest } from '@/screenData/signIn';
 import type { SessionLink } from '@/viewModels';
 
 export type SignInParams = {
     Welcome: undefined;
-    SignInCode: { email: string; delivery: CodeDelivery };
+    SignInCode: CodeRequest;
 };
 
 export type TabParams = {

@@ -12,9 +12,11 @@ import {
     isSettingsWrite,
     type SettingsChanges,
 } from '@/api/resources/profile/writes';
+import { useSignOutOthers } from '@/api/resources/signIn';
 import type { Me } from '@/api/types';
 import type { Credits } from '@/components/screens/Credits';
 import type { Settings } from '@/components/screens/Settings';
+import { toast } from '@/toast';
 import { SEGMENT_NAMES } from '@/wording';
 
 import { useAppBlocking } from './appBlocking';
@@ -73,6 +75,7 @@ export function useSettingsData(
         account.noteDrafts,
         ({ bySession }) => Object.keys(bySession).length > 0
     );
+    const signOutOthers = useSignOutOthers();
     const signOutWarning = useStore(account.ledger, (ledger) =>
         signOutWarningFor(ledger, hasDrafts)
     );
@@ -104,6 +107,10 @@ export function useSettingsData(
             change({ [key]: on }),
         onTheme: (theme: Me['theme']) => change({ theme }),
         onSignOut: () => signOutOf(account),
+        async onSignOutOthers() {
+            await signOutOthers();
+            toast('Your other devices are signed out.');
+        },
         onDeleteAccount: () => deleteAccount(account),
         onEditStudies: () => edit('AboutYou'),
         onEditSubjects: () =>

@@ -1,15 +1,22 @@
+import { LIMITS } from '@study-timer-friends/rules';
 import { useEffect, useState } from 'react';
 
 import { signInWith } from '@/account/signIn';
 import { logAppFault, Refusal } from '@/api/errors';
-import type { SignInCalls } from '@/api/resources/signIn';
+import { isCodeLimit, type SignInCalls } from '@/api/resources/signIn';
 import type { SignInCode } from '@/components/screens/SignInCode';
 import type { Welcome } from '@/components/screens/Welcome';
+import {
+    type AwaitedCode,
+    type CodeDelivery,
+    forgetAwaitedCode,
+} from '@/stores/awaitedCode';
 import { toast } from '@/toast';
 
 import type { ScreenData } from './ScreenData';
 
-export type CodeDelivery = 'email' | 'terminal' | 'fixed';
+/** `problem` says why no new code was sent. */
+export type CodeRequest = AwaitedCode & { problem?: string };
 
 const DELIVERY_HINTS: Record<CodeDelivery, string> = {
     email: 'We’ll e-mail you a code. No password, and nobody else sees your address.',
@@ -20,7 +27,7 @@ const DELIVERY_HINTS: Record<CodeDelivery, string> = {
 
 export function useWelcomeData(
     calls: SignInCalls,
-    onSent: (sent: { email: string; delivery: CodeDelivery }) => void
+    onAsked: (request: CodeRequest) => void
 ): ScreenData<typeof Welcome, 'notice'> {
     const [delivery, setDelivery] = useState<CodeDelivery>('email');
     useEffect(() => {
@@ -33,27 +40,37 @@ export function useWelcomeData(
     return {
         deliveryHint: DELIVERY_HINTS[delivery],
         async onSendCode(email: string) {
-            onSent({ email, delivery: await calls.requestCode(email) });
+            try {
+                onAsked(await calls.requestCode(email));
+            } catch (error) {
+                if (!isCodeLimit(error)) throw error;
+                const awaited = await calls.awaitCode({ email, delivery });
+                onAsked({ ...awaited, problem: error.message });
+            }
         },
     };
 }
 
 export function useSignInCodeData(
     calls: SignInCalls,
-    { email, delivery }: { email: string; delivery: CodeDelivery }
+    { email, delivery, problem }: CodeRequest
 ): ScreenData<typeof SignInCode> {
     return {
         instruction:
             delivery === 'email'
-                ? `Enter the code that we sent to ${email}. It lasts 10 minutes.`
+                ? `Enter the code that we sent to ${email}. It lasts ${LIMITS.codeLifeMin} minutes.`
                 : `Enter the code for ${email}. ${DELIVERY_HINTS[delivery]}`,
+        initialProblem: problem ?? null,
         async onVerify(code: string) {
             await signInWith(await calls.verifyCode(email, code));
         },
         isSpent: (error: unknown) => error instanceof Refusal,
         async onResend() {
             await calls.requestCode(email);
-            toast('A new code is on its way.');
+            toast('A new code is on its way. You can use either.');
         },
     };
 }
+
+/** She has gone back, perhaps to correct her address. */
+export const leaveCodeScreen = () => void forgetAwaitedCode();

@@ -59,6 +59,7 @@ interface Props {
     onSharing(key: SharingKey, on: boolean): void;
     onTheme(theme: ThemeChoice): void;
     onSignOut(): Promise<void>;
+    onSignOutOthers(): Promise<void>;
     onDeleteAccount(): Promise<void>;
     onEditStudies(): void;
     onEditSubjects(): void;
@@ -198,6 +199,17 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                         description: props.signOutWarning,
                         actionTitle: 'Sign out',
                         action: props.onSignOut,
+                    }}
+                />
+                <DestructiveRow
+                    icon="devices"
+                    title="Sign out other devices"
+                    confirmation={{
+                        title: 'Sign out your other devices?',
+                        description:
+                            'You stay signed in here. Anything that they haven’t sent waits until you sign in there again.',
+                        actionTitle: 'Sign them out',
+                        action: props.onSignOutOthers,
                     }}
                 />
                 <DestructiveRow

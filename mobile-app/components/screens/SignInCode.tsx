@@ -12,6 +12,8 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 interface Props {
     instruction: string;
+    /** Why no new code was sent on her way here. */
+    initialProblem: string | null;
     onVerify(code: string): Promise<void>;
     /** Whether that failure means that the code is no good. */
     isSpent(error: unknown): boolean;
@@ -24,11 +26,13 @@ function digitsOf(typed: string): string {
 
 export function SignInCode({
     instruction,
+    initialProblem,
     onVerify,
     isSpent,
     onResend,
 }: Props) {
     const [code, setCode] = useState('');
+    const [problem, setProblem] = useState(initialProblem);
     const verify = useSubmit((complete: string) =>
         onVerify(complete).catch((error) => {
             if (isSpent(error)) setCode('');
@@ -37,6 +41,7 @@ export function SignInCode({
     );
     const resend = useSubmit(() => {
         verify.setError(null);
+        setProblem(null);
         setCode('');
         return onResend();
     });
@@ -58,7 +63,7 @@ export function SignInCode({
                 onComplete={verify.submit}
             />
             <View style={layout.centredStack}>
-                <Problem message={verify.error ?? resend.error} />
+                <Problem message={verify.error ?? resend.error ?? problem} />
                 {verify.error && code.length === LIMITS.signInCodeLength && (
                     <Button
                         title="Try again"
