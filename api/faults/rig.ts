@@ -46,12 +46,13 @@ export async function installation(settings: Record<string, string> = {}) {
 
 export async function installationOn(
     engine: (typeof ENGINES)[number],
-    postgres: LocalPostgres
+    postgres: LocalPostgres,
+    settings: Record<string, string> = {}
 ) {
     return installation(
         engine === 'postgres'
-            ? { DATABASE_URL: await postgres.createDatabase() }
-            : {}
+            ? { ...settings, DATABASE_URL: await postgres.createDatabase() }
+            : settings
     );
 }
 

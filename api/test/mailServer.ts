@@ -9,6 +9,9 @@ export async function startMailServer(options: SMTPServerOptions = {}) {
         refusal: null as string | null,
         /** Runs once a mail has arrived, and before the server says so. */
         beforeReply: (): unknown => undefined,
+        hangUp() {
+            for (const connection of server.connections) connection.close();
+        },
         inbox: [] as { to: string[]; text: string }[],
         codesFor: (email: string) =>
             mail.inbox

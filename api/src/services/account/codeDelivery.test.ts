@@ -9,7 +9,7 @@ import { relayOptions } from './mailRelay';
 
 const api = setUpApi();
 
-async function mailingServer(relay?: SMTPServerOptions, query = '') {
+async function mailingServer(relay?: SMTPServerOptions) {
     const mail = await startMailServer(relay);
     const logs: string[] = [];
     const client = createClient(
@@ -17,7 +17,7 @@ async function mailingServer(relay?: SMTPServerOptions, query = '') {
             logger: { stream: { write: (line) => logs.push(line) } },
             codeDelivery: {
                 kind: 'smtp',
-                url: mail.url + query,
+                url: mail.url,
                 from: 'codes@example.com',
             },
         })
@@ -31,8 +31,6 @@ async function mailingServer(relay?: SMTPServerOptions, query = '') {
             client.outcome('verifyCode', { email, code }),
     };
 }
-
-const never = () => new Promise(() => {});
 
 describe('e-mail', () => {
     it('sends the code to that one address', async () => {
@@ -97,7 +95,7 @@ describe('e-mail', () => {
     it('counts and honours a code whose relay outlasts the request', async () => {
         const { mail, ask, enter } = await mailingServer();
         const email = 'slow@example.com';
-        mail.beforeReply = never;
+        mail.beforeReply = () => new Promise(() => {});
         expect(tally(await times(12, () => ask(email)))).toEqual({
             200: 10,
             '429 too_many_codes': 2,
@@ -106,15 +104,12 @@ describe('e-mail', () => {
     });
 
     it('counts and honours a code whose relay is cut off', async () => {
-        const { mail, ask, enter } = await mailingServer(
-            {},
-            '?socketTimeout=1500'
-        );
+        const { mail, ask, enter } = await mailingServer();
         const email = 'cut@example.com';
-        mail.beforeReply = never;
-        expect(tally(await times(10, () => ask(email)))).toEqual({
-            '503 mail_unavailable': 10,
-        });
+        mail.beforeReply = mail.hangUp;
+        for (let attempt = 0; attempt < 10; attempt += 1) {
+            expect(await ask(email)).toBe('503 mail_unavailable');
+        }
         expect(await ask(email)).toBe('429 too_many_codes');
         expect(await enter(email)).toBe('200');
     });

@@ -31,24 +31,24 @@ async function issueCode(
     ip: string
 ) {
     const { database, clock } = context;
-    const { id, windows } = await database.transaction(async () => {
-        const forEmail = await countAgainst(context, 'email', applicant.email);
-        const id = await signInRows.insertCode(database, {
-            ...holderOf(applicant),
-            codeHash: codeHash(applicant.email, code),
-            triesLeft: TRIES_PER_CODE,
-            expiresAt: clock() + LIMITS.codeLifeMin * MINUTE_MS,
-        });
-        // Last, since the whole school waits for this row.
-        const forIp = await countAgainst(context, 'requests', ip);
-        return { id, windows: [forEmail, forIp] };
+    const forEmail = await countAgainst(context, 'email', applicant.email);
+    const forIp = await countAgainst(context, 'requests', ip).catch(
+        async (error: unknown) => {
+            await forEmail.undo();
+            throw error;
+        }
+    );
+    const id = await signInRows.insertCode(database, {
+        ...holderOf(applicant),
+        codeHash: codeHash(applicant.email, code),
+        triesLeft: TRIES_PER_CODE,
+        expiresAt: clock() + LIMITS.codeLifeMin * MINUTE_MS,
     });
     return async function withdraw() {
         // One that was guessed at stays counted, or guesses would be free.
         if (await signInRows.deleteUntried(database, id, TRIES_PER_CODE)) {
-            for (const window of windows) {
-                await signInRows.uncountCall(database, window);
-            }
+            await forEmail.undo();
+            await forIp.undo();
         }
     };
 }
@@ -92,15 +92,16 @@ export async function verifyCode(
     const { database, clock } = context;
     const { email, deviceId } = applicant;
 
+    // A device guesses only at its own codes, which were counted. A shared
+    // limit would let a classmate stop her from entering hers.
+    const forIp = deviceId ? null : await countAgainst(context, 'tries', ip);
+
     // A refusal is returned and not thrown, so that the spent try commits.
     const outcome = await database.transaction(async () => {
         await signInRows.lockEmail(database, email);
         const holder = holderOf(applicant);
         const hashes = await signInRows.spendTries(database, holder, clock());
-        if (hashes.length === 0) return new Refusal('code_expired');
-        // A device guesses only at its own codes, which were counted. A shared
-        // limit would let a classmate stop her from entering hers.
-        if (!deviceId) await countAgainst(context, 'tries', ip);
+        if (hashes.length === 0) return null;
         if (!hashes.includes(codeHash(email, code))) {
             return new Refusal('wrong_code');
         }
@@ -110,6 +111,10 @@ export async function verifyCode(
         const token = await issueToken(context, user.id);
         return { token, isNew: user.segment === null, userId: user.id };
     });
+    if (!outcome) {
+        await forIp?.undo();
+        throw new Refusal('code_expired');
+    }
     if (outcome instanceof Refusal) throw outcome;
     return outcome;
 }

@@ -30,7 +30,10 @@ type LimitName = keyof typeof SIGN_IN_LIMITS;
 
 const windowKey = (limit: LimitName, who: string) => `${limit}:${digest(who)}`;
 
-/** Counts a call, or refuses it uncounted. Returns the window that counted it. */
+/**
+ * Counts a call, or refuses it uncounted. Keep it out of transactions: a whole
+ * school would queue for its IP address's row, holding every connection.
+ */
 export async function countAgainst(
     { database, clock }: ServiceContext,
     limit: LimitName,
@@ -45,7 +48,7 @@ export async function countAgainst(
         allowance
     );
     if (!window) throw new Refusal(refusal);
-    return window;
+    return { undo: () => signInRows.uncountCall(database, window) };
 }
 
 export function forgetCodeCount({ database }: ServiceContext, email: string) {
