@@ -38,6 +38,15 @@ export async function openPhone(
     const crashes: Error[] = [];
     context.on('weberror', (failure) => crashes.push(failure.error()));
 
+    await context.addInitScript(() =>
+        document.addEventListener('securitypolicyviolation', (refused) => {
+            const { violatedDirective, blockedURI } = refused;
+            throw new Error(
+                `The page’s ${violatedDirective} refused ${blockedURI}`
+            );
+        })
+    );
+
     const named = (name: string | RegExp) => ({ name, exact: true });
     const phone = {
         context,

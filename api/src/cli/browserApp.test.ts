@@ -26,6 +26,14 @@ describe('the browser app', () => {
         expect(page.headers['cache-control']).toBe('no-store');
     });
 
+    it('has a page that runs and reaches only its own origin', async () => {
+        const { headers } = await app.inject('/');
+        const policy = String(headers['content-security-policy']).split('; ');
+        expect(policy).toContain("default-src 'self'");
+        expect(policy).toContain("frame-ancestors 'none'");
+        expect(policy.join()).not.toMatch(/script-src|connect-src|http|\*/);
+    });
+
     it('has a bundle that is compressed and cached for good', async () => {
         const bundle = await app.inject({
             url: `/${BUNDLE}`,

@@ -7,6 +7,19 @@ import { basename, join, resolve } from 'node:path';
 // Expo puts a hash of the content in the name of each bundle and asset.
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 
+const CONTENT_POLICY = [
+    // Scripts, calls, sockets, sounds, workers and the manifest.
+    "default-src 'self'",
+    // React Native Web and the icon fonts write their styles at run time.
+    "style-src 'self' 'unsafe-inline'",
+    // The sticker is drawn through these.
+    "img-src 'self' data: blob:",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+].join('; ');
+
 /** Serves a web export beside the API. Call it before `listen`. */
 export async function serveBrowserApp(
     app: FastifyInstance,
@@ -35,10 +48,7 @@ export async function serveBrowserApp(
                         : 'no-store'
                 );
                 reply.header('x-content-type-options', 'nosniff');
-                reply.header(
-                    'content-security-policy',
-                    "frame-ancestors 'none'"
-                );
+                reply.header('content-security-policy', CONTENT_POLICY);
             },
         });
     });
