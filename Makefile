@@ -27,9 +27,10 @@ psql:
 
 schools:
 	$(NEED_FILE)
-	$(COMPOSE) run --rm --volume "$(abspath $(FILE)):/import/$(notdir $(FILE)):ro" api import-schools "/import/$(notdir $(FILE))"
+	$(COMPOSE) run --rm --volume "$(abspath $(FILE)):/import/$(notdir $(FILE)):ro" api import-schools "/import/$(notdir $(FILE))" $(OPTIONS)
 
 backup:
 	$(NEED_FILE)
-	$(COMPOSE) exec -T database pg_dump -U study --format=custom > "$(FILE).part"
+	rm -f "$(FILE).part"
+	umask 077 && $(COMPOSE) exec -T database pg_dump -U study --format=custom > "$(FILE).part"
 	mv "$(FILE).part" "$(FILE)"

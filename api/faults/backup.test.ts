@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
+import { execSync } from 'node:child_process';
+import { copyFileSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { postgresProgram } from '../../testing/localPostgres';
@@ -16,40 +17,51 @@ async function serverWithStudent(settings?: Record<string, string>) {
     return { server, student, cwd: site.cwd };
 }
 
-// These run the commands of docs/self-hosting.md.
-describe('a restored backup has her sign-in and points, and takes writes', () => {
+const GUIDE = readFileSync(
+    new URL('../../docs/self-hosting.md', import.meta.url),
+    'utf8'
+);
+
+/** Runs the guide's own line, as a user whose new files anyone can read. */
+function runDocumented(start: string, cwd: string, env = {}) {
+    const line = GUIDE.split('\n').find((text) => text.includes(start));
+    const PATH = [dirname(postgresProgram('pg_dump')), process.env.PATH];
+    execSync(`umask 022; ${line}`, {
+        cwd,
+        env: { ...env, PATH: PATH.join(delimiter) },
+    });
+}
+
+const modeOf = (file: string) => statSync(file).mode & 0o777;
+
+describe('a backup is private, and restores her sign-in and points', () => {
     it('on the embedded database', async () => {
         const { server, student, cwd } = await serverWithStudent();
         await server.stop();
-        execFileSync('tar', ['-czf', 'backup.tar.gz', 'data'], { cwd });
+        const backup = join(cwd, 'backup.tar.gz');
+        writeFileSync(backup, 'An earlier backup', { mode: 0o644 });
+        runDocumented('tar -czf', cwd);
+        expect(modeOf(backup)).toBe(0o600);
 
         const restored = await installation();
-        execFileSync('tar', ['-xzf', join(cwd, 'backup.tar.gz')], {
-            cwd: restored.cwd,
-        });
+        copyFileSync(backup, join(restored.cwd, 'backup.tar.gz'));
+        runDocumented('tar -xzf', restored.cwd);
+        expect(modeOf(join(restored.cwd, 'data'))).toBe(0o700);
         await enrol(await restored.start(), 'newcomer');
         expect(await pointsOf(restored.url, student)).toBe(5);
     });
 
     it('on PostgreSQL, dumped while the server runs', async () => {
-        const [source, target] = [
+        const [DATABASE_URL, NEW_DATABASE_URL] = [
             await postgres().createDatabase(),
             await postgres().createDatabase(),
         ];
-        const { student, cwd } = await serverWithStudent({
-            DATABASE_URL: source,
-        });
-        const run = (program: string, args: string[]) =>
-            execFileSync(postgresProgram(program), args, { cwd });
-        run('pg_dump', ['--format=custom', '--file=backup.dump', source]);
-        run('pg_restore', [
-            '--no-owner',
-            '--single-transaction',
-            `--dbname=${target}`,
-            'backup.dump',
-        ]);
+        const { student, cwd } = await serverWithStudent({ DATABASE_URL });
+        runDocumented('pg_dump --', cwd, { DATABASE_URL });
+        expect(modeOf(join(cwd, 'backup.dump'))).toBe(0o600);
+        runDocumented('pg_restore --', cwd, { NEW_DATABASE_URL });
 
-        const restored = await installation({ DATABASE_URL: target });
+        const restored = await installation({ DATABASE_URL: NEW_DATABASE_URL });
         await enrol(await restored.start(), 'newcomer');
         expect(await pointsOf(restored.url, student)).toBe(5);
     });

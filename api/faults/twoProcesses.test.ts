@@ -31,15 +31,12 @@ describe('two processes on one PostgreSQL', () => {
             { name: 'Library' }
         );
         await call(second.url, 'POST /squads/join', mate.token, squad);
-        const own = await watchPresence(first.url, studier);
         const { seen } = await watchPresence(second.url, mate);
+        const timer = newTimer(studier.subjectId, Date.now());
+        const tap = (action: string) =>
+            send(first.url, `POST /timer/${action}`, studier.token, timer);
 
-        await call(
-            first.url,
-            'POST /timer/start',
-            studier.token,
-            newTimer(studier.subjectId, Date.now())
-        );
+        await tap('start');
         await expect.poll(() => [...seen]).toEqual([studier.id]);
 
         await postgres().stop('fast');
@@ -47,13 +44,26 @@ describe('two processes on one PostgreSQL', () => {
         seen.clear();
         await expect
             .poll(
-                () => {
-                    own.socket.emit('presence:set');
+                async () => {
+                    await tap('pause');
+                    await tap('resume');
                     return [...seen];
                 },
                 { interval: 1_000 }
             )
             .toEqual([studier.id]);
+    });
+
+    it('drop a socket that signed out just after it restarted', async () => {
+        const { first, second } = await startPair();
+        const student = await enrol(first, 'student');
+        const { socket } = await watchPresence(second.url, student);
+        await postgres().stop('fast');
+        await postgres().start();
+        await expect
+            .poll(() => call(first.url, 'POST /auth/sign-out', student.token))
+            .toBeNull();
+        await expect.poll(() => socket.connected).toBe(false);
     });
 
     it('share the limit on sign-in codes', async () => {

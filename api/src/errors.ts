@@ -77,6 +77,10 @@ export const REFUSALS = {
     too_many_requests: [429, 'Too many requests. Try again in a few minutes.'],
     internal: [500, 'Something went wrong on our side. Try again.'],
     mail_unavailable: [503, 'We could not send the e-mail. Try again soon.'],
+    storage_full: [
+        503,
+        'The server has no room to save that. Try again later.',
+    ],
     database_unavailable: [503, 'The server is busy. Try again in a moment.'],
 } as const satisfies Record<string, readonly [number, string]>;
 

@@ -19,6 +19,7 @@ import { loggable } from '@/errors';
 import { acceptSockets } from '@/realtime/connections';
 import { createPublisher } from '@/realtime/publisher';
 import { attachSocketServer } from '@/realtime/socketServer';
+import { recheckTokens } from '@/realtime/tokenRecheck';
 import {
     type CodeDelivery,
     createCodeSender,
@@ -116,6 +117,7 @@ export async function buildServer({
     app.addHook('onClose', context.totalsNews.stop);
     app.addHook('preClose', await watchModerator(context, onFailure));
     acceptSockets(io, context, onFailure);
+    app.addHook('preClose', recheckTokens(io, context, onFailure));
     await app.register(apiRoutes, { context });
     await scheduleUpkeep(app, context);
 

@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import {
     afterAll,
     afterEach,
@@ -13,7 +15,7 @@ import {
 } from 'vitest';
 
 import { type Database, isDatabaseUnavailable, openDatabase } from './database';
-import { UPKEEP_INTERVAL_MS } from './pglite';
+import { UPKEEP_INTERVAL_MS } from './vacuum';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'study-timer-'));
 const open = () => openDatabase({ kind: 'embedded', dataDir });
@@ -61,28 +63,38 @@ describe('the embedded database', () => {
         expect(await hasNote('kept')).toBe(true);
     });
 
-    it('vacuums and checkpoints by itself', async () => {
-        const state = async () => {
-            const { rows } = await database.sql.execute(
-                `select checkpoint_lsn::text as checkpoint,
-                    (select reltuples > 0 from pg_class where relname = 'notes') as analysed
-                from pg_control_checkpoint()`
+    it('vacuums, analyses and checkpoints by itself, only what has changed', async () => {
+        const read = async (query: string) =>
+            (await database.sql.execute(query)).rows;
+        const checkpoint = () =>
+            read('select checkpoint_lsn::text from pg_control_checkpoint()');
+        async function upkeepAfter(...changes: string[]) {
+            for (const change of changes) await read(change);
+            const before = await checkpoint();
+            vi.advanceTimersByTime(UPKEEP_INTERVAL_MS);
+            while (isDeepStrictEqual(await checkpoint(), before))
+                await sleep(50);
+            const [counts] = await read(
+                `select vacuum_count::int as vacuums, analyze_count::int as analyses
+                from pg_stat_user_tables where relname = 'pages'`
             );
-            return rows[0]!;
-        };
+            return counts;
+        }
         await database.close();
         vi.useFakeTimers({ toFake: ['setInterval'] });
         database = await open();
-        await note('counted');
-        const before = await state();
-        expect(before.analysed).toBe(false);
 
-        vi.advanceTimersByTime(UPKEEP_INTERVAL_MS);
-        vi.useRealTimers();
-        await expect
-            .poll(async () => (await state()).checkpoint, { timeout: 60_000 })
-            .not.toBe(before.checkpoint);
-        expect((await state()).analysed).toBe(true);
+        expect(
+            await upkeepAfter(
+                'create table pages as select generate_series(1, 1000) as number'
+            )
+        ).toEqual({ vacuums: 0, analyses: 1 });
+        expect(
+            await upkeepAfter('delete from pages where number <= 10')
+        ).toEqual({ vacuums: 0, analyses: 1 });
+        expect(
+            await upkeepAfter('delete from pages where number <= 500')
+        ).toEqual({ vacuums: 1, analyses: 2 });
     });
 });
 

@@ -1,11 +1,12 @@
-import { toIso } from '@study-timer-friends/rules';
+import { MINUTE_MS, toIso } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { tally, times } from '../../test/client';
-import { onPostgres } from '../../test/database';
+import { onPostgres, runSql } from '../../test/database';
 import { setUpApi, squadOf, type Student } from '../../test/harness';
 import { openSocket } from '../../test/sockets';
+import { RECHECK_INTERVAL_MS } from './tokenRecheck';
 
 const api = setUpApi();
 
@@ -29,7 +30,7 @@ it.each([undefined, 'wrong', 7, { $ne: null }, 'a\0b'])(
     }
 );
 
-it('announces the stored timer, whatever presence:set claims', async () => {
+it('announces the stored timer once, whatever presence:set claims', async () => {
     const [ada, ben] = [await api.student(), await api.student()];
     await squadOf(ada, ben);
     const [adas, bens] = [await ada.connect(), await ben.connect()];
@@ -37,9 +38,72 @@ it('announces the stored timer, whatever presence:set claims', async () => {
         expect(await adas.ask('presence:set', claim)).toEqual({});
     }
     const heard = await bens.drain(ben.id);
-    expect(heard.filter(([name]) => name === 'presence:update')).toEqual(
-        Array(5).fill(['presence:update', idle(ada)])
+    expect(heard.filter(([name]) => name === 'presence:update')).toEqual([
+        ['presence:update', idle(ada)],
+    ]);
+});
+
+it('announces a change of her timer, and no retry of it', async () => {
+    const [ada, ben] = [await api.student(), await api.student()];
+    await squadOf(ada, ben);
+    const bens = await ben.connect();
+    await bens.drain(ben.id);
+    const timer = ada.timer();
+    for (const tap of ['startTimer', 'takeOverTimer', 'pauseTimer'] as const) {
+        await ada.call(tap, timer);
+        await ada.call(tap, timer);
+    }
+    const heard = await bens.drain(ben.id);
+    expect(heard.filter(([name]) => name === 'presence:update')).toEqual([
+        ['presence:update', live(ada)],
+        ['presence:update', idle(ada)],
+    ]);
+});
+
+it('lets an account hold ten sockets, whatever its tokens', async () => {
+    const phone = await api.student();
+    const tablet = await api.signIn(phone.email);
+    const first = await phone.connect();
+    const outcomes = await times(30, (index) =>
+        (index % 2 ? phone : tablet).connect().then(
+            () => 'connected',
+            (error: Error) => error.message
+        )
     );
+    expect(tally(outcomes)).toEqual({ connected: 9, too_many_requests: 21 });
+    await (await api.student()).connect();
+    first.close();
+    await vi.waitFor(() => phone.connect(), { timeout: 30_000 });
+});
+
+it('shares 120 events a minute among an account’s sockets, old and new', async () => {
+    const [ada, ben] = [await api.student(), await api.student()];
+    const sockets = await times(4, () => ada.connect());
+    await times(120, (index) => sockets[index % 4]!.ask('presence:set'));
+    for (const socket of sockets) socket.close();
+    const fresh = await ada.connect();
+    expect(await fresh.ask('presence:set')).toMatchObject({
+        error: { code: 'too_many_requests' },
+    });
+    expect(await (await ben.connect()).ask('presence:set')).toEqual({});
+    api.now += MINUTE_MS;
+    expect(await fresh.ask('presence:set')).toEqual({});
+});
+
+it('drops a socket whose token went with no word of it', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const app = await api.secondServer();
+    const [ada, ben] = [await api.student(), await api.student()];
+    const [adas, bens] = [await ada.connect(app), await ben.connect(app)];
+    await adas.ask('presence:set');
+    await runSql(
+        api.database,
+        `delete from tokens where user_id = '${ada.id}'`
+    );
+    vi.advanceTimersByTime(RECHECK_INTERVAL_MS);
+    expect(await adas.disconnected).toBe('io server disconnect');
+    expect(await bens.ask('presence:set')).toEqual({});
 });
 
 it('tells only a student’s own devices of profile and task changes', async () => {

@@ -1,16 +1,18 @@
-import { MINUTE_MS } from '@study-timer-friends/rules';
 import type { Server, Socket } from 'socket.io';
 
 import { Refusal } from '@/errors';
 import { authenticate, type Caller } from '@/services/account/tokens';
 import type { ServiceContext } from '@/services/context';
 import { refusalFor } from '@/services/failures';
-import { announcePresence } from '@/services/squads/presence';
+import { publishPresence, readPresence } from '@/services/squads/presence';
 
+import { trackActivity } from './activity';
 import { tokenRoom, userRoom } from './publisher';
 
 export type OnFailure = (error: unknown) => void;
 
+// For an account, in each process.
+const SOCKETS = 10;
 const EVENTS_PER_MINUTE = 120;
 
 function explain(error: unknown, onFailure: OnFailure): Refusal {
@@ -20,36 +22,23 @@ function explain(error: unknown, onFailure: OnFailure): Refusal {
 }
 
 /** `presence:set` announces the stored timer, so its payload is never read. */
-function answerEvents(
-    socket: Socket,
-    context: ServiceContext,
-    userId: string,
-    onFailure: OnFailure
-) {
-    let window = { endsAt: 0, events: 0 };
-
-    async function handle(name: unknown) {
-        const now = context.clock();
-        if (now >= window.endsAt)
-            window = { endsAt: now + MINUTE_MS, events: 0 };
-        window.events += 1;
-        if (window.events > EVENTS_PER_MINUTE) {
+function eventHandler(context: ServiceContext) {
+    const activityOf = trackActivity(context.clock);
+    return async (userId: string, name: unknown) => {
+        const activity = activityOf(userId);
+        activity.events += 1;
+        if (activity.events > EVENTS_PER_MINUTE) {
             throw new Refusal('too_many_requests');
         }
         if (name !== 'presence:set') {
             throw new Refusal('not_found', 'That event is not known.');
         }
-        await announcePresence(context, userId);
+        const { since, mates } = await readPresence(context, userId);
+        const told = since === activity.announcedSince ? [] : mates;
+        activity.announcedSince = since;
+        publishPresence(context, [userId, ...told], userId, since);
         return {};
-    }
-
-    socket.onAny(async (name: unknown, ...rest: unknown[]) => {
-        const reply = await handle(name).catch((error: unknown) =>
-            explain(error, onFailure).toBody()
-        );
-        const acknowledge = rest.at(-1);
-        if (typeof acknowledge === 'function') acknowledge(reply);
-    });
+    };
 }
 
 export function acceptSockets(
@@ -57,23 +46,37 @@ export function acceptSockets(
     context: ServiceContext,
     onFailure: OnFailure
 ) {
+    const handle = eventHandler(context);
     const identify = (socket: Socket) =>
         authenticate(context, socket.handshake.auth.token);
 
+    async function admit(socket: Socket) {
+        const caller = await identify(socket);
+        const room = userRoom(caller.id);
+        if ((io.sockets.adapter.rooms.get(room)?.size ?? 0) >= SOCKETS) {
+            throw new Refusal('too_many_requests');
+        }
+        socket.data = caller;
+        // Joined at once, so that the next handshake counts this one.
+        await socket.join([room, tokenRoom(caller.tokenHash)]);
+    }
+
     io.use((socket, next) => {
-        identify(socket).then(
-            (caller) => {
-                socket.data = caller;
-                next();
-            },
+        admit(socket).then(
+            () => next(),
             (error: unknown) => next(new Error(explain(error, onFailure).code))
         );
     });
 
     io.on('connection', (socket) => {
-        const { id, tokenHash }: Caller = socket.data;
-        void socket.join([userRoom(id), tokenRoom(tokenHash)]);
-        answerEvents(socket, context, id, onFailure);
+        const { id }: Caller = socket.data;
+        socket.onAny(async (name: unknown, ...rest: unknown[]) => {
+            const reply = await handle(id, name).catch((error: unknown) =>
+                explain(error, onFailure).toBody()
+            );
+            const acknowledge = rest.at(-1);
+            if (typeof acknowledge === 'function') acknowledge(reply);
+        });
         // A sign-out during the handshake found no socket to disconnect.
         identify(socket).catch(() => socket.conn.close());
     });

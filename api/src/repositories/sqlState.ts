@@ -2,6 +2,8 @@ const SQL_STATES = {
     missingReference: '23503',
     duplicate: '23505',
     deadlock: '40P01',
+    readOnly: '25006',
+    diskFull: '53100',
 };
 
 export function failedOn(
@@ -16,3 +18,7 @@ export function failedOn(
         cause.code === SQL_STATES[state]
     );
 }
+
+/** The embedded database turns read-only before its disk is quite full. */
+export const isStorageFull = (error: unknown) =>
+    failedOn(error, 'readOnly') || failedOn(error, 'diskFull');

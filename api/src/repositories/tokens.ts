@@ -31,6 +31,27 @@ export async function insert(
     await database.sql.insert(tokens).values(token);
 }
 
+/** Leaves out those of a suspended account. */
+export async function selectUsedSince(
+    database: Database,
+    hashes: string[],
+    since: number
+) {
+    const found = await database.sql
+        .select({ hash: tokens.hash })
+        .from(tokens)
+        .innerJoin(users, eq(users.id, tokens.userId))
+        .where(
+            and(
+                eq(users.suspended, false),
+                // One parameter, however many sockets are open.
+                sql`${tokens.hash} = any(${sql.param(hashes)})`,
+                gt(tokens.lastUsedAt, since)
+            )
+        );
+    return found.map(({ hash }) => hash);
+}
+
 export async function touch(database: Database, hash: string, now: number) {
     await database.sql
         .update(tokens)

@@ -1,10 +1,11 @@
 import { isDatabaseUnavailable } from '@/db/database';
 import { Refusal } from '@/errors';
-import { failedOn } from '@/repositories/sqlState';
+import { failedOn, isStorageFull } from '@/repositories/sqlState';
 
 /** What to tell a caller whose request threw. */
 export function refusalFor(error: unknown): Refusal {
     if (error instanceof Refusal) return error;
+    if (isStorageFull(error)) return new Refusal('storage_full');
     if (isDatabaseUnavailable(error) || failedOn(error, 'deadlock')) {
         return new Refusal('database_unavailable');
     }

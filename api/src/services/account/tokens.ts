@@ -2,6 +2,7 @@ import { DAY_MS } from '@study-timer-friends/rules';
 import { randomBytes } from 'node:crypto';
 
 import { Refusal } from '@/errors';
+import { isStorageFull } from '@/repositories/sqlState';
 import * as tokenRows from '@/repositories/tokens';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
@@ -56,9 +57,21 @@ export async function authenticate(
         throw new Refusal('account_suspended');
     }
     if (idleMs >= NOTE_USE_EVERY_MS) {
-        await tokenRows.touch(database, hash, clock());
+        await tokenRows.touch(database, hash, clock()).catch((error) => {
+            // She can still read, and a later call will note her use.
+            if (!isStorageFull(error)) throw error;
+        });
     }
     return { tokenHash: hash, ...account };
+}
+
+/** Those of these token hashes that `authenticate` would still accept. */
+export async function selectLiveTokens(
+    { database, clock }: ServiceContext,
+    hashes: string[]
+) {
+    const since = clock() - TOKEN_LIFE_MS;
+    return new Set(await tokenRows.selectUsedSince(database, hashes, since));
 }
 
 export async function signOut(

@@ -77,18 +77,18 @@ export async function start(
     userId: string,
     tap: Start
 ) {
-    const timer = await withAccount(context, userId, async () => {
+    const { timer, isRepeat } = await withAccount(context, userId, async () => {
         const stored = await timerRows.find(context.database, userId);
-        if (stored?.id === tap.id) return stored;
+        if (stored?.id === tap.id) return { timer: stored, isRepeat: true };
         if (await hasEnded(context, userId, tap.id)) {
             throw new Refusal('timer_ended');
         }
         if (stored && isLive(stored, context.clock())) {
             throw new Refusal('timer_running');
         }
-        return begin(context, userId, tap);
+        return { timer: await begin(context, userId, tap) };
     });
-    await announceTimer(context, userId);
+    if (!isRepeat) await announceTimer(context, userId);
     return withState(timer);
 }
 
@@ -115,7 +115,7 @@ async function applyTakeOver(
     const { id: userId } = account;
     const now = context.clock();
     const other = await timerRows.find(context.database, userId);
-    if (other?.id === tap.id) return { timer: other, endedOther: false };
+    if (other?.id === tap.id) return { timer: other, isRepeat: true };
 
     const ended = await hasEnded(context, userId, tap.id);
     // A late copy must not undo the later choice that took this timer over.
@@ -142,13 +142,13 @@ export async function takeOver(
     userId: string,
     tap: TakeOverTap
 ) {
-    const { timer, endedOther } = await withAccount(
+    const { timer, endedOther, isRepeat } = await withAccount(
         context,
         userId,
         (account) => applyTakeOver(context, account, tap)
     );
     if (endedOther) context.publisher.publish([userId], 'sessions:changed', {});
-    await announceTimer(context, userId);
+    if (!isRepeat) await announceTimer(context, userId);
     if (!timer) throw new Refusal('timer_ended');
     return withState(timer);
 }
@@ -160,17 +160,24 @@ async function change(
     apply: (timer: Timer, at: number) => Timer
 ) {
     const { database, clock } = context;
-    const timer = await withAccount(context, userId, async (account) => {
-        const stored = await timerRows.find(database, userId);
-        if (stored?.id !== tap.id) throw new Refusal('timer_ended');
-        const changed = apply(stored, believable(tap.at ?? clock(), clock()));
-        if (changed === stored) return stored;
-        await timerRows.save(database, changed);
-        if (changed.pausedAt !== null)
-            await notePause(context, account, changed);
-        return changed;
-    });
-    await announceTimer(context, userId);
+    const { timer, isRepeat } = await withAccount(
+        context,
+        userId,
+        async (account) => {
+            const stored = await timerRows.find(database, userId);
+            if (stored?.id !== tap.id) throw new Refusal('timer_ended');
+            const changed = apply(
+                stored,
+                believable(tap.at ?? clock(), clock())
+            );
+            if (changed === stored) return { timer: stored, isRepeat: true };
+            await timerRows.save(database, changed);
+            if (changed.pausedAt !== null)
+                await notePause(context, account, changed);
+            return { timer: changed };
+        }
+    );
+    if (!isRepeat) await announceTimer(context, userId);
     return withState(timer);
 }
 

@@ -28,15 +28,24 @@ export function publishPresence(
     });
 }
 
+/** Her stored presence, and the mates who may know it. */
+export async function readPresence(
+    { database, clock }: ServiceContext,
+    userId: string
+) {
+    const [stored] = await mateRows.readPresence(database, { userId });
+    return {
+        since: runningSince(stored?.timer ?? null, clock()),
+        mates: stored?.sharePresence ? stored.audience : [],
+    };
+}
+
 /** Tells her own devices, and each mate who may know, what is stored. */
 export async function announcePresence(
     context: ServiceContext,
     userId: string
 ) {
-    const [stored] = await mateRows.readPresence(context.database, { userId });
-    if (!stored) return;
-    const mates = stored.sharePresence ? stored.audience : [];
-    const since = runningSince(stored.timer, context.clock());
+    const { since, mates } = await readPresence(context, userId);
     publishPresence(context, [userId, ...mates], userId, since);
 }
 
