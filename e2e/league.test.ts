@@ -18,13 +18,16 @@ test.each(['online', 'offline'])(
         await phone.context.setOffline(network === 'offline');
 
         await world.goTo('Mon+1 00:00');
-        await phone.see('0 points');
-        await phone.see('3 h to Silver');
+        if (network === 'offline') {
+            await phone.see('0 points');
+            await phone.see('3 h to Silver');
+        }
         await phone.notSee('40 pts');
         await phone.context.setOffline(false);
-        await phone.see('Last week: Silver');
+        await phone.see('You finished in Silver');
         await phone.see('1st of 1 · 40 points · 4 h');
-        await phone.see('No division yet');
+        await phone.role('img', 'Wednesday: 4 h').waitFor();
+        await phone.see('Top subject');
         expect(await student.call('GET', '/league/division')).toMatchObject({
             points: 0,
             tier: 'Bronze',
@@ -33,8 +36,13 @@ test.each(['online', 'offline'])(
         await phone.tab('Focus');
         await phone.see('0 points this week');
         await phone.tab('League');
-        await phone.see('Last week: Silver');
-        expect(await phone.role('button', 'Dismiss last week').count()).toBe(0);
+        await phone.see('No division yet');
+        await phone.see('0 points');
+        await phone.see('3 h to Silver');
+        await phone.tap(/^Past weeks/);
+        await phone.tap(/Silver · 1st of 1 · 4 h$/);
+        await phone.tap('Every session’s points');
+        await phone.see('+40');
     }
 );
 
@@ -58,6 +66,8 @@ test('check 10: each appears only in their own segment’s division', async () =
         if (student === pupil) continue;
         await phone.tap('Universities', 'tab');
         await phone.see('ANU');
+        await phone.see('Australian National University');
+        await phone.see('1 student');
     }
     expect((await pupil.call('GET', '/league/division')).items).toMatchObject([
         { nickname: 'Pupil' },

@@ -1,5 +1,9 @@
 /** The plain data that screen-data hooks hand to more than one screen. */
-import type { ReportReason, Tier } from '@study-timer-friends/rules';
+import type {
+    OffBoardsReason,
+    ReportReason,
+    Tier,
+} from '@study-timer-friends/rules';
 
 export interface Load {
     hasData: boolean;
@@ -50,6 +54,18 @@ export interface StudyDay {
     sessions: SessionLine[];
 }
 
+export interface PointsDay {
+    date: string;
+    title: string;
+    countedMin: number;
+    impossible: boolean;
+    sessions: {
+        line: SessionLine;
+        points: number;
+        explanation: string | null;
+    }[];
+}
+
 export interface WeekStanding {
     minutes: number;
     points: number;
@@ -71,8 +87,19 @@ export interface BoardLine {
     name: string;
     rank: number | null;
     score: string;
-    detail: string;
+    tier?: Tier;
+    /** Given for a university, whose `name` is its full one. */
+    university?: { shortName: string; students: string };
     own: boolean;
+}
+
+/** A finished week, as the server ranked it. */
+export interface WeekResult extends WeekStanding {
+    weekKey: string;
+    rank: number;
+    size: number;
+    offBoards: OffBoardsReason | null;
+    personalBest: boolean;
 }
 
 export interface Person {

@@ -70,3 +70,7 @@ const inHours = (ms: number) => counted(ms / HOUR_MS, 'hour');
 export const LONG_SESSION = inHours(LIMITS.longSessionWarningMs);
 export const TIMER_LIFE = inHours(LIMITS.timerLifeMs);
 export const MOST_COUNTED = inHours(LIMITS.maxCountedMin * MINUTE_MS);
+export const LONGEST_DAY = inHours(LIMITS.longestRankedDayMin * MINUTE_MS);
+
+export const placeText = (rank: number, size: number) =>
+    `${ordinal(rank)} of ${size}`;

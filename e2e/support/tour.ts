@@ -99,14 +99,17 @@ export async function tourSampleAccount(
     await phone.back();
 
     await phone.tab('League');
+    await phone.see('Top subject');
+    await visit('league-recap');
+    await phone.tap('On to this week');
     await phone.see('1st');
     await visit('league');
-    await phone.tap('Dismiss last week');
-    await visit('league-division');
+    await open(/Resets in/, 'league-sessions');
     for (const board of ['Subjects', 'Universities']) {
         await phone.tap(board, 'tab');
         await visit(`league-${board.toLowerCase()}`);
     }
+    await open(/^Past weeks/, 'past-weeks');
     await open('How points work', 'points', () => phone.tap('Close'));
 
     await phone.tab('Plan');

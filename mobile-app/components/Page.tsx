@@ -16,6 +16,7 @@ import { useFocusedFieldInView } from '@/hooks/useFocusedFieldInView';
 import { metrics } from '@/theme';
 
 import { layout } from './layout';
+import { PullToRefresh } from './PullToRefresh';
 
 interface Props {
     /** Stays in reach of the thumb, above the keyboard. */
@@ -24,10 +25,12 @@ interface Props {
     inTab?: boolean;
     /** For a child that scrolls by itself. */
     unscrolled?: boolean;
+    /** Lets the page be pulled down to refresh. */
+    onRefresh?(): Promise<unknown>;
 }
 
 export function Page(props: PropsWithChildren<Props>) {
-    const { footer, inTab, unscrolled, children } = props;
+    const { footer, inTab, unscrolled, onRefresh, children } = props;
     const { bottom } = useSafeAreaInsets();
     const fieldInView = useFocusedFieldInView();
     const frame = useRef<View>(null);
@@ -49,6 +52,9 @@ export function Page(props: PropsWithChildren<Props>) {
                     <ScrollView
                         {...fieldInView}
                         tabIndex={0}
+                        refreshControl={
+                            onRefresh && <PullToRefresh onRefresh={onRefresh} />
+                        }
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={layout.pageContent}
                     >

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ExamsRoute } from './focus';
+import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
 import { STACK_HEADER } from './NavigationRoot';
 import type { AppParams } from './params';
 import { AddPastStudyRoute, DayDetailRoute } from './progress';
@@ -45,6 +46,21 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                         options={{ title: 'Sticker' }}
                     />
                     <Screen name="Exams" component={ExamsRoute} />
+                    <Screen
+                        name="WeekPoints"
+                        component={WeekPointsRoute}
+                        options={{ title: 'Your points' }}
+                    />
+                    <Screen
+                        name="PastWeeks"
+                        component={PastWeeksRoute}
+                        options={{ title: 'Past weeks' }}
+                    />
+                    <Screen
+                        name="WeekRecap"
+                        component={WeekRecapRoute}
+                        options={{ title: 'Recap' }}
+                    />
                     <Screen
                         name="DayDetail"
                         component={DayDetailRoute}

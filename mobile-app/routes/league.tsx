@@ -1,23 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { League } from '@/components/screens/League';
+import { PastWeeks } from '@/components/screens/PastWeeks';
+import { WeekPoints } from '@/components/screens/WeekPoints';
+import { WeekRecap } from '@/components/screens/WeekRecap';
 import { useLeagueData } from '@/screenData/league';
+import {
+    usePastWeeksData,
+    useUnseenResult,
+    useWeekPointsData,
+    useWeekRecapData,
+} from '@/screenData/leagueWeeks';
+import type { WeekResult } from '@/viewModels';
 
-import type { TabRoute } from './params';
+import type { AppRoute, TabRoute } from './params';
 
-export function LeagueRoute({ navigation }: TabRoute<'League'>) {
-    const data = useLeagueData();
-    const { onLastWeekSeen } = data;
-    // Last week's result leads the page once, until she leaves it.
+type Props = Pick<TabRoute<'League'>, 'navigation'>;
+
+function MondayRecap({
+    navigation,
+    result,
+    markSeen,
+}: Props & { result: WeekResult; markSeen(): void }) {
+    // Another tab ends it. A screen that opens over it does not.
     useEffect(
-        () => navigation.addListener('blur', onLastWeekSeen),
-        [navigation, onLastWeekSeen]
+        () =>
+            navigation.addListener('blur', () => {
+                const { routes, index } = navigation.getState();
+                if (routes[index]?.name !== 'League') markSeen();
+            }),
+        [navigation, markSeen]
     );
     return (
+        <WeekRecap
+            {...useWeekRecapData(result)}
+            onOpenPoints={() =>
+                navigation.navigate('WeekPoints', { weekKey: result.weekKey })
+            }
+            onDone={markSeen}
+        />
+    );
+}
+
+function ThisWeek({ navigation }: Props) {
+    return (
         <League
-            {...data}
+            {...useLeagueData(useIsFocused())}
+            onOpenPoints={() => navigation.navigate('WeekPoints', {})}
+            onOpenPastWeeks={() => navigation.navigate('PastWeeks')}
             onOpenFocus={() => navigation.navigate('Focus')}
             onOpenSettings={() => navigation.navigate('Settings')}
+        />
+    );
+}
+
+export function LeagueRoute({ navigation }: TabRoute<'League'>) {
+    const unseen = useUnseenResult();
+    return unseen ? (
+        <MondayRecap navigation={navigation} {...unseen} />
+    ) : (
+        <ThisWeek navigation={navigation} />
+    );
+}
+
+export function WeekPointsRoute({ navigation, route }: AppRoute<'WeekPoints'>) {
+    return (
+        <WeekPoints
+            {...useWeekPointsData(route.params.weekKey)}
+            onOpenSession={(session) =>
+                navigation.navigate('SessionSummary', session)
+            }
+        />
+    );
+}
+
+export function PastWeeksRoute({ navigation }: AppRoute<'PastWeeks'>) {
+    return (
+        <PastWeeks
+            {...usePastWeeksData()}
+            onOpen={(result) => navigation.navigate('WeekRecap', result)}
+        />
+    );
+}
+
+export function WeekRecapRoute({ navigation, route }: AppRoute<'WeekRecap'>) {
+    const { weekKey } = route.params;
+    return (
+        <WeekRecap
+            {...useWeekRecapData(route.params)}
+            onOpenPoints={() => navigation.navigate('WeekPoints', { weekKey })}
         />
     );
 }

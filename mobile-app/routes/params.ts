@@ -6,7 +6,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CodeRequest } from '@/screenData/signIn';
-import type { SessionLink } from '@/viewModels';
+import type { SessionLink, WeekResult } from '@/viewModels';
 
 export type SignInParams = {
     Welcome: undefined;
@@ -31,6 +31,9 @@ export type AppParams = {
     SessionSummary: SessionLink;
     ShareSticker: SessionLink;
     Exams: undefined;
+    WeekPoints: { weekKey?: string };
+    PastWeeks: undefined;
+    WeekRecap: WeekResult;
     DayDetail: { date: string };
     AddPastStudy: { date?: string };
     SquadDetail: { id: string };

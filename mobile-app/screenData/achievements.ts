@@ -11,6 +11,7 @@ import { haptic } from '@/device/haptics';
 import type { SessionLink } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
+import { useRankChange } from './rankChange';
 import type { ScreenData } from './ScreenData';
 
 export function useAchievementsData({
@@ -41,6 +42,7 @@ export function useAchievementsData({
                 writes.add({ kind: 'task.edit', id: task.id, changes });
             },
         },
+        rankChange: useRankChange({ id, localDate }),
         cheeredBy: useCheersFor(id).map(({ nickname }) => nickname),
     };
 }

@@ -1,51 +1,35 @@
-import { formatMinutes, weekEndsAt } from '@study-timer-friends/rules';
+import { weekEndsAt } from '@study-timer-friends/rules';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import { useLastWeek } from '@/api/resources/league';
+import { useLastWeek, useLeagueRefresh } from '@/api/resources/league';
 import { useProfile, useToday } from '@/api/resources/profile/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { League } from '@/components/screens/League';
 import { useTicking } from '@/hooks/useTicking';
 import type { SubjectTag } from '@/viewModels';
-import { counted, ordinal, timeLeft } from '@/wording';
+import { timeLeft } from '@/wording';
 
 import {
     useDivisionBoard,
     useSubjectLeaders,
     useUniversityLeaders,
 } from './leagueBoards';
+import { resultSummary } from './present/league';
 import { useSafetyActions } from './safety';
 import type { ScreenData } from './ScreenData';
+import { useJustFinished, useTimerPresentation } from './timer';
 
-const rankText = (rank: number | null, size: number) =>
-    rank === null ? null : `${ordinal(rank)} of ${size}`;
-
-function useLastWeekResult() {
-    const { preferences } = useAccount();
-    const result = useLastWeek().data?.result;
-    const seen = useStore(preferences, (state) => state.seenResultOf);
-    if (!result) return { lastWeek: null, onLastWeekSeen() {} };
-    const parts = [
-        rankText(result.rank, result.size),
-        counted(result.points, 'point'),
-        formatMinutes(result.minutes),
-    ];
-    return {
-        lastWeek: {
-            tier: result.tier,
-            summary: parts.filter(Boolean).join(' · '),
-            unseen: seen !== result.weekKey,
-        },
-        onLastWeekSeen: () =>
-            preferences.setState({ seenResultOf: result.weekKey }),
-    };
+function useIsCovered() {
+    const face = useTimerPresentation()?.face ?? 'bar';
+    return useJustFinished() !== null || face !== 'bar';
 }
 
-export function useLeagueData(): ScreenData<
+export function useLeagueData(
+    focused: boolean
+): ScreenData<
     typeof League,
-    'onOpenFocus' | 'onOpenSettings'
+    'onOpenFocus' | 'onOpenSettings' | 'onOpenPoints' | 'onOpenPastWeeks'
 > {
     const account = useAccount();
     const { subjects, timezone, shareLeaderboards } = useProfile();
@@ -56,26 +40,39 @@ export function useLeagueData(): ScreenData<
     );
     const [subjectId, setSubjectId] = useState<string | null>(null);
     const subject = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
+    const watched = !useIsCovered() && focused;
+    const lastWeek = useLastWeek().data?.result;
     const boards = {
-        division: useDivisionBoard(),
-        subjects: useSubjectLeaders(subject, tab === 'subjects'),
-        universities: useUniversityLeaders(tab === 'universities'),
+        division: useDivisionBoard(watched),
+        subjects: useSubjectLeaders(subject, {
+            shown: tab === 'subjects',
+            watched,
+        }),
+        universities: useUniversityLeaders({
+            shown: tab === 'universities',
+            watched,
+        }),
     };
     const left = useTicking(() =>
         timeLeft(Math.max(0, weekEndsAt(today, timezone) - account.clock.now()))
     );
-    const { rank, lines } = boards.division;
+    const { rankText, race, offBoards } = boards.division;
     return {
         standing: standing && {
             week: standing,
-            rankText: rankText(rank, lines.length),
+            rankText,
+            race,
             timeLeft: left,
             partial: !load.hasData,
             includesWaiting: sessions.some(
                 (one) => one.waiting && one.source === 'timed'
             ),
         },
-        ...useLastWeekResult(),
+        lastWeekText: lastWeek
+            ? `Last week: ${resultSummary(lastWeek)}`
+            : undefined,
+        offBoards,
+        onRefresh: useLeagueRefresh(),
         hidden: !shareLeaderboards,
         tab,
         onTab,

@@ -1,6 +1,7 @@
-import { formatMinutes, LIMITS } from '@study-timer-friends/rules';
+import { formatMinutes, LIMITS, type Tier } from '@study-timer-friends/rules';
 
 import {
+    type Interest,
     useDivision,
     useSubjectBoard,
     useUniversityBoard,
@@ -8,31 +9,35 @@ import {
 import { useLoad } from '@/api/resources/load';
 import { useProfile } from '@/api/resources/profile/queries';
 import type { BoardLine, SubjectTag } from '@/viewModels';
-import { counted, SEGMENT_NAMES } from '@/wording';
+import { counted, placeText, SEGMENT_NAMES } from '@/wording';
+
+import { raceWords } from './present/league';
 
 function personLine(
-    row: { userId: string; nickname: string; rank: number | null },
+    row: { userId: string; nickname: string; rank: number | null; tier?: Tier },
     ownId: string,
-    score: string,
-    detail = ''
+    score: string
 ): BoardLine {
-    const { userId: id, nickname: name, rank } = row;
-    return { id, name, rank, score, detail, own: id === ownId };
+    const { userId: id, nickname: name, rank, tier } = row;
+    return { id, name, rank, score, tier, own: id === ownId };
 }
 
-export function useDivisionBoard() {
+export function useDivisionBoard(watched: boolean) {
     const me = useProfile();
-    const query = useDivision();
+    const query = useDivision({ shown: true, watched });
     const division = query.data;
-    const lines = (division?.items ?? []).map((row) =>
-        personLine(row, me.id, `${row.points} pts`, row.tier)
+    const { items = [], rank, minutes = 0, offBoards = null } = division ?? {};
+    const rivals = items.filter(({ userId }) => userId !== me.id);
+    const lines = items.map((row) =>
+        personLine(row, me.id, `${row.points} pts`)
     );
     const segment = division?.segment ?? me.segment ?? 'friends';
     return {
-        rank: division?.rank ?? null,
+        offBoards,
+        rankText: rank && !offBoards ? placeText(rank, lines.length) : null,
+        race: rank && !offBoards ? raceWords(minutes, rivals) : null,
         load: useLoad(query),
         lines,
-        ownLine: null,
         empty: {
             title: 'No division yet',
             description: `Time a session of ${LIMITS.minCountedMin} minutes or more to take your place this week.`,
@@ -46,32 +51,31 @@ export function useDivisionBoard() {
 
 export function useSubjectLeaders(
     subject: SubjectTag | undefined,
-    shown: boolean
+    { shown, watched }: Interest
 ) {
     const me = useProfile();
-    const query = useSubjectBoard(
-        subject?.id ?? '',
-        shown && subject !== undefined
-    );
+    const query = useSubjectBoard(subject?.id ?? '', {
+        shown: shown && subject !== undefined,
+        watched,
+    });
     const { items = [], own, participants = 0 } = query.data ?? {};
     const lines = items.map((row) =>
         personLine(row, me.id, formatMinutes(row.minutes))
     );
-    const self = { userId: me.id, nickname: me.nickname ?? '' };
+    if (own && lines.length > 0 && !lines.some((line) => line.own)) {
+        const self = {
+            userId: me.id,
+            nickname: me.nickname ?? '',
+            rank: own.rank,
+        };
+        lines.push(personLine(self, me.id, formatMinutes(own.minutes)));
+    }
     const sofar =
         participants === 0 ? 'Nobody has yet.' : `${participants} so far.`;
     const ownTime = own ? ` You’re on ${formatMinutes(own.minutes)}.` : '';
     return {
         load: useLoad(query),
         lines,
-        ownLine:
-            own && !lines.some((line) => line.own)
-                ? personLine(
-                      { ...self, rank: own.rank },
-                      me.id,
-                      formatMinutes(own.minutes)
-                  )
-                : null,
         empty: {
             title: 'This board needs more people',
             description: `It opens once ${LIMITS.boardOpensAt} have timed ${subject?.name ?? 'it'} this week. ${sofar}${ownTime}`,
@@ -80,20 +84,22 @@ export function useSubjectLeaders(
     };
 }
 
-export function useUniversityLeaders(shown: boolean) {
+export function useUniversityLeaders(interest: Interest) {
     const { universityId } = useProfile();
-    const query = useUniversityBoard(shown);
+    const query = useUniversityBoard(interest);
     return {
         load: useLoad(query),
         lines: (query.data?.items ?? []).map((row) => ({
             id: row.universityId,
-            name: row.shortName,
+            name: row.name,
             rank: row.rank,
             score: formatMinutes(row.minutes),
-            detail: `${row.name} · ${counted(row.activeStudents, 'student')}`,
+            university: {
+                shortName: row.shortName,
+                students: counted(row.activeStudents, 'student'),
+            },
             own: row.universityId === universityId,
         })),
-        ownLine: null,
         empty: {
             title: 'No universities yet',
             description:

@@ -1,11 +1,21 @@
-import { shiftWeekKey, weekKeyOf } from '@study-timer-friends/rules';
-import { useQuery } from '@tanstack/react-query';
+import { SECOND_MS, shiftWeekKey, weekKeyOf } from '@study-timer-friends/rules';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useAccountData } from '@/api/AccountDataContext';
 import { Busy } from '@/api/errors';
 
 import { keys } from './keys';
 import { useToday } from './profile/queries';
+
+// Asking costs less than telling: one session can change thousands of screens.
+const ASK_AGAIN_MS = 20 * SECOND_MS;
+
+export interface Interest {
+    /** Whether the board is wanted at all. */
+    shown: boolean;
+    /** Whether she is looking at it, so that it should follow changes. */
+    watched?: boolean;
+}
 
 /** At midnight the app's week can turn a moment before the server's. */
 function requireWeek(reply: { weekKey: string }, weekKey: string) {
@@ -16,13 +26,14 @@ function requireWeek(reply: { weekKey: string }, weekKey: string) {
 /** The week is in the key, so last week's board is gone the moment it ends. */
 function useBoard<T extends { weekKey: string }>(
     name: string[],
-    enabled: boolean,
+    { shown, watched }: Interest,
     fetchBoard: () => Promise<{ data: T }>
 ) {
     const weekKey = weekKeyOf(useToday());
     return useQuery({
         queryKey: [...keys.league, weekKey, ...name],
-        enabled,
+        enabled: shown,
+        refetchInterval: watched ? ASK_AGAIN_MS : false,
         async queryFn() {
             const { data } = await fetchBoard();
             requireWeek(data, weekKey);
@@ -31,21 +42,23 @@ function useBoard<T extends { weekKey: string }>(
     });
 }
 
-export function useDivision() {
+export function useDivision(interest: Interest) {
     const { client } = useAccountData();
-    return useBoard(['division'], true, () => client.getDivision());
+    return useBoard(['division'], interest, () => client.getDivision());
 }
 
-export function useSubjectBoard(subjectId: string, shown: boolean) {
+export function useSubjectBoard(subjectId: string, interest: Interest) {
     const { client } = useAccountData();
-    return useBoard(['subject', subjectId], shown, () =>
+    return useBoard(['subject', subjectId], interest, () =>
         client.getSubjectBoard({ subjectId })
     );
 }
 
-export function useUniversityBoard(shown: boolean) {
+export function useUniversityBoard(interest: Interest) {
     const { client } = useAccountData();
-    return useBoard(['universities'], shown, () => client.getUniversityBoard());
+    return useBoard(['universities'], interest, () =>
+        client.getUniversityBoard()
+    );
 }
 
 export function useLastWeek() {
@@ -60,4 +73,24 @@ export function useLastWeek() {
             return data;
         },
     });
+}
+
+export function usePastWeeks() {
+    const { client } = useAccountData();
+    return useInfiniteQuery({
+        queryKey: [...keys.league, 'weeks'],
+        refetchOnMount: 'always',
+        initialPageParam: null as string | null,
+        async queryFn({ pageParam }) {
+            const cursor = pageParam ?? undefined;
+            return (await client.listWeeks({ cursor })).data;
+        },
+        getNextPageParam: ({ nextCursor }) => nextCursor,
+    });
+}
+
+/** Fetches her sessions and every board on screen again. */
+export function useLeagueRefresh() {
+    const { cache } = useAccountData();
+    return () => cache.refetch('sessions');
 }

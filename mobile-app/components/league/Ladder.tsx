@@ -43,7 +43,7 @@ export function Ladder({ points }: { points: number }) {
 }
 
 const styles = StyleSheet.create({
-    ladder: { flexDirection: 'row' },
+    ladder: { flexDirection: 'row', paddingVertical: 14, paddingHorizontal: 4 },
     rung: { flexGrow: 1, alignItems: 'center', gap: 1 },
     small: { fontSize: 11, lineHeight: 14 },
 });

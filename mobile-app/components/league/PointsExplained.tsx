@@ -4,7 +4,9 @@ import type { IconName } from '@/components/Appearance';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { MOST_COUNTED } from '@/wording';
+import { LONGEST_DAY, MOST_COUNTED } from '@/wording';
+
+import { Ladder } from './Ladder';
 
 const FACTS: [IconName, string, string][] = [
     [
@@ -32,11 +34,25 @@ const FACTS: [IconName, string, string][] = [
         `Up to ${LIMITS.divisionSeats} in a division`,
         'Your first counted session of the week gets you a place.',
     ],
+    [
+        'scale-balance',
+        'Boards stay believable',
+        `A day of over ${LONGEST_DAY} keeps its points, but leaves that week’s boards.`,
+    ],
 ];
 
-export function PointsExplained({ onClose }: { onClose(): void }) {
+export function PointsExplained({
+    points,
+    onClose,
+}: {
+    points: number;
+    onClose(): void;
+}) {
     return (
         <Sheet title="How points work" closeTitle="Close" onClose={onClose}>
+            <Group>
+                <Ladder points={points} />
+            </Group>
             <Group>
                 {FACTS.map(([icon, title, detail]) => (
                     <Row key={title} {...{ icon, title, detail }} />

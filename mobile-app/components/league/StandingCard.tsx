@@ -1,21 +1,23 @@
 import { climbFrom } from '@study-timer-friends/rules';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/Group';
+import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Meter } from '@/components/Marks';
+import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { tierColours } from '@/theme';
+import { metrics, tierColours } from '@/theme';
 import type { WeekStanding } from '@/viewModels';
 import { counted } from '@/wording';
 
-import { Ladder } from './Ladder';
 import { TierBadge } from './TierBadge';
 import { climbWords } from './TierProgress';
 
 export interface StandingData {
     week: WeekStanding;
     rankText: string | null;
+    race: { text: string; leading: boolean } | null;
     timeLeft: string;
     /** Her points include sessions that the boards have not seen. */
     includesWaiting: boolean;
@@ -23,7 +25,12 @@ export interface StandingData {
     partial: boolean;
 }
 
-export function StandingCard({ week, rankText, ...props }: StandingData) {
+export function StandingCard({
+    week,
+    rankText,
+    race,
+    ...props
+}: StandingData & { onOpenPoints(): void }) {
     const footnote = [
         props.partial &&
             'This week hasn’t loaded, so only study on this device is counted here.',
@@ -32,11 +39,15 @@ export function StandingCard({ week, rankText, ...props }: StandingData) {
     ].find((caveat) => caveat !== false);
     return (
         <Group footnote={footnote}>
-            <View style={layout.padded}>
+            <Tap
+                accessibilityHint="Shows each session’s points"
+                onPress={() => props.onOpenPoints()}
+                style={[styles.part, styles.standing]}
+            >
                 <View style={layout.line}>
-                    <TierBadge tier={week.tier} size={64} />
+                    <TierBadge tier={week.tier} size={44} />
                     <View style={layout.fill}>
-                        <Text size="title">
+                        <Text size="figure">
                             {counted(week.points, 'point')}
                         </Text>
                         <Text size="secondary" tone="quiet">
@@ -45,21 +56,42 @@ export function StandingCard({ week, rankText, ...props }: StandingData) {
                                 : week.tier}
                         </Text>
                     </View>
+                    <Icon name="chevron-right" tone="faint" size={22} />
                 </View>
-                <View style={layout.stack}>
-                    <Meter
-                        fraction={climbFrom(week.minutes)?.fraction ?? 1}
-                        colour={tierColours[week.tier][1]}
+                <Meter
+                    fraction={climbFrom(week.minutes)?.fraction ?? 1}
+                    colour={tierColours[week.tier][1]}
+                />
+                <View
+                    style={[layout.wrappingLine, layout.spread, styles.notes]}
+                >
+                    <Text size="footnote" tone="quiet">
+                        {climbWords(week.minutes)}
+                    </Text>
+                    <Text size="footnote" tone="quiet">
+                        Resets in {props.timeLeft}
+                    </Text>
+                </View>
+            </Tap>
+            {race && (
+                <View style={[layout.line, styles.part]}>
+                    <Icon
+                        name={race.leading ? 'crown' : 'arrow-up-bold'}
+                        tone={race.leading ? 'positive' : 'link'}
+                        size={20}
                     />
-                    <View style={[layout.wrappingLine, layout.spread]}>
-                        <Text size="footnote">{climbWords(week.minutes)}</Text>
-                        <Text size="footnote" tone="quiet">
-                            Resets in {props.timeLeft}
-                        </Text>
-                    </View>
+                    <Text size="secondary" style={[layout.fill, styles.race]}>
+                        {race.text}
+                    </Text>
                 </View>
-                <Ladder points={week.points} />
-            </View>
+            )}
         </Group>
     );
 }
+
+const styles = StyleSheet.create({
+    part: { paddingHorizontal: metrics.gutter, paddingVertical: 9 },
+    standing: { gap: 5 },
+    notes: { rowGap: 0 },
+    race: { fontWeight: '600' },
+});

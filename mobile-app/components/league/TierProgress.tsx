@@ -1,4 +1,5 @@
 import { climbFrom, formatMinutes } from '@study-timer-friends/rules';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/layout';
@@ -23,7 +24,12 @@ interface Props {
     onPress?(): void;
 }
 
-export function TierProgress({ week, past, onPress }: Props) {
+export function TierProgress({
+    week,
+    past,
+    onPress,
+    children,
+}: PropsWithChildren<Props>) {
     const points = counted(week.points, 'point');
     const fraction = climbFrom(week.minutes)?.fraction ?? 1;
     return (
@@ -43,6 +49,7 @@ export function TierProgress({ week, past, onPress }: Props) {
                     />
                 </View>
             )}
+            {children}
         </Row>
     );
 }

@@ -26,7 +26,8 @@ const THEME_OPTIONS = THEMES.map((value) => ({
 const SHARING_DETAILS: Record<SharingKey, string> = {
     sharePresence: 'Squads see your live dot and running time.',
     shareTotals: 'Squads see your hours this week.',
-    shareLeaderboards: 'Off, you still earn your own tier.',
+    shareLeaderboards:
+        'Your division sees your points. People who list one of your subjects see your time in it, which can hint at your state and year. Off, you still earn your tier.',
 };
 
 interface Props {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { usePalette } from '@/components/Appearance';
 import { Group } from '@/components/Group';
 import { layout } from '@/components/layout';
+import { RankChange } from '@/components/league/RankChange';
 import { TierProgress } from '@/components/league/TierProgress';
 import { Meter } from '@/components/Marks';
 import { Row } from '@/components/Row';
@@ -23,6 +24,7 @@ interface Props {
     standing: Standing | null;
     task: { title: string; done: boolean; onTick(): void } | null;
     cheeredBy: string[];
+    rankChange: string | null;
 }
 
 function DayRow({ dayTitle, dayMinutes, goalMin }: Standing) {
@@ -47,12 +49,14 @@ function DayRow({ dayTitle, dayMinutes, goalMin }: Standing) {
 }
 
 /** What a session did for her day, her week and her plan. */
-export function Achievements({ standing, task, cheeredBy }: Props) {
+export function Achievements({ standing, task, cheeredBy, rankChange }: Props) {
     return (
         <Group>
             {standing && <DayRow {...standing} />}
             {standing && (
-                <TierProgress week={standing.week} past={standing.weekIsOver} />
+                <TierProgress week={standing.week} past={standing.weekIsOver}>
+                    <RankChange text={rankChange} />
+                </TierProgress>
             )}
             {task && (
                 <Row

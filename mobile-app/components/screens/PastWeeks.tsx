@@ -1,0 +1,61 @@
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Group } from '@/components/Group';
+import { TierBadge } from '@/components/league/TierBadge';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { Load, WeekResult } from '@/viewModels';
+
+interface Props {
+    weeks: { result: WeekResult; title: string; summary: string }[];
+    load: Load;
+    hasMore: boolean;
+    onLoadMore(): void;
+    onOpen(result: WeekResult): void;
+}
+
+export function PastWeeks({ weeks, load, ...props }: Props) {
+    return (
+        <Page>
+            <Loaded load={load}>
+                {weeks.length === 0 ? (
+                    <Blank
+                        icon="history"
+                        title="No finished weeks yet"
+                        description="Time a session this week, and its result will be here on Monday."
+                    />
+                ) : (
+                    <Group>
+                        {weeks.map(({ result, title, summary }) => (
+                            <Row
+                                key={result.weekKey}
+                                lead={
+                                    <TierBadge tier={result.tier} size={36} />
+                                }
+                                title={title}
+                                detail={summary}
+                                onPress={() => props.onOpen(result)}
+                            >
+                                {result.personalBest && (
+                                    <Text size="footnote" tone="positive">
+                                        Personal best
+                                    </Text>
+                                )}
+                            </Row>
+                        ))}
+                    </Group>
+                )}
+                {props.hasMore && (
+                    <Button
+                        kind="secondary"
+                        title="Earlier weeks"
+                        busy={load.busy}
+                        onPress={props.onLoadMore}
+                    />
+                )}
+            </Loaded>
+        </Page>
+    );
+}

@@ -1,0 +1,123 @@
+import {
+    countedByDay,
+    datesOfWeek,
+    formatDate,
+    isImpossibleDay,
+    mondayOfWeekKey,
+    shiftWeekKey,
+    weekKeyOf,
+} from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { useLastWeek, usePastWeeks } from '@/api/resources/league';
+import { useLoad } from '@/api/resources/load';
+import { useSubjectLookup, useToday } from '@/api/resources/profile/queries';
+import { useWeekOf } from '@/api/resources/sessions/queries';
+import type { PastWeeks } from '@/components/screens/PastWeeks';
+import type { WeekPoints } from '@/components/screens/WeekPoints';
+import type { WeekRecap } from '@/components/screens/WeekRecap';
+import type { WeekResult } from '@/viewModels';
+
+import { explainPoints } from './present/explainPoints';
+import {
+    resultHeadline,
+    resultPlace,
+    resultSummary,
+    sumWords,
+    weekDates,
+} from './present/league';
+import {
+    groupSessions,
+    sessionLineOf,
+    subjectTotalsOf,
+} from './present/sessions';
+import type { ScreenData } from './ScreenData';
+
+/** Last week's result, until she has been shown it on this device. */
+export function useUnseenResult() {
+    const { preferences } = useAccount();
+    const result = useLastWeek().data?.result;
+    const seen = useStore(preferences, (state) => state.seenResultOf);
+    if (!result || result.weekKey === seen) return null;
+    return {
+        result,
+        markSeen: () => preferences.setState({ seenResultOf: result.weekKey }),
+    };
+}
+
+export function useWeekRecapData(
+    result: WeekResult
+): ScreenData<typeof WeekRecap, 'onOpenPoints' | 'onDone'> {
+    const today = useToday();
+    const find = useSubjectLookup();
+    const monday = mondayOfWeekKey(result.weekKey);
+    const { sessions, score, load } = useWeekOf(monday);
+    const byDate = countedByDay(sessions, score);
+    const credited = sessions.map((session) => ({
+        ...session,
+        minutes: score.credits.get(session.id)?.minutes ?? 0,
+    }));
+    const dates = weekDates(result.weekKey, today);
+    const wasLastWeek = result.weekKey === shiftWeekKey(weekKeyOf(today), -1);
+    return {
+        result,
+        weekText: wasLastWeek ? `Last week, ${dates}` : dates,
+        headline: resultHeadline(result),
+        placeText: resultPlace(result),
+        load,
+        days: datesOfWeek(monday).map((date) => ({
+            date,
+            minutes: byDate.get(date) ?? 0,
+        })),
+        topSubject: subjectTotalsOf(credited, find)[0] ?? null,
+    };
+}
+
+export function usePastWeeksData(): ScreenData<typeof PastWeeks, 'onOpen'> {
+    const today = useToday();
+    const query = usePastWeeks();
+    const results = query.data?.pages.flatMap(({ items }) => items) ?? [];
+    return {
+        weeks: results.map((result) => ({
+            result,
+            title: weekDates(result.weekKey, today),
+            summary: resultSummary(result),
+        })),
+        load: useLoad(query),
+        hasMore: query.hasNextPage,
+        onLoadMore: () => void query.fetchNextPage(),
+    };
+}
+
+/** This week's, unless another is named. */
+export function useWeekPointsData(
+    weekKey?: string
+): ScreenData<typeof WeekPoints, 'onOpenSession'> {
+    const today = useToday();
+    const find = useSubjectLookup();
+    const week = useWeekOf(weekKey ? mondayOfWeekKey(weekKey) : today);
+    const { sessions, score, load } = week;
+    const byDate = countedByDay(sessions, score);
+    const days = groupSessions(sessions, 'localDate').map(([date, ofDay]) => ({
+        date,
+        title: date === today ? 'Today' : formatDate(date, 'dddd'),
+        countedMin: byDate.get(date) ?? 0,
+        impossible: isImpossibleDay(byDate.get(date) ?? 0),
+        sessions: ofDay.map((session) => {
+            const credit = score.credits.get(session.id);
+            return {
+                line: sessionLineOf(session, find),
+                points: credit ? credit.pointsAfter - credit.pointsBefore : 0,
+                explanation: explainPoints(session, credit),
+            };
+        }),
+    }));
+    return {
+        weekText: weekDates(week.weekKey, today),
+        week: score,
+        sumText: sumWords(score),
+        days: week.standing ? days : [],
+        load,
+    };
+}
