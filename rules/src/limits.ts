@@ -26,6 +26,7 @@ export const LIMITS = {
     divisionSeats: 30,
     boardRows: 50,
     boardOpensAt: 3,
+    boardRefreshMs: 20 * SECOND_MS,
     signInCodeLength: 6,
     codeLifeMin: 10,
     codeWindowMin: 60,

@@ -1,4 +1,4 @@
-import { SECOND_MS, shiftWeekKey, weekKeyOf } from '@study-timer-friends/rules';
+import { LIMITS, shiftWeekKey, weekKeyOf } from '@study-timer-friends/rules';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useAccountData } from '@/api/AccountDataContext';
@@ -6,9 +6,6 @@ import { Busy } from '@/api/errors';
 
 import { keys } from './keys';
 import { useToday } from './profile/queries';
-
-// Asking costs less than telling: one session can change thousands of screens.
-const ASK_AGAIN_MS = 20 * SECOND_MS;
 
 export interface Interest {
     /** Whether the board is wanted at all. */
@@ -33,7 +30,8 @@ function useBoard<T extends { weekKey: string }>(
     return useQuery({
         queryKey: [...keys.league, weekKey, ...name],
         enabled: shown,
-        refetchInterval: watched ? ASK_AGAIN_MS : false,
+        // Asking costs less than telling: a session can change thousands of screens.
+        refetchInterval: watched ? LIMITS.boardRefreshMs : false,
         async queryFn() {
             const { data } = await fetchBoard();
             requireWeek(data, weekKey);
