@@ -1,3 +1,4 @@
+import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { createHash } from 'node:crypto';
 import {
@@ -30,9 +31,11 @@ function fingerprint(): string {
 async function makeTemplate(template: string) {
     mkdirSync(CACHE, { recursive: true });
     const draft = mkdtempSync(join(CACHE, 'draft-'));
-    const database = await openDatabase({ kind: 'embedded', dataDir: draft });
-    await database.sql.execute('alter system set fsync = off');
-    await database.close();
+    // The server's own first start would sync each of a thousand files.
+    const blank = await PGlite.create(join(draft, 'database'));
+    await blank.exec('alter system set fsync = off');
+    await blank.close();
+    await (await openDatabase({ kind: 'embedded', dataDir: draft })).close();
     try {
         renameSync(draft, template);
     } catch (error) {
