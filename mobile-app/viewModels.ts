@@ -107,6 +107,12 @@ export interface Person {
     nickname: string;
 }
 
+/** The operator's address. A press copies it, or asks for it again. */
+export type Contact = { onPress?(): void } & (
+    | { state: 'known'; email: string }
+    | { state: 'loading' | 'failed' | 'unset' }
+);
+
 export interface SafetyActions {
     block(person: Person): Promise<void>;
     report(person: Person, reason: ReportReason, text: string): Promise<void>;

@@ -10,6 +10,7 @@ import {
     BlockedRoute,
     CreditsRoute,
     LogRoute,
+    PrivacyRoute,
     SettingsRoute,
     SyncRoute,
 } from './settings';
@@ -78,6 +79,7 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                         component={BlockedRoute}
                         options={{ title: 'Blocked people' }}
                     />
+                    <Screen name="Privacy" component={PrivacyRoute} />
                     <Screen name="Sync" component={SyncRoute} />
                     <Screen name="Log" component={LogRoute} />
                     <Screen

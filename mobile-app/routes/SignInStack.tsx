@@ -4,8 +4,10 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { SignInCalls } from '@/api/resources/signIn';
+import { Privacy } from '@/components/screens/Privacy';
 import { SignInCode } from '@/components/screens/SignInCode';
 import { Welcome } from '@/components/screens/Welcome';
+import { useContact } from '@/screenData/contact';
 import {
     leaveCodeScreen,
     useSignInCodeData,
@@ -30,11 +32,21 @@ function WelcomeRoute({ calls, notice, navigation }: RouteProps<'Welcome'>) {
     const data = useWelcomeData(calls, (request) =>
         navigation.navigate('SignInCode', request)
     );
-    return <Welcome {...data} notice={notice} />;
+    return (
+        <Welcome
+            {...data}
+            notice={notice}
+            onOpenPrivacy={() => navigation.navigate('Privacy')}
+        />
+    );
 }
 
 function SignInCodeRoute({ calls, route }: RouteProps<'SignInCode'>) {
     return <SignInCode {...useSignInCodeData(calls, route.params)} />;
+}
+
+function PrivacyRoute({ calls }: Props) {
+    return <Privacy contact={useContact(calls)} />;
 }
 
 const onCodeScreen = (params: AwaitedCode) => ({
@@ -59,6 +71,9 @@ export function SignInStack({
                     listeners={{ beforeRemove: leaveCodeScreen }}
                 >
                     {(route) => <SignInCodeRoute {...props} {...route} />}
+                </Stack.Screen>
+                <Stack.Screen name="Privacy">
+                    {() => <PrivacyRoute {...props} />}
                 </Stack.Screen>
             </Stack.Navigator>
         </NavigationRoot>

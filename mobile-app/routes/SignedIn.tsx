@@ -14,6 +14,7 @@ import { useGateData } from '@/screenData/gate';
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';
 import type { AppParams } from './params';
+import { SuspendedRoute } from './suspended';
 import { TimerCover } from './TimerCover';
 
 function Gate() {
@@ -33,6 +34,8 @@ function Gate() {
         <Appearance choice={theme}>
             {stage === 'waiting' ? (
                 <Stalled {...stalled} />
+            ) : stage === 'suspended' ? (
+                <SuspendedRoute />
             ) : (
                 <TimerCover navigation={navigation}>
                     <NavigationRoot

@@ -10,6 +10,7 @@ import type { SessionLink, WeekResult } from '@/viewModels';
 
 export type SignInParams = {
     Welcome: undefined;
+    Privacy: undefined;
     SignInCode: CodeRequest;
 };
 
@@ -39,6 +40,7 @@ export type AppParams = {
     SquadDetail: { id: string };
     Settings: undefined;
     Blocked: undefined;
+    Privacy: undefined;
     Sync: undefined;
     Log: undefined;
     Credits: undefined;

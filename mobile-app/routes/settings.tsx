@@ -1,8 +1,10 @@
 import { BlockedPeople } from '@/components/screens/BlockedPeople';
 import { Credits } from '@/components/screens/Credits';
 import { FaultLog } from '@/components/screens/FaultLog';
+import { Privacy } from '@/components/screens/Privacy';
 import { Settings } from '@/components/screens/Settings';
 import { SyncQueue } from '@/components/screens/SyncQueue';
+import { useAccountContact } from '@/screenData/contact';
 import { useFaultLogData } from '@/screenData/log';
 import { useBlockedPeopleData } from '@/screenData/safety';
 import { useCreditsData, useSettingsData } from '@/screenData/settings';
@@ -19,6 +21,10 @@ export function SettingsRoute({ navigation }: AppRoute<'Settings'>) {
 
 export function BlockedRoute() {
     return <BlockedPeople {...useBlockedPeopleData()} />;
+}
+
+export function PrivacyRoute() {
+    return <Privacy contact={useAccountContact()} />;
 }
 
 export function SyncRoute() {

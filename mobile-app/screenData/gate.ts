@@ -5,9 +5,16 @@ import { signOutOf } from '@/account/signIn';
 import { useLoad } from '@/api/resources/load';
 import { useProfileIfKnown } from '@/api/resources/profile/queries';
 import { profileRefresh } from '@/api/resources/profile/refresh';
+import type { Me } from '@/api/types';
 import { deviceTimeZone } from '@/device/lifecycle';
 
-/** Decides between waiting for her profile, Onboarding and the app. */
+function stageOf(me: Me | null) {
+    if (me === null) return 'waiting';
+    if (me.suspended) return 'suspended';
+    return me.segment ? 'ready' : 'onboarding';
+}
+
+/** Decides between waiting for the profile, a suspension, Onboarding and the app. */
 export function useGateData() {
     const account = useAccount();
     const me = useProfileIfKnown();
@@ -16,9 +23,8 @@ export function useGateData() {
         enabled: me === null,
     });
     const load = useLoad(firstFetch);
-    const stage = me === null ? 'waiting' : me.segment ? 'ready' : 'onboarding';
     return {
-        stage,
+        stage: stageOf(me),
         theme: me?.theme ?? 'system',
         load: { ...load, hasData: false },
         onSignOut: () => void signOutOf(account),

@@ -26,6 +26,7 @@ export function useBlockedPeopleData(): ScreenData<typeof BlockedPeople> {
     return {
         people: blocked.data ?? [],
         load: useLoad(blocked),
+        safety: useSafetyActions(),
         onUnblock: ({ userId }) => void unblock(userId).catch(toastFailure),
     };
 }

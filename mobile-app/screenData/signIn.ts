@@ -28,7 +28,7 @@ const DELIVERY_HINTS: Record<CodeDelivery, string> = {
 export function useWelcomeData(
     calls: SignInCalls,
     onAsked: (request: CodeRequest) => void
-): ScreenData<typeof Welcome, 'notice'> {
+): ScreenData<typeof Welcome, 'notice' | 'onOpenPrivacy'> {
     const [delivery, setDelivery] = useState<CodeDelivery>('email');
     useEffect(() => {
         calls.readDelivery().then(

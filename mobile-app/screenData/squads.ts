@@ -1,8 +1,9 @@
-import { displayInviteCode, formatMinutes } from '@study-timer-friends/rules';
+import { displayInviteCode, weekKeyOf } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useLoad } from '@/api/resources/load';
+import { useToday } from '@/api/resources/profile/queries';
 import {
     useSquad,
     useSquadEntry,
@@ -12,9 +13,11 @@ import {
 import type { Squad } from '@/api/types';
 import type { SquadDetail } from '@/components/screens/SquadDetail';
 import type { Squads } from '@/components/screens/Squads';
+import { useTicking } from '@/hooks/useTicking';
 import { toast, toastFailure } from '@/toast';
 
 import { copyAndSay } from './copyAndSay';
+import { liveSince, presentMembers } from './present/squadMembers';
 import { useSafetyActions } from './safety';
 import type { ScreenData } from './ScreenData';
 
@@ -39,46 +42,45 @@ export function useSquadsData(
     };
 }
 
-function detailOf({ role, pending, weekMinutes }: Squad['members'][number]) {
-    const total =
-        weekMinutes === null
-            ? 'Total not shared'
-            : `${formatMinutes(weekMinutes)} this week`;
-    return [
-        role === 'admin' && 'Admin',
-        pending ? 'Hasn’t chosen to stay yet' : total,
-    ]
-        .filter(Boolean)
-        .join(' · ');
+function useMemberLines(squad: Squad | null, live: boolean) {
+    const { clock, userId } = useAccount();
+    const weekKey = weekKeyOf(useToday());
+    // One string, so that the screen draws again only when a dot changes.
+    const studyingIds = useTicking(() =>
+        (squad?.members ?? [])
+            .filter((member) => live && liveSince(member, clock.now()) !== null)
+            .map((member) => member.userId)
+            .join()
+    ).split(',');
+    if (!squad) return [];
+    return presentMembers(squad, { userId, weekKey, studyingIds }).map(
+        (member) => ({
+            ...member,
+            readMs: member.studying
+                ? () =>
+                      Math.max(
+                          0,
+                          clock.now() - Date.parse(member.runningSince!)
+                      )
+                : null,
+        })
+    );
 }
 
 export function useSquadDetailData(
     id: string,
     onLeft: () => void
 ): ScreenData<typeof SquadDetail, 'onBack'> {
-    const { clock, userId: ownId } = useAccount();
     const mutations = useSquadMutations(id);
     const query = useSquad(id);
     const live = useLive();
     const squad = query.data ?? null;
-
-    const members = squad?.members.map((member) => {
-        const since = live && member.studying && member.runningSince;
-        return {
-            ...member,
-            own: member.userId === ownId,
-            admin: member.role === 'admin',
-            detail: detailOf(member),
-            readMs: since
-                ? () => Math.max(0, clock.now() - Date.parse(since))
-                : null,
-        };
-    });
+    const members = useMemberLines(squad, live);
     return {
         squad: squad && {
             ...squad,
             admin: squad.role === 'admin',
-            members: members ?? [],
+            members,
         },
         load: useLoad(query),
         live,
@@ -98,6 +100,7 @@ export function useSquadDetailData(
         onAddMember: mutations.addMember,
         onMakeAdmin: ({ userId }) => mutations.makeAdmin(userId),
         onRemove: ({ userId }) => mutations.removeMember(userId),
+        onRemoveBlocked: mutations.removeBlocked,
         onLeave: () => mutations.leave().then(onLeft),
     };
 }

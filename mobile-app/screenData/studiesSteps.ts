@@ -10,7 +10,7 @@ import { useAccount } from '@/account/AccountContext';
 import { signOutOf } from '@/account/signIn';
 import { useLoad } from '@/api/resources/load';
 import {
-    useNicknameAvailable,
+    useNicknameProblem,
     useSchoolSearch,
     useUniversitySearch,
 } from '@/api/resources/lookups';
@@ -34,7 +34,7 @@ export function useAboutYouData(
     return {
         segment: draft.segment,
         nickname: draft.nickname,
-        nicknameAvailable: useNicknameAvailable(draft.nickname),
+        nicknameProblem: useNicknameProblem(draft.nickname),
         footnote: changesSegment
             ? 'Your history and points stay. If you already have a division, you change league next Monday.'
             : 'Each has its own weekly league.',

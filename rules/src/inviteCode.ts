@@ -14,3 +14,26 @@ export function tidyInviteCode(typed: string): string {
 export function displayInviteCode(code: string): string {
     return `${code.slice(0, 4)}-${code.slice(4)}`;
 }
+
+const HALF = `[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH / 2}}`;
+// Only looks ahead, so that a plain word cannot use up the start of the code.
+const CODE_IN_TEXT = new RegExp(`\\b(?=(${HALF}[-\\s]?${HALF})\\b)`, 'gi');
+
+/** Plain words can fit the alphabet, but seldom with a digit, a dash or capitals. */
+const likenessToCode = (text: string) =>
+    [/\d/, /-/, /^[^a-z]+$/, /^\S+$/].filter((sign) => sign.test(text)).length;
+
+/** The code so far as it is typed, or the one in a pasted message. Empty if it holds none. */
+export function findInviteCode(typed: string): string {
+    const text = typed.normalize('NFKC').replace(/\s*\p{Pd}\s*/gu, '-');
+    const tidy = tidyInviteCode(text);
+    if (tidy.length <= INVITE_CODE_LENGTH) return tidy.replace(/[^A-Z\d]/g, '');
+    // A key too many.
+    if (/^[A-Z\d]{9}$/i.test(text)) return tidy.slice(0, INVITE_CODE_LENGTH);
+
+    const [best] = [...text.matchAll(CODE_IN_TEXT)]
+        .map((match) => match[1]!)
+        .filter((candidate) => likenessToCode(candidate) > 1)
+        .sort((a, b) => likenessToCode(b) - likenessToCode(a));
+    return tidyInviteCode(best ?? '');
+}

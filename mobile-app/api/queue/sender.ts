@@ -15,9 +15,11 @@ function backoffMs(failedRounds: number): number {
     return Math.min(ceiling, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 }
 
-/** After a 401 a write waits for her to sign in again. */
+/** A write waits out a lost sign-in or a suspension. */
 const isFinal = (error: unknown): error is Refusal =>
-    error instanceof Refusal && error.status !== 401;
+    error instanceof Refusal &&
+    error.status !== 401 &&
+    error.code !== 'account_suspended';
 
 interface SenderOptions {
     onDelivered(writes: Write[]): void;

@@ -64,6 +64,7 @@ test.each([
     ['squads:changed', [keys.league, keys.squads, keys.blocks]],
     ['tasks:changed', [keys.tasks]],
     ['profile:changed', [keys.league, keys.squads]],
+    ['totals:changed', [keys.squads]],
     ['cheer:received', [keys.cheers]],
 ])(
     '%s refetches what it changes, and nothing else',

@@ -35,6 +35,7 @@ export function listenForEvents(
         reactions.onCheer(nickname);
     });
     source.on('squads:changed', () => void cache.refetch('people'));
+    source.on('totals:changed', () => cache.refetchAfterWrites('squads'));
     source.on('sessions:changed', () => cache.refetchAfterWrites('sessions'));
     source.on('tasks:changed', () => cache.refetchAfterWrites('tasks'));
     source.on('profile:changed', () => {

@@ -7,6 +7,7 @@ import {
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import { useAccountData } from '@/api/AccountDataContext';
+import { Refusal } from '@/api/errors';
 import { useDebounced } from '@/hooks/useDebounced';
 
 import { keys } from './keys';
@@ -57,18 +58,28 @@ export function useCourses(filter: CourseFilter | null) {
     });
 }
 
-/** Undefined until the server has answered for exactly this nickname. */
-export function useNicknameAvailable(typed: string): boolean | undefined {
+/** Null if it is free. Undefined until the server has answered for exactly this nickname. */
+export function useNicknameProblem(typed: string): string | null | undefined {
     const { client } = useAccountData();
     const settled = useDebounced(typed, 2 * TYPING_PAUSE_MS);
     const nickname = tidyText('nickname', settled);
     const { data } = useQuery({
         gcTime: 0,
         queryKey: [...keys.lookup, 'nickname', nickname],
-        queryFn: async () => (await client.checkNickname({ nickname })).data,
+        queryFn: () =>
+            client.checkNickname({ nickname }).then(
+                ({ data }) =>
+                    data.available
+                        ? null
+                        : 'That nickname is taken. Try another.',
+                (error) => {
+                    if (error instanceof Refusal) return error.message;
+                    throw error;
+                }
+            ),
         enabled: textProblem('nickname', nickname) === null,
     });
-    return settled === typed ? data?.available : undefined;
+    return settled === typed ? data : undefined;
 }
 
 export function useCredits() {

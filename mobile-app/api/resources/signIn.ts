@@ -8,6 +8,8 @@ import {
 } from '@/stores/awaitedCode';
 import type { Clock } from '@/stores/clock';
 
+import { createContactCalls } from './contact';
+
 export type SignInCalls = ReturnType<typeof createSignInCalls>;
 
 /** The calls that need no account. A code works only with its device's id. */
@@ -18,6 +20,7 @@ export function createSignInCalls(clock: Clock, deviceId: string) {
         return awaited;
     }
     return {
+        ...createContactCalls(client),
         readDelivery: async () => (await client.getHealth()).data.codeDelivery,
         async requestCode(email: string) {
             const { data } = await client.requestCode(null, {

@@ -1,4 +1,8 @@
-import type { ServerEvents } from '@study-timer-friends/rules';
+import {
+    MINUTE_MS,
+    SECOND_MS,
+    type ServerEvents,
+} from '@study-timer-friends/rules';
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -8,15 +12,23 @@ import type { Squad } from '@/api/types';
 
 import { keys } from './keys';
 
+// No event tells of a timer that expires, or of Monday in a mate's own zone.
+const RECHECK_LIST_MS = MINUTE_MS;
+const RECHECK_OPEN_SQUAD_MS = 30 * SECOND_MS;
+
 export function useSquadList() {
     const { client } = useAccountData();
     return useQuery({
         queryKey: [...keys.squads, 'list'],
         queryFn: async () => (await client.listSquads()).data.items,
+        refetchInterval: ({ state }) =>
+            state.data?.some(({ studyingCount }) => studyingCount > 0)
+                ? RECHECK_LIST_MS
+                : false,
     });
 }
 
-/** Null once she has left it or been removed. */
+/** Null once the student has left it or been removed. */
 export function useSquad(id: string) {
     const { client } = useAccountData();
     return useQuery({
@@ -30,6 +42,7 @@ export function useSquad(id: string) {
                 }
             ),
         staleTime: 0,
+        refetchInterval: RECHECK_OPEN_SQUAD_MS,
     });
 }
 
@@ -52,7 +65,7 @@ export function cachePresence(
     );
 }
 
-/** Each resolves with the id of the squad that she is now in. */
+/** Each resolves with the id of the squad that the student is now in. */
 export function useSquadEntry() {
     const { client, cache, newId } = useAccountData();
     // By name: a try that had no answer may have made the squad all the same.
@@ -94,6 +107,7 @@ export function useSquadMutations(id: string) {
             client.makeSquadAdmin({ id }, { userId }).then(refetch),
         removeMember: (userId: string) =>
             client.removeSquadMember({ id, userId }).then(refetch),
+        removeBlocked: () => client.removeBlockedMembers({ id }).then(refetch),
         async leave() {
             await client.removeSquadMember({ id, userId: ownId });
             void refetch();

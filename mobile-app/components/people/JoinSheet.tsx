@@ -1,4 +1,4 @@
-import { INVITE_CODE_LENGTH, tidyInviteCode } from '@study-timer-friends/rules';
+import { findInviteCode, INVITE_CODE_LENGTH } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -32,7 +32,7 @@ export function JoinSheet({ onJoin, onClose }: Props) {
                 keyboardType="ascii-capable"
                 value={code}
                 invalid={error !== null}
-                tidy={tidyInviteCode}
+                tidy={findInviteCode}
                 onChange={setCode}
                 onComplete={submit}
             />

@@ -12,8 +12,9 @@ import type { Person } from '@/viewModels';
 export interface MemberLine extends Person {
     own: boolean;
     admin: boolean;
+    pending: boolean;
     detail: string;
-    /** Set while her timer runs. */
+    /** Set while the member's timer runs. */
     readMs: (() => number) | null;
     cheered: boolean;
 }

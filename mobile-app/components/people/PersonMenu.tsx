@@ -1,26 +1,14 @@
-import {
-    REPORT_REASONS,
-    type ReportReason,
-    textProblem,
-} from '@study-timer-friends/rules';
 import { useState } from 'react';
 
 import type { IconName } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { ConfirmAction, type Confirmation } from '@/components/ConfirmSheet';
-import { Field, Problem } from '@/components/Field';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { useSubmit } from '@/hooks/useSubmit';
 import type { Person, SafetyActions } from '@/viewModels';
 
-const REASON_TITLES: Record<ReportReason, string> = {
-    spam: 'Spam',
-    harassment: 'Harassment',
-    cheating: 'Cheating',
-    other: 'Something else',
-};
+import { ReportForm } from './ReportForm';
 
 export interface PersonAction extends Confirmation {
     icon: IconName;
@@ -33,63 +21,28 @@ interface Props {
     safety: SafetyActions;
     /** What an admin may also do. */
     extraActions?: PersonAction[];
+    /** For someone who is blocked already. */
+    onlyReport?: boolean;
     onClose(): void;
-}
-
-function ReportForm({ person, safety, onClose }: Props) {
-    const [reason, setReason] = useState<ReportReason | null>(null);
-    const [text, setText] = useState('');
-    const textError = textProblem('reportText', text);
-    const { submit, busy, error } = useSubmit(async () => {
-        if (!reason) throw new Error('Choose a reason first.');
-        await safety.report(person, reason, text);
-        onClose();
-    }, [reason, text]);
-    return (
-        <>
-            <Group>
-                {REPORT_REASONS.map((value) => (
-                    <Row
-                        key={value}
-                        title={REASON_TITLES[value]}
-                        choice={{ role: 'radio', checked: reason === value }}
-                        onPress={() => setReason(value)}
-                    />
-                ))}
-            </Group>
-            <Field
-                multiline
-                label="What happened (optional)"
-                value={text}
-                error={textError}
-                onChangeText={setText}
-            />
-            <Problem message={error} />
-            <Button
-                title="Send report"
-                busy={busy}
-                disabled={textError !== null}
-                onPress={submit}
-            />
-        </>
-    );
 }
 
 /** The ⋯ menu. Its steps share one sheet, since iOS shows one modal at a time. */
 export function PersonMenu(props: Props) {
     const { person, safety, extraActions = [], onClose } = props;
-    const [step, setStep] = useState<PersonAction | 'report' | null>(null);
+    const [step, setStep] = useState<
+        PersonAction | 'report' | 'reportAndBlock' | null
+    >(props.onlyReport ? 'report' : null);
     const block: PersonAction = {
         icon: 'account-cancel-outline',
         menuTitle: 'Block',
         title: `Block ${person.nickname}?`,
         description:
-            'They vanish from your squads and boards, and can’t cheer or add you. You can undo this in Settings.',
+            'They vanish from your squads and boards, and can’t cheer you, add you or join a squad that you run. You can undo this in Settings.',
         actionTitle: 'Block',
         action: () => safety.block(person),
     };
 
-    if (step === 'report') {
+    if (typeof step === 'string') {
         return (
             <Sheet
                 holdsTyping
@@ -97,7 +50,7 @@ export function PersonMenu(props: Props) {
                 description="Only a moderator sees this."
                 onClose={onClose}
             >
-                <ReportForm {...props} />
+                <ReportForm {...props} alsoBlock={step === 'reportAndBlock'} />
             </Sheet>
         );
     }
@@ -109,6 +62,15 @@ export function PersonMenu(props: Props) {
                 onClose={onClose}
             >
                 <ConfirmAction {...step} onDone={onClose} />
+                {step.menuTitle === block.menuTitle && (
+                    <Group>
+                        <Button
+                            kind="destructive"
+                            title="Block and report"
+                            onPress={() => setStep('reportAndBlock')}
+                        />
+                    </Group>
+                )}
             </Sheet>
         );
     }

@@ -26,7 +26,8 @@ const SEGMENT_DETAILS: Record<Segment, [IconName, string]> = {
 interface Props {
     segment: Segment | null;
     nickname: string;
-    nicknameAvailable: boolean | undefined;
+    /** The server's answer: null if it is free, undefined until it is known. */
+    nicknameProblem: string | null | undefined;
     footnote: string;
     onSegment(segment: Segment): void;
     onNickname(nickname: string): void;
@@ -36,10 +37,8 @@ interface Props {
 
 export function AboutYou({ segment, nickname, ...props }: Props) {
     const [tried, setTried] = useState(false);
-    const problem =
-        props.nicknameAvailable === false
-            ? 'That nickname is taken. Try another.'
-            : textProblem('nickname', nickname);
+    const problem = props.nicknameProblem ?? textProblem('nickname', nickname);
+    const isFree = props.nicknameProblem === null;
     const { submit, busy, error } = useSubmit(() => {
         setTried(true);
         if (!segment) throw new Error('Choose how you study first.');
@@ -75,9 +74,9 @@ export function AboutYou({ segment, nickname, ...props }: Props) {
                 returnKeyType="next"
                 value={nickname}
                 error={showProblem ? problem : null}
-                hintTone={props.nicknameAvailable ? 'positive' : 'quiet'}
+                hintTone={isFree ? 'positive' : 'quiet'}
                 hint={
-                    props.nicknameAvailable
+                    isFree
                         ? 'That one is free.'
                         : '3 to 20 characters. Others see this, so skip your full name.'
                 }

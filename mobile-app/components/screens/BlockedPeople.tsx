@@ -1,19 +1,24 @@
+import { useState } from 'react';
+
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
 import { Avatar } from '@/components/Marks';
 import { Page } from '@/components/Page';
+import { PersonMenu } from '@/components/people/PersonMenu';
 import { Row } from '@/components/Row';
-import type { Load, Person } from '@/viewModels';
+import type { Load, Person, SafetyActions } from '@/viewModels';
 
 interface Props {
     people: Person[];
     load: Load;
+    safety: SafetyActions;
     onUnblock(person: Person): void;
 }
 
-export function BlockedPeople({ people, load, onUnblock }: Props) {
+export function BlockedPeople({ people, load, safety, onUnblock }: Props) {
+    const [reporting, setReporting] = useState<Person | null>(null);
     return (
         <Page>
             <Loaded load={load}>
@@ -31,17 +36,32 @@ export function BlockedPeople({ people, load, onUnblock }: Props) {
                                 lead={<Avatar name={person.nickname} />}
                                 title={person.nickname}
                                 tail={
-                                    <Button
-                                        kind="plain"
-                                        title="Unblock"
-                                        onPress={() => onUnblock(person)}
-                                    />
+                                    <>
+                                        <Button
+                                            kind="destructive"
+                                            title="Report"
+                                            onPress={() => setReporting(person)}
+                                        />
+                                        <Button
+                                            kind="plain"
+                                            title="Unblock"
+                                            onPress={() => onUnblock(person)}
+                                        />
+                                    </>
                                 }
                             />
                         ))}
                     </Group>
                 )}
             </Loaded>
+            {reporting && (
+                <PersonMenu
+                    onlyReport
+                    person={reporting}
+                    safety={safety}
+                    onClose={() => setReporting(null)}
+                />
+            )}
         </Page>
     );
 }

@@ -2,6 +2,7 @@ import { type ThemeChoice, THEMES } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { DeleteAccountRow } from '@/components/DeleteAccountRow';
 import { DestructiveRow } from '@/components/DestructiveRow';
 import { Group, GroupHeading } from '@/components/Group';
 import { layout } from '@/components/layout';
@@ -64,7 +65,9 @@ interface Props {
     onDeleteAccount(): Promise<void>;
     onEditStudies(): void;
     onEditSubjects(): void;
-    onOpen(screen: 'Exams' | 'Blocked' | 'Sync' | 'Log' | 'Credits'): void;
+    onOpen(
+        screen: 'Exams' | 'Blocked' | 'Privacy' | 'Sync' | 'Log' | 'Credits'
+    ): void;
 }
 
 function AppBlocking({ blocking }: Pick<Props, 'blocking'>) {
@@ -148,6 +151,7 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                     />
                 ))}
                 <Row title="Blocked people" onPress={() => onOpen('Blocked')} />
+                <Row title="Privacy" onPress={() => onOpen('Privacy')} />
             </Group>
             <AppBlocking blocking={props.blocking} />
             <View style={layout.stack}>
@@ -213,17 +217,7 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                         action: props.onSignOutOthers,
                     }}
                 />
-                <DestructiveRow
-                    icon="trash-can-outline"
-                    title="Delete account"
-                    confirmation={{
-                        title: 'Delete your account?',
-                        description:
-                            'Your sessions, points, plans and places in squads are erased at once. This can’t be undone.',
-                        actionTitle: 'Delete for good',
-                        action: props.onDeleteAccount,
-                    }}
-                />
+                <DeleteAccountRow onDelete={props.onDeleteAccount} />
             </Group>
             {renaming && (
                 <TextSheet

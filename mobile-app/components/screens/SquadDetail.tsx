@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { DestructiveRow } from '@/components/DestructiveRow';
 import { Group } from '@/components/Group';
 import { Loaded } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { type MemberLine, MemberRow } from '@/components/people/MemberRow';
 import { type PersonAction, PersonMenu } from '@/components/people/PersonMenu';
+import { AddedNotice, BlockedNotice } from '@/components/people/SquadNotices';
 import { Row } from '@/components/Row';
 import { TextSheet } from '@/components/TextSheet';
 import type { Load, Person, SafetyActions } from '@/viewModels';
@@ -19,6 +19,9 @@ interface SquadData {
     inviteCode: string;
     admin: boolean;
     pending: boolean;
+    addedBy: Person | null;
+    blockedCount: number;
+    lastMember: boolean;
     members: MemberLine[];
 }
 
@@ -32,6 +35,7 @@ interface Actions {
     onAddMember(nickname: string): Promise<unknown>;
     onMakeAdmin(person: Person): Promise<unknown>;
     onRemove(person: Person): Promise<unknown>;
+    onRemoveBlocked(): Promise<unknown>;
     onLeave(): Promise<unknown>;
 }
 
@@ -53,7 +57,7 @@ function adminActions(member: MemberLine, actions: Actions): PersonAction[] {
         actionTitle: 'Remove',
         action: () => actions.onRemove(member),
     };
-    return member.admin ? [remove] : [promote, remove];
+    return member.admin || member.pending ? [remove] : [promote, remove];
 }
 
 function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
@@ -64,14 +68,34 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
     return (
         <>
             {squad.pending && (
-                <Notice
-                    icon="account-plus-outline"
-                    title="An admin added you"
-                    detail="This squad can’t see your timer or totals unless you stay."
-                >
-                    <Button title="Stay" onPress={actions.onStay} />
-                </Notice>
+                <AddedNotice
+                    addedBy={squad.addedBy}
+                    safety={actions.safety}
+                    onStay={actions.onStay}
+                />
             )}
+            {squad.blockedCount > 0 && (
+                <BlockedNotice
+                    count={squad.blockedCount}
+                    onRemove={squad.admin ? actions.onRemoveBlocked : undefined}
+                />
+            )}
+            <Group footnote="Anyone with the code can join.">
+                <Row
+                    icon="key-outline"
+                    title="Invite code"
+                    value={displayInviteCode(squad.inviteCode)}
+                    endIcon="content-copy"
+                    onPress={actions.onCopyCode}
+                />
+                {squad.admin && (
+                    <Row
+                        icon="account-plus-outline"
+                        title="Add member"
+                        onPress={() => setSheet('add')}
+                    />
+                )}
+            </Group>
             <Group
                 title="Members"
                 footnote={
@@ -89,37 +113,24 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                     />
                 ))}
             </Group>
-            <Group footnote="Anyone with the code can join.">
-                <Row
-                    icon="key-outline"
-                    title="Invite code"
-                    value={displayInviteCode(squad.inviteCode)}
-                    endIcon="content-copy"
-                    onPress={actions.onCopyCode}
-                />
-                {squad.admin && (
-                    <Row
-                        icon="account-plus-outline"
-                        title="Add member"
-                        onPress={() => setSheet('add')}
-                    />
-                )}
-                {squad.admin && (
+            {squad.admin && (
+                <Group>
                     <Row
                         icon="pencil-outline"
                         title="Rename"
                         onPress={() => setSheet('rename')}
                     />
-                )}
-            </Group>
+                </Group>
+            )}
             <Group>
                 <DestructiveRow
                     icon="exit-to-app"
                     title="Leave squad"
                     confirmation={{
                         title: `Leave ${squad.name}?`,
-                        description:
-                            'You can come back only with its invite code.',
+                        description: squad.lastMember
+                            ? 'You’re its last member, so the squad will be deleted for good.'
+                            : 'You can come back only with its invite code.',
                         actionTitle: 'Leave',
                         action: actions.onLeave,
                     }}

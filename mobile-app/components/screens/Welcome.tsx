@@ -17,9 +17,15 @@ interface Props {
     /** Where this server puts the code. */
     deliveryHint: string;
     onSendCode(email: string): Promise<void>;
+    onOpenPrivacy(): void;
 }
 
-export function Welcome({ notice, deliveryHint, onSendCode }: Props) {
+export function Welcome({
+    notice,
+    deliveryHint,
+    onSendCode,
+    onOpenPrivacy,
+}: Props) {
     const { top } = useSafeAreaInsets();
     const [email, setEmail] = useState('');
     const { submit, busy, error, setError } = useSubmit(async () => {
@@ -64,6 +70,7 @@ export function Welcome({ notice, deliveryHint, onSendCode }: Props) {
                 }}
                 onSubmitEditing={() => submit()}
             />
+            <Button kind="plain" title="Privacy" onPress={onOpenPrivacy} />
         </Page>
     );
 }

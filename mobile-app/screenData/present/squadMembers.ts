@@ -1,0 +1,61 @@
+import {
+    formatMinutes,
+    hasExpired,
+    withRanks,
+} from '@study-timer-friends/rules';
+
+import type { Squad } from '@/api/types';
+import { ordinal } from '@/wording';
+
+type Member = Squad['members'][number];
+
+/** Focus time alone can show that a timer has expired before the server is asked. */
+export function liveSince({ studying, runningSince }: Member, now: number) {
+    if (!studying || !runningSince) return null;
+    const startedAt = Date.parse(runningSince);
+    return hasExpired({ startedAt }, now) ? null : startedAt;
+}
+
+function totalText({ pending, weekMinutes }: Member) {
+    if (pending) return 'Hasn’t chosen to stay yet';
+    return weekMinutes === null
+        ? 'Total not shared'
+        : `${formatMinutes(weekMinutes)} this week`;
+}
+
+interface Viewer {
+    userId: string;
+    weekKey: string;
+    studyingIds: string[];
+}
+
+/** Whoever is studying comes first, then the most hours. Ranks go by hours alone. */
+export function presentMembers(
+    squad: Pick<Squad, 'members' | 'weekKey'>,
+    viewer: Viewer
+) {
+    const weekHasEnded = squad.weekKey < viewer.weekKey;
+    const members = squad.members.map((member) => ({
+        ...member,
+        weekMinutes: member.pending
+            ? null
+            : member.weekMinutes && (weekHasEnded ? 0 : member.weekMinutes),
+    }));
+    return withRanks(members, ({ weekMinutes }) => weekMinutes ?? -1)
+        .map((member) => {
+            const admin = member.role === 'admin';
+            const parts = [
+                member.weekMinutes && ordinal(member.rank),
+                totalText(member),
+                admin && 'Admin',
+            ];
+            return {
+                ...member,
+                admin,
+                own: member.userId === viewer.userId,
+                studying: viewer.studyingIds.includes(member.userId),
+                detail: parts.filter(Boolean).join(' · '),
+            };
+        })
+        .sort((a, b) => Number(b.studying) - Number(a.studying));
+}
