@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { runSql } from '../api/test/database';
+import { newTimer } from '../testing/students';
 import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';
 
@@ -28,6 +30,8 @@ async function pair(adminName: string, memberName: string) {
     };
 }
 
+const moderate = (sql: string) => runSql(world.server.database, sql);
+
 const dot = (phone: Phone, name: string) =>
     phone.role('img', `${name} is studying`);
 
@@ -47,7 +51,7 @@ test('create a squad, copy its code, and join with it as pasted', async () => {
     const joiner = await (await world.student('Joiner')).phone();
     await joiner.tab('Squads');
     await joiner.tap('Join');
-    await joiner.type('Invite code', ` ${code.toLowerCase()} `);
+    await joiner.type('Invite code', `Join my squad: ${code.toLowerCase()} `);
     await joiner.role('heading', '12 <Chem> 🧪').waitFor();
     await founder.see('Joiner');
     await founder.tap('Leave squad');
@@ -160,6 +164,10 @@ test('someone added by nickname shares nothing until she taps Stay', async () =>
     await phone.tap('Add');
     await phone.see('Hasn’t chosen to stay yet');
     expect(await dot(phone, 'Newcomer').count()).toBe(0);
+    await phone.tap('Options for Newcomer');
+    await phone.see('Remove');
+    expect(await phone.role('button', 'Make admin').count()).toBe(0);
+    await phone.tap('Cancel');
     await openSquad(added);
     await added.tap('Stay');
     await dot(phone, 'Newcomer').waitFor();
@@ -199,4 +207,105 @@ test('a repeated Cheer is no error, and Create squad after a lost reply makes on
     await adminPhone.tap('Create squad');
     await adminPhone.role('heading', 'Night owls').waitFor();
     expect((await admin.ask('GET /squads')).items).toHaveLength(2);
+});
+
+test('an open squad follows a mate’s sessions, an expired timer and Monday', async () => {
+    const [viewer, mate] = [
+        await world.student('Viewer'),
+        await world.student('Mate'),
+    ];
+    const { inviteCode } = await mate.call('POST', '/squads', {
+        name: 'Library',
+    });
+    await viewer.call('POST', '/squads/join', { inviteCode });
+    await viewer.study('Wed 09:00', 20);
+    const phone = await viewer.phone();
+    await openSquad(phone);
+    await phone.see('1st · 20 min this week');
+
+    const { id } = await mate.study('Wed 09:00', 45);
+    await phone.see('1st · 45 min this week · Admin');
+    await phone.see('2nd · 20 min this week');
+    await mate.call('DELETE', `/sessions/${id}`);
+    await phone.see('0 min this week · Admin');
+
+    await mate.call(
+        'POST',
+        '/timer/start',
+        newTimer(mate.subjectId, world.server.now())
+    );
+    await dot(phone, 'Mate').waitFor();
+    await world.pass(361);
+    await dot(phone, 'Mate').waitFor({ state: 'detached' });
+    await world.goTo('Mon+1 00:00');
+    await phone.see('0 min this week');
+});
+
+test('a student sees who added them, blocks and reports in one go, and clears their own squad', async () => {
+    const [student, stranger] = [
+        await world.student('Target'),
+        await world.student('Stranger'),
+    ];
+    const { inviteCode } = await student.call('POST', '/squads', {
+        name: 'Library',
+    });
+    await stranger.call('POST', '/squads/join', { inviteCode });
+    const { id } = await stranger.call('POST', '/squads', { name: 'Taunt' });
+    await stranger.call('POST', `/squads/${id}/members`, {
+        nickname: 'Target',
+    });
+    const phone = await student.phone();
+    await phone.tab('Squads');
+    await phone.tap(/^Taunt/);
+    await phone.see('Stranger added you');
+    await phone.tap('Block or report');
+    await phone.tap('Block');
+    await phone.tap('Block and report');
+    await phone.tap('Harassment', 'radio');
+    await phone.tap('Send report and block');
+    await phone.tap('Back to squads');
+
+    await phone.tap(/^Library/);
+    await phone.see('Someone you blocked is in this squad');
+    await phone.tap('Remove them');
+    await phone.tap('Remove');
+    await phone.notSee('Someone you blocked is in this squad');
+    await phone.tap('Leave squad');
+    await phone.see(/the squad will be deleted/);
+    await phone.tap('Leave');
+
+    await phone.tap('Settings');
+    await phone.tap('Blocked people');
+    await phone.tap('Report');
+    await phone.tap('Spam', 'radio');
+    await phone.tap('Send report');
+    await phone.notSee('Report Stranger');
+    expect(
+        await moderate(
+            "select reason, text from open_reports where reported = 'Stranger'"
+        )
+    ).toEqual([{ reason: 'harassment', text: '[spam]' }]);
+});
+
+test('a suspension reaches an open app, and a session waits until it is lifted', async () => {
+    const student = await world.student('Benched');
+    const phone = await student.phone();
+    await phone.context.route('**/sessions', (route) => route.abort());
+    await world.timeSession(phone, 30);
+    await moderate(`select suspend_account('${student.id}')`);
+    await phone.see('This account is suspended');
+    await phone.context.unrouteAll();
+    await phone.kill();
+    const refused = phone.context.waitForEvent(
+        'response',
+        (reply) => reply.url().endsWith('/sessions') && reply.status() === 403
+    );
+    await phone.open();
+    await refused;
+
+    await moderate(`select lift_suspension('${student.id}')`);
+    await phone.kill();
+    await phone.open();
+    await phone.role('button', 'Start').waitFor();
+    await expect.poll(student.points).toBe(5);
 });

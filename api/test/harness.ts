@@ -146,3 +146,12 @@ export async function squadOf(admin: Student, ...members: Student[]) {
         },
     };
 }
+
+/** News of totals goes out in order, so a bystander's comes after all before it. */
+export async function totalsNewsSent(api: Api) {
+    const bystander = await api.student({ segment: 'friends' });
+    await squadOf(bystander);
+    const socket = await bystander.connect();
+    await bystander.study('Wed 09:00', 30);
+    await socket.hears('totals:changed');
+}

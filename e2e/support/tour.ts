@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 
+import { runSql } from '../../api/test/database';
 import type { Phone } from './phone';
 import type { TestServer } from './server';
 
@@ -13,6 +14,10 @@ export async function tourOnboarding(
 ) {
     await phone.see('Study Timer Friends');
     await visit('welcome');
+    await phone.tap('Privacy');
+    await phone.see(/^No address is set/);
+    await visit('privacy');
+    await phone.back();
     await phone.type('E-mail', `${nickname}@example.com`);
     await phone.tap('Send code');
     await phone.type('Sign-in code', '000');
@@ -95,7 +100,9 @@ export async function tourSampleAccount(
     await visit('squad');
     await phone.tap(/^Options for/);
     await visit('person-menu');
-    await open('Report', 'report', cancel);
+    await phone.tap('Block');
+    await visit('block');
+    await open('Block and report', 'report', cancel);
     await phone.back();
 
     await phone.tab('League');
@@ -155,4 +162,11 @@ export async function tourSampleAccount(
     await phone.open();
     await phone.see('When did you stop?');
     await visit('forgotten');
+
+    await runSql(
+        server.database,
+        "select suspend_account(id) from users where email = 'demo@example.com'"
+    );
+    await phone.see('This account is suspended');
+    await visit('suspended');
 }

@@ -6,7 +6,7 @@ import {
     type Operation,
 } from '../../test/client';
 import { furnishedStudent } from '../../test/everyRoute';
-import { setUpApi, type Student } from '../../test/harness';
+import { setUpApi, type Student, totalsNewsSent } from '../../test/harness';
 
 const api = setUpApi();
 
@@ -88,6 +88,7 @@ describe('everything that a squad mate can receive', () => {
         });
         await prepare?.(furnished);
 
+        await totalsNewsSent(api);
         const socket = await mate.connect();
         await socket.drain(mate.id);
         await student.send('sendCheer', inputs.sendCheer);
@@ -95,6 +96,7 @@ describe('everything that a squad mate can receive', () => {
         await student.call('resumeTimer', { id: timer.id });
         await student.call('postSession', inputs.postSession);
         await student.call('updateTask', inputs.updateTask);
+        await totalsNewsSent(api);
         const events = await socket.drain(mate.id);
         const replies = await readEverything(mate, furnished);
 
@@ -106,6 +108,10 @@ describe('everything that a squad mate can receive', () => {
             ...furnished,
             everything: JSON.stringify([replies, events]),
             events: events.filter(([name]) => name === 'presence:update'),
+            toldOfTotal: events.some(([name]) => name === 'totals:changed'),
+            inSquadList: JSON.parse(replies.listSquads!).items[0].studying.find(
+                (row: { userId: string }) => row.userId === student.id
+            ),
             inSquad: rowIn('getSquad', 'members'),
             inDivision: rowIn('getDivision', 'items'),
             onBoard: rowIn('getSubjectBoard', 'items'),
@@ -125,6 +131,8 @@ describe('everything that a squad mate can receive', () => {
             weekMinutes: 58,
             cheered: false,
         });
+        expect(seen.inSquadList).toEqual(who);
+        expect(seen.toldOfTotal).toBe(true);
         expect(seen.inDivision).toEqual({
             ...who,
             points: 9,
@@ -153,12 +161,20 @@ describe('everything that a squad mate can receive', () => {
         }
     });
 
+    const NOTHING_SHARED = {
+        inSquad: { studying: false, weekMinutes: null },
+        inSquadList: undefined,
+        events: [],
+        toldOfTotal: false,
+    };
+
     const toggledOff = (toggle: string) =>
         observe(({ student }) => student.call('updateMe', { [toggle]: false }));
 
     it('loses her dot with presence off', async () => {
         expect(await toggledOff('sharePresence')).toMatchObject({
             inSquad: { studying: false, runningSince: null, weekMinutes: 58 },
+            inSquadList: undefined,
             events: [],
         });
     });
@@ -166,6 +182,7 @@ describe('everything that a squad mate can receive', () => {
     it('loses her total with totals off', async () => {
         expect(await toggledOff('shareTotals')).toMatchObject({
             inSquad: { studying: true, weekMinutes: null },
+            toldOfTotal: false,
         });
     });
 
@@ -180,16 +197,28 @@ describe('everything that a squad mate can receive', () => {
         const seen = await observe(({ student, mate }) =>
             student.call('blockUser', { userId: mate.id })
         );
-        expect(seen).toMatchObject({
-            inSquad: { studying: false, weekMinutes: null },
-            events: [],
+        expect(seen).toMatchObject(NOTHING_SHARED);
+    });
+
+    it('has no dot or total of a student who has not stayed', async () => {
+        const seen = await observe(async ({ student, mate, inputs }) => {
+            const { id } = inputs.getSquad;
+            await student.call('makeSquadAdmin', inputs.makeSquadAdmin);
+            await mate.call('removeSquadMember', { id, userId: student.id });
+            await mate.call('addSquadMember', {
+                id,
+                nickname: student.nickname,
+            });
         });
+        expect(seen).toMatchObject(NOTHING_SHARED);
     });
 
     it('names her only in the block list once the mate blocks her', async () => {
-        const { student, everything } = await observe(({ student, mate }) =>
-            mate.call('blockUser', { userId: student.id })
+        const { student, everything, toldOfTotal } = await observe(
+            ({ student, mate }) =>
+                mate.call('blockUser', { userId: student.id })
         );
         expect(everything.split(student.id)).toHaveLength(2);
+        expect(toldOfTotal).toBe(false);
     });
 });

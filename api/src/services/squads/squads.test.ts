@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { tally, times } from '../../../test/client';
-import { setUpApi, squadOf } from '../../../test/harness';
+import {
+    PHYSICS,
+    setUpApi,
+    squadOf,
+    totalsNewsSent,
+} from '../../../test/harness';
 
 const api = setUpApi();
 
@@ -116,6 +121,33 @@ describe('membership', () => {
         expect(await ben.outcome('joinSquad', { inviteCode })).toBe('200');
     });
 
+    it('forgets a leaving once the leaver has come back', async () => {
+        const { ada, ben } = await trio();
+        const { id, inviteCode } = await squadOf(ada, ben);
+        await ben.call('removeSquadMember', { id, userId: ben.id });
+        await ben.call('joinSquad', { inviteCode });
+        await ada.call('removeSquadMember', { id, userId: ben.id });
+        expect(
+            await ada.outcome('addSquadMember', { id, nickname: ben.nickname })
+        ).toBe('200');
+    });
+
+    it('makes no admin or heir of someone who has not stayed', async () => {
+        const { ada, ben, cai } = await trio();
+        const { id } = await squadOf(ada, cai);
+        const isLast = async () =>
+            (await ada.call('getSquad', { id })).lastMember;
+        await ada.call('addSquadMember', { id, nickname: ben.nickname });
+        expect(
+            await ada.outcome('makeSquadAdmin', { id, userId: ben.id })
+        ).toBe('409 not_stayed');
+        expect(await isLast()).toBe(false);
+        await cai.call('removeSquadMember', { id, userId: cai.id });
+        expect(await isLast()).toBe(true);
+        await ada.call('removeSquadMember', { id, userId: ada.id });
+        expect((await ben.call('listSquads')).items).toEqual([]);
+    });
+
     it('always keeps an admin, and an empty squad is deleted', async () => {
         const { ada, ben } = await trio();
         const { id, inviteCode } = await squadOf(ada, ben);
@@ -191,6 +223,45 @@ describe('presence', () => {
         api.goTo('Mon+1 15:00');
         expect((await row(ada, ben))?.weekMinutes).toBe(30);
         expect((await row(ben, ada))?.weekMinutes).toBe(0);
+    });
+});
+
+describe('news of totals', () => {
+    it('follows a posted, shortened or deleted session', async () => {
+        const { ada, ben } = await trio();
+        const { row } = await squadOf(ada, ben);
+        const socket = await ada.connect();
+        async function expectTotal(minutes: number) {
+            await socket.hears('totals:changed');
+            await socket.drain(ada.id);
+            expect((await row(ada, ben))?.weekMinutes).toBe(minutes);
+        }
+        const { id } = await ben.study('Wed 09:00', 30);
+        await expectTotal(30);
+        await ben.call('updateSession', { id, endedAt: api.iso('Wed 09:20') });
+        await expectTotal(20);
+        await ben.call('deleteSession', { id });
+        await expectTotal(0);
+    });
+
+    it('says nothing of a session that changes no total', async () => {
+        const { ada, ben } = await trio();
+        const { id } = await ben.study('Wed 09:00', 30);
+        await totalsNewsSent(api);
+        await squadOf(ada, ben);
+        const socket = await ada.connect();
+        await ben.study('Wed 07:00', 30, { source: 'added' });
+        await ben.study('Wed 08:00', 3);
+        await ben.call('updateSession', {
+            id,
+            subjectId: PHYSICS,
+            note: 'Private',
+        });
+        await totalsNewsSent(api);
+        expect(await socket.drain(ada.id)).not.toContainEqual([
+            'totals:changed',
+            {},
+        ]);
     });
 });
 
