@@ -28,6 +28,8 @@ services:
       DATABASE_URL: postgres://study:${POSTGRES_PASSWORD}@database/study
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL in .env}
       MAIL_FROM: ${MAIL_FROM:?Set MAIL_FROM in .env}
+      CONTACT_EMAIL: ${CONTACT_EMAIL:-}
+      ADDRESS_HASH_KEY: ${ADDRESS_HASH_KEY:-}
       TRUST_PROXY: ${TRUST_PROXY:-}
       LOG_LEVEL: ${LOG_LEVEL:-}
     # Loopback only: put a proxy that speaks HTTPS in front.

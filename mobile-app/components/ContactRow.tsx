@@ -14,7 +14,7 @@ export function ContactRow({ contact }: { contact: Contact }) {
     return (
         <Row
             icon="email-outline"
-            title="Contact the people who run this app"
+            title="Contact us"
             detail={isKnown ? contact.email : WITHOUT_ADDRESS[contact.state]}
             endIcon={isKnown ? 'content-copy' : null}
             onPress={contact.onPress}

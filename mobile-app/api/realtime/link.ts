@@ -29,6 +29,8 @@ export function openLink(
         if (socket.active || closed) return;
         // An ordinary call finds out whether the token still holds.
         reactions.onTimerChanged();
+        // The profile says whether the account has been suspended.
+        reactions.onProfileChanged();
         clearTimeout(retry);
         retry = setTimeout(() => socket.connect(), LONGEST_BACKOFF_MS);
     }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
+import { layout } from '@/components/layout';
 import { Loaded } from '@/components/Loaded';
 import { Avatar } from '@/components/Marks';
 import { Page } from '@/components/Page';
@@ -31,25 +33,26 @@ export function BlockedPeople({ people, load, safety, onUnblock }: Props) {
                 ) : (
                     <Group>
                         {people.map((person) => (
-                            <Row
-                                key={person.userId}
-                                lead={<Avatar name={person.nickname} />}
-                                title={person.nickname}
-                                tail={
-                                    <>
-                                        <Button
-                                            kind="destructive"
-                                            title="Report"
-                                            onPress={() => setReporting(person)}
-                                        />
-                                        <Button
-                                            kind="plain"
-                                            title="Unblock"
-                                            onPress={() => onUnblock(person)}
-                                        />
-                                    </>
-                                }
-                            />
+                            <View key={person.userId}>
+                                <Row
+                                    lead={<Avatar name={person.nickname} />}
+                                    title={person.nickname}
+                                />
+                                <View style={layout.line}>
+                                    <Button
+                                        kind="destructive"
+                                        title="Report"
+                                        onPress={() => setReporting(person)}
+                                        style={layout.fill}
+                                    />
+                                    <Button
+                                        kind="plain"
+                                        title="Unblock"
+                                        onPress={() => onUnblock(person)}
+                                        style={layout.fill}
+                                    />
+                                </View>
+                            </View>
                         ))}
                     </Group>
                 )}

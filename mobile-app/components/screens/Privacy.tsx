@@ -26,7 +26,11 @@ const SECTIONS: Record<string, [title: string, detail: string][]> = {
         ],
         [
             'The people who run this app',
-            'They can read all that is kept, and look at it to deal with reports. Other students never see your e-mail, school, plans, notes or single sessions. There are no ads or trackers.',
+            'They can read all that is kept, and look at it to deal with reports.',
+        ],
+        [
+            'Nobody else',
+            'Other students never see your e-mail, school, plans, notes or single sessions. There are no ads or trackers.',
         ],
     ],
     'When you delete your account': [

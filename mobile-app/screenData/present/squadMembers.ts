@@ -16,8 +16,8 @@ export function liveSince({ studying, runningSince }: Member, now: number) {
     return hasExpired({ startedAt }, now) ? null : startedAt;
 }
 
-function totalText({ pending, weekMinutes }: Member) {
-    if (pending) return 'Hasn’t chosen to stay yet';
+function totalText({ pending, weekMinutes }: Member, own: boolean) {
+    if (pending) return `${own ? 'You haven’t' : 'Hasn’t'} chosen to stay yet`;
     return weekMinutes === null
         ? 'Total not shared'
         : `${formatMinutes(weekMinutes)} this week`;
@@ -43,16 +43,17 @@ export function presentMembers(
     }));
     return withRanks(members, ({ weekMinutes }) => weekMinutes ?? -1)
         .map((member) => {
+            const own = member.userId === viewer.userId;
             const admin = member.role === 'admin';
             const parts = [
                 member.weekMinutes && ordinal(member.rank),
-                totalText(member),
+                totalText(member, own),
                 admin && 'Admin',
             ];
             return {
                 ...member,
                 admin,
-                own: member.userId === viewer.userId,
+                own,
                 studying: viewer.studyingIds.includes(member.userId),
                 detail: parts.filter(Boolean).join(' · '),
             };
