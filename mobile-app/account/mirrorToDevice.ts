@@ -1,10 +1,10 @@
-import { reconcileDevice } from '@/device/reconciler';
+import { nextSignalAt } from '@/device/display';
+import { onForeground } from '@/device/lifecycle';
+import { type Occasion, reconcileDevice } from '@/device/reconciler';
 
 import type { Account } from './account';
 import { deviceFactsOf } from './deviceFacts';
 import { whenIdle } from './whenIdle';
-
-type Occasion = Parameters<typeof reconcileDevice>[1];
 
 export async function reconcileAccount(account: Account, occasion: Occasion) {
     account.status.setState(
@@ -16,12 +16,26 @@ export async function reconcileAccount(account: Account, occasion: Occasion) {
 export function mirrorToDevice(account: Account): () => void {
     const { ledger, profile, preferences, clock } = account;
     let stopped = false;
+    let phaseEnd: ReturnType<typeof setTimeout> | undefined;
+
+    /** A countdown moves on with no change to any store. */
+    function awaitPhaseEnd() {
+        clearTimeout(phaseEnd);
+        if (!ledger.getState().timer?.length) return;
+        const at = nextSignalAt(deviceFactsOf(account), Date.now());
+        if (at !== undefined) phaseEnd = setTimeout(onChange, at - Date.now());
+    }
     async function onChange() {
         await whenIdle();
-        if (!stopped) await reconcileAccount(account, 'change');
+        if (stopped) return;
+        awaitPhaseEnd();
+        await reconcileAccount(account, 'change');
     }
+    awaitPhaseEnd();
     void reconcileAccount(account, 'launch');
     const subscriptions = [
+        // A timeout loses count while the device sleeps.
+        onForeground(awaitPhaseEnd),
         ledger.subscribe(onChange),
         profile.subscribe(onChange),
         preferences.subscribe(onChange),
@@ -31,6 +45,7 @@ export function mirrorToDevice(account: Account): () => void {
     ];
     return () => {
         stopped = true;
+        clearTimeout(phaseEnd);
         subscriptions.forEach((unsubscribe) => unsubscribe());
     };
 }

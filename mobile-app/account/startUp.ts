@@ -1,10 +1,12 @@
+import { onLockScreenEvent } from '@/device/lockScreenEvents';
 import { onStorageChange, storage } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
 import { logFault } from '@/log';
 import { SIGN_IN_SIGNAL_KEY } from '@/stores/credentials';
 import { keepLogStored } from '@/stores/storedLog';
 
-import { launch } from './signIn';
+import { answerLockScreen } from './answerLockScreen';
+import { launch, signInStore } from './signIn';
 
 /**
  * Runs once in each process, and needs no screen: the account outlives any
@@ -16,5 +18,14 @@ export function startUp(): Promise<void> {
     onStorageChange((key) => {
         if (key === SIGN_IN_SIGNAL_KEY) void launch();
     });
-    return launch();
+    const launched = launch();
+    onLockScreenEvent(async (event) => {
+        await launched;
+        const state = signInStore.getState();
+        if (state.phase !== 'signedIn') return;
+        await answerLockScreen(state.account, event).catch((error) =>
+            logFault('Answering the Lock Screen', error)
+        );
+    });
+    return launched;
 }

@@ -1,9 +1,32 @@
-import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
+import {
+    HOUR_MS,
+    type Length,
+    MINUTE_MS,
+    paperLength,
+    pauseStopwatch,
+    SECOND_MS,
+    startStopwatch,
+} from '@study-timer-friends/rules';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { playChime } from './chime/browserChime';
 import { lockScreen } from './lockScreen';
+import { faceOf, type ShownTimer } from './lockScreen/face';
 import { pushGateway } from './pushGateway/index.web';
 import type { Notice } from './pushGateway/notices';
+
+vi.mock('./chime/browserChime');
+
+const timerOf = (length: Length | null, start = Date.now()): ShownTimer => ({
+    ...startStopwatch(start),
+    id: 'timer',
+    subjectName: 'Chemistry',
+    length,
+});
+const show = (timer: ShownTimer) =>
+    lockScreen.show(
+        faceOf(timer, { now: Date.now(), offsetMs: 0, zone: 'UTC' })
+    );
 
 beforeEach(() => {
     vi.useFakeTimers();
@@ -15,23 +38,93 @@ afterEach(() => {
 
 it('ticks in the tab title, freezes on pause, and puts the title back', async () => {
     vi.stubGlobal('document', { title: 'Study Timer Friends' });
-    const names = { timerId: 'timer', subjectName: 'Chemistry' };
+    const timer = timerOf(null, Date.now() - 400);
 
-    await lockScreen.show({
-        ...names,
-        state: 'running',
-        countsFrom: Date.now() - 400,
-    });
+    await show(timer);
     vi.advanceTimersByTime(MINUTE_MS - 400);
     expect(document.title).toBe('01:00 · Chemistry');
 
-    await lockScreen.show({ ...names, state: 'paused', focusMs: MINUTE_MS });
+    await show(pauseStopwatch(timer, Date.now()));
     vi.advanceTimersByTime(MINUTE_MS);
     expect(document.title).toBe('Paused at 01:00 · Chemistry');
 
     await lockScreen.show(null);
     expect(document.title).toBe('Study Timer Friends');
     expect(vi.getTimerCount()).toBe(0);
+});
+
+it('counts a paper down in the tab title, phase by phase, and on into overtime', async () => {
+    vi.stubGlobal('document', { title: 'Study Timer Friends' });
+    const timer = timerOf(paperLength(5, 10));
+    await show(timer);
+    const titles = [500, 500, 5 * MINUTE_MS - SECOND_MS, 11 * MINUTE_MS].map(
+        (ms) => {
+            vi.advanceTimersByTime(ms);
+            return document.title;
+        }
+    );
+    expect(titles).toEqual([
+        '05:00 of reading left · Chemistry',
+        '04:59 of reading left · Chemistry',
+        '10:00 of writing left · Chemistry',
+        '01:00 over · Chemistry',
+    ]);
+
+    await show(pauseStopwatch(timer, timer.startedAt + 6 * MINUTE_MS));
+    expect(document.title).toBe('Writing paused, 09:00 left · Chemistry');
+    await lockScreen.show(null);
+});
+
+describe('a signal in a browser', () => {
+    const shown = vi.fn();
+    let hoursOn = 0;
+    const timeUpAt = (at: number) => ({
+        scheduled: [
+            {
+                kind: 'time-up' as const,
+                title: 'Time’s up',
+                body: '',
+                at,
+                quiet: false,
+            },
+        ],
+        withdrawn: [],
+    });
+    beforeEach(() => {
+        shown.mockClear();
+        vi.stubGlobal('Notification', shown);
+        vi.mocked(playChime).mockClear().mockReturnValue(true);
+        vi.advanceTimersByTime(++hoursOn * HOUR_MS);
+    });
+
+    it.each([true, false])(
+        'sounds once, by the page if it may (%s)',
+        async (may) => {
+            vi.mocked(playChime).mockReturnValue(may);
+            await pushGateway.follow(timeUpAt(Date.now() + MINUTE_MS));
+            vi.advanceTimersByTime(MINUTE_MS);
+            // The clock is corrected by a second, and the moment comes again.
+            await pushGateway.follow(timeUpAt(Date.now() + SECOND_MS));
+            vi.advanceTimersByTime(MINUTE_MS);
+            expect(playChime).toHaveBeenCalledTimes(1);
+            expect(shown.mock.calls).toMatchObject([
+                ['Time’s up', { silent: may }],
+            ]);
+        }
+    );
+
+    it.each([
+        [0, 1],
+        [HOUR_MS, 0],
+    ])(
+        'overtaken by a new plan %i ms after its time, sounds %i times',
+        async (lateMs, times) => {
+            await pushGateway.follow(timeUpAt(Date.now() + MINUTE_MS));
+            vi.setSystemTime(Date.now() + MINUTE_MS + lateMs);
+            await pushGateway.follow({ scheduled: [], withdrawn: [] });
+            expect(playChime).toHaveBeenCalledTimes(times);
+        }
+    );
 });
 
 describe('browser notifications', () => {

@@ -11,6 +11,7 @@ import { describe, expect, it } from 'vitest';
 
 import { deriveDisplay, type DeviceFacts } from './display';
 import type { NoticeKind } from './pushGateway/notices';
+import { SIGNAL_KINDS } from './pushGateway/signals';
 
 const ZONE = 'Australia/Sydney';
 const WEDNESDAY = '2027-01-06';
@@ -52,15 +53,15 @@ describe('a running timer', () => {
     it('is put on the clock of a phone set ten minutes fast', () => {
         const facts = { timer, clockOffsetMs: -10 * MINUTE_MS };
         expect(display(facts, at('16:10'))).toMatchObject({
-            lockScreen: { countsFrom: at('16:10') },
+            lockScreen: { stages: [{ zeroAt: at('16:10') }] },
             shieldUntil: at('22:10'),
         });
         expect(notice('last-call', facts, at('16:10'))?.at).toBe(at('21:55'));
     });
 
-    it('names the time to finish by in its last call', () => {
+    it('names the time to finish by, and the points so far, in its last call', () => {
         expect(notice('last-call', { timer }, at('16:00'))?.title).toBe(
-            'Finish by 22:00 to keep your points'
+            'Finish by 22:00 to keep your 57 points'
         );
     });
 
@@ -86,7 +87,12 @@ describe('a running timer', () => {
             'last-call',
             'sunday-sync',
         ]);
-        expect(withdrawn).toEqual(['break', 'new-week', 'cheer']);
+        expect(withdrawn).toEqual([
+            ...SIGNAL_KINDS,
+            'break',
+            'new-week',
+            'cheer',
+        ]);
     });
 });
 

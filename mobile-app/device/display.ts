@@ -1,25 +1,15 @@
-import {
-    focusMs,
-    hasLapsed,
-    isLive,
-    liveUntil,
-    totalMs,
-} from '@study-timer-friends/rules';
+import { hasLapsed, isLive, liveUntil } from '@study-timer-friends/rules';
 
-import { timeText } from './clockText';
+import { faceOf, type LockScreenFace } from './lockScreen/face';
 import {
     NO_NOTICES,
-    type NoticedTimer,
     type NoticeFacts,
     type NoticePlan,
     planNotices,
 } from './pushGateway/notices';
-
-type Timer = NoticedTimer & { id: string };
+import { signalDrafts } from './pushGateway/signals';
 
 export interface DeviceFacts extends NoticeFacts {
-    /** Stamped in server time. */
-    timer: Timer | null;
     /** Server time minus device time. */
     clockOffsetMs: number;
     /** Null when signed out: everything is cleared. */
@@ -34,16 +24,6 @@ export interface DeviceFacts extends NoticeFacts {
 export type LockScreenStatus =
     'showing' | 'idle' | 'disabled' | 'needs-permission';
 
-export type LockScreenFace = {
-    timerId: string;
-    subjectName: string;
-    /** The time by which to finish if running, or to resume if paused. */
-    actBy: string;
-} & (
-    | { state: 'running'; countsFrom: number }
-    | { state: 'paused'; focusMs: number; savedAt: number }
-);
-
 /** What the device should show. Its instants are on the device's own clock. */
 export interface Display {
     lockScreen: LockScreenFace | null;
@@ -56,24 +36,8 @@ export interface Display {
 // Rounding keeps that jitter from redrawing the Lock Screen.
 const OFFSET_STEP_MS = 250;
 
-function faceOf(timer: Timer, offsetMs: number, zone: string): LockScreenFace {
-    const names = {
-        timerId: timer.id,
-        subjectName: timer.subjectName,
-        actBy: timeText(liveUntil(timer), zone),
-    };
-    if (timer.pausedAt !== null) {
-        return {
-            ...names,
-            state: 'paused',
-            focusMs: focusMs(timer, timer.pausedAt),
-            savedAt: liveUntil(timer) - offsetMs,
-        };
-    }
-    // The system counts up from here by itself, with the app suspended.
-    const countsFrom = timer.startedAt + totalMs(timer.pauses) - offsetMs;
-    return { ...names, state: 'running', countsFrom };
-}
+const offsetOf = ({ clockOffsetMs }: DeviceFacts) =>
+    Math.round(clockOffsetMs / OFFSET_STEP_MS) * OFFSET_STEP_MS;
 
 export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
     const { timer, timezone, appBlockingOn } = facts;
@@ -81,8 +45,7 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
         return { lockScreen: null, notices: NO_NOTICES, shieldUntil: null };
     }
 
-    const offsetMs =
-        Math.round(facts.clockOffsetMs / OFFSET_STEP_MS) * OFFSET_STEP_MS;
+    const offsetMs = offsetOf(facts);
     const now = deviceNow + offsetMs;
     const { scheduled, withdrawn } = planNotices(facts, timezone, now);
     const shielded = timer && appBlockingOn && isLive(timer, now);
@@ -90,7 +53,7 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
     return {
         lockScreen:
             timer && !hasLapsed(timer, now)
-                ? faceOf(timer, offsetMs, timezone)
+                ? faceOf(timer, { now, offsetMs, zone: timezone })
                 : null,
         notices: {
             scheduled: scheduled.map((notice) => ({
@@ -101,4 +64,12 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
         },
         shieldUntil: shielded ? liveUntil(timer) - offsetMs : null,
     };
+}
+
+/** When a countdown next changes the display by itself: each phase ends in a signal. */
+export function nextSignalAt(facts: DeviceFacts, deviceNow: number) {
+    if (facts.timezone === null) return undefined;
+    return signalDrafts(facts.timer, facts.timezone)
+        .map(({ at }) => at - offsetOf(facts))
+        .find((at) => at > deviceNow);
 }

@@ -7,12 +7,14 @@ import type { Unsubscribe } from './unsubscribe';
 // tell whether the API is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+export const isAway = () => AppState.currentState === 'background';
+
 /**
  * iOS also turns `inactive` under a permission prompt or Control Centre. That
  * is not leaving the app, so coming back from it is not a reopening.
  */
 function onPresenceChange(handler: (away: boolean) => void): Unsubscribe {
-    let away = AppState.currentState === 'background';
+    let away = isAway();
     const subscription = AppState.addEventListener('change', (state) => {
         if (state !== (away ? 'active' : 'background')) return;
         away = !away;

@@ -8,14 +8,18 @@ import {
     type Display,
     type LockScreenStatus,
 } from './display';
+import { exactAlarms } from './exactAlarms';
 import { lockScreen } from './lockScreen';
 import { pushGateway } from './pushGateway';
 
-export type Occasion = 'launch' | 'foreground' | 'change';
+/** `woken` is by the system, on behalf of the Lock Screen. */
+export type Occasion = 'launch' | 'foreground' | 'woken' | 'change';
 
 interface Part<Wanted, Outcome> {
     /** For the log. */
     doing: string;
+    /** Adds what only the system knows. */
+    learn?(): Promise<Partial<DeviceFacts>>;
     pick(display: Display): Wanted;
     apply(wanted: Wanted): Promise<Outcome>;
     /** An outcome that is not settled is tried again at the next call. */
@@ -31,7 +35,8 @@ function keepInStep<Wanted, Outcome>(part: Part<Wanted, Outcome>) {
     let settled: { key: string; outcome: Outcome } | null = null;
 
     async function step(facts: DeviceFacts, occasion: Occasion) {
-        const wanted = part.pick(deriveDisplay(facts, Date.now()));
+        const known = { ...facts, ...(await part.learn?.()) };
+        const wanted = part.pick(deriveDisplay(known, Date.now()));
         const key = JSON.stringify(wanted);
         // While the app was away, the student or the system may have undone it.
         if (occasion === 'change' && settled?.key === key)
@@ -63,6 +68,7 @@ const stepLockScreen = keepInStep({
 
 const stepNotices = keepInStep({
     doing: 'Scheduling reminders',
+    learn: async () => ({ noticesRunLate: !(await exactAlarms.areAllowed()) }),
     pick: (display) => display.notices,
     apply: (plan) => pushGateway.follow(plan),
     isSettled: (followed) => followed,

@@ -4,7 +4,9 @@ import { jest } from '@jest/globals';
 import {
     focusMs,
     hasLapsed,
+    type Length,
     pauseStopwatch,
+    readLength,
     resumeStopwatch,
     startStopwatch,
 } from '@study-timer-friends/rules';
@@ -14,12 +16,22 @@ import type { Occasion } from '@/device/reconciler';
 
 import { ZONE } from './phone';
 
-// These hold none of the app's state and are slow to load, so launches share them.
-for (const name of [
+/** For packages that hold none of the app's state, and are slow to load. */
+export function shareAcrossLaunches(names: string[]) {
+    for (const name of names) {
+        // eslint-disable-next-line @typescript-eslint/no-require-imports
+        const loaded: unknown = require(name);
+        jest.doMock(name, () => loaded);
+    }
+}
+
+shareAcrossLaunches([
     '@react-native-async-storage/async-storage',
     '@react-native-community/netinfo',
     '@study-timer-friends/rules',
+    'expo-audio',
     'expo-crypto',
+    'expo-haptics',
     'expo-live-activity',
     'expo-localization',
     'expo-notifications',
@@ -28,10 +40,18 @@ for (const name of [
     'react-native/Libraries/Utilities/Platform',
     'react-native-device-activity',
     'react-native-notify-kit',
+]);
+
+// React Native loads each part when it is asked for, so a launch would get a
+// new one, which the fakes know nothing of.
+const reactNative = jest.requireActual<Record<string, unknown>>('react-native');
+for (const part of [
+    'AppState',
+    'DeviceEventEmitter',
+    'Linking',
+    'NativeEventEmitter',
 ]) {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    const loaded: unknown = require(name);
-    jest.doMock(name, () => loaded);
+    Object.defineProperty(reactNative, part, { value: reactNative[part] });
 }
 
 /** Loads the device layer with nothing in memory, as a new process does. */
@@ -61,6 +81,7 @@ export async function openApp(
     const serverNow = (): number => Date.now() + app.facts.clockOffsetMs;
     async function reconcile(occasion: Occasion): Promise<LockScreenStatus> {
         if (app.hasLapsed()) app.facts = { ...app.facts, timer: null };
+        app.stageLastDrawn = app.reading().stage;
         const status = await app.device.reconcileDevice(app.facts, occasion);
         app.shields = status.shields;
         return status.lockScreen;
@@ -69,6 +90,7 @@ export async function openApp(
     const app = {
         device: loadDeviceLayer(hasScreenTime),
         shields: 'down',
+        stageLastDrawn: 'open',
         facts: {
             timer: null,
             clockOffsetMs: 0,
@@ -79,9 +101,18 @@ export async function openApp(
             ...settings,
         } as DeviceFacts,
 
-        /** The time on the app's own running screen. */
-        shownMs: (): number =>
-            app.facts.timer ? focusMs(app.facts.timer, serverNow()) : 0,
+        /** The app's own running screen, before it rounds to a second. */
+        reading(): { stage: string; shownMs: number } {
+            const { timer } = app.facts;
+            const doneMs = timer ? focusMs(timer, serverNow()) : 0;
+            const reading = readLength(timer?.length ?? null, doneMs);
+            return reading.state === 'counting'
+                ? {
+                      stage: reading.phase,
+                      shownMs: reading.endsAtFocusMs - doneMs,
+                  }
+                : { stage: reading.state, shownMs: reading.shownMs };
+        },
 
         hasLapsed: (): boolean =>
             app.facts.timer !== null && hasLapsed(app.facts.timer, serverNow()),
@@ -90,14 +121,14 @@ export async function openApp(
             app.facts = { ...app.facts, ...changes };
             return reconcile('change');
         },
-        start(subjectName = 'Chemistry') {
+        start(subjectName = 'Chemistry', length: Length | null = null) {
             const id = `timer-${++timersStarted}`;
             return app.change({
                 timer: {
                     ...startStopwatch(serverNow()),
                     id,
                     subjectName,
-                    length: null,
+                    length,
                 },
             });
         },

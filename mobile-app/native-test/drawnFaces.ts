@@ -25,10 +25,11 @@ function drawn(lines: (string | undefined)[], tickingMs?: number): DrawnFace {
 
 function iosFaces(): DrawnFace[] {
     return [...activityKit.activities.values()].map(({ state }) => {
-        const from = state.progressBar?.elapsedTimer?.startDate;
-        // SwiftUI's timer text stays at zero until its interval starts.
-        const tickingMs =
-            from === undefined ? undefined : Math.max(0, Date.now() - from);
+        const { date: to, elapsedTimer } = state.progressBar ?? {};
+        const from = elapsedTimer?.startDate;
+        const ms = from ? Date.now() - from : to && to - Date.now();
+        // SwiftUI's timer text stays at zero outside its interval.
+        const tickingMs = ms && Math.max(0, ms);
         return drawn([state.title, state.subtitle], tickingMs);
     });
 }
@@ -42,8 +43,11 @@ function fromHtml(html = ''): string {
 
 function androidFaces(): DrawnFace[] {
     return [...shade.notifications.values()].map(({ title, body, android }) => {
-        const from = android?.showChronometer ? android.timestamp : undefined;
-        const tickingMs = from === undefined ? undefined : Date.now() - from;
+        const zeroAt = android?.showChronometer ? android.timestamp : undefined;
+        // Counting down, it runs on below zero.
+        const down = android?.chronometerDirection === 'down';
+        const tickingMs =
+            zeroAt && (down ? zeroAt - Date.now() : Date.now() - zeroAt);
         return drawn(
             [title, body].map((line) => fromHtml(line)),
             tickingMs

@@ -1,5 +1,12 @@
-import { describe, expect, it, jest } from '@jest/globals';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import {
+    focusLength,
+    hasExpired,
+    HOUR_MS,
+    MINUTE_MS,
+    paperLength,
+    SECOND_MS,
+} from '@study-timer-friends/rules';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 
@@ -12,6 +19,8 @@ import { clock, resetPhone, wait, waitUntil } from './phone';
 
 const ticking = (shownMs: number) => [{ ticking: true, shownMs }];
 
+beforeEach(() => void jest.useFakeTimers({ doNotFake: ['Date'] }));
+
 describe('acceptance check 2', () => {
     type Step = (app: App) => unknown;
     const named = (name: string, step: Step) =>
@@ -19,9 +28,22 @@ describe('acceptance check 2', () => {
 
     const skews = fc.integer({ min: -5 * HOUR_MS, max: 5 * HOUR_MS });
     const measuringErrors = fc.integer({ min: -200, max: 200 });
+    const lengths = fc.oneof(
+        fc.constant(null),
+        fc.integer({ min: 1, max: 300 }).map(focusLength),
+        fc
+            .tuple(fc.nat(15), fc.integer({ min: 1, max: 180 }))
+            .map((minutes) => paperLength(...minutes))
+    );
+    // Short waits land inside a phase, and long ones pass its end.
+    const waits = fc.oneof(fc.nat(10 * MINUTE_MS), fc.nat(2 * HOUR_MS));
     const steps = fc.oneof(
+        lengths.map((length) =>
+            named(`start ${JSON.stringify(length)}`, (app) =>
+                app.start('Chemistry', length)
+            )
+        ),
         fc.constantFrom(
-            named('start', (app) => app.start()),
             named('finish', (app) => app.finish()),
             named('swipe away, then reopen', (app) => {
                 swipeFacesAway();
@@ -35,10 +57,8 @@ describe('acceptance check 2', () => {
                 Promise.all([app.pause(), app.resume()])
             )
         ),
-        fc
-            .nat(2 * HOUR_MS)
-            .map((ms) => named(`locked for ${ms}`, () => wait(ms))),
-        fc.nat(2 * HOUR_MS).map((ms) =>
+        waits.map((ms) => named(`locked for ${ms}`, () => wait(ms))),
+        waits.map((ms) =>
             named(`killed for ${ms}`, (app) => {
                 wait(ms);
                 expectFaceToMatch(app);
@@ -53,34 +73,59 @@ describe('acceptance check 2', () => {
         )
     );
 
+    /** The stages that the system can draw before the app runs again. */
+    function stagesWithinReach(app: App): string[] {
+        const last = app.stageLastDrawn;
+        const next = last === 'reading' ? 'writing' : 'overtime';
+        return Platform.OS === 'ios' ? [last] : [last, next];
+    }
+
     function expectFaceToMatch(app: App) {
         const { timer } = app.facts;
         const faces = drawnFaces();
+        const expired = timer && hasExpired(timer, clock.trueNow);
         // Until the app runs again, only Android can take a saved one down.
         if (app.hasLapsed()) expect(faces.length).toBeLessThan(2);
+        else if (expired && Platform.OS === 'android')
+            expect(faces).toEqual([]);
         else expect(faces).toHaveLength(timer ? 1 : 0);
+        const { stage, shownMs } = app.reading();
         for (const face of faces) {
             expect(face.ticking).toBe(timer?.pausedAt === null);
             expect(face.text).toContain('Chemistry');
-            expect(Math.abs(face.shownMs - app.shownMs())).toBeLessThan(
-                SECOND_MS
-            );
+            if (stagesWithinReach(app).includes(stage)) {
+                // Android moves on a second after zero, and is below it meanwhile.
+                const drawnMs = Math.abs(face.shownMs);
+                const movingOn =
+                    face.shownMs <= 0 && stage !== app.stageLastDrawn;
+                expect(
+                    Math.abs(drawnMs - (movingOn ? 0 : shownMs))
+                ).toBeLessThan(SECOND_MS);
+            } else {
+                expect(face.shownMs).toBeLessThanOrEqual(0);
+                expect(face.text).toMatch(/until \d\d:\d\d/);
+            }
         }
     }
 
     it('draws one face, within a second of the app, whatever happens', async () => {
         const runs = fc.array(steps, { maxLength: 25, size: 'max' });
         await fc.assert(
-            fc.asyncProperty(skews, runs, async (skewMs, run) => {
-                await resetPhone();
-                clock.skewMs = skewMs;
-                const app = await openApp({ clockOffsetMs: -skewMs });
-                await app.start();
-                for (const step of run) {
-                    await step(app);
-                    expectFaceToMatch(app);
+            fc.asyncProperty(
+                skews,
+                lengths,
+                runs,
+                async (skewMs, length, run) => {
+                    await resetPhone();
+                    clock.skewMs = skewMs;
+                    const app = await openApp({ clockOffsetMs: -skewMs });
+                    await app.start('Chemistry', length);
+                    for (const step of run) {
+                        await step(app);
+                        expectFaceToMatch(app);
+                    }
                 }
-            }),
+            ),
             { seed: 2027, numRuns: 100 }
         );
     });

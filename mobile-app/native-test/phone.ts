@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { instantAt } from '@study-timer-friends/rules';
 
 import { activityKit, freshActivityKit } from './fakes/activityKit';
+import { setAppState } from './fakes/appState';
 import { freshKeychain, keychain } from './fakes/keychain';
 import { freshMedia, media } from './fakes/media';
 import {
@@ -11,16 +12,13 @@ import {
     deliverDueNotifications,
     freshNotificationCentre,
 } from './fakes/notificationCentre';
-import {
-    dropTimedOutNotifications,
-    freshShade,
-    shade,
-} from './fakes/notificationShade';
+import { freshShade, runShade, shade } from './fakes/notificationShade';
 import {
     freshScreenTime,
     runMonitorExtension,
     screenTime,
 } from './fakes/screenTime';
+import { freshSpeaker, speaker } from './fakes/speaker';
 import { freshSystem, system } from './fakes/system';
 
 export const ZONE = 'Australia/Sydney';
@@ -47,6 +45,8 @@ export async function resetPhone() {
     Object.assign(screenTime, freshScreenTime());
     Object.assign(shade, freshShade());
     Object.assign(system, freshSystem());
+    Object.assign(speaker, freshSpeaker());
+    setAppState('active');
     await AsyncStorage.clear();
 }
 
@@ -54,7 +54,7 @@ export async function resetPhone() {
 export function wait(ms: number) {
     clock.trueNow += ms;
     deliverDueNotifications();
-    dropTimedOutNotifications();
+    runShade();
     runMonitorExtension();
 }
 

@@ -5,6 +5,7 @@ import { NativeModules, Platform } from 'react-native';
 
 import { ExpoLiveActivity } from './fakes/activityKit';
 import { appleFormatToParts } from './fakes/appleIntl';
+import { installAppState } from './fakes/appState';
 import { ExpoSecureStore } from './fakes/keychain';
 import { ExpoMediaLibraryNext, ExpoSharing, RNViewShot } from './fakes/media';
 import {
@@ -13,9 +14,14 @@ import {
     ExpoNotificationPresenter,
     ExpoNotificationScheduler,
     ExpoNotificationsEmitter,
+    ExpoNotificationsHandlerModule,
 } from './fakes/notificationCentre';
-import { NotifeeApiModule } from './fakes/notificationShade';
+import {
+    installHeadlessTasks,
+    NotifeeApiModule,
+} from './fakes/notificationShade';
 import { ReactNativeDeviceActivity } from './fakes/screenTime';
+import { ExpoAudio } from './fakes/speaker';
 import { ExpoLocalization, ExpoScreenOrientation } from './fakes/system';
 import { resetPhone } from './phone';
 
@@ -33,6 +39,7 @@ const FAKES: Record<string, object | null> = {
     ExpoGo: null,
     // Looked up at import, and never called.
     ExpoNotificationChannelGroupManager: {},
+    ExpoAudio,
     ExpoCrypto: { randomUUID },
     ExpoLiveActivity,
     ExpoLocalization,
@@ -42,6 +49,7 @@ const FAKES: Record<string, object | null> = {
     ExpoNotificationPresenter,
     ExpoNotificationScheduler,
     ExpoNotificationsEmitter,
+    ExpoNotificationsHandlerModule,
     ExpoScreenOrientation,
     ExpoSecureStore,
     ExpoSharing,
@@ -67,6 +75,8 @@ Object.defineProperties(NativeModules, {
 Object.defineProperty(Platform, 'Version', {
     value: Platform.select<unknown>({ ios: '16.4', android: 35 }),
 });
+installAppState();
+installHeadlessTasks();
 if (Platform.OS === 'ios') {
     Intl.DateTimeFormat.prototype.formatToParts = appleFormatToParts;
 }

@@ -1,11 +1,11 @@
-import { expect, it, jest } from '@jest/globals';
+import { expect, it } from '@jest/globals';
 import { renderHook } from '@testing-library/react-native';
 import { OrientationLock } from 'expo-screen-orientation';
-import { AppState } from 'react-native';
 
 import { wallTimeText } from '@/device/clockText';
 import { useAnyOrientation } from '@/device/orientation';
 
+import { setAppState } from './fakes/appState';
 import { system } from './fakes/system';
 
 it('turns only while a screen that allows it is showing', () => {
@@ -20,9 +20,7 @@ it('turns only while a screen that allows it is showing', () => {
 it('follows a change of the 24-hour setting when she comes back', () => {
     expect(wallTimeText('21:15')).toBe('21:15');
     system.uses24Hours = false;
-    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
-    for (const state of ['background', 'active'] as const) {
-        listeners.forEach(([, listener]) => listener(state));
-    }
+    setAppState('background');
+    setAppState('active');
     expect(wallTimeText('21:15')).toBe('9:15 pm');
 });

@@ -1,7 +1,7 @@
 // The whole app on the phones' code paths, in airplane mode.
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { MINUTE_MS } from '@study-timer-friends/rules';
+import { focusLength, LIMITS, MINUTE_MS } from '@study-timer-friends/rules';
 import {
     act,
     fireEvent,
@@ -23,6 +23,7 @@ import { tokenVault } from '@/device/tokenVault';
 import stored from '@/fixtures/0.1.0.json';
 
 import { drawnFaces } from './drawnFaces';
+import { centre, tapNotification } from './fakes/notificationCentre';
 import { pickApps, screenTime } from './fakes/screenTime';
 import { clock, wait } from './phone';
 
@@ -44,6 +45,8 @@ jest.mock('axios', () => ({
 jest.mock('socket.io-client', () => ({
     io: () => ({ on() {}, connect() {}, disconnect() {} }),
 }));
+
+const onAndroid = Platform.OS === 'android' ? it : () => {};
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(2000));
 
@@ -211,6 +214,31 @@ it('has the keyboard and dialogs follow her theme', async () => {
         );
     }
 });
+
+it('a tap on a timer’s notification brings the timer back', async () => {
+    await launch();
+    await tap('Hide timer');
+    wait(LIMITS.breakReminderMs);
+    act(() => tapNotification('break'));
+    await settle();
+    expect(screen.getByRole('button', { name: 'Hide timer' })).toBeTruthy();
+});
+
+onAndroid(
+    'offers exact alarms in Settings, and beside a countdown',
+    async () => {
+        centre.exactAlarms = false;
+        await launch();
+        const { ledger } = signedIn();
+        const timer = { ...ledger.getState().timer!, length: focusLength(25) };
+        act(() => ledger.setState({ timer }));
+        await tap('Dismiss: A locked phone may chime late');
+        await tap('Hide timer');
+        await tap('Settings');
+        await tap(/Allow alarms/);
+        expect(centre.exactAlarms).toBe(true);
+    }
+);
 
 it('drops a token that outlived a reinstall', async () => {
     await AsyncStorage.clear();

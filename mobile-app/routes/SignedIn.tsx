@@ -5,10 +5,11 @@ import {
 import { useEffect } from 'react';
 
 import type { Account } from '@/account/account';
-import { AccountProvider } from '@/account/AccountContext';
+import { AccountProvider, useAccount } from '@/account/AccountContext';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 import { pushGateway } from '@/device/pushGateway';
+import { isAboutTimer } from '@/device/pushGateway/notices';
 import { useGateData } from '@/screenData/gate';
 
 import { AppStack } from './AppStack';
@@ -19,16 +20,18 @@ import { TimerCover } from './TimerCover';
 
 function Gate() {
     const { stage, theme, refreshStale, ...stalled } = useGateData();
+    const { timer } = useAccount();
     const navigation = useNavigationContainerRef<AppParams>();
     useEffect(() => {
         if (stage !== 'ready') return;
         return pushGateway.onMessage(({ kind }) => {
+            if (isAboutTimer(kind)) timer.show();
             if (kind !== 'new-week' || !navigation.isReady()) return;
             navigation.dispatch(
                 StackActions.popTo('Tabs', { screen: 'League' })
             );
         });
-    }, [stage, navigation]);
+    }, [stage, navigation, timer]);
 
     return (
         <Appearance choice={theme}>

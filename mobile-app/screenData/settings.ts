@@ -27,7 +27,7 @@ import type { ScreenData } from './ScreenData';
 
 const PERMISSION_NOTES = {
     granted:
-        'This switch doesn’t silence the reminders that protect a timer or its points.',
+        'This switch doesn’t silence a countdown’s chime, or the reminders that protect a timer or its points.',
     undetermined:
         'Notifications aren’t allowed yet, so nothing can remind you of a forgotten timer.',
     denied: 'Notifications are off for this app in your device’s settings.',
@@ -41,6 +41,7 @@ function useNotificationSettings() {
         permission = 'granted',
         ask,
         openSystemSettings,
+        allowExactAlarms,
     } = useNotificationAccess();
     const remedies = {
         undetermined: () => void ask(),
@@ -52,6 +53,7 @@ function useNotificationSettings() {
         on: useStore(preferences, (state) => state.notificationsOn),
         footnote: PERMISSION_NOTES[permission],
         onAllow: remedies[permission],
+        onAllowAlarms: allowExactAlarms,
         onChange(notificationsOn: boolean) {
             preferences.setState({ notificationsOn });
             if (notificationsOn && permission === 'undetermined') void ask();

@@ -15,6 +15,7 @@ import { useUnblockedNotice } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
 import { finishByLine, longSessionTitle } from './present/timerWords';
 import type { ScreenData } from './ScreenData';
+import { useSignalTip } from './signalTip';
 import { useElsewhere } from './timer';
 
 function useLongSession(timer: Timer) {
@@ -57,7 +58,7 @@ function useLockScreenTip() {
         title: forLockScreen
             ? 'See your timer on the Lock Screen'
             : 'Don’t lose points to a forgotten timer',
-        detail: `Notifications remind you at ${LONG_SESSION}, and before the limit of ${TIMER_LIFE}.`,
+        detail: `Notifications chime when time is up, and remind you at ${LONG_SESSION} and before the limit of ${TIMER_LIFE}.`,
         actionTitle: 'Allow notifications',
         onAct: () => void ask(),
         onDismiss,
@@ -68,11 +69,12 @@ export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
     const { status, timer: commands } = useAccount();
     const zone = useZone();
     const elsewhere = useElsewhere();
+    const signalTip = useSignalTip(timer);
     return {
         storageFailing: useStore(status, (state) => state.storageFailing),
         longSession: useLongSession(timer),
         unblocked: useUnblockedNotice(),
-        lockScreenTip: useLockScreenTip(),
+        lockScreenTip: useLockScreenTip() ?? signalTip,
         clash: elsewhere && {
             detail: `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,
             onTakeOver: commands.takeOver,

@@ -13,6 +13,8 @@ export interface PersistedStore<T> extends StoreApi<T> {
     reload(): Promise<void>;
     /** Whether the state is as it was read, with no change of ours since. */
     isAsRead(): boolean;
+    /** Resolves when the latest write has been kept, or has failed. */
+    saved(): Promise<void>;
 }
 
 /** Turns one version's state into the next's. It declares what it reads. */
@@ -80,11 +82,12 @@ export async function openPersisted<T extends object>(
     // Logged once, since saving the log may be what fails.
     let failing = false;
     let retry: ReturnType<typeof setTimeout> | undefined;
+    let saving = Promise.resolve();
 
     function save() {
         clearTimeout(retry);
         const envelope = { version, state: store.getState() };
-        storage.setItem(key, JSON.stringify(envelope)).then(
+        saving = storage.setItem(key, JSON.stringify(envelope)).then(
             () => {
                 failing = false;
                 onSave?.(true);
@@ -104,6 +107,7 @@ export async function openPersisted<T extends object>(
     return {
         ...store,
         isAsRead,
+        saved: () => saving,
         async reload() {
             stored = await read(options);
             store.setState(stored, true);

@@ -12,6 +12,7 @@ export interface Preferences {
     seenResultOf: string | null;
     examOfferDismissed: boolean;
     lockScreenTipDismissed: boolean;
+    signalTipDismissed: boolean;
 }
 
 const initial: Preferences = {
@@ -23,6 +24,7 @@ const initial: Preferences = {
     seenResultOf: null,
     examOfferDismissed: false,
     lockScreenTipDismissed: false,
+    signalTipDismissed: false,
 };
 
 export function openPreferences(storage: KeyValueStorage) {

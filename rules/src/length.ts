@@ -67,6 +67,10 @@ function placePhases({ phases, carriedMs }: Length) {
 export const lengthEndMs = (length: Length) =>
     placePhases(length).at(-1)?.to ?? 0;
 
+/** The time to pens down. Zero after it, and for anything but a paper. */
+export const paperLeftMs = (length: Length | null, focusMs: number) =>
+    length && isPaper(length) ? Math.max(0, lengthEndMs(length) - focusMs) : 0;
+
 /** What is left after that much focus, or a fresh round once nothing is. */
 export function lengthAfter(length: Length, focusMs: number): Length | null {
     if (focusMs < lengthEndMs(length)) {

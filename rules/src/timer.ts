@@ -5,6 +5,7 @@ import {
     shiftIntervals,
     type Span,
     spanFocusMs,
+    totalMs,
 } from './span';
 
 /** All that a timer needs to tell the time: it holds no ticks. */
@@ -68,6 +69,11 @@ export function shiftStopwatch<T extends Stopwatch>(watch: T, byMs: number): T {
 
 export function focusMs(watch: Stopwatch, now: number): number {
     return spanFocusMs(stopStopwatch(watch, now));
+}
+
+/** When a running timer reads that much focus, if it is not paused again. */
+export function instantOfFocus(watch: Stopwatch, atFocusMs: number): number {
+    return watch.startedAt + totalMs(watch.pauses) + atFocusMs;
 }
 
 export function canDiscard(watch: Stopwatch, now: number): boolean {

@@ -46,6 +46,7 @@ interface Props {
         footnote: string;
         onChange(on: boolean): void;
         onAllow: (() => void) | null;
+        onAllowAlarms: (() => void) | null;
     };
     blocking: {
         unavailableReason: string | null;
@@ -175,6 +176,14 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                         icon="cog-outline"
                         title="Allow notifications"
                         onPress={notifications.onAllow}
+                    />
+                )}
+                {notifications.onAllowAlarms && (
+                    <Row
+                        icon="alarm"
+                        title="Allow alarms"
+                        detail="Or Android may send chimes and reminders up to an hour late."
+                        onPress={notifications.onAllowAlarms}
                     />
                 )}
             </Group>

@@ -1,4 +1,6 @@
-import type { LockScreenFace, LockScreenStatus } from '@/device/display';
+import type { LockScreenStatus } from '@/device/display';
+
+import type { LockScreenFace } from './face';
 
 export interface LockScreen {
     /** Shows that face and no other, or nothing. Safe to repeat. */

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@study-timer-friends/rules';
+import { HOUR_MS, LIMITS } from '@study-timer-friends/rules';
 import {
     type LiveActivityConfig,
     type LiveActivityState,
@@ -7,16 +7,18 @@ import {
     updateActivity,
 } from 'expo-live-activity';
 
-import type { LockScreenFace, LockScreenStatus } from '@/device/display';
+import type { LockScreenStatus } from '@/device/display';
+import { TIMER_LINK } from '@/device/lockScreenEvents/contract';
 import { brand } from '@/theme';
 
 import type { LockScreen } from './contract';
+import type { LockScreenFace } from './face';
 import {
     type LiveActivityRecord,
     recallActivity,
     rememberActivity,
 } from './liveActivityRecord';
-import { pausedLabel, savingLabel } from './pausedLabel';
+import { pausedLabel, runningLabel, savingLabel } from './words';
 
 // iOS ends an activity at this age, and may leave it showing, deaf to updates.
 const ACTIVITY_LIFE_MS = 8 * HOUR_MS;
@@ -37,20 +39,36 @@ const LOOK: LiveActivityConfig = {
     imageAlign: 'center',
     imageSize: { width: 30, height: 30 },
     padding: 16,
+    // Or the Dynamic Island draws a countdown as a ring with no digits.
+    timerType: 'digital',
+    deepLinkUrl: TIMER_LINK,
 };
 
 function stateOf(face: LockScreenFace): LiveActivityState {
     if (face.state === 'paused') {
+        const { reading } = face;
+        // With no progress to draw, the Dynamic Island's slots would be empty.
+        const progress =
+            reading.state === 'counting'
+                ? 1 - reading.fraction
+                : face.focusMs / LIMITS.timerLifeMs;
         return {
             ...IMAGES,
-            title: pausedLabel(face.focusMs),
+            title: pausedLabel(reading),
             subtitle: `${face.subjectName} · ${savingLabel(face.actBy)}`,
+            progressBar: { progress },
         };
     }
+    const [{ counts, zeroAt }] = face.stages;
     return {
         ...IMAGES,
         title: face.subjectName,
-        progressBar: { elapsedTimer: { startDate: face.countsFrom } },
+        subtitle: runningLabel(face.stages, face.actBy),
+        // A countdown stops at zero, and stays there until the app next runs.
+        progressBar:
+            counts === 'down'
+                ? { date: zeroAt }
+                : { elapsedTimer: { startDate: zeroAt } },
     };
 }
 

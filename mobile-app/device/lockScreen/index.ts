@@ -1,24 +1,39 @@
 // A browser has no Lock Screen, so the tab's title shows the time.
 import { formatStopwatch, SECOND_MS } from '@study-timer-friends/rules';
 
-import type { LockScreenFace } from '@/device/display';
-
 import type { LockScreen } from './contract';
-import { pausedLabel } from './pausedLabel';
+import type { LockScreenFace, Stage } from './face';
+import { pausedLabel } from './words';
 
 let idleTitle: string | null = null;
 let nextTick: ReturnType<typeof setTimeout> | undefined;
 
+const SUFFIXES: Record<Stage['kind'], string> = {
+    open: '',
+    focus: ' left',
+    reading: ' of reading left',
+    writing: ' of writing left',
+    overtime: ' over',
+};
+
 function draw(face: LockScreenFace) {
     if (face.state === 'paused') {
-        document.title = `${pausedLabel(face.focusMs)} · ${face.subjectName}`;
+        document.title = `${pausedLabel(face.reading)} · ${face.subjectName}`;
         return;
     }
-    const elapsedMs = Math.max(0, Date.now() - face.countsFrom);
-    document.title = `${formatStopwatch(elapsedMs)} · ${face.subjectName}`;
+    const now = Date.now();
+    const { kind, counts, zeroAt } =
+        face.stages.find(
+            (stage) => stage.counts === 'up' || now < stage.zeroAt
+        ) ?? face.stages[0];
+    // Rounding down before zero rounds the time left up, as the app does.
+    const seconds = Math.floor((now - zeroAt) / SECOND_MS);
+    const shownMs =
+        Math.max(0, counts === 'up' ? seconds : -seconds) * SECOND_MS;
+    document.title = `${formatStopwatch(shownMs)}${SUFFIXES[kind]} · ${face.subjectName}`;
     nextTick = setTimeout(
         () => draw(face),
-        SECOND_MS - (elapsedMs % SECOND_MS)
+        zeroAt + (seconds + 1) * SECOND_MS - now
     );
 }
 

@@ -1,24 +1,42 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { playChime } from '@/device/chime/phoneChime';
+import { isAway, onBackground } from '@/device/lifecycle';
 import { logFault } from '@/log';
 
+import { createAlarms } from './alarms';
 import type { PushGateway, PushMessage } from './contract';
-import { type Notice, NOTICE_KINDS } from './notices';
+import { MIN_LEAD_MS, NO_NOTICES, type Notice, NOTICE_KINDS } from './notices';
+import { isSignal } from './signals';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 
-const CHANNEL = { audible: 'reminders', quiet: 'overnight-reminders' };
+const CHANNEL = {
+    audible: 'reminders',
+    quiet: 'overnight-reminders',
+    signals: 'countdown-signals',
+};
+// app.config.ts has the plugin copy it into each project.
+const CHIME = 'chime.wav';
 
 let withdrawnKinds: string[] = [];
 
+// With the app open it sounds a signal itself, which needs no permission and is
+// never late. Otherwise the notification does.
+const setChimes = createAlarms(() => {
+    playChime().catch((error) => logFault('Playing the chime', error));
+});
+onBackground(() => setChimes(NO_NOTICES));
+
 // Without a handler, whatever arrives while the app is open is dropped.
 Notifications.setNotificationHandler({
-    handleNotification: async () => ({
+    handleNotification: async ({ request }) => ({
         shouldShowBanner: true,
         shouldShowList: true,
         // Android shows no banner for a notification that may not sound.
-        shouldPlaySound: Platform.OS === 'android',
+        shouldPlaySound:
+            Platform.OS === 'android' && !isSignal(request.identifier),
         shouldSetBadge: false,
     }),
 });
@@ -35,27 +53,41 @@ async function ensureChannels() {
         sound: null,
         enableVibrate: false,
     });
+    await Notifications.setNotificationChannelAsync(CHANNEL.signals, {
+        name: 'Countdown signals',
+        importance: AndroidImportance.HIGH,
+        sound: CHIME,
+    });
 }
 
 function post(
     { kind, title, body }: PushMessage,
     trigger: Notifications.NotificationTriggerInput,
-    sound = true
+    manner: Notifications.NotificationContentInput = { sound: true }
 ) {
     return Notifications.scheduleNotificationAsync({
         identifier: kind,
-        content: { title, body, sound },
+        content: { title, body, ...manner },
         trigger,
     });
 }
 
 function schedule(notice: Notice) {
-    const trigger = {
-        type: SchedulableTriggerInputTypes.DATE,
-        date: notice.at,
-        channelId: notice.quiet ? CHANNEL.quiet : CHANNEL.audible,
-    } as const;
-    return post(notice, trigger, !notice.quiet);
+    const through = (channelId: string) =>
+        ({
+            type: SchedulableTriggerInputTypes.DATE,
+            date: Math.max(notice.at, Date.now() + MIN_LEAD_MS),
+            channelId,
+        }) as const;
+    if (isSignal(notice.kind)) {
+        return post(notice, through(CHANNEL.signals), {
+            sound: CHIME,
+            interruptionLevel: 'timeSensitive',
+        });
+    }
+    return notice.quiet
+        ? post(notice, through(CHANNEL.quiet), { sound: false })
+        : post(notice, through(CHANNEL.audible));
 }
 
 export const pushGateway: PushGateway = {
@@ -102,7 +134,11 @@ export const pushGateway: PushGateway = {
 
     async follow({ scheduled, withdrawn }) {
         withdrawnKinds = withdrawn;
-        const unplanned = NOTICE_KINDS.filter(
+        const away = isAway();
+        const signals = scheduled.filter(({ kind }) => isSignal(kind));
+        setChimes({ scheduled: away ? [] : signals, withdrawn });
+        // One that is overdue stays on its way, unless she is here to see for herself.
+        const unplanned = (away ? withdrawn : NOTICE_KINDS).filter(
             (kind) => !scheduled.some((notice) => notice.kind === kind)
         );
         await Promise.all([

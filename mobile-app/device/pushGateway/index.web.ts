@@ -1,10 +1,12 @@
 // A browser can only notify while its tab is open, so plain timeouts do.
+import { playChime, prepareChime } from '@/device/chime/browserChime';
 import { logFault } from '@/log';
 
+import { createAlarms } from './alarms';
 import type { PushGateway, PushMessage } from './contract';
+import { isSignal } from './signals';
 
 const handlers = new Set<(message: { kind: string }) => void>();
-let timeouts: ReturnType<typeof setTimeout>[] = [];
 let withdrawnKinds: string[] = [];
 
 const isSupported = () => typeof Notification !== 'undefined';
@@ -23,6 +25,11 @@ function post(message: PushMessage, silent = false) {
         logFault('Showing a notification', error);
     }
 }
+
+// Where the page may not chime, the notification's own sound stands in.
+const setAlarms = createAlarms((notice) =>
+    post(notice, isSignal(notice.kind) ? playChime() : notice.quiet)
+);
 
 export const pushGateway: PushGateway = {
     async register() {
@@ -47,12 +54,10 @@ export const pushGateway: PushGateway = {
         if (!withdrawnKinds.includes(message.kind)) post(message);
     },
 
-    async follow({ scheduled, withdrawn }) {
-        withdrawnKinds = withdrawn;
-        timeouts.forEach(clearTimeout);
-        timeouts = scheduled.map((notice) =>
-            setTimeout(() => post(notice, notice.quiet), notice.at - Date.now())
-        );
+    async follow(plan) {
+        withdrawnKinds = plan.withdrawn;
+        if (plan.scheduled.some(({ kind }) => isSignal(kind))) prepareChime();
+        setAlarms(plan);
         return true;
     },
 };

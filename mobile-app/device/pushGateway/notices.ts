@@ -1,36 +1,39 @@
 import {
+    breakWarningMs,
     expiresAt,
     focusMs,
+    HOUR_MS,
     instantAt,
-    type Length,
+    instantOfFocus,
     LIMITS,
     liveUntil,
     localDate,
     localTime,
     nextMonday,
+    pointsFor,
     SECOND_MS,
-    type Stopwatch,
-    totalMs,
     weekAround,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
 import { timeText } from '@/device/clockText';
-import { LONG_SESSION, TIMER_LIFE } from '@/wording';
+import type { ShownTimer } from '@/device/lockScreen/face';
+import { counted, TIMER_LIFE } from '@/wording';
+
+import { isSignal, SIGNAL_KINDS, signalDrafts } from './signals';
 
 const RUNNING_KINDS = ['long-session', 'last-call'] as const;
 const PAUSED_KINDS = ['break'] as const;
+const TIMER_KINDS = [...SIGNAL_KINDS, ...RUNNING_KINDS, ...PAUSED_KINDS];
 const SYNC_KINDS = ['sunday-sync', 'monday-sync'] as const;
 const OPTIONAL_KINDS = ['new-week', 'cheer'] as const;
 
 /** A kind is also its notification's id, so a kind never shows twice. */
-export const NOTICE_KINDS = [
-    ...RUNNING_KINDS,
-    ...PAUSED_KINDS,
-    ...SYNC_KINDS,
-    ...OPTIONAL_KINDS,
-];
+export const NOTICE_KINDS = [...TIMER_KINDS, ...SYNC_KINDS, ...OPTIONAL_KINDS];
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+export const isAboutTimer = (kind: string) =>
+    TIMER_KINDS.some((timerKind) => timerKind === kind);
 
 export interface Notice {
     kind: NoticeKind;
@@ -47,18 +50,15 @@ export interface NoticePlan {
     withdrawn: NoticeKind[];
 }
 
-export type NoticedTimer = Stopwatch & {
-    subjectName: string;
-    length: Length | null;
-    seenFocusMs?: number;
-};
-
 export interface NoticeFacts {
-    timer: NoticedTimer | null;
+    /** Stamped in server time. */
+    timer: ShownTimer | null;
     /** A session that could count is waiting to sync. */
     hasWaitingPoints: boolean;
     /** Silences the week and cheers, never what protects a timer or points. */
     notificationsOn: boolean;
+    /** The system may deliver a notice up to an hour late. */
+    noticesRunLate?: boolean;
 }
 
 type Draft = Omit<Notice, 'quiet'>;
@@ -70,7 +70,7 @@ const SUNDAY_SYNC_TIMES = ['18:00', '20:00', '21:45'];
 // A session that crossed Sunday midnight has until noon to arrive.
 const MONDAY_SYNC_TIME = '09:00';
 // iOS refuses a time that has passed by the moment it is asked.
-const MIN_LEAD_MS = 2 * SECOND_MS;
+export const MIN_LEAD_MS = 2 * SECOND_MS;
 
 export const NO_NOTICES: NoticePlan = {
     scheduled: [],
@@ -82,28 +82,40 @@ function isNight(at: number, zone: string): boolean {
     return time >= NIGHT.from || time < NIGHT.to;
 }
 
-function runningDrafts(timer: NoticedTimer, zone: string): Draft[] {
-    const deadline = expiresAt(timer);
-    const lastCall: Draft = {
+function lastCallDraft(timer: ShownTimer, at: number, zone: string): Draft {
+    const points = pointsFor(wholeMinutes(focusMs(timer, at)));
+    const atStake = points > 0 ? counted(points, 'point') : 'points';
+    return {
         kind: 'last-call',
-        at: timer.startedAt + LIMITS.lastCallMs,
-        title: `Finish by ${timeText(deadline, zone)} to keep your points`,
+        at,
+        title: `Finish by ${timeText(expiresAt(timer), zone)} to keep your ${atStake}`,
         body: `After ${TIMER_LIFE}, your ${timer.subjectName} session is saved to your history but earns no points.`,
     };
+}
+
+function runningDrafts(
+    timer: ShownTimer,
+    zone: string,
+    runLate: boolean
+): Draft[] {
+    const lastCallAt = timer.startedAt + LIMITS.lastCallMs;
+    // The usual time serves again if she opens the app in between.
+    const lastCalls = [
+        ...(runLate ? [lastCallAt - HOUR_MS] : []),
+        lastCallAt,
+    ].map((at) => lastCallDraft(timer, at, zone));
+    const warnAfterMs = breakWarningMs(timer.length);
     const warning: Draft = {
         kind: 'long-session',
-        at:
-            timer.startedAt +
-            totalMs(timer.pauses) +
-            LIMITS.longSessionWarningMs,
-        title: `${LONG_SESSION} of ${timer.subjectName}`,
+        at: instantOfFocus(timer, warnAfterMs),
+        title: `${counted(Math.floor(warnAfterMs / HOUR_MS), 'hour')} of ${timer.subjectName}`,
         body: 'Still studying? Take a break, or open the app to finish.',
     };
-    return warning.at < deadline ? [warning, lastCall] : [lastCall];
+    return warning.at < expiresAt(timer) ? [warning, ...lastCalls] : lastCalls;
 }
 
 function pausedDrafts(
-    timer: NoticedTimer,
+    timer: ShownTimer,
     pausedAt: number,
     zone: string
 ): Draft[] {
@@ -125,9 +137,13 @@ function pausedDrafts(
     return reminder.at < savedAt ? [reminder, ...toSend] : toSend;
 }
 
-function timerDrafts(timer: NoticedTimer, zone: string): Draft[] {
+function timerDrafts(
+    { timer, noticesRunLate = false }: NoticeFacts,
+    zone: string
+): Draft[] {
+    if (!timer) return [];
     return timer.pausedAt === null
-        ? runningDrafts(timer, zone)
+        ? runningDrafts(timer, zone, noticesRunLate)
         : pausedDrafts(timer, timer.pausedAt, zone);
 }
 
@@ -169,27 +185,32 @@ function newWeekDrafts(today: string, zone: string): Draft[] {
 
 /** The next notice of each kind that applies. Times are the server's. */
 export function planNotices(
-    { timer, hasWaitingPoints, notificationsOn }: NoticeFacts,
+    facts: NoticeFacts,
     zone: string,
     now: number
 ): NoticePlan {
+    const { timer, hasWaitingPoints, notificationsOn } = facts;
     const today = localDate(now, zone);
-    const upcoming = [
+    const signals = signalDrafts(timer, zone);
+    const lastSignal = signals.filter(({ at }) => at <= now).at(-1);
+    const reminders = [
         ...(hasWaitingPoints ? syncDrafts(today, zone) : []),
-        ...(timer ? timerDrafts(timer, zone) : []),
+        ...timerDrafts(facts, zone),
         ...(notificationsOn ? newWeekDrafts(today, zone) : []),
     ].filter(({ at }) => at >= now + MIN_LEAD_MS);
+    const upcoming = [...signals.filter(({ at }) => at > now), ...reminders];
     const next = NOTICE_KINDS.flatMap(
         (kind) => upcoming.find((draft) => draft.kind === kind) ?? []
     );
 
     return {
-        // A forgotten timer is no reason to wake anyone.
+        // A forgotten timer is no reason to wake anyone, but she asked for signals.
         scheduled: next.map((draft) => ({
             ...draft,
-            quiet: isNight(draft.at, zone),
+            quiet: !isSignal(draft.kind) && isNight(draft.at, zone),
         })),
         withdrawn: [
+            ...SIGNAL_KINDS.filter((kind) => kind !== lastSignal?.kind),
             ...(timer?.pausedAt === null ? [] : RUNNING_KINDS),
             ...(timer?.pausedAt == null ? PAUSED_KINDS : []),
             ...(hasWaitingPoints ? [] : SYNC_KINDS),

@@ -5,6 +5,7 @@ import { openApp } from '@/native-test/app';
 import { drawnFaces } from '@/native-test/drawnFaces';
 import { centre } from '@/native-test/fakes/notificationCentre';
 import { shade } from '@/native-test/fakes/notificationShade';
+import { waitUntil } from '@/native-test/phone';
 
 it('is ongoing, public and soundless, with no foreground service', async () => {
     const app = await openApp();
@@ -55,4 +56,15 @@ it('says why apps cannot be blocked, and times all the same', async () => {
     expect(app.device.appShield.unavailableReason).toContain('iPhone');
     expect(await app.device.appShield.authorise()).toBe(false);
     expect(await app.start()).toBe('showing');
+});
+
+it('removes itself when the timer expires, and stays away', async () => {
+    const app = await openApp();
+    await app.start();
+    waitUntil('21:59');
+    expect(drawnFaces()).toHaveLength(1);
+    waitUntil('22:00');
+    expect(drawnFaces()).toEqual([]);
+    await app.foreground();
+    expect(drawnFaces()).toEqual([]);
 });

@@ -74,11 +74,13 @@ it('follows a new pick mid-session, and closes the picker', async () => {
     const onClose = jest.fn();
     render(<ShieldPicker onClose={onClose} />);
 
-    openPicker(screen.UNSAFE_getByProps({ showNavigationBar: true }).props);
+    const { familyActivitySelectionId, includeEntireCategory } =
+        screen.root.props;
+    openPicker({ familyActivitySelectionId, includeEntireCategory });
     await screen.root.props.onSelectionChange();
     expect(blockedApps()).toEqual(['TikTok']);
 
-    pickApps(screen.root.props.familyActivitySelectionId, ['YouTube']);
+    pickApps(familyActivitySelectionId, ['YouTube']);
     await screen.root.props.onSelectionChange();
     expect(blockedApps()).toEqual(['YouTube']);
     fireEvent(screen.root, 'dismissRequest');

@@ -1,6 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
+import { focusLength, HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
 
 import { openApp } from '@/native-test/app';
 import { drawnFaces } from '@/native-test/drawnFaces';
@@ -65,4 +65,21 @@ it('starts no second activity while the stored id cannot be read', async () => {
     await app.killAndRelaunch();
     expect(await app.foreground()).toBe('showing');
     expect(activityKit.started).toBe(1);
+});
+
+it('gives the Dynamic Island digits while counting down, and a ring while paused', async () => {
+    jest.useFakeTimers({ doNotFake: ['Date'] });
+    const app = await openApp();
+    await app.start('Chemistry', focusLength(20));
+    wait(5 * MINUTE_MS);
+    await app.pause();
+    expect([...activityKit.activities.values()]).toMatchObject([
+        {
+            config: { timerType: 'digital' },
+            state: {
+                dynamicIslandImageName: 'island',
+                progressBar: { progress: 0.75 },
+            },
+        },
+    ]);
 });

@@ -6,10 +6,10 @@ import {
     formatStopwatch,
     hasExpired,
     isPaper,
-    lengthEndMs,
     LIMITS,
     liveUntil,
     MINUTE_MS,
+    paperLeftMs,
     pointsFor,
     readLength,
     wholeMinutes,
@@ -76,9 +76,8 @@ export function dayLine({ minutes, goalMin, lastNightMin }: DayTotal): string {
 }
 
 export function finishWarning(timer: Timer, now: number): string | null {
-    if (!timer.length || !isPaper(timer.length)) return null;
-    const leftMs = lengthEndMs(timer.length) - focusMs(timer, now);
-    if (leftMs <= 0) return null;
+    const leftMs = paperLeftMs(timer.length, focusMs(timer, now));
+    if (leftMs === 0) return null;
     return `This paper has ${formatMinutes(Math.ceil(leftMs / MINUTE_MS))} to go. Your time so far is saved.`;
 }
 

@@ -1,0 +1,6 @@
+import type { ExactAlarms } from './contract';
+
+export const exactAlarms: ExactAlarms = {
+    areAllowed: async () => true,
+    openSetting: null,
+};

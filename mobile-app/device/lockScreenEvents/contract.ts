@@ -1,0 +1,20 @@
+export const BUTTONS = { pause: 'Pause', resume: 'Resume', finish: 'Finish' };
+export type Button = keyof typeof BUTTONS;
+
+/** Where a tap on the live activity leads, after the app's scheme. */
+export const TIMER_LINK = 'timer';
+
+export type LockScreenEvent =
+    /** `pressedAt` is on the device's own clock. */
+    | { kind: 'button'; button: Button; timerId: string; pressedAt: number }
+    | { kind: 'tap' }
+    /** The system has moved on to a face that was left with it earlier. */
+    | { kind: 'next-stage' };
+
+/**
+ * Call once, as the process starts. The system may have started it for the
+ * event alone, and keeps it running until the handler's promise settles.
+ */
+export type OnLockScreenEvent = (
+    handler: (event: LockScreenEvent) => Promise<void>
+) => void;

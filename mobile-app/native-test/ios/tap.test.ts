@@ -1,0 +1,33 @@
+import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
+import { Linking } from 'react-native';
+
+import { activityKit } from '@/native-test/fakes/activityKit';
+import {
+    CHEMISTRY,
+    kill,
+    openOnScreen,
+    settle,
+    storeAccount,
+} from '@/native-test/storedAccount';
+
+beforeEach(storeAccount);
+afterEach(kill);
+
+it('a tap on the live activity opens the timer, and another link does not', async () => {
+    const { timer, status } = await openOnScreen();
+    async function open(path?: string) {
+        const [, listener] = jest.mocked(Linking.addEventListener).mock
+            .lastCall!;
+        // As the package's View+applyWidgetURL.swift builds it.
+        listener({ url: `studytimerfriends://${path}` });
+        await settle();
+    }
+    timer.start(CHEMISTRY);
+    timer.hide();
+    await open('join/ABCD2345');
+    expect(status.getState().minimisedTimerId).not.toBeNull();
+
+    const [activity] = activityKit.activities.values();
+    await open(activity?.config.deepLinkUrl);
+    expect(status.getState().minimisedTimerId).toBeNull();
+});
