@@ -85,6 +85,7 @@ test('an impossible day is explained, and correcting it puts her back', async ()
     const phone = await student.phone();
     await phone.tab('League');
     await phone.see('185 points');
+    await phone.see('–');
     await phone.tap(/^This week is off the boards/);
     await phone.see(/^This day has over 18 hours/);
     await phone

@@ -1,4 +1,9 @@
-import { formatMinutes, LIMITS, type Tier } from '@study-timer-friends/rules';
+import {
+    formatMinutes,
+    LIMITS,
+    type Tier,
+    withRanks,
+} from '@study-timer-friends/rules';
 
 import {
     type Interest,
@@ -28,7 +33,19 @@ export function useDivisionBoard(watched: boolean) {
     const division = query.data;
     const { items = [], rank, minutes = 0, offBoards = null } = division ?? {};
     const rivals = items.filter(({ userId }) => userId !== me.id);
-    const lines = items.map((row) =>
+    // Off the boards, she follows the others with no rank, and takes no medal.
+    const rows = offBoards
+        ? [
+              ...withRanks(
+                  rivals.map(({ rank, ...row }) => row),
+                  ({ points }) => points
+              ),
+              ...items
+                  .filter(({ userId }) => userId === me.id)
+                  .map((row) => ({ ...row, rank: null })),
+          ]
+        : items;
+    const lines = rows.map((row) =>
         personLine(row, me.id, `${row.points} pts`)
     );
     const segment = division?.segment ?? me.segment ?? 'friends';

@@ -22,7 +22,8 @@ interface Props extends Pick<LineProps, 'onMenu'> {
  */
 export function Board({ lines, onMenu }: Props) {
     const [unfolded, setUnfolded] = useState(false);
-    const top = lines.length >= TOP ? lines.slice(0, TOP) : [];
+    const ranked = lines.filter(({ rank }) => rank !== null);
+    const top = ranked.length >= TOP ? lines.slice(0, TOP) : [];
     const rows = lines.slice(top.length);
     const between = rows.findIndex(({ own }) => own) - 1;
     const folded = unfolded || between < 2 ? 0 : between;

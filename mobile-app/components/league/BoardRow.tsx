@@ -34,16 +34,29 @@ export function TierLabel({ tier }: Required<Pick<BoardLine, 'tier'>>) {
 export function BoardRow({ line, onMenu }: LineProps) {
     const { ownRow } = usePalette();
     const { tier, university } = line;
+    const score = <Text size="strong">{line.score}</Text>;
+    // A length of time is wide, so it drops under a name that needs the room.
+    const scoreWraps = !tier && !university;
     return (
         <View style={[styles.row, line.own && { backgroundColor: ownRow }]}>
             <Text size="secondary" tone="quiet" centred style={styles.rank}>
                 {line.rank?.toLocaleString('en-AU') ?? '–'}
             </Text>
             {!university && <Avatar name={line.name} own={line.own} />}
-            <View style={[layout.fill, styles.words]}>
-                <Text numberOfLines={university ? undefined : 2}>
+            <View
+                style={[
+                    layout.fill,
+                    styles.words,
+                    scoreWraps && styles.wrapping,
+                ]}
+            >
+                <Text
+                    numberOfLines={university ? undefined : 2}
+                    style={layout.shrink}
+                >
                     {nameOf(line)}
                 </Text>
+                {scoreWraps && score}
                 {tier && <TierLabel tier={tier} />}
                 {university && (
                     <View style={layout.wrappingLine}>
@@ -58,7 +71,7 @@ export function BoardRow({ line, onMenu }: LineProps) {
                 )}
             </View>
             <View style={styles.end}>
-                <Text size="strong">{line.score}</Text>
+                {!scoreWraps && score}
                 {hasMenu(line) ? (
                     <IconTap
                         icon="dots-horizontal"
@@ -84,6 +97,13 @@ const styles = StyleSheet.create({
     },
     rank: { minWidth: 24 },
     words: { paddingVertical: 6 },
+    wrapping: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: 8,
+        marginRight: -10,
+    },
     tier: { gap: 4 },
     end: { flexDirection: 'row', alignItems: 'center' },
 });
