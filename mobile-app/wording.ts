@@ -14,6 +14,12 @@ export const SEGMENT_NAMES: Record<Segment, string> = {
     friends: 'Studying with friends',
 };
 
+export const isJuniorCurriculum = (curriculum: string | null) =>
+    curriculum === 'AC' || curriculum === 'ELECTIVE';
+
+export const curriculumName = (curriculum: string | null) =>
+    isJuniorCurriculum(curriculum) ? 'junior' : curriculum;
+
 export const SHARING_NAMES = {
     sharePresence: 'Share when I’m studying',
     shareTotals: 'Share weekly totals',

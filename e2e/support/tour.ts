@@ -44,7 +44,6 @@ export async function tourOnboarding(
     await phone.tap('Cancel');
     await phone.tap(/^Sydney Girls/);
     await phone.tap('Year 12', 'radio');
-    await phone.tap('MATH1013', 'checkbox');
     await phone.tap('English Advanced', 'checkbox');
     await visit('subjects');
     await phone.tap('Save 1 subject');

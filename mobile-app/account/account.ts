@@ -1,5 +1,5 @@
 import { type AccountOptions, openAccountData } from '@/api/accountData';
-import { createStudiesDraft } from '@/stores/studiesDraft';
+import { openStudiesDraft } from '@/stores/studiesDraft';
 import { createTimerCommands } from '@/timer/commands';
 import { endIfLapsed } from '@/timer/endings';
 import { followClock } from '@/timer/followClock';
@@ -22,6 +22,6 @@ export async function openAccount(options: AccountOptions) {
         ...data,
         notes,
         timer: createTimerCommands(data),
-        studiesDraft: createStudiesDraft(),
+        studiesDraft: await openStudiesDraft(data.storage),
     };
 }

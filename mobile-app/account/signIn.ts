@@ -36,7 +36,7 @@ export const signInStore = createStore<SignInState>(() => ({
 }));
 
 /** The timer and queue are not here: they wait for her next sign-in. */
-const ERASED_AT_SIGN_OUT = ['profile', 'cache'];
+const ERASED_AT_SIGN_OUT = ['profile', 'cache', 'studiesDraft'];
 
 const become = (state: SignInState) => signInStore.setState(state, true);
 

@@ -4,6 +4,7 @@ import { FindUniversity } from '@/components/screens/FindUniversity';
 import { NameUnits } from '@/components/screens/NameUnits';
 import { PickSubjects } from '@/components/screens/PickSubjects';
 import { usePickSubjectsData } from '@/screenData/pickSubjects';
+import type { Exits } from '@/screenData/studiesDraft';
 import {
     useAboutYouData,
     useFindSchoolData,
@@ -13,20 +14,24 @@ import {
 
 import type { AppParams, AppRoute } from './params';
 
-/** Onboarding needs no step here: a finished profile replaces its screens. */
-function backToSettings({ navigation }: AppRoute<keyof AppParams>) {
-    const { routes } = navigation.getState();
-    if (routes.some(({ name }) => name === 'Settings'))
-        navigation.popTo('Settings');
+function exitsOf({ navigation }: AppRoute<keyof AppParams>): Exits {
+    return {
+        // Onboarding needs no step here: a finished profile replaces its screens.
+        onSaved() {
+            const { routes } = navigation.getState();
+            if (routes.some(({ name }) => name === 'Settings'))
+                navigation.popTo('Settings');
+        },
+        onNicknameRefused: () => navigation.popTo('AboutYou'),
+    };
 }
 
 export function AboutYouRoute(props: AppRoute<'AboutYou'>) {
-    const data = useAboutYouData({
+    const next = {
         highschool: () => props.navigation.navigate('FindSchool'),
         university: () => props.navigation.navigate('FindUniversity'),
-        friends: () => backToSettings(props),
-    });
-    return <AboutYou {...data} />;
+    };
+    return <AboutYou {...useAboutYouData(next, exitsOf(props))} />;
 }
 
 export function FindSchoolRoute({ navigation }: AppRoute<'FindSchool'>) {
@@ -35,9 +40,7 @@ export function FindSchoolRoute({ navigation }: AppRoute<'FindSchool'>) {
 }
 
 export function PickSubjectsRoute(props: AppRoute<'PickSubjects'>) {
-    return (
-        <PickSubjects {...usePickSubjectsData(() => backToSettings(props))} />
-    );
+    return <PickSubjects {...usePickSubjectsData(exitsOf(props))} />;
 }
 
 export function FindUniversityRoute({
@@ -48,5 +51,5 @@ export function FindUniversityRoute({
 }
 
 export function NameUnitsRoute(props: AppRoute<'NameUnits'>) {
-    return <NameUnits {...useNameUnitsData(() => backToSettings(props))} />;
+    return <NameUnits {...useNameUnitsData(exitsOf(props))} />;
 }

@@ -102,7 +102,7 @@ export function useSubjectLeaders(
 }
 
 export function useUniversityLeaders(interest: Interest) {
-    const { universityId } = useProfile();
+    const { universityId, universityName } = useProfile();
     const query = useUniversityBoard(interest);
     return {
         load: useLoad(query),
@@ -122,6 +122,9 @@ export function useUniversityLeaders(interest: Interest) {
             description:
                 'They’re ranked by the hours that their students time this week.',
         },
-        footnote: null,
+        footnote:
+            universityName && !universityId
+                ? `${universityName} isn’t listed, so it isn’t on this board.`
+                : null,
     };
 }

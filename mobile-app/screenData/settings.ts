@@ -85,7 +85,8 @@ export function useSettingsData(
     const change = (changes: SettingsChanges) =>
         account.writes.add({ kind: 'settings.edit', changes });
     function edit(step: Parameters<typeof openStep>[0]) {
-        const openedWith = draftOf(me);
+        // As stored: a label that tells two subjects apart is no part of a name.
+        const openedWith = draftOf(account.profile.getState().me ?? me);
         account.studiesDraft.setState({ ...openedWith, openedWith });
         openStep(step);
     }

@@ -1,6 +1,5 @@
 import {
     type AustralianState,
-    GENERAL_STUDY,
     LIMITS,
     type Segment,
 } from '@study-timer-friends/rules';
@@ -21,33 +20,27 @@ import type { FindUniversity } from '@/components/screens/FindUniversity';
 import type { NameUnits } from '@/components/screens/NameUnits';
 import type { StudiesDraft } from '@/stores/studiesDraft';
 
+import { addOwn, removeOwn, renameOwn } from './present/ownSubjects';
+import { ownOf, switchWarningOf } from './present/studies';
 import type { ScreenData } from './ScreenData';
-import { useStudiesDraft } from './studiesDraft';
+import { type Exits, useStudiesDraft } from './studiesDraft';
 
 export function useAboutYouData(
-    next: Record<Segment, () => void>
+    next: Record<'highschool' | 'university', () => void>,
+    exits: Exits
 ): ScreenData<typeof AboutYou> {
     const account = useAccount();
     const me = useProfile();
     const { draft, change, save } = useStudiesDraft();
-    const changesSegment = me.segment !== null && me.segment !== draft.segment;
     return {
         segment: draft.segment,
         nickname: draft.nickname,
         nicknameProblem: useNicknameProblem(draft.nickname),
-        footnote: changesSegment
-            ? 'Your history and points stay. If you already have a division, you change league next Monday.'
-            : 'Each has its own weekly league.',
+        switchWarning: switchWarningOf(draft.openedWith, draft),
         onSegment: (segment: Segment) => change({ segment }),
         onNickname: (nickname: string) => change({ nickname }),
-        async onContinue(segment: Segment) {
-            if (segment === 'friends') {
-                if (me.segment !== 'friends')
-                    change({ ownNames: [GENERAL_STUDY] });
-                await save();
-            }
-            next[segment]();
-        },
+        onContinue: (segment: Segment) =>
+            segment === 'friends' ? save(exits) : next[segment](),
         onSignOut: me.segment ? undefined : () => void signOutOf(account),
     };
 }
@@ -89,28 +82,36 @@ export function useFindUniversityData(
     const { draft, change } = useStudiesDraft();
     const [query, onQuery] = useState('');
     const search = useUniversitySearch(query);
+
+    function choose(university: NonNullable<StudiesDraft['university']>) {
+        change({ university });
+        onChosen();
+    }
+    const { university } = draft;
+    const unlisted =
+        university?.id === null && query.trim() === ''
+            ? [{ ...university, shortName: 'Named by you' }]
+            : [];
     return {
         query,
         onQuery,
         load: useLoad(search),
-        places: (search.data ?? []).map(({ id, name, shortName }) => ({
-            key: id,
-            name,
-            detail: shortName,
-            chosen: id === draft.university?.id,
-            choose() {
-                change({ university: { id, name } });
-                onChosen();
-            },
-        })),
+        places: [...unlisted, ...(search.data ?? [])].map(
+            ({ id, name, shortName }) => ({
+                key: id ?? name,
+                name,
+                detail: shortName,
+                chosen: id === university?.id,
+                choose: () => choose({ id, name }),
+            })
+        ),
+        onUnlisted: (name: string) => choose({ id: null, name }),
     };
 }
 
-export function useNameUnitsData(
-    onSaved: () => void
-): ScreenData<typeof NameUnits> {
+export function useNameUnitsData(exits: Exits): ScreenData<typeof NameUnits> {
     const { studiesDraft } = useAccount();
-    const { draft, save, addOwnName, removeOwnName } = useStudiesDraft();
+    const { draft, edit, save } = useStudiesDraft();
     const [noun, limit] =
         draft.segment === 'university'
             ? (['unit', LIMITS.unitsPerStudent] as const)
@@ -118,16 +119,17 @@ export function useNameUnitsData(
     return {
         noun,
         limit,
-        names: draft.ownNames,
-        onAdd: (name: string) => addOwnName(name, limit),
-        onRemove: removeOwnName,
+        names: ownOf(draft).map(({ name }) => name),
+        onAdd: (name: string) => edit((now) => addOwn(now, name, limit)),
+        onRename: (was: string, name: string) =>
+            edit((now) => renameOwn(now, was, name)),
+        onRemove: (name: string) => edit((now) => removeOwn(now, name)),
         async onSave() {
             // Read afresh: the screen may have added a name just now.
-            if (studiesDraft.getState().ownNames.length === 0) {
+            if (ownOf(studiesDraft.getState()).length === 0) {
                 throw new Error(`Add at least one ${noun}.`);
             }
-            await save();
-            onSaved();
+            await save(exits);
         },
     };
 }

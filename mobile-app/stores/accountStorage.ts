@@ -4,6 +4,7 @@ export const ACCOUNT_KEYS = [
     'ledger',
     'preferences',
     'noteDrafts',
+    'studiesDraft',
     'profile',
     'cache',
 ];

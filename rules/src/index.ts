@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './choices';
+export * from './courseMatches';
 export * from './duration';
 export * from './events';
 export * from './inviteCode';

@@ -17,6 +17,9 @@ export const YEAR_GROUPS = [7, 8, 9, 10, 11, 12] as const;
 
 export const GENERAL_STUDY = 'General study';
 
+/** A subject's colour is a number, and the palette repeats after this many. */
+export const SUBJECT_COLOURS = 12;
+
 export function sitsFinalExams(yearGroup: number | null): boolean {
     return yearGroup !== null && yearGroup >= 11;
 }

@@ -12,6 +12,7 @@ export const TEXT_RULES = {
     nickname: { label: 'A nickname', min: 3, max: 20 },
     subjectName: { label: 'A name', min: 1, max: 40 },
     schoolName: { label: 'A school name', min: 1, max: 80 },
+    institutionName: { label: 'A name', min: 1, max: 80 },
     squadName: { label: 'A squad name', min: 1, max: 30 },
     taskTitle: { label: 'A task', min: 1, max: 80 },
     note: { label: 'A note', min: 0, max: 500, multiline: true },

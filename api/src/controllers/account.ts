@@ -1,4 +1,4 @@
-import { SEGMENTS, STATES, THEMES } from '@study-timer-friends/rules';
+import { LIMITS, SEGMENTS, STATES, THEMES } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
 import { deleteAccount } from '@/services/account/accountDeletion';
@@ -20,6 +20,7 @@ const userSubject = z
         id: z.string(),
         name: z.string(),
         own: z.boolean(),
+        curriculum: z.string().nullable(),
         colour: z.int(),
         examDate: calendarDate.nullable(),
     })
@@ -63,6 +64,7 @@ const answers = z.object({
     schoolState: z.enum(STATES).nullish(),
     yearGroup: yearGroup.nullish(),
     universityId: textId.nullish(),
+    universityName: typedText('institutionName').nullish(),
     subjectIds: z.array(textId).optional(),
     units: z.array(typedText('subjectName')).optional(),
 });
@@ -72,6 +74,12 @@ const subjectChanges = z
         addIds: z.array(textId),
         addNames: z.array(typedText('subjectName')),
         removeIds: z.array(textId),
+        renames: z
+            .array(z.object({ id: textId, name: typedText('subjectName') }))
+            .max(LIMITS.subjectsPerUser),
+        moves: z
+            .array(z.object({ fromId: textId, toId: textId }))
+            .max(LIMITS.subjectsPerUser),
     })
     .partial();
 

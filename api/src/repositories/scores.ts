@@ -264,7 +264,7 @@ export async function withdrawFromUniversities(
 export async function moveToUniversity(
     database: Database,
     { userId, weekKey }: UserWeek,
-    universityId: string
+    universityId: string | null
 ) {
     // Two students swapping would lock the same two totals in opposite orders.
     await database.sql.execute(

@@ -1,10 +1,19 @@
-import { and, eq, inArray, isNull, type Placeholder, sql } from 'drizzle-orm';
+import {
+    and,
+    eq,
+    inArray,
+    isNull,
+    max,
+    type Placeholder,
+    sql,
+} from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { subjects, userSubjects } from '@/db/schema';
 
 import { excluded, named } from './sqlParts';
 import { statement } from './statement';
+import { usedSubjectIds } from './subjectRecords';
 
 export type HeldSubject = Awaited<ReturnType<typeof listHeld>>[number];
 
@@ -22,16 +31,20 @@ export const findUsable = statement<
     { id: string; name: string; own: boolean }
 >('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
 
-/** Her subjects in her order, the dropped ones too. */
+/** Her subjects in her order, and the dropped ones in the order dropped. */
 export function listHeld(database: Database, userId: string) {
     return database.sql
         .select({
             id: subjects.id,
             name: subjects.name,
             own: isOwn,
+            curriculum: subjects.curriculum,
             colour: userSubjects.colour,
             examDate: userSubjects.examDate,
             dropped: userSubjects.dropped,
+            /** She takes it, or some record of hers names it. */
+            inUse: sql<boolean>`(not ${userSubjects.dropped}
+                or ${subjects.id} in (${usedSubjectIds(userId)}))`,
         })
         .from(userSubjects)
         .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
@@ -61,16 +74,37 @@ export async function saveOwn(
         });
 }
 
+export async function removeOwn(
+    database: Database,
+    ownerUserId: string,
+    ids: string[]
+) {
+    if (ids.length === 0) return;
+    await database.sql
+        .delete(subjects)
+        .where(
+            and(
+                eq(subjects.ownerUserId, ownerUserId),
+                inArray(subjects.id, ids)
+            )
+        );
+}
+
 /** Makes these her subjects, in this order, and drops the rest. */
 export async function replaceHeld(
     database: Database,
     userId: string,
     held: { id: string; colour: number }[]
 ) {
+    const hers = eq(userSubjects.userId, userId);
+    const last = database.sql
+        .select({ position: max(userSubjects.position) })
+        .from(userSubjects)
+        .where(hers);
     await database.sql
         .update(userSubjects)
-        .set({ dropped: true })
-        .where(eq(userSubjects.userId, userId));
+        .set({ dropped: true, position: sql`(${last}) + 1` })
+        .where(and(hers, eq(userSubjects.dropped, false)));
     await database.sql
         .insert(userSubjects)
         .values(

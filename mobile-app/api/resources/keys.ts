@@ -11,5 +11,6 @@ export const keys = {
     blocks: ['blocks'],
     /** Searches and the like, which are never stored on the device. */
     lookup: ['lookup'],
+    nicknames: ['lookup', 'nickname'],
     profileRefresh: ['lookup', 'profile'],
 } as const;

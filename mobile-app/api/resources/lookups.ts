@@ -65,7 +65,7 @@ export function useNicknameProblem(typed: string): string | null | undefined {
     const nickname = tidyText('nickname', settled);
     const { data } = useQuery({
         gcTime: 0,
-        queryKey: [...keys.lookup, 'nickname', nickname],
+        queryKey: [...keys.nicknames, nickname],
         queryFn: () =>
             client.checkNickname({ nickname }).then(
                 ({ data }) =>

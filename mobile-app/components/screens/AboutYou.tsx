@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import type { IconName } from '@/components/Appearance';
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Field, Problem } from '@/components/Field';
 import { Group } from '@/components/Group';
 import { Page } from '@/components/Page';
@@ -28,22 +29,32 @@ interface Props {
     nickname: string;
     /** The server's answer: null if it is free, undefined until it is known. */
     nicknameProblem: string | null | undefined;
-    footnote: string;
+    /** What she loses by the change of path that she has chosen. */
+    switchWarning: string | null;
     onSegment(segment: Segment): void;
     onNickname(nickname: string): void;
     onContinue(segment: Segment): unknown;
     onSignOut?(): void;
 }
 
-export function AboutYou({ segment, nickname, ...props }: Props) {
+export function AboutYou({
+    segment,
+    nickname,
+    switchWarning,
+    ...props
+}: Props) {
+    const [confirming, setConfirming] = useState(false);
     const [tried, setTried] = useState(false);
     const problem = props.nicknameProblem ?? textProblem('nickname', nickname);
     const isFree = props.nicknameProblem === null;
     const { submit, busy, error } = useSubmit(() => {
         setTried(true);
         if (!segment) throw new Error('Choose how you study first.');
-        return problem ? null : props.onContinue(segment);
-    });
+        if (problem) return null;
+        // The other paths have more steps, and save only at their last.
+        if (segment === 'friends' && switchWarning) return setConfirming(true);
+        return props.onContinue(segment);
+    }, [segment, nickname]);
     // Too short is no fault while she is still typing it.
     const showProblem = tried || nickname.trim().length >= 3;
     return (
@@ -55,7 +66,10 @@ export function AboutYou({ segment, nickname, ...props }: Props) {
                 </>
             }
         >
-            <Group title="How do you study?" footnote={props.footnote}>
+            <Group
+                title="How do you study?"
+                footnote={switchWarning ?? 'Each has its own weekly league.'}
+            >
                 {SEGMENTS.map((option) => (
                     <Row
                         key={option}
@@ -88,6 +102,15 @@ export function AboutYou({ segment, nickname, ...props }: Props) {
                     kind="plain"
                     title="Use another e-mail"
                     onPress={props.onSignOut}
+                />
+            )}
+            {confirming && switchWarning && (
+                <ConfirmSheet
+                    title={`Switch to ${SEGMENT_NAMES.friends}?`}
+                    description={switchWarning}
+                    actionTitle="Clear and switch"
+                    action={() => props.onContinue('friends')}
+                    onClose={() => setConfirming(false)}
                 />
             )}
         </Page>

@@ -2,19 +2,18 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Field, Problem } from '@/components/Field';
-import { Group } from '@/components/Group';
 import { Page } from '@/components/Page';
-import { Row } from '@/components/Row';
-import { IconTap } from '@/components/Tap';
+import {
+    OwnSubjects,
+    type OwnSubjectsData,
+} from '@/components/studies/OwnSubjects';
 import { useSubmit } from '@/hooks/useSubmit';
 
-interface Props {
+interface Props extends OwnSubjectsData {
     noun: 'unit' | 'subject';
     limit: number;
-    names: string[];
     /** Throws with the reason when the name cannot be added. */
     onAdd(name: string): void;
-    onRemove(name: string): void;
     onSave(): Promise<void>;
 }
 
@@ -24,12 +23,12 @@ export function NameUnits({ noun, names, ...props }: Props) {
         props.onAdd(typed);
         setTyped('');
     }
-    const add = useSubmit(addTyped);
+    const add = useSubmit(addTyped, [typed, names]);
     const save = useSubmit(() => {
         // A name that she typed but did not add is still meant.
         if (typed.trim() !== '') addTyped();
         return props.onSave();
-    });
+    }, [typed, names]);
     return (
         <Page
             footer={
@@ -53,10 +52,7 @@ export function NameUnits({ noun, names, ...props }: Props) {
                 blurOnSubmit={false}
                 value={typed}
                 error={add.error}
-                onChangeText={(text) => {
-                    setTyped(text);
-                    add.setError(null);
-                }}
+                onChangeText={setTyped}
                 onSubmitEditing={() => add.submit()}
             />
             <Button
@@ -65,26 +61,13 @@ export function NameUnits({ noun, names, ...props }: Props) {
                 title={`Add ${noun}`}
                 onPress={add.submit}
             />
-            {names.length > 0 && (
-                <Group
-                    title={`Your ${noun}s`}
-                    aside={`${names.length} of ${props.limit}`}
-                >
-                    {names.map((name) => (
-                        <Row
-                            key={name}
-                            title={name}
-                            tail={
-                                <IconTap
-                                    icon="close"
-                                    label={`Remove ${name}`}
-                                    onPress={() => props.onRemove(name)}
-                                />
-                            }
-                        />
-                    ))}
-                </Group>
-            )}
+            <OwnSubjects
+                title={`Your ${noun}s`}
+                aside={`${names.length} of ${props.limit}`}
+                names={names}
+                onRename={props.onRename}
+                onRemove={props.onRemove}
+            />
         </Page>
     );
 }

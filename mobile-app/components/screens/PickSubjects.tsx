@@ -14,6 +14,14 @@ import {
     CourseArea,
     type CourseAreaData,
 } from '@/components/studies/CourseArea';
+import {
+    type MoveOfferData,
+    MoveOffers,
+} from '@/components/studies/MoveOffers';
+import {
+    OwnSubjects,
+    type OwnSubjectsData,
+} from '@/components/studies/OwnSubjects';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { TextSheet } from '@/components/TextSheet';
@@ -38,7 +46,10 @@ interface Props {
     onYearGroup(year: number): void;
     query: string;
     onQuery(query: string): void;
+    searchHint: string;
     load: Load;
+    moveOffers: MoveOfferData[];
+    own: OwnSubjectsData;
     areas: CourseAreaData[];
     chosenNames: string[];
     ib: Toggle;
@@ -89,15 +100,17 @@ export function PickSubjects({ yearGroup, chosenNames, ...props }: Props) {
                 </Text>
             ) : (
                 <>
+                    <MoveOffers offers={props.moveOffers} />
                     <Field
                         label="Search subjects"
-                        placeholder="Try “methods” or “ext 1”"
+                        placeholder={props.searchHint}
                         autoCorrect={false}
                         autoCapitalize="none"
                         returnKeyType="search"
                         value={props.query}
                         onChangeText={props.onQuery}
                     />
+                    <OwnSubjects title="Your own" {...props.own} />
                     <Loaded load={props.load}>
                         {props.areas.map((area) => (
                             <CourseArea key={area.title} {...area} />

@@ -1,5 +1,11 @@
 import type { Me, ProfileChanges } from '@/api/types';
-import type { StudiesDraft } from '@/stores/studiesDraft';
+import { BLANK_DRAFT, type StudiesDraft } from '@/stores/studiesDraft';
+
+export const pathOf = ({ segment }: Pick<StudiesDraft, 'segment'>) =>
+    segment ?? 'friends';
+
+/** What she has named herself on the path that she is on. */
+export const ownOf = (draft: StudiesDraft) => draft.own[pathOf(draft)];
 
 export function draftOf(me: Me): StudiesDraft {
     const { schoolId, schoolName, schoolState, universityId, universityName } =
@@ -12,12 +18,15 @@ export function draftOf(me: Me): StudiesDraft {
                 ? { id: schoolId, name: schoolName, state: schoolState }
                 : null,
         yearGroup: me.yearGroup,
-        university:
-            universityId && universityName
-                ? { id: universityId, name: universityName }
-                : null,
+        university: universityName
+            ? { id: universityId, name: universityName }
+            : null,
         courses: me.subjects.filter(({ own }) => !own),
-        ownNames: me.subjects.filter(({ own }) => own).map(({ name }) => name),
+        own: {
+            ...BLANK_DRAFT.own,
+            [pathOf(me)]: me.subjects.filter(({ own }) => own),
+        },
+        moves: [],
     };
 }
 
@@ -26,13 +35,19 @@ const schoolOf = ({ school }: StudiesDraft) =>
         ? { schoolId: school.id }
         : { schoolName: school?.name, schoolState: school?.state };
 
+const universityOf = ({ university }: StudiesDraft) =>
+    university?.id
+        ? { universityId: university.id }
+        : { universityName: university?.name };
+
 /** Only the answers on the path that she ended up taking. */
 export function answersOf(draft: StudiesDraft) {
-    const { segment, ownNames: units } = draft;
+    const { segment } = draft;
+    const units = ownOf(draft).map(({ name }) => name);
     if (segment === 'university') {
         return {
             segment,
-            universityId: draft.university?.id,
+            ...universityOf(draft),
             subjectIds: [],
             units,
         };
@@ -52,27 +67,58 @@ export function answersOf(draft: StudiesDraft) {
 const without = <T>(items: readonly T[], others: readonly T[]) =>
     items.filter((item) => !others.includes(item));
 
-function subjectChangesOf(opened: StudiesDraft, draft: StudiesDraft, me: Me) {
-    const [was, now] = [answersOf(opened), answersOf(draft)];
-    const namesRemoved = without(was.units, now.units);
-    const changes = {
-        addIds: without(now.subjectIds, was.subjectIds),
-        addNames: without(now.units, was.units),
-        removeIds: [
-            ...without(was.subjectIds, now.subjectIds),
-            ...me.subjects
-                .filter(({ own, name }) => own && namesRemoved.includes(name))
-                .map(({ id }) => id),
-        ],
+const savedIdsOf = (draft: StudiesDraft) => [
+    ...answersOf(draft).subjectIds,
+    ...ownOf(draft).flatMap(({ id }) => id ?? []),
+];
+
+function subjectChangesOf(opened: StudiesDraft, draft: StudiesDraft) {
+    const [was, now] = [savedIdsOf(opened), savedIdsOf(draft)];
+    const gone = without(was, now);
+    const moves = draft.moves
+        .filter(
+            ({ fromId, toId }) => gone.includes(fromId) && now.includes(toId)
+        )
+        .map(({ fromId, toId }) => ({ fromId, toId }));
+    const lists = {
+        addIds: without(
+            without(now, was),
+            moves.map(({ toId }) => toId)
+        ),
+        addNames: ownOf(draft).flatMap(({ id, name }) => (id ? [] : name)),
+        removeIds: without(
+            gone,
+            moves.map(({ fromId }) => fromId)
+        ),
+        renames: ownOf(draft).flatMap(({ id, name }) =>
+            id &&
+            ownOf(opened).some((old) => old.id === id && old.name !== name)
+                ? { id, name }
+                : []
+        ),
+        moves,
     };
-    return Object.values(changes).flat().length > 0 ? changes : undefined;
+    const filled = Object.entries(lists).filter(([, list]) => list.length > 0);
+    return filled.length > 0
+        ? (Object.fromEntries(filled) as Partial<typeof lists>)
+        : undefined;
+}
+
+/** What she would lose by leaving her path, or null if she is not leaving one. */
+export function switchWarningOf(opened: StudiesDraft, draft: StudiesDraft) {
+    if (!opened.segment || opened.segment === draft.segment) return null;
+    const cleared = {
+        highschool: 'school, year and subjects',
+        university: 'university and units',
+        friends: 'subjects',
+    }[opened.segment];
+    return `This clears your ${cleared}. Your history and points stay. If you already have a division, you change league next Monday.`;
 }
 
 /** Only what she changed in the form, so that a stale device undoes nothing. */
 export function changesOf(
     opened: StudiesDraft,
-    draft: StudiesDraft,
-    me: Me
+    draft: StudiesDraft
 ): ProfileChanges {
     const changed = <T>(read: (from: StudiesDraft) => T) =>
         JSON.stringify(read(draft)) === JSON.stringify(read(opened))
@@ -85,9 +131,11 @@ export function changesOf(
     }
     return {
         nickname,
-        ...changed(schoolOf),
-        yearGroup: changed((from) => from.yearGroup ?? undefined),
-        universityId: changed((from) => from.university?.id),
-        subjectChanges: subjectChangesOf(opened, draft, me),
+        ...(draft.segment === 'highschool' && {
+            ...changed(schoolOf),
+            yearGroup: changed((from) => from.yearGroup ?? undefined),
+        }),
+        ...(draft.segment === 'university' && changed(universityOf)),
+        subjectChanges: subjectChangesOf(opened, draft),
     };
 }

@@ -36,6 +36,8 @@ export const users = pgTable(
         schoolState: text('school_state').$type<AustralianState>(),
         yearGroup: integer('year_group'),
         universityId: text('university_id').references(() => universities.id),
+        /** An institution that the catalogue does not list. */
+        universityName: text('university_name'),
         timezone: text('timezone').notNull().default('UTC'),
         sharePresence: boolean('share_presence').notNull().default(true),
         shareTotals: boolean('share_totals').notNull().default(true),

@@ -8,6 +8,7 @@ const NOWHERE = {
     schoolState: null,
     yearGroup: null,
     universityId: null,
+    universityName: null,
 };
 
 export type Place = Pick<userRows.User, keyof typeof NOWHERE>;
@@ -38,6 +39,23 @@ async function settleSchool(
     return { ...NOWHERE, schoolName, schoolState, yearGroup };
 }
 
+async function settleUniversity(
+    { database }: ServiceContext,
+    before: userRows.User,
+    changes: Partial<Place>
+): Promise<Place> {
+    const { universityId, universityName } = { ...before, ...changes };
+    const namedHerOwn = changes.universityName && !changes.universityId;
+    if (!universityId || namedHerOwn) {
+        if (!universityName) throw missing('university');
+        return { ...NOWHERE, universityName };
+    }
+    if (!(await userRows.findUniversityName(database, universityId))) {
+        throw new Refusal('unknown_university');
+    }
+    return { ...NOWHERE, universityId };
+}
+
 /**
  * Checks that a user, with her changes applied, has what her segment needs,
  * and clears what belongs to the other segments.
@@ -47,31 +65,24 @@ export async function settlePlace(
     before: userRows.User,
     changes: Partial<userRows.User>
 ): Promise<Place> {
-    const user = { ...before, ...changes };
-    if (user.segment === 'highschool') {
-        return settleSchool(context, before, changes);
-    }
-    if (user.segment !== 'university') return NOWHERE;
-    const { universityId } = user;
-    if (!universityId) throw missing('university');
-    if (!(await userRows.findUniversityName(context.database, universityId))) {
-        throw new Refusal('unknown_university');
-    }
-    return { ...NOWHERE, universityId };
+    const { segment } = { ...before, ...changes };
+    if (segment === 'highschool') return settleSchool(context, before, changes);
+    if (segment !== 'university') return NOWHERE;
+    return settleUniversity(context, before, changes);
 }
 
 /** Her school and university, as the catalogue names them today. */
 export async function describePlace(
     { catalogue, database }: ServiceContext,
-    { schoolId, schoolName, schoolState, universityId }: Place
+    { schoolId, schoolName, schoolState, universityId, universityName }: Place
 ) {
     const school = schoolId ? await catalogue.findSchool(schoolId) : null;
     return {
         schoolId: school?.id ?? null,
         schoolName: school?.name ?? schoolName,
         schoolState: school?.state ?? schoolState,
-        universityName:
-            universityId &&
-            (await userRows.findUniversityName(database, universityId)),
+        universityName: universityId
+            ? await userRows.findUniversityName(database, universityId)
+            : universityName,
     };
 }

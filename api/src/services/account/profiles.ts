@@ -7,6 +7,7 @@ import * as subjectRows from '@/repositories/subjects';
 import * as userRows from '@/repositories/users';
 import type { ServiceContext } from '@/services/context';
 import {
+    followSubjects,
     followUniversity,
     reshareCurrentWeeks,
 } from '@/services/league/scores';
@@ -19,9 +20,16 @@ import {
 
 import { requireProfile, withAccount } from './accounts';
 import { describePlace, settlePlace } from './placeOfStudy';
-import { chooseSubjects, setExamDates, type SubjectChoice } from './subjects';
+import {
+    chooseSubjects,
+    refilesRecords,
+    setExamDates,
+    type SubjectChoice,
+} from './subjects';
 
 type User = userRows.User;
+
+const RECORD_EVENTS = ['sessions:changed', 'tasks:changed'] as const;
 
 export type ProfileChanges = SubjectChoice &
     Partial<
@@ -48,7 +56,7 @@ export async function read(context: ServiceContext, userId: string) {
         ...user,
         ...(await describePlace(context, user)),
         subjects: held.filter(({ dropped }) => !dropped),
-        droppedSubjects: held.filter(({ dropped }) => dropped),
+        droppedSubjects: held.filter(({ dropped, inUse }) => dropped && inUse),
     };
 }
 
@@ -93,6 +101,7 @@ async function save(
     if (choosing) {
         const choice = { subjectIds, units, subjectChanges };
         await chooseSubjects(context, user.id, requireProfile(user), choice);
+        if (refilesRecords(choice)) await followSubjects(context, user);
     }
     await setExamDates(context, user.id, examDates ?? {});
     if (user.universityId !== before.universityId) {
@@ -132,6 +141,11 @@ export async function update(
         }
     );
     if (changed) context.publisher.publish([userId], 'profile:changed', {});
+    if (refilesRecords(changes)) {
+        for (const event of RECORD_EVENTS) {
+            context.publisher.publish([userId], event, {});
+        }
+    }
     await tellSquads(context, before, user);
     return read(context, userId);
 }

@@ -198,9 +198,19 @@ export async function followUniversity(
     const { id: userId, universityId, timezone } = account;
     const week = { userId, weekKey: weekKeyAt(clock(), timezone) };
     const [totals] = await scoreRows.readTotals(database, week);
-    if (!universityId || totals?.seat?.segment !== 'university') return;
+    const segments = [account.segment, totals?.seat?.segment];
+    if (segments.some((segment) => segment !== 'university')) return;
     await scoreRows.moveToUniversity(database, week, universityId);
     await recountWeek(context, account, week.weekKey);
+}
+
+/** Takes this week's hours to the boards of her renamed or moved subjects. */
+export async function followSubjects(
+    context: ServiceContext,
+    account: Account
+) {
+    const weekKey = weekKeyAt(context.clock(), account.timezone);
+    await recountWeek(context, account, weekKey);
 }
 
 /** Follows up what a moderator has done in the console. */

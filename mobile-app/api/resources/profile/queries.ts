@@ -8,13 +8,18 @@ import type { Me } from '@/api/types';
 import { useTicking } from '@/hooks/useTicking';
 
 import { zoneOf } from './store';
+import { withSubjectLabels } from './subjectLabels';
 import { isSettingsWrite, withWaitingSettings } from './writes';
 
 /** Null until this device has fetched it for the first time. */
 export function useProfileIfKnown(): Me | null {
     const me = useStore(useAccountData().profile, (state) => state.me);
     const queue = useQueued(isSettingsWrite);
-    return useMemo(() => me && withWaitingSettings(me, queue), [me, queue]);
+    const shown = useMemo(() => me && withSubjectLabels(me), [me]);
+    return useMemo(
+        () => shown && withWaitingSettings(shown, queue),
+        [shown, queue]
+    );
 }
 
 export function useProfile(): Me {

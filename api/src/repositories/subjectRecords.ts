@@ -1,0 +1,38 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { activeTimers, sessions, takeOvers, tasks } from '@/db/schema';
+
+import { bare } from './sqlParts';
+
+/** Every table whose rows name one of a student's subjects. */
+const RECORDS = [sessions, tasks, activeTimers, takeOvers];
+
+export interface Move {
+    fromId: string;
+    toId: string;
+}
+
+export const usedSubjectIds = (userId: string) =>
+    sql.join(
+        RECORDS.map(
+            (table) => sql`
+                select ${table.subjectId} from ${table}
+                where ${table.userId} = ${userId}
+                    and ${table.subjectId} is not null`
+        ),
+        sql` union `
+    );
+
+/** Files all that she has under one subject under another. */
+export async function move(
+    database: Database,
+    userId: string,
+    { fromId, toId }: Move
+) {
+    for (const table of RECORDS) {
+        await database.sql.execute(sql`
+            update ${table} set ${bare(table.subjectId)} = ${toId}
+            where ${table.userId} = ${userId} and ${table.subjectId} = ${fromId}`);
+    }
+}
