@@ -67,7 +67,7 @@ export function useSignInCodeData(
         isSpent: (error: unknown) => error instanceof Refusal,
         async onResend() {
             await calls.requestCode(email);
-            toast('A new code is on its way. You can use either.');
+            toast('A new code is on its way.');
         },
     };
 }
