@@ -83,12 +83,12 @@ test('Focus counts the running timer toward her goal, and keeps last night until
     await phone.tap('Start');
     await world.pass(90);
     await phone.tap('Hide timer');
-    await phone.see('2 h 30 min to your 4 h goal');
+    await phone.see('2 h 30 min to your goal');
     expect(await phone.role('radio', 'Physics').count()).toBe(0);
     await phone.tap(/^Show timer/);
     await world.pass(160);
     await phone.tap('Pause');
-    await phone.see(/^Break 00:\d\d · saved at 00:40 unless resumed$/);
+    await phone.see(/^Break 00:\d\d\sSaved at 00:40 unless you resume$/);
     await phone.tap('Finish');
     await phone.see('Goal of 4 h reached');
     await phone.tap('Done');

@@ -46,7 +46,7 @@ try {
     await phone.type('Note', '中文 notes');
     await phone.tap('Done');
     await phone.tap(/^Add your exam dates/);
-    await phone.tap('Physics');
+    await phone.tap(/^Physics, /);
     await phone.tap('Save');
     await phone.back();
     await phone.tab('Plan');

@@ -8,8 +8,8 @@ const world = setUpWorld();
 test('a refusal names its subject, offers no useless retry, and hides no other notice', async () => {
     const phone = await (await world.student('Refused')).phone();
     await phone.tap(/^Add your exam dates/);
-    await phone.tap(/^Physics/);
-    await phone.context.route('**/me', (route) =>
+    await phone.tap(/^Physics, Written exam/);
+    await phone.context.route('**/exams', (route) =>
         route.continue({
             postData: route.request().postData()?.replace(PHYSICS, 'withdrawn'),
         })
@@ -21,7 +21,7 @@ test('a refusal names its subject, offers no useless retry, and hides no other n
     await phone.see('You’re offline');
 
     await phone.tap(/^1 change couldn’t be saved/);
-    await phone.see('The exam date for Physics');
+    await phone.see('Adding Written exam for Physics');
     expect(await phone.role('button', 'Try again').count()).toBe(0);
     await phone.tap('Give up');
     await phone.tap('Give up');

@@ -1,25 +1,8 @@
 import { expect, test } from 'vitest';
 
-import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';
 
 const world = setUpWorld();
-
-/** Leaves the app's own files, which a phone has installed, and cuts the API. */
-async function cutApi(phone: Phone, signInPage = false) {
-    await phone.context.routeWebSocket(/socket\.io/, (socket) =>
-        socket.close()
-    );
-    await phone.context.route('**/*', (route) => {
-        if (route.request().resourceType() !== 'xhr') return route.continue();
-        return signInPage
-            ? route.fulfill({
-                  contentType: 'text/html',
-                  body: '<h1>Library wifi</h1>',
-              })
-            : route.abort();
-    });
-}
 
 test('check 11: finished in airplane mode, it syncs once', async () => {
     const student = await world.student('Flyer');
@@ -66,7 +49,7 @@ test.each([false, true])(
         const phone = await student.phone();
         await expect.poll(phone.today).toBe('Today: 45 min');
         await phone.page.waitForTimeout(1500);
-        await cutApi(phone, signInPage);
+        await phone.cutApi(signInPage);
         // The second launch reads what the first, whose fetches all failed, stored.
         for (const total of ['55 min', '1 h 5 min']) {
             await phone.kill();

@@ -85,7 +85,7 @@ test('so do an exam date and an earlier end', async () => {
     await phone.tap('Done');
 
     await phone.tap(/^Add your exam dates/);
-    await phone.tap(/^Physics/);
+    await phone.tap(/^Physics, Written exam/);
     await phone.type('Date', world.date('Mon'));
     await phone.see(/^That’s too early\. Choose .+ or later\.$/);
     expect(await canTap(phone, 'Save')).toBe(false);

@@ -68,7 +68,7 @@ export function goalWords(minutes: number, goalMin: number): string {
     const goal = formatMinutes(goalMin);
     return minutes >= goalMin
         ? `Goal of ${goal} reached`
-        : `${formatMinutes(goalMin - minutes)} to your ${goal} goal`;
+        : `${formatMinutes(goalMin - minutes)} to your goal`;
 }
 
 const inHours = (ms: number) => counted(ms / HOUR_MS, 'hour');

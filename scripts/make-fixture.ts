@@ -68,7 +68,15 @@ async function actOut(url: string, setClock: (now: number) => void) {
     await admin.ask('POST /tasks', task);
     await admin.ask('PATCH /me', {
         theme: 'dark',
-        examDates: { [CHEMISTRY]: '2027-10-20' },
+    });
+    await admin.ask('POST /exams', {
+        id: randomUUID(),
+        subjectId: CHEMISTRY,
+        name: 'Written exam',
+        date: '2027-10-20',
+        startTime: '09:25',
+        readingMin: 5,
+        workingMin: 180,
     });
     const start = NOW - 3 * HOUR_MS;
     await admin.ask('POST /sessions', {

@@ -19,6 +19,18 @@ export async function furnishedStudent(api: Api) {
     await student.call('createTask', task);
     const note = 'Private note';
     const session = await student.study('Tue 16:00', 30, { note });
+    const exam = {
+        id: randomUUID(),
+        subjectId,
+        name: 'Private paper',
+        date,
+        startTime: '09:50',
+        readingMin: 10,
+        workingMin: 90,
+    };
+    await student.call('createExam', exam);
+    const practice = { id: session.id, mark: { score: 78.25, outOf: 100 } };
+    await student.call('savePracticePaper', practice);
     const timer = await student.start();
     await mate.start();
     const schools = await student.call('searchSchools', { q: 'sydney' });
@@ -53,7 +65,6 @@ export async function furnishedStudent(api: Api) {
             ...profile,
             theme: 'dark',
             shareTotals: true,
-            examDates: { [subjectId]: date },
         },
         deleteMe: {},
         checkNickname: { nickname: 'Anyone' },
@@ -88,6 +99,13 @@ export async function furnishedStudent(api: Api) {
         updateTask: { ...task, done: true },
         reorderTasks: { date, ids: [task.id] },
         deleteTask: { id: task.id },
+        listPapers: { id: subjectId },
+        listExams: {},
+        createExam: { ...exam, id: randomUUID() },
+        updateExam: { ...exam, name: 'Private trial' },
+        deleteExam: { id: exam.id },
+        listPracticePapers: {},
+        savePracticePaper: practice,
         getDivision: {},
         getSubjectBoard: { subjectId },
         getUniversityBoard: {},

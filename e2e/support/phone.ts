@@ -67,6 +67,22 @@ export async function openPhone(
                 insets,
             });
         },
+        /** Leaves the app's own files, which a phone has installed, and cuts the API. */
+        async cutApi(signInPage = false) {
+            await context.routeWebSocket(/socket\.io/, (socket) =>
+                socket.close()
+            );
+            await context.route('**/*', (route) => {
+                if (route.request().resourceType() !== 'xhr')
+                    return route.continue();
+                return signInPage
+                    ? route.fulfill({
+                          contentType: 'text/html',
+                          body: '<h1>Library wifi</h1>',
+                      })
+                    : route.abort();
+            });
+        },
         /** As the system does: with no chance to tidy up. */
         kill: () => phone.page.close(),
 

@@ -88,7 +88,16 @@ export async function tourSampleAccount(
     await phone.signIn('demo@example.com');
     await phone.see(/Next exam/);
     await visit('focus');
-    await open(/Next exam/, 'exams');
+    await open(/^Length: /, 'length', cancel);
+    await phone.tap(/Next exam/);
+    await visit('exams');
+    await phone.tap('Add papers');
+    await visit('add-papers');
+    await open(/, Trial or assessment$/, 'paper', cancel);
+    await phone.back();
+    await phone.tab('On track');
+    await visit('on-track');
+    await phone.back();
 
     await phone.tab('Squads');
     await phone.see(/studying now/);
@@ -133,6 +142,7 @@ export async function tourSampleAccount(
     await visit('settings');
     await open('Blocked people', 'blocked');
     await open('Sync', 'sync');
+    await open('Log', 'log');
     await open('Data credits', 'credits');
     await open('Delete account', 'delete-account', cancel);
     await phone.back();

@@ -1,5 +1,13 @@
-import { localDate, monthAround } from '@study-timer-friends/rules';
+import {
+    localDate,
+    monthAround,
+    sitsFinalExams,
+} from '@study-timer-friends/rules';
 
+import {
+    cataloguePapersQuery,
+    practiceQuery,
+} from '@/api/resources/exams/queries';
 import {
     historyQuery,
     sessionRangeQuery,
@@ -8,14 +16,20 @@ import { tasksQuery } from '@/api/resources/tasks/queries';
 
 import type { Account } from './account';
 
-/** Fetches what Plan and Progress show, before the network goes. */
+/** Fetches what Plan, Progress and Exams show, before the network goes. */
 export async function stockForOffline(account: Account) {
     const { me } = account.profile.getState();
     if (!me?.segment) return;
     const { queryClient } = account.cache;
     const today = localDate(account.clock.now(), me.timezone);
+    const examined = sitsFinalExams(me.yearGroup) ? me.subjects : [];
     await Promise.all([
         queryClient.prefetchQuery(tasksQuery(account, today)),
+        queryClient.prefetchQuery(practiceQuery(account)),
+        // The catalogue hardly changes, so any copy will do.
+        ...examined.map(({ id }) =>
+            queryClient.ensureQueryData(cataloguePapersQuery(account, id))
+        ),
         queryClient.prefetchInfiniteQuery(historyQuery(account)),
         queryClient.prefetchQuery(
             sessionRangeQuery(account, monthAround(today))

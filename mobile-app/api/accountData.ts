@@ -13,6 +13,7 @@ import { openCache } from './cache';
 import { createClient } from './client';
 import { createWriteQueue } from './queue/writeQueue';
 import type { Write } from './queue/writes';
+import { keys } from './resources/keys';
 import { openProfile } from './resources/profile/store';
 
 export interface AccountOptions extends Credentials {
@@ -42,6 +43,15 @@ export async function openAccountData(options: AccountOptions) {
             openCache(storage),
         ]
     );
+    const { examsToCache } = profile.getState();
+    if (examsToCache) {
+        // Loaded, but long ago, so that they are asked for all the same.
+        cache.queryClient.setQueryData(keys.exams, examsToCache, {
+            updatedAt: 1,
+        });
+        await cache.save();
+        profile.setState({ examsToCache: null });
+    }
     return {
         userId,
         token,

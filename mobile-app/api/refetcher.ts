@@ -6,6 +6,7 @@ import { keys } from './resources/keys';
 const STALE_AFTER = {
     sessions: [keys.sessions, keys.league],
     tasks: [keys.tasks],
+    exams: [keys.exams, keys.practice],
     cheers: [keys.cheers],
     league: [keys.league],
     squads: [keys.squads],

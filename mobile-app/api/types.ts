@@ -9,3 +9,5 @@ export type CatalogueSubject = Components.Schemas.CatalogueSubject;
 export type OnboardingAnswers = Paths.CompleteOnboarding.RequestBody;
 export type ProfileChanges = Paths.UpdateMe.RequestBody;
 export type ServerTimer = Components.Schemas.ActiveTimer;
+export type Exam = Components.Schemas.Exam;
+export type PracticePaper = Components.Schemas.PracticePaper;

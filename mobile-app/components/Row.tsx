@@ -31,6 +31,11 @@ interface Props {
     choice?: { role: 'radio' | 'checkbox'; checked: boolean };
     /** Replaces the chevron. Null shows nothing. */
     endIcon?: IconName | null;
+    endTone?: Tone;
+    /** For screen readers, where the words alone would not say which row it is. */
+    label?: string;
+    /** Lines its words up with those of rows that lead with a badge. */
+    wideLead?: boolean;
 }
 
 export function Row(props: Props) {
@@ -39,7 +44,13 @@ export function Row(props: Props) {
     const { endIcon = leadsOn ? 'chevron-right' : null } = props;
     const body = (
         <>
-            {icon ? <Icon name={icon} tone={tone} /> : props.lead}
+            {icon ? (
+                <View style={props.wideLead && styles.wideLead}>
+                    <Icon name={icon} tone={tone} />
+                </View>
+            ) : (
+                props.lead
+            )}
             <View style={styles.words}>
                 <Text tone={tone}>{title}</Text>
                 {detail ? (
@@ -65,7 +76,13 @@ export function Row(props: Props) {
                     tone={choice.checked ? 'link' : 'faint'}
                 />
             )}
-            {endIcon && <Icon name={endIcon} tone="faint" size={22} />}
+            {endIcon && (
+                <Icon
+                    name={endIcon}
+                    tone={props.endTone ?? 'faint'}
+                    size={22}
+                />
+            )}
         </>
     );
     const style = [styles.body, tail ? styles.beforeTail : null];
@@ -75,6 +92,7 @@ export function Row(props: Props) {
                 <Tap
                     role={choice?.role ?? 'button'}
                     aria-checked={choice?.checked}
+                    aria-label={props.label}
                     onPress={() => onPress()}
                     style={style}
                 >
@@ -100,6 +118,7 @@ const styles = StyleSheet.create({
         paddingRight: 14,
         paddingVertical: 9,
     },
+    wideLead: { width: 40, alignItems: 'center' },
     beforeTail: { paddingRight: 4 },
     words: { flex: 1, gap: 1 },
     value: { maxWidth: '55%', textAlign: 'right' },

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { ExamsRoute } from './focus';
+import { AddPapersRoute, ExamsRoute } from './focus';
 import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
 import { STACK_HEADER } from './NavigationRoot';
 import type { AppParams } from './params';
@@ -47,6 +47,11 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                         options={{ title: 'Sticker' }}
                     />
                     <Screen name="Exams" component={ExamsRoute} />
+                    <Screen
+                        name="AddPapers"
+                        component={AddPapersRoute}
+                        options={{ title: 'Add papers' }}
+                    />
                     <Screen
                         name="WeekPoints"
                         component={WeekPointsRoute}

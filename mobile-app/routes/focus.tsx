@@ -1,9 +1,10 @@
+import { AddPapers } from '@/components/screens/AddPapers';
 import { Exams } from '@/components/screens/Exams';
 import { Focus } from '@/components/screens/Focus';
-import { useExamsData } from '@/screenData/exams';
+import { useAddPapersData, useExamsData } from '@/screenData/exams';
 import { useFocusData } from '@/screenData/focus';
 
-import type { TabRoute } from './params';
+import type { AppRoute, TabRoute } from './params';
 
 export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
     return (
@@ -13,12 +14,22 @@ export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
                 navigation.navigate('SessionSummary', session)
             }
             onOpenExams={() => navigation.navigate('Exams')}
+            onAddPapers={() => navigation.navigate('AddPapers')}
             onOpenLeague={() => navigation.navigate('League')}
             onOpenSync={() => navigation.navigate('Sync')}
         />
     );
 }
 
-export function ExamsRoute() {
-    return <Exams {...useExamsData()} />;
+export function ExamsRoute({ navigation }: AppRoute<'Exams'>) {
+    return (
+        <Exams
+            {...useExamsData()}
+            onAddPapers={() => navigation.navigate('AddPapers')}
+        />
+    );
+}
+
+export function AddPapersRoute({ navigation }: AppRoute<'AddPapers'>) {
+    return <AddPapers {...useAddPapersData()} onDone={navigation.goBack} />;
 }

@@ -32,6 +32,7 @@ export type AppParams = {
     SessionSummary: SessionLink;
     ShareSticker: SessionLink;
     Exams: undefined;
+    AddPapers: undefined;
     WeekPoints: { weekKey?: string };
     PastWeeks: undefined;
     WeekRecap: WeekResult;

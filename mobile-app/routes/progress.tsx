@@ -15,6 +15,7 @@ export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
                 navigation.navigate('SessionSummary', session)
             }
             onAddPastStudy={() => navigation.navigate('AddPastStudy', {})}
+            onOpenExams={() => navigation.navigate('Exams')}
             onOpenFocus={() => navigation.navigate('Focus')}
         />
     );

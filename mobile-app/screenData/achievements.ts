@@ -1,7 +1,9 @@
+import type { Mark } from '@study-timer-friends/rules';
 import { weekKeyOf } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
+import { usePracticePapers } from '@/api/resources/exams/queries';
 import { useToday } from '@/api/resources/profile/queries';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
@@ -11,6 +13,7 @@ import { haptic } from '@/device/haptics';
 import type { SessionLink } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
+import { readMark } from './present/paperForm';
 import { useRankChange } from './rankChange';
 import type { ScreenData } from './ScreenData';
 
@@ -22,9 +25,30 @@ export function useAchievementsData({
     const goalMin = useStore(preferences, (state) => state.dailyGoalMin);
     const today = useToday();
     const { sessions, score, weekKey, load } = useWeekOf(localDate, id);
-    const task = useTask(sessions.find((one) => one.id === id)?.taskId ?? null);
+    const session = sessions.find((one) => one.id === id);
+    const task = useTask(session?.taskId ?? null);
+    const paper = usePracticePapers().find(({ sessionId }) => sessionId === id);
     const ofDay = sessions.filter((one) => one.localDate === localDate);
+    function saveMark(mark: Mark | null) {
+        if (!session) return;
+        const { subjectId, subjectName, startedAt } = session;
+        writes.add({
+            kind: 'practice.save',
+            id,
+            subjectId,
+            subjectName,
+            startedAt,
+            mark,
+        });
+    }
     return {
+        practice: paper
+            ? {
+                  mark: paper.mark,
+                  onSave: (score, outOf) => saveMark(readMark(score, outOf)),
+                  onClear: () => saveMark(null),
+              }
+            : null,
         standing: load.hasData
             ? {
                   dayTitle: dayTitle(localDate, today),

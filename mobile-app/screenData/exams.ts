@@ -1,53 +1,115 @@
-import { addDays } from '@study-timer-friends/rules';
+import { addDays, daysBetween } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
-import { useProfile, useToday } from '@/api/resources/profile/queries';
-import { totalMinutes } from '@/api/resources/sessions/known';
-import { useWeekOf } from '@/api/resources/sessions/queries';
+import {
+    useCataloguePapers,
+    usePracticePapers,
+} from '@/api/resources/exams/queries';
+import { useProfile } from '@/api/resources/profile/queries';
+import type { AddPapers } from '@/components/screens/AddPapers';
 import type { Exams } from '@/components/screens/Exams';
-import type { SubjectTag } from '@/viewModels';
 
-import { upcomingExams } from './present/exams';
+import { usePaperForms } from './paperEditing';
+import { lastStudiedText, lengthText, recentText } from './present/exams';
+import { useRecentStudy } from './recentStudy';
 import type { ScreenData } from './ScreenData';
 import { startTimerOn } from './startTimer';
+import { type TimetableEntry, useTimetable } from './timetable';
 
 const FIRST_SUGGESTION_DAYS = 14;
+const NO_LENGTH = { readingMin: null, workingMin: null };
 
-export function useExamsData(): ScreenData<typeof Exams> {
+export function useExamsData(): ScreenData<typeof Exams, 'onAddPapers'> {
     const account = useAccount();
-    const { subjects } = useProfile();
-    const today = useToday();
-    const { sessions, load } = useWeekOf(today);
-    const exams = upcomingExams(subjects, today).map((exam) => ({
-        ...exam,
-        minutes: totalMinutes(
-            sessions.filter(({ subjectId }) => subjectId === exam.id)
-        ),
-    }));
-    const most = Math.max(0, ...exams.map(({ minutes }) => minutes));
-    const least = Math.min(...exams.map(({ minutes }) => minutes));
-    const neglected =
-        load.hasData &&
-        least < most &&
-        exams.find(({ minutes }) => minutes === least);
+    const { ahead, done, today, load } = useTimetable();
+    const recent = useRecentStudy(ahead);
+    const practice = usePracticePapers();
+    const forms = usePaperForms();
+    const withForm = (exam: TimetableEntry) => ({
+        ...exam.line,
+        form: forms.edit(exam),
+    });
+    const nextOfEach = ahead.filter(
+        (exam) =>
+            exam === ahead.find(({ subjectId }) => subjectId === exam.subjectId)
+    );
     return {
-        exams: exams.map((exam) => ({
-            ...exam,
-            share: exam.minutes / (most || 1),
-            neglected: exam === neglected,
-        })),
-        undated: subjects.filter(
-            ({ id }) => !exams.some((exam) => exam.id === id)
-        ),
-        today,
-        suggestedDate:
-            exams.at(-1)?.date ?? addDays(today, FIRST_SUGGESTION_DAYS),
+        ahead: ahead.map(withForm),
+        done: done.map(withForm).reverse(),
         load,
-        onDate: ({ id }: SubjectTag, date: string | null) =>
-            account.writes.add({
-                kind: 'settings.edit',
-                changes: { examDates: { [id]: date } },
-            }),
-        onStart: (subject: SubjectTag) => startTimerOn(account, subject),
+        suggestion: recent.suggestion,
+        tracksLoad: recent.load,
+        tracks: nextOfEach.map(({ subject, date }) => ({
+            subject,
+            days: daysBetween(today, date),
+            lines: [
+                recentText(recent.minutes.get(subject.id) ?? 0),
+                lastStudiedText(recent.lastDates.get(subject.id), today),
+            ].filter((line) => line !== null),
+            marks: practice.flatMap(
+                ({ subjectId, mark }) =>
+                    (subjectId === subject.id && mark) || []
+            ),
+            onStart: () => startTimerOn(account, subject),
+        })),
+    };
+}
+
+export function useAddPapersData(): ScreenData<typeof AddPapers, 'onDone'> {
+    const { subjects } = useProfile();
+    const { ahead, today, load } = useTimetable();
+    const { papers, ...catalogue } = useCataloguePapers(
+        subjects.map(({ id }) => id)
+    );
+    const forms = usePaperForms();
+    // Exams come in a block, so the last one is a good place to start.
+    const when = {
+        date: ahead.at(-1)?.date ?? addDays(today, FIRST_SUGGESTION_DAYS),
+        startTime: null,
+    };
+    return {
+        load,
+        catalogue,
+        subjects: subjects.map((subject, index) => {
+            const listed = papers[index] ?? [];
+            const dated = ahead.filter(
+                ({ subjectId }) => subjectId === subject.id
+            );
+            const undated = listed.filter(
+                ({ name }) => !dated.some((exam) => exam.name === name)
+            );
+            const isFirst = listed.length + dated.length === 0;
+            return {
+                subject,
+                rows: [
+                    ...dated.map((exam) => ({
+                        key: exam.id,
+                        title: exam.name,
+                        detail: exam.line.when,
+                        dated: true,
+                        form: forms.edit(exam),
+                    })),
+                    ...undated.map((paper) => ({
+                        key: paper.name,
+                        title: paper.name,
+                        detail: lengthText(paper),
+                        dated: false,
+                        form: forms.add(subject, { ...paper, ...when }),
+                    })),
+                    {
+                        key: 'other',
+                        title: isFirst
+                            ? 'Exam or assessment'
+                            : 'Trial or assessment',
+                        dated: false,
+                        form: forms.add(subject, {
+                            ...(listed[0] ?? NO_LENGTH),
+                            ...when,
+                            name: isFirst ? 'Exam' : 'Trial',
+                        }),
+                    },
+                ],
+            };
+        }),
     };
 }

@@ -9,6 +9,7 @@ import { haptic } from '@/device/haptics';
 import { toast } from '@/toast';
 import type { SubjectTag } from '@/viewModels';
 
+import { changedFields } from './present/changedFields';
 import type { ScreenData } from './ScreenData';
 import { startTimerOn } from './startTimer';
 
@@ -46,13 +47,14 @@ export function usePlanData(): ScreenData<typeof Plan> {
         load,
         onSave(task: TaskLink | null, title: string, subjectId: string | null) {
             if (task) {
-                // Only what she changed: another device may have the rest newer.
-                return edit(task.id, {
-                    ...(title !== task.title && { title }),
-                    ...(subjectId !== (task.subject?.id ?? null) && {
-                        subjectId,
-                    }),
-                });
+                const before = {
+                    title: task.title,
+                    subjectId: task.subject?.id ?? null,
+                };
+                return edit(
+                    task.id,
+                    changedFields(before, { title, subjectId })
+                );
             }
             if (room <= 0) throw new Error(DAY_FULL);
             const fields = { title, subjectId, date: today };

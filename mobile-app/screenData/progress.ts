@@ -17,10 +17,15 @@ import {
     subjectTotalsOf,
 } from './present/sessions';
 import type { ScreenData } from './ScreenData';
+import { useTimetable } from './timetable';
 
 export function useProgressData(): ScreenData<
     typeof Progress,
-    'onOpenDay' | 'onOpenSession' | 'onAddPastStudy' | 'onOpenFocus'
+    | 'onOpenDay'
+    | 'onOpenSession'
+    | 'onAddPastStudy'
+    | 'onOpenExams'
+    | 'onOpenFocus'
 > {
     const today = useToday();
     const find = useSubjectLookup();
@@ -34,11 +39,13 @@ export function useProgressData(): ScreenData<
         () => studyDaysOf(sessions, today, find),
         [sessions, today, find]
     );
+    const { ahead, done } = useTimetable();
     const shown = { week, month }[period];
     return {
         calendar: {
             month: range.from,
             today,
+            examDates: new Set([...done, ...ahead].map(({ date }) => date)),
             loaded: month.load.hasData,
             minutesByDate: new Map(
                 groupSessions(month.sessions, 'localDate').map(

@@ -1,4 +1,3 @@
-import { sitsFinalExams } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
@@ -96,9 +95,6 @@ export function useSettingsData(
         studiesText: studiesTextOf(me),
         subjectsTitle: me.segment === 'university' ? 'Units' : 'Subjects',
         subjectCount: me.subjects.length,
-        hasExams:
-            sitsFinalExams(me.yearGroup) ||
-            me.subjects.some(({ examDate }) => examDate),
         sharing: me,
         sharingWaits: useQueued(isSettingsWrite).length > 0 && cutOff,
         theme: me.theme,

@@ -2,11 +2,13 @@ import { formatMinutes, LIMITS } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
+import { useCataloguePapers, useExams } from '@/api/resources/exams/queries';
 import { useProfile } from '@/api/resources/profile/queries';
 import type { MinutesChoice } from '@/components/focus/MinutesSheet';
 import type { StarterData } from '@/components/focus/Starter';
 import { haptic } from '@/device/haptics';
 
+import { lengthText, practiceOf } from './present/exams';
 import { withShortNames } from './present/shortNames';
 import { requireMinutes } from './present/typedMinutes';
 import { startTimerOn } from './startTimer';
@@ -44,7 +46,32 @@ export function useStarterData(takesOver: boolean): StarterData {
     const { subjects } = useProfile();
     const { subjectId, lengthMin, ownLengthMin } = useStore(preferences);
     const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
+    const { exams } = useExams();
+    // From what is stored: choosing a subject must not wait for the network.
+    const { papers: listed } = useCataloguePapers(chosen ? [chosen.id] : [], {
+        enabled: false,
+    });
+    // Her own lengths come last, and so replace the catalogue's.
+    const papers = new Map(
+        [
+            ...listed.flat(),
+            ...exams.filter(
+                ({ subjectId: id, workingMin }) =>
+                    id === chosen?.id && workingMin
+            ),
+        ].map((paper) => [paper.name, paper])
+    );
     return {
+        papers: [...papers.values()].map((paper) => ({
+            name: paper.name,
+            detail: lengthText(paper),
+            onStart: () =>
+                chosen &&
+                startTimerOn(account, chosen, {
+                    ...practiceOf(paper),
+                    takesOver,
+                }),
+        })),
         subjects: withShortNames(subjects),
         chosenId: chosen?.id ?? null,
         takesOver,

@@ -15,7 +15,7 @@ import type { Write } from '@/api/queue/writes';
 import type { Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
-import { sessionOf } from './records';
+import { sessionOf, writesToSave } from './records';
 
 /** Saves the session that she has just ended, and opens its summary. */
 export function saveByHand(
@@ -25,7 +25,7 @@ export function saveByHand(
     source: SessionSource
 ) {
     const session = sessionOf(timer, span, source);
-    commit(account, { timer: null }, [session], timer.id);
+    commit(account, { timer: null }, writesToSave(timer, session), timer.id);
     account.status.setState({
         justFinished: { timer, endedAt: span.endedAt },
     });
@@ -56,7 +56,7 @@ export function endIfLapsed(account: AccountData) {
     commit(
         account,
         { timer: null, lapsed: timer },
-        [sessionOf(timer, span, 'timed')],
+        writesToSave(timer, sessionOf(timer, span, 'timed')),
         timer.id
     );
 }
@@ -71,9 +71,9 @@ export function yieldAt(account: AccountData, timer: Timer, endedAt: number) {
         learnedAt: account.clock.now(),
         outcome: empty ? 'empty' : 'saved',
     } as const;
-    const write: Write = empty
+    const writes: Write[] = empty
         ? // The server may have counted through a pause that it never heard of.
-          { kind: 'session.delete', id }
-        : sessionOf(timer, span, 'timed');
-    commit(account, { timer: null, takenOver }, [write], id);
+          [{ kind: 'session.delete', id }]
+        : writesToSave(timer, sessionOf(timer, span, 'timed'));
+    commit(account, { timer: null, takenOver }, writes, id);
 }

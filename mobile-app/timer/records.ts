@@ -1,6 +1,11 @@
 // The queued writes that describe a timer.
-import type { SessionSource, Span } from '@study-timer-friends/rules';
+import {
+    isPaper,
+    type SessionSource,
+    type Span,
+} from '@study-timer-friends/rules';
 
+import type { Write } from '@/api/queue/writes';
 import type { SessionPost } from '@/api/resources/sessions/writes';
 import type { TimerWrite } from '@/api/resources/timer/writes';
 import type { Timer } from '@/stores/ledger';
@@ -24,6 +29,16 @@ export function takeOverWith(timer: Timer, at: number): TimerWrite {
     const lastResume = timer.pauses.at(-1)?.to ?? timer.startedAt;
     const runningSince = timer.pausedAt === null ? lastResume : at;
     return { kind: 'timer.takeOver', ...openingOf(timer), at, runningSince };
+}
+
+/** The session, and after it the record that it was a practice paper. */
+export function writesToSave(timer: Timer, session: SessionPost): Write[] {
+    if (!isPaper(timer.length)) return [session];
+    const { id, subjectId, subjectName, startedAt } = timer;
+    return [
+        session,
+        { kind: 'practice.save', id, subjectId, subjectName, startedAt },
+    ];
 }
 
 export function sessionOf(

@@ -15,6 +15,7 @@ export interface ServerEvents {
     'sessions:changed': Changed;
     'profile:changed': Changed;
     'tasks:changed': Changed;
+    'exams:changed': Changed;
 }
 
 /** The same events in the shape that Socket.IO's types take. */

@@ -3,6 +3,7 @@ export * from './choices';
 export * from './courseMatches';
 export * from './duration';
 export * from './events';
+export * from './exams';
 export * from './inviteCode';
 export * from './league';
 export * from './length';

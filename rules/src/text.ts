@@ -14,6 +14,7 @@ export const TEXT_RULES = {
     schoolName: { label: 'A school name', min: 1, max: 80 },
     institutionName: { label: 'A name', min: 1, max: 80 },
     squadName: { label: 'A squad name', min: 1, max: 30 },
+    paperName: { label: 'A paper’s name', min: 1, max: 40 },
     taskTitle: { label: 'A task', min: 1, max: 80 },
     note: { label: 'A note', min: 0, max: 500, multiline: true },
     reportText: { label: 'A report', min: 0, max: 500, multiline: true },

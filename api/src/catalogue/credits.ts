@@ -19,6 +19,10 @@ export function creditsFor(schoolsImported: boolean): Credit[] {
             text: 'Subject names follow NESA, VCAA, QCAA, SCSA, the SACE Board, TASC, ACT BSSS, ACARA and the IB. None of them endorses this product.',
         },
         {
+            title: 'Exam papers',
+            text: 'Names and lengths were read second-hand from public timetables and syllabuses, and about half are model-written. Check them against your own timetable.',
+        },
+        {
             title: 'Universities',
             text: 'Based on the Hipo university domains list, © 2014-2025 Hipo, under the MIT licence.',
         },

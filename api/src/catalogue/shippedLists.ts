@@ -43,6 +43,20 @@ const course = z
         maxYear: max_year,
     }));
 
+const paper = z
+    .object({
+        subject_id: z.string(),
+        paper: z.string(),
+        reading_min: z.coerce.number(),
+        working_min: z.coerce.number(),
+    })
+    .transform((row) => ({
+        subjectId: row.subject_id,
+        name: row.paper,
+        readingMin: row.reading_min,
+        workingMin: row.working_min,
+    }));
+
 export type CatalogueSchool = z.output<typeof starterSchool>;
 export type CatalogueUniversity = z.output<typeof university>;
 export type CatalogueCourse = z.output<typeof course>;
@@ -58,6 +72,7 @@ export function readShippedLists() {
     return {
         starterSchools: readList('starter-schools.csv', starterSchool),
         universities: readList('universities.csv', university),
+        papers: readList('papers.csv', paper),
         courses: readList('subjects.csv', course),
     };
 }

@@ -58,6 +58,8 @@ it("lets nobody change another student's records", async () => {
     expect(outcomes).toMatchObject({
         updateSession: '404 session_not_found',
         updateTask: '404 task_not_found',
+        updateExam: '404 exam_not_found',
+        savePracticePaper: '404 session_not_found',
         renameSquad: '403 not_a_member',
         sendCheer: '403 not_a_member',
     });
@@ -84,7 +86,6 @@ describe('everything that a squad mate can receive', () => {
         await stranger.study('Tue 08:00', 20);
         await student.call('updateMe', {
             schoolName: 'Private High',
-            examDates: inputs.updateMe.examDates,
         });
         await prepare?.(furnished);
 
@@ -96,6 +97,8 @@ describe('everything that a squad mate can receive', () => {
         await student.call('resumeTimer', { id: timer.id });
         await student.call('postSession', inputs.postSession);
         await student.call('updateTask', inputs.updateTask);
+        await student.call('updateExam', inputs.updateExam);
+        await student.call('savePracticePaper', inputs.savePracticePaper);
         await totalsNewsSent(api);
         const events = await socket.drain(mate.id);
         const replies = await readEverything(mate, furnished);
@@ -156,6 +159,8 @@ describe('everything that a squad mate can receive', () => {
             timer.id,
             task.id,
             task.date,
+            seen.inputs.deleteExam.id as string,
+            '78.25',
         ]) {
             expect(seen.everything).not.toContain(secret);
         }

@@ -1,18 +1,12 @@
 import { LIMITS, SEGMENTS, STATES, THEMES } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
+import { Refusal } from '@/errors';
 import { deleteAccount } from '@/services/account/accountDeletion';
 import * as profiles from '@/services/account/profiles';
 import { signOut, signOutOthers } from '@/services/account/tokens';
 
-import {
-    calendarDate,
-    instant,
-    textId,
-    timezone,
-    typedText,
-    yearGroup,
-} from './fields';
+import { instant, textId, timezone, typedText, yearGroup } from './fields';
 import type { Routes } from './routes';
 
 const userSubject = z
@@ -22,7 +16,6 @@ const userSubject = z
         own: z.boolean(),
         curriculum: z.string().nullable(),
         colour: z.int(),
-        examDate: calendarDate.nullable(),
     })
     .meta({ id: 'UserSubject' });
 
@@ -87,7 +80,6 @@ const changes = answers
     .extend(preferences.shape)
     .extend({
         subjectChanges,
-        examDates: z.record(textId, calendarDate.nullable()),
     })
     .partial();
 
@@ -149,6 +141,15 @@ export const settingsRoutes: Routes = async (app, { context }) => {
     app.patch(
         '/me',
         {
+            // Unknown fields are ignored, which would lose these without a word.
+            async preValidation({ body }) {
+                if (Object.hasOwn(Object(body), 'examDates')) {
+                    throw new Refusal(
+                        'invalid_input',
+                        'Exam dates are now papers, at /exams. Update the app to save this one.'
+                    );
+                }
+            },
             schema: {
                 operationId: 'updateMe',
                 body: changes,

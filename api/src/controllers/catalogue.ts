@@ -42,6 +42,10 @@ const subjectFilter = z.object({
     senior: flag.optional(),
 });
 
+const cataloguePaper = z
+    .object({ name: z.string(), readingMin: z.int(), workingMin: z.int() })
+    .meta({ id: 'CataloguePaper' });
+
 export const catalogueRoutes: Routes = async (app, { context }) => {
     const { catalogue } = context;
 
@@ -87,6 +91,18 @@ export const catalogueRoutes: Routes = async (app, { context }) => {
             const { state } = found;
             return { items: await catalogue.subjectsFor({ ...query, state }) };
         }
+    );
+
+    app.get(
+        '/subjects/:id/papers',
+        {
+            schema: {
+                operationId: 'listPapers',
+                params: z.object({ id: textId }),
+                response: { 200: itemsOf(cataloguePaper) },
+            },
+        },
+        async ({ params }) => ({ items: catalogue.papersOf(params.id) })
     );
 
     app.get(

@@ -8,6 +8,7 @@ import { recountMarkedWeeks } from '@/services/league/scores';
 
 import { accountRoutes, settingsRoutes } from './account';
 import { catalogueRoutes } from './catalogue';
+import { examRoutes } from './exams';
 import { leagueRoutes } from './league';
 import type { Routes } from './routes';
 import { safetyRoutes } from './safety';
@@ -27,6 +28,7 @@ const profileRoutes: Routes = async (app, options) => {
     app.register(sessionRoutes, options);
     app.register(timerRoutes, options);
     app.register(taskRoutes, options);
+    app.register(examRoutes, options);
     app.register(leagueRoutes, options);
     app.register(squadRoutes, options);
     app.register(safetyRoutes, options);

@@ -33,6 +33,20 @@ const CHANGED_SINCE: Record<string, object> = {
     },
 };
 
+/** Release 0.1.0 kept one date on each subject, which is now a paper. */
+function addExamDates(
+    me: { subjects: { id: string }[] },
+    exams: { id: string; subjectId: string; date: string }[]
+) {
+    for (const subject of me.subjects) {
+        const paper = exams.find(({ subjectId }) => subjectId === subject.id);
+        // A device with an unsent change to the date names the paper by this id.
+        if (paper)
+            expect(paper.id).toBe('ef9f742c-46ef-3364-82a2-09f8676d0447');
+        Object.assign(subject, { examDate: paper?.date ?? null });
+    }
+}
+
 it.each(readdirSync(FIXTURES))(
     'opens the database of release %s whole',
     async (release) => {
@@ -65,7 +79,10 @@ it.each(readdirSync(FIXTURES))(
         }
         for (const { token, path, body } of expected.replies) {
             const { nickname } = await get('/me', token);
-            expect(await get(path, token), path).toMatchObject({
+            const reply = await get(path, token);
+            if (path === '/me')
+                addExamDates(reply, (await get('/exams', token)).items);
+            expect(reply, path).toMatchObject({
                 ...body,
                 ...CHANGED_SINCE[`${release} ${nickname} ${path}`],
             });

@@ -36,8 +36,10 @@ it.each([
     expect(items).toHaveLength(21);
     for (const { nickname } of items)
         expect(nickname).toMatch(/^Demo$| \(sample\)$/);
-    for (const { id, examDate } of (await call('getMe')).subjects) {
-        expect(Date.parse(examDate!)).toBeGreaterThan(now);
+    const exams = (await call('listExams')).items;
+    for (const { id } of (await call('getMe')).subjects) {
+        const exam = exams.find(({ subjectId }) => subjectId === id);
+        expect(Date.parse(exam!.date)).toBeGreaterThan(now);
         const board = await call('getSubjectBoard', { subjectId: id });
         expect(board.open).toBe(true);
     }

@@ -40,7 +40,6 @@ export function listHeld(database: Database, userId: string) {
             own: isOwn,
             curriculum: subjects.curriculum,
             colour: userSubjects.colour,
-            examDate: userSubjects.examDate,
             dropped: userSubjects.dropped,
             /** She takes it, or some record of hers names it. */
             inUse: sql<boolean>`(not ${userSubjects.dropped}
@@ -123,24 +122,4 @@ export async function replaceHeld(
                 position: excluded(userSubjects.position),
             },
         });
-}
-
-/** False if she has never held that subject. */
-export async function setExamDate(
-    database: Database,
-    userId: string,
-    subjectId: string,
-    examDate: string | null
-): Promise<boolean> {
-    const changed = await database.sql
-        .update(userSubjects)
-        .set({ examDate })
-        .where(
-            and(
-                eq(userSubjects.userId, userId),
-                eq(userSubjects.subjectId, subjectId)
-            )
-        )
-        .returning();
-    return changed.length > 0;
 }

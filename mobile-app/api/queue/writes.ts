@@ -1,4 +1,9 @@
 import {
+    PRACTICE_WRITES,
+    type PracticeWrite,
+} from '@/api/resources/exams/practiceWrites';
+import { EXAM_WRITES, type ExamWrite } from '@/api/resources/exams/writes';
+import {
     SETTINGS_WRITES,
     type SettingsWrite,
 } from '@/api/resources/profile/writes';
@@ -13,7 +18,13 @@ import type { Ledger, QueueEntry } from '@/stores/ledger';
 import type { Handlers, WriteHandler } from './handler';
 
 /** Every change that may wait for the network. This is a stored format. */
-export type Write = TimerWrite | SessionWrite | TaskWrite | SettingsWrite;
+export type Write =
+    | TimerWrite
+    | SessionWrite
+    | TaskWrite
+    | ExamWrite
+    | PracticeWrite
+    | SettingsWrite;
 
 export type QueuedWrite = QueueEntry<Write>;
 export type LedgerState = Ledger<Write>;
@@ -22,6 +33,8 @@ const HANDLERS: Handlers<Write> = {
     ...TIMER_WRITES,
     ...SESSION_WRITES,
     ...TASK_WRITES,
+    ...EXAM_WRITES,
+    ...PRACTICE_WRITES,
     ...SETTINGS_WRITES,
 };
 

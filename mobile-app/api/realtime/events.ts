@@ -38,6 +38,7 @@ export function listenForEvents(
     source.on('totals:changed', () => cache.refetchAfterWrites('squads'));
     source.on('sessions:changed', () => cache.refetchAfterWrites('sessions'));
     source.on('tasks:changed', () => cache.refetchAfterWrites('tasks'));
+    source.on('exams:changed', () => cache.refetchAfterWrites('exams'));
     source.on('profile:changed', () => {
         cache.runAfterWrites(reactions.onProfileChanged);
         cache.refetchAfterWrites('league', 'squads');

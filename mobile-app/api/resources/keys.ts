@@ -3,6 +3,10 @@ export const keys = {
     sessions: ['sessions'],
     sessionRanges: ['sessions', 'range'],
     history: ['sessions', 'history'],
+    /** Among the sessions, since a change to one of them changes this too. */
+    practice: ['sessions', 'practice'],
+    exams: ['exams'],
+    cataloguePapers: ['catalogue-papers'],
     cheers: ['cheers'],
     tasks: ['tasks'],
     league: ['league'],

@@ -30,7 +30,7 @@ export function DayRing({ size, day }: { size: number; day: DayTotal | null }) {
     const total = day ? formatMinutes(day.minutes) : '–';
 
     // From "0 min" to "10 h 25 min", it has to stay clear of the ring.
-    const fontSize = size * Math.min(0.18, 1.25 / total.length);
+    const fontSize = size * Math.min(0.18, 1.12 / total.length);
 
     return (
         <View style={{ width: size, height: size }}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
@@ -19,6 +19,8 @@ interface Props extends MinutesChoice {
     title: string;
     description: string;
     onClose(): void;
+    /** Other things to offer, between the list and the field. */
+    children?: ReactNode;
 }
 
 /** A few usual amounts of time, or one of her own. */
@@ -26,6 +28,7 @@ export function MinutesSheet({
     title,
     description,
     onClose,
+    children,
     ...choice
 }: Props) {
     const [typed, setTyped] = useState('');
@@ -51,6 +54,7 @@ export function MinutesSheet({
                     />
                 ))}
             </Group>
+            {children}
             <Field
                 label="Your own, in minutes"
                 inputMode="numeric"

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/components/Appearance';
+import { Group } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
+import { Row } from '@/components/Row';
 import { SubjectChips } from '@/components/SubjectChips';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -21,6 +23,8 @@ export interface StarterData {
     subjects: (SubjectTag & { shortName: string })[];
     chosenId: string | null;
     length: MinutesChoice;
+    /** Practice papers in the chosen subject, each started by one tap. */
+    papers: { name: string; detail?: string; onStart(): void }[];
     /** Another device is timing, and starting here ends its session. */
     takesOver: boolean;
     onChoose(subject: SubjectTag): void;
@@ -107,7 +111,25 @@ export function Starter({
                     title="Length"
                     description="At zero the timer chimes and runs on. It never finishes for you."
                     onClose={() => setChoosing(false)}
-                />
+                >
+                    {props.papers.length > 0 && (
+                        <Group title={`Practise ${chosen?.name}`}>
+                            {props.papers.map(({ name, detail, onStart }) => (
+                                <Row
+                                    key={name}
+                                    title={name}
+                                    detail={detail}
+                                    endIcon="play-circle"
+                                    endTone="link"
+                                    onPress={() => {
+                                        setChoosing(false);
+                                        onStart();
+                                    }}
+                                />
+                            ))}
+                        </Group>
+                    )}
+                </MinutesSheet>
             )}
         </>
     );

@@ -22,10 +22,11 @@ export interface MonthData {
     /** Until then, a day without a dot may still have study. */
     loaded: boolean;
     minutesByDate: Map<string, number>;
+    examDates: Set<string>;
     onShiftMonth(by: 1 | -1): void;
 }
 
-type Props = MonthData & { onOpenDay(date: string): void };
+type Props = MonthData & { onOpenDay(date: string): void; onOpenExams(): void };
 
 // The library memoises its days, so fresh data has to reach them this way.
 const MonthContext = createContext<Props | null>(null);
@@ -40,6 +41,7 @@ function Day({ date }: { date?: DateData }) {
     const ahead = dateString > month.today;
     const known = minutes === undefined ? 'no study' : formatMinutes(minutes);
     const studied = month.loaded ? known : 'not loaded';
+    const hasExam = month.examDates.has(dateString);
     const ink = isToday
         ? 'onPrimary'
         : ahead || !month.loaded
@@ -47,11 +49,14 @@ function Day({ date }: { date?: DateData }) {
           : 'text';
     return (
         <Tap
-            aria-label={`${formatDate(dateString, 'D MMMM')}, ${studied}`}
-            disabled={ahead}
-            onPress={() => month.onOpenDay(dateString)}
+            aria-label={`${formatDate(dateString, 'D MMMM')}, ${studied}${hasExam ? ', exam' : ''}`}
+            disabled={ahead && !hasExam}
+            onPress={() =>
+                ahead ? month.onOpenExams() : month.onOpenDay(dateString)
+            }
             style={[
                 styles.day,
+                { borderColor: hasExam ? palette.caution : 'transparent' },
                 isToday && { backgroundColor: palette.primary },
             ]}
         >
@@ -78,10 +83,16 @@ const SEE_THROUGH = {
 };
 
 export function MonthCalendar(props: Props) {
-    const { month, today, onShiftMonth } = props;
-    const isLatest = today.slice(0, 7) <= month.slice(0, 7);
+    const { month, today, examDates, onShiftMonth } = props;
+    const monthOf = (date: string) => date.slice(0, 7);
+    const isLatest = [today, ...examDates].every(
+        (date) => monthOf(date) <= monthOf(month)
+    );
+    const hasExams = [...examDates].some(
+        (date) => monthOf(date) === monthOf(month)
+    );
     return (
-        <Group>
+        <Group footnote={hasExams ? 'A ring marks an exam.' : undefined}>
             <View style={styles.card}>
                 <View style={layout.line}>
                     <IconTap
@@ -145,6 +156,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 1,
         paddingTop: 3,
+        borderWidth: 2,
         borderRadius: metrics.touch / 2,
     },
     dot: { width: 6, height: 6, borderRadius: 3 },

@@ -1,154 +1,130 @@
-import { formatMinutes } from '@study-timer-friends/rules';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
+import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
-import { Problem } from '@/components/Field';
-import { Countdown } from '@/components/focus/Countdown';
+import { Completeness } from '@/components/Completeness';
+import { type PaperLine, PaperRow } from '@/components/exams/PaperRow';
+import { type PaperForm, PaperSheet } from '@/components/exams/PaperSheet';
+import {
+    type Suggestion,
+    SuggestionRow,
+} from '@/components/exams/SuggestionRow';
+import { type Track, TrackRow } from '@/components/exams/TrackRow';
 import { Group } from '@/components/Group';
-import { layout } from '@/components/layout';
-import { Staleness } from '@/components/Loaded';
-import { Badge, Meter, SubjectDot } from '@/components/Marks';
+import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { IconTap } from '@/components/Tap';
-import { WhenRow } from '@/components/WhenRow';
-import { subjectColour } from '@/theme';
-import type { Load, SubjectTag, SubjectTotal } from '@/viewModels';
+import { Segments } from '@/components/Segments';
+import type { Load } from '@/viewModels';
 
-interface Exam extends SubjectTotal {
-    date: string;
-    dateText: string;
-    days: number;
-    /** Its time this week, against her most studied exam subject. */
-    share: number;
-    neglected: boolean;
-}
+const VIEWS = [
+    { value: 'timetable', title: 'Timetable' },
+    { value: 'track', title: 'On track' },
+] as const;
+
+type Paper = PaperLine & { form: PaperForm };
 
 interface Props {
-    exams: Exam[];
-    undated: SubjectTag[];
-    today: string;
-    /** Exams come in a block, so the last one is a good place to start. */
-    suggestedDate: string;
+    ahead: Paper[];
+    /** Latest first. */
+    done: Paper[];
     load: Load;
-    onDate(subject: SubjectTag, date: string | null): void;
-    onStart(subject: SubjectTag): void;
+    suggestion: Suggestion | null;
+    tracks: Track[];
+    tracksLoad: Load;
+    onAddPapers(): void;
 }
 
-type Dating = SubjectTag & { date?: string };
+function OnTrack({ suggestion, tracks, tracksLoad }: Props) {
+    return (
+        <Loaded load={tracksLoad}>
+            {suggestion && (
+                <Group>
+                    <SuggestionRow {...suggestion} />
+                </Group>
+            )}
+            <Group
+                title="By next paper"
+                footnote="Practice marks are drawn oldest first. Only you see them."
+            >
+                {tracks.map((track) => (
+                    <TrackRow key={track.subject.id} {...track} />
+                ))}
+            </Group>
+        </Loaded>
+    );
+}
 
-function DateSheet(props: Props & { subject: Dating; onClose(): void }) {
-    const { subject, today, onClose } = props;
-    const [date, setDate] = useState(subject.date ?? props.suggestedDate);
-    const [dateValid, setDateValid] = useState(true);
-    const past = date < today;
-    function save(chosen: string | null) {
-        props.onDate(subject, chosen);
-        onClose();
+function Timetable({ ahead, done, load }: Props) {
+    const [form, setForm] = useState<PaperForm | null>(null);
+    const rowsOf = (papers: Paper[], sat: boolean) =>
+        papers.map((paper) => (
+            <PaperRow
+                key={paper.id}
+                paper={paper}
+                done={sat}
+                onPress={() => setForm(paper.form)}
+            />
+        ));
+    if (ahead.length + done.length === 0) {
+        return (
+            <Loaded load={load}>
+                <Blank
+                    icon="calendar-clock-outline"
+                    title="No exams yet"
+                    description="Add your papers to count down to them, time practice runs and see what to study next."
+                />
+            </Loaded>
+        );
     }
     return (
-        <Sheet title={`${subject.name} exam`} onClose={onClose}>
-            <Group>
-                <WhenRow
-                    title="Date"
-                    mode="date"
-                    min={today}
-                    value={date}
-                    onChange={setDate}
-                    onValidChange={setDateValid}
-                />
-            </Group>
-            <Problem message={past ? 'That date has passed.' : null} />
-            <Button
-                title="Save"
-                disabled={past || !dateValid}
-                onPress={() => save(date)}
-            />
-            {subject.date && (
-                <Button
-                    kind="destructive"
-                    title="Remove date"
-                    onPress={() => save(null)}
-                />
+        <>
+            <Completeness what="Your timetable" load={load} />
+            {ahead.length > 0 ? (
+                <Group
+                    title="Coming up"
+                    footnote="The button beside a paper times a practice run of it."
+                >
+                    {rowsOf(ahead, false)}
+                </Group>
+            ) : (
+                <Blank icon="party-popper" title="Your exams are done" />
             )}
-        </Sheet>
+            {done.length > 0 && (
+                <Group title="Done">{rowsOf(done, true)}</Group>
+            )}
+            {form && <PaperSheet {...form} onClose={() => setForm(null)} />}
+        </>
     );
 }
 
 export function Exams(props: Props) {
-    const { exams, undated } = props;
-    const palette = usePalette();
-    const [dating, setDating] = useState<Dating | null>(null);
+    const [view, setView] =
+        useState<(typeof VIEWS)[number]['value']>('timetable');
+    const hasPapers = props.ahead.length + props.done.length > 0;
+    const tracking = view === 'track' && props.ahead.length > 0;
     return (
-        <Page>
-            <Staleness load={props.load} />
-            {exams.length > 0 && (
-                <Group title="Coming up">
-                    {exams.map((exam) => (
-                        <Row
-                            key={exam.id}
-                            title={exam.name}
-                            detail={
-                                props.load.hasData
-                                    ? `${exam.dateText} · ${formatMinutes(exam.minutes)} this week`
-                                    : exam.dateText
-                            }
-                            onPress={() => setDating(exam)}
-                            lead={<Countdown days={exam.days} />}
-                            tail={
-                                <IconTap
-                                    icon="play-circle"
-                                    size={32}
-                                    tone="link"
-                                    label={`Start ${exam.name}`}
-                                    onPress={() => props.onStart(exam)}
-                                />
-                            }
-                        >
-                            <View style={layout.underText}>
-                                <Meter
-                                    fraction={exam.share}
-                                    colour={subjectColour(palette, exam.colour)}
-                                />
-                            </View>
-                            {exam.neglected && (
-                                <View style={[layout.line, layout.underText]}>
-                                    <Badge
-                                        title="Least studied this week"
-                                        tone="caution"
-                                    />
-                                </View>
-                            )}
-                        </Row>
-                    ))}
-                </Group>
-            )}
-            {undated.length > 0 && (
-                <Group
-                    title="Add an exam date"
-                    footnote="Only you see your exam dates."
-                >
-                    {undated.map((subject) => (
-                        <Row
-                            key={subject.id}
-                            lead={<SubjectDot colour={subject.colour} />}
-                            title={subject.name}
-                            endIcon="calendar-plus"
-                            onPress={() => setDating(subject)}
-                        />
-                    ))}
-                </Group>
-            )}
-            {dating && (
-                <DateSheet
-                    {...props}
-                    subject={dating}
-                    onClose={() => setDating(null)}
+        <Page
+            footer={
+                !tracking && (
+                    <Button
+                        kind={hasPapers ? 'secondary' : 'primary'}
+                        title="Add papers"
+                        icon="plus"
+                        onPress={props.onAddPapers}
+                    />
+                )
+            }
+        >
+            {props.ahead.length > 0 && (
+                <Segments
+                    tabs
+                    label="View"
+                    options={VIEWS}
+                    value={view}
+                    onChange={setView}
                 />
             )}
+            {tracking ? <OnTrack {...props} /> : <Timetable {...props} />}
         </Page>
     );
 }

@@ -3,7 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { UnloadedRow } from '@/components/Completeness';
-import { Countdown } from '@/components/focus/Countdown';
+import { type PaperLine, PaperRow } from '@/components/exams/PaperRow';
+import {
+    type Suggestion,
+    SuggestionRow,
+} from '@/components/exams/SuggestionRow';
 import {
     Starter,
     type StarterData,
@@ -18,11 +22,21 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { SyncNotice } from '@/components/SyncNotice';
+import { IconTap } from '@/components/Tap';
 import type { Load, SessionLink, SyncState, WeekStanding } from '@/viewModels';
 
 // Roughly: the header, the tabs and the page's margins; and a row of the card.
 const FRAME_HEIGHT = 160;
 const ROW_HEIGHT = 68;
+
+export interface FocusExams {
+    /** Every paper still to end on the next day that has one. */
+    next: PaperLine[];
+    suggestion: Suggestion | null;
+    allDone: boolean;
+    offered: boolean;
+    onDismissOffer(): void;
+}
 
 interface Props {
     today: Omit<ComponentProps<typeof Today>, 'room'>;
@@ -31,15 +45,14 @@ interface Props {
     /** Null until this week's sessions have loaded. */
     week: WeekStanding | null;
     weekLoad: Load;
-    nextExam: { name: string; days: number; dateText: string } | null;
-    offersExams: boolean;
+    exams: FocusExams;
     sync: SyncState;
     elsewhereText: string | null;
     takenOver: { detail: string; session: SessionLink | null } | null;
-    onDismissExamOffer(): void;
     onDismissTakenOver(): void;
     onOpenSession(session: SessionLink): void;
     onOpenExams(): void;
+    onAddPapers(): void;
     onOpenLeague(): void;
     onOpenSync(): void;
 }
@@ -71,10 +84,14 @@ function OtherDevice({ takenOver, elsewhereText, ...props }: Props) {
 }
 
 export function Focus(props: Props) {
-    const { starter, week, weekLoad, nextExam, offersExams } = props;
+    const { starter, week, weekLoad, exams } = props;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
-    const rows = nextExam || offersExams ? 2 : 1;
+    const suggestion = starter && exams.suggestion;
+    const rows =
+        1 +
+        exams.next.length +
+        [suggestion, exams.allDone, exams.offered].filter(Boolean).length;
     const room =
         height -
         top -
@@ -92,21 +109,37 @@ export function Focus(props: Props) {
                 <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
                 <Today {...props.today} room={room} />
                 <Group>
-                    {nextExam && (
+                    {exams.next.map((paper, index) => (
+                        <PaperRow
+                            key={paper.id}
+                            paper={paper}
+                            caption={index === 0 ? 'Next exam' : 'Then'}
+                            onPress={props.onOpenExams}
+                        />
+                    ))}
+                    {suggestion && <SuggestionRow {...suggestion} />}
+                    {exams.allDone && (
                         <Row
-                            lead={<Countdown days={nextExam.days} />}
-                            title={nextExam.name}
-                            detail={`Next exam · ${nextExam.dateText}`}
+                            wideLead
+                            icon="party-popper"
+                            title="Your exams are done"
                             onPress={props.onOpenExams}
                         />
                     )}
-                    {offersExams && (
-                        <Notice
+                    {exams.offered && (
+                        <Row
+                            wideLead
                             icon="calendar-clock-outline"
                             title="Add your exam dates"
-                            detail="See the days left beside your hours."
-                            onPress={props.onOpenExams}
-                            onDismiss={props.onDismissExamOffer}
+                            detail="Count down, and see what to study next."
+                            onPress={props.onAddPapers}
+                            tail={
+                                <IconTap
+                                    icon="close"
+                                    label="Dismiss: Add your exam dates"
+                                    onPress={exams.onDismissOffer}
+                                />
+                            }
                         />
                     )}
                     {week ? (

@@ -6,9 +6,10 @@ import '@/components/plan/promptListResets';
 
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
+import { Completeness } from '@/components/Completeness';
 import { GroupHeading } from '@/components/Group';
 import { layout } from '@/components/layout';
-import { Spinner, Staleness } from '@/components/Loaded';
+import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Leftovers } from '@/components/plan/Leftovers';
 import { type TaskLine, TaskRow } from '@/components/plan/TaskRow';
@@ -60,7 +61,7 @@ export function Plan({
     const done = tasks.filter((task) => task.done).length;
     const header = (
         <View style={styles.header}>
-            <Staleness load={load} />
+            {tasks.length > 0 && <Completeness what="Your plan" load={load} />}
             {earlierTitles.length > 0 && (
                 <Leftovers
                     titles={earlierTitles}
@@ -78,16 +79,15 @@ export function Plan({
             />
         </View>
     );
-    const empty =
-        load.hasData || load.failure ? (
+    const empty = (
+        <Loaded load={load}>
             <Blank
                 icon="checkbox-marked-circle-outline"
                 title="Nothing planned yet"
                 description="Add a task, then start its timer with one tap."
             />
-        ) : (
-            <Spinner />
-        );
+        </Loaded>
+    );
     return (
         <Page
             inTab

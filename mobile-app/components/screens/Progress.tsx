@@ -32,6 +32,7 @@ interface Props {
     onOpenDay(date: string): void;
     onOpenSession(session: SessionLink): void;
     onAddPastStudy(): void;
+    onOpenExams(): void;
     onOpenFocus(): void;
 }
 
@@ -40,7 +41,11 @@ export function Progress({ history, ...props }: Props) {
     const header = (
         <View style={styles.header}>
             <Completeness what="This month" load={props.monthLoad} />
-            <MonthCalendar {...props.calendar} onOpenDay={props.onOpenDay} />
+            <MonthCalendar
+                {...props.calendar}
+                onOpenDay={props.onOpenDay}
+                onOpenExams={props.onOpenExams}
+            />
             <Group>
                 <Row
                     icon="clock-plus-outline"

@@ -37,7 +37,6 @@ interface Props {
     studiesText: string;
     subjectsTitle: string;
     subjectCount: number;
-    hasExams: boolean;
     sharing: Record<SharingKey, boolean>;
     sharingWaits: boolean;
     theme: ThemeChoice;
@@ -126,13 +125,11 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                     value={String(props.subjectCount)}
                     onPress={props.onEditSubjects}
                 />
-                {props.hasExams && (
-                    <Row
-                        icon="calendar-clock-outline"
-                        title="Exam dates"
-                        onPress={() => onOpen('Exams')}
-                    />
-                )}
+                <Row
+                    icon="calendar-clock-outline"
+                    title="Exams"
+                    onPress={() => onOpen('Exams')}
+                />
             </Group>
             <Group
                 title="Sharing"

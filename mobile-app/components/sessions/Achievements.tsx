@@ -2,6 +2,7 @@ import { formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
 import { usePalette } from '@/components/Appearance';
+import { type MarkData, MarkRow } from '@/components/exams/MarkRow';
 import { Group } from '@/components/Group';
 import { layout } from '@/components/layout';
 import { RankChange } from '@/components/league/RankChange';
@@ -23,6 +24,8 @@ interface Props {
     /** Null until the session's week has loaded. */
     standing: Standing | null;
     task: { title: string; done: boolean; onTick(): void } | null;
+    /** Given for a practice paper. */
+    practice: MarkData | null;
     cheeredBy: string[];
     rankChange: string | null;
 }
@@ -31,6 +34,7 @@ function DayRow({ dayTitle, dayMinutes, goalMin }: Standing) {
     const { positive } = usePalette();
     return (
         <Row
+            wideLead
             icon={
                 goalMin && dayMinutes >= goalMin
                     ? 'flag-checkered'
@@ -49,9 +53,16 @@ function DayRow({ dayTitle, dayMinutes, goalMin }: Standing) {
 }
 
 /** What a session did for her day, her week and her plan. */
-export function Achievements({ standing, task, cheeredBy, rankChange }: Props) {
+export function Achievements({
+    standing,
+    task,
+    practice,
+    cheeredBy,
+    rankChange,
+}: Props) {
     return (
         <Group>
+            {practice && <MarkRow {...practice} />}
             {standing && <DayRow {...standing} />}
             {standing && (
                 <TierProgress week={standing.week} past={standing.weekIsOver}>
@@ -60,6 +71,7 @@ export function Achievements({ standing, task, cheeredBy, rankChange }: Props) {
             )}
             {task && (
                 <Row
+                    wideLead
                     icon="format-list-checks"
                     title={task.title}
                     choice={{ role: 'checkbox', checked: task.done }}
@@ -68,6 +80,7 @@ export function Achievements({ standing, task, cheeredBy, rankChange }: Props) {
             )}
             {cheeredBy.length > 0 && (
                 <Row
+                    wideLead
                     icon="hand-clap"
                     title={`Cheered on by ${cheeredBy.join(', ')}`}
                 />

@@ -15,7 +15,7 @@ test('only names that do not fit are shortened, and no further than they need', 
             'Mathematics Extension 1',
             '中文'
         )
-    ).toEqual(['Mathematics', 'English Advanced', 'Maths Extension 1', '中文']);
+    ).toEqual(['Mathematics', 'English Advanced', 'Maths Ext 1', '中文']);
 });
 
 test('two subjects never come to read the same', () => {

@@ -1,7 +1,7 @@
 import type { SubjectTag } from '@/viewModels';
 
 /** What one line of a chip holds on a common phone. */
-const FITS = 17;
+const FITS = 16;
 
 // As students say them, and in the order that they are worth applying.
 const SHORTENINGS: [RegExp, string][] = [
@@ -14,6 +14,7 @@ const SHORTENINGS: [RegExp, string][] = [
     [/\bMathematic(s|al)\b/, 'Maths'],
     [/\bExtension\b/, 'Ext'],
     [/\bPhysical Education\b/, 'PE'],
+    [/Health and Movement Science/, 'Health & Movement'],
     [/ and /, ' & '],
     [/\bTechnolog(y|ies)\b/, 'Tech'],
     [/\bEnvironmental\b/, 'Enviro'],

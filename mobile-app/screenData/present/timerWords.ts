@@ -52,7 +52,7 @@ export function progressLine(
 ): string {
     if (timer.pausedAt !== null) {
         const rested = formatStopwatch(Math.max(0, now - timer.pausedAt));
-        return `Break ${rested} · saved at ${timeText(liveUntil(timer), zone)} unless resumed`;
+        return `Break ${rested}\nSaved at ${timeText(liveUntil(timer), zone)} unless you resume`;
     }
     const points = pointsSoFar(timer, now, weekMinutes);
     if (points === null)

@@ -6,14 +6,19 @@ export function minutesTyped(text: string): number | null {
     return digits === undefined ? null : Number(digits);
 }
 
-export const minutesProblem = (least: number, most: number) =>
-    `Enter whole minutes, from ${least} to ${most}.`;
+export const minutesProblem = (least: number, most: number, what?: string) =>
+    `Enter ${what ? `the ${what} in ` : ''}whole minutes, from ${least} to ${most}.`;
 
 /** Throws with the reason when they are not within the bounds. */
-export function requireMinutes(text: string, least: number, most: number) {
+export function requireMinutes(
+    text: string,
+    least: number,
+    most: number,
+    what?: string
+) {
     const minutes = minutesTyped(text);
     if (minutes === null || minutes < least || minutes > most) {
-        throw new Error(minutesProblem(least, most));
+        throw new Error(minutesProblem(least, most, what));
     }
     return minutes;
 }

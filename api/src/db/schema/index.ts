@@ -1,4 +1,5 @@
 export * from './catalogue';
+export * from './exams';
 export * from './league';
 export * from './realtime';
 export * from './safety';

@@ -1,6 +1,5 @@
 import {
     boolean,
-    date,
     index,
     integer,
     pgTable,
@@ -38,7 +37,6 @@ export const userSubjects = pgTable(
             .references(() => subjects.id, { onDelete: 'cascade' }),
         position: integer('position').notNull(),
         colour: integer('colour').notNull(),
-        examDate: date('exam_date'),
         dropped: boolean('dropped').notNull().default(false),
     },
     (table) => [

@@ -38,7 +38,7 @@ it('leaves no trace of the account in any table', async () => {
         Object.entries(await dumpTables(api.database))
             .filter(([, rows]) => traces.some((trace) => rows.includes(trace)))
             .map(([table]) => table);
-    expect(await tablesWithTraces()).toHaveLength(23);
+    expect(await tablesWithTraces()).toHaveLength(25);
 
     await student.call('deleteMe');
     expect(await tablesWithTraces()).toEqual([]);

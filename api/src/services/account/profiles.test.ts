@@ -45,7 +45,7 @@ describe('onboarding', () => {
             schoolState: 'NSW',
             universityId: null,
             subjects: [
-                { id: PHYSICS, colour: 0, own: false, examDate: null },
+                { id: PHYSICS, colour: 0, own: false },
                 { id: BIOLOGY, colour: 1 },
                 { id: CHEMISTRY, colour: 2 },
                 { name: 'Debating', colour: 3, own: true },
@@ -81,7 +81,7 @@ describe('onboarding', () => {
         [{ segment: 'university' }, 'invalid_input'],
         [{ segment: 'university', universityId: 'no' }, 'unknown_university'],
         [{ units: names(29) }, 'too_many_subjects'],
-        [{ theme: 'dark', examDates: { no: null } }, 'unknown_subject'],
+        [{ theme: 'dark', examDates: { no: null } }, 'invalid_input'],
     ])('refuses %j and changes nothing', async (changes, code) => {
         const mia = await api.student();
         expect(await mia.outcome('updateMe', changes)).toBe(`400 ${code}`);
@@ -151,19 +151,6 @@ describe('changing subjects', () => {
         expect(me.subjects).toMatchObject([
             { id: mia.subjectId, name: 'ART1' },
         ]);
-    });
-
-    it('sets and clears exam dates', async () => {
-        const mia = await api.student();
-        const dates = async (examDates: object) => {
-            const { subjects } = await mia.call('updateMe', { examDates });
-            return subjects.map(({ examDate }) => examDate);
-        };
-        expect(await dates({ [PHYSICS]: '2030-10-29' })).toEqual([
-            null,
-            '2030-10-29',
-        ]);
-        expect(await dates({ [PHYSICS]: null })).toEqual([null, null]);
     });
 });
 

@@ -20,12 +20,7 @@ import {
 
 import { requireProfile, withAccount } from './accounts';
 import { describePlace, settlePlace } from './placeOfStudy';
-import {
-    chooseSubjects,
-    refilesRecords,
-    setExamDates,
-    type SubjectChoice,
-} from './subjects';
+import { chooseSubjects, refilesRecords, type SubjectChoice } from './subjects';
 
 type User = userRows.User;
 
@@ -43,9 +38,7 @@ export type ProfileChanges = SubjectChoice &
             | 'resetNickname'
             | 'suspended'
         >
-    > & {
-        examDates?: Record<string, string | null>;
-    };
+    >;
 
 export async function read(context: ServiceContext, userId: string) {
     const { database } = context;
@@ -75,7 +68,7 @@ export async function checkNickname(
 async function save(
     context: ServiceContext,
     before: User,
-    { subjectIds, units, subjectChanges, examDates, ...fields }: ProfileChanges
+    { subjectIds, units, subjectChanges, ...fields }: ProfileChanges
 ) {
     const user = { ...before, ...fields };
     Object.assign(user, await settlePlace(context, before, fields));
@@ -103,7 +96,6 @@ async function save(
         await chooseSubjects(context, user.id, requireProfile(user), choice);
         if (refilesRecords(choice)) await followSubjects(context, user);
     }
-    await setExamDates(context, user.id, examDates ?? {});
     if (user.universityId !== before.universityId) {
         await followUniversity(context, user);
     }
@@ -111,8 +103,7 @@ async function save(
         await reshareCurrentWeeks(context, user);
     }
     // A zone that was not taken is no news, or its device would ask for ever.
-    const changed =
-        choosing || Boolean(examDates) || !isDeepStrictEqual(before, user);
+    const changed = choosing || !isDeepStrictEqual(before, user);
     return { before, user, changed };
 }
 

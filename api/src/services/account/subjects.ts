@@ -181,17 +181,3 @@ export async function chooseSubjects(
     }
     await forgetUnused(context, userId);
 }
-
-export async function setExamDates(
-    { database }: ServiceContext,
-    userId: string,
-    dates: Record<string, string | null>
-) {
-    for (const [subjectId, date] of Object.entries(dates)) {
-        if (
-            !(await subjectRows.setExamDate(database, userId, subjectId, date))
-        ) {
-            throw new Refusal('unknown_subject');
-        }
-    }
-}

@@ -28,7 +28,8 @@ const isFromLastImport = (school: { listed: boolean; source: string }) =>
 
 export function createCatalogueService(database: Database) {
     const stored = createCatalogueRepository(database);
-    const { starterSchools, universities, courses } = readShippedLists();
+    const { starterSchools, universities, courses, papers } =
+        readShippedLists();
     const universitySearch = createSearch(universities, (one) => ({
         names: [one.name, one.shortName, ...one.aliases],
         places: [one.state],
@@ -71,6 +72,10 @@ export function createCatalogueService(database: Database) {
                 await stored.listOnly(starterSchools, 'starter');
             });
         },
+
+        /** A subject with none may still have an exam. */
+        papersOf: (id: string) =>
+            papers.filter(({ subjectId }) => subjectId === id),
 
         /** Replaces the schools in search, all at once or not at all. */
         importSchools(

@@ -3,7 +3,7 @@ import { LIMITS } from '@study-timer-friends/rules';
 import { Refusal } from '@/errors';
 import { unlinkTask } from '@/repositories/sessions';
 import * as taskRows from '@/repositories/tasks';
-import { withAccount } from '@/services/account/accounts';
+import { changeOwn } from '@/services/account/ownChanges';
 import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
 
@@ -46,23 +46,12 @@ async function save(context: ServiceContext, task: Task) {
     return task;
 }
 
-/** A change to her tasks, made under her lock and then announced. */
-async function changePlan<T>(
-    context: ServiceContext,
-    userId: string,
-    change: () => Promise<T>
-) {
-    const result = await withAccount(context, userId, change);
-    context.publisher.publish([userId], 'tasks:changed', {});
-    return result;
-}
-
 export function create(
     context: ServiceContext,
     userId: string,
     draft: TaskChanges & Pick<Task, 'id' | 'title' | 'date'>
 ) {
-    return changePlan(context, userId, async () => {
+    return changeOwn(context, userId, 'tasks:changed', async () => {
         const stored = await taskRows.find(context.database, userId, draft.id);
         if (stored) return stored;
         const order = await nextOrderOn(context, userId, draft.date);
@@ -77,7 +66,7 @@ export function update(
     id: string,
     changes: TaskChanges
 ) {
-    return changePlan(context, userId, async () => {
+    return changeOwn(context, userId, 'tasks:changed', async () => {
         const stored = await taskRows.find(context.database, userId, id);
         if (!stored) throw new Refusal('task_not_found');
         const task = { ...stored, ...changes };
@@ -94,7 +83,7 @@ export function reorder(
     userId: string,
     { date, ids }: { date: string; ids: string[] }
 ) {
-    return changePlan(context, userId, async () => {
+    return changeOwn(context, userId, 'tasks:changed', async () => {
         const planned = await taskRows.listOn(context.database, userId, date);
         const known = new Set(planned.map(({ id }) => id));
         const order = new Set([...ids.filter((id) => known.has(id)), ...known]);
@@ -103,7 +92,7 @@ export function reorder(
 }
 
 export function remove(context: ServiceContext, userId: string, id: string) {
-    return changePlan(context, userId, async () => {
+    return changeOwn(context, userId, 'tasks:changed', async () => {
         await taskRows.remove(context.database, userId, id);
         await unlinkTask(context.database, userId, id);
     });

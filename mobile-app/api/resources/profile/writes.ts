@@ -13,7 +13,6 @@ export interface SettingsChanges {
     shareLeaderboards?: boolean;
     appBlockingOn?: boolean;
     theme?: ThemeChoice;
-    examDates?: Record<string, string | null>;
 }
 
 export interface SettingsWrite {
@@ -26,15 +25,8 @@ const SWITCH_NAMES = {
     appBlockingOn: 'Block apps while timing',
 };
 
-function nameChanges(changes: SettingsChanges, me: Me | null): string[] {
-    const { examDates = {}, theme, ...switches } = changes;
-    const subjects = me ? [...me.subjects, ...me.droppedSubjects] : [];
-    const subjectName = (id: string) =>
-        subjects.find((subject) => subject.id === id)?.name;
+function nameChanges({ theme, ...switches }: SettingsChanges): string[] {
     return [
-        ...Object.keys(examDates).map(
-            (id) => `The exam date for ${subjectName(id) ?? 'a subject'}`
-        ),
         ...(theme ? [`The ${theme} theme`] : []),
         ...Object.entries(switches).map(
             ([key, on]) =>
@@ -55,26 +47,18 @@ export const SETTINGS_WRITES: Handlers<SettingsWrite> = {
             profile.setState({ me: data });
         },
         makesStale: ['league', 'squads'],
-        describe: ({ changes }, { profile }) =>
-            nameChanges(changes, profile.getState().me).join(', '),
+        describe: ({ changes }) => nameChanges(changes).join(', '),
     },
 };
 
 export const isSettingsWrite = familyTest<SettingsWrite>(SETTINGS_WRITES);
-
-function withChanges(me: Me, { changes }: SettingsWrite): Me {
-    const { examDates = {}, ...settings } = changes;
-    const subjects = me.subjects.map((subject) => {
-        const examDate = examDates[subject.id];
-        return examDate === undefined ? subject : { ...subject, examDate };
-    });
-    return { ...me, ...settings, subjects };
-}
 
 /** Her profile as it will be once her unsent settings have arrived. */
 export function withWaitingSettings(
     me: Me,
     queue: QueueEntry<{ kind: string }>[]
 ): Me {
-    return waitingWrites(queue).filter(isSettingsWrite).reduce(withChanges, me);
+    return waitingWrites(queue)
+        .filter(isSettingsWrite)
+        .reduce((shown, { changes }) => ({ ...shown, ...changes }), me);
 }

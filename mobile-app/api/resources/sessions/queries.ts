@@ -77,10 +77,14 @@ function useKnown(saved: Session[] | undefined): KnownSession[] {
 }
 
 /** `openedId` is one that another list showed, and this one may not have yet. */
-export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
+export function useSessionsIn(
+    { from, to }: DateRange,
+    { openedId, enabled = true }: { openedId?: string; enabled?: boolean } = {}
+) {
     const account = useAccountData();
     const query = useQuery({
         ...sessionRangeQuery(account, { from, to }),
+        enabled,
         // So a week that begins offline is known to be empty, and not unloaded.
         initialData: () =>
             findCoveredRange(account.cache.queryClient, { from, to }),
@@ -112,7 +116,7 @@ export function useSessionsIn({ from, to }: DateRange, openedId?: string) {
 export function useWeekOf(date: string, openedId?: string) {
     const weekKey = weekKeyOf(date);
     const range = useMemo(() => scoringRange(date), [date]);
-    const { sessions, nearby, load } = useSessionsIn(range, openedId);
+    const { sessions, nearby, load } = useSessionsIn(range, { openedId });
     const week = useMemo(
         () => ({
             sessions: sessions.filter((one) => one.weekKey === weekKey),

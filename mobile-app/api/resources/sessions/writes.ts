@@ -62,8 +62,10 @@ async function storeReply(
     return stored;
 }
 
+export const sessionRecord = (id: string) => `session:${id}`;
+
 const shared = {
-    recordsOf: ({ id }: SessionWrite) => [`session:${id}`],
+    recordsOf: ({ id }: SessionWrite) => [sessionRecord(id)],
     makesStale: ['sessions', 'squads'],
 } as const;
 

@@ -1,7 +1,7 @@
 import type { AccountData } from '@/api/accountData';
 import { familyTest, type Handlers } from '@/api/queue/handler';
-import { amendCached } from '@/api/resources/amend';
 import { keys } from '@/api/resources/keys';
+import { storingIn } from '@/api/resources/storeWrite';
 import type { Task } from '@/api/types';
 
 export interface TaskFields {
@@ -44,20 +44,7 @@ export function applyTaskWrite(tasks: Task[], write: TaskWrite): Task[] {
     }
 }
 
-/** The cache takes the write itself, as screens did while it waited. */
-function sendThenStore<W extends TaskWrite>(
-    send: (client: AccountData['client'], write: W) => Promise<unknown>
-) {
-    return async ({ client, cache }: AccountData, write: W) => {
-        await send(client, write);
-        // A read that left before this write must not land after it.
-        await cache.queryClient.cancelQueries({ queryKey: keys.tasks });
-        amendCached<Task[]>(cache.queryClient, keys.tasks, (tasks = []) =>
-            applyTaskWrite(tasks, write)
-        );
-        await cache.save();
-    };
-}
+const sendThenStore = storingIn(keys.tasks, applyTaskWrite);
 
 function titleOf({ cache, ledger }: AccountData, id: string): string {
     const saved = cache.queryClient.getQueryData<Task[]>(keys.tasks) ?? [];

@@ -1,0 +1,118 @@
+import { LIMITS } from '@study-timer-friends/rules';
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+
+import { setUpApi } from '../../../test/harness';
+
+const api = setUpApi();
+
+const ENGLISH = 'hsc-english-advanced';
+
+const paper = (name: string, date: string, startTime?: string) => ({
+    id: randomUUID(),
+    subjectId: ENGLISH,
+    name,
+    date,
+    startTime,
+});
+
+it('lists a subject’s real papers, and none for a subject with no row', async () => {
+    const mia = await api.student({ units: ['Debating'] });
+    expect((await mia.call('listPapers', { id: ENGLISH })).items).toEqual([
+        { name: 'Paper 1', readingMin: 10, workingMin: 90 },
+        { name: 'Paper 2', readingMin: 5, workingMin: 120 },
+    ]);
+    const own = mia.me.subjects.find((subject) => subject.own)!;
+    expect((await mia.call('listPapers', { id: own.id })).items).toEqual([]);
+});
+
+it('keeps many papers for a subject, soonest first, however often one is posted', async () => {
+    const mia = await api.student();
+    const first = paper('Paper 1', '2026-10-13', '09:50');
+    for (const one of [
+        paper('Paper 2', '2026-10-14'),
+        paper('Speech', '2026-10-13'),
+        first,
+        { ...first, name: 'Retry' },
+    ]) {
+        await mia.call('createExam', one);
+    }
+    expect((await mia.call('listExams')).items).toMatchObject([
+        { ...first, readingMin: null, workingMin: null },
+        { name: 'Speech', startTime: null },
+        { name: 'Paper 2' },
+    ]);
+});
+
+it('changes only what is sent, and deletes', async () => {
+    const mia = await api.student();
+    const { id } = await mia.call('createExam', {
+        ...paper('Trial', '2026-08-03', '09:00'),
+        workingMin: 90,
+    });
+    expect(await mia.call('updateExam', { id, startTime: null })).toMatchObject(
+        {
+            name: 'Trial',
+            startTime: null,
+            workingMin: 90,
+        }
+    );
+    await mia.call('deleteExam', { id });
+    await mia.call('deleteExam', { id });
+    expect(await mia.outcome('updateExam', { id, name: 'Gone' })).toBe(
+        '404 exam_not_found'
+    );
+});
+
+it.each([
+    [{ startTime: '24:00' }, 'invalid_input'],
+    [{ date: '2026-02-30' }, 'invalid_input'],
+    [{ workingMin: 0 }, 'invalid_input'],
+    [{ name: ' ' }, 'invalid_input'],
+    [{ subjectId: 'no' }, 'unknown_subject'],
+])('refuses %j', async (change, code) => {
+    const mia = await api.student();
+    expect(
+        await mia.outcome('createExam', {
+            ...paper('Trial', '2026-08-03'),
+            ...change,
+        })
+    ).toBe(`400 ${code}`);
+});
+
+it('stops at its limit', async () => {
+    const mia = await api.student();
+    for (let count = 0; count < LIMITS.examsPerUser; count += 1) {
+        await mia.call('createExam', paper('Quiz', '2026-08-03'));
+    }
+    expect(await mia.outcome('createExam', paper('Quiz', '2026-08-03'))).toBe(
+        '409 too_many_exams'
+    );
+});
+
+it('keeps a mark through a retry, lets her change or clear it, and deletes it with its session', async () => {
+    const mia = await api.student();
+    const { id } = await mia.study('Tue 16:00', 185);
+    async function markAfter(body: object) {
+        await mia.call('savePracticePaper', { id, ...body });
+        return (await mia.call('listPracticePapers')).items.map(
+            ({ mark }) => mark
+        );
+    }
+    const mark = { score: 78.5, outOf: 100 };
+    expect(await markAfter({})).toEqual([null]);
+    expect(await markAfter({ mark })).toEqual([mark]);
+    expect(await markAfter({})).toEqual([mark]);
+    expect(
+        await mia.outcome('savePracticePaper', {
+            id,
+            mark: { score: 101, outOf: 100 },
+        })
+    ).toBe('400 invalid_input');
+    expect(await markAfter({ mark: null })).toEqual([null]);
+    await mia.call('deleteSession', { id });
+    expect((await mia.call('listPracticePapers')).items).toEqual([]);
+    expect(await mia.outcome('savePracticePaper', { id })).toBe(
+        '404 session_not_found'
+    );
+});

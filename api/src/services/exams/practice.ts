@@ -1,0 +1,46 @@
+import { LIMITS, type Mark, markProblem } from '@study-timer-friends/rules';
+
+import { Refusal, refuseProblem } from '@/errors';
+import * as examRows from '@/repositories/exams';
+import * as sessionRows from '@/repositories/sessions';
+import { changeOwn } from '@/services/account/ownChanges';
+import type { ServiceContext } from '@/services/context';
+
+const UNMARKED = { score: null, outOf: null };
+
+export async function listPractice(
+    { database }: ServiceContext,
+    userId: string
+) {
+    const rows = await examRows.listPractice(
+        database,
+        userId,
+        LIMITS.practicePapersListed
+    );
+    const items = rows.map(({ score, outOf, ...paper }) => ({
+        ...paper,
+        mark: score === null || outOf === null ? null : { score, outOf },
+    }));
+    return { items };
+}
+
+/** Records a session as a practice paper. With no `mark`, any that it has stays. */
+export function savePractice(
+    context: ServiceContext,
+    userId: string,
+    sessionId: string,
+    { mark }: { mark?: Mark | null }
+) {
+    const { database } = context;
+    if (mark) refuseProblem(markProblem(mark));
+    return changeOwn(context, userId, 'exams:changed', async () => {
+        if (!(await sessionRows.find(database, userId, sessionId))) {
+            throw new Refusal('session_not_found');
+        }
+        await examRows.savePractice(database, {
+            userId,
+            sessionId,
+            ...(mark === null ? UNMARKED : mark),
+        });
+    });
+}

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+
+import { at } from '../testing/clock';
+import { CHEMISTRY, PHYSICS } from '../testing/students';
+import { setUpWorld } from './support/world';
+
+const world = setUpWorld();
+
+const HSC_2026 = [
+    ['English Advanced, Paper 1', '2026-10-13', '09:50'],
+    ['English Advanced, Paper 2', '2026-10-14', '09:25'],
+    ['Modern History, Written exam', '2026-10-16', '09:25'],
+    ['Mathematics Advanced, Written exam', '2026-10-19', '09:20'],
+    ['Mathematics Extension 1, Written exam', '2026-10-23', '13:50'],
+    ['Chemistry, Written exam', '2026-10-30', '09:25'],
+] as const;
+
+test('she enters the 2026 HSC in 5 taps a paper, and the countdown follows the clock', async () => {
+    await world.setNow(at('2026-09-21 16:00'));
+    const courses = [
+        'english-advanced',
+        'modern-history',
+        'mathematics-advanced',
+        'mathematics-extension-1',
+        'chemistry',
+    ];
+    const student = await world.student('Finalist', {
+        subjectIds: courses.map((course) => `hsc-${course}`),
+    });
+    const phone = await student.phone({ locale: 'en-AU' });
+    await phone.tap(/^Add your exam dates/);
+    for (const [paper, date, time] of HSC_2026) {
+        phone.taps = 0;
+        await phone.tap(new RegExp(`^${paper}`));
+        await phone.type('Date', date);
+        await phone.tap('Add a start time');
+        await phone.type('Starts', time);
+        await phone.tap('Save');
+        expect(phone.taps).toBeLessThanOrEqual(5);
+    }
+    await phone.tap('Done');
+    await expect
+        .poll(async () => (await student.ask('GET /exams')).items)
+        .toHaveLength(6);
+
+    await phone.tab('Progress');
+    await phone.tap('Next month');
+    await phone.tap('13 October, no study, exam');
+    await phone.see('Coming up');
+    await phone.back();
+    await phone.tab('Focus');
+
+    for (const [now, next] of [
+        [
+            '2026-10-13 11:28',
+            /English Advanced Paper 1 Next exam · Today 9:50 am$/,
+        ],
+        [
+            '2026-10-13 12:00',
+            /English Advanced Paper 2 Next exam · Tomorrow 9:25 am$/,
+        ],
+        ['2026-10-14 12:00', /^2 days Modern History Next exam/],
+        [
+            '2026-10-23 15:58',
+            /Mathematics Extension 1 Next exam · Today 1:50 pm$/,
+        ],
+        ['2026-10-23 16:00', /^7 days Chemistry Next exam/],
+        ['2026-10-30 12:30', 'Your exams are done'],
+    ] as const) {
+        await world.setNow(at(now));
+        await phone.role('button', next).waitFor();
+    }
+    expect(await phone.text('Add your exam dates').count()).toBe(0);
+});
+
+test('a practice paper runs 5 minutes and 3 hours through a kill with no network, and keeps its mark', async () => {
+    const student = await world.student('Practiser');
+    const paper = {
+        name: 'Written exam',
+        date: world.date('Fri+1'),
+        readingMin: 5,
+        workingMin: 180,
+    };
+    await student.ask('POST /exams', {
+        ...paper,
+        id: randomUUID(),
+        subjectId: CHEMISTRY,
+    });
+    const phone = await student.phone();
+    await phone.role('button', 'Practise Chemistry').waitFor();
+    await phone.cutApi();
+    await phone.tap('Practise Chemistry');
+    await phone.see('Reading time');
+    await world.pass(5);
+    await phone.see('Writing time');
+    await phone.kill();
+    await world.pass(176);
+    await phone.open();
+    expect(await phone.digits()).toMatch(/^03:\d\d$/);
+    expect(await phone.text(/^Over 3 hours/).count()).toBe(0);
+    await phone.tap('Finish');
+    await phone.see('Finish before pens down?');
+    await phone.tap('Cancel');
+    await world.pass(4);
+    await phone.see('Pens down');
+    await phone.tap('Finish');
+    await phone.see('+30 points');
+    await phone.tap(/^Add your mark/);
+    await phone.type('Mark', '78');
+    await phone.tap('Save');
+    await phone.see('78 out of 100');
+
+    await phone.context.unrouteAll();
+    await phone.page.reload();
+    await expect.poll(student.points).toBe(30);
+    await expect
+        .poll(async () => (await student.ask('GET /practice-papers')).items)
+        .toMatchObject([{ mark: { score: 78, outOf: 100 } }]);
+    await phone.tap(/Next exam/);
+    await phone.tab('On track');
+    await phone.role('img', 'Practice marks, oldest first: 78%').waitFor();
+    await phone.see(/^3 h 5 min in the last 14 days\sLast studied today$/);
+});
+
+test('Focus shows both papers of a double day, and suggests by 14 days and not by the week', async () => {
+    const student = await world.student('Planner');
+    await student.study('Wed 08:00', 360);
+    await world.goTo('Mon+1 16:00');
+    await student.study('Mon+1 15:00', 20, 1);
+    for (const [subjectId, startTime] of [
+        [CHEMISTRY, '09:25'],
+        [PHYSICS, '13:50'],
+    ]) {
+        const date = world.date('Mon+2');
+        await student.ask('POST /exams', {
+            id: randomUUID(),
+            subjectId,
+            name: 'Trial',
+            date,
+            startTime,
+        });
+    }
+    const phone = await student.phone();
+    await phone.role('button', /^7 days Chemistry Trial Next exam/).waitFor();
+    await phone.role('button', /^7 days Physics Trial Then/).waitFor();
+    await phone.tap(
+        'Study Physics next 20 min in the last 14 days, exam in 7 days'
+    );
+    await phone.role('heading', 'Physics').waitFor();
+});

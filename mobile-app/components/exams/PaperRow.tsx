@@ -1,0 +1,44 @@
+import { Countdown } from '@/components/focus/Countdown';
+import { Row } from '@/components/Row';
+import { IconTap } from '@/components/Tap';
+
+export interface PaperLine {
+    id: string;
+    title: string;
+    when: string;
+    days: number;
+    /** Null when its length is not known. */
+    onPractise: (() => void) | null;
+}
+
+interface Props {
+    paper: PaperLine;
+    /** Goes before its date. */
+    caption?: string;
+    done?: boolean;
+    onPress(): void;
+}
+
+export function PaperRow({ paper, caption, done, onPress }: Props) {
+    const { title, when, onPractise } = paper;
+    return (
+        <Row
+            icon={done ? 'check-circle-outline' : undefined}
+            lead={<Countdown days={paper.days} />}
+            title={title}
+            detail={caption ? `${caption} · ${when}` : when}
+            onPress={onPress}
+            tail={
+                onPractise && (
+                    <IconTap
+                        icon="file-clock-outline"
+                        size={26}
+                        tone="link"
+                        label={`Practise ${title}`}
+                        onPress={() => onPractise()}
+                    />
+                )
+            }
+        />
+    );
+}

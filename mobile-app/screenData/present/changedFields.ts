@@ -1,0 +1,10 @@
+/** Only what she changed: another device may have the rest newer. */
+export function changedFields<Fields extends object>(
+    before: NoInfer<Fields>,
+    after: Fields
+): Partial<Fields> {
+    const changed = Object.entries(after).filter(
+        ([key, value]) => value !== before[key as keyof Fields]
+    );
+    return Object.fromEntries(changed) as Partial<Fields>;
+}

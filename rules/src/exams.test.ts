@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { at, SEEDED, SYDNEY } from '../test/sydney';
+import { addDays, localTime } from './calendar';
+import {
+    examEndsAt,
+    type ExamSitting,
+    markProblem,
+    splitExams,
+    suggestNext,
+} from './exams';
+
+const paper = (
+    subjectId: string,
+    date: string,
+    startTime: string | null = null,
+    readingMin: number | null = null,
+    workingMin: number | null = null
+): ExamSitting => ({ subjectId, date, startTime, readingMin, workingMin });
+
+const ENGLISH_1 = paper('english', '2026-10-13', '09:50', 10, 90);
+const ENGLISH_2 = paper('english', '2026-10-14', '09:25', 5, 120);
+const HISTORY = paper('history', '2026-10-16', '09:25', 5, 180);
+const CHEMISTRY = paper('chemistry', '2026-10-30', '09:25', 5, 180);
+const HSC = [CHEMISTRY, ENGLISH_2, HISTORY, ENGLISH_1];
+
+const suggested = (now: string, minutes: Record<string, number>, exams = HSC) =>
+    suggestNext(exams, new Map(Object.entries(minutes)), at(now), SYDNEY)?.exam;
+
+test('a paper ends after its reading and working time, or else at midnight', () => {
+    expect(localTime(examEndsAt(ENGLISH_1, SYDNEY), SYDNEY)).toBe('11:30');
+    for (const vague of [
+        paper('art', '2026-10-13'),
+        paper('art', '2026-10-13', '09:00'),
+    ]) {
+        expect(examEndsAt(vague, SYDNEY)).toBe(at('2026-10-14 00:00'));
+    }
+});
+
+test.each([
+    ['2026-10-13 11:29', ENGLISH_1],
+    ['2026-10-13 11:30', ENGLISH_2],
+    ['2026-10-14 12:00', HISTORY],
+    ['2026-10-30 12:30', undefined],
+])('at %s the next paper follows the clock', (now, next) => {
+    expect(splitExams(HSC, at(now), SYDNEY).ahead[0]).toBe(next);
+});
+
+test('last week’s hours still count on Monday', () => {
+    const exams = [ENGLISH_1, paper('chemistry', '2026-10-16')];
+    expect(
+        suggested('2026-10-05 09:00', { english: 360, chemistry: 20 }, exams)
+    ).toBe(exams[1]);
+});
+
+test('tomorrow’s paper comes first, and one under way does not', () => {
+    expect(suggested('2026-10-12 18:00', { english: 900 })).toBe(ENGLISH_1);
+    expect(suggested('2026-10-16 10:00', {})).toBe(CHEMISTRY);
+    expect(suggested('2026-10-31 10:00', {})).toBeUndefined();
+});
+
+test('studying another subject, or bringing its own paper nearer, never unseats the suggestion', () => {
+    const subjects = fc.array(
+        fc.tuple(fc.integer({ min: 3, max: 60 }), fc.nat(2000)),
+        { minLength: 2, maxLength: 7 }
+    );
+    fc.assert(
+        fc.property(
+            subjects,
+            fc.integer({ min: 1, max: 600 }),
+            (list, extra) => {
+                const exams = list.map(([days], index) =>
+                    paper(`s${index}`, addDays('2026-09-01', days))
+                );
+                const minutes = Object.fromEntries(
+                    list.map(([, recent], index) => [`s${index}`, recent])
+                );
+                const first = suggested('2026-09-01 12:00', minutes, exams)!;
+                const other = exams.find((exam) => exam !== first)!;
+                minutes[other.subjectId]! += extra;
+                first.date = addDays(first.date, -1);
+                expect(suggested('2026-09-01 12:00', minutes, exams)).toBe(
+                    first
+                );
+            }
+        ),
+        SEEDED
+    );
+});
+
+test('a mark lies within its total', () => {
+    expect(markProblem({ score: 78.5, outOf: 100 })).toBeNull();
+    expect(markProblem({ score: 101, outOf: 100 })).toMatch(/0 to 100/);
+    expect(markProblem({ score: 0, outOf: 0 })).toMatch(/out of/);
+});
