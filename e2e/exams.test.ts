@@ -144,8 +144,6 @@ test('Focus shows both papers of a double day, and suggests by 14 days and not b
     const phone = await student.phone();
     await phone.role('button', /^7 days Chemistry Trial Next exam/).waitFor();
     await phone.role('button', /^7 days Physics Trial Then/).waitFor();
-    await phone.tap(
-        'Study Physics next 20 min in the last 14 days, exam in 7 days'
-    );
+    await phone.tap('Study Physics next Exam in 7 days · 20 min in 14 days');
     await phone.role('heading', 'Physics').waitFor();
 });

@@ -1,4 +1,8 @@
-import { formatMinutes, LIMITS } from '@study-timer-friends/rules';
+import {
+    formatMinutes,
+    LIMITS,
+    sitsFinalExams,
+} from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
@@ -43,14 +47,13 @@ export function useDailyGoal(): MinutesChoice {
 export function useStarterData(takesOver: boolean): StarterData {
     const account = useAccount();
     const { preferences } = account;
-    const { subjects } = useProfile();
+    const { subjects, yearGroup } = useProfile();
     const { subjectId, lengthMin, ownLengthMin } = useStore(preferences);
     const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
     const { exams } = useExams();
-    // From what is stored: choosing a subject must not wait for the network.
-    const { papers: listed } = useCataloguePapers(chosen ? [chosen.id] : [], {
-        enabled: false,
-    });
+    const { papers: listed } = useCataloguePapers(
+        chosen && sitsFinalExams(yearGroup) ? [chosen.id] : []
+    );
     // Her own lengths come last, and so replace the catalogue's.
     const papers = new Map(
         [

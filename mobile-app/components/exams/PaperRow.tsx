@@ -23,6 +23,7 @@ export function PaperRow({ paper, caption, done, onPress }: Props) {
     const { title, when, onPractise } = paper;
     return (
         <Row
+            wideLead
             icon={done ? 'check-circle-outline' : undefined}
             lead={<Countdown days={paper.days} />}
             title={title}

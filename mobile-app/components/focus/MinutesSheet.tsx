@@ -19,7 +19,7 @@ interface Props extends MinutesChoice {
     title: string;
     description: string;
     onClose(): void;
-    /** Other things to offer, between the list and the field. */
+    /** Other things to offer, below the field. */
     children?: ReactNode;
 }
 
@@ -54,7 +54,6 @@ export function MinutesSheet({
                     />
                 ))}
             </Group>
-            {children}
             <Field
                 label="Your own, in minutes"
                 inputMode="numeric"
@@ -67,6 +66,7 @@ export function MinutesSheet({
                 onSubmitEditing={() => submit()}
             />
             {typed !== '' && <Button title="Save" onPress={submit} />}
+            {children}
         </Sheet>
     );
 }

@@ -65,7 +65,7 @@ export function reasonText({
     imminent,
 }: NonNullable<ReturnType<typeof suggestNext>>) {
     if (imminent) return `Its exam is ${days === 0 ? 'today' : 'tomorrow'}`;
-    return `${recentText(minutes)}, exam in ${counted(days, 'day')}`;
+    return `Exam in ${counted(days, 'day')} · ${minutes === 0 ? 'no study' : formatMinutes(minutes)} in ${RECENT_DAYS} days`;
 }
 
 export function lastStudiedText(date: string | undefined, today: string) {

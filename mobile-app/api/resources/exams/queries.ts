@@ -60,16 +60,10 @@ export function cataloguePapersQuery({ client }: AccountData, id: string) {
 }
 
 /** The catalogue's papers for each subject, in the same order. */
-export function useCataloguePapers(
-    subjectIds: string[],
-    { enabled = true } = {}
-) {
+export function useCataloguePapers(subjectIds: string[]) {
     const account = useAccountData();
     const queries = useQueries({
-        queries: subjectIds.map((id) => ({
-            ...cataloguePapersQuery(account, id),
-            enabled,
-        })),
+        queries: subjectIds.map((id) => cataloguePapersQuery(account, id)),
     });
     const missing = queries.filter(({ data }) => !data);
     return {
