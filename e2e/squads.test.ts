@@ -121,7 +121,10 @@ test('check 8: a blocked person vanishes from squad and boards, and cannot cheer
     await adminPhone.tab('League');
     await adminPhone.tap('Options for Pest');
     await adminPhone.tap('Report');
+    await adminPhone.tap('Send report');
+    await adminPhone.see('Choose a reason first.');
     await adminPhone.tap('Spam', 'radio');
+    await adminPhone.notSee('Choose a reason first.');
     await adminPhone.tap('Send report');
     await adminPhone.see(/A moderator will look at it/);
     await adminPhone.tap('Options for Pest');
