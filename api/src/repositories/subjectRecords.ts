@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { activeTimers, sessions, takeOvers, tasks } from '@/db/schema';
+import { activeTimers, exams, sessions, takeOvers, tasks } from '@/db/schema';
 
 import { bare } from './sqlParts';
 
 /** Every table whose rows name one of a student's subjects. */
-const RECORDS = [sessions, tasks, activeTimers, takeOvers];
+const RECORDS = [sessions, tasks, exams, activeTimers, takeOvers];
 
 export interface Move {
     fromId: string;

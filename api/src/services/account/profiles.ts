@@ -24,7 +24,11 @@ import { chooseSubjects, refilesRecords, type SubjectChoice } from './subjects';
 
 type User = userRows.User;
 
-const RECORD_EVENTS = ['sessions:changed', 'tasks:changed'] as const;
+const RECORD_EVENTS = [
+    'sessions:changed',
+    'tasks:changed',
+    'exams:changed',
+] as const;
 
 export type ProfileChanges = SubjectChoice &
     Partial<

@@ -19,11 +19,17 @@ const names = (count: number, prefix = 'Unit') =>
     Array.from({ length: count }, (_, index) => `${prefix} ${index}`);
 const change = (student: Student, subjectChanges: object) =>
     student.call('updateMe', { subjectChanges });
+const paperIn = (subjectId: string) => ({
+    id: randomUUID(),
+    subjectId,
+    name: 'Trial',
+    date: '2030-08-01',
+});
 const historyOf = async (student: Student) =>
     (await student.call('listSessions')).items;
 
 describe('moving to the matching course', () => {
-    it('takes her hours, tasks, colour and place, and nobody else’s', async () => {
+    it('takes her hours, tasks, exams, colour and place, and nobody else’s', async () => {
         const year10 = {
             yearGroup: 10,
             subjectIds: ['ac-science', JUNIOR_ENGLISH, 'ac-music'],
@@ -36,6 +42,7 @@ describe('moving to the matching course', () => {
         for (const one of [mia, zoe]) await one.study('Tue 16:00', 30, english);
         const task = { id: randomUUID(), title: 'Essay', date: '2030-01-01' };
         await mia.call('createTask', { ...task, ...english });
+        await mia.call('createExam', paperIn(JUNIOR_ENGLISH));
 
         const moves = [{ fromId: JUNIOR_ENGLISH, toId: ENGLISH }];
         const me = await change(mia, { moves });
@@ -48,6 +55,9 @@ describe('moving to the matching course', () => {
         expect(await change(mia, { moves })).toEqual(me);
         expect(await historyOf(mia)).toMatchObject([{ subjectId: ENGLISH }]);
         expect(await mia.call('listTasks', { date: task.date })).toMatchObject({
+            items: [{ subjectId: ENGLISH }],
+        });
+        expect(await mia.call('listExams')).toMatchObject({
             items: [{ subjectId: ENGLISH }],
         });
         expect((await mia.board(ENGLISH)).own).toMatchObject({ minutes: 30 });
@@ -141,6 +151,13 @@ describe('dropped subjects', () => {
         expect((await mia.call('getMe')).droppedSubjects).toMatchObject([
             { id: mia.subjectId, name: 'Art' },
         ]);
+    });
+
+    it('stay listed for an exam alone', async () => {
+        const mia = await api.student();
+        await mia.call('createExam', paperIn(PHYSICS));
+        const me = await change(mia, { removeIds: [PHYSICS] });
+        expect(me.droppedSubjects).toMatchObject([{ id: PHYSICS }]);
     });
 
     it('are forgotten oldest first, and never while used', async () => {

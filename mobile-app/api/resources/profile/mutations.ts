@@ -30,7 +30,7 @@ export function useProfileMutations() {
         async change(changes: ProfileChanges) {
             await save(() => client.updateMe(null, changes));
             if (changes.subjectChanges?.moves) {
-                cache.refetchAfterWrites('sessions', 'tasks');
+                cache.refetchAfterWrites('sessions', 'tasks', 'exams');
             }
         },
     };
