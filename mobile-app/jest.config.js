@@ -15,7 +15,7 @@ function project(platform, otherPlatform) {
                 'react-native-draggable-flatlist/src',
         },
         transformIgnorePatterns: [
-            'node_modules/(?!(@?react-native|@react-navigation|@?expo|gifted-charts-core|standard-navigation))',
+            'node_modules/(?!(@?react-native|@react-navigation|@?expo|gifted-charts-core|standard-navigation|uuid))',
         ],
     };
 }
