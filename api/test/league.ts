@@ -3,7 +3,9 @@ import type { Api, Student } from './harness';
 
 /** One student for each length, who studied that long on Tuesday morning. */
 export async function studentsWith(api: Api, ...minutes: number[]) {
-    const students = await times(minutes.length, () => api.student());
+    const students: Student[] = [];
+    // Only the sessions race: a busy machine would time out 300 sign-ins at once.
+    while (students.length < minutes.length) students.push(await api.student());
     await times(minutes.length, (index) =>
         students[index]!.study('Tue 08:00', minutes[index]!)
     );
