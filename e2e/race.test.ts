@@ -92,6 +92,7 @@ test('an impossible day is explained, and correcting it puts her back', async ()
         .role('button', /^Biology .* count for points from 5 minutes\. \+0$/)
         .waitFor();
     await phone.tap(/^Physics .* \+5$/);
+    await phone.tap(/^Correct this session/);
     await phone.tap('Delete session');
     await phone.tap('Delete');
     await phone.see('180 points');

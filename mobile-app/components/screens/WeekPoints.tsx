@@ -34,7 +34,7 @@ function DayPoints({
             aside={`${formatMinutes(day.countedMin)} counted`}
             footnote={
                 day.impossible
-                    ? `This day has over ${LONGEST_DAY}. If a timer ran on, open its session and choose I stopped earlier.`
+                    ? `This day has over ${LONGEST_DAY}. If a timer ran on, open its session and correct the end.`
                     : undefined
             }
         >
