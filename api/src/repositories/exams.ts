@@ -66,6 +66,23 @@ export function listPractice(
         .limit(limit);
 }
 
+export async function findPractice(
+    database: Database,
+    userId: string,
+    sessionId: string
+) {
+    const [paper] = await database.sql
+        .select()
+        .from(practicePapers)
+        .where(
+            and(
+                eq(practicePapers.userId, userId),
+                eq(practicePapers.sessionId, sessionId)
+            )
+        );
+    return paper;
+}
+
 /** Fields that are left out keep what is stored. */
 export async function savePractice(
     database: Database,

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { activeTimers, exams, sessions, takeOvers, tasks } from '@/db/schema';
@@ -30,6 +30,20 @@ export async function move(
     userId: string,
     { fromId, toId }: Move
 ) {
+    // As a correction, which a taken-over timer's own record does not undo.
+    await database.sql
+        .update(sessions)
+        .set({
+            interimEdits: sql`array_append(
+                array_remove(${sessions.interimEdits}, 'subjectId'), 'subjectId')`,
+        })
+        .where(
+            and(
+                eq(sessions.userId, userId),
+                eq(sessions.subjectId, fromId),
+                isNotNull(sessions.interimEdits)
+            )
+        );
     for (const table of RECORDS) {
         await database.sql.execute(sql`
             update ${table} set ${bare(table.subjectId)} = ${toId}

@@ -66,6 +66,15 @@ describe('moving to the matching course', () => {
         expect(await historyOf(zoe)).toMatchObject([english]);
     });
 
+    it('is not undone by the own record of a timer that was taken over', async () => {
+        const mia = await api.student();
+        const { id } = await mia.start({ startedAt: api.iso('Wed 11:00') });
+        await mia.call('takeOverTimer', mia.timer());
+        await change(mia, { moves: [{ fromId: CHEMISTRY, toId: BIOLOGY }] });
+        await mia.study('Wed 11:00', 60, { id });
+        expect((await mia.board(BIOLOGY)).own).toMatchObject({ minutes: 60 });
+    });
+
     it('folds her own Chemistry into the catalogue’s, and still takes a late session', async () => {
         const mia = await api.student({ units: ['Chemistry'] });
         const own = { subjectId: mia.me.subjects[2]!.id };

@@ -116,3 +116,15 @@ it('keeps a mark through a retry, lets her change or clear it, and deletes it wi
         '404 session_not_found'
     );
 });
+
+it('keeps a mark when the device that was taken over sends its own record', async () => {
+    const mia = await api.student();
+    const { id } = await mia.start({ startedAt: api.iso('Wed 09:00') });
+    await mia.call('takeOverTimer', mia.timer());
+    const mark = { score: 78, outOf: 100 };
+    await mia.call('savePracticePaper', { id, mark });
+    await mia.study('Wed 09:00', 185, { id });
+    expect((await mia.call('listPracticePapers')).items).toMatchObject([
+        { sessionId: id, mark },
+    ]);
+});

@@ -148,6 +148,19 @@ describe('voided time', () => {
         expect((await cheat.division()).minutes).toBe(10);
     });
 
+    it('in a taken-over timer earns nothing, and spoils no more of its own record', async () => {
+        const mia = await api.student();
+        await voidSession(mia, (await mia.study('Wed 11:00', 40)).id);
+        const { id } = await mia.start({ startedAt: api.iso('Wed 11:00') });
+        await mia.call('pauseTimer', { id, at: api.iso('Wed 11:35') });
+        await mia.call('takeOverTimer', mia.timer());
+        const pauses = [
+            { from: api.iso('Wed 11:35'), to: api.iso('Wed 11:40') },
+        ];
+        await mia.study('Wed 11:00', 60, { id, pauses });
+        expect((await mia.division()).minutes).toBe(20);
+    });
+
     it('leaves out the session’s pauses, and sessions that never counted', async () => {
         const mia = await api.student();
         const pauses = [

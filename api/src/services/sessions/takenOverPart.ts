@@ -2,6 +2,7 @@
 // record of it, and then its device's own.
 import {
     cutSpan,
+    isWhollyVoided,
     LIMITS,
     localDate,
     measureSpan,
@@ -13,6 +14,7 @@ import {
 } from '@study-timer-friends/rules';
 
 import * as cheerRows from '@/repositories/cheers';
+import * as examRows from '@/repositories/exams';
 import * as sessionRows from '@/repositories/sessions';
 import * as subjectRows from '@/repositories/subjects';
 import * as takeOverRows from '@/repositories/takeOvers';
@@ -139,8 +141,12 @@ export async function saveOwnRecord(
         id: subjectId,
     });
     const span = startingAt(takeOver.startedAt, posted);
-    // A moderator may have voided the interim one.
-    const { uncountedReason } = interim ?? takeOver;
+    // A moderator may have voided the interim one. If it only lay over voided
+    // time, the device's record may not.
+    const { uncountedReason } =
+        interim && !isWhollyVoided(interim) ? interim : takeOver;
+    // It goes with the interim one's row.
+    const practice = await examRows.findPractice(database, userId, id);
 
     await sessionRows.remove(database, userId, id);
     await sessionRows.removeTombstone(database, userId, id);
@@ -158,6 +164,7 @@ export async function saveOwnRecord(
         }
     );
     if (!session) await cheerRows.removeForTimer(database, userId, id);
+    else if (practice) await examRows.savePractice(database, practice);
     if (interim?.uncountedReason === null) {
         await recountAround(context, account, interim);
     }
