@@ -43,6 +43,8 @@ export const SHARE_A_DIVISION = sql`
     and ${rival.segment} = ${weeklyScores.segment}
     and ${rival.division} = ${weeklyScores.division}`;
 
+export const RIVAL_IS_SHOWN = sql`${rival.listed} and ${rival.offBoards} is null`;
+
 /**
  * Those in her division whom she may see, herself included, or no row if she
  * has no seat. One JSON value is cheaper for the driver than 30 rows.
@@ -66,7 +68,7 @@ export const readDivision = statement<
                     join ${users} on ${users.id} = ${rival.userId}
                 where ${SHARE_A_DIVISION}
                     and (${rival.userId} = ${weeklyScores.userId}
-                        or ${rival.listed} and ${users.shareLeaderboards}
+                        or ${RIVAL_IS_SHOWN} and ${users.shareLeaderboards}
                         and not ${users.suspended}
                         and ${rival.userId} <> all (${hiddenFrom(userId)}))
                 order by ${rival.minutes} desc, ${rival.userId}

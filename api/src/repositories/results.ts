@@ -6,7 +6,7 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { blocks, pastRivals, weeklyScores } from '@/db/schema';
 
-import { rival, SHARE_A_DIVISION } from './boards';
+import { rival, RIVAL_IS_SHOWN, SHARE_A_DIVISION } from './boards';
 import { isBlockBetween } from './safety';
 import { insertSelect, setting } from './sqlParts';
 import { statement } from './statement';
@@ -20,7 +20,7 @@ const NO_BLOCK_BETWEEN = sql`not exists (select from ${blocks}
     where ${isBlockBetween(weeklyScores.userId, rival.userId)})`;
 
 const SAW_RIVAL = sql`${SHARE_A_DIVISION}
-    and ${rival.userId} <> ${weeklyScores.userId} and ${rival.listed}
+    and ${rival.userId} <> ${weeklyScores.userId} and ${RIVAL_IS_SHOWN}
     and coalesce(
         (select ${pastRivals.seen} from ${pastRivals}
             where ${pastRivals.userId} = ${weeklyScores.userId}

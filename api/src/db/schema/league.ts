@@ -33,7 +33,7 @@ export const weeklyScores = pgTable(
         longestDayMin: integer('longest_day_min').notNull().default(0),
         ruling: text('ruling').$type<Ruling>(),
         offBoards: text('off_boards').$type<OffBoardsReason>(),
-        /** Whether the division sees it. Sharing moves it until the week ends. */
+        /** Whether its owner shares it, which is fixed once the week ends. */
         listed: boolean('listed').notNull().default(true),
         /** What it is ranked by, once its owner has corrected a settled week. */
         settledMinutes: integer('settled_minutes'),

@@ -109,6 +109,28 @@ describe('a finished week', () => {
         await inConsole('void_session', id);
         expect(await placeOf(mia)).toBe('1 of 2');
     });
+
+    it.each([
+        [true, '2 of 2'],
+        [false, '1 of 1'],
+    ])(
+        'is put back as she shared it (%s), whatever she shares now',
+        async (shared, place) => {
+            const [keen, mia] = await studentsWith(api, 300, 60);
+            const { weekKey } = await firstSessionOf(keen);
+            const rule = (name: string) =>
+                runSql(
+                    api.database,
+                    `select ${name}('${keen.id}', '${weekKey}')`
+                );
+            await keen.call('updateMe', { shareLeaderboards: shared });
+            await rule('take_off_boards');
+            api.goTo('Tue+1 09:00');
+            await keen.call('updateMe', { shareLeaderboards: !shared });
+            await rule('put_back_on_boards');
+            expect(await placeOf(mia)).toBe(place);
+        }
+    );
 });
 
 it('lists finished weeks newest first, a page at a time, with each personal best', async () => {

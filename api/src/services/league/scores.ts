@@ -82,16 +82,14 @@ function placeInDivision(
     weekKey: string,
     held: scoreRows.HeldSeat,
     { longestDayMin, cause }: { longestDayMin: number; cause: Cause }
-): Pick<scoreRows.SeatTotals, 'offBoards' | 'listed' | 'settledMinutes'> {
+): Pick<scoreRows.SeatTotals, 'offBoards' | 'settledMinutes'> {
     const settlesAt = weekSettlesAt(mondayOfWeekKey(weekKey), account.timezone);
     if (cause === 'student' && clock() >= settlesAt) {
-        const { offBoards, listed, settledMinutes, minutes } = held;
-        return { offBoards, listed, settledMinutes: settledMinutes ?? minutes };
+        const { offBoards, settledMinutes, minutes } = held;
+        return { offBoards, settledMinutes: settledMinutes ?? minutes };
     }
     const offBoards = offBoardsReason(longestDayMin, held.ruling);
-    // Otherwise `listed` holds her choice, as it stood when the week ended.
-    const shares = held.offBoards ? showsOnBoards(account) : held.listed;
-    return { offBoards, listed: shares && !offBoards, settledMinutes: null };
+    return { offBoards, settledMinutes: null };
 }
 
 /**
@@ -182,9 +180,7 @@ export async function reshareCurrentWeeks(
         const [totals] = await scoreRows.readTotals(context.database, week);
         if (!totals?.seat) continue;
         const { seat, boards } = totals;
-        if (weekKey >= thisWeek) {
-            seat.listed = showsOnBoards(account) && !seat.offBoards;
-        }
+        if (weekKey >= thisWeek) seat.listed = showsOnBoards(account);
         await storeTotals(context, account, weekKey, seat, boards ?? {});
     }
 }
