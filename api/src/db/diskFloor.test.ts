@@ -8,6 +8,7 @@ import { at } from '../../../testing/clock';
 import { scratchFolder } from '../../../testing/scratch';
 import { signUp, timedSession } from '../../../testing/students';
 import { createClient } from '../../test/client';
+import { runSql } from '../../test/database';
 import { openDatabase } from './database';
 
 function leaveFree(megabytes: number) {
@@ -40,6 +41,11 @@ it('refuses writes and serves reads on a full disk, until there is room', async 
     const session = timedSession(subjectId, now, 30);
     // After a day, even a read would note her token's use.
     now += DAY_MS;
+    // And any call would recount a week that a moderator has marked.
+    await runSql(
+        database,
+        `insert into marked_weeks select id, '2027-W23' from users`
+    );
 
     leaveFree(12);
     for (const [name, input] of [

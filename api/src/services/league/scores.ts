@@ -10,6 +10,7 @@ import {
 } from '@study-timer-friends/rules';
 
 import * as scoreRows from '@/repositories/scores';
+import { isStorageFull } from '@/repositories/sqlState';
 import * as userRows from '@/repositories/users';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
@@ -209,21 +210,33 @@ export async function followSubjects(
     await recountWeek(context, account, weekKey);
 }
 
+async function recountMarkedWeek(
+    context: ServiceContext,
+    week: scoreRows.UserWeek
+) {
+    const { database } = context;
+    await database.transaction(async () => {
+        const [account] = await userRows.lock(database, week);
+        if (account && (await scoreRows.unmarkWeek(database, week))) {
+            await recountWithNeighbours(
+                context,
+                account,
+                week.weekKey,
+                'moderator'
+            );
+        }
+    });
+    context.publisher.publish([week.userId], 'sessions:changed', {});
+}
+
 /** Follows up what a moderator has done in the console. */
 export async function recountMarkedWeeks(context: ServiceContext) {
-    const { database } = context;
-    for (const week of await scoreRows.listMarkedWeeks(database)) {
-        await database.transaction(async () => {
-            const [account] = await userRows.lock(database, week);
-            if (account && (await scoreRows.unmarkWeek(database, week))) {
-                await recountWithNeighbours(
-                    context,
-                    account,
-                    week.weekKey,
-                    'moderator'
-                );
-            }
-        });
-        context.publisher.publish([week.userId], 'sessions:changed', {});
+    try {
+        for (const week of await scoreRows.listMarkedWeeks(context.database)) {
+            await recountMarkedWeek(context, week);
+        }
+    } catch (error) {
+        // Everyone can still read, and the marks wait until there is room.
+        if (!isStorageFull(error)) throw error;
     }
 }
