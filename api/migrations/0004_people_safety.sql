@@ -46,6 +46,13 @@ CREATE INDEX "users_nickname_looks" ON "users" USING gin ("nickname_looks");--> 
 DELETE FROM departures d USING memberships m
 WHERE m.squad_id = d.squad_id AND m.user_id = d.user_id;
 --> statement-breakpoint
+-- A block now ends the adds that wait between its pair.
+DELETE FROM memberships added USING memberships runs, blocks b
+WHERE added.pending AND runs.squad_id = added.squad_id
+  AND runs.role = 'admin' AND NOT runs.pending
+  AND (b.blocker_id, b.blocked_id) IN (
+    (added.user_id, runs.user_id), (runs.user_id, added.user_id));
+--> statement-breakpoint
 -- The moderator's tools. See docs/moderation.md.
 CREATE OR REPLACE VIEW open_reports AS
 SELECT r.id, r.at, r.reason, r.text,

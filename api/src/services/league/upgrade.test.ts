@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { MIGRATIONS } from '@/db/driver';
 
 import { runSql } from '../../../test/database';
-import { setUpApi, universityStudent } from '../../../test/harness';
+import { setUpApi, squadOf, universityStudent } from '../../../test/harness';
 
 const api = setUpApi();
 
@@ -122,4 +122,22 @@ it('keeps time that was voided before the upgrade uncounted', async () => {
     await cheat.call('deleteSession', { id });
     await cheat.study('Tue 08:00', 90);
     expect((await cheat.division()).minutes).toBe(30);
+});
+
+it('removes the adds that a block made in 0.1.0 left waiting', async () => {
+    const mia = await api.student();
+    const [pest, friend] = [await api.student(), await api.student()];
+    const stayed = await squadOf(pest, mia);
+    const [own, friends] = [await squadOf(pest), await squadOf(friend, pest)];
+    const { nickname } = mia;
+    await pest.call('addSquadMember', { id: own.id, nickname });
+    await friend.call('addSquadMember', { id: friends.id, nickname });
+    await runSql(
+        api.database,
+        `insert into blocks (blocker_id, blocked_id, at)
+            values ('${mia.id}', '${pest.id}', now())`
+    );
+    await replay('_people_safety.sql', /DELETE FROM memberships/);
+    const { items } = await mia.call('listSquads');
+    expect(items.map(({ id }) => id)).toEqual([stayed.id, friends.id]);
 });
