@@ -74,7 +74,10 @@ BEGIN
         plain_name := 'Student ' || (1000000 + floor(random() * 9000000))::integer;
         EXIT WHEN NOT EXISTS (SELECT FROM users WHERE nickname_key = lower(plain_name));
     END LOOP;
-    UPDATE users SET reset_nickname = nickname, nickname = plain_name,
+    -- A second reset must not free the name that the first took away.
+    UPDATE users SET nickname = plain_name,
+        reset_nickname = CASE WHEN nickname ~ '^Student \d{7}$'
+            THEN coalesce(reset_nickname, nickname) ELSE nickname END,
         nickname_key = lower(plain_name), nickname_looks = NULL
     WHERE id = account_id AND nickname IS NOT NULL;
     IF NOT FOUND THEN

@@ -50,6 +50,16 @@ it('resets a nickname on open sockets, and it cannot be set back', async () => {
     );
 });
 
+it('still refuses a nickname that was reset for each of two reports', async () => {
+    const student = await api.student({ nickname: 'Hurtful' });
+    const reset = `select reset_nickname('${student.id}')`;
+    await runSql(api.database, reset);
+    await runSql(api.database, reset);
+    expect(await student.outcome('updateMe', { nickname: 'Hurtful' })).toBe(
+        '400 name_not_allowed'
+    );
+});
+
 it("resets a squad's name on open sockets, and it cannot be set back", async () => {
     const [admin, mate] = [await api.student(), await api.student()];
     const { id } = await squadOf(admin, mate);
