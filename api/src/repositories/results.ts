@@ -96,9 +96,3 @@ export const recordDeparture = statement<{ userId: string; weekKey: string }>(
         where ${rival.userId} = ${userId} and ${rival.weekKey} < ${weekKey}
             and ${SAW_RIVAL}`
 );
-
-/** Two departures from one division would otherwise wait for each other's rows. */
-export const takeTurnToDepart = statement<object>(
-    'take_turn_to_depart',
-    () => sql`select pg_advisory_xact_lock(hashtext('departure'))`
-);

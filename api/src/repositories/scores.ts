@@ -236,6 +236,15 @@ export const writeWeek = statement<WeekTotals>(
         ${addToUniversity(week)}`
 );
 
+/**
+ * Changes that span several weeks or universities take turns, or they would
+ * wait for each other's rows. Take this after her row, and before any squad's.
+ */
+export const takeTurnAtTotals = statement<object>(
+    'take_turn_at_totals',
+    () => sql`select pg_advisory_xact_lock(hashtext('league_totals'))`
+);
+
 /** Takes back her part of each week's total, or only of that week's. */
 export async function withdrawFromUniversities(
     database: Database,
@@ -266,10 +275,7 @@ export async function moveToUniversity(
     { userId, weekKey }: UserWeek,
     universityId: string | null
 ) {
-    // Two students swapping would lock the same two totals in opposite orders.
-    await database.sql.execute(
-        sql`select pg_advisory_xact_lock(hashtext('move_to_university'))`
-    );
+    await takeTurnAtTotals(database, {});
     await withdrawFromUniversities(database, userId, weekKey);
     await database.sql
         .update(weeklyScores)

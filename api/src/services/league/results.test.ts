@@ -1,8 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
+import { tally, times } from '../../../test/client';
 import { runSql } from '../../../test/database';
-import { setUpApi, type Student } from '../../../test/harness';
-import { studentsWith } from '../../../test/league';
+import {
+    setUpApi,
+    type Student,
+    universityStudent,
+} from '../../../test/harness';
+import { studentsWith, universityLines } from '../../../test/league';
 
 const api = setUpApi();
 
@@ -131,6 +136,23 @@ describe('a finished week', () => {
             expect(await placeOf(mia)).toBe(place);
         }
     );
+});
+
+it('lets classmates go, hide and change university all at once', async () => {
+    const students = await times(12, (index) =>
+        universityStudent(api, index % 2 ? 'monash' : 'sydney')
+    );
+    await times(12, (index) => students[index]!.study('Tue 08:00', 30));
+    api.goTo('Tue+1 12:00');
+    await times(12, (index) => students[index]!.study('Tue+1 08:00', 30));
+    const outcomes = await times(12, (index) => {
+        const { outcome } = students[index]!;
+        if (index % 3 === 0) return outcome('deleteMe');
+        const { universityId } = students[index - (index % 3) + 1]!.me;
+        return outcome('updateMe', { shareLeaderboards: false, universityId });
+    });
+    expect(tally(outcomes)).toEqual({ 200: 8, 204: 4 });
+    expect(await universityLines(students[1]!)).toEqual([]);
 });
 
 it('lists finished weeks newest first, a page at a time, with each personal best', async () => {

@@ -6,7 +6,10 @@ import {
 } from '@study-timer-friends/rules';
 
 import * as resultRows from '@/repositories/results';
-import { withdrawFromUniversities } from '@/repositories/scores';
+import {
+    takeTurnAtTotals,
+    withdrawFromUniversities,
+} from '@/repositories/scores';
 import * as userRows from '@/repositories/users';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
@@ -76,7 +79,7 @@ export async function leaveLeague(
     { id: userId, timezone }: Pick<Account, 'id' | 'timezone'>
 ) {
     const weekKey = weekKeyAt(clock(), timezone);
-    await resultRows.takeTurnToDepart(database, {});
+    await takeTurnAtTotals(database, {});
     await withdrawFromUniversities(database, userId);
     await resultRows.recordDeparture(database, { userId, weekKey });
 }

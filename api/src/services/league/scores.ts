@@ -155,12 +155,15 @@ async function recountWithNeighbours(
 }
 
 /** Recounts a session's week, and any open one whose sessions it overlaps. */
-export function recountAround(
+export async function recountAround(
     context: ServiceContext,
     account: Account,
     { weekKey, startedAt, endedAt }: Span & { weekKey: string }
 ) {
-    return recountWithNeighbours(
+    if (weekKeyAt(endedAt, account.timezone) !== weekKey) {
+        await scoreRows.takeTurnAtTotals(context.database, {});
+    }
+    await recountWithNeighbours(
         context,
         account,
         weekKey,
@@ -174,6 +177,7 @@ export async function reshareCurrentWeeks(
     context: ServiceContext,
     account: Account
 ) {
+    await scoreRows.takeTurnAtTotals(context.database, {});
     const thisWeek = weekKeyAt(context.clock(), account.timezone);
     for (const offset of [-1, 0, 1]) {
         const weekKey = shiftWeekKey(thisWeek, offset);
@@ -218,6 +222,7 @@ async function recountMarkedWeek(
     await database.transaction(async () => {
         const [account] = await userRows.lock(database, week);
         if (account && (await scoreRows.unmarkWeek(database, week))) {
+            await scoreRows.takeTurnAtTotals(database, {});
             await recountWithNeighbours(
                 context,
                 account,

@@ -16,13 +16,13 @@ async function followAccount(context: ServiceContext, userId: string) {
     const account = await database.transaction(async () => {
         const [account] = await userRows.lock(database, { userId });
         if (!account) return null;
+        await reshareCurrentWeeks(context, account);
         if (account.suspended) {
             await withdrawAdds(
                 context,
                 await squadRows.listAddsFrom(database, userId)
             );
         }
-        await reshareCurrentWeeks(context, account);
         return account;
     });
     await fillMissingLooks(context);
