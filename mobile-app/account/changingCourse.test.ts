@@ -2,6 +2,7 @@ import {
     focusLength,
     focusMs,
     MINUTE_MS,
+    paperLength,
     readLength,
 } from '@study-timer-friends/rules';
 import { expect, test } from 'vitest';
@@ -66,6 +67,22 @@ test('Keep going just after Finish leaves no gap, and later starts from then', a
     server.pass(10);
     phone.timer.keepGoing();
     expect(minutesLeft(phone)).toBe(50);
+});
+
+test('Keep going is the same paper until pens down, and plain study after it', async () => {
+    const phone = await simulatePhone(server, await server.student());
+    const taskTitle = 'Practice paper';
+    phone.timer.start({ ...CHEMISTRY, length: paperLength(5, 60), taskTitle });
+    server.pass(40);
+    phone.timer.finish();
+    phone.timer.keepGoing();
+    expect(phone.ledger.timer).toMatchObject({ taskTitle });
+    expect(minutesLeft(phone)).toBe(25);
+
+    server.pass(25);
+    phone.timer.finish();
+    phone.timer.keepGoing();
+    expect(phone.ledger.timer).toMatchObject({ length: null, taskTitle: null });
 });
 
 test('a command takes the time of its press, however late it runs', async () => {

@@ -1,5 +1,6 @@
 import {
     focusMs,
+    isPaper,
     lengthAfter,
     startStopwatch,
 } from '@study-timer-friends/rules';
@@ -25,9 +26,9 @@ export function timerFor(topic: Topic, id: string, at: number): Timer {
 
 /** The same subject and task, with whatever was left of its length at `at`. */
 export function sequelTo(timer: Timer, at: number): Topic {
-    const { length } = timer;
-    return {
-        ...timer,
-        length: length && lengthAfter(length, focusMs(timer, at)),
-    };
+    const length =
+        timer.length && lengthAfter(timer.length, focusMs(timer, at));
+    // A paper's name is its timer's title, and ends with the paper.
+    const paperIsOver = isPaper(timer.length) && !length;
+    return { ...timer, length, ...(paperIsOver && { taskTitle: null }) };
 }
