@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { refreshProfile } from '@/api/resources/profile/refresh';
+import { uses24Hours } from '@/device/hourCycle';
 import { CHEMISTRY, setUpRealServer, SYDNEY } from '@/test/realServer';
 import { type SimulatedPhone, simulatePhone } from '@/test/simulatedPhone';
 
@@ -67,4 +68,6 @@ test('waiting changes name their task, session or setting', async () => {
         'Turning off “Share weekly totals”',
         expect.stringMatching(/^Deleting Chemistry at 16:00 on Tue/),
     ]);
+    vi.mocked(uses24Hours).mockReturnValue(false);
+    expect(linesOf(phone).at(-1)).toMatch(/^Deleting Chemistry at 4 pm on Tue/);
 });

@@ -1,7 +1,8 @@
-import { formatDate, localDate, localTime } from '@study-timer-friends/rules';
+import { formatDate, localDate } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
 import { zoneOf } from '@/api/resources/profile/store';
+import { timeText } from '@/device/clockText';
 
 import { findCachedSession } from './cache';
 
@@ -22,5 +23,5 @@ export function nameSession(account: AccountData, id: string): string {
     const { subjectName, startedAt } = session;
     const zone = zoneOf(account.profile.getState());
     const day = formatDate(localDate(startedAt, zone), 'ddd D MMM');
-    return `${subjectName} at ${localTime(startedAt, zone)} on ${day}`;
+    return `${subjectName} at ${timeText(startedAt, zone)} on ${day}`;
 }
