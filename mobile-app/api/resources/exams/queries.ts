@@ -10,6 +10,7 @@ import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
 import { isSessionWrite } from '@/api/resources/sessions/writes';
 
+import { followSession } from './followSession';
 import { applyPracticeWrite, isPracticeWrite } from './practiceWrites';
 import { applyExamWrite, isExamWrite } from './writes';
 
@@ -36,18 +37,25 @@ export function practiceQuery({ client }: AccountData) {
 }
 
 /** Oldest first. */
-export function usePracticePapers({ enabled = true } = {}) {
-    const { data } = useQuery({ ...practiceQuery(useAccountData()), enabled });
+export function usePracticePapers() {
+    const { data } = useQuery(practiceQuery(useAccountData()));
     const saves = useQueued(isPracticeWrite);
     const sessionWrites = useQueuedUnhurried(isSessionWrite);
     return useMemo(() => {
-        const deleted = waitingWrites(sessionWrites)
-            .filter(({ kind }) => kind === 'session.delete')
-            .map(({ id }) => id);
-        return waitingWrites(saves)
-            .reduce(applyPracticeWrite, data ?? [])
-            .filter(({ sessionId }) => !deleted.includes(sessionId))
-            .sort((a, b) => a.startedAt.localeCompare(b.startedAt));
+        let papers = waitingWrites(saves).reduce(
+            applyPracticeWrite,
+            data ?? []
+        );
+        for (const write of waitingWrites(sessionWrites)) {
+            if (write.kind === 'session.delete') {
+                papers = followSession(papers, write.id, null);
+            } else if (write.kind === 'session.edit' && write.changes.subject) {
+                papers = followSession(papers, write.id, write.changes.subject);
+            }
+        }
+        return [...papers].sort((a, b) =>
+            a.startedAt.localeCompare(b.startedAt)
+        );
     }, [data, saves, sessionWrites]);
 }
 

@@ -31,6 +31,21 @@ test('a saved session does not make an unfetched list pass for loaded', async ()
     expect(findCoveredRange(client, WEEK)).toBeUndefined();
 });
 
+test('a practice mark follows its session to another subject, and goes with it', async () => {
+    const client = new QueryClient();
+    const paper = { sessionId: 'paper', subjectId: 'chemistry' };
+    const other = { ...paper, sessionId: 'other' };
+    client.setQueryData(keys.practice, [paper, other]);
+    const moved = { ...on('2027-01-12'), id: 'paper', subjectId: 'physics' };
+    await cacheSession(client, 'paper', moved);
+    expect(client.getQueryData(keys.practice)).toEqual([
+        { ...paper, subjectId: 'physics' },
+        other,
+    ]);
+    await cacheSession(client, 'paper', null);
+    expect(client.getQueryData(keys.practice)).toEqual([other]);
+});
+
 test('a week is known from a month that holds it, with the days beside it', () => {
     const client = new QueryClient();
     client.setQueryData(

@@ -6,8 +6,9 @@ import type {
 } from '@tanstack/react-query';
 
 import { amendCached, wasFetched } from '@/api/resources/amend';
+import { followSession } from '@/api/resources/exams/followSession';
 import { keys } from '@/api/resources/keys';
-import type { Session } from '@/api/types';
+import type { PracticePaper, Session } from '@/api/types';
 
 export interface HistoryPage {
     items: Session[];
@@ -64,6 +65,11 @@ export async function cacheSession(
                 ],
             })),
         })
+    );
+    amendCached<PracticePaper[]>(
+        queryClient,
+        keys.practice,
+        (papers) => papers && followSession(papers, id, session)
     );
     // Marks only: the sender refetches once, when its round is over.
     await queryClient.invalidateQueries({
