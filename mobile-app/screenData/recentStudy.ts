@@ -8,13 +8,12 @@ import { useMemo } from 'react';
 
 import { useAccount } from '@/account/AccountContext';
 import { useToday, useZone } from '@/api/resources/profile/queries';
-import { totalMinutes } from '@/api/resources/sessions/known';
 import { useSessionsIn } from '@/api/resources/sessions/queries';
 import type { Suggestion } from '@/components/exams/SuggestionRow';
 import { useTicking } from '@/hooks/useTicking';
 
 import { reasonText } from './present/exams';
-import { groupSessions } from './present/sessions';
+import { recentBySubject } from './present/recentStudy';
 import { startTimerOn } from './startTimer';
 import type { TimetableEntry } from './timetable';
 
@@ -28,23 +27,10 @@ export function useRecentStudy(ahead: TimetableEntry[]) {
     const { sessions, load } = useSessionsIn(range, {
         enabled: ahead.length > 0,
     });
-    const { minutes, lastDates } = useMemo(() => {
-        const bySubject = groupSessions(sessions, 'subjectId');
-        const since = addDays(today, 1 - RECENT_DAYS);
-        return {
-            minutes: new Map(
-                bySubject.map(([id, all]) => [
-                    id,
-                    totalMinutes(
-                        all.filter(({ localDate }) => localDate >= since)
-                    ),
-                ])
-            ),
-            lastDates: new Map(
-                bySubject.map(([id, [latest]]) => [id, latest.localDate])
-            ),
-        };
-    }, [sessions, today]);
+    const { minutes, lastDates } = useMemo(
+        () => recentBySubject(sessions, today),
+        [sessions, today]
+    );
 
     const suggest = () =>
         suggestNext(ahead, minutes, account.clock.now(), zone);
