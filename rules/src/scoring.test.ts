@@ -135,8 +135,8 @@ test('case 26: timed study comes before added, which also counts once', () => {
         ...sourced('timed', [lasting('2027-01-05 16:00', 30)]),
     ]);
     expect(Object.fromEntries(shares)).toEqual({
-        timeds0: { minutes: 30, overlapMin: 0, overlaps: false },
-        addeds0: { minutes: 30, overlapMin: 30, overlaps: true },
+        timeds0: { minutes: 30, overlapMin: 0 },
+        addeds0: { minutes: 30, overlapMin: 30 },
     });
     const thrice = Array(3).fill(lasting('2027-01-05 08:00', 600));
     expect(totalOf(sourced('added', thrice))).toBe(600);

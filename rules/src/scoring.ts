@@ -71,17 +71,14 @@ function shareTime<Session>(
  */
 export function countOnce(
     sessions: (IdentifiedSpan & { source: SessionSource })[]
-): Map<string, TimeShare & { overlaps: boolean }> {
+): Map<string, TimeShare> {
     const inOrder = [...sessions].sort(
         (a, b) =>
             Number(a.source === 'added') - Number(b.source === 'added') ||
             byStart(a, b)
     );
     return new Map(
-        shareTime(inOrder, focusIntervals).map(([{ id }, share]) => [
-            id,
-            { ...share, overlaps: share.overlapMin > 0 },
-        ])
+        shareTime(inOrder, focusIntervals).map(([{ id }, share]) => [id, share])
     );
 }
 
