@@ -162,6 +162,41 @@ it('draws every tab from what the device holds', async () => {
     }
 });
 
+it('says nothing of how far her goal is while today has not loaded', async () => {
+    await AsyncStorage.multiRemove(
+        ['cache', 'ledger'].map((key) => `account.${stored.userId}.${key}`)
+    );
+    await launch();
+    act(() => signedIn().preferences.setState({ dailyGoalMin: 120 }));
+    await settle();
+    expect(screen.getByText('This week hasn’t loaded')).toBeTruthy();
+    expect(screen.getByText('Goal of 2 h')).toBeTruthy();
+});
+
+it('Add past study names a clash with the timer that is under way', async () => {
+    await launch();
+    await tap('Hide timer');
+    await openTab('Progress');
+    await tap(/Add past study/);
+    fireEvent.changeText(screen.getByLabelText('Minutes'), '5');
+    act(() =>
+        screen
+            .UNSAFE_getByProps({ title: 'Start time' })
+            .props.onChange('17:17')
+    );
+    expect(
+        screen.getByText(/^This overlaps Physics, .* adds nothing/)
+    ).toBeTruthy();
+});
+
+it('Sign out does not say that a paused timer keeps counting', async () => {
+    await launch();
+    await tap('Hide timer');
+    await tap('Settings');
+    await tap(/Sign out$/);
+    expect(screen.getByText(/^Your paused timer isn’t saved/)).toBeTruthy();
+});
+
 it('check 12: the switch blocks mid-session once allowed, and Android says why it cannot', async () => {
     await launch();
     await tap('Hide timer');

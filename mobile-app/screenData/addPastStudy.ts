@@ -1,14 +1,10 @@
-import {
-    HOUR_MS,
-    localDate,
-    monthAround,
-    stopStopwatch,
-} from '@study-timer-friends/rules';
+import { HOUR_MS, localDate, monthAround } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/profile/queries';
+import { withRunningTimer } from '@/api/resources/sessions/known';
 import { useSessionsIn } from '@/api/resources/sessions/queries';
 import type {
     AddPastStudy,
@@ -38,13 +34,15 @@ export function useAddPastStudyData(
     };
     const { nearby } = useSessionsIn(monthAround(given.date));
     const timer = useStore(ledger, (state) => state.timer);
-    const busy = timer ? [...nearby, stopStopwatch(timer, openedAt)] : nearby;
+    const busy = timer
+        ? withRunningTimer(nearby, timer, openedAt, timezone)
+        : nearby;
     const time = chosen.time ?? proposedStart(given, busy, timezone, openedAt);
     const entry = { ...given, time };
     const shown = readEntry(entry, timezone, openedAt).span;
     return {
         entry,
-        clash: shown && clashText(shown, nearby, timezone),
+        clash: shown && clashText(shown, busy, timezone),
         today: useToday(),
         subjects,
         onChange: (part) => setChosen({ ...chosen, ...part }),

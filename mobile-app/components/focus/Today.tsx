@@ -25,6 +25,13 @@ interface Props {
     room: number;
 }
 
+function goalLine(day: DayTotal | null, goalMin: number | null) {
+    if (!goalMin) return 'Set a daily goal';
+    return day
+        ? goalWords(day.minutes, goalMin)
+        : `Goal of ${formatMinutes(goalMin)}`;
+}
+
 export function Today({ day, goal, studyingLine, room }: Props) {
     const [settingGoal, setSettingGoal] = useState(false);
     const tall = room >= TALL;
@@ -41,9 +48,7 @@ export function Today({ day, goal, studyingLine, room }: Props) {
                 )}
                 <Tap onPress={() => setSettingGoal(true)} style={styles.goal}>
                     <Text size="secondary" tone="link">
-                        {goal.chosen
-                            ? goalWords(day?.minutes ?? 0, goal.chosen)
-                            : 'Set a daily goal'}
+                        {goalLine(day, goal.chosen)}
                     </Text>
                 </Tap>
                 {studyingLine && <QuietLine live text={studyingLine} />}

@@ -3,6 +3,7 @@ import {
     isSettingsWrite,
     type SettingsChanges,
 } from '@/api/resources/profile/writes';
+import type { Timer } from '@/stores/ledger';
 import { SHARING_KEYS, SHARING_NAMES, TIMER_LIFE } from '@/wording';
 
 function privacyWarning({ queue }: LedgerState) {
@@ -22,14 +23,18 @@ function privacyWarning({ queue }: LedgerState) {
     );
 }
 
+const timerWarning = ({ pausedAt }: Timer) =>
+    pausedAt === null
+        ? `Your timer keeps counting with no reminders, and earns nothing after ${TIMER_LIFE}.`
+        : 'Your paused timer isn’t saved until you sign in on this device again.';
+
 /** Everything that signing out would leave undone, the most harmful first. */
 export function signOutWarningFor(ledger: LedgerState, hasDrafts: boolean) {
     const { timer, queue } = ledger;
     const unsent = hasDrafts || queue.some(({ write }) => isHerChange(write));
     const warnings = [
         privacyWarning(ledger),
-        timer &&
-            `Your timer keeps counting with no reminders, and earns nothing after ${TIMER_LIFE}. It’s best to finish it first.`,
+        timer && `${timerWarning(timer)} It’s best to finish it first.`,
         unsent &&
             'Your unsent changes wait on this device until you sign in again.',
     ].filter(Boolean);
