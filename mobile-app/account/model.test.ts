@@ -1,6 +1,6 @@
 import { localDate, MINUTE_MS } from '@study-timer-friends/rules';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
     focusUntil,
@@ -29,12 +29,15 @@ const TIMEOUT_MS = 15 * MINUTE_MS;
 const SETTINGS = ['sharePresence', 'shareTotals'] as const;
 
 const server = setUpRealServer();
+const arrivals = vi.spyOn(server, 'transport');
 
 interface Device {
     phone: SimulatedPhone;
     sittings: Sitting[];
     /** The one that she believes to be under way. */
     open: Sitting | null;
+    /** When her latest Finish was, if it stopped a running timer. */
+    stoppedAt: number | null;
     tasks: { id: string; done: boolean }[];
     setting: { name: (typeof SETTINGS)[number]; on: boolean };
 }
@@ -43,17 +46,19 @@ interface Run {
     devices: Device[];
     /** Every moment at which a Take over may have ended the other timer. */
     handovers: number[];
+    /** The timers on which she tapped Take over. */
+    takers: string[];
     seen: Record<
-        'takeOvers' | 'lateTakeOvers' | 'longPauses' | 'sessions',
+        'takeOvers' | 'lateTakeOvers' | 'longPauses' | 'switches' | 'sessions',
         number
     >;
 }
 
-function noteStart(device: Device) {
+function noteStart(device: Device, startedAt = server.now) {
     const { id } = device.phone.ledger.timer!;
-    const focus = [{ from: server.now, to: Infinity }];
+    const focus = [{ from: startedAt, to: Infinity }];
     const marks = { erased: false, answered: false };
-    device.open = { id, startedAt: server.now, focus, ...marks };
+    device.open = { id, startedAt, focus, ...marks };
     device.sittings.push(device.open);
 }
 
@@ -64,8 +69,13 @@ function close(device: Device) {
 
 function finish(device: Device) {
     const { phone, open } = device;
+    const forgotten = phone.timer.isForgotten();
+    if (open) {
+        const running = pausedSince(open) === null && !forgotten;
+        device.stoppedAt = running ? server.now : null;
+    }
     close(device);
-    if (!open || !phone.timer.isForgotten()) return phone.timer.finish();
+    if (!open || !forgotten) return phone.timer.finish();
     const endedAt = open.startedAt + 60 * MINUTE_MS;
     Object.assign(open, {
         answered: true,
@@ -78,7 +88,7 @@ function finish(device: Device) {
 
 const ACTIONS = {
     /** The main button: whichever of Start, Take over and Finish is on offer. */
-    press(device: Device, { handovers, seen }: Run) {
+    press(device: Device, { handovers, takers, seen }: Run) {
         const { phone, open } = device;
         const { timer } = phone;
         if (!timer.elsewhere() || timer.isForgotten()) {
@@ -90,9 +100,11 @@ const ACTIONS = {
         if (!open) {
             timer.startInstead(CHEMISTRY);
             handovers.push(server.now);
+            takers.push(phone.ledger.timer!.id);
             return noteStart(device);
         }
         timer.takeOver();
+        takers.push(open.id);
         seen.lateTakeOvers += 1;
         const running = pausedSince(open) === null;
         handovers.push(
@@ -106,6 +118,25 @@ const ACTIONS = {
         if (device.phone.timer.start({ ...PHYSICS, taskId })) noteStart(device);
     },
     finish,
+    switchSubject(device: Device, { seen }: Run) {
+        const { phone, open } = device;
+        if (!open || phone.timer.isForgotten()) return;
+        const onPhysics = phone.ledger.timer!.subjectId === PHYSICS.subjectId;
+        phone.timer.switchSubject(onPhysics ? CHEMISTRY : PHYSICS);
+        // A shorter first part moves to the new subject.
+        if (minutesCovered(focusUntil(open.focus, server.now)) < 5) return;
+        seen.switches += 1;
+        close(device);
+        noteStart(device);
+    },
+    keepGoing(device: Device) {
+        const { phone, open, stoppedAt } = device;
+        if (open) return;
+        phone.timer.keepGoing();
+        if (!phone.ledger.timer) return;
+        const slipped = stoppedAt && server.now - stoppedAt < MINUTE_MS;
+        noteStart(device, slipped ? stoppedAt : server.now);
+    },
     togglePause(device: Device) {
         const { phone, open } = device;
         if (phone.timer.isForgotten()) return;
@@ -172,8 +203,10 @@ const weighted = <T>(weights: [T, number][]) =>
 const step = fc.record({
     device: fc.constantFrom(0, 1),
     action: weighted<keyof typeof ACTIONS>([
-        ['press', 12],
+        ['press', 14],
         ['togglePause', 7],
+        ['switchSubject', 3],
+        ['keepGoing', 2],
         ['startTask', 2],
         ['relaunch', 2],
         ['foreground', 2],
@@ -228,6 +261,8 @@ async function watching(device: Device, run: Run, move: () => unknown) {
     followPause();
     phone.timer.settle();
     await phone.settled();
+    // An earlier step's kill can fall here, and a dead app takes no tap.
+    if (phone.dead) await phone.launch();
     await move();
     await phone.settled();
     if (phone.dead) await phone.launch();
@@ -301,10 +336,19 @@ function expectTotalsTrue(phone: SimulatedPhone, kept: Sitting[], run: Run) {
     );
 }
 
+/** Whatever came after it, each Take over must reach the server. */
+function expectTakeOversArrived({ takers }: Run) {
+    const arrived = arrivals.mock.calls
+        .filter(([{ url }]) => url?.endsWith('/take-over'))
+        .map(([{ data }]) => JSON.parse(data).id);
+    expect(arrived).toEqual(expect.arrayContaining(takers));
+}
+
 async function play(steps: Step[], seen: Run['seen']) {
     server.nextWeek();
+    arrivals.mockClear();
     const student = await server.student();
-    const run: Run = { devices: [], handovers: [], seen };
+    const run: Run = { devices: [], handovers: [], takers: [], seen };
     for (const name of SETTINGS) {
         const phone = await simulatePhone(server, student);
         const setting = { name, on: true };
@@ -312,6 +356,7 @@ async function play(steps: Step[], seen: Run['seen']) {
             phone,
             sittings: [],
             open: null,
+            stoppedAt: null,
             tasks: [],
             setting,
         });
@@ -334,6 +379,7 @@ async function play(steps: Step[], seen: Run['seen']) {
         await watching(device, run, () => finish(device));
     }
 
+    expectTakeOversArrived(run);
     const kept = await expectSessionsTrue(student, run);
     const { minutes, points } = await student.division();
     const { items } = await student.ask(`/tasks?date=${server.date}`);
@@ -360,6 +406,7 @@ test(
             takeOvers: 0,
             lateTakeOvers: 0,
             longPauses: 0,
+            switches: 0,
             sessions: 0,
         };
         await fc.assert(
@@ -373,6 +420,7 @@ test(
         expect(seen.takeOvers).toBeGreaterThan(RUNS / 10);
         expect(seen.lateTakeOvers).toBeGreaterThan(RUNS / 20);
         expect(seen.longPauses).toBeGreaterThan(RUNS / 10);
+        expect(seen.switches).toBeGreaterThan(RUNS / 10);
         expect(seen.sessions).toBeGreaterThan(RUNS);
     },
     TIMEOUT_MS
