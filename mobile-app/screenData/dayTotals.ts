@@ -27,7 +27,9 @@ const NIGHT_ENDS = '04:00';
 export function useDayTotal(timer: Timer | null): DayTotal | null {
     const { clock, preferences } = useAccount();
     const goalMin = useStore(preferences, (state) => state.dailyGoalMin);
-    const [today, zone, find] = [useToday(), useZone(), useSubjectLookup()];
+    const today = useToday();
+    const zone = useZone();
+    const find = useSubjectLookup();
     const { nearby, standing } = useWeekOf(today);
     const isNight = useTicking(() => localTime(clock.now(), zone) < NIGHT_ENDS);
     const timedMin = useTicking(
