@@ -20,6 +20,8 @@ test('a countdown shows in the tab’s title, and chimes once with no permission
     }`);
     await phone.tap('Length: Open');
     await phone.tap('25 min', 'radio');
+    // Only the page's clock runs on, and a reply from the server would undo that.
+    await phone.cutApi();
     await phone.tap('Start');
     await expect.poll(() => page.title()).toMatch(/^2\d:\d\d left · Chemistry/);
 

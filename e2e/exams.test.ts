@@ -89,6 +89,10 @@ test('a practice paper runs 5 minutes and 3 hours through a kill with no network
     });
     const phone = await student.phone();
     await phone.role('button', 'Practise Chemistry').waitFor();
+    // Her week and her timetable are on the device before the network goes.
+    await expect
+        .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
+        .toMatch(/(?=.*Written exam)(?=.*history)/);
     await phone.cutApi();
     await phone.tap('Practise Chemistry');
     await phone.see('Reading time');

@@ -47,7 +47,8 @@ test.each(Object.entries(FAILURES))(
                 ? route.fulfill(failure())
                 : route.continue()
         );
-        await phone.tab('Squads');
+        await phone.tab('League');
+        await phone.tab('Universities');
         await phone.see('That didn’t load');
         await phone.tab('Focus');
         await phone.see('The server is having trouble');

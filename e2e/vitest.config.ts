@@ -6,8 +6,8 @@ export default defineConfig({
         alias: { '@': fileURLToPath(new URL('../api/src', import.meta.url)) },
     },
     test: {
-        // Each file runs a database, a server and a browser.
-        maxWorkers: 2,
+        // Each file runs a database, a server and a browser, and mostly waits.
+        maxWorkers: 3,
         // A worker loads and warms up the server once, not once for each file.
         isolate: false,
         testTimeout: 180_000,

@@ -6,7 +6,12 @@ import { buildServer } from '@/server';
 
 import { at } from '../../testing/clock';
 import { openTestDatabase } from '../../testing/database';
-import { type Answers, FIXED_CODE, signUp } from '../../testing/students';
+import {
+    type Answers,
+    FIXED_CODE,
+    signIn,
+    signUp,
+} from '../../testing/students';
 
 const WEB_EXPORT = fileURLToPath(
     new URL('../../mobile-app/dist/web', import.meta.url)
@@ -59,6 +64,7 @@ export async function startServer(options: {
             });
             return moving;
         },
+        signIn: (email: string) => signIn(app, { email, codeFor }),
         signUp: (answers: Answers) => signUp(app, answers, { codeFor }),
         async close() {
             await app.close();

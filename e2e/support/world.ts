@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
+import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import type { Browser, BrowserContextOptions } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
@@ -72,8 +73,22 @@ export function setUpWorld() {
                     ),
                 /** The student's phone, signed in and on Focus. */
                 async phone(options?: BrowserContextOptions) {
-                    const phone = await world.phone(options);
-                    await phone.signIn(email);
+                    // As signing in leaves it, which its own tests go through.
+                    const { token } = await world.server.signIn(email);
+                    const localStorage = [
+                        { name: 'deviceId', value: randomUUID() },
+                        {
+                            name: 'session-token',
+                            value: `${student.id} ${token}`,
+                        },
+                    ];
+                    const origins = [
+                        { origin: world.server.url, localStorage },
+                    ];
+                    const phone = await world.phone({
+                        ...options,
+                        storageState: { cookies: [], origins },
+                    });
                     await phone.role('button', 'Start').waitFor();
                     return phone;
                 },

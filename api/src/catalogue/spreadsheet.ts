@@ -9,7 +9,18 @@ import readWorkbook from 'read-excel-file/node';
 export type Sheet = string[][];
 
 function readDelimited(bytes: Buffer): Sheet {
-    const text = iconv.decode(bytes, detect(bytes) ?? 'utf-8');
+    const encoding = detect(bytes) ?? 'utf-8';
+    const text = iconv.decode(bytes, encoding);
+    // Its letters would pass for Windows ones, and come out wrong with no error.
+    if (
+        !/^(utf|ascii)/i.test(encoding) &&
+        text.includes('\r') &&
+        !text.includes('\n')
+    ) {
+        throw new Error(
+            'it was saved as “CSV (Macintosh)”. Save it as CSV UTF-8'
+        );
+    }
     const { data, errors } = Papa.parse<string[]>(
         // Papa Parse expects one kind of line end in a file.
         text.replace(/\r\n?/g, '\n')

@@ -1,5 +1,6 @@
 import {
     breakWarningMs,
+    canDiscard,
     expiresAt,
     focusMs,
     formatMinutes,
@@ -52,7 +53,8 @@ export function progressLine(
 ): string {
     if (timer.pausedAt !== null) {
         const rested = formatStopwatch(Math.max(0, now - timer.pausedAt));
-        return `Break ${rested}\nSaved at ${timeText(liveUntil(timer), zone)} unless you resume`;
+        const fate = canDiscard(timer, now) ? 'Discarded' : 'Saved';
+        return `Break ${rested}\n${fate} at ${timeText(liveUntil(timer), zone)} unless you resume`;
     }
     const points = pointsSoFar(timer, now, weekMinutes);
     if (points === null)
