@@ -79,6 +79,11 @@ describe('reading a school list', () => {
             CSV.replace('St Ex', '"St Ex'),
             /Quoted field unterminated in row 6/,
         ],
+        [
+            'a Macintosh save',
+            iconv.encode(CSV.replaceAll('\n', '\r'), 'macintosh'),
+            /CSV \(Macintosh\)/,
+        ],
         ['a fractional id', CSV.replace('\n5,', '\n5.5,'), /a whole number/],
         ['a missing column', CSV.replace('Suburb', 'Town'), /no "Suburb"/],
         [
