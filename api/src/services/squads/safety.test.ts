@@ -259,3 +259,22 @@ describe('deleting an account', () => {
         expect((await dumpTables(api.database)).deleted_accounts).toBe(before);
     });
 });
+
+it.each(['is made an admin', 'inherits the squad'])(
+    'ends a waiting add when the person blocked %s',
+    async (how) => {
+        const [admin, blocked, blocker] = [
+            await api.student(),
+            await api.student(),
+            await api.student(),
+        ];
+        const { id } = await squadOf(admin, blocked);
+        await blocker.call('blockUser', { userId: blocked.id });
+        await admin.call('addSquadMember', { id, nickname: blocker.nickname });
+        expect((await blocker.call('listSquads')).items).toHaveLength(1);
+
+        if (how === 'inherits the squad') await admin.call('deleteMe');
+        else await admin.call('makeSquadAdmin', { id, userId: blocked.id });
+        expect((await blocker.call('listSquads')).items).toEqual([]);
+    }
+);

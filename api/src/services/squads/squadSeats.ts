@@ -83,6 +83,21 @@ export async function admit(
     await squadRows.insertMembership(context.database, membership);
 }
 
+/** An admin can rename the squad, so the adds of those who blocked this one end. */
+export async function promote(
+    context: ServiceContext,
+    members: Membership[],
+    admin: Membership
+) {
+    const { database } = context;
+    await squadRows.updateMembership(database, admin, { role: 'admin' });
+    for (const added of members.filter(({ pending }) => pending)) {
+        const blocked = await membersBlockedBy(context, [admin], added.userId);
+        if (blocked.length > 0)
+            await squadRows.removeMembership(database, added);
+    }
+}
+
 /** Takes a member out. Someone who has stayed is always an admin, or the squad ends. */
 export async function vacate(
     context: ServiceContext,
@@ -100,7 +115,7 @@ export async function vacate(
     const blocked = await membersBlockedBy(context, stayers, leaver.userId);
     const successor =
         stayers.find((member) => !blocked.includes(member)) ?? stayers[0]!;
-    await squadRows.updateMembership(database, successor, { role: 'admin' });
+    await promote(context, members, successor);
 }
 
 export async function vacateAllSquads(context: ServiceContext, userId: string) {

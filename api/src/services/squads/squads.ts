@@ -19,6 +19,7 @@ import {
     lockMembers,
     memberIn,
     membersBlockedBy,
+    promote,
     requireRoom,
     tellMembers,
     vacate,
@@ -203,9 +204,7 @@ export async function makeAdmin(
         requireAdmin(own);
         const member = requireMember(members, userId);
         if (member.pending) throw new Refusal('not_stayed');
-        await squadRows.updateMembership(context.database, member, {
-            role: 'admin',
-        });
+        await promote(context, members, member);
     });
     return readSquad(context, adminId, squadId);
 }
