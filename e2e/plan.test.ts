@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import type { Student } from '../testing/students';
@@ -87,6 +88,25 @@ test('a drag survives the end of an animation that began before it', async () =>
     await expect
         .poll(() => todaysTasks(student))
         .toMatchObject([{ title: 'Flashcards' }, { title: 'Essay' }]);
+});
+
+test('a drag still works after a notice has moved the rows', async () => {
+    const student = await world.student('Shifted');
+    const phone = await student.phone();
+    await phone.tab('Plan');
+    await addTask(phone, 'Essay');
+    const leftover = {
+        id: randomUUID(),
+        title: 'Old',
+        date: world.date('Tue'),
+    };
+    await student.ask('POST /tasks', leftover);
+    await phone.see('1 unfinished task from earlier');
+    await addTask(phone, 'Flashcards');
+    await dragAbove(phone, 'Flashcards', 'Essay');
+    await expect
+        .poll(() => todaysTasks(student))
+        .toMatchObject([{ title: 'Flashcards' }, { title: 'Essay' }, leftover]);
 });
 
 test('Play links the session, asks for a missing subject, and leftovers carry over', async () => {

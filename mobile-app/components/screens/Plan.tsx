@@ -100,6 +100,8 @@ export function Plan({
                 />
             }
         >
+            {/* Not in the list: a browser would not measure the rows again when it grows. */}
+            {header}
             <DraggableFlatList
                 data={tasks}
                 keyExtractor={({ id }) => id}
@@ -107,7 +109,6 @@ export function Plan({
                 containerStyle={layout.fill}
                 style={layout.fill}
                 contentContainerStyle={styles.list}
-                ListHeaderComponent={header}
                 ListEmptyComponent={empty}
                 onDragEnd={({ data, from, to }) =>
                     from !== to && props.onReorder(data)
@@ -153,6 +154,6 @@ export function Plan({
 }
 
 const styles = StyleSheet.create({
-    list: { flexGrow: 1, padding: metrics.gutter },
-    header: { gap: 20, paddingBottom: 8 },
+    list: { flexGrow: 1, padding: metrics.gutter, paddingTop: 0 },
+    header: { gap: 20, padding: metrics.gutter, paddingBottom: 8 },
 });
