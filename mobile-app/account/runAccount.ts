@@ -90,7 +90,8 @@ export function runAccount(account: Account): () => void {
         onNetworkChange((online) => {
             if (!online) status.setState({ outage: 'offline' });
             // Offline, a socket that seems connected is known to be dead.
-            if (!online || !link.isConnected()) link.reconnect();
+            if (!online || !link.isConnected())
+                link.reconnect({ hasNetwork: online });
             if (online) void sender.send();
         }),
         status.subscribe(({ outage }, before) => {

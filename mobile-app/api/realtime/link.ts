@@ -50,9 +50,9 @@ export function openLink(
             if (socket.connected) socket.emit('presence:set');
         },
         isConnected: () => socket.connected,
-        /** Skips the backoff. Either `onConnect` or `onUnavailable` follows. */
-        reconnect() {
-            outcomeAwaited = true;
+        /** Skips the backoff. With a network, a failure calls `onUnavailable`. */
+        reconnect({ hasNetwork = true } = {}) {
+            outcomeAwaited = hasNetwork;
             closed = true;
             socket.disconnect();
             closed = false;
