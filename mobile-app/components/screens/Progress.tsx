@@ -40,12 +40,13 @@ export function Progress({ history, ...props }: Props) {
     const hasSessions = history.days.length > 0;
     const header = (
         <View style={styles.header}>
-            <Completeness what="This month" load={props.monthLoad} />
             <MonthCalendar
                 {...props.calendar}
                 onOpenDay={props.onOpenDay}
                 onOpenExams={props.onOpenExams}
             />
+            {/* Below, or it would move the arrows between two taps. */}
+            <Completeness what="This month" load={props.monthLoad} />
             <Group>
                 <Row
                     icon="clock-plus-outline"
