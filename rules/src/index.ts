@@ -8,6 +8,7 @@ export * from './inviteCode';
 export * from './league';
 export * from './length';
 export * from './limits';
+export * from './pages';
 export * from './ranks';
 export * from './scoring';
 export * from './search';

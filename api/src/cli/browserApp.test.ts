@@ -43,6 +43,13 @@ describe('the browser app', () => {
         expect(bundle.headers['cache-control']).toContain('immutable');
     });
 
+    it.each(['/app', '/app/squads/7', '/join/ABCD-EFGH'])(
+        'is the page at %s',
+        async (path) => {
+            expect((await app.inject(path)).body).toBe('<title>App</title>');
+        }
+    );
+
     it('does not answer for an unknown path', async () => {
         expect((await app.inject('/sessions/typo')).statusCode).toBe(404);
     });

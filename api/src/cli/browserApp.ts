@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import serveFiles from '@fastify/static';
+import { PAGE_ROOTS } from '@study-timer-friends/rules';
 import type { FastifyInstance } from 'fastify';
 import { existsSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
@@ -51,5 +52,8 @@ export async function serveBrowserApp(
                 reply.header('content-security-policy', CONTENT_POLICY);
             },
         });
+        for (const path of PAGE_ROOTS.flatMap((root) => [root, `${root}/*`])) {
+            files.get(path, (_, reply) => reply.sendFile('index.html'));
+        }
     });
 }
