@@ -1,4 +1,3 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import {
     initialWindowMetrics,
@@ -10,14 +9,12 @@ import { Root } from '@/routes/Root';
 
 export function App() {
     return (
-        <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <RootSiblingParent>
-                    <CrashBoundary>
-                        <Root />
-                    </CrashBoundary>
-                </RootSiblingParent>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <RootSiblingParent>
+                <CrashBoundary>
+                    <Root />
+                </CrashBoundary>
+            </RootSiblingParent>
+        </SafeAreaProvider>
     );
 }

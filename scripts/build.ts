@@ -2,17 +2,11 @@
 import { build } from 'esbuild';
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import {
-    existsSync,
-    readdirSync,
-    readFileSync,
-    rmSync,
-    statSync,
-    writeFileSync,
-} from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import manifest from '../package.json';
+import { checkIconFont } from './iconFont';
+import { filesUnder } from './sourceFiles';
 
 interface Target {
     label: string;
@@ -22,7 +16,6 @@ interface Target {
 }
 
 const SHARED_SOURCES = ['rules/src', 'package-lock.json', 'scripts/build.ts'];
-const NOT_A_SOURCE = /^(\..*|node_modules|dist|ios|android)$|\.test\.tsx?$/;
 
 const TARGETS: Record<string, Target> = {
     server: {
@@ -51,7 +44,8 @@ const TARGETS: Record<string, Target> = {
         label: 'the browser app',
         output: 'mobile-app/dist/web',
         sources: ['mobile-app'],
-        make: () =>
+        make: async () => {
+            await checkIconFont();
             execSync('npx expo export -p web --output-dir dist/web', {
                 cwd: 'mobile-app',
                 env: {
@@ -65,17 +59,10 @@ const TARGETS: Record<string, Target> = {
                 // Shown only on failure: a good export lists every asset.
                 stdio: 'pipe',
                 encoding: 'utf8',
-            }),
+            });
+        },
     },
 };
-
-function filesUnder(path: string): string[] {
-    if (!statSync(path).isDirectory()) return [path];
-    return readdirSync(path)
-        .filter((name) => !NOT_A_SOURCE.test(name))
-        .sort()
-        .flatMap((name) => filesUnder(join(path, name)));
-}
 
 function fingerprint({ sources }: Target): string {
     const hash = createHash('sha256');

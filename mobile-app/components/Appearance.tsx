@@ -1,35 +1,34 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ThemeChoice } from '@study-timer-friends/rules';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type PropsWithChildren, useEffect } from 'react';
+import { createContext, type PropsWithChildren, use, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import {
     configureFonts,
-    MD3DarkTheme,
-    MD3LightTheme,
+    DefaultTheme,
     type MD3Theme,
     PaperProvider,
-    useTheme,
 } from 'react-native-paper';
 
 import { setSystemTheme } from '@/device/systemTheme';
 import { metrics, type Palette, palettes } from '@/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName } from './iconSet';
 
 const fonts = configureFonts({
     config: { fontFamily: metrics.font, letterSpacing: 0 },
 });
 
-function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
+// Importing Paper's dark theme would bundle every one of its components.
+function paperTheme(palette: Palette): MD3Theme {
     return {
-        ...base,
+        ...DefaultTheme,
+        dark: palette === palettes.dark,
         fonts,
         // Paper multiplies this by five for buttons.
         roundness: metrics.radius / 5,
         colors: {
-            ...base.colors,
+            ...DefaultTheme.colors,
             primary: palette.primary,
             onPrimary: palette.onPrimary,
             background: palette.page,
@@ -47,11 +46,13 @@ function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
 }
 
 const themes = {
-    dark: paperTheme(MD3DarkTheme, palettes.dark),
-    light: paperTheme(MD3LightTheme, palettes.light),
+    dark: paperTheme(palettes.dark),
+    light: paperTheme(palettes.light),
 };
 
-export const useIsDark = () => useTheme().dark;
+const IsDark = createContext(false);
+
+export const useIsDark = () => use(IsDark);
 
 export function usePalette(): Palette {
     return palettes[useIsDark() ? 'dark' : 'light'];
@@ -69,7 +70,7 @@ export function Appearance({ choice, children }: Props) {
     return (
         <PaperProvider theme={themes[scheme]}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            {children}
+            <IsDark value={scheme === 'dark'}>{children}</IsDark>
         </PaperProvider>
     );
 }

@@ -1,6 +1,5 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
 import { type IconName, usePalette } from './Appearance';
+import IconSet from './iconSet';
 import type { Tone } from './Text';
 
 interface Props {
@@ -14,7 +13,7 @@ interface Props {
 export function Icon({ name, size = 24, tone = 'quiet', colour }: Props) {
     const palette = usePalette();
     return (
-        <MaterialCommunityIcons
+        <IconSet
             aria-hidden
             name={name}
             size={size}

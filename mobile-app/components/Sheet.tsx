@@ -8,9 +8,9 @@ import {
     StyleSheet,
     View,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReducedMotion } from '@/device/reducedMotion';
 import { metrics } from '@/theme';
 
 import { usePalette } from './Appearance';

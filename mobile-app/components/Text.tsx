@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 
-import { type Palette, typeScale } from '@/theme';
+import { metrics, type Palette, palettes, typeScale } from '@/theme';
 
-import { usePalette } from './Appearance';
+import { useIsDark } from './Appearance';
 
 export type Tone = Exclude<keyof Palette, 'subjects'>;
 
@@ -15,9 +14,23 @@ interface Props extends TextProps {
     centred?: boolean;
 }
 
+// In a sheet, a browser styles each text by class, which is much the faster.
+const inksOf = ({ subjects, ...colours }: Palette) =>
+    StyleSheet.create(
+        Object.fromEntries(
+            Object.entries(colours).map(([tone, color]) => [tone, { color }])
+        )
+    );
+
+const inks = { dark: inksOf(palettes.dark), light: inksOf(palettes.light) };
 const sizes = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
-    base: { fontVariant: ['tabular-nums'] },
+    base: {
+        fontFamily: metrics.font,
+        fontVariant: ['tabular-nums'],
+        textAlign: 'left',
+        writingDirection: 'ltr',
+    },
     centred: { textAlign: 'center' },
 });
 
@@ -28,15 +41,15 @@ export function Text({
     style,
     ...props
 }: Props) {
-    const color = usePalette()[tone];
+    const ink = inks[useIsDark() ? 'dark' : 'light'][tone];
     return (
-        <PaperText
+        <PlainText
             {...props}
             style={[
                 styles.base,
                 sizes[size],
                 centred && styles.centred,
-                { color },
+                ink,
                 style,
             ]}
         />

@@ -4,13 +4,15 @@ import { launch, signInStore } from '@/account/signIn';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
 
-import { SignedIn } from './SignedIn';
 import { SignInStack } from './SignInStack';
+import { useSignedInApp } from './useSignedInApp';
 
 export function Root() {
     const state = useStore(signInStore);
+    const { SignedIn, ...screens } = useSignedInApp(state.phase);
     if (state.phase === 'launching') return null;
-    if (state.phase === 'signedIn') return <SignedIn account={state.account} />;
+    if (state.phase === 'signedIn' && SignedIn)
+        return <SignedIn account={state.account} />;
     return (
         <Appearance choice="system">
             {state.phase === 'signedOut' ? (
@@ -19,6 +21,8 @@ export function Root() {
                     notice={state.notice}
                     awaited={state.awaited}
                 />
+            ) : state.phase === 'signedIn' ? (
+                <Stalled load={{ ...screens, hasData: false, busy: false }} />
             ) : (
                 <Stalled
                     load={{

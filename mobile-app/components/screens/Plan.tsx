@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import '@/components/plan/promptListResets';
 
@@ -102,33 +103,35 @@ export function Plan({
         >
             {/* Not in the list: a browser would not measure the rows again when it grows. */}
             {header}
-            <DraggableFlatList
-                data={tasks}
-                keyExtractor={({ id }) => id}
-                activationDistance={DRAG_AFTER_POINTS}
-                containerStyle={layout.fill}
-                style={layout.fill}
-                contentContainerStyle={styles.list}
-                ListEmptyComponent={empty}
-                onDragEnd={({ data, from, to }) =>
-                    from !== to && props.onReorder(data)
-                }
-                renderItem={({ item: task, drag, isActive }) => (
-                    <TaskRow
-                        task={task}
-                        lifted={isActive}
-                        onDrag={drag}
-                        onNudge={(by) => nudge(task, by)}
-                        onTick={() => props.onTick(task)}
-                        onEdit={() => setEditing({ task })}
-                        onPlay={() =>
-                            task.subject
-                                ? props.onStart(task, task.subject)
-                                : setNeedsSubject(task)
-                        }
-                    />
-                )}
-            />
+            <GestureHandlerRootView>
+                <DraggableFlatList
+                    data={tasks}
+                    keyExtractor={({ id }) => id}
+                    activationDistance={DRAG_AFTER_POINTS}
+                    containerStyle={layout.fill}
+                    style={layout.fill}
+                    contentContainerStyle={styles.list}
+                    ListEmptyComponent={empty}
+                    onDragEnd={({ data, from, to }) =>
+                        from !== to && props.onReorder(data)
+                    }
+                    renderItem={({ item: task, drag, isActive }) => (
+                        <TaskRow
+                            task={task}
+                            lifted={isActive}
+                            onDrag={drag}
+                            onNudge={(by) => nudge(task, by)}
+                            onTick={() => props.onTick(task)}
+                            onEdit={() => setEditing({ task })}
+                            onPlay={() =>
+                                task.subject
+                                    ? props.onStart(task, task.subject)
+                                    : setNeedsSubject(task)
+                            }
+                        />
+                    )}
+                />
+            </GestureHandlerRootView>
             {editing && (
                 <TaskSheet
                     task={editing.task}

@@ -1,11 +1,11 @@
 import type { Tier } from '@study-timer-friends/rules';
 import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { layout } from '@/components/layout';
 import { TierBadge } from '@/components/league/TierBadge';
 import { Text } from '@/components/Text';
+import { useReducedMotion } from '@/device/reducedMotion';
 
 export function TierUp({ tier }: { tier: Tier }) {
     const from = useReducedMotion() ? 1 : 0.4;
