@@ -1,5 +1,9 @@
 import { type AxiosAdapter, type AxiosResponse, getAdapter } from 'axios';
-import { type Document, OpenAPIClientAxios } from 'openapi-client-axios';
+import {
+    type Document,
+    OpenAPIClientAxios,
+    type Operation,
+} from 'openapi-client-axios';
 
 import type { Clock } from '@/stores/clock';
 import type { Outage } from '@/viewModels';
@@ -53,7 +57,7 @@ export function createClient(options: ClientOptions): Client {
         return reply;
     };
 
-    const client = new OpenAPIClientAxios({
+    const api = new OpenAPIClientAxios({
         definition: definition as unknown as Document,
         axiosConfigDefaults: {
             baseURL: API_URL,
@@ -62,7 +66,12 @@ export function createClient(options: ClientOptions): Client {
             validateStatus: null,
             adapter: timedTransport,
         },
-    }).initSync<Client>();
+    });
+    // The library lists every operation again for each one, at every launch.
+    const { getOperations } = api;
+    let operations: Operation[] | undefined;
+    api.getOperations = () => (operations ??= getOperations());
+    const client = api.initSync<Client>();
 
     client.interceptors.response.use((reply) => {
         const { status } = reply;

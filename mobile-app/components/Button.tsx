@@ -1,5 +1,4 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { metrics } from '@/theme';
 
@@ -7,6 +6,7 @@ import { type IconName, usePalette } from './Appearance';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text, type Tone } from './Text';
+import { Wheel } from './Wheel';
 
 const KINDS = {
     primary: { fill: 'primary', ink: 'onPrimary' },
@@ -42,7 +42,7 @@ export function Button({ kind = 'primary', icon, busy, ...props }: Props) {
             ]}
         >
             {busy ? (
-                <ActivityIndicator aria-hidden size={18} color={palette[ink]} />
+                <Wheel aria-hidden tone={ink} />
             ) : (
                 icon && <Icon name={icon} tone={ink} size={22} />
             )}

@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { useDebounced } from '@/hooks/useDebounced';
 import type { Load } from '@/viewModels';
@@ -11,6 +10,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { Wheel } from './Wheel';
 
 const SLOW_CALL_MS = 800;
 
@@ -20,7 +20,7 @@ const iconFor = ({ failure }: Load) =>
 export function Spinner() {
     return (
         <View style={[layout.middle, styles.spinner]}>
-            <ActivityIndicator aria-label="Loading" />
+            <Wheel aria-label="Loading" />
         </View>
     );
 }
@@ -35,7 +35,7 @@ export function Staleness({ load }: { load: Load }) {
     return (
         <Tap onPress={load.retry} style={[layout.line, styles.stale]}>
             {load.busy ? (
-                <ActivityIndicator aria-hidden size={16} />
+                <Wheel aria-hidden />
             ) : (
                 <Icon name={iconFor(load)} size={18} />
             )}

@@ -1,12 +1,12 @@
 import { type TouchEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { useRefreshing } from '@/hooks/useRefreshing';
 
 import { Icon } from './Icon';
 import { layout } from './layout';
 import type { PullToRefreshProps } from './PullToRefresh';
+import { Wheel } from './Wheel';
 
 const OPEN_HEIGHT = 48;
 const FINGER_PER_POINT = 2;
@@ -54,7 +54,7 @@ export function PullToRefresh({ onRefresh, children }: PullToRefreshProps) {
                 <View style={{ height: refreshing ? OPEN_HEIGHT : pulled }}>
                     <View style={layout.middle}>
                         {refreshing ? (
-                            <ActivityIndicator aria-label="Refreshing" />
+                            <Wheel aria-label="Refreshing" />
                         ) : (
                             <Icon
                                 name={

@@ -1,38 +1,60 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { launch, signInStore } from '@/account/signIn';
 import { Appearance } from '@/components/Appearance';
 import { Stalled } from '@/components/screens/Stalled';
+import { useDebounced } from '@/hooks/useDebounced';
+import type { Load } from '@/viewModels';
 
+import { fetchSignedInApp, useSignedInApp } from './signedInApp';
 import { SignInStack } from './SignInStack';
-import { useSignedInApp } from './useSignedInApp';
+
+const SLOW_FETCH_MS = 500;
+
+function Waiting(props: Pick<Load, 'failure' | 'retry'>) {
+    return (
+        <Appearance choice="system">
+            <Stalled load={{ ...props, hasData: false, busy: false }} />
+        </Appearance>
+    );
+}
+
+function AwaitedScreens({ failure }: Pick<Load, 'failure'>) {
+    // The wifi may have dropped the first try while she was signing in.
+    useEffect(() => void fetchSignedInApp(), []);
+    const isSlow = useDebounced(true, SLOW_FETCH_MS, false);
+    return isSlow && <Waiting failure={failure} retry={fetchSignedInApp} />;
+}
 
 export function Root() {
     const state = useStore(signInStore);
-    const { SignedIn, ...screens } = useSignedInApp(state.phase);
-    if (state.phase === 'launching') return null;
-    if (state.phase === 'signedIn' && SignedIn)
-        return <SignedIn account={state.account} />;
-    return (
-        <Appearance choice="system">
-            {state.phase === 'signedOut' ? (
-                <SignInStack
-                    calls={state.calls}
-                    notice={state.notice}
-                    awaited={state.awaited}
+    const { SignedIn, failure } = useSignedInApp();
+    switch (state.phase) {
+        case 'launching':
+            return null;
+        case 'unreadable':
+            return (
+                <Waiting
+                    failure={{ offline: false, message: state.message }}
+                    retry={() => void launch()}
                 />
-            ) : state.phase === 'signedIn' ? (
-                <Stalled load={{ ...screens, hasData: false, busy: false }} />
+            );
+        case 'signedOut':
+            return (
+                <Appearance choice="system">
+                    <SignInStack
+                        calls={state.calls}
+                        notice={state.notice}
+                        awaited={state.awaited}
+                    />
+                </Appearance>
+            );
+        case 'signedIn':
+            return SignedIn ? (
+                <SignedIn account={state.account} />
             ) : (
-                <Stalled
-                    load={{
-                        hasData: false,
-                        busy: false,
-                        failure: { offline: false, message: state.message },
-                        retry: () => void launch(),
-                    }}
-                />
-            )}
-        </Appearance>
-    );
+                <AwaitedScreens failure={failure} />
+            );
+    }
 }

@@ -134,7 +134,7 @@ export function MonthCalendar(props: Props) {
                 <MonthContext value={props}>
                     <Calendar
                         key={month}
-                        initialDate={month}
+                        current={month}
                         firstDay={MONDAY}
                         hideExtraDays
                         customHeader={NoHeader}

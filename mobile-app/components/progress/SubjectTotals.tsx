@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // By its own path, since the index would bundle every other chart too.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { usePalette } from '@/components/Appearance';
 import { Group, GroupHeading } from '@/components/Group';
 import { layout } from '@/components/layout';
@@ -35,42 +36,39 @@ function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     const lead = { value: 0, barWidth: (slot - barWidth) / 2, spacing: 0 };
     const mostHours = Math.max(...totals.map(({ minutes }) => minutes / 60));
     return (
-        // The rows below say the same in words.
-        <View aria-hidden style={styles.chart}>
-            <BarChart
-                data={[
-                    lead,
-                    ...totals.map(({ minutes, colour }) => ({
-                        value: minutes / 60,
-                        frontColor: subjectColour(palette, colour),
-                    })),
-                ]}
-                height={CHART.height}
-                width={width}
-                barWidth={barWidth}
-                spacing={slot - barWidth}
-                initialSpacing={0}
-                endSpacing={0}
-                barBorderTopLeftRadius={4}
-                barBorderTopRightRadius={4}
-                noOfSections={CHART.sections}
-                maxValue={
-                    Math.max(1, Math.ceil(mostHours / CHART.sections)) *
-                    CHART.sections
-                }
-                // The library pads its labels to the decimals of the data.
-                formatYLabel={(hours) => `${Number(hours)} h`}
-                yAxisLabelWidth={CHART.axisWidth}
-                yAxisThickness={0}
-                yAxisTextStyle={{ ...typeScale.footnote, color: palette.quiet }}
-                xAxisColor={palette.divider}
-                xAxisLabelsHeight={0}
-                rulesColor={palette.divider}
-                rulesType="solid"
-                disablePress
-                disableScroll
-            />
-        </View>
+        <BarChart
+            data={[
+                lead,
+                ...totals.map(({ minutes, colour }) => ({
+                    value: minutes / 60,
+                    frontColor: subjectColour(palette, colour),
+                })),
+            ]}
+            height={CHART.height}
+            width={width}
+            barWidth={barWidth}
+            spacing={slot - barWidth}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderTopLeftRadius={4}
+            barBorderTopRightRadius={4}
+            noOfSections={CHART.sections}
+            maxValue={
+                Math.max(1, Math.ceil(mostHours / CHART.sections)) *
+                CHART.sections
+            }
+            // The library pads its labels to the decimals of the data.
+            formatYLabel={(hours) => `${Number(hours)} h`}
+            yAxisLabelWidth={CHART.axisWidth}
+            yAxisThickness={0}
+            yAxisTextStyle={{ ...typeScale.footnote, color: palette.quiet }}
+            xAxisColor={palette.divider}
+            xAxisLabelsHeight={0}
+            rulesColor={palette.divider}
+            rulesType="solid"
+            disablePress
+            disableScroll
+        />
     );
 }
 
@@ -97,7 +95,12 @@ export function SubjectTotals({ totals, load, ...props }: TotalsData) {
             ) : (
                 <Group>
                     {totals.length > 0 ? (
-                        <Chart totals={totals} />
+                        // The rows below say the same in words.
+                        <View aria-hidden style={styles.chart}>
+                            <AfterFirstFrame>
+                                <Chart totals={totals} />
+                            </AfterFirstFrame>
+                        </View>
                     ) : (
                         <Row title="No study in this period" tone="quiet" />
                     )}
@@ -116,5 +119,11 @@ export function SubjectTotals({ totals, load, ...props }: TotalsData) {
 }
 
 const styles = StyleSheet.create({
-    chart: { padding: metrics.gutter, paddingBottom: 8, pointerEvents: 'none' },
+    chart: {
+        // Its room is kept for it, so that nothing moves as it arrives.
+        minHeight: CHART.height + 35,
+        padding: metrics.gutter,
+        paddingBottom: 8,
+        pointerEvents: 'none',
+    },
 });

@@ -76,7 +76,8 @@ export function Progress({ history, ...props }: Props) {
         <FlatList
             data={history.days}
             keyExtractor={({ date }) => date}
-            initialNumToRender={2}
+            // The header fills the screen, so the days can follow it.
+            initialNumToRender={0}
             windowSize={5}
             contentContainerStyle={layout.pageContent}
             ListHeaderComponent={header}

@@ -1,0 +1,4 @@
+import * as screens from './SignedIn';
+
+/** A phone has them installed. */
+export const loadSignedIn = async () => screens;

@@ -1,0 +1,2 @@
+/** In a file of their own, which Welcome does not wait for. */
+export const loadSignedIn = () => import('./SignedIn');
