@@ -1,18 +1,17 @@
 // Builds the named targets, each only if what it is made from has changed.
 import { build } from 'esbuild';
-import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import manifest from '../package.json';
-import { checkIconFont } from './iconFont';
 import { filesUnder } from './sourceFiles';
+import { buildBrowserApp } from './web/export';
 
 interface Target {
     label: string;
     output: string;
     sources: string[];
-    make(): unknown;
+    make(output: string): unknown;
 }
 
 const SHARED_SOURCES = ['rules/src', 'package-lock.json', 'scripts/build.ts'];
@@ -43,24 +42,8 @@ const TARGETS: Record<string, Target> = {
     web: {
         label: 'the browser app',
         output: 'mobile-app/dist/web',
-        sources: ['mobile-app'],
-        make: async () => {
-            await checkIconFont();
-            execSync('npx expo export -p web --output-dir dist/web', {
-                cwd: 'mobile-app',
-                env: {
-                    ...process.env,
-                    EXPO_OFFLINE: '1',
-                    EXPO_NO_TELEMETRY: '1',
-                    // A phone's address is no use here: the page calls the server that sent it.
-                    EXPO_NO_DOTENV: '1',
-                    EXPO_PUBLIC_API_URL: '',
-                },
-                // Shown only on failure: a good export lists every asset.
-                stdio: 'pipe',
-                encoding: 'utf8',
-            });
-        },
+        sources: ['mobile-app', 'scripts/web'],
+        make: buildBrowserApp,
     },
 };
 
@@ -82,7 +65,7 @@ async function buildIfStale(target: Target): Promise<void> {
     console.error(`Building ${target.label}...`);
     rmSync(stamp, { force: true });
     rmSync(target.output, { force: true, recursive: true });
-    await target.make();
+    await target.make(target.output);
     writeFileSync(stamp, wanted);
 }
 

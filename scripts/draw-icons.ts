@@ -1,4 +1,4 @@
-// Draws the app's icons into mobile-app/assets: `npx tsx scripts/draw-icons.ts`.
+// Draws the app's icons into mobile-app/assets and public: `npx tsx scripts/draw-icons.ts`.
 import { fileURLToPath } from 'node:url';
 
 import { launchChromium } from '../e2e/support/browser';
@@ -46,6 +46,18 @@ function page(icon: Icon): string {
 const onBlue = { ink: WHITE, accent: brand.live };
 const inBlue = { ink: brand.primary, accent: brand.live };
 const blue = (radius: string) => ({ colour: brand.primary, radius });
+const webIcon = (
+    name: string,
+    pixels: number,
+    fill: number,
+    radius: string
+): Icon => ({
+    file: `../public/icons/${name}`,
+    pixels,
+    fill,
+    ...onBlue,
+    ground: blue(radius),
+});
 
 const ICONS: Icon[] = [
     { file: 'icon.png', pixels: 1024, fill: 0.7, ...onBlue, ground: blue('0') },
@@ -69,6 +81,12 @@ const ICONS: Icon[] = [
     // An activity may not start with an image over 4 kB, or larger than its slot.
     { file: 'liveActivity/mark.png', pixels: 90, fill: 1, ...inBlue },
     { file: 'liveActivity/island.png', pixels: 36, fill: 1, ...inBlue },
+    webIcon('192.png', 192, 0.7, '22%'),
+    webIcon('512.png', 512, 0.7, '22%'),
+    // Launchers crop this to a circle of as little as 80% of its width.
+    webIcon('maskable.png', 512, 0.6, '0'),
+    // An iPhone rounds the corners itself, and paints clear ones black.
+    webIcon('apple-touch.png', 180, 0.7, '0'),
 ];
 
 const browser = await launchChromium();

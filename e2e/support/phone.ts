@@ -26,6 +26,8 @@ export async function openPhone(
         // A click that is aimed at a sliding sheet can miss.
         reducedMotion: 'reduce',
         permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
+        // A request that a worker makes escapes the tests' routes.
+        serviceWorkers: ownClock ? 'allow' : 'block',
         ...options,
     });
     context.setDefaultTimeout(20_000);

@@ -11,12 +11,13 @@ import {
     onNetworkChange,
 } from '@/device/lifecycle';
 import { pushGateway } from '@/device/pushGateway';
-import { onStorageChange } from '@/device/storage';
+import { askToKeepStorage, onStorageChange } from '@/device/storage';
 import { accountKey } from '@/stores/accountStorage';
 import { watchPause } from '@/timer/watchPause';
 import { toast } from '@/toast';
 
 import type { Account } from './account';
+import { holdUpdates } from './holdUpdates';
 import { mirrorToDevice, reconcileAccount } from './mirrorToDevice';
 import { stockForOffline } from './stockForOffline';
 import { syncAccount } from './syncAccount';
@@ -24,8 +25,14 @@ import { whenIdle } from './whenIdle';
 
 const RECOVERY_GAP_MS = 30_000;
 
-/** Ties an open account to the network and the device. Returns what stops it. */
-export function runAccount(account: Account): () => void {
+/**
+ * Ties an open account to the network and the device. Returns what stops it.
+ * `reopen` is called when another tab has stored what this one cannot read.
+ */
+export function runAccount(
+    account: Account,
+    reopen: () => unknown
+): () => void {
     const { cache, status, ledger, preferences, noteDrafts, profile, timer } =
         account;
 
@@ -78,6 +85,7 @@ export function runAccount(account: Account): () => void {
         link.close,
         cache.keepSaved(),
         mirrorToDevice(account),
+        holdUpdates(account),
         watchPause(account, timer.settle),
         onBackground(account.clock.remember),
         onForeground(() => {
@@ -104,11 +112,13 @@ export function runAccount(account: Account): () => void {
         onStorageChange((changedKey) => {
             for (const [key, store] of shared) {
                 if (changedKey === accountKey(account.userId, key)) {
-                    store.reload().catch(logAppFault('Following another tab'));
+                    // Going on would write this tab's older state over it.
+                    store.reload().catch(reopen);
                 }
             }
         }),
     ];
+    askToKeepStorage();
     // The rest waits to hear of the socket, so that no change falls between.
     void sender.send();
     return () => stops.forEach((stop) => stop());

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { logAppFault, messageOf } from '@/api/errors';
 import { createSignInCalls, type SignInCalls } from '@/api/resources/signIn';
+import { appUpdates } from '@/device/appUpdates';
 import { newId } from '@/device/ids';
 import { reconcileDevice } from '@/device/reconciler';
 import { storage } from '@/device/storage';
@@ -104,7 +105,7 @@ async function openStoredAccount() {
         newId,
         onUnauthorised: (code) => void loseToken(account, code),
     });
-    become({ phase: 'signedIn', account, stop: runAccount(account) });
+    become({ phase: 'signedIn', account, stop: runAccount(account, launch) });
 }
 
 let opening = Promise.resolve();
@@ -125,6 +126,8 @@ export function launch(): Promise<void> {
         .catch((error) => {
             logFault('Opening what is stored', error);
             become({ phase: 'unreadable', message: messageOf(error) });
+            // A newer build may have stored it.
+            appUpdates.takeNow();
         });
     return opening;
 }

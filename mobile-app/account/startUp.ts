@@ -1,3 +1,4 @@
+import { appUpdates } from '@/device/appUpdates';
 import { onLockScreenEvent } from '@/device/lockScreenEvents';
 import { onStorageChange, storage } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
@@ -14,6 +15,7 @@ import { launch, signInStore } from './signIn';
  */
 export function startUp(): Promise<void> {
     onUncaught((error) => logFault('Running the app', error));
+    appUpdates.start();
     keepLogStored(storage).catch((error) => logFault('Reading the log', error));
     onStorageChange((key) => {
         if (key === SIGN_IN_SIGNAL_KEY) void launch();

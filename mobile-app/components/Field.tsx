@@ -1,6 +1,7 @@
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { useUpdateHold } from '@/hooks/useUpdateHold';
 import { metrics, typeScale } from '@/theme';
 
 import { usePalette } from './Appearance';
@@ -27,6 +28,7 @@ interface Props extends Omit<
 
 export function Field({ label, error, hint, hintTone, ...input }: Props) {
     const palette = usePalette();
+    useUpdateHold(Boolean(input.value));
     return (
         <View style={styles.field}>
             <Text size="secondary" tone="quiet" style={styles.note}>

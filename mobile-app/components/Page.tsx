@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFocusedFieldInView } from '@/hooks/useFocusedFieldInView';
+import { useUpdateHold } from '@/hooks/useUpdateHold';
 import { metrics } from '@/theme';
 
 import { layout } from './layout';
@@ -23,6 +24,8 @@ interface Props {
     footer?: ReactNode;
     /** The tab bar already keeps clear of the home bar. */
     inTab?: boolean;
+    /** Like a tab, it holds no unsaved choices, so a new version may reload it. */
+    reloadable?: boolean;
     /** For a child that scrolls by itself. */
     unscrolled?: boolean;
     /** Lets the page be pulled down to refresh. */
@@ -31,6 +34,7 @@ interface Props {
 
 export function Page(props: PropsWithChildren<Props>) {
     const { footer, inTab, unscrolled, onRefresh, children } = props;
+    useUpdateHold(!inTab && !props.reloadable);
     const { bottom } = useSafeAreaInsets();
     const fieldInView = useFocusedFieldInView();
     const frame = useRef<View>(null);

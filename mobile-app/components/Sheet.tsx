@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/device/reducedMotion';
+import { useUpdateHold } from '@/hooks/useUpdateHold';
 import { metrics } from '@/theme';
 
 import { usePalette } from './Appearance';
@@ -33,6 +34,7 @@ interface Props {
 /** Shown for as long as it is mounted. */
 export function Sheet(props: PropsWithChildren<Props>) {
     const { title, description, onClose, closeTitle = 'Cancel' } = props;
+    useUpdateHold();
     const palette = usePalette();
     const { top, bottom } = useSafeAreaInsets();
     const from = useReducedMotion() ? 0 : SLIDE.distance;

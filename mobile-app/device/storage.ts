@@ -9,6 +9,12 @@ export const storage = {
     removeItem: (key: string) => AsyncStorage.removeItem(key),
 };
 
+/** Or a browser that is short of room may clear her timer and queue. */
+export function askToKeepStorage(): void {
+    // Plain http has no storage manager, and a refusal leaves nothing to do.
+    if (Platform.OS === 'web') navigator.storage?.persist?.().catch(() => {});
+}
+
 /** Calls back with a key that another browser tab wrote. Never on a phone. */
 export function onStorageChange(handler: (key: string) => void): Unsubscribe {
     if (Platform.OS !== 'web') return () => {};

@@ -2,6 +2,7 @@ import { Component, type PropsWithChildren } from 'react';
 
 import { Appearance } from '@/components/Appearance';
 import { Crashed } from '@/components/screens/Crashed';
+import { appUpdates } from '@/device/appUpdates';
 import { logFault } from '@/log';
 import { copyLog } from '@/screenData/log';
 
@@ -15,6 +16,8 @@ export class CrashBoundary extends Component<PropsWithChildren> {
 
     override componentDidCatch(error: unknown) {
         logFault('Drawing a screen', error);
+        // The screen may be in a chunk that the server has since replaced.
+        appUpdates.takeNow();
     }
 
     override render() {

@@ -1,3 +1,4 @@
+export * from './browserFiles';
 export * from './calendar';
 export * from './choices';
 export * from './courseMatches';

@@ -164,7 +164,7 @@ export function RunningTimer(props: Props) {
                     {wide && <TimerControls {...props} compact />}
                 </AfterFirstFrame>
             </View>
-            <Page footer={footer}>
+            <Page reloadable footer={footer}>
                 <View style={[layout.middle, styles.face]}>
                     {!wide && <Title {...props} />}
                     <Digits read={read} tone={paused ? 'caution' : 'text'} />

@@ -7,7 +7,7 @@ import type { Load } from '@/viewModels';
 export function Stalled(props: { load: Load; onSignOut?(): void }) {
     const { load, onSignOut } = props;
     return (
-        <Page>
+        <Page reloadable>
             <Loaded load={load} />
             {load.failure && onSignOut && (
                 <Button kind="plain" title="Sign out" onPress={onSignOut} />
