@@ -1,3 +1,5 @@
+import { memo, useDeferredValue } from 'react';
+
 import { TimerAsides } from '@/components/focus/TimerAsides';
 import { TimerBar } from '@/components/focus/TimerBar';
 import { TimerNotices } from '@/components/focus/TimerNotices';
@@ -23,15 +25,19 @@ function TimerNoticesRoute({ timer }: Props) {
     return <TimerNotices {...useTimerNotices(timer)} />;
 }
 
-function AsidesRoute({ timer, wide }: Props & { wide: boolean }) {
-    return <TimerAsides {...useTimerAsidesData(timer)} wide={wide} />;
-}
+const AsidesRoute = memo(function Asides(props: Props & { wide: boolean }) {
+    return (
+        <TimerAsides {...useTimerAsidesData(props.timer)} wide={props.wide} />
+    );
+});
 
 export function RunningTimerRoute({ timer }: Props) {
+    // The day's totals can follow a Pause by a frame.
+    const settled = useDeferredValue(timer);
     return (
         <RunningTimer
             {...useRunningTimerData(timer)}
-            asides={(wide) => <AsidesRoute timer={timer} wide={wide} />}
+            asides={(wide) => <AsidesRoute timer={settled} wide={wide} />}
         >
             <TimerNoticesRoute timer={timer} />
         </RunningTimer>

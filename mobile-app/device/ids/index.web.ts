@@ -2,4 +2,4 @@
 // over plain http on home wifi. getRandomValues works everywhere.
 import { v4 } from 'uuid';
 
-export const newId: () => string = () => v4();
+export const newId: () => string = v4;
