@@ -80,3 +80,6 @@ export const LONGEST_DAY = inHours(LIMITS.longestRankedDayMin * MINUTE_MS);
 
 export const placeText = (rank: number, size: number) =>
     `${ordinal(rank)} of ${size}`;
+
+export const BROWSER_REMINDERS =
+    'A browser can’t remind you once it’s closed or your phone is locked.';

@@ -13,7 +13,7 @@ import {
     signUp,
 } from '../../testing/students';
 
-const WEB_EXPORT = fileURLToPath(
+export const WEB_EXPORT = fileURLToPath(
     new URL('../../mobile-app/dist/web', import.meta.url)
 );
 
@@ -29,30 +29,42 @@ export async function startServer(options: {
     const now = () => Date.now() + shiftMs;
     const codes = new Map<string, string>();
     const { database, discard } = await openTestDatabase();
-    const app = await buildServer({
-        database,
-        clock: now,
-        demo: options.demo,
-        codeDelivery: options.demo
-            ? { kind: 'fixed' }
-            : {
-                  kind: 'terminal',
-                  print(line) {
-                      const [, email = '', code = ''] =
-                          line.match(/for (\S+): (\d+)/) ?? [];
-                      codes.set(email, code);
-                  },
-              },
-    });
     let moving = Promise.resolve();
-    app.addHook('onRequest', () => moving);
-    await serveBrowserApp(app, WEB_EXPORT);
-    const url = await app.listen({ host: '127.0.0.1', port: 0 });
+    async function listen(folder: string, port: number) {
+        const app = await buildServer({
+            database,
+            clock: now,
+            demo: options.demo,
+            codeDelivery: options.demo
+                ? { kind: 'fixed' }
+                : {
+                      kind: 'terminal',
+                      print(line) {
+                          const [, email = '', code = ''] =
+                              line.match(/for (\S+): (\d+)/) ?? [];
+                          codes.set(email, code);
+                      },
+                  },
+        });
+        app.addHook('onRequest', () => moving);
+        await serveBrowserApp(app, folder);
+        await app.listen({ host: '127.0.0.1', port });
+        return app;
+    }
+    let app = await listen(WEB_EXPORT, 0);
+    const url = app.listeningOrigin;
+    const port = Number(new URL(url).port);
+    async function stop() {
+        const closed = app.close();
+        app.server.closeAllConnections();
+        await closed;
+    }
 
     const codeFor = (email: string) => codes.get(email) ?? FIXED_CODE;
 
     return {
         url,
+        port,
         database,
         now,
         codeFor,
@@ -64,8 +76,14 @@ export async function startServer(options: {
             });
             return moving;
         },
-        signIn: (email: string) => signIn(app, { email, codeFor }),
-        signUp: (answers: Answers) => signUp(app, answers, { codeFor }),
+        signIn: (email: string) => signIn(url, { email, codeFor }),
+        signUp: (answers: Answers) => signUp(url, answers, { codeFor }),
+        stop,
+        /** At the same address and on the same data, with any build of the app. */
+        async restart(folder = WEB_EXPORT) {
+            await stop();
+            app = await listen(folder, port);
+        },
         async close() {
             await app.close();
             await discard();

@@ -1,4 +1,5 @@
 import { appUpdates } from '@/device/appUpdates';
+import { watchInstallOffer } from '@/device/homeScreen';
 import { onLockScreenEvent } from '@/device/lockScreenEvents';
 import { onStorageChange, storage } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
@@ -16,6 +17,7 @@ import { launch, signInStore } from './signIn';
 export function startUp(): Promise<void> {
     onUncaught((error) => logFault('Running the app', error));
     appUpdates.start();
+    watchInstallOffer();
     keepLogStored(storage).catch((error) => logFault('Reading the log', error));
     onStorageChange((key) => {
         if (key === SIGN_IN_SIGNAL_KEY) void launch();

@@ -28,7 +28,15 @@ const show = (timer: ShownTimer) =>
         faceOf(timer, { now: Date.now(), offsetMs: 0, zone: 'UTC' })
     );
 
+/** A laptop's browser with no worker yet, where she has allowed notifications. */
+const allowNotifications = (shown: object) =>
+    vi.stubGlobal(
+        'Notification',
+        Object.assign(shown, { permission: 'granted' })
+    );
+
 beforeEach(() => {
+    vi.stubGlobal('isSecureContext', true);
     vi.useFakeTimers();
 });
 afterEach(() => {
@@ -92,7 +100,7 @@ describe('a signal in a browser', () => {
     });
     beforeEach(() => {
         shown.mockClear();
-        vi.stubGlobal('Notification', shown);
+        allowNotifications(shown);
         vi.mocked(playChime).mockClear().mockReturnValue(true);
         vi.advanceTimersByTime(++hoursOn * HOUR_MS);
     });
@@ -105,7 +113,7 @@ describe('a signal in a browser', () => {
             vi.advanceTimersByTime(MINUTE_MS);
             // The clock is corrected by a second, and the moment comes again.
             await pushGateway.follow(timeUpAt(Date.now() + SECOND_MS));
-            vi.advanceTimersByTime(MINUTE_MS);
+            await vi.advanceTimersByTimeAsync(MINUTE_MS);
             expect(playChime).toHaveBeenCalledTimes(1);
             expect(shown.mock.calls).toMatchObject([
                 ['Time’s up', { silent: may }],
@@ -138,14 +146,14 @@ describe('browser notifications', () => {
 
     it('follow the latest plan alone', async () => {
         const shown = vi.fn();
-        vi.stubGlobal('Notification', shown);
+        allowNotifications(shown);
         await pushGateway.follow({ scheduled: [warningIn(1)], withdrawn: [] });
         await pushGateway.follow({
             scheduled: [warningIn(2)],
             withdrawn: ['cheer'],
         });
         await pushGateway.notify({ kind: 'cheer', title: 'A cheer', body: '' });
-        vi.advanceTimersByTime(HOUR_MS);
+        await vi.advanceTimersByTimeAsync(HOUR_MS);
         expect(shown.mock.calls.map(([title]) => title)).toEqual(['In 2']);
     });
 

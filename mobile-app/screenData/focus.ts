@@ -7,6 +7,7 @@ import { timeText } from '@/device/clockText';
 import { useDayTotal } from './dayTotals';
 import { useFocusExams } from './focusExams';
 import { useStudyingLine } from './friends';
+import { useInstallHint } from './installHint';
 import type { ScreenData } from './ScreenData';
 import { useDailyGoal, useStarterData } from './starter';
 import { useSyncState } from './syncState';
@@ -38,6 +39,7 @@ export function useFocusData(): ScreenData<
         week: standing,
         weekLoad: load,
         exams: useFocusExams(),
+        installHint: useInstallHint(),
         sync: useSyncState(),
         elsewhereText: timer
             ? null

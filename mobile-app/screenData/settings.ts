@@ -15,8 +15,9 @@ import { useSignOutOthers } from '@/api/resources/signIn';
 import type { Me } from '@/api/types';
 import type { Credits } from '@/components/screens/Credits';
 import type { Settings } from '@/components/screens/Settings';
+import { pushGateway } from '@/device/pushGateway';
 import { toast } from '@/toast';
-import { SEGMENT_NAMES } from '@/wording';
+import { BROWSER_REMINDERS, SEGMENT_NAMES } from '@/wording';
 
 import { useAppBlocking } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
@@ -50,7 +51,9 @@ function useNotificationSettings() {
     };
     return {
         on: useStore(preferences, (state) => state.notificationsOn),
-        footnote: PERMISSION_NOTES[permission],
+        footnote: pushGateway.reachesLockedPhone
+            ? PERMISSION_NOTES[permission]
+            : `${PERMISSION_NOTES[permission]} ${BROWSER_REMINDERS}`,
         onAllow: remedies[permission],
         onAllowAlarms: allowExactAlarms,
         onChange(notificationsOn: boolean) {

@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
+import { isHandheld } from '@/device/handheld';
+import { pushGateway } from '@/device/pushGateway';
 import type { Timer } from '@/stores/ledger';
 
 import { useNotificationAccess } from './notificationAccess';
@@ -17,12 +19,18 @@ export function useSignalTip({ length }: Timer) {
     if (!length || dismissed) return null;
     const onDismiss = () => preferences.setState({ signalTipDismissed: true });
 
+    if (!pushGateway.reachesLockedPhone && isHandheld()) {
+        return {
+            title: 'A locked phone won’t chime',
+            detail: 'The timer keeps counting. To hear it end, keep this screen open or set an alarm.',
+            onDismiss,
+        };
+    }
     if (permission === 'denied' && openSystemSettings) {
         return {
             title: 'A locked phone won’t chime',
             detail: 'Keep this screen open, or turn on notifications for this app.',
-            actionTitle: 'Open Settings',
-            onAct: openSystemSettings,
+            action: { title: 'Open Settings', onPress: openSystemSettings },
             onDismiss,
         };
     }
@@ -30,8 +38,7 @@ export function useSignalTip({ length }: Timer) {
         allowExactAlarms && {
             title: 'A locked phone may chime late',
             detail: 'Android can hold it back by up to an hour, unless you allow alarms for this app.',
-            actionTitle: 'Allow alarms',
-            onAct: allowExactAlarms,
+            action: { title: 'Allow alarms', onPress: allowExactAlarms },
             onDismiss,
         }
     );

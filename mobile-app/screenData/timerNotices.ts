@@ -7,9 +7,10 @@ import { useZone } from '@/api/resources/profile/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { TimerNotices } from '@/components/focus/TimerNotices';
 import { timeText } from '@/device/clockText';
+import { pushGateway } from '@/device/pushGateway';
 import { useTicking } from '@/hooks/useTicking';
 import type { Timer } from '@/stores/ledger';
-import { LONG_SESSION, TIMER_LIFE } from '@/wording';
+import { BROWSER_REMINDERS, LONG_SESSION, TIMER_LIFE } from '@/wording';
 
 import { useUnblockedNotice } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
@@ -47,20 +48,26 @@ function useLockScreenTip() {
         return {
             title: 'Your timer isn’t on the Lock Screen',
             detail: `It runs all the same. Turn on ${setting} for this app to see it there.`,
-            actionTitle: 'Open Settings',
-            onAct: openSystemSettings,
+            action: { title: 'Open Settings', onPress: openSystemSettings },
             onDismiss,
         };
     }
     const forLockScreen = lockScreen === 'needs-permission';
     if (!forLockScreen && permission !== 'undetermined') return null;
+    const words = pushGateway.reachesLockedPhone
+        ? {
+              title: forLockScreen
+                  ? 'See your timer on the Lock Screen'
+                  : 'Don’t lose points to a forgotten timer',
+              detail: `Notifications chime when time is up, and remind you at ${LONG_SESSION} and before the limit of ${TIMER_LIFE}.`,
+          }
+        : {
+              title: 'Get reminders while this is open',
+              detail: `When time is up, at ${LONG_SESSION}, and before the limit of ${TIMER_LIFE}. ${BROWSER_REMINDERS}`,
+          };
     return {
-        title: forLockScreen
-            ? 'See your timer on the Lock Screen'
-            : 'Don’t lose points to a forgotten timer',
-        detail: `Notifications chime when time is up, and remind you at ${LONG_SESSION} and before the limit of ${TIMER_LIFE}.`,
-        actionTitle: 'Allow notifications',
-        onAct: () => void ask(),
+        ...words,
+        action: { title: 'Allow notifications', onPress: () => void ask() },
         onDismiss,
     };
 }

@@ -13,6 +13,7 @@ export interface Preferences {
     examOfferDismissed: boolean;
     lockScreenTipDismissed: boolean;
     signalTipDismissed: boolean;
+    installHintDismissed: boolean;
 }
 
 const initial: Preferences = {
@@ -25,6 +26,7 @@ const initial: Preferences = {
     examOfferDismissed: false,
     lockScreenTipDismissed: false,
     signalTipDismissed: false,
+    installHintDismissed: false,
 };
 
 export function openPreferences(storage: KeyValueStorage) {

@@ -16,7 +16,10 @@ interface Props {
     unblocked: (Words & { onDismiss(): void }) | null;
     clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
     lockScreenTip:
-        | (Words & { actionTitle: string; onAct(): void; onDismiss(): void })
+        | (Words & {
+              action?: { title: string; onPress(): void };
+              onDismiss(): void;
+          })
         | null;
 }
 
@@ -52,11 +55,7 @@ export function TimerNotices(props: Props) {
                     detail={tip.detail}
                     onDismiss={tip.onDismiss}
                 >
-                    <Button
-                        kind="secondary"
-                        title={tip.actionTitle}
-                        onPress={tip.onAct}
-                    />
+                    {tip.action && <Button kind="secondary" {...tip.action} />}
                 </Notice>
             )}
         </View>

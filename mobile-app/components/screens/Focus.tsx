@@ -8,6 +8,7 @@ import {
     type Suggestion,
     SuggestionRow,
 } from '@/components/exams/SuggestionRow';
+import { type InstallHint, InstallRow } from '@/components/focus/InstallRow';
 import {
     Starter,
     type StarterData,
@@ -46,6 +47,7 @@ interface Props {
     week: WeekStanding | null;
     weekLoad: Load;
     exams: FocusExams;
+    installHint: InstallHint | null;
     sync: SyncState;
     elsewhereText: string | null;
     takenOver: { detail: string; session: SessionLink | null } | null;
@@ -84,14 +86,15 @@ function OtherDevice({ takenOver, elsewhereText, ...props }: Props) {
 }
 
 export function Focus(props: Props) {
-    const { starter, week, weekLoad, exams } = props;
+    const { starter, week, weekLoad, exams, installHint } = props;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
     const suggestion = starter && exams.suggestion;
     const rows =
         1 +
         exams.next.length +
-        [suggestion, exams.allDone, exams.offered].filter(Boolean).length;
+        [suggestion, exams.allDone, exams.offered, installHint].filter(Boolean)
+            .length;
     const room =
         height -
         top -
@@ -153,6 +156,7 @@ export function Focus(props: Props) {
                     {!weekLoad.hasData && weekLoad.failure && (
                         <UnloadedRow what="This week" load={weekLoad} />
                     )}
+                    {installHint && <InstallRow {...installHint} />}
                 </Group>
             </View>
         </Page>

@@ -13,6 +13,8 @@ export interface PushMessage {
 
 /** Local notifications only: no remote token is ever asked for. */
 export interface PushGateway {
+    /** False in a browser, which notifies only while its page is running. */
+    reachesLockedPhone: boolean;
     /** Prompts for permission, and says whether it was given. */
     register(): Promise<boolean>;
     permission(): Promise<PushPermission>;

@@ -91,6 +91,8 @@ function schedule(notice: Notice) {
 }
 
 export const pushGateway: PushGateway = {
+    reachesLockedPhone: true,
+
     async register() {
         // Android 13 shows no prompt until a channel exists.
         await ensureChannels();

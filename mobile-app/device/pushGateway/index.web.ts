@@ -1,63 +1,64 @@
-// A browser can only notify while its tab is open, so plain timeouts do.
+// A browser cannot schedule a notification, so the page's own timeouts do it.
 import { playChime, prepareChime } from '@/device/chime/browserChime';
 import { logFault } from '@/log';
 
 import { createAlarms } from './alarms';
-import type { PushGateway, PushMessage } from './contract';
+import {
+    closeNotifications,
+    onNotificationTap,
+    showNotification,
+} from './browserNotifications';
+import type { PushGateway, PushMessage, PushPermission } from './contract';
 import { isSignal } from './signals';
 
-const handlers = new Set<(message: { kind: string }) => void>();
 let withdrawnKinds: string[] = [];
 
-const isSupported = () => typeof Notification !== 'undefined';
-
-function post(message: PushMessage, silent = false) {
-    const { kind, title, body } = message;
-    try {
-        const shown = new Notification(title, { body, silent, tag: kind });
-        shown.onclick = () => {
-            window.focus();
-            shown.close();
-            handlers.forEach((handler) => handler({ kind }));
-        };
-    } catch (error) {
-        // Phones' browsers lack the constructor, or keep it for service workers.
-        logFault('Showing a notification', error);
+function permission(): PushPermission {
+    // An iPhone has them only in an installed app. Plain http always refuses.
+    if (typeof Notification === 'undefined' || !isSecureContext) {
+        return 'unsupported';
     }
+    const { permission } = Notification;
+    return permission === 'default' ? 'undetermined' : permission;
+}
+
+async function post(message: PushMessage, silent = false) {
+    if (permission() !== 'granted') return;
+    await showNotification(message, silent).catch((error) =>
+        logFault('Showing a notification', error)
+    );
 }
 
 // Where the page may not chime, the notification's own sound stands in.
-const setAlarms = createAlarms((notice) =>
-    post(notice, isSignal(notice.kind) ? playChime() : notice.quiet)
+const setAlarms = createAlarms(
+    (notice) =>
+        void post(notice, isSignal(notice.kind) ? playChime() : notice.quiet)
 );
 
 export const pushGateway: PushGateway = {
+    reachesLockedPhone: false,
+
     async register() {
         return (
-            isSupported() &&
+            permission() !== 'unsupported' &&
             (await Notification.requestPermission()) === 'granted'
         );
     },
 
-    async permission() {
-        if (!isSupported()) return 'unsupported';
-        const { permission } = Notification;
-        return permission === 'default' ? 'undetermined' : permission;
-    },
+    permission: async () => permission(),
 
-    onMessage(handler) {
-        handlers.add(handler);
-        return () => void handlers.delete(handler);
-    },
+    onMessage: onNotificationTap,
 
     async notify(message) {
-        if (!withdrawnKinds.includes(message.kind)) post(message);
+        if (!withdrawnKinds.includes(message.kind)) await post(message);
     },
 
     async follow(plan) {
         withdrawnKinds = plan.withdrawn;
         if (plan.scheduled.some(({ kind }) => isSignal(kind))) prepareChime();
         setAlarms(plan);
+        if (permission() === 'granted')
+            await closeNotifications(plan.withdrawn);
         return true;
     },
 };

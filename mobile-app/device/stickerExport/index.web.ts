@@ -1,10 +1,18 @@
 import type { View } from 'react-native';
 
+import { appUpdates } from '@/device/appUpdates';
+
 import { STICKER_SCALE, type StickerExport } from './contract';
 
 // view-shot paints a white ground in a browser, so this calls its engine.
 async function download(view: View) {
-    const { default: html2canvas } = await import('html2canvas');
+    const { default: html2canvas } = await import('html2canvas').catch(
+        (error) => {
+            // The server may have replaced it with a newer build's.
+            appUpdates.takeNow();
+            throw error;
+        }
+    );
     // In a browser, a view's ref is its element.
     const canvas = await html2canvas(view as unknown as HTMLElement, {
         backgroundColor: null,

@@ -1,0 +1,6 @@
+import { createInstallOffer } from './contract';
+
+export const installOffer = createInstallOffer(null);
+
+/** A phone's store has installed the app. */
+export function watchInstallOffer(): void {}
