@@ -15,6 +15,7 @@ import {
     startServerProcess,
 } from '../testing/serverProcess';
 import { enrol, pointsOf, studyHalfAnHour } from '../testing/students';
+import { checkBrowserApp } from './web/checkServed';
 
 // What `npm run` exports would tie the inner npm to this checkout.
 const env = Object.fromEntries(
@@ -29,16 +30,6 @@ const npm = (cwd: string, ...args: string[]) =>
         env,
         stdio: ['ignore', 'ignore', 'inherit'],
     });
-
-async function checkBrowserApp(url: string) {
-    const page = await (await fetch(url)).text();
-    const [, script] = /<script src="([^"]+)"/.exec(page) ?? [];
-    assert.ok(script, 'The page names no script.');
-    const bundle = await fetch(url + script);
-    assert.match(bundle.headers.get('cache-control') ?? '', /immutable/);
-    assert.match(bundle.headers.get('content-encoding') ?? '', /br|gzip/);
-    assert.ok((await bundle.text()).includes('/auth/request-code'));
-}
 
 async function checkInstall(source: string) {
     const project = scratchFolder();
