@@ -87,6 +87,11 @@ export default defineConfig(
         files: ['scripts/**', 'bench/**'],
         rules: { 'no-console': 'off' },
     },
+    {
+        // What Jest, Metro and `node --require` load is CommonJS.
+        files: ['**/*.cjs', 'mobile-app/jest.config.js'],
+        rules: { '@typescript-eslint/no-require-imports': 'off' },
+    },
     layer('rules/src', ['api', 'mobile-app'], ['node:', 'react', 'expo']),
     ...APP_LAYERS.map((folder, index) =>
         layer(
