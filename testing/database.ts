@@ -18,6 +18,11 @@ export async function openEmbeddedTestDatabase() {
 export async function openTestDatabase() {
     if (!POSTGRES_URL) return openEmbeddedTestDatabase();
     const { url, drop } = await createDatabase(POSTGRES_URL);
-    const database = await openDatabase({ kind: 'postgres', url });
+    const database = await openDatabase({
+        kind: 'postgres',
+        url,
+        // On a busy machine, the last of a burst waits long for a connection.
+        connectTimeoutMs: 60_000,
+    });
     return { database, discard: () => database.close().then(drop) };
 }

@@ -28,10 +28,13 @@ async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
     }
 }
 
-export async function openPostgres(url: string): Promise<Driver> {
+export async function openPostgres(
+    url: string,
+    connectTimeoutMs = CONNECT_TIMEOUT_MS
+): Promise<Driver> {
     const connection = {
         connectionString: url,
-        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        connectionTimeoutMillis: connectTimeoutMs,
     };
     await migrateAlone(connection);
 
