@@ -8,6 +8,7 @@ import {
     mkdtempSync,
     renameSync,
     rmSync,
+    truncateSync,
 } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -45,8 +46,13 @@ async function makeTemplate(template: string) {
 }
 
 /** Fills `dataDir` with a migrated database. Creating one takes far longer. */
-export async function copyEmbeddedTemplate(dataDir: string) {
+export async function copyEmbeddedTemplate(
+    dataDir: string,
+    { syncs = false } = {}
+) {
     const template = join(CACHE, fingerprint());
     if (!existsSync(template)) await makeTemplate(template);
     cpSync(template, dataDir, { recursive: true });
+    // Where `alter system` keeps its settings. A new database has none.
+    if (syncs) truncateSync(join(dataDir, 'database/postgresql.auto.conf'));
 }

@@ -7,7 +7,7 @@ import { madeUpSchools } from '../../testing/schoolImport';
 import { freePort } from '../../testing/scratch';
 import { runCommand } from '../../testing/serverProcess';
 import { enrol } from '../../testing/students';
-import { installation } from './rig';
+import { installation, usedInstallation } from './rig';
 
 describe('the command', () => {
     it.each([
@@ -57,7 +57,7 @@ describe('the command', () => {
     });
 
     it('explains a mail server that is down, and logs no address', async () => {
-        const site = await installation({
+        const site = await usedInstallation({
             SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
         });
         const server = await site.start();
@@ -75,7 +75,7 @@ describe('the command', () => {
     });
 
     it('imports a list that is cut short only when asked by name', async () => {
-        const site = await installation();
+        const site = await usedInstallation();
         function importing(schools: number, ...flags: string[]) {
             writeFileSync(join(site.cwd, 'list.csv'), madeUpSchools(schools));
             const args = ['import-schools', 'list.csv', ...flags];
@@ -95,7 +95,7 @@ describe('the command', () => {
     });
 
     it('has a console that runs whole statements only', async () => {
-        const site = await installation();
+        const site = await usedInstallation();
         const server = await site.start();
         await enrol(server, 'student');
         await server.stop();

@@ -1,6 +1,8 @@
+import { join } from 'node:path';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
+import { copyEmbeddedTemplate } from '../../testing/embeddedTemplate';
 import {
     type LocalPostgres,
     startLocalPostgres,
@@ -44,16 +46,21 @@ export async function installation(settings: Record<string, string> = {}) {
     };
 }
 
+/** With its embedded database already made, where the first start is not the point. */
+export async function usedInstallation(settings?: Record<string, string>) {
+    const site = await installation(settings);
+    await copyEmbeddedTemplate(join(site.cwd, 'data'), { syncs: true });
+    return site;
+}
+
 export async function installationOn(
     engine: (typeof ENGINES)[number],
     postgres: LocalPostgres,
     settings: Record<string, string> = {}
 ) {
-    return installation(
-        engine === 'postgres'
-            ? { ...settings, DATABASE_URL: await postgres.createDatabase() }
-            : settings
-    );
+    if (engine === 'embedded') return usedInstallation(settings);
+    const DATABASE_URL = await postgres.createDatabase();
+    return installation({ ...settings, DATABASE_URL });
 }
 
 /** Opens the student's socket, and collects the ids of the people it sees studying. */

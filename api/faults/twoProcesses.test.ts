@@ -4,7 +4,12 @@ import { call, send } from '../../testing/requests';
 import { importOneSchool } from '../../testing/schoolImport';
 import { runCommand } from '../../testing/serverProcess';
 import { enrol, newTimer } from '../../testing/students';
-import { installation, sharedPostgres, watchPresence } from './rig';
+import {
+    installation,
+    sharedPostgres,
+    usedInstallation,
+    watchPresence,
+} from './rig';
 
 const postgres = sharedPostgres();
 
@@ -97,7 +102,7 @@ describe('two processes on one PostgreSQL', () => {
 
 describe('an embedded database in use', () => {
     it('turns away a second server, an import and the console', async () => {
-        const site = await installation();
+        const site = await usedInstallation();
         await site.start();
         const refusal = {
             code: 1,

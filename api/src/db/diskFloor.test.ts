@@ -5,6 +5,7 @@ import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { buildServer } from '@/server';
 
 import { at } from '../../../testing/clock';
+import { openEmbeddedTestDatabase } from '../../../testing/database';
 import { scratchFolder } from '../../../testing/scratch';
 import { signUp, timedSession } from '../../../testing/students';
 import { createClient } from '../../test/client';
@@ -25,8 +26,8 @@ function dataFolder() {
 afterEach(() => vi.restoreAllMocks());
 
 it('refuses writes and serves reads on a full disk, until there is room', async () => {
-    const database = await openDatabase(dataFolder());
-    onTestFinished(() => database.close());
+    const { database, discard } = await openEmbeddedTestDatabase();
+    onTestFinished(discard);
     let now = at('2027-06-08 12:00');
     const lines: string[] = [];
     const app = await buildServer({

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { copyEmbeddedTemplate } from '../../../testing/embeddedTemplate';
 import { onPostgres, openTestDatabase } from '../../test/database';
 import { type Database, NewerDatabaseError, openDatabase } from './database';
 
@@ -17,6 +18,7 @@ it.skipIf(onPostgres)(
     async () => {
         const dataDir = mkdtempSync(join(tmpdir(), 'study-timer-'));
         onTestFinished(() => rmSync(dataDir, { recursive: true }));
+        await copyEmbeddedTemplate(dataDir);
         const open = () => openDatabase({ kind: 'embedded', dataDir });
         const database = await open();
         await migrateFurther(database);
