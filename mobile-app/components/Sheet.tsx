@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/device/reducedMotion';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useUpdateHold } from '@/hooks/useUpdateHold';
 import { metrics } from '@/theme';
 
@@ -46,6 +47,8 @@ export function Sheet(props: PropsWithChildren<Props>) {
             useNativeDriver: Platform.OS !== 'web',
         }).start();
     }, [translateY]);
+    const onBack = () => props.holdsTyping || onClose();
+    useBackButton(onBack);
 
     return (
         <Modal
@@ -55,7 +58,7 @@ export function Sheet(props: PropsWithChildren<Props>) {
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}
-            onRequestClose={() => props.holdsTyping || onClose()}
+            onRequestClose={onBack}
         >
             <KeyboardAvoidingView
                 behavior="padding"

@@ -1,17 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
-/** Takes Android's Back from the navigators. With no handler it does nothing. */
+import { onBack } from '@/device/backButton';
+
+/** Takes Back, Android's or a browser's. With no handler it does nothing. */
 export function useBackButton(handler?: () => void) {
-    const onBack = useEffectEvent(() => {
-        handler?.();
-        return true;
-    });
-    useEffect(() => {
-        if (Platform.OS !== 'android') return;
-        const listener = BackHandler.addEventListener('hardwareBackPress', () =>
-            onBack()
-        );
-        return () => listener.remove();
-    }, []);
+    const handle = useEffectEvent(() => handler?.());
+    useEffect(() => onBack(() => handle()), []);
 }

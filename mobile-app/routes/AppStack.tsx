@@ -94,8 +94,7 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                     />
                 </Group>
             )}
-            {/* A new key drops these screens when onboarding ends. */}
-            <Group navigationKey={onboarded ? 'settings' : 'onboarding'}>
+            <Group>
                 <Screen
                     name="AboutYou"
                     component={AboutYouRoute}

@@ -12,7 +12,7 @@ import { layout } from '@/components/layout';
 import { metrics, typeScale } from '@/theme';
 
 import { BackButton } from './BackButton';
-import type { AppParams } from './params';
+import { useFreshHistory } from './useFreshHistory';
 
 const { fontSize, fontWeight } = typeScale.strong;
 
@@ -30,9 +30,10 @@ export const STACK_HEADER = {
 // The browser tab's title belongs to the running timer.
 const NO_TITLES = { enabled: false };
 
-export function NavigationRoot(
-    props: ComponentProps<typeof NavigationContainer<AppParams>>
+export function NavigationRoot<Params extends object>(
+    props: ComponentProps<typeof NavigationContainer<Params>>
 ) {
+    const fresh = useFreshHistory();
     const palette = usePalette();
     const base = useIsDark() ? DarkTheme : DefaultTheme;
     const theme = useMemo(
@@ -52,11 +53,13 @@ export function NavigationRoot(
     return (
         <View style={[layout.fill, { backgroundColor: palette.page }]}>
             <View style={[layout.fill, layout.column]}>
-                <NavigationContainer
-                    {...props}
-                    theme={theme}
-                    documentTitle={NO_TITLES}
-                />
+                {fresh && (
+                    <NavigationContainer
+                        {...props}
+                        theme={theme}
+                        documentTitle={NO_TITLES}
+                    />
+                )}
             </View>
         </View>
     );

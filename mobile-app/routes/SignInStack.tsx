@@ -2,6 +2,7 @@ import {
     createNativeStackNavigator,
     type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
 
 import type { SignInCalls } from '@/api/resources/signIn';
 import { Privacy } from '@/components/screens/Privacy';
@@ -9,6 +10,7 @@ import { SignInCode } from '@/components/screens/SignInCode';
 import { Welcome } from '@/components/screens/Welcome';
 import { useContact } from '@/screenData/contact';
 import {
+    type CodeRequest,
     leaveCodeScreen,
     useSignInCodeData,
     useWelcomeData,
@@ -17,6 +19,7 @@ import type { AwaitedCode } from '@/stores/awaitedCode';
 
 import { NavigationRoot, STACK_HEADER } from './NavigationRoot';
 import type { SignInParams } from './params';
+import { signInLinking } from './signInAddresses';
 
 const Stack = createNativeStackNavigator<SignInParams>();
 
@@ -25,13 +28,19 @@ interface Props {
     notice: string | null;
 }
 
-type RouteProps<Name extends keyof SignInParams> = Props &
-    NativeStackScreenProps<SignInParams, Name>;
-
-function WelcomeRoute({ calls, notice, navigation }: RouteProps<'Welcome'>) {
-    const data = useWelcomeData(calls, (request) =>
-        navigation.navigate('SignInCode', request)
-    );
+function WelcomeRoute({
+    calls,
+    notice,
+    onAsked,
+    navigation,
+}: Props &
+    NativeStackScreenProps<SignInParams, 'Welcome'> & {
+        onAsked(request: CodeRequest): void;
+    }) {
+    const data = useWelcomeData(calls, (request) => {
+        onAsked(request);
+        navigation.navigate('SignInCode');
+    });
     return (
         <Welcome
             {...data}
@@ -41,36 +50,50 @@ function WelcomeRoute({ calls, notice, navigation }: RouteProps<'Welcome'>) {
     );
 }
 
-function SignInCodeRoute({ calls, route }: RouteProps<'SignInCode'>) {
-    return <SignInCode {...useSignInCodeData(calls, route.params)} />;
+function SignInCodeRoute({ calls, request }: Props & { request: CodeRequest }) {
+    return <SignInCode {...useSignInCodeData(calls, request)} />;
 }
 
 function PrivacyRoute({ calls }: Props) {
     return <Privacy contact={useContact(calls)} />;
 }
 
-const onCodeScreen = (params: AwaitedCode) => ({
-    routes: [{ name: 'Welcome' }, { name: 'SignInCode', params }],
-});
+const ON_CODE_SCREEN = {
+    routes: [{ name: 'Welcome' }, { name: 'SignInCode' }],
+};
 
 export function SignInStack({
     awaited,
     ...props
 }: Props & { awaited: AwaitedCode | null }) {
+    // Not a param, since it holds her e-mail address.
+    const [request, setRequest] = useState<CodeRequest | null>(awaited);
+    const linking = useMemo(() => signInLinking(request !== null), [request]);
     return (
         <NavigationRoot
-            initialState={awaited ? onCodeScreen(awaited) : undefined}
+            linking={linking}
+            initialState={awaited ? ON_CODE_SCREEN : undefined}
         >
             <Stack.Navigator screenOptions={STACK_HEADER}>
                 <Stack.Screen name="Welcome" options={{ headerShown: false }}>
-                    {(route) => <WelcomeRoute {...props} {...route} />}
+                    {(route) => (
+                        <WelcomeRoute
+                            {...props}
+                            {...route}
+                            onAsked={setRequest}
+                        />
+                    )}
                 </Stack.Screen>
                 <Stack.Screen
                     name="SignInCode"
                     options={{ title: 'Your code' }}
                     listeners={{ beforeRemove: leaveCodeScreen }}
                 >
-                    {(route) => <SignInCodeRoute {...props} {...route} />}
+                    {() =>
+                        request && (
+                            <SignInCodeRoute {...props} request={request} />
+                        )
+                    }
                 </Stack.Screen>
                 <Stack.Screen name="Privacy">
                     {() => <PrivacyRoute {...props} />}

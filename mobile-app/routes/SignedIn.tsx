@@ -2,7 +2,7 @@ import {
     StackActions,
     useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Account } from '@/account/account';
 import { AccountProvider, useAccount } from '@/account/AccountContext';
@@ -12,6 +12,7 @@ import { pushGateway } from '@/device/pushGateway';
 import { isAboutTimer } from '@/device/pushGateway/notices';
 import { useGateData } from '@/screenData/gate';
 
+import { appLinking } from './appAddresses';
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';
 import type { AppParams } from './params';
@@ -20,7 +21,12 @@ import { TimerCover } from './TimerCover';
 
 function Gate() {
     const { stage, theme, refreshStale, ...stalled } = useGateData();
-    const { timer } = useAccount();
+    const { timer, studiesDraft } = useAccount();
+    const onboarded = stage === 'ready';
+    const linking = useMemo(
+        () => appLinking(onboarded, studiesDraft.getState),
+        [onboarded, studiesDraft]
+    );
     const navigation = useNavigationContainerRef<AppParams>();
     useEffect(() => {
         if (stage !== 'ready') return;
@@ -42,10 +48,13 @@ function Gate() {
             ) : (
                 <TimerCover navigation={navigation}>
                     <NavigationRoot
+                        // Onboarding's screens go when it ends, from history too.
+                        key={stage}
                         ref={navigation}
+                        linking={linking}
                         onStateChange={refreshStale}
                     >
-                        <AppStack onboarded={stage === 'ready'} />
+                        <AppStack onboarded={onboarded} />
                     </NavigationRoot>
                 </TimerCover>
             )}

@@ -3,7 +3,7 @@ import {
     type BottomTabBarButtonProps,
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type IconName, usePalette } from '@/components/Appearance';
@@ -23,6 +23,8 @@ import { MinimisedTimer } from './timer';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 56;
+// A browser's Back retraces her steps, and Android's leads to the first tab.
+const BACK_LEADS_TO = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 const ICONS: Record<keyof TabParams, [idle: IconName, chosen: IconName]> = {
     Focus: ['timer-outline', 'timer'],
     Plan: ['checkbox-marked-circle-outline', 'checkbox-marked-circle'],
@@ -52,6 +54,7 @@ export function Tabs({ navigation }: AppRoute<'Tabs'>) {
     const { bottom } = useSafeAreaInsets();
     return (
         <Tab.Navigator
+            backBehavior={BACK_LEADS_TO}
             tabBar={(bar) => (
                 <>
                     <MinimisedTimer />

@@ -41,7 +41,8 @@ function ArrivalRoute({
     function onShareSticker() {
         onDone();
         navigation.navigate('SessionSummary', session);
-        navigation.navigate('ShareSticker', session);
+        // Apart, or a browser's Back would skip the summary.
+        setTimeout(() => navigation.navigate('ShareSticker', session));
     }
     useBackButton(onDone);
     return (
@@ -62,8 +63,8 @@ function useFace({ navigation }: Props) {
 }
 
 /**
- * The timer and its summary lie over the navigators, not in them: no back
- * gesture can reach the timer, and no tap waits for a navigator to render.
+ * The timer and its summary lie over the navigators, not in them: Back
+ * cannot remove the timer, and no tap waits for a navigator to render.
  */
 export function TimerCover({ children, ...props }: PropsWithChildren<Props>) {
     const face = useFace(props);

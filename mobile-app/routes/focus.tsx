@@ -4,14 +4,14 @@ import { Focus } from '@/components/screens/Focus';
 import { useAddPapersData, useExamsData } from '@/screenData/exams';
 import { useFocusData } from '@/screenData/focus';
 
-import type { AppRoute, TabRoute } from './params';
+import { type AppRoute, sessionParams, type TabRoute } from './params';
 
 export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
     return (
         <Focus
             {...useFocusData()}
             onOpenSession={(session) =>
-                navigation.navigate('SessionSummary', session)
+                navigation.navigate('SessionSummary', sessionParams(session))
             }
             onOpenExams={() => navigation.navigate('Exams')}
             onAddPapers={() => navigation.navigate('AddPapers')}

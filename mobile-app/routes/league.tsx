@@ -2,11 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { League } from '@/components/screens/League';
+import { Missing } from '@/components/screens/Missing';
 import { PastWeeks } from '@/components/screens/PastWeeks';
 import { WeekPoints } from '@/components/screens/WeekPoints';
 import { WeekRecap } from '@/components/screens/WeekRecap';
 import { useLeagueData } from '@/screenData/league';
 import {
+    usePastResult,
     usePastWeeksData,
     useUnseenResult,
     useWeekPointsData,
@@ -14,7 +16,7 @@ import {
 } from '@/screenData/leagueWeeks';
 import type { WeekResult } from '@/viewModels';
 
-import type { AppRoute, TabRoute } from './params';
+import { type AppRoute, sessionParams, type TabRoute } from './params';
 
 type Props = Pick<TabRoute<'League'>, 'navigation'>;
 
@@ -69,7 +71,7 @@ export function WeekPointsRoute({ navigation, route }: AppRoute<'WeekPoints'>) {
         <WeekPoints
             {...useWeekPointsData(route.params.weekKey)}
             onOpenSession={(session) =>
-                navigation.navigate('SessionSummary', session)
+                navigation.navigate('SessionSummary', sessionParams(session))
             }
         />
     );
@@ -79,16 +81,39 @@ export function PastWeeksRoute({ navigation }: AppRoute<'PastWeeks'>) {
     return (
         <PastWeeks
             {...usePastWeeksData()}
-            onOpen={(result) => navigation.navigate('WeekRecap', result)}
+            onOpen={({ weekKey }) =>
+                navigation.navigate('WeekRecap', { weekKey })
+            }
         />
+    );
+}
+
+function PastRecap({
+    result,
+    onOpenPoints,
+}: {
+    result: WeekResult;
+    onOpenPoints(): void;
+}) {
+    return (
+        <WeekRecap {...useWeekRecapData(result)} onOpenPoints={onOpenPoints} />
     );
 }
 
 export function WeekRecapRoute({ navigation, route }: AppRoute<'WeekRecap'>) {
     const { weekKey } = route.params;
+    const { result, load } = usePastResult(weekKey);
+    if (!result)
+        return (
+            <Missing
+                load={load}
+                icon="history"
+                title="You have no result for that week"
+            />
+        );
     return (
-        <WeekRecap
-            {...useWeekRecapData(route.params)}
+        <PastRecap
+            result={result}
             onOpenPoints={() => navigation.navigate('WeekPoints', { weekKey })}
         />
     );

@@ -5,13 +5,12 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CodeRequest } from '@/screenData/signIn';
-import type { SessionLink, WeekResult } from '@/viewModels';
+import type { SessionLink } from '@/viewModels';
 
 export type SignInParams = {
     Welcome: undefined;
     Privacy: undefined;
-    SignInCode: CodeRequest;
+    SignInCode: undefined;
 };
 
 export type TabParams = {
@@ -35,7 +34,7 @@ export type AppParams = {
     AddPapers: undefined;
     WeekPoints: { weekKey?: string };
     PastWeeks: undefined;
-    WeekRecap: WeekResult;
+    WeekRecap: { weekKey: string };
     DayDetail: { date: string };
     AddPastStudy: { date?: string };
     SquadDetail: { id: string };
@@ -46,6 +45,12 @@ export type AppParams = {
     Log: undefined;
     Credits: undefined;
 };
+
+/** A list's line has her note too, which is no part of where she is. */
+export const sessionParams = ({ id, localDate }: SessionLink) => ({
+    id,
+    localDate,
+});
 
 export type AppRoute<Name extends keyof AppParams> = NativeStackScreenProps<
     AppParams,

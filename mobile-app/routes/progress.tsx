@@ -4,7 +4,7 @@ import { Progress } from '@/components/screens/Progress';
 import { useAddPastStudyData } from '@/screenData/addPastStudy';
 import { useDayDetailData, useProgressData } from '@/screenData/progress';
 
-import type { AppRoute, TabRoute } from './params';
+import { type AppRoute, sessionParams, type TabRoute } from './params';
 
 export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
     return (
@@ -12,7 +12,7 @@ export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
             {...useProgressData()}
             onOpenDay={(date) => navigation.navigate('DayDetail', { date })}
             onOpenSession={(session) =>
-                navigation.navigate('SessionSummary', session)
+                navigation.navigate('SessionSummary', sessionParams(session))
             }
             onAddPastStudy={() => navigation.navigate('AddPastStudy', {})}
             onOpenExams={() => navigation.navigate('Exams')}
@@ -26,7 +26,7 @@ export function DayDetailRoute({ navigation, route }: AppRoute<'DayDetail'>) {
         <DayDetail
             {...useDayDetailData(route.params.date)}
             onOpenSession={(session) =>
-                navigation.navigate('SessionSummary', session)
+                navigation.navigate('SessionSummary', sessionParams(session))
             }
             onAddPastStudy={() =>
                 navigation.navigate('AddPastStudy', route.params)

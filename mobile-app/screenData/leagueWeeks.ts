@@ -7,6 +7,7 @@ import {
     shiftWeekKey,
     weekKeyOf,
 } from '@study-timer-friends/rules';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
@@ -87,6 +88,25 @@ export function usePastWeeksData(): ScreenData<typeof PastWeeks, 'onOpen'> {
         load: useLoad(query),
         hasMore: query.hasNextPage,
         onLoadMore: () => void query.fetchNextPage(),
+    };
+}
+
+/** A finished week's result, from as far down the list as it lies. */
+export function usePastResult(weekKey: string) {
+    // The list, which is always under this screen, has just asked.
+    const query = usePastWeeks(false);
+    const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+    const load = useLoad(query);
+    const nearest = query.data?.pages
+        .flatMap(({ items }) => items)
+        .find((result) => result.weekKey <= weekKey);
+    const isFurther = !nearest && hasNextPage;
+    useEffect(() => {
+        if (isFurther && !isFetching && !isError) void fetchNextPage();
+    }, [isFurther, isFetching, isError, fetchNextPage]);
+    return {
+        result: nearest?.weekKey === weekKey ? nearest : null,
+        load: { ...load, hasData: load.hasData && !isFurther },
     };
 }
 

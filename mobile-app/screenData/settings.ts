@@ -22,8 +22,8 @@ import { BROWSER_REMINDERS, SEGMENT_NAMES } from '@/wording';
 import { useAppBlocking } from './appBlocking';
 import { useNotificationAccess } from './notificationAccess';
 import { signOutWarningFor } from './present/signOutWarning';
-import { draftOf } from './present/studies';
 import type { ScreenData } from './ScreenData';
+import { fillDraft } from './studiesDraft';
 
 const PERMISSION_NOTES = {
     granted:
@@ -87,9 +87,7 @@ export function useSettingsData(
     const change = (changes: SettingsChanges) =>
         account.writes.add({ kind: 'settings.edit', changes });
     function edit(step: Parameters<typeof openStep>[0]) {
-        // As stored: a label that tells two subjects apart is no part of a name.
-        const openedWith = draftOf(account.profile.getState().me ?? me);
-        account.studiesDraft.setState({ ...openedWith, openedWith });
+        fillDraft(account);
         openStep(step);
     }
     return {

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import type { Account } from '@/account/account';
 import { useAccount } from '@/account/AccountContext';
 import {
     isNicknameRefusal,
@@ -8,7 +9,7 @@ import {
 import { deviceTimeZone } from '@/device/lifecycle';
 import type { StudiesDraft } from '@/stores/studiesDraft';
 
-import { answersOf, changesOf } from './present/studies';
+import { answersOf, changesOf, draftOf } from './present/studies';
 
 /** Where a step that saves leads. */
 export interface Exits {
@@ -17,14 +18,26 @@ export interface Exits {
     onNicknameRefused(): void;
 }
 
+/** From the profile as stored: a label that tells two subjects apart is no part of a name. */
+export function fillDraft({ profile, studiesDraft }: Account) {
+    const { me } = profile.getState();
+    if (!me) return;
+    const openedWith = draftOf(me);
+    studiesDraft.setState({ ...openedWith, openedWith });
+}
+
 /** The answers that onboarding and "Studies" in Settings both collect. */
 export function useStudiesDraft() {
-    const { studiesDraft: store, profile } = useAccount();
+    const account = useAccount();
+    const { studiesDraft: store, profile } = account;
     const mutations = useProfileMutations();
     function send() {
         const draft = store.getState();
         return profile.getState().me?.segment
-            ? mutations.change(changesOf(draft.openedWith, draft))
+            ? mutations
+                  .change(changesOf(draft.openedWith, draft))
+                  // Or a browser's Forward would offer the same changes again.
+                  .then(() => fillDraft(account))
             : mutations.onboard({
                   ...answersOf(draft),
                   nickname: draft.nickname,

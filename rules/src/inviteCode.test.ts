@@ -10,6 +10,8 @@ it.each([
     'Get revved: “M8ET – E72K”.',
     'https://example.com/join/M8ETE72K',
     'Squad BEST-TEAM has the code M8ET-E72K',
+    'Join “BEST-TEAM” on Study Timer Friends: https://7788-2345.example/join/M8ETE72K',
+    'Join “/join/22222222”: studytimerfriends://join/m8et-e72k?from=chat',
     ' m8et–e72k ',
     'M8ETE72KX',
 ])('finds the code in %j', (pasted) => {

@@ -73,11 +73,11 @@ export function useLastWeek() {
     });
 }
 
-export function usePastWeeks() {
+export function usePastWeeks(refetchOnMount: 'always' | false = 'always') {
     const { client } = useAccountData();
     return useInfiniteQuery({
         queryKey: [...keys.league, 'weeks'],
-        refetchOnMount: 'always',
+        refetchOnMount,
         initialPageParam: null as string | null,
         async queryFn({ pageParam }) {
             const cursor = pageParam ?? undefined;

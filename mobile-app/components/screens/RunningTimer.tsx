@@ -116,7 +116,7 @@ export function RunningTimer(props: Props) {
     const { subject, paused, read } = props;
     useScreenAwake();
     useAnyOrientation();
-    useBackButton();
+    useBackButton(props.onMinimise);
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();

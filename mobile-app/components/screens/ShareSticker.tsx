@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Problem } from '@/components/Field';
 import { layout } from '@/components/layout';
-import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { Missing } from '@/components/screens/Missing';
 import { Sticker, type StickerFacts } from '@/components/sessions/Sticker';
 import { Text } from '@/components/Text';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -28,9 +28,11 @@ export function ShareSticker({ facts, load, hint, actions }: Props) {
     );
     if (!facts) {
         return (
-            <Page>
-                <Loaded load={load} />
-            </Page>
+            <Missing
+                load={load}
+                icon="trash-can-outline"
+                title="This session was deleted"
+            />
         );
     }
     const buttons = actions.map((action, index) => (

@@ -1,0 +1,20 @@
+import type { ComponentProps } from 'react';
+
+import { Blank } from '@/components/Blank';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import type { Load } from '@/viewModels';
+
+/** For an address whose record has not loaded, or turns out to be gone. */
+export function Missing({
+    load,
+    ...blank
+}: ComponentProps<typeof Blank> & { load: Load }) {
+    return (
+        <Page>
+            <Loaded load={load}>
+                <Blank {...blank} />
+            </Loaded>
+        </Page>
+    );
+}

@@ -1,0 +1,117 @@
+import {
+    addDays,
+    mondayOfWeekKey,
+    weekKeyOf,
+} from '@study-timer-friends/rules';
+
+import type { StudiesDraft } from '@/stores/studiesDraft';
+
+import { linkingFor, type Place, type Routes } from './linking';
+import type { AppParams, TabParams } from './params';
+
+type Tab = keyof TabParams;
+type Screen = Exclude<keyof AppParams, 'Tabs'>;
+
+const TABS: Record<Tab, string> = {
+    Focus: '',
+    Plan: 'plan',
+    Progress: 'progress',
+    Squads: 'squads',
+    League: 'league',
+};
+
+/** `over` is where the back arrow leads when she opens the address directly. */
+const SCREENS: Record<Screen, { path: string; over: Screen | Tab }> = {
+    Exams: { path: 'exams', over: 'Focus' },
+    AddPapers: { path: 'exams/add', over: 'Exams' },
+    DayDetail: { path: 'days/:date', over: 'Progress' },
+    AddPastStudy: { path: 'add-study/:date?', over: 'Progress' },
+    SessionSummary: { path: 'sessions/:localDate/:id', over: 'Progress' },
+    ShareSticker: {
+        path: 'sessions/:localDate/:id/sticker',
+        over: 'SessionSummary',
+    },
+    SquadDetail: { path: 'squads/:id', over: 'Squads' },
+    WeekPoints: { path: 'league/points/:weekKey?', over: 'League' },
+    PastWeeks: { path: 'league/weeks', over: 'League' },
+    WeekRecap: { path: 'league/weeks/:weekKey', over: 'PastWeeks' },
+    Settings: { path: 'settings', over: 'Focus' },
+    Blocked: { path: 'settings/blocked', over: 'Settings' },
+    Privacy: { path: 'settings/privacy', over: 'Settings' },
+    Sync: { path: 'settings/sync', over: 'Settings' },
+    Log: { path: 'settings/log', over: 'Settings' },
+    Credits: { path: 'settings/credits', over: 'Settings' },
+    AboutYou: { path: 'studies', over: 'Settings' },
+    FindSchool: { path: 'studies/school', over: 'AboutYou' },
+    PickSubjects: { path: 'studies/subjects', over: 'FindSchool' },
+    FindUniversity: { path: 'studies/university', over: 'AboutYou' },
+    NameUnits: { path: 'studies/units', over: 'FindUniversity' },
+};
+
+const isDate = (text: string) =>
+    /^20\d\d-\d\d-\d\d$/.test(text) &&
+    !Number.isNaN(Date.parse(text)) &&
+    addDays(text, 0) === text;
+
+const PARAM_CHECKS: Record<string, (text: string) => boolean> = {
+    date: isDate,
+    localDate: isDate,
+    id: (text) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(text),
+    weekKey: (text) =>
+        /^20\d\d-W\d\d$/.test(text) &&
+        weekKeyOf(mondayOfWeekKey(text)) === text,
+};
+
+/** A step of her studies opens only once the steps before it are answered. */
+const STEP_CHECKS: Partial<Record<string, (draft: StudiesDraft) => boolean>> = {
+    AboutYou: () => true,
+    FindSchool: ({ segment }) => segment === 'highschool',
+    PickSubjects: ({ segment, school }) => segment === 'highschool' && !!school,
+    FindUniversity: ({ segment }) => segment === 'university',
+    NameUnits: ({ segment, university }) =>
+        segment === 'friends' || (segment === 'university' && !!university),
+};
+
+const isScreen = (name: string): name is Screen => name in SCREENS;
+
+type Draft = StudiesDraft & { openedWith: StudiesDraft };
+
+function canOpen(place: Place, onboarded: boolean, draft: Draft) {
+    const isAnswered = STEP_CHECKS[place.name];
+    if (isAnswered) {
+        // Once she is onboarded, only Settings fills the draft in.
+        const isFilled = !onboarded || draft.openedWith.segment !== null;
+        return isFilled && isAnswered(draft);
+    }
+    return (
+        onboarded &&
+        Object.entries(place.params ?? {}).every(
+            ([param, text]) => text === undefined || PARAM_CHECKS[param]?.(text)
+        )
+    );
+}
+
+function stackTo({ name, params }: Place): (Place & Routes[number])[] {
+    if (!isScreen(name))
+        return [{ name: 'Tabs', state: { routes: [{ name }] } }];
+    const { path, over } = SCREENS[name];
+    return [
+        ...stackTo({ name: over, params }),
+        path.includes(':') ? { name, params: params ?? {} } : { name },
+    ];
+}
+
+const screens = {
+    Tabs: { screens: TABS },
+    ...Object.fromEntries(
+        Object.entries(SCREENS).map(([name, { path }]) => [name, path])
+    ),
+};
+
+export function appLinking(onboarded: boolean, readDraft: () => Draft) {
+    const home = { name: onboarded ? 'Focus' : 'AboutYou' };
+    return linkingFor<AppParams>(screens, (place) => {
+        const opens = (one: Place) => canOpen(one, onboarded, readDraft());
+        return stackTo(place && opens(place) ? place : home).filter(opens);
+    });
+}
