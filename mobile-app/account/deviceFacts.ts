@@ -1,5 +1,11 @@
+import { localDate, scoreWeek, weekKeyOf } from '@study-timer-friends/rules';
+
 import { withWaitingSettings } from '@/api/resources/profile/writes';
 import { knownSessions } from '@/api/resources/sessions/known';
+import {
+    scoringRange,
+    sessionRangeQuery,
+} from '@/api/resources/sessions/queries';
 import type { DeviceFacts } from '@/device/display';
 
 import type { Account } from './account';
@@ -13,6 +19,18 @@ export const SIGNED_OUT: DeviceFacts = {
     appBlockingOn: false,
 };
 
+function countedInWeekOf(account: Account, at: number, zone: string): number {
+    const date = localDate(at, zone);
+    const { queryKey } = sessionRangeQuery(account, scoringRange(date));
+    const sessions = knownSessions(
+        account.cache.queryClient.getQueryData(queryKey) ?? [],
+        account.ledger.getState().queue,
+        account.clock.now(),
+        zone
+    );
+    return scoreWeek(sessions, weekKeyOf(date)).minutes;
+}
+
 /** What the Lock Screen, notifications and shields are derived from. */
 export function deviceFactsOf(account: Account): DeviceFacts {
     const { clock, preferences, profile } = account;
@@ -22,6 +40,9 @@ export function deviceFactsOf(account: Account): DeviceFacts {
     const unsent = knownSessions([], queue, clock.now(), me.timezone);
     return {
         timer,
+        weekMinutes: timer
+            ? countedInWeekOf(account, timer.startedAt, me.timezone)
+            : 0,
         clockOffsetMs: clock.store.getState().offsetMs,
         timezone: me.timezone,
         hasWaitingPoints: unsent.some(({ counted }) => counted),

@@ -1,3 +1,4 @@
+import { wholeMinutes } from './duration';
 import { LIMITS } from './limits';
 import {
     cutSpan,
@@ -7,6 +8,7 @@ import {
     spanFocusMs,
     totalMs,
 } from './span';
+import { pointsFor } from './tiers';
 
 /** All that a timer needs to tell the time: it holds no ticks. */
 export interface Stopwatch {
@@ -108,4 +110,18 @@ export function liveUntil(watch: Stopwatch): number {
 
 export function isLive(watch: Stopwatch, now: number): boolean {
     return !hasExpired(watch, now) && !hasLapsed(watch, now);
+}
+
+/** What it adds to a week that has `weekMinutes` already. Null until it counts. */
+export function pointsSoFar(
+    watch: Stopwatch,
+    now: number,
+    weekMinutes: number
+) {
+    const minutes = Math.min(
+        wholeMinutes(focusMs(watch, now)),
+        LIMITS.maxCountedMin
+    );
+    if (minutes < LIMITS.minCountedMin) return null;
+    return pointsFor(weekMinutes + minutes) - pointsFor(weekMinutes);
 }

@@ -25,6 +25,8 @@ interface Props {
     room: number;
 }
 
+const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
+
 function goalLine(day: DayTotal | null, goalMin: number | null) {
     if (!goalMin) return 'Set a daily goal';
     return day
@@ -43,7 +45,7 @@ export function Today({ day, goal, studyingLine, room }: Props) {
             <View style={tall ? styles.under : layout.shrink}>
                 {day && day.lastNightMin > 0 && (
                     <Text size="strong">
-                        Last night {formatMinutes(day.lastNightMin)}
+                        Last night {unbroken(formatMinutes(day.lastNightMin))}
                     </Text>
                 )}
                 <Tap onPress={() => setSettingGoal(true)} style={styles.goal}>

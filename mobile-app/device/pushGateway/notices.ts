@@ -10,7 +10,7 @@ import {
     localDate,
     localTime,
     nextMonday,
-    pointsFor,
+    pointsSoFar,
     SECOND_MS,
     weekAround,
     wholeMinutes,
@@ -53,6 +53,8 @@ export interface NoticePlan {
 export interface NoticeFacts {
     /** Stamped in server time. */
     timer: ShownTimer | null;
+    /** Counted in the timer's week without it. They decide how its points round. */
+    weekMinutes?: number;
     /** A session that could count is waiting to sync. */
     hasWaitingPoints: boolean;
     /** Silences the week and cheers, never what protects a timer or points. */
@@ -82,9 +84,14 @@ function isNight(at: number, zone: string): boolean {
     return time >= NIGHT.from || time < NIGHT.to;
 }
 
-function lastCallDraft(timer: ShownTimer, at: number, zone: string): Draft {
-    const points = pointsFor(wholeMinutes(focusMs(timer, at)));
-    const atStake = points > 0 ? counted(points, 'point') : 'points';
+function lastCallDraft(
+    timer: ShownTimer,
+    weekMinutes: number,
+    at: number,
+    zone: string
+): Draft {
+    const points = pointsSoFar(timer, at, weekMinutes);
+    const atStake = points ? counted(points, 'point') : 'points';
     return {
         kind: 'last-call',
         at,
@@ -95,15 +102,15 @@ function lastCallDraft(timer: ShownTimer, at: number, zone: string): Draft {
 
 function runningDrafts(
     timer: ShownTimer,
-    zone: string,
-    runLate: boolean
+    { noticesRunLate, weekMinutes = 0 }: NoticeFacts,
+    zone: string
 ): Draft[] {
     const lastCallAt = timer.startedAt + LIMITS.lastCallMs;
     // The usual time serves again if she opens the app in between.
     const lastCalls = [
-        ...(runLate ? [lastCallAt - HOUR_MS] : []),
+        ...(noticesRunLate ? [lastCallAt - HOUR_MS] : []),
         lastCallAt,
-    ].map((at) => lastCallDraft(timer, at, zone));
+    ].map((at) => lastCallDraft(timer, weekMinutes, at, zone));
     const warnAfterMs = breakWarningMs(timer.length);
     const warning: Draft = {
         kind: 'long-session',
@@ -137,13 +144,11 @@ function pausedDrafts(
     return reminder.at < savedAt ? [reminder, ...toSend] : toSend;
 }
 
-function timerDrafts(
-    { timer, noticesRunLate = false }: NoticeFacts,
-    zone: string
-): Draft[] {
+function timerDrafts(facts: NoticeFacts, zone: string): Draft[] {
+    const { timer } = facts;
     if (!timer) return [];
     return timer.pausedAt === null
-        ? runningDrafts(timer, zone, noticesRunLate)
+        ? runningDrafts(timer, facts, zone)
         : pausedDrafts(timer, timer.pausedAt, zone);
 }
 

@@ -11,7 +11,7 @@ import {
     liveUntil,
     MINUTE_MS,
     paperLeftMs,
-    pointsFor,
+    pointsSoFar,
     readLength,
     wholeMinutes,
 } from '@study-timer-friends/rules';
@@ -32,16 +32,6 @@ export function phaseTitle(timer: Timer, now: number): string | null {
     if (reading.state === 'counting') return PHASE_TITLES[reading.phase];
     if (reading.state === 'open') return null;
     return isPaper(timer.length) ? 'Pens down' : 'Overtime';
-}
-
-/** What the minutes so far add to a week that has `weekMinutes` already. */
-function pointsSoFar(timer: Timer, now: number, weekMinutes: number) {
-    const minutes = Math.min(
-        wholeMinutes(focusMs(timer, now)),
-        LIMITS.maxCountedMin
-    );
-    if (minutes < LIMITS.minCountedMin) return null;
-    return pointsFor(weekMinutes + minutes) - pointsFor(weekMinutes);
 }
 
 /** What the time is worth, or while paused how the break stands. */
