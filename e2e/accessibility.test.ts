@@ -11,7 +11,10 @@ const SETTLE_MS = 300;
 const TIMEOUT_MS = 420_000;
 
 async function axeFaults(page: Page) {
-    const { violations } = await new AxeBuilder({ page })
+    // The builder would send and compile a megabyte again for each screen.
+    const isLoaded = await page.evaluate(() => 'axe' in window);
+    const axeSource = isLoaded ? ';' : undefined;
+    const { violations } = await new AxeBuilder({ page, axeSource })
         .setLegacyMode()
         .options({ resultTypes: ['violations'] })
         .analyze();

@@ -6,6 +6,7 @@ export default defineConfig({
         alias: { '@': fileURLToPath(new URL('../api/src', import.meta.url)) },
     },
     test: {
+        globalSetup: 'support/postgres.ts',
         // Each file runs a database, a server and a browser, and mostly waits.
         maxWorkers: 3,
         // A worker loads and warms up the server once, not once for each file.

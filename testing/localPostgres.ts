@@ -9,16 +9,21 @@ import { freePort, scratchFolder } from './scratch';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
-export function postgresProgram(name: string): string {
+function programFolder(): string | undefined {
     const debian = existsSync(DEBIAN_VERSIONS)
         ? readdirSync(DEBIAN_VERSIONS)
               .sort((a, b) => Number(b) - Number(a))
               .map((version) => join(DEBIAN_VERSIONS, version, 'bin'))
         : [];
-    const folder = [
-        ...debian,
-        ...(process.env.PATH ?? '').split(delimiter),
-    ].find((candidate) => existsSync(join(candidate, 'initdb')));
+    return [...debian, ...(process.env.PATH ?? '').split(delimiter)].find(
+        (candidate) => existsSync(join(candidate, 'initdb'))
+    );
+}
+
+export const hasPostgres = () => programFolder() !== undefined;
+
+export function postgresProgram(name: string): string {
+    const folder = programFolder();
     if (folder) return join(folder, name);
     throw new Error(
         "This needs PostgreSQL's server programs, and initdb is not on the PATH."
