@@ -20,7 +20,12 @@ export function launch({ cwd, args = [], env, command }: Launch) {
     const [program, ...first] = command ?? [process.execPath, BUILT_COMMAND];
     const child = spawn(program!, [...first, ...args], {
         cwd,
-        env: { PATH: process.env.PATH, PORT: '0', ...env },
+        env: {
+            PATH: process.env.PATH,
+            NODE_OPTIONS: process.env.NODE_OPTIONS,
+            PORT: '0',
+            ...env,
+        },
     });
     let output = '';
     for (const stream of [child.stdout, child.stderr]) {
