@@ -1,10 +1,17 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import { appUpdates } from '@/device/appUpdates';
 import type { Unsubscribe } from '@/device/unsubscribe';
+import type { Ledger } from '@/stores/ledger';
+import type { StatusStore } from '@/stores/status';
 
-import type { Account } from './account';
+interface Stores {
+    ledger: Pick<StoreApi<Ledger<unknown>>, 'getState' | 'subscribe'>;
+    status: StatusStore;
+}
 
 /** Puts off a new version while a reload would cost her something. Returns what stops it. */
-export function holdUpdates({ ledger, status }: Account): Unsubscribe {
+export function holdUpdates({ ledger, status }: Stores): Unsubscribe {
     let release: Unsubscribe | undefined;
 
     function review() {

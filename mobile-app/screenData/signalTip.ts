@@ -22,7 +22,7 @@ export function useSignalTip({ length }: Timer) {
     if (!pushGateway.reachesLockedPhone && isHandheld()) {
         return {
             title: 'A locked phone won’t chime',
-            detail: 'The timer keeps counting. To hear it end, keep this screen open or set an alarm.',
+            detail: 'It still counts. Keep this screen open, or set an alarm.',
             onDismiss,
         };
     }

@@ -62,7 +62,7 @@ function useLockScreenTip() {
               detail: `Notifications chime when time is up, and remind you at ${LONG_SESSION} and before the limit of ${TIMER_LIFE}.`,
           }
         : {
-              title: 'Get reminders while this is open',
+              title: 'Reminders while this is open',
               detail: `When time is up, at ${LONG_SESSION}, and before the limit of ${TIMER_LIFE}. ${BROWSER_REMINDERS}`,
           };
     return {
