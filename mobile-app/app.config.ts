@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     icon: './assets/icon.png',
     ios: {
         bundleIdentifier: appId,
+        buildNumber: '1',
         appleTeamId,
         entitlements: appleTeamId
             ? { 'com.apple.developer.usernotifications.time-sensitive': true }
@@ -34,6 +35,7 @@ const config: ExpoConfig = {
     },
     android: {
         package: appId,
+        versionCode: 1,
         adaptiveIcon: {
             foregroundImage: './assets/adaptive-icon.png',
             monochromeImage: './assets/adaptive-icon.png',
