@@ -140,6 +140,22 @@ test('a new build waits for her typing, and then arrives with the timer running'
     await expect.poll(student.points).toBe(7);
 });
 
+test('with no worker, a page whose chunk is gone moves to the new build', async () => {
+    const phone = await (await world.student('Stranded')).phone();
+    const first = await buildOf(phone.page);
+    await world.timeSession(phone, 30);
+    await phone.tap('Share sticker');
+    await world.server.restart(await makeNextBuild());
+    onTestFinished(() => world.server.restart());
+
+    await Promise.all([
+        phone.page.waitForEvent('load'),
+        phone.tap('Download sticker'),
+    ]);
+    expect(await buildOf(phone.page)).not.toBe(first);
+    await phone.role('button', 'Download sticker').waitFor();
+});
+
 test('a tab that cannot read what a newer build stored stops, and leaves it whole', async () => {
     const student = await world.student('Behind');
     const phone = await student.phone();
