@@ -17,7 +17,6 @@ import type { Database } from '@/db/database';
 import { seedDemo } from '@/demo/seedDemo';
 import { loggable } from '@/errors';
 import { acceptSockets } from '@/realtime/connections';
-import { createPublisher } from '@/realtime/publisher';
 import { attachSocketServer } from '@/realtime/socketServer';
 import { recheckTokens } from '@/realtime/tokenRecheck';
 import {
@@ -99,8 +98,11 @@ export async function buildServer({
 
     const onFailure = (error: unknown) =>
         app.log.error({ error: loggable(error) }, 'realtime_failure');
-    const io = await attachSocketServer(app, database.postgresUrl, onFailure);
-    const publisher = createPublisher(io);
+    const { io, publisher } = await attachSocketServer(
+        app,
+        database.postgresUrl,
+        onFailure
+    );
     const context: ServiceContext = {
         database,
         clock,

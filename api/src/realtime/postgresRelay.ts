@@ -4,6 +4,8 @@ import pg from 'pg';
 import type { Server } from 'socket.io';
 
 import type { OnFailure } from './connections';
+import { createOutbox } from './outbox';
+import { deliver, type Dispatch } from './publisher';
 
 /**
  * The adapter never gives back a listener that has lost its connection. After
@@ -18,7 +20,7 @@ function reclaimLostClients(pool: pg.Pool) {
     );
 }
 
-/** Carries events between API processes. Returns a function that stops it. */
+/** Carries events between API processes. */
 export async function relayThroughPostgres(
     io: Server,
     url: string,
@@ -41,8 +43,18 @@ export async function relayThroughPostgres(
     io.adapter(createAdapter(pool, { errorHandler: onFailure }));
     await pool.query('select 1');
 
-    return async () => {
-        await io.sockets.adapter.close();
-        await pool.end();
+    const outbox = createOutbox((dispatches) =>
+        io.serverSideEmit('dispatches', dispatches)
+    );
+    io.on('dispatches', (dispatches: Dispatch[]) => {
+        for (const dispatch of dispatches) deliver(io, dispatch);
+    });
+    return {
+        send: outbox.add,
+        async stop() {
+            outbox.flush();
+            await io.sockets.adapter.close();
+            await pool.end();
+        },
     };
 }

@@ -4,6 +4,7 @@ import { Server } from 'socket.io';
 
 import type { OnFailure } from './connections';
 import { relayThroughPostgres } from './postgresRelay';
+import { createPublisher } from './publisher';
 
 // The app sends a token and small events.
 const MAX_MESSAGE_BYTES = 4096;
@@ -13,7 +14,7 @@ export async function attachSocketServer(
     app: FastifyInstance,
     postgresUrl: string | null,
     onFailure: OnFailure
-): Promise<Server> {
+) {
     const io = new Server(app.server, {
         transports: ['websocket'],
         serveClient: false,
@@ -35,9 +36,9 @@ export async function attachSocketServer(
         for (const link of links) link.destroy();
     });
 
-    if (postgresUrl) {
-        const stop = await relayThroughPostgres(io, postgresUrl, onFailure);
-        app.addHook('onClose', stop);
-    }
-    return io;
+    const relay = postgresUrl
+        ? await relayThroughPostgres(io, postgresUrl, onFailure)
+        : null;
+    if (relay) app.addHook('onClose', relay.stop);
+    return { io, publisher: createPublisher(io, relay?.send) };
 }
