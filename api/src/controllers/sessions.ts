@@ -88,7 +88,7 @@ export const sessionRoutes: Routes = async (app, { context }) => {
             },
         },
         ({ caller, body }) =>
-            postSession(context, caller.id, {
+            postSession(context, caller, {
                 ...body,
                 pauses: body.pauses ?? [],
                 taskId: body.taskId ?? null,

@@ -3,7 +3,7 @@ import {
     type OffBoardsReason,
     type Segment,
 } from '@study-timer-friends/rules';
-import { and, eq, gt, type Placeholder, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '@/db/database';
@@ -29,7 +29,7 @@ export interface Standing {
 }
 
 /** Everyone with a block between them and the viewer, whoever made it. */
-const hiddenFrom = (viewerId: Placeholder) => sql`array(
+const hiddenFrom = (viewerId: SQLWrapper) => sql`array(
     select ${blocks.blockedId} from ${blocks}
         where ${blocks.blockerId} = ${viewerId}
     union all

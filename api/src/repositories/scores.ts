@@ -8,7 +8,7 @@ import {
     toIso,
     weekInAnyZone,
 } from '@study-timer-friends/rules';
-import { and, eq, gt, type Placeholder, sql } from 'drizzle-orm';
+import { and, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
@@ -30,7 +30,7 @@ import {
     named,
     setting,
 } from './sqlParts';
-import { statement } from './statement';
+import { type Params, statement } from './statement';
 
 export interface UserWeek {
     userId: string;
@@ -68,7 +68,21 @@ export interface WeekRecords {
     sessions: CountedSession[];
 }
 
-type WeekParams = Record<keyof UserWeek, Placeholder>;
+type WeekParams = Params<UserWeek>;
+
+export type WeekBounds = ReturnType<typeof boundsOf>;
+
+/** The instants that keep a scan of the week's sessions on its index. */
+export function boundsOf({ userId, weekKey }: UserWeek) {
+    const { from, to } = weekInAnyZone(weekKey);
+    return {
+        userId,
+        weekKey,
+        earliestStart: toIso(from - 7 * DAY_MS),
+        weekFrom: toIso(from),
+        weekTo: toIso(to),
+    };
+}
 
 export const isUserWeek = (
     table: typeof weeklyScores | typeof subjectMinutes,
@@ -89,6 +103,10 @@ const seatJson = (week: WeekParams) => sql`(
     })}
     from ${weeklyScores} where ${isUserWeek(weeklyScores, week)})`;
 
+export const ownNameOf = (subjectId: SQLWrapper) => sql`(
+    select ${subjects.name} from ${subjects}
+    where ${subjects.id} = ${subjectId} and ${subjects.ownerUserId} is not null)`;
+
 const COUNTED_SESSION = named({
     id: sessions.id,
     pauses: sessions.pauses,
@@ -100,35 +118,27 @@ const COUNTED_SESSION = named({
     weekKey: sessions.weekKey,
     startedAt: epochMs(sessions.startedAt),
     endedAt: epochMs(sessions.endedAt),
-    ownName: sql`(select ${subjects.name} from ${subjects}
-        where ${subjects.id} = ${sessions.subjectId}
-            and ${subjects.ownerUserId} is not null)`,
+    ownName: ownNameOf(sessions.subjectId),
 });
 
-const readWeekStatement = statement<
-    UserWeek & { earliestStart: string; from: string; to: string },
-    WeekRecords
->(
+/** Her seat, and each counted session that touches the week in any zone. */
+export const weekRecords = (week: Params<WeekBounds>) => sql`
+    ${seatJson(week)} as seat, (
+        select coalesce(json_agg(session), '[]') from (
+            select ${COUNTED_SESSION} from ${sessions}
+            where ${sessions.userId} = ${week.userId}
+                and ${sessions.uncountedReason} is null
+                and ${sessions.startedAt}
+                    between ${week.earliestStart} and ${week.weekTo}
+                and ${sessions.endedAt} >= ${week.weekFrom}) session) as sessions`;
+
+const readWeekStatement = statement<WeekBounds, WeekRecords>(
     'read_week',
-    ({ userId, weekKey, earliestStart, from, to }) => sql`
-        select ${seatJson({ userId, weekKey })} as seat, (
-            select coalesce(json_agg(session), '[]') from (
-                select ${COUNTED_SESSION} from ${sessions}
-                where ${sessions.userId} = ${userId}
-                    and ${sessions.uncountedReason} is null
-                    and ${sessions.startedAt} between ${earliestStart} and ${to}
-                    and ${sessions.endedAt} >= ${from}) session) as sessions`
+    (week) => sql`select ${weekRecords(week)}`
 );
 
-/** Her seat, and each counted session that touches the week in any zone. */
 export async function readWeek(database: Database, week: UserWeek) {
-    const { from, to } = weekInAnyZone(week.weekKey);
-    const [records] = await readWeekStatement(database, {
-        earliestStart: toIso(from - 7 * DAY_MS),
-        from: toIso(from),
-        to: toIso(to),
-        ...week,
-    });
+    const [records] = await readWeekStatement(database, boundsOf(week));
     return records!;
 }
 
@@ -165,7 +175,7 @@ export const takeSeat = statement<UserWeek & Seat>(
         from counter`
 );
 
-interface WeekTotals extends UserWeek, SeatTotals {
+export interface WeekTotals extends UserWeek, SeatTotals {
     visible: boolean;
     boardKeys: string[];
     boardMinutes: number[];
@@ -174,9 +184,9 @@ interface WeekTotals extends UserWeek, SeatTotals {
     activeStudentsChange: number;
 }
 
-type TotalsParams = Record<keyof WeekTotals, Placeholder>;
+type TotalsParams = Params<WeekTotals>;
 
-function upsertBoards(week: TotalsParams) {
+function upsertBoards(week: TotalsParams, isDue: SQL) {
     const { userId, weekKey, boardKey, minutes, visible } = subjectMinutes;
     return sql`
         ${insertSelect(subjectMinutes, {
@@ -188,6 +198,7 @@ function upsertBoards(week: TotalsParams) {
         })}
         from unnest(${week.boardKeys}::text[], ${week.boardMinutes}::int[])
             as board (key, minutes)
+        where ${isDue}
         on conflict (${bare(userId, weekKey, boardKey)})
         do update ${setting(subjectMinutes, {
             minutes: excluded(minutes),
@@ -197,7 +208,7 @@ function upsertBoards(week: TotalsParams) {
             <> (${excluded(minutes)}, ${excluded(visible)})`;
 }
 
-function addToUniversity(week: TotalsParams) {
+function addToUniversity(week: TotalsParams, isDue: SQL) {
     const { weekKey, universityId, minutes, activeStudents } = universityWeeks;
     return sql`
         ${insertSelect(universityWeeks, {
@@ -206,7 +217,7 @@ function addToUniversity(week: TotalsParams) {
             minutes: week.sharedMinutesChange,
             activeStudents: week.activeStudentsChange,
         })}
-        where ${week.sharedMinutesChange}::int <> 0
+        where ${week.sharedMinutesChange}::int <> 0 and ${isDue}
         on conflict (${bare(weekKey, universityId)})
         do update ${setting(universityWeeks, {
             minutes: sql`${minutes} + ${excluded(minutes)}`,
@@ -214,26 +225,32 @@ function addToUniversity(week: TotalsParams) {
         })}`;
 }
 
-/** Writes her score, her subject rows and her part of a university's total. */
+/**
+ * The parts of a `with` that write her score, her subject rows and her share of
+ * a university's total, if `isDue`. PostgreSQL runs the last first, so that, as
+ * in an account's deletion, a university's row is taken before any seat.
+ */
+export const weekWrites = (week: TotalsParams, isDue: SQL) => sql`
+    score as (
+        update ${weeklyScores} ${setting(weeklyScores, {
+            minutes: week.minutes,
+            sharedMinutes: week.sharedMinutes,
+            longestDayMin: week.longestDayMin,
+            offBoards: week.offBoards,
+            listed: week.listed,
+            settledMinutes: week.settledMinutes,
+        })}
+        where ${isUserWeek(weeklyScores, week)} and ${isDue}),
+    emptied as (
+        delete from ${subjectMinutes}
+        where ${isUserWeek(subjectMinutes, week)} and ${isDue}
+            and ${subjectMinutes.boardKey} <> all (${week.boardKeys}::text[])),
+    boards as (${upsertBoards(week, isDue)}),
+    university as (${addToUniversity(week, isDue)})`;
+
 export const writeWeek = statement<WeekTotals>(
     'write_week',
-    (week) => sql`
-        with score as (
-            update ${weeklyScores} ${setting(weeklyScores, {
-                minutes: week.minutes,
-                sharedMinutes: week.sharedMinutes,
-                longestDayMin: week.longestDayMin,
-                offBoards: week.offBoards,
-                listed: week.listed,
-                settledMinutes: week.settledMinutes,
-            })}
-            where ${isUserWeek(weeklyScores, week)}),
-        emptied as (
-            delete from ${subjectMinutes}
-            where ${isUserWeek(subjectMinutes, week)} and
-                ${subjectMinutes.boardKey} <> all (${week.boardKeys}::text[])),
-        boards as (${upsertBoards(week)})
-        ${addToUniversity(week)}`
+    (week) => sql`with ${weekWrites(week, sql`true`)} select`
 );
 
 /**

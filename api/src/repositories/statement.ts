@@ -1,7 +1,10 @@
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 
 import type { Database } from '@/db/database';
+
+/** What stands for each of a statement's values in its SQL. */
+export type Params<Values> = Record<keyof Values, SQLWrapper>;
 
 const dialect = new PgDialect();
 const placeholders = new Proxy(
@@ -14,13 +17,11 @@ const placeholders = new Proxy(
  * `prepare` is tied to one handle, so it cannot follow a transaction.
  * Name tables and columns through the schema, so that a rename fails `tsc`.
  */
-export function statement<Params extends object, Row = never>(
+export function statement<Values extends object, Row = never>(
     name: string,
-    write: (params: Record<keyof Params, Placeholder>) => SQL
-): (database: Database, params: Params) => Promise<Row[]> {
-    const query = dialect.sqlToQuery(
-        write(placeholders as Record<keyof Params, Placeholder>)
-    );
+    write: (params: Params<Values>) => SQL
+): (database: Database, params: Values) => Promise<Row[]> {
+    const query = dialect.sqlToQuery(write(placeholders as Params<Values>));
     return async (database, params) => {
         const result = await database.sql._.session
             .prepareQuery(query, undefined, name, false)

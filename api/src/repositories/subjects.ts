@@ -4,8 +4,8 @@ import {
     inArray,
     isNull,
     max,
-    type Placeholder,
     sql,
+    type SQLWrapper,
 } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
@@ -20,7 +20,7 @@ export type HeldSubject = Awaited<ReturnType<typeof listHeld>>[number];
 const isOwn = sql<boolean>`${subjects.ownerUserId} is not null`;
 
 /** Selects a subject if it is in the catalogue or is that user's own. */
-export const usableSubject = (userId: Placeholder, id: Placeholder) => sql`
+export const usableSubject = (userId: SQLWrapper, id: SQLWrapper) => sql`
     select ${named({ id: subjects.id, name: subjects.name, own: isOwn })}
     from ${subjects}
     where ${subjects.id} = ${id} and (${subjects.ownerUserId} is null

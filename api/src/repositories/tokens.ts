@@ -4,8 +4,8 @@ import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
 
+import { gatheredRead } from './gatheredRead';
 import { epochMs } from './sqlParts';
-import { statement } from './statement';
 import { type Account, ACCOUNT_COLUMNS } from './users';
 
 interface TokenHolder extends Account {
@@ -14,8 +14,9 @@ interface TokenHolder extends Account {
     weeksAreMarked: boolean;
 }
 
-export const findHolder = statement<{ hash: string }, TokenHolder>(
+export const findHolder = gatheredRead<{ hash: string }, TokenHolder>(
     'find_token_holder',
+    { hash: 'text' },
     ({ hash }) => sql`
         select ${ACCOUNT_COLUMNS},
             ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",

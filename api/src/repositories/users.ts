@@ -1,9 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { universities, users } from '@/db/schema';
 
-import { named } from './sqlParts';
+import { named, setting } from './sqlParts';
 import { statement } from './statement';
 
 export type User = typeof users.$inferSelect;
@@ -17,6 +17,7 @@ export type Account = Pick<
     | 'timezone'
     | 'shareLeaderboards'
     | 'suspended'
+    | 'version'
 >;
 
 export const ACCOUNT_COLUMNS = named({
@@ -26,17 +27,26 @@ export const ACCOUNT_COLUMNS = named({
     universityId: users.universityId,
     shareLeaderboards: users.shareLeaderboards,
     suspended: users.suspended,
+    // The driver would hand a bigint over as text.
+    version: sql`${users.version}::float8`,
 });
 
 /** For people whom others can meet: they have all chosen a nickname. */
 export const NICKNAME = sql<string>`${users.nickname}`;
 
+const takeRow = (userId: SQLWrapper) => sql`
+    update ${users} ${setting(users, { version: sql`${users.version} + 1` })}
+    where ${users.id} = ${userId}`;
+
+/** Holds her row until the transaction ends. */
 export const lock = statement<{ userId: string }, Account>(
     'lock_user',
-    ({ userId }) => sql`
-        select ${ACCOUNT_COLUMNS} from ${users}
-        where ${users.id} = ${userId} for no key update`
+    ({ userId }) => sql`${takeRow(userId)} returning ${ACCOUNT_COLUMNS}`
 );
+
+/** Holds and returns her row only if nothing has taken it since that version. */
+export const lockIfUnchanged = (userId: SQLWrapper, version: SQLWrapper) =>
+    sql`${takeRow(userId)} and ${users.version} = ${version} returning true`;
 
 export async function find(database: Database, id: string) {
     const [user] = await database.sql
@@ -77,7 +87,7 @@ export async function findOrCreate(
 
 export async function update(
     database: Database,
-    { id, email, createdAt, ...profile }: User
+    { id, email, createdAt, version, ...profile }: User
 ) {
     await database.sql.update(users).set(profile).where(eq(users.id, id));
 }

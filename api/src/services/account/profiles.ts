@@ -41,6 +41,7 @@ export type ProfileChanges = SubjectChoice &
             | 'nicknameLooks'
             | 'resetNickname'
             | 'suspended'
+            | 'version'
         >
     >;
 

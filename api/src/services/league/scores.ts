@@ -1,13 +1,4 @@
-import {
-    countedByDay,
-    mondayOfWeekKey,
-    offBoardsReason,
-    scoreWeek,
-    shiftWeekKey,
-    type Span,
-    weekKeyAt,
-    weekSettlesAt,
-} from '@study-timer-friends/rules';
+import { shiftWeekKey, type Span, weekKeyAt } from '@study-timer-friends/rules';
 
 import * as scoreRows from '@/repositories/scores';
 import { isStorageFull } from '@/repositories/sqlState';
@@ -16,42 +7,15 @@ import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 import { noteTotal } from '@/services/squads/totalsNews';
 
-import { boardKeyFor, seatFor } from './boardKeys';
+import { seatFor } from './boardKeys';
+import {
+    type Cause,
+    countWeek,
+    showsOnBoards,
+    totalsToStore,
+} from './weekTotals';
 
-type Cause = 'student' | 'moderator';
-
-const showsOnBoards = (account: Account) =>
-    account.shareLeaderboards && !account.suspended;
-
-/** Stores a seat's totals, shown or hidden as she now chooses. */
-function storeTotals(
-    { database }: ServiceContext,
-    account: Account,
-    weekKey: string,
-    seat: scoreRows.HeldSeat,
-    boards: Record<string, number>
-) {
-    const { minutes, universityId, sharedMinutes: sharedBefore } = seat;
-    const visible = showsOnBoards(account) && !seat.offBoards;
-    const sharedMinutes = visible && universityId ? minutes : 0;
-    return scoreRows.writeWeek(database, {
-        userId: account.id,
-        weekKey,
-        minutes,
-        longestDayMin: seat.longestDayMin,
-        offBoards: seat.offBoards,
-        listed: seat.listed,
-        settledMinutes: seat.settledMinutes,
-        visible,
-        boardKeys: Object.keys(boards),
-        boardMinutes: Object.values(boards),
-        universityId,
-        sharedMinutes,
-        sharedMinutesChange: sharedMinutes - sharedBefore,
-        activeStudentsChange:
-            Math.sign(sharedMinutes) - Math.sign(sharedBefore),
-    });
-}
+type SpanInWeek = Span & { weekKey: string };
 
 async function takeSeat(
     { database }: ServiceContext,
@@ -76,61 +40,37 @@ async function takeSeat(
     };
 }
 
-/** How her division is to see the seat, now that its longest day is known. */
-function placeInDivision(
-    { clock }: ServiceContext,
-    account: Account,
-    weekKey: string,
-    held: scoreRows.HeldSeat,
-    { longestDayMin, cause }: { longestDayMin: number; cause: Cause }
-): Pick<scoreRows.SeatTotals, 'offBoards' | 'settledMinutes'> {
-    const settlesAt = weekSettlesAt(mondayOfWeekKey(weekKey), account.timezone);
-    if (cause === 'student' && clock() >= settlesAt) {
-        const { offBoards, settledMinutes, minutes } = held;
-        return { offBoards, settledMinutes: settledMinutes ?? minutes };
-    }
-    const offBoards = offBoardsReason(longestDayMin, held.ruling);
-    return { offBoards, settledMinutes: null };
-}
-
-/**
- * The one recount: her score, subject boards and university total for a week,
- * from its sessions alone. The caller holds her row. Returns what it read.
- */
+/** Counts and stores a week. The caller holds her row. Returns what it read. */
 async function recountWeek(
     context: ServiceContext,
     account: Account,
     weekKey: string,
     cause: Cause = 'student'
 ): Promise<scoreRows.CountedSession[]> {
+    const { database } = context;
     const week = { userId: account.id, weekKey };
-    const { seat, sessions } = await scoreRows.readWeek(context.database, week);
-    const score = scoreWeek(sessions, weekKey);
-    if (!seat && score.credits.size === 0) return sessions;
-    const held = seat ?? (await takeSeat(context, account, weekKey));
+    const { seat: held, sessions } = await scoreRows.readWeek(database, week);
+    const hasStudy = sessions.some((session) => session.weekKey === weekKey);
+    if (!held && !hasStudy) return sessions;
 
-    const boards: Record<string, number> = {};
-    for (const session of sessions) {
-        const credit = score.credits.get(session.id)?.minutes;
-        if (!credit) continue;
-        const key = boardKeyFor(weekKey, held, session);
-        boards[key] = (boards[key] ?? 0) + credit;
-    }
-    const longestDayMin = Math.max(
-        0,
-        ...countedByDay(sessions, score).values()
+    const seat = held ?? (await takeSeat(context, account, weekKey));
+    const { totals, minutesGained } = countWeek(
+        context,
+        account,
+        weekKey,
+        { seat, sessions },
+        cause
     );
-    const totals = Object.assign(
-        { ...held, minutes: score.minutes, longestDayMin },
-        placeInDivision(context, account, weekKey, held, {
-            longestDayMin,
-            cause,
-        })
-    );
-    await storeTotals(context, account, weekKey, totals, boards);
-    noteTotal(context, account, weekKey, score.minutes - held.minutes);
+    await scoreRows.writeWeek(database, totals);
+    noteTotal(context, account, weekKey, minutesGained);
     return sessions;
 }
+
+const overlaps = (one: Span) => (other: Span) =>
+    other.startedAt < one.endedAt && other.endedAt > one.startedAt;
+
+const runsIntoNextWeek = (account: Account, span: SpanInWeek) =>
+    weekKeyAt(span.endedAt, account.timezone) !== span.weekKey;
 
 /**
  * Recounts a week whose own sessions changed, then the neighbours that are
@@ -158,17 +98,31 @@ async function recountWithNeighbours(
 export async function recountAround(
     context: ServiceContext,
     account: Account,
-    { weekKey, startedAt, endedAt }: Span & { weekKey: string }
+    span: SpanInWeek
 ) {
-    if (weekKeyAt(endedAt, account.timezone) !== weekKey) {
+    if (runsIntoNextWeek(account, span)) {
         await scoreRows.takeTurnAtTotals(context.database, {});
     }
     await recountWithNeighbours(
         context,
         account,
-        weekKey,
+        span.weekKey,
         'student',
-        (other) => other.startedAt < endedAt && other.endedAt > startedAt
+        overlaps(span)
+    );
+}
+
+/** Whether `recountAround` would have only the session's own week to do. */
+export function staysInItsWeek(
+    account: Account,
+    span: SpanInWeek,
+    nearby: SpanInWeek[]
+) {
+    return (
+        !runsIntoNextWeek(account, span) &&
+        nearby
+            .filter(overlaps(span))
+            .every(({ weekKey }) => weekKey === span.weekKey)
     );
 }
 
@@ -186,7 +140,10 @@ export async function reshareCurrentWeeks(
         if (!totals?.seat) continue;
         const { seat, boards } = totals;
         if (weekKey >= thisWeek) seat.listed = showsOnBoards(account);
-        await storeTotals(context, account, weekKey, seat, boards ?? {});
+        await scoreRows.writeWeek(
+            context.database,
+            totalsToStore(account, weekKey, seat, boards ?? {})
+        );
     }
 }
 

@@ -10,7 +10,11 @@ import { announceTimer } from '@/services/squads/presence';
 
 import { judgeOnArrival } from './grace';
 import { findLiving, withCounted } from './sessionHistory';
-import { type PostedSession, saveIfNew } from './sessionSaving';
+import {
+    type PostedSession,
+    saveIfNew,
+    saveIfUnchanged,
+} from './sessionSaving';
 import { saveOwnRecord } from './takenOverPart';
 
 /** Nothing if the post is neither a retry nor a taken-over timer's record. */
@@ -40,19 +44,28 @@ async function receiveKnown(
     return session && { session, changed: false };
 }
 
+async function judge(
+    context: ServiceContext,
+    account: Account,
+    posted: PostedSession
+): Promise<sessionRows.NewSession> {
+    const { id: userId, timezone } = account;
+    const judged = await judgeOnArrival(context, account, posted);
+    return { userId, timezone, ...posted, ...judged };
+}
+
+/** Settles any post. The caller holds her row. */
 async function receive(
     context: ServiceContext,
     account: Account,
     posted: PostedSession
 ) {
-    const { id: userId, timezone } = account;
     const problem =
         posted.source === 'added'
             ? addedStudyProblem(posted, context.clock())
             : null;
     if (!problem) {
-        const judged = await judgeOnArrival(context, account, posted);
-        const row = { userId, timezone, ...posted, ...judged };
+        const row = await judge(context, account, posted);
         const saved = await saveIfNew(context, account, row);
         if (saved) return { ...saved, changed: true };
     }
@@ -60,21 +73,36 @@ async function receive(
     if (known) return { ...known, endedTimer: false };
 
     refuseProblem(problem);
-    await requireSubject(context, userId, posted.subjectId);
+    await requireSubject(context, account.id, posted.subjectId);
     throw new Refusal('too_many_sessions');
+}
+
+/** The second try waits for her row, so no race can make it need a third. */
+async function receiveInTwoTries(
+    context: ServiceContext,
+    caller: Account,
+    posted: PostedSession
+) {
+    const row = await judge(context, caller, posted);
+    const saved = await saveIfUnchanged(context, caller, row);
+    if (saved) return { ...saved, changed: true };
+    return withAccount(context, caller.id, (account) =>
+        receive(context, account, posted)
+    );
 }
 
 /** Saves a session exactly once, however often it is posted. */
 export async function postSession(
     context: ServiceContext,
-    userId: string,
+    caller: Account,
     posted: PostedSession
 ) {
     refuseProblem(spanProblem(posted));
-    const { session, changed, endedTimer } = await withAccount(
+    const { id: userId } = caller;
+    const { session, changed, endedTimer } = await receiveInTwoTries(
         context,
-        userId,
-        (account) => receive(context, account, posted)
+        caller,
+        posted
     );
     if (changed) context.publisher.publish([userId], 'sessions:changed', {});
     if (endedTimer) await announceTimer(context, userId);

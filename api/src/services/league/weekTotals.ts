@@ -1,0 +1,100 @@
+import {
+    countedByDay,
+    mondayOfWeekKey,
+    offBoardsReason,
+    scoreWeek,
+    weekSettlesAt,
+} from '@study-timer-friends/rules';
+
+import type * as scoreRows from '@/repositories/scores';
+import type { Account } from '@/services/account/accounts';
+import type { ServiceContext } from '@/services/context';
+
+import { boardKeyFor } from './boardKeys';
+
+export type Cause = 'student' | 'moderator';
+
+export const showsOnBoards = (account: Account) =>
+    account.shareLeaderboards && !account.suspended;
+
+/** A seat's totals as they are stored, shown or hidden as she now chooses. */
+export function totalsToStore(
+    account: Account,
+    weekKey: string,
+    seat: scoreRows.HeldSeat,
+    boards: Record<string, number>
+): scoreRows.WeekTotals {
+    const { minutes, universityId, sharedMinutes: sharedBefore } = seat;
+    const visible = showsOnBoards(account) && !seat.offBoards;
+    const sharedMinutes = visible && universityId ? minutes : 0;
+    return {
+        userId: account.id,
+        weekKey,
+        minutes,
+        longestDayMin: seat.longestDayMin,
+        offBoards: seat.offBoards,
+        listed: seat.listed,
+        settledMinutes: seat.settledMinutes,
+        visible,
+        boardKeys: Object.keys(boards),
+        boardMinutes: Object.values(boards),
+        universityId,
+        sharedMinutes,
+        sharedMinutesChange: sharedMinutes - sharedBefore,
+        activeStudentsChange:
+            Math.sign(sharedMinutes) - Math.sign(sharedBefore),
+    };
+}
+
+/** How her division is to see the seat, now that its longest day is known. */
+function placeInDivision(
+    { clock }: ServiceContext,
+    account: Account,
+    weekKey: string,
+    held: scoreRows.HeldSeat,
+    { longestDayMin, cause }: { longestDayMin: number; cause: Cause }
+): Pick<scoreRows.SeatTotals, 'offBoards' | 'settledMinutes'> {
+    const settlesAt = weekSettlesAt(mondayOfWeekKey(weekKey), account.timezone);
+    if (cause === 'student' && clock() >= settlesAt) {
+        const { offBoards, settledMinutes, minutes } = held;
+        return { offBoards, settledMinutes: settledMinutes ?? minutes };
+    }
+    const offBoards = offBoardsReason(longestDayMin, held.ruling);
+    return { offBoards, settledMinutes: null };
+}
+
+/**
+ * The one recount: her score, subject boards and university total for a week,
+ * from its sessions alone.
+ */
+export function countWeek(
+    context: ServiceContext,
+    account: Account,
+    weekKey: string,
+    { seat, sessions }: scoreRows.WeekRecords & { seat: scoreRows.HeldSeat },
+    cause: Cause
+) {
+    const score = scoreWeek(sessions, weekKey);
+    const boards: Record<string, number> = {};
+    for (const session of sessions) {
+        const credit = score.credits.get(session.id)?.minutes;
+        if (!credit) continue;
+        const key = boardKeyFor(weekKey, seat, session);
+        boards[key] = (boards[key] ?? 0) + credit;
+    }
+    const longestDayMin = Math.max(
+        0,
+        ...countedByDay(sessions, score).values()
+    );
+    const counted = Object.assign(
+        { ...seat, minutes: score.minutes, longestDayMin },
+        placeInDivision(context, account, weekKey, seat, {
+            longestDayMin,
+            cause,
+        })
+    );
+    return {
+        totals: totalsToStore(account, weekKey, counted, boards),
+        minutesGained: score.minutes - seat.minutes,
+    };
+}

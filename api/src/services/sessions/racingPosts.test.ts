@@ -1,0 +1,224 @@
+// A usual post reads its week and then writes, with no lock between. These
+// tests land each other kind of change in that gap.
+import { afterEach, expect, it, vi } from 'vitest';
+
+import * as newSessionRows from '@/repositories/newSessions';
+import * as userRows from '@/repositories/users';
+
+import { tally, times } from '../../../test/client';
+import { onPostgres, runSql } from '../../../test/database';
+import {
+    BIOLOGY,
+    setUpApi,
+    type Student,
+    universityStudent,
+} from '../../../test/harness';
+import { universityLines } from '../../../test/league';
+
+const api = setUpApi();
+afterEach(() => void vi.restoreAllMocks());
+
+const inConsole = (text: string) => runSql(api.database, text);
+
+/** Runs `change` once the next post has read its week, and before it writes. */
+function beforeNextWrite(change: () => Promise<unknown>) {
+    const { insertWithTotals } = newSessionRows;
+    return vi
+        .spyOn(newSessionRows, 'insertWithTotals')
+        .mockImplementationOnce(async (...write) => {
+            await change();
+            return insertWithTotals(...write);
+        });
+}
+
+/** Posts an hour from 09:00 on Tuesday, with `change` in its gap. */
+async function postAcross(student: Student, change: () => Promise<unknown>) {
+    const posted = student.session('Tue 09:00', 60);
+    const write = beforeNextWrite(change);
+    const reply = await student.send('postSession', posted);
+    expect(write).toHaveBeenCalled();
+    return reply.json();
+}
+
+/** She holds a seat, for the hour from 08:30 on Tuesday. */
+async function seated(student: Promise<Student> = api.student()) {
+    const mia = await student;
+    return { mia, first: await mia.study('Tue 08:30', 60) };
+}
+
+const minutesOf = async (student: Student) => [
+    (await student.division()).minutes,
+    (await student.board()).own?.minutes,
+];
+
+it('takes a lock for the first post of a week, and none for the next', async () => {
+    const mia = await api.student();
+    const lock = vi.spyOn(userRows, 'lock');
+    await mia.study('Tue 08:00', 30);
+    expect(lock).toHaveBeenCalledTimes(1);
+    await mia.study('Tue 09:00', 30);
+    expect(lock).toHaveBeenCalledTimes(1);
+    expect(await minutesOf(mia)).toEqual([60, 60]);
+});
+
+it('counts another post that lands in the gap', async () => {
+    const { mia } = await seated();
+    await postAcross(mia, () => mia.study('Tue 09:45', 45));
+    expect(await minutesOf(mia)).toEqual([120, 120]);
+});
+
+it('saves once when its own retry lands in the gap', async () => {
+    const { mia } = await seated(universityStudent(api, 'monash'));
+    const posted = mia.session('Tue 09:00', 60);
+    beforeNextWrite(() => mia.call('postSession', posted));
+    await mia.call('postSession', posted);
+    expect((await mia.call('listSessions')).items).toHaveLength(2);
+    expect(await universityLines(mia)).toEqual(['1 Monash University 90/1']);
+});
+
+it('counts a session that was shortened in the gap', async () => {
+    const { mia, first } = await seated();
+    const endedAt = api.iso('Tue 08:40');
+    await postAcross(mia, () =>
+        mia.call('updateSession', { id: first.id, endedAt })
+    );
+    expect(await minutesOf(mia)).toEqual([70, 70]);
+});
+
+it('follows a session that changed subject in the gap', async () => {
+    const { mia, first } = await seated();
+    await postAcross(mia, () =>
+        mia.call('updateSession', { id: first.id, subjectId: BIOLOGY })
+    );
+    expect(await minutesOf(mia)).toEqual([90, 30]);
+});
+
+it('does not count a session that was deleted in the gap', async () => {
+    const { mia, first } = await seated(universityStudent(api, 'monash'));
+    await postAcross(mia, () => mia.call('deleteSession', { id: first.id }));
+    expect(await minutesOf(mia)).toEqual([60, 60]);
+    expect(await universityLines(mia)).toEqual(['1 Monash University 60/1']);
+});
+
+it('writes no totals for a retry of a deleted session', async () => {
+    const { mia } = await seated(universityStudent(api, 'monash'));
+    const posted = mia.session('Tue 10:00', 60);
+    await mia.call('postSession', posted);
+    await mia.call('deleteSession', { id: posted.id });
+    expect(await mia.outcome('postSession', posted)).toMatch('session_deleted');
+    expect(await minutesOf(mia)).toEqual([60, 60]);
+    expect(await universityLines(mia)).toEqual(['1 Monash University 60/1']);
+});
+
+it('counts a timer that was taken over in the gap', async () => {
+    const { mia } = await seated();
+    await mia.start({ startedAt: api.iso('Wed 11:30') });
+    await postAcross(mia, () =>
+        mia.call('takeOverTimer', mia.timer({ deviceId: 'tablet' }))
+    );
+    expect(await minutesOf(mia)).toEqual([120, 120]);
+});
+
+it('is cut short if its own timer was taken over in the gap', async () => {
+    const { mia } = await seated();
+    const { id } = await mia.start({ startedAt: api.iso('Wed 11:00') });
+    const tablet = { deviceId: 'tablet', startedAt: api.iso('Wed 11:20') };
+    beforeNextWrite(() => mia.call('takeOverTimer', mia.timer(tablet)));
+    const saved = await mia.study('Wed 11:00', 60, { id });
+    expect(saved.durationMin).toBe(20);
+    expect(await minutesOf(mia)).toEqual([80, 80]);
+});
+
+it('stays off the boards that she left in the gap', async () => {
+    const { mia } = await seated(universityStudent(api, 'monash'));
+    await postAcross(mia, () =>
+        mia.call('updateMe', { shareLeaderboards: false })
+    );
+    expect(await minutesOf(mia)).toEqual([90, 90]);
+    expect((await mia.board()).participants).toBe(0);
+    expect(await universityLines(mia)).toEqual([]);
+});
+
+it('follows her seat to the university that she chose in the gap', async () => {
+    const { mia } = await seated(universityStudent(api, 'monash'));
+    const { items } = await mia.call('searchUniversities', { q: 'deakin' });
+    await postAcross(mia, () =>
+        mia.call('updateMe', { universityId: items[0]!.id })
+    );
+    expect(await universityLines(mia)).toEqual(['1 Deakin University 90/1']);
+});
+
+it('earns nothing for time that was voided in the gap', async () => {
+    const { mia, first } = await seated();
+    await postAcross(mia, () =>
+        inConsole(`select void_session('${mia.id}', '${first.id}')`)
+    );
+    expect(await minutesOf(mia)).toEqual([30, 30]);
+});
+
+it('is told of a ruling even on a week that is marked already', async () => {
+    const { mia, first } = await seated();
+    const rule = async (tool: string) => {
+        await inConsole(`select ${tool}('${mia.id}', '${first.weekKey}')`);
+        return (await userRows.find(api.database, mia.id))!.version;
+    };
+    const marked = await rule('take_off_boards');
+    expect(await rule('put_back_on_boards')).toBeGreaterThan(marked);
+});
+
+it('is refused, and adds nothing, if her account went in the gap', async () => {
+    const { mia } = await seated(universityStudent(api, 'monash'));
+    const reply = await postAcross(mia, () => mia.call('deleteMe'));
+    expect(reply.error.code).toBe('account_deleted');
+    expect(await universityLines(await api.student())).toEqual([]);
+});
+
+// The embedded database runs one transaction at a time.
+it.runIf(onPostgres)(
+    'waits for a change that has not committed, then counts it',
+    async () => {
+        const { mia, first } = await seated();
+        const posted = mia.session('Tue 09:00', 60);
+        const waiting = `select from pg_locks where not granted
+            and pg_backend_pid() = any (pg_blocking_pids(pid))`;
+        let isVoided = () => {};
+        const voided = new Promise<void>((resolve) => (isVoided = resolve));
+        await Promise.all([
+            voided.then(() => mia.call('postSession', posted)),
+            api.database.transaction(async () => {
+                await inConsole(
+                    `select void_session('${mia.id}', '${first.id}')`
+                );
+                isVoided();
+                while ((await inConsole(waiting)).length === 0);
+            }),
+        ]);
+        expect(await minutesOf(mia)).toEqual([30, 30]);
+    }
+);
+
+it('accepts every post of a burst from one student', async () => {
+    const { mia } = await seated(universityStudent(api, 'monash'));
+    const outcomes = await times(120, (index) => {
+        const hour = String(Math.floor(index / 12)).padStart(2, '0');
+        const minute = String((index % 12) * 5).padStart(2, '0');
+        const posted = mia.session(`Mon ${hour}:${minute}`, 5);
+        return mia.outcome('postSession', posted);
+    });
+    expect(tally(outcomes)).toEqual({ 200: 120 });
+    expect(await minutesOf(mia)).toEqual([660, 660]);
+    expect(await universityLines(mia)).toEqual(['1 Monash University 660/1']);
+});
+
+it('gives each of several students who post at once her own week', async () => {
+    const students = await times(6, async (index) => {
+        const student = await api.student();
+        await student.study('Mon 08:00', 10 * (index + 1));
+        return student;
+    });
+    await Promise.all(students.map((one) => one.study('Tue 08:00', 5)));
+    const divisions = await Promise.all(students.map((one) => one.division()));
+    expect(divisions.map(({ minutes }) => minutes)).toEqual([
+        15, 25, 35, 45, 55, 65,
+    ]);
+});
