@@ -7,12 +7,12 @@ import { listPractice, savePractice } from '@/services/exams/practice';
 import {
     calendarDate,
     idParams,
-    instant,
     itemsOf,
     textId,
     typedText,
     uuid,
 } from './fields';
+import { serializeWithoutCodecs } from './replies';
 import type { Routes } from './routes';
 
 const exam = z
@@ -45,12 +45,14 @@ const practicePaper = z
     .object({
         sessionId: z.string(),
         subjectId: z.string(),
-        startedAt: instant,
+        startedAt: z.string().meta({ format: 'date-time' }),
         mark: mark.nullable(),
     })
     .meta({ id: 'PracticePaper' });
 
 export const examRoutes: Routes = async (app, { context }) => {
+    app.setSerializerCompiler(serializeWithoutCodecs);
+
     app.get(
         '/exams',
         {

@@ -10,6 +10,7 @@ import * as results from '@/services/league/results';
 import { readSubjectBoard } from '@/services/league/subjectBoards';
 
 import { itemsOf, person, textId } from './fields';
+import { serializeWithoutCodecs } from './replies';
 import type { Routes } from './routes';
 
 const weekKey = z.string();
@@ -74,12 +75,7 @@ const cursor = z
     .regex(/^\d{4}-W\d\d$/, 'Expected the nextCursor of an earlier page');
 
 export const leagueRoutes: Routes = async (app, { context }) => {
-    // These long lists hold no times to encode, and zod compiles only parsing.
-    app.setSerializerCompiler<z.ZodType>(
-        ({ schema }) =>
-            (reply) =>
-                JSON.stringify(schema.parse(reply))
-    );
+    app.setSerializerCompiler(serializeWithoutCodecs);
 
     app.get(
         '/league/division',

@@ -3,8 +3,10 @@ import type {
     FastifyInstance,
     FastifyReply,
     FastifyRequest,
+    FastifySerializerCompiler,
 } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 
 import { loggable, Refusal } from '@/errors';
 import type { Clock } from '@/services/context';
@@ -50,6 +52,12 @@ export function sendError(
     }
     reply.code(refusal.status).send(refusal.toBody());
 }
+
+/** For long lists that hold no `instant`: zod compiles parsing, but not encoding. */
+export const serializeWithoutCodecs: FastifySerializerCompiler<z.ZodType> =
+    ({ schema }) =>
+    (reply) =>
+        JSON.stringify(schema.parse(reply));
 
 /** The app sets its clock by the stamp, and knows the API by it. */
 export function stamp(reply: FastifyReply, clock: Clock) {

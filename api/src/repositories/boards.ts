@@ -29,7 +29,7 @@ export interface Standing {
 }
 
 /** Everyone with a block between them and the viewer, whoever made it. */
-const hiddenFrom = (viewerId: SQLWrapper) => sql`array(
+export const hiddenFrom = (viewerId: SQLWrapper) => sql`array(
     select ${blocks.blockedId} from ${blocks}
         where ${blocks.blockerId} = ${viewerId}
     union all

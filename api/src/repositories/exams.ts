@@ -1,7 +1,11 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { LIMITS } from '@study-timer-friends/rules';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { exams, practicePapers, sessions } from '@/db/schema';
+
+import { epochMs, named } from './sqlParts';
+import { listStatement } from './statement';
 
 export type ExamRow = typeof exams.$inferSelect;
 
@@ -17,13 +21,21 @@ export async function find(database: Database, userId: string, id: string) {
 }
 
 /** Soonest first. On one day, a paper with no time comes last. */
-export function list(database: Database, userId: string) {
-    return database.sql
-        .select()
-        .from(exams)
-        .where(eq(exams.userId, userId))
-        .orderBy(exams.date, exams.startTime, exams.id);
-}
+export const list = listStatement<{ userId: string }, Omit<ExamRow, 'userId'>>(
+    'list_exams',
+    ({ userId }) => sql`
+        select ${named({
+            id: exams.id,
+            subjectId: exams.subjectId,
+            name: exams.name,
+            date: exams.date,
+            startTime: exams.startTime,
+            readingMin: exams.readingMin,
+            workingMin: exams.workingMin,
+        })}
+        from ${exams} where ${exams.userId} = ${userId}
+        order by ${exams.date}, ${exams.startTime}, ${exams.id}`
+);
 
 export const count = (database: Database, userId: string) =>
     database.sql.$count(exams, eq(exams.userId, userId));
@@ -39,32 +51,35 @@ export async function remove(database: Database, userId: string, id: string) {
     await database.sql.delete(exams).where(isExam(userId, id));
 }
 
+interface ListedPractice {
+    sessionId: string;
+    subjectId: string;
+    startedAt: number;
+    score: number | null;
+    outOf: number | null;
+}
+
 /** Newest first. */
-export function listPractice(
-    database: Database,
-    userId: string,
-    limit: number
-) {
-    return database.sql
-        .select({
+export const listPractice = listStatement<{ userId: string }, ListedPractice>(
+    'list_practice_papers',
+    ({ userId }) => sql`
+        select ${named({
             sessionId: sessions.id,
             subjectId: sessions.subjectId,
-            startedAt: sessions.startedAt,
+            startedAt: epochMs(sessions.startedAt),
             score: practicePapers.score,
             outOf: practicePapers.outOf,
-        })
-        .from(practicePapers)
-        .innerJoin(
-            sessions,
-            and(
-                eq(sessions.userId, practicePapers.userId),
-                eq(sessions.id, practicePapers.sessionId)
-            )
-        )
-        .where(eq(practicePapers.userId, userId))
-        .orderBy(desc(sessions.startedAt))
-        .limit(limit);
-}
+        })}
+        from ${practicePapers}, lateral (
+            -- The limit keeps this to one look-up a paper, however many sessions she has.
+            select * from ${sessions}
+            where ${sessions.userId} = ${practicePapers.userId}
+                and ${sessions.id} = ${practicePapers.sessionId}
+            limit 1) ${sessions}
+        where ${practicePapers.userId} = ${userId}
+        order by ${sessions.startedAt} desc
+        limit ${sql.raw(String(LIMITS.practicePapersListed))}`
+);
 
 export async function findPractice(
     database: Database,

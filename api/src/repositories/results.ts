@@ -1,14 +1,15 @@
 // A finished week is ranked among the rivals whom the student saw as it ended.
 // Whatever could later change who those were records the answer first.
 import type { OffBoardsReason } from '@study-timer-friends/rules';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { blocks, pastRivals, weeklyScores } from '@/db/schema';
 
-import { rival, RIVAL_IS_SHOWN, SHARE_A_DIVISION } from './boards';
+import { hiddenFrom, rival, RIVAL_IS_SHOWN, SHARE_A_DIVISION } from './boards';
 import { isBlockBetween } from './safety';
-import { insertSelect, setting } from './sqlParts';
+import type { UserWeek } from './scores';
+import { insertSelect, named, setting } from './sqlParts';
 import { statement } from './statement';
 
 const earlier = alias(weeklyScores, 'earlier');
@@ -19,14 +20,17 @@ const rankedMinutes = (seat: typeof weeklyScores | typeof rival) =>
 const NO_BLOCK_BETWEEN = sql`not exists (select from ${blocks}
     where ${isBlockBetween(weeklyScores.userId, rival.userId)})`;
 
+const rivalsRecordedAs = (seen: SQL) => sql`array(
+    select ${pastRivals.rivalId} from ${pastRivals}
+    where ${pastRivals.userId} = ${weeklyScores.userId}
+        and ${pastRivals.weekKey} = ${weeklyScores.weekKey} and ${seen})`;
+
+// Each list depends on the week alone, so it is read once and not for each rival.
 const SAW_RIVAL = sql`${SHARE_A_DIVISION}
     and ${rival.userId} <> ${weeklyScores.userId} and ${RIVAL_IS_SHOWN}
-    and coalesce(
-        (select ${pastRivals.seen} from ${pastRivals}
-            where ${pastRivals.userId} = ${weeklyScores.userId}
-                and ${pastRivals.weekKey} = ${weeklyScores.weekKey}
-                and ${pastRivals.rivalId} = ${rival.userId}),
-        ${NO_BLOCK_BETWEEN})`;
+    and ${rival.userId} <> all (${rivalsRecordedAs(sql`not ${pastRivals.seen}`)})
+    and (${rival.userId} <> all (${hiddenFrom(weeklyScores.userId)})
+        or ${rival.userId} = any (${rivalsRecordedAs(sql`${pastRivals.seen}`)}))`;
 
 export interface FinishedWeek {
     weekKey: string;
@@ -38,30 +42,37 @@ export interface FinishedWeek {
     earlierBest: number | null;
 }
 
-/** Newest first. */
-export const listWeeksBefore = statement<
-    { userId: string; weekKey: string; limit: number },
-    FinishedWeek
->(
-    'list_finished_weeks',
-    ({ userId, weekKey, limit }) => sql`
-        select ${weeklyScores.weekKey} as "weekKey",
-            ${weeklyScores.minutes} as minutes,
-            ${weeklyScores.offBoards} as "offBoards",
-            ${rankedMinutes(weeklyScores)} as "rankedMinutes",
-            array(select ${rankedMinutes(rival)} from ${weeklyScores} ${rival}
-                where ${SAW_RIVAL})
-                || ${weeklyScores.departedMinutes} as "rivalMinutes",
-            (select max(${earlier.minutes}) from ${weeklyScores} ${earlier}
-                where ${earlier.userId} = ${userId}
-                    and ${earlier.weekKey} < ${weeklyScores.weekKey}
-                    and ${earlier.offBoards} is null) as "earlierBest"
-        from ${weeklyScores}
-        where ${weeklyScores.userId} = ${userId}
-            and ${weeklyScores.weekKey} < ${weekKey}
-        order by ${weeklyScores.weekKey} desc
-        limit ${limit}`
-);
+/** Newest first. The limit is in the SQL, or each call would be planned anew. */
+export const weeksBefore = (limit: number) =>
+    statement<UserWeek, FinishedWeek>(
+        `list_${limit}_finished_weeks`,
+        ({ userId, weekKey }) => sql`
+            with page as (
+                select ${named({
+                    weekKey: weeklyScores.weekKey,
+                    minutes: weeklyScores.minutes,
+                    offBoards: weeklyScores.offBoards,
+                    rankedMinutes: rankedMinutes(weeklyScores),
+                    rivalMinutes: sql`to_json(array(
+                        select ${rankedMinutes(rival)}
+                        from ${weeklyScores} ${rival} where ${SAW_RIVAL})
+                        || ${weeklyScores.departedMinutes})`,
+                })}
+                from ${weeklyScores}
+                where ${weeklyScores.userId} = ${userId}
+                    and ${weeklyScores.weekKey} < ${weekKey}
+                order by ${weeklyScores.weekKey} desc
+                limit ${sql.raw(String(limit))})
+            select *, greatest(
+                max(minutes) filter (where "offBoards" is null) over (
+                    order by "weekKey"
+                    rows between unbounded preceding and 1 preceding),
+                (select max(${earlier.minutes}) from ${weeklyScores} ${earlier}
+                    where ${earlier.userId} = ${userId}
+                        and ${earlier.weekKey} < (select min("weekKey") from page)
+                        and ${earlier.offBoards} is null)) as "earlierBest"
+            from page order by "weekKey" desc`
+    );
 
 /** Records, both ways, whether two people saw each other in weeks before that one. */
 export const recordRivalry = statement<{

@@ -22,11 +22,17 @@ export interface HistoryQuery {
 const isSession = (userId: string, id: string) =>
     and(eq(sessions.userId, userId), eq(sessions.id, id));
 
+// Not a join, for which a long history makes the planner read every subject.
+const SUBJECT_NAME = sql`select ${subjects.name} from ${subjects}
+    where ${subjects.id} = ${sessions.subjectId}`;
+
 const selectStored = (database: Database) =>
     database.sql
-        .select({ ...getTableColumns(sessions), subjectName: subjects.name })
-        .from(sessions)
-        .innerJoin(subjects, eq(subjects.id, sessions.subjectId));
+        .select({
+            ...getTableColumns(sessions),
+            subjectName: sql<string>`(${SUBJECT_NAME})`,
+        })
+        .from(sessions);
 
 export async function find(database: Database, userId: string, id: string) {
     const [session] = await selectStored(database).where(isSession(userId, id));

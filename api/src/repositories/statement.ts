@@ -29,3 +29,17 @@ export function statement<Values extends object, Row = never>(
         return (result as { rows: Row[] }).rows;
     };
 }
+
+/** For a long list: one JSON value is cheaper for the driver than its rows. */
+export function listStatement<Values extends object, Row>(
+    name: string,
+    write: (params: Params<Values>) => SQL
+): (database: Database, params: Values) => Promise<Row[]> {
+    const read = statement<Values, { items: Row[] | null }>(
+        name,
+        (params) =>
+            sql`select json_agg(item) as items from (${write(params)}) item`
+    );
+    return async (database, params) =>
+        (await read(database, params))[0]!.items ?? [];
+}

@@ -12,7 +12,7 @@ type ExamChanges = Partial<Omit<Exam, 'userId' | 'id'>>;
 const UNTIMED = { startTime: null, readingMin: null, workingMin: null };
 
 export async function list({ database }: ServiceContext, userId: string) {
-    return { items: await examRows.list(database, userId) };
+    return { items: await examRows.list(database, { userId }) };
 }
 
 async function save(context: ServiceContext, exam: Exam) {

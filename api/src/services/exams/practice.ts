@@ -1,4 +1,4 @@
-import { LIMITS, type Mark, markProblem } from '@study-timer-friends/rules';
+import { type Mark, markProblem, toIso } from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
 import * as examRows from '@/repositories/exams';
@@ -12,15 +12,15 @@ export async function listPractice(
     { database }: ServiceContext,
     userId: string
 ) {
-    const rows = await examRows.listPractice(
-        database,
-        userId,
-        LIMITS.practicePapersListed
+    const rows = await examRows.listPractice(database, { userId });
+    const items = rows.map(
+        ({ sessionId, subjectId, startedAt, score, outOf }) => ({
+            sessionId,
+            subjectId,
+            startedAt: toIso(startedAt),
+            mark: score === null || outOf === null ? null : { score, outOf },
+        })
     );
-    const items = rows.map(({ score, outOf, ...paper }) => ({
-        ...paper,
-        mark: score === null || outOf === null ? null : { score, outOf },
-    }));
     return { items };
 }
 

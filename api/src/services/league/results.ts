@@ -18,6 +18,10 @@ import { scoreOf } from './league';
 
 const WEEKS_A_PAGE = 20;
 
+const readLatest = resultRows.weeksBefore(1);
+// One more than a page tells whether another page follows.
+const readPage = resultRows.weeksBefore(WEEKS_A_PAGE + 1);
+
 function resultOf(week: resultRows.FinishedWeek) {
     const { weekKey, minutes, offBoards, rivalMinutes, earlierBest } = week;
     return {
@@ -38,8 +42,7 @@ export async function readLastWeek(
     viewer: Account
 ) {
     const weekKey = weekKeyAt(clock(), viewer.timezone);
-    const query = { userId: viewer.id, weekKey, limit: 1 };
-    const [latest] = await resultRows.listWeeksBefore(database, query);
+    const [latest] = await readLatest(database, { userId: viewer.id, weekKey });
     const wasLastWeek = latest?.weekKey === shiftWeekKey(weekKey, -1);
     return { result: latest && wasLastWeek ? resultOf(latest) : null };
 }
@@ -51,10 +54,9 @@ export async function listWeeks(
     cursor?: string
 ) {
     const thisWeek = weekKeyAt(clock(), viewer.timezone);
-    const weeks = await resultRows.listWeeksBefore(database, {
+    const weeks = await readPage(database, {
         userId: viewer.id,
         weekKey: cursor && cursor < thisWeek ? cursor : thisWeek,
-        limit: WEEKS_A_PAGE + 1,
     });
     const items = weeks.slice(0, WEEKS_A_PAGE).map(resultOf);
     const hasMore = weeks.length > WEEKS_A_PAGE;
