@@ -127,9 +127,10 @@ export function scoreWeek(sessions: ScoredSpan[], weekKey: string): WeekScore {
 
     for (const [session, share] of shareTime(inOrder, countableIntervals)) {
         if (session.weekKey !== weekKey) continue;
-        const { minutes } = share;
+        const { minutes, overlapMin } = share;
         credits.set(session.id, {
-            ...share,
+            minutes,
+            overlapMin,
             pointsBefore: pointsFor(total),
             pointsAfter: pointsFor(total + minutes),
         });

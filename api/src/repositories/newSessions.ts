@@ -11,6 +11,7 @@ import {
     tasks,
     voidedTime,
 } from '@/db/schema';
+import { merged } from '@/merged';
 
 import { gatheredRead } from './gatheredRead';
 import {
@@ -36,15 +37,13 @@ export function arrivalOf(
     arrivedAt: number,
     weekLimit: number = LIMITS.sessionsPerWeek
 ) {
-    return {
-        ...session,
-        ...boundsOf(session),
+    return merged(merged(session, boundsOf(session)), {
         weekLimit,
         arrivedAt: toIso(arrivedAt),
         startedAt: toIso(session.startedAt),
         endedAt: toIso(session.endedAt),
         pauses: JSON.stringify(session.pauses),
-    };
+    });
 }
 
 /** What only the database knew of a session that it has saved. */

@@ -6,6 +6,7 @@ import {
     weekSettlesAt,
 } from '@study-timer-friends/rules';
 
+import { merged } from '@/merged';
 import type * as scoreRows from '@/repositories/scores';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
@@ -86,8 +87,8 @@ export function countWeek(
         0,
         ...countedByDay(sessions, score).values()
     );
-    const counted = Object.assign(
-        { ...seat, minutes: score.minutes, longestDayMin },
+    const counted = merged(
+        merged(seat, { minutes: score.minutes, longestDayMin }),
         placeInDivision(context, account, weekKey, seat, {
             longestDayMin,
             cause,

@@ -1,6 +1,7 @@
 import { addedStudyProblem, spanProblem } from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
+import { merged } from '@/merged';
 import * as sessionRows from '@/repositories/sessions';
 import * as takeOverRows from '@/repositories/takeOvers';
 import { type Account, withAccount } from '@/services/account/accounts';
@@ -51,7 +52,7 @@ async function judge(
 ): Promise<sessionRows.NewSession> {
     const { id: userId, timezone } = account;
     const judged = await judgeOnArrival(context, account, posted);
-    return { userId, timezone, ...posted, ...judged };
+    return merged({ userId, timezone, ...posted }, judged);
 }
 
 /** Settles any post. The caller holds her row. */
@@ -85,7 +86,7 @@ async function receiveInTwoTries(
 ) {
     const row = await judge(context, caller, posted);
     const saved = await saveIfUnchanged(context, caller, row);
-    if (saved) return { ...saved, changed: true };
+    if (saved) return { changed: true, ...saved };
     return withAccount(context, caller.id, (account) =>
         receive(context, account, posted)
     );

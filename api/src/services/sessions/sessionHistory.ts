@@ -15,7 +15,7 @@ const CORRECTABLE = ['endedAt', 'subjectId', 'note'] as const;
 type Correction = Partial<Pick<Stored, (typeof CORRECTABLE)[number]>>;
 
 export function withCounted<Row extends sessionRows.NewSession>(session: Row) {
-    return { ...session, counted: session.uncountedReason === null };
+    return { counted: session.uncountedReason === null, ...session };
 }
 
 /** The session, if she has one of that id. Refuses one that she deleted. */

@@ -4,6 +4,7 @@ import {
     type Span,
 } from '@study-timer-friends/rules';
 
+import { merged } from '@/merged';
 import * as newSessionRows from '@/repositories/newSessions';
 import * as sessionRows from '@/repositories/sessions';
 import type { Account } from '@/services/account/accounts';
@@ -63,20 +64,20 @@ export async function saveIfUnchanged(
     if (!seat || voidedTime || isRetry) return null;
     if (!staysInItsWeek(account, row, sessions)) return null;
 
+    sessions.push(merged(row, { ownName, counted: true }));
     const { totals, minutesGained } = countWeek(
         context,
         account,
         row.weekKey,
-        { seat, sessions: [...sessions, { ...row, ownName, counted: true }] },
+        { seat, sessions },
         'student'
     );
-    const [saved] = await newSessionRows.insertWithTotals(database, {
-        ...arrival,
-        ...totals,
-        version: account.version,
-    });
+    const [saved] = await newSessionRows.insertWithTotals(
+        database,
+        Object.assign(arrival, totals, { version: account.version })
+    );
     if (!saved) return null;
     noteTotal(context, account, row.weekKey, minutesGained);
     const { endedTimer, ...found } = saved;
-    return { session: { ...row, ...found }, endedTimer };
+    return { session: merged(row, found), endedTimer };
 }
