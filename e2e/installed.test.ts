@@ -23,6 +23,8 @@ async function afterOneVisit(name: string, options?: BrowserContextOptions) {
     const student = await world.student(name);
     const phone = await student.phone({ ...options, serviceWorkers: 'allow' });
     await untilInstalled(phone.page);
+    const log = await phone.page.evaluate<string>('localStorage.log');
+    expect(JSON.parse(log).state.entries).toEqual([]);
     return { student, phone };
 }
 

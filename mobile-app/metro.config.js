@@ -25,6 +25,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
     switch (name) {
         // Paper would bundle all 7,000 icons.
         case '@expo/vector-icons/MaterialCommunityIcons':
+        case 'react-native-vector-icons/MaterialCommunityIcons':
             return {
                 type: 'sourceFile',
                 filePath: require.resolve('./components/iconSet.ts'),
