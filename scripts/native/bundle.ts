@@ -1,29 +1,51 @@
-import { readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 
-import { APP, run, type Settings } from './expoTools';
+import { APP, requireFromApp, run, type Settings } from './expoTools';
 
 const PLATFORMS = ['ios', 'android'];
-// Hermes's compiler, which also checks the syntax, has no build for Linux on Arm.
-const COMPILES = process.platform !== 'linux' || process.arch === 'x64';
+const HERMES_BUILDS: Record<string, string> = {
+    'darwin arm64': 'osx-bin/hermesc',
+    'darwin x64': 'osx-bin/hermesc',
+    'linux x64': 'linux64-bin/hermesc',
+    'win32 x64': 'win64-bin/hermesc.exe',
+};
 
-/** In one run, so that the second platform finds Babel warmed up. */
+/** React Native's own copy of Hermes's compiler, if this machine can run it. */
+function findHermes(): string | undefined {
+    const build = HERMES_BUILDS[`${process.platform} ${process.arch}`];
+    const reactNative = requireFromApp.resolve('react-native/package.json');
+    const manifest = createRequire(reactNative).resolve(
+        'hermes-compiler/package.json'
+    );
+    return build && join(dirname(manifest), 'hermesc', build);
+}
+
+/** In one run, so that the platforms share Babel's work. */
 export function exportBundles(scratch: string, settings?: Settings) {
     const output = join(scratch, 'bundles');
     const flags = [
         ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-        ...(COMPILES ? [] : ['--no-bytecode']),
+        // What a release hands to Hermes's compiler.
+        '--no-bytecode',
+        '--no-minify',
     ];
     run('cli', ['export', ...flags, '--output-dir', output], APP, settings);
+    const hermes = findHermes();
     for (const platform of PLATFORMS) {
         const folder = join(output, '_expo/static/js', platform);
-        const bytes = readdirSync(folder).reduce(
-            (sum, file) => sum + statSync(join(folder, file)).size,
-            0
-        );
-        const form = COMPILES ? 'Hermes bytecode' : 'minified JavaScript';
+        const bundles = readdirSync(folder).map((file) => join(folder, file));
+        if (hermes) for (const bundle of bundles) compile(hermes, bundle);
         console.log(
-            `${platform} bundle: ${(bytes / 1e6).toFixed(2)} MB of ${form}`
+            `The ${platform} bundle builds${hermes ? ', and Hermes compiles it' : ''}.`
         );
     }
+}
+
+/** Optimising takes seven times as long, and refuses nothing more. */
+function compile(hermes: string, bundle: string) {
+    const flags = ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`];
+    execFileSync(hermes, [...flags, bundle]);
 }

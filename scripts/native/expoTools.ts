@@ -17,7 +17,7 @@ const PREBUILD_INPUTS = [
     'theme.ts',
 ];
 
-const requireFromApp = createRequire(join(APP, 'package.json'));
+export const requireFromApp = createRequire(join(APP, 'package.json'));
 
 export const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
 export const matches = (text: string, pattern: RegExp) =>
