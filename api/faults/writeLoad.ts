@@ -4,13 +4,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 
 import { COUNTABLE_MIN } from '../../testing/clock';
-import { call, send } from '../../testing/requests';
+import { type Call, call, send } from '../../testing/requests';
 import type { ServerProcess } from '../../testing/serverProcess';
 import { enrol, type Student, timedSession } from '../../testing/students';
 
 const STUDENTS = 30;
-// Any shorter, and the retries take the processor from the server that is starting.
-const RETRY_MS = 250;
+const RETRY_MS = 100;
 
 /** What one phone believes that the server has saved. */
 interface Ledger {
@@ -18,6 +17,13 @@ interface Ledger {
     ids: string[];
     /** Each minute that a session covers. One covered twice counts once. */
     minutes: Set<number>;
+}
+
+/** Undefined when no reply came. */
+async function statusOf(url: string, ...request: Call) {
+    const reply = await send(url, ...request).catch(() => null);
+    await reply?.arrayBuffer().catch(() => {});
+    return reply?.status;
 }
 
 async function savedIds(url: string, { token }: Student) {
@@ -65,18 +71,28 @@ export async function startWriteLoad(server: ServerProcess) {
     let phase: 'writing' | 'finishing' | 'over' = 'writing';
     onTestFinished(() => void (phase = 'over'));
 
+    // One asks for all, or their retries would slow the server that is starting.
+    let recovery: Promise<void> | undefined;
+    async function awaitRecovery() {
+        do await sleep(RETRY_MS);
+        while (
+            phase !== 'over' &&
+            (await statusOf(url, 'GET /health')) !== 200
+        );
+        recovery = undefined;
+    }
+
     async function post({ token }: Student, session: object) {
         while (phase !== 'over') {
-            const reply = await send(
+            const status = await statusOf(
                 url,
                 'POST /sessions',
                 token,
                 session
-            ).catch(() => null);
-            await reply?.body?.cancel().catch(() => {});
-            if (reply) statuses.add(reply.status);
-            if (reply?.ok) return;
-            await sleep(RETRY_MS);
+            );
+            if (status) statuses.add(status);
+            if (status === 200) return;
+            await (recovery ??= awaitRecovery());
         }
     }
 
