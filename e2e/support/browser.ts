@@ -6,14 +6,23 @@ export const PHONE = { width: 390, height: 844 };
 // The headless shell draws no browser window, which saves a third of the work.
 const BROWSERS = ['chromium-headless-shell', 'chromium', 'google-chrome'];
 
+/** For pages that last seconds: no spare process, and no optimising compiler. */
+export const SHORT_VISITS = [
+    '--disable-site-isolation-trials',
+    '--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=16',
+];
+
 /** Chromium from the PATH, unless CHROMIUM_PATH names another. */
-export function launchChromium() {
+export function launchChromium(flags: string[] = []) {
     const executablePath =
         process.env.CHROMIUM_PATH ??
         execSync(BROWSERS.map((name) => `command -v ${name}`).join(' || '))
             .toString()
             .trim();
-    return chromium.launch({ executablePath, args: ['--disable-quic'] });
+    return chromium.launch({
+        executablePath,
+        args: ['--disable-quic', ...flags],
+    });
 }
 
 /** A tall phone has a notch and a home bar, a small one a status bar. */

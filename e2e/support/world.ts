@@ -11,7 +11,7 @@ import {
     PHYSICS,
     timedSession,
 } from '../../testing/students';
-import { launchChromium } from './browser';
+import { launchChromium, SHORT_VISITS } from './browser';
 import { openPhone, type Phone } from './phone';
 import { startServer, type TestServer } from './server';
 
@@ -104,7 +104,7 @@ export function setUpWorld() {
 
     beforeAll(async () => {
         [browser, world.server] = await Promise.all([
-            launchChromium(),
+            launchChromium(SHORT_VISITS),
             startServer({ date: week.date('Mon'), time: '09:00' }),
         ]);
     });
