@@ -6,6 +6,7 @@ import {
     existsSync,
     mkdirSync,
     mkdtempSync,
+    readFileSync,
     renameSync,
     rmSync,
     truncateSync,
@@ -24,6 +25,7 @@ const CACHE = fileURLToPath(
 function fingerprint(): string {
     return createHash('sha256')
         .update(dependencies['@electric-sql/pglite'])
+        .update(readFileSync(new URL(import.meta.url)))
         .update(JSON.stringify(readMigrationFiles(MIGRATIONS)))
         .digest('hex');
 }
@@ -35,6 +37,8 @@ async function makeTemplate(template: string) {
     // The server's own first start would sync each of a thousand files.
     const blank = await PGlite.create(join(draft, 'database'));
     await blank.exec('alter system set fsync = off');
+    // Each start zeroes all of it, and the default is 128 MB.
+    await blank.exec(`alter system set shared_buffers = '24MB'`);
     await blank.close();
     await (await openDatabase({ kind: 'embedded', dataDir: draft })).close();
     try {

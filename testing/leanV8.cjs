@@ -10,6 +10,8 @@ process
             '--wasm-tiering-budget=100000000',
             '--wasm-lazy-validation',
             '--no-parallel-scavenge',
+            '--heap-growing-percent=300',
+            '--no-flush-bytecode',
             '--semi-space-growth-factor=8',
         ].join(' ')
     );

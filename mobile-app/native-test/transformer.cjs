@@ -7,8 +7,7 @@ const { readFileSync } = require('node:fs');
 
 const sharedByPhones = require('../../testing/sharedByPhones.cjs');
 
-const NEEDS_BABEL =
-    /@flow|['"]worklet['"]|['"]react-native-reanimated['"]|\bjest\.|EXPO_/;
+const NEEDS_BABEL = /@flow|['"]react-native-reanimated['"]|\bjest\.|EXPO_/;
 const OWN_SOURCE = readFileSync(module.filename, 'utf8');
 
 const shared = sharedByPhones(/EXPO_OS/);
