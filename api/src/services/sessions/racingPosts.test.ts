@@ -150,9 +150,11 @@ it('follows her seat to the university that she chose in the gap', async () => {
 
 it('earns nothing for time that was voided in the gap', async () => {
     const { mia, first } = await seated();
-    await postAcross(mia, () =>
-        inConsole(`select void_session('${mia.id}', '${first.id}')`)
-    );
+    await postAcross(mia, async () => {
+        await inConsole(`select void_session('${mia.id}', '${first.id}')`);
+        // Any request has the mark dealt with, so no later recount can mend the post.
+        await mia.division();
+    });
     expect(await minutesOf(mia)).toEqual([30, 30]);
 });
 
