@@ -33,12 +33,16 @@ export function listOperations(app: FastifyInstance) {
     return (operations ??= readOperations(app));
 }
 
+// A generated object may have a `toString` that is no function.
+const textOf = (value: unknown) =>
+    typeof value === 'object' ? JSON.stringify(value) : String(value);
+
 // Unlike encodeURIComponent, this copes with a lone surrogate.
 const queryOf = (input: Input) =>
     new URLSearchParams(
         Object.entries(input)
             .filter(([, value]) => value !== undefined)
-            .map(([key, value]): [string, string] => [key, String(value)])
+            .map(([key, value]): [string, string] => [key, textOf(value)])
     ).toString();
 
 export function requestFor(
@@ -52,7 +56,7 @@ export function requestFor(
     const rest = { ...input };
     const url = path.replace(/\{(\w+)\}/g, (_, key: string) => {
         delete rest[key];
-        return queryOf({ '': String(input[key]) }).slice(1);
+        return queryOf({ '': textOf(input[key]) }).slice(1);
     });
     return hasBody
         ? { method, url, payload: rest }
