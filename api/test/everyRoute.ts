@@ -113,6 +113,7 @@ export async function furnishedStudent(api: Api) {
         listWeeks: { cursor: '2090-W01' },
         listSquads: {},
         createSquad: { name: 'Another' },
+        previewInvite: { inviteCode },
         joinSquad: { inviteCode },
         getSquad: { id },
         renameSquad: { id, name: 'Renamed' },

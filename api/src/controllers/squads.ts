@@ -45,6 +45,11 @@ const squadSummary = z
     })
     .meta({ id: 'SquadSummary' });
 
+const invitePreview = z.object({
+    name: z.string(),
+    joinedId: z.string().nullable(),
+});
+
 const named = z.object({ name: typedText('squadName') });
 
 const inviteCode = z
@@ -92,6 +97,20 @@ export const squadRoutes: Routes = async (app, { context }) => {
             },
         },
         ({ caller, body }) => squads.join(context, caller.id, body.inviteCode)
+    );
+
+    // A POST, which keeps the code out of a proxy's log.
+    app.post(
+        '/squads/preview',
+        {
+            schema: {
+                operationId: 'previewInvite',
+                body: z.object({ inviteCode }),
+                response: { 200: invitePreview },
+            },
+        },
+        ({ caller, body }) =>
+            squads.previewInvite(context, caller.id, body.inviteCode)
     );
 
     app.get(

@@ -31,6 +31,14 @@ export async function find(database: Database, id: string) {
     return squad;
 }
 
+export async function findByInviteCode(database: Database, code: string) {
+    const [squad] = await database.sql
+        .select()
+        .from(squads)
+        .where(eq(squads.inviteCode, code));
+    return squad;
+}
+
 /** Changes to one squad take turns on its row. */
 export async function lockBy(
     database: Database,

@@ -67,13 +67,17 @@ export async function requireRoom(
         throw new Refusal('too_many_adds');
 }
 
+export function requireFreeSeat(members: Membership[]) {
+    if (members.length >= LIMITS.squadMembers) throw new Refusal('squad_full');
+}
+
 /** The caller holds the newcomer's row and the squad's. */
 export async function admit(
     context: ServiceContext,
     members: Membership[],
     newcomer: Pick<Membership, 'squadId' | 'userId' | 'role' | 'addedBy'>
 ) {
-    if (members.length >= LIMITS.squadMembers) throw new Refusal('squad_full');
+    requireFreeSeat(members);
     const membership = {
         ...newcomer,
         pending: newcomer.addedBy !== null,

@@ -48,6 +48,29 @@ describe('membership', () => {
         );
     });
 
+    it('is previewed by name alone, to someone who could join', async () => {
+        const { ada, ben, cai } = await trio();
+        const { id, inviteCode } = await squadOf(ada, ben);
+        const { name } = await ada.call('getSquad', { id });
+        const preview = { inviteCode };
+        expect(await ben.call('previewInvite', preview)).toEqual({
+            name,
+            joinedId: id,
+        });
+        const outside = { name, joinedId: null };
+        expect(await cai.call('previewInvite', preview)).toEqual(outside);
+        expect((await cai.call('listSquads')).items).toEqual([]);
+        await ada.call('addSquadMember', { id, nickname: cai.nickname });
+        expect(await cai.call('previewInvite', preview)).toEqual(outside);
+
+        await ada.call('blockUser', { userId: cai.id });
+        expect(await cai.outcome('previewInvite', preview)).toBe('403 blocked');
+        await ada.call('removeSquadMember', { id, userId: ben.id });
+        expect(await ben.outcome('previewInvite', preview)).toBe(
+            '404 invite_not_found'
+        );
+    });
+
     it('is managed by admins only', async () => {
         const { ada, ben, cai } = await trio();
         const { id } = await squadOf(ada, ben);
@@ -185,6 +208,10 @@ describe('membership', () => {
         );
         expect(tally(outcomes)).toEqual({ 200: 49, '409 squad_full': 11 });
         expect((await admin.call('getSquad', { id })).members).toHaveLength(50);
+        const late = await api.student();
+        expect(await late.outcome('previewInvite', { inviteCode })).toBe(
+            '409 squad_full'
+        );
     });
 
     it('stops at 50 squads for one student', async () => {

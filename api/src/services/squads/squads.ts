@@ -20,6 +20,7 @@ import {
     memberIn,
     membersBlockedBy,
     promote,
+    requireFreeSeat,
     requireRoom,
     tellMembers,
     vacate,
@@ -106,6 +107,25 @@ export async function create(
     });
     if (isNew) tellMembers(context, [{ userId }]);
     return readSquad(context, userId, squadId);
+}
+
+/** Refuses whatever a join would, so it names no squad that she could not enter. */
+export async function previewInvite(
+    context: ServiceContext,
+    userId: string,
+    inviteCode: string
+) {
+    const { database } = context;
+    const squad = await squadRows.findByInviteCode(database, inviteCode);
+    if (!squad) throw new Refusal('invite_not_found');
+    const members = await squadRows.listMemberships(database, squad.id);
+    const own = memberIn(members, userId);
+    if (own && !own.pending) return { name: squad.name, joinedId: squad.id };
+
+    await requireWelcome(context, members, userId);
+    if (!own) requireFreeSeat(members);
+    await requireRoom(context, { userId, pending: false });
+    return { name: squad.name, joinedId: null };
 }
 
 /** For someone who is already in the squad, this only counts as Stay. */
