@@ -58,7 +58,7 @@ test('a second tap neither reopens a sheet, closes a new one, nor goes back twic
     expect(await sheets.count()).toBe(0);
 
     await phone.tap('Settings');
-    await phone.tap(/Blocked people/);
+    await phone.tap(/Privacy/);
     await doubleTap(phone, 'Go back');
     await phone.role('heading', 'Settings').waitFor();
 });

@@ -202,7 +202,7 @@ it('check 12: the switch blocks mid-session once allowed, and Android says why i
     await tap('Hide timer');
     await tap('Settings');
     if (Platform.OS === 'android') {
-        expect(screen.getByText('Not available here')).toBeTruthy();
+        expect(screen.getByText(/only in the iPhone app/)).toBeTruthy();
         return;
     }
     const toggle = () => screen.getByLabelText('Block apps while timing');

@@ -11,11 +11,13 @@ import {
     isSettingsWrite,
     type SettingsChanges,
 } from '@/api/resources/profile/writes';
+import { useBlockedPeople } from '@/api/resources/safety';
 import { useSignOutOthers } from '@/api/resources/signIn';
 import type { Me } from '@/api/types';
 import type { Credits } from '@/components/screens/Credits';
 import type { Settings } from '@/components/screens/Settings';
 import { pushGateway } from '@/device/pushGateway';
+import { faultLog } from '@/log';
 import { toast } from '@/toast';
 import { BROWSER_REMINDERS, SEGMENT_NAMES } from '@/wording';
 
@@ -24,6 +26,7 @@ import { useNotificationAccess } from './notificationAccess';
 import { signOutWarningFor } from './present/signOutWarning';
 import type { ScreenData } from './ScreenData';
 import { fillDraft } from './studiesDraft';
+import { useHasUnsynced } from './syncState';
 
 const PERMISSION_NOTES = {
     granted:
@@ -101,6 +104,9 @@ export function useSettingsData(
         theme: me.theme,
         notifications: useNotificationSettings(),
         blocking: useAppBlocking(),
+        hasBlocked: Boolean(useBlockedPeople().data?.length),
+        hasUnsynced: useHasUnsynced(),
+        hasFaults: useStore(faultLog, ({ entries }) => entries.length > 0),
         signOutWarning,
         onNickname: (nickname) => mutations.change({ nickname }),
         onSharing: (key: keyof SettingsChanges, on: boolean) =>

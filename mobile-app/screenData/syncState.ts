@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
@@ -6,6 +7,7 @@ import { useQueuedUnhurried } from '@/api/queue/useQueued';
 import { handlerOf, isHerChange } from '@/api/queue/writes';
 import { countWaitingSessions } from '@/api/resources/sessions/writes';
 import type { SyncQueue } from '@/components/screens/SyncQueue';
+import { useDebounced } from '@/hooks/useDebounced';
 import type { SyncState } from '@/viewModels';
 
 import type { ScreenData } from './ScreenData';
@@ -19,6 +21,12 @@ export function useSyncState(): SyncState {
         waitingSessions: countWaitingSessions(queue),
         refused: queue.filter(({ refusal }) => refusal).length,
     };
+}
+
+/** Not for a change that is sent at once, or its row would flash in and out. */
+export function useHasUnsynced(): boolean {
+    const waits = useQueuedUnhurried(isHerChange).length > 0;
+    return useDebounced(waits, SECOND_MS) && waits;
 }
 
 export function useSyncQueueData(): ScreenData<typeof SyncQueue> {

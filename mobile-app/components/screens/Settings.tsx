@@ -56,6 +56,10 @@ interface Props {
         onPick(): void;
         onPicked(): void;
     };
+    /** A row that would lead to an empty screen is left out. */
+    hasBlocked: boolean;
+    hasUnsynced: boolean;
+    hasFaults: boolean;
     signOutWarning: string;
     onNickname(nickname: string): Promise<void>;
     onSharing(key: SharingKey, on: boolean): void;
@@ -71,17 +75,7 @@ interface Props {
 }
 
 function AppBlocking({ blocking }: Pick<Props, 'blocking'>) {
-    if (blocking.unavailableReason) {
-        return (
-            <Group title="App blocking">
-                <Row
-                    icon="cellphone-lock"
-                    title="Not available here"
-                    detail={blocking.unavailableReason}
-                />
-            </Group>
-        );
-    }
+    if (blocking.unavailableReason) return null;
     return (
         <View>
             <Group title="App blocking" footnote={blocking.footnote}>
@@ -148,7 +142,12 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                         onChange={(on) => props.onSharing(key, on)}
                     />
                 ))}
-                <Row title="Blocked people" onPress={() => onOpen('Blocked')} />
+                {props.hasBlocked && (
+                    <Row
+                        title="Blocked people"
+                        onPress={() => onOpen('Blocked')}
+                    />
+                )}
                 <Row title="Privacy" onPress={() => onOpen('Privacy')} />
             </Group>
             <AppBlocking blocking={props.blocking} />
@@ -184,17 +183,21 @@ export function Settings({ notifications, onOpen, ...props }: Props) {
                     />
                 )}
             </Group>
-            <Group>
-                <Row
-                    icon="cloud-sync-outline"
-                    title="Sync"
-                    onPress={() => onOpen('Sync')}
-                />
-                <Row
-                    icon="text-box-outline"
-                    title="Log"
-                    onPress={() => onOpen('Log')}
-                />
+            <Group footnote={props.blocking.unavailableReason ?? undefined}>
+                {props.hasUnsynced && (
+                    <Row
+                        icon="cloud-sync-outline"
+                        title="Sync"
+                        onPress={() => onOpen('Sync')}
+                    />
+                )}
+                {props.hasFaults && (
+                    <Row
+                        icon="text-box-outline"
+                        title="Log"
+                        onPress={() => onOpen('Log')}
+                    />
+                )}
                 <Row
                     icon="information-outline"
                     title="Data credits"
