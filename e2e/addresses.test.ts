@@ -74,6 +74,10 @@ test('Back closes a sheet, hides the timer and leaves the summary, and loses not
     await pressBack(phone);
     await phone.see('+5 points');
     await pressBack(phone);
+    await phone.tap(/^Length: /);
+    await phone.page.evaluate(() => history.forward());
+    await phone.tap('Cancel');
+    await isAt(phone, '/app');
 
     await phone.tab('Plan');
     await phone.tap('Add task');
@@ -94,6 +98,7 @@ test('Back closes a sheet, hides the timer and leaves the summary, and loses not
     await world.timeSession(phone, 6);
     await phone.see('Session saved');
     await pressBack(phone);
+    await phone.notSee('Session saved');
     await phone.see('36 min');
     await expect.poll(ada.points).toBe(6);
     await pressBack(phone);

@@ -73,6 +73,7 @@ test('with the server stopped, the app reopens, finishes and makes a sticker, an
             const reply = await phone.page.goto(world.server.url + path);
             expect(reply?.fromServiceWorker()).toBe(true);
         }
+        await phone.tap('Not now');
         await phone.see('1 session waiting to sync');
     });
 

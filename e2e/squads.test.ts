@@ -35,23 +35,23 @@ const moderate = (sql: string) => runSql(world.server.database, sql);
 const dot = (phone: Phone, name: string) =>
     phone.role('img', `${name} is studying`);
 
-test('create a squad, copy its code, and join with it as pasted', async () => {
+test('create a squad, copy its invite, and join with it as pasted', async () => {
     const founder = await (await world.student('Founder')).phone();
     await founder.tab('Squads');
     await founder.tap('Create');
     await founder.type('Squad name', '12 <Chem> 🧪');
     await founder.tap('Create squad');
-    await founder.tap(/^Invite code/);
-    await founder.see('Invite code copied.');
-    const code = await founder.page.evaluate(() =>
+    await founder.tap(/^Invite/);
+    await founder.see('Invite copied. Paste it into a chat.');
+    const invite = await founder.page.evaluate(() =>
         navigator.clipboard.readText()
     );
-    expect(code).toMatch(/^\w{4}-\w{4}$/);
+    expect(invite).toContain(`${world.server.url}/join/`);
 
     const joiner = await (await world.student('Joiner')).phone();
     await joiner.tab('Squads');
     await joiner.tap('Join');
-    await joiner.type('Invite code', `Join my squad: ${code.toLowerCase()} `);
+    await joiner.type('Invite code', invite);
     await joiner.role('heading', '12 <Chem> 🧪').waitFor();
     await founder.see('Joiner');
     await founder.tap('Leave squad');

@@ -6,6 +6,9 @@ import type { TestServer } from './server';
 
 type Visit = (screen: string) => Promise<void>;
 
+const goTo = ({ page }: Phone, path: string) =>
+    page.goto(new URL(path, page.url()).href);
+
 /** A new student's first screens. `nickname` must be free. */
 export async function tourOnboarding(
     phone: Phone,
@@ -14,6 +17,9 @@ export async function tourOnboarding(
 ) {
     await phone.see('Study Timer Friends');
     await visit('welcome');
+    await goTo(phone, '/join/22222222');
+    await phone.see(/^You’re invited/);
+    await visit('welcome-invited');
     await phone.tap('Privacy');
     await phone.see(/^No address is set/);
     await visit('privacy');
@@ -47,6 +53,9 @@ export async function tourOnboarding(
     await phone.tap('English Advanced', 'checkbox');
     await visit('subjects');
     await phone.tap('Save 1 subject');
+    await phone.see('This invite doesn’t work');
+    await visit('invite-dead');
+    await phone.tap('Close');
     await phone.see('0 min');
     await visit('focus-new');
     const empty = {
@@ -140,9 +149,14 @@ export async function tourSampleAccount(
 
     await phone.tap('Settings');
     await visit('settings');
-    await open('Blocked people', 'blocked');
-    await open('Sync', 'sync');
-    await open('Log', 'log');
+    // With nothing to list, these have no row.
+    const titles = { blocked: 'Blocked people', sync: 'Sync', log: 'Log' };
+    for (const [screen, title] of Object.entries(titles)) {
+        await goTo(phone, `/app/settings/${screen}`);
+        await phone.role('heading', title).waitFor();
+        await visit(screen);
+        await phone.back();
+    }
     await open('Data credits', 'credits');
     await open('Delete account', 'delete-account', cancel);
     await phone.back();
@@ -171,6 +185,17 @@ export async function tourSampleAccount(
     await phone.open();
     await phone.see('When did you stop?');
     await visit('forgotten');
+
+    const host = await server.signUp({
+        segment: 'friends',
+        nickname: 'Waratah',
+    });
+    const { inviteCode } = await host.ask('POST /squads', {
+        name: 'Library legends',
+    });
+    await goTo(phone, `/join/${inviteCode}`);
+    await phone.see('Join Library legends?');
+    await visit('invite');
 
     await runSql(
         server.database,

@@ -1,4 +1,5 @@
 import { appUpdates } from '@/device/appUpdates';
+import { watchBack } from '@/device/backButton';
 import { watchInstallOffer } from '@/device/homeScreen';
 import { onLockScreenEvent } from '@/device/lockScreenEvents';
 import { onStorageChange, storage } from '@/device/storage';
@@ -9,6 +10,7 @@ import { keepLogStored } from '@/stores/storedLog';
 
 import { answerLockScreen } from './answerLockScreen';
 import { launch, signInStore } from './signIn';
+import { takeInvites } from './takeInvites';
 
 /**
  * Runs once in each process, and needs no screen: the account outlives any
@@ -22,6 +24,8 @@ export function startUp(): Promise<void> {
     onStorageChange((key) => {
         if (key === SIGN_IN_SIGNAL_KEY) void launch();
     });
+    watchBack();
+    takeInvites();
     const launched = launch();
     onLockScreenEvent(async (event) => {
         await launched;

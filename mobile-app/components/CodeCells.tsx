@@ -21,7 +21,7 @@ interface Props extends Pick<
 }
 
 // A paste can hold spaces, dashes or the words around the code.
-const LONGEST_PASTE = 200;
+const LONGEST_PASTE = 1000;
 
 export function CodeCells(props: Props) {
     const { label, length, invalid, tidy, onChange, onComplete, ...input } =

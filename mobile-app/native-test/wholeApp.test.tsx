@@ -235,7 +235,9 @@ it('tells her, and the log, when an iPhone could not block her apps', async () =
     );
     await tap('Hide timer');
     await tap('Settings');
-    await tap(/Log$/);
+    // An empty log has no row.
+    expect(screen.queryByText('Log') !== null).toBe(onIphone);
+    if (onIphone) await tap(/Log$/);
     expect(screen.queryByText(/No shield went up/) !== null).toBe(onIphone);
 });
 

@@ -14,8 +14,10 @@ import {
 import { Cover } from '@/components/Cover';
 import { layout } from '@/components/layout';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useWaitingInvite } from '@/screenData/invite';
 import { useJustFinished, useTimerPresentation } from '@/screenData/timer';
 
+import { InviteRoute } from './invite';
 import type { AppParams } from './params';
 import { Summary } from './summary';
 import { ForgottenTimerRoute, RunningTimerRoute } from './timer';
@@ -55,6 +57,11 @@ function ArrivalRoute({
 function useFace({ navigation }: Props) {
     const shown = useTimerPresentation();
     const finished = useJustFinished();
+    const invite = useWaitingInvite();
+    if (invite)
+        return (
+            <InviteRoute key={invite} navigation={navigation} code={invite} />
+        );
     if (finished) return <ArrivalRoute navigation={navigation} {...finished} />;
     if (!shown || shown.face === 'bar') return null;
     const Face =
@@ -63,8 +70,8 @@ function useFace({ navigation }: Props) {
 }
 
 /**
- * The timer and its summary lie over the navigators, not in them: Back
- * cannot remove the timer, and no tap waits for a navigator to render.
+ * The timer, its summary and an invite lie over the navigators, not in them:
+ * Back cannot remove the timer, and no tap waits for a navigator to render.
  */
 export function TimerCover({ children, ...props }: PropsWithChildren<Props>) {
     const face = useFace(props);

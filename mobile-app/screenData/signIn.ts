@@ -1,5 +1,6 @@
 import { LIMITS } from '@study-timer-friends/rules';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { signInWith } from '@/account/signIn';
 import { logAppFault, Refusal } from '@/api/errors';
@@ -11,6 +12,7 @@ import {
     type CodeDelivery,
     forgetAwaitedCode,
 } from '@/stores/awaitedCode';
+import { inviteStore } from '@/stores/invite';
 import { toast } from '@/toast';
 
 import type { ScreenData } from './ScreenData';
@@ -38,6 +40,7 @@ export function useWelcomeData(
         );
     }, [calls]);
     return {
+        invited: useStore(inviteStore, ({ code }) => code !== null),
         deliveryHint: DELIVERY_HINTS[delivery],
         async onSendCode(email: string) {
             try {

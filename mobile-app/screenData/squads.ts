@@ -1,7 +1,8 @@
-import { displayInviteCode, weekKeyOf } from '@study-timer-friends/rules';
+import { inviteLink, weekKeyOf } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
+import { API_URL } from '@/api/client';
 import { useLoad } from '@/api/resources/load';
 import { useToday } from '@/api/resources/profile/queries';
 import {
@@ -13,6 +14,7 @@ import {
 import type { Squad } from '@/api/types';
 import type { SquadDetail } from '@/components/screens/SquadDetail';
 import type { Squads } from '@/components/screens/Squads';
+import { offerToShare } from '@/device/shareSheet';
 import { useTicking } from '@/hooks/useTicking';
 import { toast, toastFailure } from '@/toast';
 
@@ -67,6 +69,17 @@ function useMemberLines(squad: Squad | null, live: boolean) {
     );
 }
 
+async function shareInvite({ name, inviteCode }: Squad) {
+    const link = inviteLink(API_URL || location.origin, inviteCode);
+    const message = `Study with me in “${name}” on Study Timer Friends: ${link}`;
+    if (await offerToShare(message)) return;
+    await copyAndSay(
+        message,
+        'Invite copied. Paste it into a chat.',
+        'Couldn’t copy it. Read the code out instead.'
+    );
+}
+
 export function useSquadDetailData(
     id: string,
     onLeft: () => void
@@ -90,12 +103,9 @@ export function useSquadDetailData(
                 .cheer(userId)
                 .then(() => toast(`You cheered ${nickname}.`), toastFailure),
         onStay: () => void mutations.stay().catch(toastFailure),
-        onCopyCode: () =>
-            void copyAndSay(
-                displayInviteCode(squad?.inviteCode ?? ''),
-                'Invite code copied.',
-                'Couldn’t copy it. Read the code out instead.'
-            ),
+        async onInvite() {
+            if (squad) await shareInvite(squad);
+        },
         onRename: mutations.rename,
         onAddMember: mutations.addMember,
         onMakeAdmin: ({ userId }) => mutations.makeAdmin(userId),

@@ -46,6 +46,25 @@ export function useSquad(id: string) {
     });
 }
 
+/** The squad that a code leads to, or why she cannot join it. */
+export function useInvitePreview(inviteCode: string) {
+    const { client } = useAccountData();
+    return useQuery({
+        queryKey: [...keys.lookup, 'invite', inviteCode],
+        queryFn: () =>
+            client.previewInvite(null, { inviteCode }).then(
+                ({ data }) => ({ squad: data, refusal: null }),
+                (error) => {
+                    if (error instanceof Refusal)
+                        return { squad: null, refusal: error };
+                    throw error;
+                }
+            ),
+        // The same link may be opened again, after she has joined or left.
+        gcTime: 0,
+    });
+}
+
 export function cachePresence(
     queryClient: QueryClient,
     { userId, studying, runningSince }: ServerEvents['presence:update']

@@ -21,7 +21,7 @@ export function JoinSheet({ onJoin, onClose }: Props) {
     return (
         <Sheet
             title="Join a squad"
-            description="Type or paste the code that a friend sent you."
+            description="Type a friend’s code, or paste their invite."
             holdsTyping={code !== ''}
             onClose={onClose}
         >

@@ -30,7 +30,7 @@ interface Actions {
     safety: SafetyActions;
     onCheer(person: Person): void;
     onStay(): void;
-    onCopyCode(): void;
+    onInvite(): Promise<void>;
     onRename(name: string): Promise<unknown>;
     onAddMember(nickname: string): Promise<unknown>;
     onMakeAdmin(person: Person): Promise<unknown>;
@@ -80,13 +80,13 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                     onRemove={squad.admin ? actions.onRemoveBlocked : undefined}
                 />
             )}
-            <Group footnote="Anyone with the code can join.">
+            <Group footnote="Anyone with the link or the code can join.">
                 <Row
-                    icon="key-outline"
-                    title="Invite code"
+                    icon="link-variant"
+                    title="Invite"
                     value={displayInviteCode(squad.inviteCode)}
-                    endIcon="content-copy"
-                    onPress={actions.onCopyCode}
+                    endIcon="export-variant"
+                    onPress={actions.onInvite}
                 />
                 {squad.admin && (
                     <Row
@@ -130,7 +130,7 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                         title: `Leave ${squad.name}?`,
                         description: squad.lastMember
                             ? 'You’re its last member, so the squad will be deleted for good.'
-                            : 'You can come back only with its invite code.',
+                            : 'You can come back only with an invite.',
                         actionTitle: 'Leave',
                         action: actions.onLeave,
                     }}
@@ -148,11 +148,9 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                     extraAction={
                         <Button
                             kind="secondary"
-                            title="Copy the invite code instead"
-                            onPress={() => {
-                                close();
-                                actions.onCopyCode();
-                            }}
+                            title="Send an invite link instead"
+                            // Not before: iOS would close the share sheet with it.
+                            onPress={() => void actions.onInvite().then(close)}
                         />
                     }
                 />

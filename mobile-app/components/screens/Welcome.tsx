@@ -1,81 +1,145 @@
 import { emailProblem, tidyEmail } from '@study-timer-friends/rules';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import appIcon from '@/assets/icon.png';
+import { usePalette } from '@/components/Appearance';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
+import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
+import { Glance } from '@/components/welcome/Glance';
 import { useSubmit } from '@/hooks/useSubmit';
+import appIcon from '@/public/icons/192.png';
+import { metrics } from '@/theme';
+
+const ROOMY_FROM = 720;
+const KEYBOARD_CROWDS_BELOW = 480;
 
 interface Props {
     notice: string | null;
+    invited: boolean;
     /** Where this server puts the code. */
     deliveryHint: string;
     onSendCode(email: string): Promise<void>;
     onOpenPrivacy(): void;
 }
 
+function Invited() {
+    const backgroundColor = usePalette().ownRow;
+    return (
+        <View style={[layout.line, styles.invited, { backgroundColor }]}>
+            <Icon name="account-group" tone="link" size={20} />
+            <Text size="secondary" style={layout.shrink}>
+                You’re invited to a squad.
+            </Text>
+        </View>
+    );
+}
+
 export function Welcome({
     notice,
+    invited,
     deliveryHint,
     onSendCode,
     onOpenPrivacy,
 }: Props) {
-    const { top } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
+    const height = useWindowDimensions().height - top - bottom;
+    const roomy = height >= ROOMY_FROM;
+    const [typing, setTyping] = useState(false);
+    const crowded = typing && height < KEYBOARD_CROWDS_BELOW;
     const [email, setEmail] = useState('');
     const { submit, busy, error, setError } = useSubmit(async () => {
         const problem = emailProblem(email);
         if (problem) throw new Error(problem);
         await onSendCode(tidyEmail(email));
     });
-    return (
-        <Page
-            footer={<Button title="Send code" busy={busy} onPress={submit} />}
-        >
-            <View style={[layout.middle, styles.hero, { paddingTop: top }]}>
-                <Image
-                    source={appIcon}
-                    alt=""
-                    aria-hidden
-                    style={styles.icon}
-                />
-                <Text role="heading" aria-level={1} size="title" centred>
-                    Study Timer Friends
-                </Text>
-                <Text tone="quiet" centred>
-                    Time your study, keep your friends company and climb a new
-                    league every week.
-                </Text>
-            </View>
-            {notice && <Notice icon="information-outline" title={notice} />}
-            <Field
-                label="E-mail"
-                placeholder="name@example.com"
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
-                returnKeyType="send"
-                value={email}
-                error={error}
-                hint={deliveryHint}
-                onChangeText={(typed) => {
-                    setEmail(typed);
-                    setError(null);
-                }}
-                onSubmitEditing={() => submit()}
+    const footer = (
+        <View style={layout.line}>
+            <Button
+                kind="plain"
+                title="Privacy"
+                onPress={onOpenPrivacy}
+                style={styles.privacy}
             />
-            <Button kind="plain" title="Privacy" onPress={onOpenPrivacy} />
-        </Page>
+            <Button
+                title="Send code"
+                busy={busy}
+                onPress={submit}
+                style={layout.fill}
+            />
+        </View>
+    );
+    return (
+        <View style={[layout.fill, { paddingTop: top }]}>
+            <Page reloadable footer={footer}>
+                <View style={[styles.page, roomy && styles.roomyPage]}>
+                    <View
+                        style={
+                            roomy
+                                ? layout.centredStack
+                                : [layout.line, styles.name]
+                        }
+                    >
+                        <Image
+                            source={appIcon}
+                            alt=""
+                            aria-hidden
+                            style={roomy ? styles.icon : styles.smallIcon}
+                        />
+                        <Text
+                            role="heading"
+                            aria-level={1}
+                            size={roomy ? 'heading' : 'strong'}
+                            centred
+                            style={layout.shrink}
+                        >
+                            Study Timer Friends
+                        </Text>
+                    </View>
+                    {invited && !crowded && <Invited />}
+                    {notice && (
+                        <Notice icon="information-outline" title={notice} />
+                    )}
+                    {!crowded && <Glance roomy={roomy} />}
+                    <Field
+                        label="E-mail"
+                        placeholder="name@example.com"
+                        inputMode="email"
+                        autoComplete="email"
+                        autoCapitalize="none"
+                        autoCorrect={false}
+                        returnKeyType="send"
+                        value={email}
+                        error={error}
+                        hint={deliveryHint}
+                        onChangeText={(typed) => {
+                            setEmail(typed);
+                            setError(null);
+                        }}
+                        onFocus={() => setTyping(true)}
+                        onSubmitEditing={() => submit()}
+                    />
+                </View>
+            </Page>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    hero: { gap: 12 },
-    icon: { width: 104, height: 104, borderRadius: 24, marginBottom: 8 },
+    page: { flexGrow: 1, justifyContent: 'center', gap: 12 },
+    roomyPage: { gap: 20 },
+    name: { justifyContent: 'center' },
+    icon: { width: 64, height: 64, borderRadius: 15 },
+    smallIcon: { width: 32, height: 32, borderRadius: 8 },
+    invited: {
+        padding: 10,
+        borderRadius: metrics.radius,
+        justifyContent: 'center',
+    },
+    privacy: { paddingHorizontal: metrics.gutter },
 });

@@ -1,6 +1,8 @@
 import { BackHandler } from 'react-native';
 
-import type { ForgetPlaces, OnBack } from './contract';
+import type { ForgetPlaces, OnBack, WatchBack } from './contract';
+
+export const watchBack: WatchBack = () => {};
 
 export const onBack: OnBack = (handler) => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {

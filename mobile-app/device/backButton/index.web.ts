@@ -1,6 +1,6 @@
 // A browser's Back cannot be refused, only undone. So each history entry gets
 // a number, which tells how far she has moved and which way.
-import type { ForgetPlaces, OnBack } from './contract';
+import type { ForgetPlaces, OnBack, WatchBack } from './contract';
 
 interface Entry {
     step: number;
@@ -74,17 +74,19 @@ function onMove(event: PopStateEvent) {
     }
 }
 
-write(replace, { ...here.entry, spare: false });
-// React Navigation writes the entries, and has no hook for adding to them.
-history.pushState = (state, _, url) =>
-    write(push, { ...state, step: here.entry.step + 1 }, url);
-history.replaceState = (state, _, url) =>
-    write(replace, { ...state, step: here.entry.step }, url);
-history.go = (steps = 0) => {
-    requestedStep = here.entry.step + steps;
-    go(steps);
+export const watchBack: WatchBack = () => {
+    write(replace, { ...here.entry, spare: false });
+    // React Navigation writes the entries, and has no hook for adding to them.
+    history.pushState = (state, _, url) =>
+        write(push, { ...state, step: here.entry.step + 1 }, url);
+    history.replaceState = (state, _, url) =>
+        write(replace, { ...state, step: here.entry.step }, url);
+    history.go = (steps = 0) => {
+        requestedStep = here.entry.step + steps;
+        go(steps);
+    };
+    window.addEventListener('popstate', onMove);
 };
-window.addEventListener('popstate', onMove, { capture: true });
 
 export const onBack: OnBack = (handler) => {
     handlers.push(handler);

@@ -1,7 +1,7 @@
-import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
-import { Linking } from 'react-native';
+import { afterEach, beforeEach, expect, it } from '@jest/globals';
 
 import { activityKit } from '@/native-test/fakes/activityKit';
+import { openLink } from '@/native-test/fakes/links';
 import {
     CHEMISTRY,
     kill,
@@ -16,10 +16,8 @@ afterEach(kill);
 it('a tap on the live activity opens the timer, and another link does not', async () => {
     const { timer, status } = await openOnScreen();
     async function open(path?: string) {
-        const [, listener] = jest.mocked(Linking.addEventListener).mock
-            .lastCall!;
         // As the package's View+applyWidgetURL.swift builds it.
-        listener({ url: `studytimerfriends://${path}` });
+        openLink(`studytimerfriends://${path}`);
         await settle();
     }
     timer.start(CHEMISTRY);

@@ -1,0 +1,22 @@
+import {
+    type NavigationContainerRef,
+    StackActions,
+} from '@react-navigation/native';
+
+import { Invite } from '@/components/screens/Invite';
+import { useInviteData } from '@/screenData/invite';
+
+import type { AppParams } from './params';
+
+interface Props {
+    navigation: NavigationContainerRef<AppParams>;
+    code: string;
+}
+
+export function InviteRoute({ navigation, code }: Props) {
+    const data = useInviteData(code, (id) => {
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Squads' }));
+        navigation.navigate('SquadDetail', { id });
+    });
+    return <Invite {...data} />;
+}
