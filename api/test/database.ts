@@ -1,4 +1,6 @@
 import { sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type pg from 'pg';
 
 import type { Database } from '@/db/database';
 
@@ -11,6 +13,13 @@ export async function runSql<Row = Record<string, unknown>>(
 ): Promise<Row[]> {
     const result = await database.sql.execute(sql.raw(text));
     return (result as { rows: Row[] }).rows;
+}
+
+/** On PostgreSQL a query that waits for a new connection can be overtaken. */
+export async function queriesAnswered(database: Database) {
+    if (!database.postgresUrl) return;
+    const pool = (database.sql as unknown as { $client: pg.Pool }).$client;
+    while (pool.idleCount < pool.totalCount) await sleep(5);
 }
 
 /** Every row that is not the catalogue's, as text, by table. */

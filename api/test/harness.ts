@@ -15,6 +15,7 @@ import {
     timedSession,
 } from '../../testing/students';
 import { createClient, type Input } from './client';
+import { queriesAnswered } from './database';
 import { openSocket } from './sockets';
 
 export { SYDNEY } from '../../testing/clock';
@@ -88,6 +89,8 @@ export function setUpApi() {
         async function connect(app = api.app) {
             const socket = await openSocket(app, account.token);
             cleanUps.push(() => socket.close());
+            // The server checks the token once more after the handshake.
+            await queriesAnswered(api.database);
             return socket;
         }
         return { ...account, ...createClient(api.app, account.token), connect };
