@@ -18,7 +18,9 @@ test('the theme changes at once offline, and follows her to another device', asy
     await expect.poll(inkOn(phone, 'Theme')).toBe('rgb(246, 246, 246)');
     await phone.see(/^Your change is waiting to sync/);
 
+    await phone.see('Sync');
     await phone.context.setOffline(false);
+    await phone.notSee('Sync');
     await expect
         .poll(() => student.call('GET', '/me'))
         .toMatchObject({ theme: 'dark' });

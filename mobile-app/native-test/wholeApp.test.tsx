@@ -13,6 +13,7 @@ import { Appearance, Platform } from 'react-native';
 
 import { launch as launchAccount, signInStore } from '@/account/signIn';
 import { startUp } from '@/account/startUp';
+import { takeInvites } from '@/account/takeInvites';
 import type { SettingsChanges } from '@/api/resources/profile/writes';
 import { App } from '@/App';
 import * as digits from '@/components/focus/Digits';
@@ -23,6 +24,7 @@ import { tokenVault } from '@/device/tokenVault';
 import stored from '@/fixtures/0.1.0.json';
 
 import { drawnFaces } from './drawnFaces';
+import { openLink } from './fakes/links';
 import { centre, tapNotification } from './fakes/notificationCentre';
 import { pickApps, screenTime } from './fakes/screenTime';
 import { clock, wait } from './phone';
@@ -276,6 +278,17 @@ onAndroid(
         expect(centre.exactAlarms).toBe(true);
     }
 );
+
+it('an invite link asks over the timer, and Not now returns to it', async () => {
+    takeInvites();
+    await launch();
+    act(() => openLink('studytimerfriends://join/M8ETE72K'));
+    await settle();
+    expect(screen.getByText('Squad invite')).toBeTruthy();
+    expect(screen.getByText('You’re offline')).toBeTruthy();
+    await tap('Not now');
+    expect(screen.getByText('Paused')).toBeTruthy();
+});
 
 it('drops a token that outlived a reinstall', async () => {
     await AsyncStorage.clear();
