@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 
 import type { Database } from '@/db/database';
@@ -15,8 +15,9 @@ export async function runSql<Row = Record<string, unknown>>(
     return (result as { rows: Row[] }).rows;
 }
 
-/** On PostgreSQL a query that waits for a new connection can be overtaken. */
+/** A read that is being gathered, or waits for a connection, can be overtaken. */
 export async function queriesAnswered(database: Database) {
+    await setImmediate();
     if (!database.postgresUrl) return;
     const pool = (database.sql as unknown as { $client: pg.Pool }).$client;
     while (pool.idleCount < pool.totalCount) await sleep(5);
