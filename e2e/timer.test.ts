@@ -137,7 +137,7 @@ test('Take over saves the other device’s session and tells it at once', async 
     await tablet.tap('Take over');
     await phone.see('Another device took over');
     await expect.poll(phone.today).toBe('Today: 24 min');
-    expect(await phone.page.title()).toBe('Study Timer Friends');
+    await expect.poll(() => phone.page.title()).toBe('Study Timer Friends');
     await world.pass(12);
     await tablet.tap('Finish');
     await expect.poll(phone.today).toBe('Today: 36 min');
