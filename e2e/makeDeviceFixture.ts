@@ -49,6 +49,8 @@ try {
     await phone.tap(/^Physics, /);
     await phone.tap('Save');
     await phone.back();
+    await phone.tap('Length: Open');
+    await phone.tap('25 min', 'radio');
     await phone.tab('Plan');
     await phone.tap('Add task');
     await phone.type('Task', 'Past paper');

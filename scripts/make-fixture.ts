@@ -39,7 +39,7 @@ async function actOut(url: string, setClock: (now: number) => void) {
         );
 
     setClock(NOW - 7 * DAY_MS);
-    const admin = await join('admin', SCHOOL);
+    const admin = await join('organiser', SCHOOL);
     const member = await join('member', SCHOOL);
     const blocked = await join('blocked', SCHOOL);
     const students = [
@@ -79,8 +79,9 @@ async function actOut(url: string, setClock: (now: number) => void) {
         workingMin: 180,
     });
     const start = NOW - 3 * HOUR_MS;
+    const paper = timedSession(CHEMISTRY, start, 60);
     await admin.ask('POST /sessions', {
-        ...timedSession(CHEMISTRY, start, 60),
+        ...paper,
         pauses: [
             {
                 from: toIso(start + 10 * MINUTE_MS),
@@ -89,6 +90,9 @@ async function actOut(url: string, setClock: (now: number) => void) {
         ],
         taskId: task.id,
         note: 'Titration ✨',
+    });
+    await admin.ask(`POST /sessions/${paper.id}/practice-paper`, {
+        mark: { score: 71, outOf: 100 },
     });
     await admin.ask('POST /sessions', {
         ...timedSession(CHEMISTRY, NOW - DAY_MS, 60),
@@ -115,10 +119,13 @@ async function actOut(url: string, setClock: (now: number) => void) {
             '/sessions',
             '/timer',
             `/tasks?date=${TODAY}`,
+            '/exams',
+            '/practice-papers',
             '/squads',
             '/blocks',
             '/league/division',
             '/league/last-week',
+            '/league/weeks',
             '/league/universities',
             `/league/subjects/${subjectId}`,
             ...(id === admin.id ? [`/squads/${squad.id}`] : []),

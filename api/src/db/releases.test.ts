@@ -80,7 +80,7 @@ it.each(readdirSync(FIXTURES))(
         for (const { token, path, body } of expected.replies) {
             const { nickname } = await get('/me', token);
             const reply = await get(path, token);
-            if (path === '/me')
+            if (release === '0.1.0' && path === '/me')
                 addExamDates(reply, (await get('/exams', token)).items);
             expect(reply, path).toMatchObject({
                 ...body,
