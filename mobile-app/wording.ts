@@ -83,3 +83,6 @@ export const placeText = (rank: number, size: number) =>
 
 export const BROWSER_REMINDERS =
     'A browser can’t remind you once it’s closed or your phone is locked.';
+
+/** So that a line never ends in the middle of them. */
+export const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');

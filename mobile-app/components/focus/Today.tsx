@@ -6,7 +6,7 @@ import { layout } from '@/components/layout';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import type { DayTotal } from '@/viewModels';
-import { goalWords } from '@/wording';
+import { goalWords, unbroken } from '@/wording';
 
 import { DayRing } from './DayRing';
 import { type MinutesChoice, MinutesSheet } from './MinutesSheet';
@@ -24,8 +24,6 @@ interface Props {
     /** The height that the rest of Focus leaves. */
     room: number;
 }
-
-const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
 
 function goalLine(day: DayTotal | null, goalMin: number | null) {
     if (!goalMin) return 'Set a daily goal';

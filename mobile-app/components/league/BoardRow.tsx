@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePalette } from '@/components/Appearance';
 import { layout } from '@/components/layout';
@@ -9,6 +9,8 @@ import { metrics } from '@/theme';
 import type { BoardLine } from '@/viewModels';
 
 import { TierBadge } from './TierBadge';
+
+const NARROW_BELOW = 360;
 
 export interface LineProps {
     line: BoardLine;
@@ -35,28 +37,23 @@ export function BoardRow({ line, onMenu }: LineProps) {
     const { ownRow } = usePalette();
     const { tier, university } = line;
     const score = <Text size="strong">{line.score}</Text>;
-    // A length of time is wide, so it drops under a name that needs the room.
-    const scoreWraps = !tier && !university;
+    const { width, fontScale } = useWindowDimensions();
+    // A length of time is wide, so on a narrow screen it goes under the name.
+    const scoreBelow = !tier && !university && width / fontScale < NARROW_BELOW;
     return (
         <View style={[styles.row, line.own && { backgroundColor: ownRow }]}>
             <Text size="secondary" tone="quiet" centred style={styles.rank}>
                 {line.rank?.toLocaleString('en-AU') ?? '–'}
             </Text>
             {!university && <Avatar name={line.name} own={line.own} />}
-            <View
-                style={[
-                    layout.fill,
-                    styles.words,
-                    scoreWraps && styles.wrapping,
-                ]}
-            >
+            <View style={[layout.fill, styles.words]}>
                 <Text
                     numberOfLines={university ? undefined : 2}
                     style={layout.shrink}
                 >
                     {nameOf(line)}
                 </Text>
-                {scoreWraps && score}
+                {scoreBelow && score}
                 {tier && <TierLabel tier={tier} />}
                 {university && (
                     <View style={layout.wrappingLine}>
@@ -71,7 +68,7 @@ export function BoardRow({ line, onMenu }: LineProps) {
                 )}
             </View>
             <View style={styles.end}>
-                {!scoreWraps && score}
+                {!scoreBelow && score}
                 {hasMenu(line) ? (
                     <IconTap
                         icon="dots-horizontal"
@@ -97,13 +94,6 @@ const styles = StyleSheet.create({
     },
     rank: { minWidth: 24 },
     words: { paddingVertical: 6 },
-    wrapping: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'space-between',
-        columnGap: 8,
-        marginRight: -10,
-    },
     tier: { gap: 4 },
     end: { flexDirection: 'row', alignItems: 'center' },
 });

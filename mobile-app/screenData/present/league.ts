@@ -10,7 +10,7 @@ import {
 } from '@study-timer-friends/rules';
 
 import type { WeekResult, WeekStanding } from '@/viewModels';
-import { counted, ordinal, placeText } from '@/wording';
+import { counted, ordinal, placeText, unbroken } from '@/wording';
 
 export function raceWords(
     minutes: number,
@@ -59,9 +59,11 @@ export const resultPlace = ({ offBoards, rank, size }: WeekResult) =>
     offBoards ? 'Off the boards' : placeText(rank, size);
 
 export const resultSummary = (result: WeekResult) =>
-    [result.tier, resultPlace(result), formatMinutes(result.minutes)].join(
-        ' · '
-    );
+    [
+        result.tier,
+        resultPlace(result),
+        unbroken(formatMinutes(result.minutes)),
+    ].join(' · ');
 
 export function resultHeadline({ tier, rank, size, offBoards }: WeekResult) {
     const won = rank === 1 && size > 1 && !offBoards;
