@@ -40,7 +40,7 @@ test.each(['online', 'offline'])(
         await phone.see('0 points');
         await phone.see('3 h to Silver');
         await phone.tap(/^Past weeks/);
-        await phone.tap(/Silver · 1st of 1 · 4 h$/);
+        await phone.tap(/Silver · 1st of 1 · 4\sh$/);
         await phone.tap('Every session’s points');
         await phone.see('+40');
     }

@@ -17,7 +17,7 @@ const dark = {
     /** A field or control that sits on a card or a sheet. */
     inset: '#3B3B3B',
     /** The groove of a segmented control, and its chosen part. */
-    well: '#1B1B1B',
+    well: '#2A2A2A',
     thumb: '#4A4A4A',
     divider: '#3B3B3B',
     track: '#3B3B3B',
