@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { Cover } from '@/components/Cover';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import type { Load } from '@/viewModels';
@@ -7,11 +8,13 @@ import type { Load } from '@/viewModels';
 export function Stalled(props: { load: Load; onSignOut?(): void }) {
     const { load, onSignOut } = props;
     return (
-        <Page reloadable>
-            <Loaded load={load} />
-            {load.failure && onSignOut && (
-                <Button kind="plain" title="Sign out" onPress={onSignOut} />
-            )}
-        </Page>
+        <Cover>
+            <Page reloadable>
+                <Loaded load={load} />
+                {load.failure && onSignOut && (
+                    <Button kind="plain" title="Sign out" onPress={onSignOut} />
+                )}
+            </Page>
+        </Cover>
     );
 }

@@ -1,5 +1,6 @@
 import { Blank } from '@/components/Blank';
 import { ContactRow } from '@/components/ContactRow';
+import { Cover } from '@/components/Cover';
 import { DeleteAccountRow } from '@/components/DeleteAccountRow';
 import { Group } from '@/components/Group';
 import { Page } from '@/components/Page';
@@ -14,24 +15,26 @@ interface Props {
 
 export function Suspended({ contact, onSignOut, onDeleteAccount }: Props) {
     return (
-        <Page>
-            <Blank
-                icon="account-lock-outline"
-                title="This account is suspended"
-                description="A moderator has suspended it. Your sessions and points are kept. If this seems wrong, get in touch."
-            />
-            <Group>
-                <ContactRow contact={contact} />
-            </Group>
-            <Group>
-                <Row
-                    icon="logout"
-                    title="Sign out"
-                    tone="link"
-                    onPress={onSignOut}
+        <Cover>
+            <Page>
+                <Blank
+                    icon="account-lock-outline"
+                    title="This account is suspended"
+                    description="A moderator has suspended it. Your sessions and points are kept. If this seems wrong, get in touch."
                 />
-                <DeleteAccountRow onDelete={onDeleteAccount} />
-            </Group>
-        </Page>
+                <Group>
+                    <ContactRow contact={contact} />
+                </Group>
+                <Group>
+                    <Row
+                        icon="logout"
+                        title="Sign out"
+                        tone="link"
+                        onPress={onSignOut}
+                    />
+                    <DeleteAccountRow onDelete={onDeleteAccount} />
+                </Group>
+            </Page>
+        </Cover>
     );
 }
