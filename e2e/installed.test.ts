@@ -10,9 +10,10 @@ import {
     buildOf,
     keptFiles,
     makeNextBuild,
-    nextWorkerState,
     setHidden,
     untilInstalled,
+    untilUpdated,
+    untilUpdateFails,
 } from './support/installed';
 import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';
@@ -100,11 +101,7 @@ test('a new build waits for her typing, and then arrives with the timer running'
                           .writeHead(200, { 'content-type': 'text/javascript' })
                           .end(readFileSync(join(next, WORKER_FILE)))
                     : reply.writeHead(status).end('<h1>Library wifi</h1>'),
-            async () => {
-                const state = nextWorkerState(page);
-                await setHidden(page, false);
-                expect(await state).toBe('redundant');
-            }
+            () => untilUpdateFails(page)
         );
     }
     expect(await keptFiles(page)).toEqual(firstFiles);
@@ -112,9 +109,7 @@ test('a new build waits for her typing, and then arrives with the timer running'
     await world.timeSession(phone, 30);
     await phone.type('Note', 'Half a thou');
     await world.server.restart(next);
-    const state = nextWorkerState(page);
-    await setHidden(page, true);
-    expect(await state).toBe('activated');
+    await untilUpdated(page);
 
     const secondTab = await phone.context.newPage();
     await secondTab.goto(world.server.url);

@@ -41,8 +41,7 @@ export const untilInstalled = (page: Page) =>
         .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'))
         .toBe('activated');
 
-/** Resolves with how the next worker that the page finds ends up. */
-export const nextWorkerState = (page: Page) =>
+const nextWorkerState = (page: Page) =>
     page.evaluate(async () => {
         const registration = await navigator.serviceWorker.ready;
         return new Promise<string>((resolve) => {
@@ -67,6 +66,28 @@ export const setHidden = (page: Page, hidden: boolean) =>
         });
         document.dispatchEvent(new Event('visibilitychange'));
     }, hidden);
+
+// A check that is asked for while another is under way gets that one's answer.
+const RECHECK = { interval: 500 };
+
+/** Returns to the page until it has found a worker whose install fails. */
+export async function untilUpdateFails(page: Page) {
+    let state: string | undefined;
+    void nextWorkerState(page).then((reached) => (state = reached));
+    await expect
+        .poll(() => setHidden(page, false).then(() => state), RECHECK)
+        .toBe('redundant');
+}
+
+/** Leaves the page until a launch would get a newer build than it has. */
+export async function untilUpdated(page: Page) {
+    const build = await buildOf(page);
+    const served = () =>
+        page.evaluate(async () => (await fetch('/index.html')).text());
+    await expect
+        .poll(() => setHidden(page, true).then(served), RECHECK)
+        .not.toContain(build);
+}
 
 export const keptFiles = (page: Page) =>
     page.evaluate(async () => {

@@ -19,6 +19,9 @@ import { useJustFinished, useTimerPresentation } from '@/screenData/timer';
 
 import { InviteRoute } from './invite';
 import type { AppParams } from './params';
+
+import './readyForTaps';
+
 import { Summary } from './summary';
 import { ForgottenTimerRoute, RunningTimerRoute } from './timer';
 

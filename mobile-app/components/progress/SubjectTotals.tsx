@@ -74,6 +74,8 @@ function Chart({ totals }: Pick<TotalsData, 'totals'>) {
 
 export function SubjectTotals({ totals, load, ...props }: TotalsData) {
     const minutes = totals.reduce((sum, total) => sum + total.minutes, 0);
+    const cardHeight =
+        totals.length && CHART.height + totals.length * metrics.rowHeight;
     return (
         <View style={layout.stack}>
             <GroupHeading
@@ -93,26 +95,32 @@ export function SubjectTotals({ totals, load, ...props }: TotalsData) {
             {!load.hasData ? (
                 <Loaded load={load} />
             ) : (
-                <Group>
-                    {totals.length > 0 ? (
-                        // The rows below say the same in words.
-                        <View aria-hidden style={styles.chart}>
-                            <AfterFirstFrame>
-                                <Chart totals={totals} />
-                            </AfterFirstFrame>
-                        </View>
-                    ) : (
-                        <Row title="No study in this period" tone="quiet" />
-                    )}
-                    {totals.map((total) => (
-                        <Row
-                            key={total.id}
-                            lead={<SubjectDot colour={total.colour} />}
-                            title={total.name}
-                            value={formatMinutes(total.minutes)}
-                        />
-                    ))}
-                </Group>
+                // The card's room is kept for it, so that little moves as it arrives.
+                <View style={{ minHeight: cardHeight }}>
+                    <AfterFirstFrame>
+                        <Group>
+                            {totals.length > 0 ? (
+                                // The rows below say the same in words.
+                                <View aria-hidden style={styles.chart}>
+                                    <Chart totals={totals} />
+                                </View>
+                            ) : (
+                                <Row
+                                    title="No study in this period"
+                                    tone="quiet"
+                                />
+                            )}
+                            {totals.map((total) => (
+                                <Row
+                                    key={total.id}
+                                    lead={<SubjectDot colour={total.colour} />}
+                                    title={total.name}
+                                    value={formatMinutes(total.minutes)}
+                                />
+                            ))}
+                        </Group>
+                    </AfterFirstFrame>
+                </View>
             )}
         </View>
     );
@@ -120,8 +128,6 @@ export function SubjectTotals({ totals, load, ...props }: TotalsData) {
 
 const styles = StyleSheet.create({
     chart: {
-        // Its room is kept for it, so that nothing moves as it arrives.
-        minHeight: CHART.height + 35,
         padding: metrics.gutter,
         paddingBottom: 8,
         pointerEvents: 'none',

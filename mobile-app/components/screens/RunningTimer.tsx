@@ -112,20 +112,25 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
     );
 }
 
-export function RunningTimer(props: Props) {
-    const { subject, paused, read } = props;
+/** What the timer asks of the device, none of which its first frame needs. */
+function DeviceRequests({ paused, subject, onMinimise }: Props) {
     useScreenAwake();
     useAnyOrientation();
-    useBackButton(props.onMinimise);
-    const palette = usePalette();
-    const insets = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
-    const wide = width > height && height < LANDSCAPE_BELOW;
+    useBackButton(onMinimise);
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(
             paused ? 'Timer paused' : `Timing ${subject.name}`
         );
     }, [paused, subject.name]);
+    return null;
+}
+
+export function RunningTimer(props: Props) {
+    const { subject, paused, read } = props;
+    const palette = usePalette();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
+    const wide = width > height && height < LANDSCAPE_BELOW;
 
     const stateTitle = paused ? 'Paused' : props.phaseTitle;
     const footer = !wide && (
@@ -187,7 +192,10 @@ export function RunningTimer(props: Props) {
                         <AfterFirstFrame>{props.asides(wide)}</AfterFirstFrame>
                     </View>
                 </View>
-                <AfterFirstFrame>{props.children}</AfterFirstFrame>
+                <AfterFirstFrame>
+                    {props.children}
+                    <DeviceRequests {...props} />
+                </AfterFirstFrame>
             </Page>
         </View>
     );
