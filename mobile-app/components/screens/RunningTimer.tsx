@@ -2,6 +2,7 @@ import type { TimerReading } from '@study-timer-friends/rules';
 import { type ReactNode, useEffect, useState } from 'react';
 import {
     AccessibilityInfo,
+    ScrollView,
     StyleSheet,
     useWindowDimensions,
     View,
@@ -20,7 +21,6 @@ import {
 } from '@/components/focus/TimerControls';
 import { layout } from '@/components/layout';
 import { SubjectDot } from '@/components/Marks';
-import { Page } from '@/components/Page';
 import { SubjectSheet } from '@/components/SubjectSheet';
 import { IconTap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -133,16 +133,10 @@ export function RunningTimer(props: Props) {
     const wide = width > height && height < LANDSCAPE_BELOW;
 
     const stateTitle = paused ? 'Paused' : props.phaseTitle;
-    const footer = !wide && (
-        <View style={[layout.column, layout.line, styles.controls]}>
-            <AfterFirstFrame>
-                <TimerControls {...props} compact={false} />
-            </AfterFirstFrame>
-        </View>
-    );
     const frame = {
         backgroundColor: paused ? palette.pausedPage : palette.page,
         paddingTop: insets.top,
+        paddingBottom: insets.bottom,
         paddingLeft: insets.left,
         paddingRight: insets.right,
     };
@@ -169,7 +163,8 @@ export function RunningTimer(props: Props) {
                     {wide && <TimerControls {...props} compact />}
                 </AfterFirstFrame>
             </View>
-            <Page reloadable footer={footer}>
+            {/* Not a Page: with no keyboard to avoid, Start need not draw one. */}
+            <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
                 <View style={[layout.middle, styles.face]}>
                     {!wide && <Title {...props} />}
                     <Digits read={read} tone={paused ? 'caution' : 'text'} />
@@ -196,7 +191,14 @@ export function RunningTimer(props: Props) {
                     {props.children}
                     <DeviceRequests {...props} />
                 </AfterFirstFrame>
-            </Page>
+            </ScrollView>
+            {!wide && (
+                <View style={[layout.column, layout.line, styles.controls]}>
+                    <AfterFirstFrame>
+                        <TimerControls {...props} compact={false} />
+                    </AfterFirstFrame>
+                </View>
+            )}
         </View>
     );
 }
@@ -206,5 +208,10 @@ const styles = StyleSheet.create({
     face: { gap: 4 },
     // Room for all four lines, so that the digits stay put as friends come and go.
     asides: { minHeight: 104, paddingTop: 4 },
-    controls: { minHeight: CONTROLS_HEIGHT },
+    controls: {
+        minHeight: CONTROLS_HEIGHT,
+        paddingHorizontal: metrics.gutter,
+        marginTop: 8,
+        marginBottom: metrics.gutter,
+    },
 });
