@@ -1,14 +1,8 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import type { PropsWithChildren } from 'react';
 
-/**
- * Holds back what can wait, so that a tap is answered in the next frame. Not
- * a transition: each reply from the server would restart that.
- */
+import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
+
+/** Holds back what can wait, so that a tap is answered in the next frame. */
 export function AfterFirstFrame({ children }: PropsWithChildren) {
-    const [drawn, setDrawn] = useState(false);
-    useEffect(() => {
-        const frame = requestAnimationFrame(() => setDrawn(true));
-        return () => cancelAnimationFrame(frame);
-    }, []);
-    return drawn && children;
+    return useFirstFrameDrawn() && children;
 }

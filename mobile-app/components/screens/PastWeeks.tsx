@@ -6,7 +6,10 @@ import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
 import type { Load, WeekResult } from '@/viewModels';
+
+const A_SCREENFUL = 9;
 
 interface Props {
     weeks: { result: WeekResult; title: string; summary: string }[];
@@ -17,6 +20,7 @@ interface Props {
 }
 
 export function PastWeeks({ weeks, load, ...props }: Props) {
+    const shown = useFirstFrameDrawn() ? weeks : weeks.slice(0, A_SCREENFUL);
     return (
         <Page>
             <Loaded load={load}>
@@ -28,7 +32,7 @@ export function PastWeeks({ weeks, load, ...props }: Props) {
                     />
                 ) : (
                     <Group>
-                        {weeks.map(({ result, title, summary }) => (
+                        {shown.map(({ result, title, summary }) => (
                             <Row
                                 key={result.weekKey}
                                 lead={

@@ -113,10 +113,9 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
 }
 
 /** What the timer asks of the device, none of which its first frame needs. */
-function DeviceRequests({ paused, subject, onMinimise }: Props) {
+function DeviceRequests({ paused, subject }: Props) {
     useScreenAwake();
     useAnyOrientation();
-    useBackButton(onMinimise);
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(
             paused ? 'Timer paused' : `Timing ${subject.name}`
@@ -127,6 +126,7 @@ function DeviceRequests({ paused, subject, onMinimise }: Props) {
 
 export function RunningTimer(props: Props) {
     const { subject, paused, read } = props;
+    useBackButton(props.onMinimise);
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
