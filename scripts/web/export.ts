@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { checkIconFont } from '../iconFont';
+import { addCompileHint } from './compileHint';
 import { compressExport } from './compress';
 import { makeInstallable } from './installable';
 import { addServiceWorker } from './worker';
@@ -29,6 +30,7 @@ function exportWithExpo(folder: string) {
 export async function buildBrowserApp(folder: string): Promise<void> {
     await checkIconFont();
     exportWithExpo(folder);
+    addCompileHint(folder);
     makeInstallable(folder);
     // The worker checks each file by its hash, so none may change after this.
     await addServiceWorker(folder);
