@@ -14,7 +14,7 @@ interface Props extends TextProps {
     centred?: boolean;
 }
 
-// In a sheet, a browser styles each text by class, which is much the faster.
+// From a style sheet, a browser colours each text by class, which is faster.
 const inksOf = ({ subjects, ...colours }: Palette) =>
     StyleSheet.create(
         Object.fromEntries(

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import type { InstallHint } from '@/components/focus/InstallRow';
+import type { Offer } from '@/components/focus/OfferRow';
 import { installOffer } from '@/device/homeScreen';
 
-export function useInstallHint(): InstallHint | null {
+export function useInstallHint(): Offer | null {
     const { ledger, preferences } = useAccount();
     const { offer } = useStore(installOffer);
     const dismissed = useStore(
@@ -25,7 +25,7 @@ export function useInstallHint(): InstallHint | null {
         ? {
               title: 'Install the app',
               detail: 'One tap away, even with no wifi.',
-              onInstall: offer.prompt,
+              onPress: offer.prompt,
               onDismiss,
           }
         : {

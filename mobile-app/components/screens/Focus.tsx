@@ -8,7 +8,7 @@ import {
     type Suggestion,
     SuggestionRow,
 } from '@/components/exams/SuggestionRow';
-import { type InstallHint, InstallRow } from '@/components/focus/InstallRow';
+import { type Offer, OfferRow } from '@/components/focus/OfferRow';
 import {
     Starter,
     type StarterData,
@@ -23,7 +23,6 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { SyncNotice } from '@/components/SyncNotice';
-import { IconTap } from '@/components/Tap';
 import type { Load, SessionLink, SyncState, WeekStanding } from '@/viewModels';
 
 // Roughly: the header, the tabs and the page's margins; and a row of the card.
@@ -47,7 +46,7 @@ interface Props {
     week: WeekStanding | null;
     weekLoad: Load;
     exams: FocusExams;
-    installHint: InstallHint | null;
+    installHint: Offer | null;
     sync: SyncState;
     elsewhereText: string | null;
     takenOver: { detail: string; session: SessionLink | null } | null;
@@ -130,19 +129,12 @@ export function Focus(props: Props) {
                         />
                     )}
                     {exams.offered && (
-                        <Row
-                            wideLead
+                        <OfferRow
                             icon="calendar-clock-outline"
                             title="Add your exam dates"
                             detail="Count down, and see what to study next."
                             onPress={props.onAddPapers}
-                            tail={
-                                <IconTap
-                                    icon="close"
-                                    label="Dismiss: Add your exam dates"
-                                    onPress={exams.onDismissOffer}
-                                />
-                            }
+                            onDismiss={exams.onDismissOffer}
                         />
                     )}
                     {week ? (
@@ -156,7 +148,12 @@ export function Focus(props: Props) {
                     {!weekLoad.hasData && weekLoad.failure && (
                         <UnloadedRow what="This week" load={weekLoad} />
                     )}
-                    {installHint && <InstallRow {...installHint} />}
+                    {installHint && (
+                        <OfferRow
+                            icon="cellphone-arrow-down"
+                            {...installHint}
+                        />
+                    )}
                 </Group>
             </View>
         </Page>

@@ -1,25 +1,24 @@
+import type { IconName } from '@/components/Appearance';
 import { Row } from '@/components/Row';
 import { IconTap } from '@/components/Tap';
 
-export interface InstallHint {
+export interface Offer {
     title: string;
     detail: string;
-    /** Missing where only the browser's own menu can install. */
-    onInstall?(): void;
+    /** Missing where she can only take it up outside the app. */
+    onPress?(): void;
     onDismiss(): void;
 }
 
-export function InstallRow({ onInstall, onDismiss, ...words }: InstallHint) {
+export function OfferRow({ onDismiss, ...row }: Offer & { icon: IconName }) {
     return (
         <Row
-            {...words}
+            {...row}
             wideLead
-            icon="cellphone-arrow-down"
-            onPress={onInstall}
             tail={
                 <IconTap
                     icon="close"
-                    label={`Dismiss: ${words.title}`}
+                    label={`Dismiss: ${row.title}`}
                     onPress={onDismiss}
                 />
             }
