@@ -64,7 +64,7 @@ test('Back closes a sheet, hides the timer and leaves the summary, and loses not
     const ada = await world.student('Ada');
     const phone = await ada.phone();
     await phone.tap('Start');
-    await phone.page.getByRole('timer').waitFor();
+    await phone.role('button', 'Pause').waitFor();
     await pressBack(phone);
     await phone.tap(/^Show timer/);
     await world.pass(30);

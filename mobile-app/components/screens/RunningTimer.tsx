@@ -113,7 +113,8 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
 }
 
 /** What the timer asks of the device, none of which its first frame needs. */
-function DeviceRequests({ paused, subject }: Props) {
+function DeviceRequests({ paused, subject, onMinimise }: Props) {
+    useBackButton(onMinimise);
     useScreenAwake();
     useAnyOrientation();
     useEffect(() => {
@@ -126,7 +127,6 @@ function DeviceRequests({ paused, subject }: Props) {
 
 export function RunningTimer(props: Props) {
     const { subject, paused, read } = props;
-    useBackButton(props.onMinimise);
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
+
+import type { Haptic } from './contract';
 
 const { ImpactFeedbackStyle, NotificationFeedbackType } = Haptics;
 
@@ -10,9 +11,7 @@ const FEEDBACK = {
     error: () => Haptics.notificationAsync(NotificationFeedbackType.Error),
 };
 
-export function haptic(kind: keyof typeof FEEDBACK): void {
-    // Browsers log an error for a vibration that no tap led to.
-    if (Platform.OS === 'web') return;
+export const haptic: Haptic = (kind) => {
     // A phone with no motor loses nothing.
     FEEDBACK[kind]().catch(() => {});
-}
+};

@@ -1,0 +1,1 @@
+export type Haptic = (kind: 'tap' | 'start' | 'success' | 'error') => void;
