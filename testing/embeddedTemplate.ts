@@ -39,6 +39,11 @@ async function makeTemplate(template: string) {
     await blank.exec('alter system set fsync = off');
     // Each start zeroes all of it, and the default is 128 MB.
     await blank.exec(`alter system set shared_buffers = '24MB'`);
+    // Two thirds of the files that each copy would make.
+    for (const name of ['template0', 'template1']) {
+        await blank.exec(`alter database ${name} is_template false`);
+        await blank.exec(`drop database ${name}`);
+    }
     await blank.close();
     await (await openDatabase({ kind: 'embedded', dataDir: draft })).close();
     try {

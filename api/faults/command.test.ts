@@ -106,7 +106,7 @@ describe('the command', () => {
             code: 1,
             output: expect.stringMatching(/does not exist\n.*was not run/),
         });
-        expect(await sql('select nickname\nfrom users;')).toEqual({
+        expect(await sql('select 1; select nickname\nfrom users;')).toEqual({
             code: 0,
             output: expect.stringContaining("'student'"),
         });

@@ -10,9 +10,11 @@ import { print, printFailure } from './terminal';
 
 async function runStatement(database: Database, statement: string) {
     try {
-        const { rows } = await database.sql.execute(statement);
-        if (rows.length > 0) new Console(process.stdout).table(rows);
-        else print('Done. No rows to show.');
+        // A line with several statements has a result for each.
+        for (const { rows } of [await database.sql.execute(statement)].flat()) {
+            if (rows.length > 0) new Console(process.stdout).table(rows);
+            else print('Done. No rows to show.');
+        }
     } catch (error) {
         printFailure(error);
     }

@@ -72,6 +72,10 @@ export async function openDatabase(
             else task();
         },
         postgresUrl: location.kind === 'postgres' ? location.url : null,
-        close: driver.close,
+        async close() {
+            await driver.close();
+            // Until then, Node copies its state into every promise.
+            current.disable();
+        },
     };
 }
