@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDebounced } from '@/hooks/useDebounced';
+import { useLasting } from '@/hooks/useLasting';
 import type { Load } from '@/viewModels';
 
 import { Blank } from './Blank';
@@ -27,7 +27,7 @@ export function Spinner() {
 
 /** A line over cached content while its refresh is slow or has failed. */
 export function Staleness({ load }: { load: Load }) {
-    const slow = useDebounced(load.busy, SLOW_CALL_MS) && load.busy;
+    const slow = useLasting(load.busy, SLOW_CALL_MS);
     if (!slow && !load.failure) return null;
     const cause = load.failure?.offline
         ? 'Offline. Showing what this device has.'

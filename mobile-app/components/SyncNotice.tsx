@@ -1,4 +1,4 @@
-import { useDebounced } from '@/hooks/useDebounced';
+import { useLasting } from '@/hooks/useLasting';
 import type { SyncState } from '@/viewModels';
 import { counted } from '@/wording';
 
@@ -39,8 +39,12 @@ const OUTAGES = {
 function ConnectionNotice({ sync, onOpen }: Props) {
     const { waitingSessions } = sync;
     const outage = sync.outage && OUTAGES[sync.outage];
-    const lingering = useDebounced(waitingSessions > 0, WORTH_MENTIONING_MS);
-    if (waitingSessions > 0 && (outage || lingering)) {
+    const waits = useLasting(
+        waitingSessions > 0,
+        WORTH_MENTIONING_MS,
+        !!outage
+    );
+    if (waits) {
         return (
             <Notice
                 icon="cloud-upload-outline"

@@ -7,7 +7,7 @@ import { useQueuedUnhurried } from '@/api/queue/useQueued';
 import { handlerOf, isHerChange } from '@/api/queue/writes';
 import { countWaitingSessions } from '@/api/resources/sessions/writes';
 import type { SyncQueue } from '@/components/screens/SyncQueue';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useLasting } from '@/hooks/useLasting';
 import type { SyncState } from '@/viewModels';
 
 import type { ScreenData } from './ScreenData';
@@ -26,7 +26,7 @@ export function useSyncState(): SyncState {
 /** Not for a change that is sent at once, or its row would flash in and out. */
 export function useHasUnsynced(): boolean {
     const waits = useQueuedUnhurried(isHerChange).length > 0;
-    return useDebounced(waits, SECOND_MS) && waits;
+    return useLasting(waits, SECOND_MS);
 }
 
 export function useSyncQueueData(): ScreenData<typeof SyncQueue> {
