@@ -9,6 +9,7 @@ import {
     serverKeys,
 } from '@/db/schema';
 
+import { preparedRow, type Slots } from './prepared';
 import { insertSelect } from './sqlParts';
 
 /** The key of that name, which is `candidate` unless one is stored already. */
@@ -64,23 +65,23 @@ export async function hold(
         .where(eq(reports.reportedId, userId));
 }
 
-export async function lockUnexpired(
-    database: Database,
-    addressHash: string,
-    now: number
-) {
-    const [record] = await database.sql
-        .select()
-        .from(deletedAccounts)
-        .where(
-            and(
-                eq(deletedAccounts.addressHash, addressHash),
-                gt(deletedAccounts.expiresAt, now)
+export const lockUnexpired = preparedRow(
+    'lock_deleted_account',
+    (db, { addressHash, now }: Slots<{ addressHash: string; now: number }>) =>
+        db
+            .select()
+            .from(deletedAccounts)
+            .where(
+                and(
+                    eq(deletedAccounts.addressHash, addressHash),
+                    gt(
+                        deletedAccounts.expiresAt,
+                        sql.param(now, deletedAccounts.expiresAt)
+                    )
+                )
             )
-        )
-        .for('update');
-    return record;
-}
+            .for('update')
+);
 
 /** Moves what was held onto a new account. */
 export async function handOver(database: Database, id: string, userId: string) {

@@ -1,8 +1,10 @@
 import { DAY_MS, toIso } from '@study-timer-friends/rules';
 import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 
-import type { Database } from '@/db/database';
+import type { Database, SqlHandle } from '@/db/database';
 import { deletedSessions, sessions, subjects } from '@/db/schema';
+
+import { preparedRow, type Slots } from './prepared';
 
 export type SessionRow = typeof sessions.$inferSelect;
 export type StoredSession = SessionRow & { subjectName: string };
@@ -19,25 +21,26 @@ export interface HistoryQuery {
     limit: number;
 }
 
-const isSession = (userId: string, id: string) =>
+type Key = Pick<SessionRow, 'userId' | 'id'>;
+
+const isSession = ({ userId, id }: Key | Slots<Key>) =>
     and(eq(sessions.userId, userId), eq(sessions.id, id));
 
 // Not a join, for which a long history makes the planner read every subject.
 const SUBJECT_NAME = sql`select ${subjects.name} from ${subjects}
     where ${subjects.id} = ${sessions.subjectId}`;
 
-const selectStored = (database: Database) =>
-    database.sql
+const selectStored = (db: SqlHandle) =>
+    db
         .select({
             ...getTableColumns(sessions),
             subjectName: sql<string>`(${SUBJECT_NAME})`,
         })
         .from(sessions);
 
-export async function find(database: Database, userId: string, id: string) {
-    const [session] = await selectStored(database).where(isSession(userId, id));
-    return session;
-}
+export const find = preparedRow('find_session', (db, key: Slots<Key>) =>
+    selectStored(db).where(isSession(key))
+);
 
 /** Newest first. */
 export function list(
@@ -64,7 +67,7 @@ export function list(
             sql`(${sessions.startedAt}, ${sessions.id}) < (${toIso(cursor.startedAt)}, ${cursor.id})`
         );
     }
-    return selectStored(database)
+    return selectStored(database.sql)
         .where(and(...conditions))
         .orderBy(desc(sessions.startedAt), desc(sessions.id))
         .limit(limit);
@@ -72,13 +75,10 @@ export function list(
 
 export async function update(
     database: Database,
-    { userId, id }: Pick<SessionRow, 'userId' | 'id'>,
+    session: Key,
     changes: Partial<SessionRow>
 ) {
-    await database.sql
-        .update(sessions)
-        .set(changes)
-        .where(isSession(userId, id));
+    await database.sql.update(sessions).set(changes).where(isSession(session));
 }
 
 export async function unlinkTask(
@@ -93,10 +93,10 @@ export async function unlinkTask(
 }
 
 export async function remove(database: Database, userId: string, id: string) {
-    await database.sql.delete(sessions).where(isSession(userId, id));
+    await database.sql.delete(sessions).where(isSession({ userId, id }));
 }
 
-const isTombstone = (userId: string, id: string) =>
+const isTombstone = ({ userId, id }: Key | Slots<Key>) =>
     and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id));
 
 export async function insertTombstone(
@@ -106,22 +106,18 @@ export async function insertTombstone(
     await database.sql.insert(deletedSessions).values(tombstone);
 }
 
-export async function findTombstone(
-    database: Database,
-    userId: string,
-    id: string
-) {
-    const [tombstone] = await database.sql
-        .select()
-        .from(deletedSessions)
-        .where(isTombstone(userId, id));
-    return tombstone;
-}
+export const findTombstone = preparedRow(
+    'find_tombstone',
+    (db, key: Slots<Key>) =>
+        db.select().from(deletedSessions).where(isTombstone(key))
+);
 
 export async function removeTombstone(
     database: Database,
     userId: string,
     id: string
 ) {
-    await database.sql.delete(deletedSessions).where(isTombstone(userId, id));
+    await database.sql
+        .delete(deletedSessions)
+        .where(isTombstone({ userId, id }));
 }

@@ -1,37 +1,50 @@
-import { toIso } from '@study-timer-friends/rules';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { signInCodes, signInWindows } from '@/db/schema';
 
+import { prepared, preparedRow, type Slots } from './prepared';
 import { excluded } from './sqlParts';
+import { statement } from './statement';
 
 const EMAIL_LOCKS = 7_101;
 
 type Window = Pick<typeof signInWindows.$inferSelect, 'key' | 'endsAt'>;
+type Code = Omit<typeof signInCodes.$inferSelect, 'id'>;
 
-/** Counts one more call and returns its window, unless that is full. */
-export async function countCall(
-    database: Database,
-    key: string,
-    now: number,
-    { calls, windowMs }: { calls: number; windowMs: number }
-): Promise<Window | undefined> {
-    const open = sql`${signInWindows.endsAt} > ${toIso(now)}`;
-    const [window] = await database.sql
-        .insert(signInWindows)
-        .values({ key, calls: 1, endsAt: now + windowMs })
-        .onConflictDoUpdate({
-            target: signInWindows.key,
-            set: {
-                calls: sql`case when ${open} then ${signInWindows.calls} + 1 else 1 end`,
-                endsAt: sql`case when ${open} then ${signInWindows.endsAt} else ${excluded(signInWindows.endsAt)} end`,
-            },
-            setWhere: sql`not ${open} or ${signInWindows.calls} < ${calls}`,
-        })
-        .returning();
-    return window;
-}
+/**
+ * Counts one more call and returns its window, unless that is full. `endsAt` is
+ * for a new window, if none is open.
+ */
+export const countCall = preparedRow(
+    'count_sign_in_call',
+    (
+        db,
+        {
+            key,
+            endsAt,
+            now,
+            limit,
+        }: Slots<Window & { now: number; limit: number }>
+    ) => {
+        const open = gt(
+            signInWindows.endsAt,
+            sql.param(now, signInWindows.endsAt)
+        );
+        return db
+            .insert(signInWindows)
+            .values({ key, calls: 1, endsAt })
+            .onConflictDoUpdate({
+                target: signInWindows.key,
+                set: {
+                    calls: sql`case when ${open} then ${signInWindows.calls} + 1 else 1 end`,
+                    endsAt: sql`case when ${open} then ${signInWindows.endsAt} else ${excluded(signInWindows.endsAt)} end`,
+                },
+                setWhere: sql`not ${open} or ${signInWindows.calls} < ${limit}`,
+            })
+            .returning();
+    }
+);
 
 export async function uncountCall(database: Database, { key, endsAt }: Window) {
     await database.sql
@@ -46,44 +59,49 @@ export async function deleteWindow(database: Database, key: string) {
     await database.sql.delete(signInWindows).where(eq(signInWindows.key, key));
 }
 
-export async function insertCode(
-    database: Database,
-    code: typeof signInCodes.$inferInsert
-) {
-    const [saved] = await database.sql
-        .insert(signInCodes)
-        .values(code)
-        .returning({ id: signInCodes.id });
-    return saved!.id;
-}
+export const insertCode = preparedRow(
+    'insert_sign_in_code',
+    (db, { email, deviceId, codeHash, triesLeft, expiresAt }: Slots<Code>) =>
+        db
+            .insert(signInCodes)
+            .values({ email, deviceId, codeHash, triesLeft, expiresAt })
+            .returning({ id: signInCodes.id })
+);
 
 /** Makes other tries for the address wait until this transaction ends. */
-export async function lockEmail(database: Database, email: string) {
-    await database.sql.execute(
+export const lockEmail = statement<{ email: string }>(
+    'lock_email',
+    ({ email }) =>
         sql`select pg_advisory_xact_lock(${EMAIL_LOCKS}, hashtext(${email}))`
-    );
-}
+);
 
 /** Uses up one try of each live code of that device, and returns their hashes. */
-export async function spendTries(
-    database: Database,
-    { email, deviceId }: { email: string; deviceId: string },
-    now: number
-) {
-    const codes = await database.sql
-        .update(signInCodes)
-        .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
-        .where(
-            and(
-                eq(signInCodes.email, email),
-                eq(signInCodes.deviceId, deviceId),
-                gt(signInCodes.triesLeft, 0),
-                gt(signInCodes.expiresAt, now)
+export const spendTries = prepared(
+    'spend_sign_in_tries',
+    (
+        db,
+        {
+            email,
+            deviceId,
+            now,
+        }: Slots<Pick<Code, 'email' | 'deviceId'> & { now: number }>
+    ) =>
+        db
+            .update(signInCodes)
+            .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
+            .where(
+                and(
+                    eq(signInCodes.email, email),
+                    eq(signInCodes.deviceId, deviceId),
+                    gt(signInCodes.triesLeft, 0),
+                    gt(
+                        signInCodes.expiresAt,
+                        sql.param(now, signInCodes.expiresAt)
+                    )
+                )
             )
-        )
-        .returning();
-    return codes.map(({ codeHash }) => codeHash);
-}
+            .returning({ hash: signInCodes.codeHash })
+);
 
 /** Deletes the code if it still has all its tries, and says whether it did. */
 export async function deleteUntried(
@@ -98,9 +116,11 @@ export async function deleteUntried(
     return deleted.length > 0;
 }
 
-export async function deleteCodes(database: Database, email: string) {
-    await database.sql.delete(signInCodes).where(eq(signInCodes.email, email));
-}
+export const deleteCodes = prepared(
+    'delete_sign_in_codes',
+    (db, { email }: Slots<{ email: string }>) =>
+        db.delete(signInCodes).where(eq(signInCodes.email, email))
+);
 
 export async function deleteExpired(database: Database, now: number) {
     await database.sql

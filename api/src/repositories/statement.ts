@@ -7,14 +7,13 @@ import type { Database } from '@/db/database';
 export type Params<Values> = Record<keyof Values, SQLWrapper>;
 
 const dialect = new PgDialect();
-const placeholders = new Proxy(
+export const placeholders = new Proxy(
     {},
     { get: (_, name: string) => sql.placeholder(name) }
 );
 
 /**
- * A named statement for a busy route, compiled and planned once. Drizzle's own
- * `prepare` is tied to one handle, so it cannot follow a transaction.
+ * Raw SQL for a busy route, compiled and planned once.
  * Name tables and columns through the schema, so that a rename fails `tsc`.
  */
 export function statement<Values extends object, Row = never>(

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { activeTimers, exams, sessions, takeOvers, tasks } from '@/db/schema';
@@ -13,7 +13,7 @@ export interface Move {
     toId: string;
 }
 
-export const usedSubjectIds = (userId: string) =>
+export const usedSubjectIds = (userId: SQLWrapper) =>
     sql.join(
         RECORDS.map(
             (table) => sql`

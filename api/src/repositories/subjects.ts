@@ -11,6 +11,7 @@ import {
 import type { Database } from '@/db/database';
 import { subjects, userSubjects } from '@/db/schema';
 
+import { prepared, type Slots } from './prepared';
 import { excluded, named } from './sqlParts';
 import { statement } from './statement';
 import { usedSubjectIds } from './subjectRecords';
@@ -32,24 +33,26 @@ export const findUsable = statement<
 >('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
 
 /** Her subjects in her order, and the dropped ones in the order dropped. */
-export function listHeld(database: Database, userId: string) {
-    return database.sql
-        .select({
-            id: subjects.id,
-            name: subjects.name,
-            own: isOwn,
-            curriculum: subjects.curriculum,
-            colour: userSubjects.colour,
-            dropped: userSubjects.dropped,
-            /** She takes it, or some record of hers names it. */
-            inUse: sql<boolean>`(not ${userSubjects.dropped}
+export const listHeld = prepared(
+    'list_held_subjects',
+    (db, { userId }: Slots<{ userId: string }>) =>
+        db
+            .select({
+                id: subjects.id,
+                name: subjects.name,
+                own: isOwn,
+                curriculum: subjects.curriculum,
+                colour: userSubjects.colour,
+                dropped: userSubjects.dropped,
+                /** She takes it, or some record of hers names it. */
+                inUse: sql<boolean>`(not ${userSubjects.dropped}
                 or ${subjects.id} in (${usedSubjectIds(userId)}))`,
-        })
-        .from(userSubjects)
-        .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
-        .where(eq(userSubjects.userId, userId))
-        .orderBy(userSubjects.position, subjects.id);
-}
+            })
+            .from(userSubjects)
+            .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
+            .where(eq(userSubjects.userId, userId))
+            .orderBy(userSubjects.position, subjects.id)
+);
 
 export function countInCatalogue(database: Database, ids: string[]) {
     return database.sql.$count(

@@ -5,6 +5,7 @@ import type { Database } from '@/db/database';
 import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
 
 import { gatheredRead } from './gatheredRead';
+import { prepared, type Slots } from './prepared';
 import { epochMs } from './sqlParts';
 import { type Account, ACCOUNT_COLUMNS } from './users';
 
@@ -25,12 +26,11 @@ export const findHolder = gatheredRead<{ hash: string }, TokenHolder>(
         where ${tokens.hash} = ${hash}`
 );
 
-export async function insert(
-    database: Database,
-    token: typeof tokens.$inferInsert
-) {
-    await database.sql.insert(tokens).values(token);
-}
+export const insert = prepared(
+    'insert_token',
+    (db, { hash, userId, lastUsedAt }: Slots<typeof tokens.$inferInsert>) =>
+        db.insert(tokens).values({ hash, userId, lastUsedAt })
+);
 
 /** Leaves out those of a suspended account. */
 export async function selectUsedSince(
@@ -77,15 +77,18 @@ export async function removeOthers(
     return removed.map(({ hash }) => hash);
 }
 
-export async function removeUnusedSince(
-    database: Database,
-    userId: string,
-    since: number
-) {
-    await database.sql
-        .delete(tokens)
-        .where(and(eq(tokens.userId, userId), lte(tokens.lastUsedAt, since)));
-}
+export const removeUnusedSince = prepared(
+    'remove_unused_tokens',
+    (db, { userId, since }: Slots<{ userId: string; since: number }>) =>
+        db
+            .delete(tokens)
+            .where(
+                and(
+                    eq(tokens.userId, userId),
+                    lte(tokens.lastUsedAt, sql.param(since, tokens.lastUsedAt))
+                )
+            )
+);
 
 /** Copies the hashes of an account's tokens to where they outlive it. */
 export async function orphanAll(

@@ -3,7 +3,8 @@ import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { universities, users } from '@/db/schema';
 
-import { named, setting } from './sqlParts';
+import { preparedRow, type Slots } from './prepared';
+import { excluded, named, setting } from './sqlParts';
 import { statement } from './statement';
 
 export type User = typeof users.$inferSelect;
@@ -48,13 +49,11 @@ export const lock = statement<{ userId: string }, Account>(
 export const lockIfUnchanged = (userId: SQLWrapper, version: SQLWrapper) =>
     sql`${takeRow(userId)} and ${users.version} = ${version} returning true`;
 
-export async function find(database: Database, id: string) {
-    const [user] = await database.sql
-        .select()
-        .from(users)
-        .where(eq(users.id, id));
-    return user;
-}
+export const find = preparedRow(
+    'find_user',
+    (db, { userId }: Slots<{ userId: string }>) =>
+        db.select().from(users).where(eq(users.id, userId))
+);
 
 /** A suspended account is not to be found. */
 export async function idForNicknameKey(database: Database, key: string) {
@@ -72,18 +71,24 @@ export async function suspend(database: Database, id: string) {
         .where(eq(users.id, id));
 }
 
-export async function findOrCreate(
+const upsertByEmail = preparedRow(
+    'find_or_create_user',
+    (db, user: Slots<Pick<User, 'email' | 'createdAt'>>) =>
+        db
+            .insert(users)
+            .values({ email: user.email, createdAt: user.createdAt })
+            .onConflictDoUpdate({
+                target: users.email,
+                set: { email: excluded(users.email) },
+            })
+            .returning()
+);
+
+export const findOrCreate = async (
     database: Database,
     email: string,
     now: number
-) {
-    const [user] = await database.sql
-        .insert(users)
-        .values({ email, createdAt: now })
-        .onConflictDoUpdate({ target: users.email, set: { email } })
-        .returning();
-    return user!;
-}
+) => (await upsertByEmail(database, { email, createdAt: now }))!;
 
 export async function update(
     database: Database,

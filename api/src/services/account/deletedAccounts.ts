@@ -46,7 +46,10 @@ export async function restoreRecord(
 ) {
     const { database, clock } = context;
     const hash = addressHashOf(context, email);
-    const record = await deletedRows.lockUnexpired(database, hash, clock());
+    const record = await deletedRows.lockUnexpired(database, {
+        addressHash: hash,
+        now: clock(),
+    });
     if (!record) return;
     await deletedRows.handOver(database, record.id, id);
     if (record.suspended) await userRows.suspend(database, id);

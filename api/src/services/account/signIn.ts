@@ -38,7 +38,7 @@ async function issueCode(
             throw error;
         }
     );
-    const id = await signInRows.insertCode(database, {
+    const stored = await signInRows.insertCode(database, {
         ...holderOf(applicant),
         codeHash: codeHash(applicant.email, code),
         triesLeft: TRIES_PER_CODE,
@@ -46,7 +46,9 @@ async function issueCode(
     });
     return async function withdraw() {
         // One that was guessed at stays counted, or guesses would be free.
-        if (await signInRows.deleteUntried(database, id, TRIES_PER_CODE)) {
+        if (
+            await signInRows.deleteUntried(database, stored!.id, TRIES_PER_CODE)
+        ) {
             await forEmail.undo();
             await forIp.undo();
         }
@@ -98,14 +100,17 @@ export async function verifyCode(
 
     // A refusal is returned and not thrown, so that the spent try commits.
     const outcome = await database.transaction(async () => {
-        await signInRows.lockEmail(database, email);
-        const holder = holderOf(applicant);
-        const hashes = await signInRows.spendTries(database, holder, clock());
-        if (hashes.length === 0) return null;
-        if (!hashes.includes(codeHash(email, code))) {
+        await signInRows.lockEmail(database, { email });
+        const live = await signInRows.spendTries(database, {
+            ...holderOf(applicant),
+            now: clock(),
+        });
+        if (live.length === 0) return null;
+        const entered = codeHash(email, code);
+        if (!live.some(({ hash }) => hash === entered)) {
             return new Refusal('wrong_code');
         }
-        await signInRows.deleteCodes(database, email);
+        await signInRows.deleteCodes(database, { email });
         const user = await userRows.findOrCreate(database, email, clock());
         if (user.segment === null) await restoreRecord(context, user);
         const token = await issueToken(context, user.id);
@@ -120,7 +125,7 @@ export async function verifyCode(
 }
 
 export async function forgetEmail(context: ServiceContext, email: string) {
-    await signInRows.deleteCodes(context.database, email);
+    await signInRows.deleteCodes(context.database, { email });
     await forgetCodeCount(context, email);
 }
 

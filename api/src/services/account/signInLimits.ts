@@ -39,14 +39,14 @@ export async function countAgainst(
     limit: LimitName,
     who: string
 ) {
-    const { refusal, ...allowance } = SIGN_IN_LIMITS[limit];
-    const key = windowKey(limit, who);
-    const window = await signInRows.countCall(
-        database,
-        key,
-        clock(),
-        allowance
-    );
+    const { refusal, calls, windowMs } = SIGN_IN_LIMITS[limit];
+    const now = clock();
+    const window = await signInRows.countCall(database, {
+        key: windowKey(limit, who),
+        now,
+        endsAt: now + windowMs,
+        limit: calls,
+    });
     if (!window) throw new Refusal(refusal);
     return { undo: () => signInRows.uncountCall(database, window) };
 }

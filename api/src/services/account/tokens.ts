@@ -27,7 +27,10 @@ export async function issueToken(
 ): Promise<string> {
     const now = clock();
     const token = randomBytes(32).toString('base64url');
-    await tokenRows.removeUnusedSince(database, userId, now - TOKEN_LIFE_MS);
+    await tokenRows.removeUnusedSince(database, {
+        userId,
+        since: now - TOKEN_LIFE_MS,
+    });
     await tokenRows.insert(database, {
         hash: digest(token),
         userId,

@@ -34,7 +34,7 @@ export function savePractice(
     const { database } = context;
     if (mark) refuseProblem(markProblem(mark));
     return changeOwn(context, userId, 'exams:changed', async () => {
-        if (!(await sessionRows.find(database, userId, sessionId))) {
+        if (!(await sessionRows.find(database, { userId, id: sessionId }))) {
             throw new Refusal('session_not_found');
         }
         await examRows.savePractice(database, {

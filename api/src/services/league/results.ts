@@ -69,7 +69,7 @@ export async function keepResultsBetween(
     userId: string,
     otherId: string
 ) {
-    const user = await userRows.find(database, userId);
+    const user = await userRows.find(database, { userId });
     if (!user) return;
     const weekKey = weekKeyAt(clock(), user.timezone);
     await resultRows.recordRivalry(database, { userId, otherId, weekKey });

@@ -25,7 +25,10 @@ async function receiveKnown(
     posted: PostedSession
 ) {
     const { database } = context;
-    const stored = await sessionRows.find(database, account.id, posted.id);
+    const stored = await sessionRows.find(database, {
+        userId: account.id,
+        id: posted.id,
+    });
     // Added study is a guess at an end, which a saved session already has.
     const isFinal = stored?.interimEdits === null || posted.source === 'added';
     if (stored && isFinal) return { session: stored, changed: false };

@@ -24,8 +24,11 @@ export async function findLiving(
     userId: string,
     id: string
 ) {
-    const session = await sessionRows.find(database, userId, id);
-    if (!session && (await sessionRows.findTombstone(database, userId, id))) {
+    const session = await sessionRows.find(database, { userId, id });
+    if (
+        !session &&
+        (await sessionRows.findTombstone(database, { userId, id }))
+    ) {
         throw new Refusal('session_deleted');
     }
     return session;
@@ -39,9 +42,9 @@ export async function findTimerEnd(
     userId: string,
     id: string
 ): Promise<number | null> {
-    const session = await sessionRows.find(database, userId, id);
+    const session = await sessionRows.find(database, { userId, id });
     if (session) return timerEndOf(session);
-    const tombstone = await sessionRows.findTombstone(database, userId, id);
+    const tombstone = await sessionRows.findTombstone(database, { userId, id });
     return tombstone?.endedAt ?? null;
 }
 
@@ -125,7 +128,7 @@ export async function remove(
 ) {
     const { database, publisher } = context;
     const removed = await withAccount(context, userId, async (account) => {
-        const stored = await sessionRows.find(database, userId, id);
+        const stored = await sessionRows.find(database, { userId, id });
         if (!stored) return false;
         const endedAt = timerEndOf(stored);
         await sessionRows.remove(database, userId, id);

@@ -176,7 +176,7 @@ export async function wasTakenOver(
     userId: string,
     id: string
 ) {
-    const session = await sessionRows.find(database, userId, id);
+    const session = await sessionRows.find(database, { userId, id });
     return session
         ? session.takenOverAt !== null
         : takeOverRows.exists(database, userId, id);

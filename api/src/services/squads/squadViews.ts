@@ -66,7 +66,8 @@ async function findAdder(
     { database }: ServiceContext,
     { addedBy }: mateRows.Mate
 ) {
-    const adder = addedBy && (await userRows.find(database, addedBy));
+    const adder =
+        addedBy && (await userRows.find(database, { userId: addedBy }));
     return adder ? { userId: adder.id, nickname: adder.nickname! } : null;
 }
 
