@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 // These open the embedded database whatever TEST_DATABASE_URL says.
-const EMBEDDED_ONLY = 'src/db/{database,diskFloor,inProcessClient,releases}.test.ts';
+const EMBEDDED_ONLY =
+    'src/db/{database,diskFloor,inProcessClient,releases}.test.ts';
 
 export default defineConfig({
     resolve: {

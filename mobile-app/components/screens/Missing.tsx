@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { Blank } from '@/components/Blank';
 import { Loaded } from '@/components/Loaded';
@@ -8,10 +8,11 @@ import type { Load } from '@/viewModels';
 /** For an address whose record has not loaded, or turns out to be gone. */
 export function Missing({
     load,
+    footer,
     ...blank
-}: ComponentProps<typeof Blank> & { load: Load }) {
+}: ComponentProps<typeof Blank> & { load: Load; footer?: ReactNode }) {
     return (
-        <Page>
+        <Page footer={footer}>
             <Loaded load={load}>
                 <Blank {...blank} />
             </Loaded>

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
-import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
-import { Loaded, Staleness } from '@/components/Loaded';
+import { Staleness } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { Missing } from '@/components/screens/Missing';
 import {
     Corrections,
     type CorrectionsData,
@@ -63,14 +63,12 @@ export function SessionSummary(props: Props) {
     const [noteValid, setNoteValid] = useState(true);
     if (!summary) {
         return (
-            <Page footer={<Button title="Done" onPress={onDone} />}>
-                <Loaded load={load}>
-                    <Blank
-                        icon="trash-can-outline"
-                        title="This session was deleted"
-                    />
-                </Loaded>
-            </Page>
+            <Missing
+                load={load}
+                icon="trash-can-outline"
+                title="This session was deleted"
+                footer={<Button title="Done" onPress={onDone} />}
+            />
         );
     }
     const exits = (
