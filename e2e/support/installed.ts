@@ -79,14 +79,30 @@ export async function untilUpdateFails(page: Page) {
         .toBe('redundant');
 }
 
+/**
+ * A request that lands as the old worker steps down revives it, and the new one
+ * then waits for it to fall idle. This stands in for that quiet spell.
+ */
+async function retireOldWorker(page: Page) {
+    const isOutstaying = await page.evaluate(
+        async () => (await navigator.serviceWorker.ready).waiting !== null
+    );
+    if (!isOutstaying) return;
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('ServiceWorker.enable');
+    await devTools.send('ServiceWorker.stopAllWorkers');
+    await devTools.detach();
+}
+
 /** Leaves the page until a launch would get a newer build than it has. */
 export async function untilUpdated(page: Page) {
     const build = await buildOf(page);
-    const served = () =>
-        page.evaluate(async () => (await fetch('/index.html')).text());
-    await expect
-        .poll(() => setHidden(page, true).then(served), RECHECK)
-        .not.toContain(build);
+    async function served() {
+        await retireOldWorker(page);
+        await setHidden(page, true);
+        return page.evaluate(async () => (await fetch('/index.html')).text());
+    }
+    await expect.poll(served, RECHECK).not.toContain(build);
 }
 
 export const keptFiles = (page: Page) =>
