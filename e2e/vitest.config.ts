@@ -17,7 +17,7 @@ export default defineConfig({
     },
     test: {
         globalSetup: 'support/postgres.ts',
-        // Each file runs a database, a server and a browser, and mostly waits.
+        // Each worker runs a database, a server and a browser, and mostly waits.
         maxWorkers: 3,
         // A worker loads and warms up the server once, not once for each file.
         isolate: false,

@@ -24,8 +24,11 @@ const SLACK_MS = 2000;
 
 const THREE_SCIENCES = { subjectIds: [CHEMISTRY, PHYSICS, BIOLOGY] };
 
+// One for all of a worker's files. It ends with the worker.
+let launched: Promise<Browser> | undefined;
+
 /**
- * A server and a browser for one test file. Each test starts at 16:00 on the
+ * A server for one test file, and a browser. Each test starts at 16:00 on the
  * Wednesday of a week that no other has used, so its boards are empty.
  */
 export function setUpWorld() {
@@ -104,7 +107,7 @@ export function setUpWorld() {
 
     beforeAll(async () => {
         [browser, world.server] = await Promise.all([
-            launchChromium(SHORT_VISITS),
+            (launched ??= launchChromium(SHORT_VISITS)),
             startServer({ date: week.date('Mon'), time: '09:00' }),
         ]);
     });
@@ -125,9 +128,6 @@ export function setUpWorld() {
         await Promise.all(used.map(({ context }) => context.close()));
         expect(used.flatMap(({ crashes }) => crashes)).toEqual([]);
     });
-    afterAll(async () => {
-        await browser.close();
-        await world.server.close();
-    });
+    afterAll(() => world.server.close());
     return world;
 }
