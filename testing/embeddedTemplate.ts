@@ -16,6 +16,7 @@ import { fileURLToPath } from 'node:url';
 
 import { openDatabase } from '../api/src/db/database';
 import { MIGRATIONS } from '../api/src/db/driver';
+import { createCatalogueService } from '../api/src/services/catalogue/catalogue';
 import { dependencies } from '../package.json';
 
 const CACHE = fileURLToPath(
@@ -45,7 +46,9 @@ async function makeTemplate(template: string) {
         await blank.exec(`drop database ${name}`);
     }
     await blank.close();
-    await (await openDatabase({ kind: 'embedded', dataDir: draft })).close();
+    const database = await openDatabase({ kind: 'embedded', dataDir: draft });
+    await createCatalogueService(database).seed();
+    await database.close();
     try {
         renameSync(draft, template);
     } catch (error) {
@@ -54,7 +57,7 @@ async function makeTemplate(template: string) {
     }
 }
 
-/** Fills `dataDir` with a migrated database. Creating one takes far longer. */
+/** Fills `dataDir` as a first start would. That takes far longer. */
 export async function copyEmbeddedTemplate(
     dataDir: string,
     { syncs = false } = {}

@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type {
@@ -36,6 +36,10 @@ export function createCatalogueRepository(database: Database) {
             );
         },
 
+        async allUniversities() {
+            return database.sql.select().from(universities);
+        },
+
         async saveUniversities(rows: CatalogueUniversity[]) {
             await database.sql
                 .insert(universities)
@@ -49,6 +53,13 @@ export function createCatalogueRepository(database: Database) {
                         'aliases',
                     ]),
                 });
+        },
+
+        async allCourses() {
+            return database.sql
+                .select()
+                .from(subjects)
+                .where(isNull(subjects.ownerUserId));
         },
 
         async saveCourses(rows: CatalogueCourse[]) {

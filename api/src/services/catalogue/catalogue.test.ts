@@ -1,3 +1,4 @@
+import { eq, sql } from 'drizzle-orm';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -6,7 +7,9 @@ import type { CourseChoice } from '@/catalogue/curricula';
 import { readSchoolList } from '@/catalogue/schoolList';
 import type { CatalogueSchool } from '@/catalogue/shippedLists';
 import type { Database } from '@/db/database';
+import { schools, subjects, universities } from '@/db/schema';
 
+import { CHEMISTRY } from '../../../../testing/students';
 import { onPostgres, openTestDatabase } from '../../../test/database';
 import { type CatalogueService, createCatalogueService } from './catalogue';
 
@@ -74,6 +77,57 @@ describe('a fresh catalogue', () => {
 
     it('does not credit a list that it does not have', async () => {
         expect(await creditsAcara()).toBe(false);
+    });
+});
+
+describe('a later start', () => {
+    const TABLES = [schools, subjects, universities];
+    const contents = () =>
+        Promise.all(
+            TABLES.map((table) =>
+                database.sql.select().from(table).orderBy(table.id)
+            )
+        );
+
+    it('rewrites no row when the shipped lists are the same', async () => {
+        const writers = () =>
+            Promise.all(
+                TABLES.map((table) =>
+                    database.sql
+                        .selectDistinct({ transaction: sql`xmin::text` })
+                        .from(table)
+                )
+            );
+        const before = await writers();
+        await catalogue.seed();
+        expect(await writers()).toEqual(before);
+    });
+
+    it('stores a row that is new, renamed or has other aliases', async () => {
+        const shipped = await contents();
+        await database.sql.update(universities).set({ aliases: [] });
+        await database.sql.delete(subjects).where(eq(subjects.id, CHEMISTRY));
+        await database.sql
+            .update(schools)
+            .set({ name: 'Earlier Name' })
+            .where(eq(schools.id, STARTER_ID));
+        await catalogue.seed();
+        expect(await contents()).toEqual(shipped);
+    });
+
+    it('unlists a starter school that is no longer shipped', async () => {
+        const dropped = { id: 'starter-dropped', name: 'Zygote Academy' };
+        await database.sql.insert(schools).values({
+            ...dropped,
+            suburb: 'Oldtown',
+            state: 'NSW',
+            source: 'starter',
+        });
+        await catalogue.seed();
+        const restarted = createCatalogueService(database);
+        expect(await restarted.searchSchools('zygote')).toEqual([]);
+        expect(await restarted.findSchool(dropped.id)).toMatchObject(dropped);
+        await database.sql.delete(schools).where(eq(schools.id, dropped.id));
     });
 });
 

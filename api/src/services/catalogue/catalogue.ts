@@ -1,4 +1,5 @@
 import { createSearch } from '@study-timer-friends/rules';
+import { isDeepStrictEqual } from 'node:util';
 
 import { creditsFor } from '@/catalogue/credits';
 import { type CourseChoice, isOffered } from '@/catalogue/curricula';
@@ -26,6 +27,15 @@ function describeSchool({ id, name, suburb, state }: CatalogueSchool) {
 const isFromLastImport = (school: { listed: boolean; source: string }) =>
     school.listed && school.source === 'acara';
 
+/** Whether each row is stored with these values, whatever other columns it has. */
+function areAmong(rows: { id: string }[], stored: { id: string }[]) {
+    const byId = new Map(stored.map((row) => [row.id, row]));
+    return rows.every((row) => {
+        const found = byId.get(row.id);
+        return isDeepStrictEqual({ ...found, ...row }, found);
+    });
+}
+
 export function createCatalogueService(database: Database) {
     const stored = createCatalogueRepository(database);
     const { starterSchools, universities, courses, papers } =
@@ -35,8 +45,11 @@ export function createCatalogueService(database: Database) {
         places: [one.state],
     }));
 
+    const listedSchools = async () =>
+        (await stored.allSchools()).filter((one) => one.listed);
+
     async function indexSchools() {
-        const listed = (await stored.allSchools()).filter((one) => one.listed);
+        const listed = await listedSchools();
         return createSearch(listed, ({ name, suburb, state, places }) => ({
             names: [name],
             places: [suburb, state, ...places],
@@ -62,14 +75,21 @@ export function createCatalogueService(database: Database) {
     }
 
     return {
-        /** Stores the shipped lists. The starter schools stand until an import. */
+        /** Stores the shipped lists that differ. The starter schools stand until an import. */
         seed(): Promise<void> {
             return database.transaction(async () => {
                 await stored.lock();
-                await stored.saveUniversities(universities);
-                await stored.saveCourses(courses);
+                if (!areAmong(universities, await stored.allUniversities()))
+                    await stored.saveUniversities(universities);
+                if (!areAmong(courses, await stored.allCourses()))
+                    await stored.saveCourses(courses);
                 if (await stored.hasImportedSchools()) return;
-                await stored.listOnly(starterSchools, 'starter');
+                const listed = await listedSchools();
+                const isCurrent =
+                    listed.length === starterSchools.length &&
+                    areAmong(starterSchools, listed);
+                if (!isCurrent)
+                    await stored.listOnly(starterSchools, 'starter');
             });
         },
 
