@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { Agent } from 'undici';
 
 /** A server's URL, or a server in this process. */
 export type ApiTarget = string | FastifyInstance;
@@ -20,22 +21,23 @@ export function requestParts(...[route, token, body]: Call) {
     return { method, path, headers, body: JSON.stringify(body) };
 }
 
-/** Resolves for any status. */
-export function send(url: string, ...request: Call) {
-    const { path, ...options } = requestParts(...request);
-    return fetch(url + path, options);
-}
+// Far lighter than `fetch`, which shows in the tests that make thousands of calls.
+const connections = new Agent();
 
-async function exchange(api: ApiTarget, request: Call) {
-    if (typeof api !== 'string') return api.inject(requestParts(...request));
-    const reply = await send(api, ...request);
-    return { statusCode: reply.status, body: await reply.text() };
+/** Resolves for any status. */
+export async function send(api: ApiTarget, ...request: Call) {
+    const parts = requestParts(...request);
+    if (typeof api !== 'string') {
+        const { statusCode, body } = await api.inject(parts);
+        return { status: statusCode, body };
+    }
+    const reply = await connections.request({ origin: api, ...parts });
+    return { status: reply.statusCode, body: await reply.body.text() };
 }
 
 /** Returns the reply's JSON, and throws unless it is a success. */
 export async function call<Reply = Json>(api: ApiTarget, ...request: Call) {
-    const { statusCode, body } = await exchange(api, request);
-    if (statusCode >= 300)
-        throw new Error(`${request[0]}: ${statusCode} ${body}`);
+    const { status, body } = await send(api, ...request);
+    if (status >= 300) throw new Error(`${request[0]}: ${status} ${body}`);
     return JSON.parse(body || 'null') as Reply;
 }

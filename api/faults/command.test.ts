@@ -35,8 +35,9 @@ describe('the command', () => {
         writeFileSync(join(site.cwd, '.env'), 'DATA_DIR=elsewhere\n');
         await site.start();
         expect(readdirSync(site.cwd).sort()).toEqual(['.env', 'elsewhere']);
+        const neighbour = await usedInstallation(site.env);
         expect(
-            await runCommand({ ...site, args: ['--api-only', '--in-memory'] })
+            await runCommand({ ...neighbour, args: ['--api-only'] })
         ).toEqual({
             code: 1,
             output: expect.stringMatching(/Port \d+ is in use/),
@@ -67,7 +68,7 @@ describe('the command', () => {
             undefined,
             { email: 'student@example.com' }
         );
-        expect(await reply.json()).toMatchObject({
+        expect(JSON.parse(reply.body)).toMatchObject({
             error: { code: 'mail_unavailable' },
         });
         await server.waitFor(/(mail_unavailable)/);

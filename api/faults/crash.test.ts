@@ -58,7 +58,7 @@ describe('a PostgreSQL restart', () => {
                 const health = await send(site.url, 'GET /health');
                 await postgres().start();
                 expect(health.status).toBe(503);
-                expect(await health.json()).toMatchObject({
+                expect(JSON.parse(health.body)).toMatchObject({
                     error: { code: 'database_unavailable' },
                 });
             }

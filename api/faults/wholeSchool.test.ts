@@ -31,7 +31,7 @@ describe.each(ENGINES)('a school on one IP address, on %s', (engine) => {
                     undefined,
                     body
                 );
-                const { token, error } = await reply.json();
+                const { token, error } = JSON.parse(reply.body);
                 return token ? 'signed in' : error.code;
             }
             await ask();

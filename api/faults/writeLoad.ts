@@ -22,7 +22,6 @@ interface Ledger {
 /** Undefined when no reply came. */
 async function statusOf(url: string, ...request: Call) {
     const reply = await send(url, ...request).catch(() => null);
-    await reply?.arrayBuffer().catch(() => {});
     return reply?.status;
 }
 
