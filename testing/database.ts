@@ -14,7 +14,7 @@ export async function openEmbeddedTestDatabase() {
     return { database, discard: () => database.close().then(remove) };
 }
 
-/** An empty database: embedded, or on the server at TEST_DATABASE_URL. */
+/** A database with no accounts: embedded, or on the server at TEST_DATABASE_URL. */
 export async function openTestDatabase() {
     if (!POSTGRES_URL) return openEmbeddedTestDatabase();
     const { url, drop } = await createDatabase(POSTGRES_URL);

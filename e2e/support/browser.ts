@@ -6,10 +6,12 @@ export const PHONE = { width: 390, height: 844 };
 // The headless shell draws no browser window, which saves a third of the work.
 const BROWSERS = ['chromium-headless-shell', 'chromium', 'google-chrome'];
 
-/** For pages that last seconds: no spare process, and no optimising compiler. */
+/** For pages that last seconds: few processes, and no eager or optimised compiling. */
 export const SHORT_VISITS = [
     '--disable-site-isolation-trials',
-    '--js-flags=--max-opt=1 --single-threaded-gc --min-semi-space-size=16',
+    '--disable-gpu',
+    '--in-process-gpu',
+    '--js-flags=--max-lazy --max-opt=1 --single-threaded-gc --min-semi-space-size=16',
 ];
 
 /** Chromium from the PATH, unless CHROMIUM_PATH names another. */

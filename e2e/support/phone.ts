@@ -9,14 +9,18 @@ const NOT_IN_A_HIDDEN_TAB = ':not([aria-hidden="true"] *)';
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
+export interface PhoneOptions extends BrowserContextOptions {
+    /** Playwright's clock replaces the page's timers, which a benchmark cannot have. */
+    ownClock?: boolean;
+    /** What its local storage holds when the app first opens. */
+    stored?: Record<string, string>;
+}
+
 /** One device with its own storage, driven by what a person can see. */
 export async function openPhone(
     browser: Browser,
     server: TestServer,
-    {
-        ownClock,
-        ...options
-    }: BrowserContextOptions & { ownClock?: boolean } = {}
+    { ownClock, stored = {}, ...options }: PhoneOptions = {}
 ) {
     const context = await browser.newContext({
         viewport: PHONE,
@@ -27,14 +31,13 @@ export async function openPhone(
         reducedMotion: 'reduce',
         permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
         // A request that a worker makes escapes the tests' routes.
-        serviceWorkers: ownClock ? 'allow' : 'block',
+        serviceWorkers: 'block',
         ...options,
     });
     context.setDefaultTimeout(20_000);
     // The headless shell never reports a change here. Without it, as in Safari
     // and Firefox, NetInfo listens to the `online` and `offline` events.
     await context.addInitScript('delete Navigator.prototype.connection');
-    // Playwright's clock replaces the page's timers, which a benchmark cannot have.
     if (!ownClock) await context.clock.setSystemTime(server.now());
     await watchTaps(context);
     const crashes: Error[] = [];
@@ -137,6 +140,11 @@ export async function openPhone(
         today: () =>
             phone.page.getByLabel(/^Today: /).getAttribute('aria-label'),
     };
+    // Playwright's `storageState` would start a page of its own for this.
+    const storing = await context.addInitScript((items) => {
+        if (location.host) Object.assign(localStorage, items);
+    }, stored);
     await phone.open();
+    await storing.dispose();
     return phone;
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import type { Browser, BrowserContextOptions } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 
 import { testWeek } from '../../testing/clock';
@@ -12,7 +12,7 @@ import {
     timedSession,
 } from '../../testing/students';
 import { launchChromium, SHORT_VISITS } from './browser';
-import { openPhone, type Phone } from './phone';
+import { openPhone, type Phone, type PhoneOptions } from './phone';
 import { startServer, type TestServer } from './server';
 
 const FAILURES = fileURLToPath(
@@ -50,7 +50,7 @@ export function setUpWorld() {
         pass: (minutes: number) =>
             world.setNow(world.server.now() + minutes * MINUTE_MS + SLACK_MS),
 
-        async phone(options?: BrowserContextOptions) {
+        async phone(options?: PhoneOptions) {
             const phone = await openPhone(browser, world.server, options);
             phones.push(phone);
             return phone;
@@ -75,23 +75,14 @@ export function setUpWorld() {
                         )
                     ),
                 /** The student's phone, signed in and on Focus. */
-                async phone(options?: BrowserContextOptions) {
+                async phone(options?: PhoneOptions) {
                     // As signing in leaves it, which its own tests go through.
                     const { token } = await world.server.signIn(email);
-                    const localStorage = [
-                        { name: 'deviceId', value: randomUUID() },
-                        {
-                            name: 'session-token',
-                            value: `${student.id} ${token}`,
-                        },
-                    ];
-                    const origins = [
-                        { origin: world.server.url, localStorage },
-                    ];
-                    const phone = await world.phone({
-                        ...options,
-                        storageState: { cookies: [], origins },
-                    });
+                    const stored = {
+                        deviceId: randomUUID(),
+                        'session-token': `${student.id} ${token}`,
+                    };
+                    const phone = await world.phone({ ...options, stored });
                     await phone.role('button', 'Start').waitFor();
                     return phone;
                 },
