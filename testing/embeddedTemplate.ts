@@ -18,16 +18,21 @@ import { openDatabase } from '../api/src/db/database';
 import { MIGRATIONS } from '../api/src/db/driver';
 import { createCatalogueService } from '../api/src/services/catalogue/catalogue';
 import { dependencies } from '../package.json';
+import { filesUnder } from '../scripts/sourceFiles';
 
 const CACHE = fileURLToPath(
     new URL('../node_modules/.cache/test-databases', import.meta.url)
 );
 
+const LISTS = fileURLToPath(new URL('../api/catalogue', import.meta.url));
+
 function fingerprint(): string {
+    const lists = filesUnder(LISTS).map((file) => readFileSync(file));
     return createHash('sha256')
         .update(dependencies['@electric-sql/pglite'])
         .update(readFileSync(new URL(import.meta.url)))
         .update(JSON.stringify(readMigrationFiles(MIGRATIONS)))
+        .update(Buffer.concat(lists))
         .digest('hex');
 }
 
