@@ -1,4 +1,4 @@
-import { nextSignalAt } from '@/device/display';
+import { type DeviceFacts, nextSignalAt } from '@/device/display';
 import { onForeground } from '@/device/lifecycle';
 import { type Occasion, reconcileDevice } from '@/device/reconciler';
 
@@ -6,10 +6,12 @@ import type { Account } from './account';
 import { deviceFactsOf } from './deviceFacts';
 import { whenIdle } from './whenIdle';
 
-export async function reconcileAccount(account: Account, occasion: Occasion) {
-    account.status.setState(
-        await reconcileDevice(deviceFactsOf(account), occasion)
-    );
+export async function reconcileAccount(
+    account: Account,
+    occasion: Occasion,
+    facts = deviceFactsOf(account)
+) {
+    account.status.setState(await reconcileDevice(facts, occasion));
 }
 
 /** Keeps the device in step with the stores. Returns what stops it. */
@@ -19,23 +21,24 @@ export function mirrorToDevice(account: Account): () => void {
     let phaseEnd: ReturnType<typeof setTimeout> | undefined;
 
     /** A countdown moves on with no change to any store. */
-    function awaitPhaseEnd() {
+    function awaitPhaseEnd(facts: DeviceFacts) {
         clearTimeout(phaseEnd);
-        if (!ledger.getState().timer?.length) return;
-        const at = nextSignalAt(deviceFactsOf(account), Date.now());
+        const at = nextSignalAt(facts, Date.now());
         if (at !== undefined) phaseEnd = setTimeout(onChange, at - Date.now());
+    }
+    async function mirror(occasion: Occasion) {
+        const facts = deviceFactsOf(account);
+        awaitPhaseEnd(facts);
+        await reconcileAccount(account, occasion, facts);
     }
     async function onChange() {
         await whenIdle();
-        if (stopped) return;
-        awaitPhaseEnd();
-        await reconcileAccount(account, 'change');
+        if (!stopped) await mirror('change');
     }
-    awaitPhaseEnd();
-    void reconcileAccount(account, 'launch');
+    void mirror('launch');
     const subscriptions = [
         // A timeout loses count while the device sleeps.
-        onForeground(awaitPhaseEnd),
+        onForeground(() => awaitPhaseEnd(deviceFactsOf(account))),
         ledger.subscribe(onChange),
         profile.subscribe(onChange),
         preferences.subscribe(onChange),
