@@ -10,6 +10,10 @@ const { requireApiUrl } = requireTypeScript(
 const config = getDefaultConfig(module.path);
 const { getTransformOptions } = config.transformer;
 
+config.transformer.minifierPath = require.resolve('./metro.minifier');
+// Metro would rename each module's parameters first, which Oxc does better.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
+
 // Asked once for each bundle, whether Xcode, Gradle or `expo start` wants it.
 config.transformer.getTransformOptions = async (entries, bundle, ...rest) => {
     const options = await getTransformOptions(entries, bundle, ...rest);
