@@ -30,6 +30,8 @@ async function smallTargets(page: Page) {
     const found = roles.map((role) =>
         page.getByRole(role).evaluateAll((controls) =>
             controls
+                // One that left after it was found would measure nothing.
+                .filter((control) => control.isConnected)
                 .filter((control) => {
                     const { width, height } = control.getBoundingClientRect();
                     return Math.min(width, height) < 43.5;

@@ -165,6 +165,7 @@ export async function tourSampleAccount(
     await phone.tap('Start');
     await visit('timer-new');
     await pass(47);
+    await phone.notSee('Discard');
     await visit('timer');
     await phone.tap('Hide timer');
     await visit('timer-hidden');
