@@ -1,4 +1,4 @@
-import { type DeviceFacts, nextSignalAt } from '@/device/display';
+import { nextSignalAt } from '@/device/display';
 import { onForeground } from '@/device/lifecycle';
 import { type Occasion, reconcileDevice } from '@/device/reconciler';
 
@@ -20,15 +20,12 @@ export function mirrorToDevice(account: Account): () => void {
     let stopped = false;
     let phaseEnd: ReturnType<typeof setTimeout> | undefined;
 
-    /** A countdown moves on with no change to any store. */
-    function awaitPhaseEnd(facts: DeviceFacts) {
+    async function mirror(occasion: Occasion) {
+        const facts = deviceFactsOf(account);
+        // A countdown moves on with no change to any store.
         clearTimeout(phaseEnd);
         const at = nextSignalAt(facts, Date.now());
         if (at !== undefined) phaseEnd = setTimeout(onChange, at - Date.now());
-    }
-    async function mirror(occasion: Occasion) {
-        const facts = deviceFactsOf(account);
-        awaitPhaseEnd(facts);
         await reconcileAccount(account, occasion, facts);
     }
     async function onChange() {
@@ -37,8 +34,8 @@ export function mirrorToDevice(account: Account): () => void {
     }
     void mirror('launch');
     const subscriptions = [
-        // A timeout loses count while the device sleeps.
-        onForeground(() => awaitPhaseEnd(deviceFactsOf(account))),
+        // This also resets the timeout, which loses count while the device sleeps.
+        onForeground(() => void mirror('foreground')),
         ledger.subscribe(onChange),
         profile.subscribe(onChange),
         preferences.subscribe(onChange),

@@ -18,7 +18,7 @@ import { toast } from '@/toast';
 
 import type { Account } from './account';
 import { holdUpdates } from './holdUpdates';
-import { mirrorToDevice, reconcileAccount } from './mirrorToDevice';
+import { mirrorToDevice } from './mirrorToDevice';
 import { stockForOffline } from './stockForOffline';
 import { syncAccount } from './syncAccount';
 import { whenIdle } from './whenIdle';
@@ -84,17 +84,17 @@ export function runAccount(
         sender.stop,
         link.close,
         cache.keepSaved(),
-        mirrorToDevice(account),
-        holdUpdates(account),
-        watchPause(account, timer.settle),
-        onBackground(account.clock.remember),
+        // Ahead of the mirror, so that it shows the timer as reopening leaves it.
         onForeground(() => {
             timer.noteReopened();
-            void reconcileAccount(account, 'foreground');
             if (link.isConnected()) return catchUp();
             link.reconnect();
             void sender.send();
         }),
+        mirrorToDevice(account),
+        holdUpdates(account),
+        watchPause(account, timer.settle),
+        onBackground(account.clock.remember),
         onNetworkChange((online) => {
             if (!online) status.setState({ outage: 'offline' });
             // Offline, a socket that seems connected is known to be dead.
