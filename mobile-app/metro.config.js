@@ -32,7 +32,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
         case 'react-native-vector-icons/MaterialCommunityIcons':
             return {
                 type: 'sourceFile',
-                filePath: require.resolve('./components/iconSet.ts'),
+                filePath: require.resolve('./components/kit/iconSet.ts'),
             };
         // For OpenAPI documents in YAML, and ours is JSON.
         case 'js-yaml':

@@ -1,10 +1,10 @@
 import { type AccountOptions, openAccountData } from '@/api/accountData';
-import { openStudiesDraft } from '@/stores/studiesDraft';
+import { openStudiesDraft } from '@/stores/studies/studiesDraft';
 import { createTimerCommands } from '@/timer/commands';
 import { endIfLapsed } from '@/timer/endings';
 import { followClock } from '@/timer/followClock';
 
-import { createNotes } from './notes';
+import { createNotes } from './sessions/notes';
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
 

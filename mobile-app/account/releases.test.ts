@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { keys } from '@/api/resources/keys';
 import firstRelease from '@/fixtures/0.1.0.json';
 import secondRelease from '@/fixtures/0.2.0.json';
-import { paperFromDate } from '@/stores/examDatesOfVersion1';
+import { paperFromDate } from '@/stores/exams/examDatesOfVersion1';
 import { memoryStorage } from '@/test/memoryStorage';
 import { setUpRealServer } from '@/test/realServer';
 import { simulatePhone } from '@/test/simulatedPhone';

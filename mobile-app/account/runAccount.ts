@@ -1,8 +1,8 @@
 import { logAppFault } from '@/api/errors';
 import { openLink } from '@/api/realtime/link';
+import { createProfileFollower } from '@/api/resources/account/followProfile';
+import { profileRefresh } from '@/api/resources/account/refreshProfile';
 import { keys } from '@/api/resources/keys';
-import { createProfileFollower } from '@/api/resources/profile/follow';
-import { profileRefresh } from '@/api/resources/profile/refresh';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 import {
     deviceTimeZone,
@@ -12,15 +12,15 @@ import {
 } from '@/device/lifecycle';
 import { pushGateway } from '@/device/pushGateway';
 import { askToKeepStorage, onStorageChange } from '@/device/storage';
-import { accountKey } from '@/stores/accountStorage';
+import { accountKey } from '@/stores/account/accountStorage';
 import { watchPause } from '@/timer/watchPause';
 import { toast } from '@/toast';
 
 import type { Account } from './account';
 import { holdUpdates } from './holdUpdates';
-import { mirrorToDevice } from './mirrorToDevice';
 import { stockForOffline } from './stockForOffline';
 import { syncAccount } from './syncAccount';
+import { mirrorToDevice } from './timer/mirrorToDevice';
 import { whenIdle } from './whenIdle';
 
 const RECOVERY_GAP_MS = 30_000;

@@ -1,25 +1,31 @@
 import { createStore } from 'zustand/vanilla';
 
 import { logAppFault, messageOf } from '@/api/errors';
-import { createSignInCalls, type SignInCalls } from '@/api/resources/signIn';
+import {
+    createSignInCalls,
+    type SignInCalls,
+} from '@/api/resources/account/signIn';
 import { appUpdates } from '@/device/appUpdates';
 import { newId } from '@/device/ids';
 import { reconcileDevice } from '@/device/reconciler';
 import { storage } from '@/device/storage';
 import { logFault } from '@/log';
-import { ACCOUNT_KEYS } from '@/stores/accountStorage';
-import { type AwaitedCode, readAwaitedCode } from '@/stores/awaitedCode';
-import { type Clock, openClock } from '@/stores/clock';
+import { ACCOUNT_KEYS } from '@/stores/account/accountStorage';
+import {
+    type AwaitedCode,
+    readAwaitedCode,
+} from '@/stores/account/awaitedCode';
 import {
     type Credentials,
     readCredentials,
     readDeviceId,
     storeCredentials,
-} from '@/stores/credentials';
+} from '@/stores/account/credentials';
+import { type Clock, openClock } from '@/stores/clock';
 
 import { type Account, openAccount } from './account';
-import { SIGNED_OUT } from './deviceFacts';
 import { runAccount } from './runAccount';
+import { SIGNED_OUT } from './timer/deviceFacts';
 
 export type SignInState =
     | { phase: 'launching' }

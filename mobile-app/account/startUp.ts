@@ -5,12 +5,12 @@ import { onLockScreenEvent } from '@/device/lockScreenEvents';
 import { onStorageChange, storage } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
 import { logFault } from '@/log';
-import { SIGN_IN_SIGNAL_KEY } from '@/stores/credentials';
+import { SIGN_IN_SIGNAL_KEY } from '@/stores/account/credentials';
 import { keepLogStored } from '@/stores/storedLog';
 
-import { answerLockScreen } from './answerLockScreen';
 import { launch, signInStore } from './signIn';
-import { takeInvites } from './takeInvites';
+import { takeInvites } from './squads/takeInvites';
+import { answerLockScreen } from './timer/answerLockScreen';
 
 /**
  * Runs once in each process, and needs no screen: the account outlives any

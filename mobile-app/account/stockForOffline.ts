@@ -8,11 +8,11 @@ import {
     cataloguePapersQuery,
     practiceQuery,
 } from '@/api/resources/exams/queries';
+import { tasksQuery } from '@/api/resources/plan/queries';
 import {
     historyQuery,
     sessionRangeQuery,
 } from '@/api/resources/sessions/queries';
-import { tasksQuery } from '@/api/resources/tasks/queries';
 
 import type { Account } from './account';
 

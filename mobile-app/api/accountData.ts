@@ -1,20 +1,20 @@
 import type { AxiosAdapter } from 'axios';
 
-import { openAccountStorage } from '@/stores/accountStorage';
+import { openAccountStorage } from '@/stores/account/accountStorage';
+import type { Credentials } from '@/stores/account/credentials';
 import type { Clock } from '@/stores/clock';
-import type { Credentials } from '@/stores/credentials';
 import { openLedger } from '@/stores/ledger';
-import { openNoteDrafts } from '@/stores/noteDrafts';
 import type { KeyValueStorage } from '@/stores/persisted';
 import { openPreferences } from '@/stores/preferences';
+import { openNoteDrafts } from '@/stores/sessions/noteDrafts';
 import { createStatusStore } from '@/stores/status';
 
 import { openCache } from './cache';
 import { createClient } from './client';
 import { createWriteQueue } from './queue/writeQueue';
 import type { Write } from './queue/writes';
+import { openProfile } from './resources/account/profileStore';
 import { keys } from './resources/keys';
-import { openProfile } from './resources/profile/store';
 
 export interface AccountOptions extends Credentials {
     deviceId: string;

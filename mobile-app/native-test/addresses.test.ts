@@ -5,7 +5,7 @@ import { APP_PATH, PAGE_ROOTS } from '@study-timer-friends/rules';
 import api from '@/api/generated/openapi.json';
 import { appLinking } from '@/routes/appAddresses';
 import { signInLinking } from '@/routes/signInAddresses';
-import { BLANK_DRAFT, type StudiesDraft } from '@/stores/studiesDraft';
+import { BLANK_DRAFT, type StudiesDraft } from '@/stores/studies/studiesDraft';
 
 const ID = '0b9c6a3e-52f1-4c57-9d0e-7f3a1c2b4d5e';
 

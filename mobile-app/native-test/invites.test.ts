@@ -12,7 +12,9 @@ import { kill, openOnScreen, settle, storeAccount } from './storedAccount';
 const LINK = 'studytimerfriends://join/M8ETE72K';
 
 const invites = () =>
-    jest.requireActual<typeof import('@/stores/invite')>('@/stores/invite');
+    jest.requireActual<typeof import('@/stores/squads/invite')>(
+        '@/stores/squads/invite'
+    );
 const waitingCode = () => invites().inviteStore.getState().code;
 const launchedBy = (url: string | null) =>
     jest.mocked(Linking.getInitialURL).mockResolvedValue(url);

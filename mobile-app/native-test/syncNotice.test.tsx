@@ -1,7 +1,7 @@
 import { expect, it, jest } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
 
-import { SyncNotice } from '@/components/SyncNotice';
+import { SyncNotice } from '@/components/account/SyncNotice';
 import type { SyncState } from '@/viewModels';
 
 const SYNCED = {

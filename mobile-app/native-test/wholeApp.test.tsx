@@ -12,11 +12,11 @@ import {
 import { Appearance, Platform } from 'react-native';
 
 import { launch as launchAccount, signInStore } from '@/account/signIn';
+import { takeInvites } from '@/account/squads/takeInvites';
 import { startUp } from '@/account/startUp';
-import { takeInvites } from '@/account/takeInvites';
-import type { SettingsChanges } from '@/api/resources/profile/writes';
+import type { SettingsChanges } from '@/api/resources/account/writes';
 import { App } from '@/App';
-import * as digits from '@/components/focus/Digits';
+import * as digits from '@/components/timer/Digits';
 import { SELECTION_ID } from '@/device/appShield/screenTimeShield';
 import * as clipboard from '@/device/clipboard';
 import { lockScreen } from '@/device/lockScreen';

@@ -1,11 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { AddPapersRoute, ExamsRoute } from './focus';
-import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
-import { STACK_HEADER } from './NavigationRoot';
-import type { AppParams } from './params';
-import { AddPastStudyRoute, DayDetailRoute } from './progress';
-import { SessionSummaryRoute, ShareStickerRoute } from './session';
 import {
     BlockedRoute,
     CreditsRoute,
@@ -13,7 +7,13 @@ import {
     PrivacyRoute,
     SettingsRoute,
     SyncRoute,
-} from './settings';
+} from './account';
+import { AddPapersRoute, ExamsRoute } from './focus';
+import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
+import { STACK_HEADER } from './NavigationRoot';
+import type { AppParams } from './params';
+import { AddPastStudyRoute, DayDetailRoute } from './progress';
+import { SessionSummaryRoute, ShareStickerRoute } from './sessions';
 import { SquadDetailRoute } from './squads';
 import {
     AboutYouRoute,

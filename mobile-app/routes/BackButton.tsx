@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import { IconTap } from '@/components/Tap';
+import { IconTap } from '@/components/kit/Tap';
 
 /** In place of the navigator's own, which a second tap could fall on. */
 export function BackButton() {

@@ -1,10 +1,10 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { Appearance } from '@/components/Appearance';
-import { Crashed } from '@/components/screens/Crashed';
+import { Crashed } from '@/components/account/CrashedScreen';
+import { Appearance } from '@/components/kit/Appearance';
 import { appUpdates } from '@/device/appUpdates';
 import { logFault } from '@/log';
-import { copyLog } from '@/screenData/log';
+import { copyLog } from '@/screenData/account/log';
 
 /** Only screens are drawn again: the account and its timer live outside React. */
 export class CrashBoundary extends Component<PropsWithChildren> {

@@ -7,8 +7,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { type ComponentProps, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { useIsDark, usePalette } from '@/components/Appearance';
-import { layout } from '@/components/layout';
+import { useIsDark, usePalette } from '@/components/kit/Appearance';
+import { layout } from '@/components/kit/layout';
 import { metrics, typeScale } from '@/theme';
 
 import { BackButton } from './BackButton';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { launch, signInStore } from '@/account/signIn';
-import { Appearance } from '@/components/Appearance';
-import { Stalled } from '@/components/screens/Stalled';
+import { Stalled } from '@/components/account/StalledScreen';
+import { Appearance } from '@/components/kit/Appearance';
 import { useDebounced } from '@/hooks/useDebounced';
 import type { Load } from '@/viewModels';
 

@@ -4,18 +4,18 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 
-import type { SignInCalls } from '@/api/resources/signIn';
-import { Privacy } from '@/components/screens/Privacy';
-import { SignInCode } from '@/components/screens/SignInCode';
-import { Welcome } from '@/components/screens/Welcome';
-import { useContact } from '@/screenData/contact';
+import type { SignInCalls } from '@/api/resources/account/signIn';
+import { Privacy } from '@/components/account/PrivacyScreen';
+import { SignInCode } from '@/components/account/SignInCodeScreen';
+import { Welcome } from '@/components/account/WelcomeScreen';
+import { useContact } from '@/screenData/account/contact';
 import {
     type CodeRequest,
     leaveCodeScreen,
     useSignInCodeData,
     useWelcomeData,
-} from '@/screenData/signIn';
-import type { AwaitedCode } from '@/stores/awaitedCode';
+} from '@/screenData/account/signIn';
+import type { AwaitedCode } from '@/stores/account/awaitedCode';
 
 import { NavigationRoot, STACK_HEADER } from './NavigationRoot';
 import type { SignInParams } from './params';

@@ -6,11 +6,11 @@ import { useEffect, useMemo } from 'react';
 
 import type { Account } from '@/account/account';
 import { AccountProvider, useAccount } from '@/account/AccountContext';
-import { Appearance } from '@/components/Appearance';
-import { Stalled } from '@/components/screens/Stalled';
+import { Stalled } from '@/components/account/StalledScreen';
+import { Appearance } from '@/components/kit/Appearance';
 import { pushGateway } from '@/device/pushGateway';
 import { isAboutTimer } from '@/device/pushGateway/notices';
-import { useGateData } from '@/screenData/gate';
+import { useGateData } from '@/screenData/account/gate';
 
 import { appLinking } from './appAddresses';
 import { AppStack } from './AppStack';

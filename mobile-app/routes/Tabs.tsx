@@ -6,9 +6,9 @@ import {
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type IconName, usePalette } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import { BareTap, IconTap } from '@/components/Tap';
+import { type IconName, usePalette } from '@/components/kit/Appearance';
+import { Icon } from '@/components/kit/Icon';
+import { BareTap, IconTap } from '@/components/kit/Tap';
 import { metrics } from '@/theme';
 
 import { FocusRoute } from './focus';

@@ -11,11 +11,14 @@ import {
     type ViewStyle,
 } from 'react-native';
 
-import { Cover } from '@/components/Cover';
-import { layout } from '@/components/layout';
+import { Cover } from '@/components/kit/Cover';
+import { layout } from '@/components/kit/layout';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useWaitingInvite } from '@/screenData/invite';
-import { useJustFinished, useTimerPresentation } from '@/screenData/timer';
+import { useWaitingInvite } from '@/screenData/squads/invite';
+import {
+    useJustFinished,
+    useTimerPresentation,
+} from '@/screenData/timer/timer';
 
 import { InviteRoute } from './invite';
 import type { AppParams } from './params';

@@ -4,7 +4,7 @@ import {
     weekKeyOf,
 } from '@study-timer-friends/rules';
 
-import type { StudiesDraft } from '@/stores/studiesDraft';
+import type { StudiesDraft } from '@/stores/studies/studiesDraft';
 
 import { linkingFor, type Place, type Routes } from './linking';
 import type { AppParams, TabParams } from './params';

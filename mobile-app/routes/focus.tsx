@@ -1,8 +1,8 @@
-import { AddPapers } from '@/components/screens/AddPapers';
-import { Exams } from '@/components/screens/Exams';
-import { Focus } from '@/components/screens/Focus';
-import { useAddPapersData, useExamsData } from '@/screenData/exams';
-import { useFocusData } from '@/screenData/focus';
+import { AddPapers } from '@/components/exams/AddPapersScreen';
+import { Exams } from '@/components/exams/ExamsScreen';
+import { Focus } from '@/components/timer/FocusScreen';
+import { useAddPapersData, useExamsData } from '@/screenData/exams/exams';
+import { useFocusData } from '@/screenData/timer/focus';
 
 import { type AppRoute, sessionParams, type TabRoute } from './params';
 

@@ -3,8 +3,8 @@ import {
     StackActions,
 } from '@react-navigation/native';
 
-import { Invite } from '@/components/screens/Invite';
-import { useInviteData } from '@/screenData/invite';
+import { Invite } from '@/components/squads/InviteScreen';
+import { useInviteData } from '@/screenData/squads/invite';
 
 import type { AppParams } from './params';
 

@@ -1,19 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { League } from '@/components/screens/League';
-import { Missing } from '@/components/screens/Missing';
-import { PastWeeks } from '@/components/screens/PastWeeks';
-import { WeekPoints } from '@/components/screens/WeekPoints';
-import { WeekRecap } from '@/components/screens/WeekRecap';
-import { useLeagueData } from '@/screenData/league';
+import { Missing } from '@/components/kit/Missing';
+import { League } from '@/components/league/LeagueScreen';
+import { PastWeeks } from '@/components/league/PastWeeksScreen';
+import { WeekPoints } from '@/components/league/WeekPointsScreen';
+import { WeekRecap } from '@/components/league/WeekRecapScreen';
+import { useLeagueData } from '@/screenData/league/league';
 import {
     usePastResult,
     usePastWeeksData,
     useUnseenResult,
     useWeekPointsData,
     useWeekRecapData,
-} from '@/screenData/leagueWeeks';
+} from '@/screenData/league/leagueWeeks';
 import type { WeekResult } from '@/viewModels';
 
 import { type AppRoute, sessionParams, type TabRoute } from './params';

@@ -1,5 +1,5 @@
-import { Plan } from '@/components/screens/Plan';
-import { usePlanData } from '@/screenData/plan';
+import { Plan } from '@/components/plan/PlanScreen';
+import { usePlanData } from '@/screenData/plan/plan';
 
 export function PlanRoute() {
     return <Plan {...usePlanData()} />;

@@ -1,8 +1,11 @@
-import { AddPastStudy } from '@/components/screens/AddPastStudy';
-import { DayDetail } from '@/components/screens/DayDetail';
-import { Progress } from '@/components/screens/Progress';
-import { useAddPastStudyData } from '@/screenData/addPastStudy';
-import { useDayDetailData, useProgressData } from '@/screenData/progress';
+import { AddPastStudy } from '@/components/progress/AddPastStudyScreen';
+import { DayDetail } from '@/components/progress/DayDetailScreen';
+import { Progress } from '@/components/progress/ProgressScreen';
+import { useAddPastStudyData } from '@/screenData/progress/addPastStudy';
+import {
+    useDayDetailData,
+    useProgressData,
+} from '@/screenData/progress/progress';
 
 import { type AppRoute, sessionParams, type TabRoute } from './params';
 

@@ -1,11 +1,11 @@
 // In a browser a module runs when it is first used. These run at launch, so
 // that Start and Finish do not wait for them.
-import '@/components/AfterFirstFrame';
-import '@/components/Button';
-import '@/components/Cover';
-import '@/components/focus/Digits';
-import '@/components/screens/RunningTimer';
-import '@/components/screens/SessionSummary';
+import '@/components/kit/AfterFirstFrame';
+import '@/components/kit/Button';
+import '@/components/kit/Cover';
+import '@/components/timer/Digits';
+import '@/components/timer/RunningTimerScreen';
+import '@/components/sessions/SessionSummaryScreen';
 import '@/components/sessions/Corrections';
 import '@/components/sessions/DayCard';
 import '@/components/sessions/NoteField';
@@ -17,12 +17,12 @@ import { newId } from '@/device/ids';
 import '@/hooks/secondTap';
 import '@/hooks/useBackButton';
 import '@/hooks/useFirstFrameDrawn';
-import '@/screenData/note';
-import '@/screenData/present/explainPoints';
-import '@/screenData/present/timerWords';
-import '@/screenData/runningTimer';
-import '@/screenData/sessionSummary';
-import '@/screenData/startTimer';
+import '@/screenData/sessions/note';
+import '@/screenData/sessions/explainPoints';
+import '@/screenData/timer/timerWords';
+import '@/screenData/timer/runningTimer';
+import '@/screenData/sessions/sessionSummary';
+import '@/screenData/timer/startTimer';
 import '@/timer/commit';
 import '@/timer/records';
 import '@/timer/topics';

@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 
-import { SquadDetail } from '@/components/screens/SquadDetail';
-import { Squads } from '@/components/screens/Squads';
-import { useSquadDetailData, useSquadsData } from '@/screenData/squads';
+import { SquadDetail } from '@/components/squads/SquadDetailScreen';
+import { Squads } from '@/components/squads/SquadsScreen';
+import { useSquadDetailData, useSquadsData } from '@/screenData/squads/squads';
 
 import type { AppRoute, TabRoute } from './params';
 

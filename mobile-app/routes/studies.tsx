@@ -1,16 +1,16 @@
-import { AboutYou } from '@/components/screens/AboutYou';
-import { FindSchool } from '@/components/screens/FindSchool';
-import { FindUniversity } from '@/components/screens/FindUniversity';
-import { NameUnits } from '@/components/screens/NameUnits';
-import { PickSubjects } from '@/components/screens/PickSubjects';
-import { usePickSubjectsData } from '@/screenData/pickSubjects';
-import type { Exits } from '@/screenData/studiesDraft';
+import { AboutYou } from '@/components/studies/AboutYouScreen';
+import { FindSchool } from '@/components/studies/FindSchoolScreen';
+import { FindUniversity } from '@/components/studies/FindUniversityScreen';
+import { NameUnits } from '@/components/studies/NameUnitsScreen';
+import { PickSubjects } from '@/components/studies/PickSubjectsScreen';
+import { usePickSubjectsData } from '@/screenData/studies/pickSubjects';
+import type { Exits } from '@/screenData/studies/studiesDraft';
 import {
     useAboutYouData,
     useFindSchoolData,
     useFindUniversityData,
     useNameUnitsData,
-} from '@/screenData/studiesSteps';
+} from '@/screenData/studies/studiesSteps';
 
 import type { AppParams, AppRoute } from './params';
 

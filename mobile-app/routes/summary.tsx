@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
-import { SessionSummary } from '@/components/screens/SessionSummary';
 import { Achievements } from '@/components/sessions/Achievements';
-import { useAchievementsData } from '@/screenData/achievements';
-import { useSessionSummaryData } from '@/screenData/sessionSummary';
+import { SessionSummary } from '@/components/sessions/SessionSummaryScreen';
+import { useAchievementsData } from '@/screenData/sessions/achievements';
+import { useSessionSummaryData } from '@/screenData/sessions/sessionSummary';
 import type { SessionLink } from '@/viewModels';
 
 interface Props {

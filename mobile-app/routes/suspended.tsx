@@ -1,5 +1,5 @@
-import { Suspended } from '@/components/screens/Suspended';
-import { useSuspendedData } from '@/screenData/suspended';
+import { Suspended } from '@/components/account/SuspendedScreen';
+import { useSuspendedData } from '@/screenData/account/suspended';
 
 export function SuspendedRoute() {
     return <Suspended {...useSuspendedData()} />;

@@ -1,20 +1,20 @@
 import { memo, useDeferredValue } from 'react';
 
-import { TimerAsides } from '@/components/focus/TimerAsides';
-import { TimerBar } from '@/components/focus/TimerBar';
-import { TimerNotices } from '@/components/focus/TimerNotices';
-import { ForgottenTimer } from '@/components/screens/ForgottenTimer';
-import { RunningTimer } from '@/components/screens/RunningTimer';
+import { ForgottenTimer } from '@/components/timer/ForgottenTimerScreen';
+import { RunningTimer } from '@/components/timer/RunningTimerScreen';
+import { TimerAsides } from '@/components/timer/TimerAsides';
+import { TimerBar } from '@/components/timer/TimerBar';
+import { TimerNotices } from '@/components/timer/TimerNotices';
 import {
     useRunningTimerData,
     useTimerAsidesData,
     useTimerBarData,
-} from '@/screenData/runningTimer';
+} from '@/screenData/timer/runningTimer';
 import {
     useForgottenTimerData,
     useTimerPresentation,
-} from '@/screenData/timer';
-import { useTimerNotices } from '@/screenData/timerNotices';
+} from '@/screenData/timer/timer';
+import { useTimerNotices } from '@/screenData/timer/timerNotices';
 import type { Timer } from '@/stores/ledger';
 
 interface Props {

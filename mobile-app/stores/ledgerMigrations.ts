@@ -1,5 +1,5 @@
 // Each step names the shape that it reads, since today's types have moved on.
-import { paperFromDate } from './examDatesOfVersion1';
+import { paperFromDate } from './exams/examDatesOfVersion1';
 import type { Migration } from './persisted';
 
 interface Version1Entry {

@@ -2,7 +2,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 import { memoryStorage } from '@/test/memoryStorage';
 
-import { openAccountStorage } from './accountStorage';
+import { openAccountStorage } from './account/accountStorage';
 import { type KeyValueStorage, openPersisted } from './persisted';
 
 const open = (storage: KeyValueStorage, onSave?: (kept: boolean) => void) =>

@@ -10,8 +10,8 @@ import {
     scoringRange,
     sessionRangeQuery,
 } from '@/api/resources/sessions/queries';
+import type { Credentials } from '@/stores/account/credentials';
 import { openClock } from '@/stores/clock';
-import type { Credentials } from '@/stores/credentials';
 
 import { memoryStorage } from './memoryStorage';
 import { type RealServer, type Student, SYDNEY } from './realServer';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 
-import { refreshProfile } from '@/api/resources/profile/refresh';
+import { refreshProfile } from '@/api/resources/account/refreshProfile';
 import { uses24Hours } from '@/device/hourCycle';
 import { CHEMISTRY, setUpRealServer, SYDNEY } from '@/test/realServer';
 import { type SimulatedPhone, simulatePhone } from '@/test/simulatedPhone';

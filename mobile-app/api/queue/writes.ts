@@ -1,17 +1,17 @@
 import {
+    SETTINGS_WRITES,
+    type SettingsWrite,
+} from '@/api/resources/account/writes';
+import {
     PRACTICE_WRITES,
     type PracticeWrite,
 } from '@/api/resources/exams/practiceWrites';
 import { EXAM_WRITES, type ExamWrite } from '@/api/resources/exams/writes';
-import {
-    SETTINGS_WRITES,
-    type SettingsWrite,
-} from '@/api/resources/profile/writes';
+import { TASK_WRITES, type TaskWrite } from '@/api/resources/plan/writes';
 import {
     SESSION_WRITES,
     type SessionWrite,
 } from '@/api/resources/sessions/writes';
-import { TASK_WRITES, type TaskWrite } from '@/api/resources/tasks/writes';
 import { TIMER_WRITES, type TimerWrite } from '@/api/resources/timer/writes';
 import type { Ledger, QueueEntry } from '@/stores/ledger';
 

@@ -2,7 +2,7 @@ import type { ServerListeners } from '@study-timer-friends/rules';
 import type { Socket } from 'socket.io-client';
 
 import type { AccountData } from '@/api/accountData';
-import { cachePresence } from '@/api/resources/squads';
+import { cachePresence } from '@/api/resources/squads/squads';
 
 /** Tests pass a fake emitter in place of a socket. */
 type EventSource = Pick<Socket<ServerListeners>, 'on'>;

@@ -2,11 +2,11 @@ import type { Mark } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Field, Problem } from '@/components/Field';
-import { layout } from '@/components/layout';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/kit/Button';
+import { Field, Problem } from '@/components/kit/Field';
+import { layout } from '@/components/kit/layout';
+import { Row } from '@/components/kit/Row';
+import { Sheet } from '@/components/kit/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
 
 export interface MarkData {

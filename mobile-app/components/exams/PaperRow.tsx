@@ -1,6 +1,7 @@
-import { Countdown } from '@/components/focus/Countdown';
-import { Row } from '@/components/Row';
-import { IconTap } from '@/components/Tap';
+import { Row } from '@/components/kit/Row';
+import { IconTap } from '@/components/kit/Tap';
+
+import { Countdown } from './Countdown';
 
 export interface PaperLine {
     id: string;

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ConfirmAction } from '@/components/ConfirmSheet';
-import { Field, Problem } from '@/components/Field';
-import { Group } from '@/components/Group';
-import { layout } from '@/components/layout';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { WhenRow } from '@/components/WhenRow';
+import { Button } from '@/components/kit/Button';
+import { ConfirmAction } from '@/components/kit/ConfirmSheet';
+import { Field, Problem } from '@/components/kit/Field';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Row } from '@/components/kit/Row';
+import { Sheet } from '@/components/kit/Sheet';
+import { WhenRow } from '@/components/kit/WhenRow';
 import { useSubmit } from '@/hooks/useSubmit';
 
 const USUAL_START = '09:00';

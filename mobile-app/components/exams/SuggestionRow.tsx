@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
+import { Icon } from '@/components/kit/Icon';
+import { Row } from '@/components/kit/Row';
 import type { SubjectTag } from '@/viewModels';
 
 export interface Suggestion {

@@ -1,14 +1,15 @@
 import type { Mark } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
-import { Countdown } from '@/components/focus/Countdown';
-import { layout } from '@/components/layout';
-import { Row } from '@/components/Row';
-import { IconTap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { usePalette } from '@/components/kit/Appearance';
+import { layout } from '@/components/kit/layout';
+import { Row } from '@/components/kit/Row';
+import { IconTap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import { subjectColour } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
+
+import { Countdown } from './Countdown';
 
 const MARKS_DRAWN = 6;
 const BAR_HEIGHT = 28;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/kit/Icon';
+import { layout } from '@/components/kit/layout';
+import { Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import type { BoardLine } from '@/viewModels';
 
 import { BoardRow, type LineProps } from './BoardRow';

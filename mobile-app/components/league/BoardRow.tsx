@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
-import { layout } from '@/components/layout';
-import { Avatar } from '@/components/Marks';
-import { IconTap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { usePalette } from '@/components/kit/Appearance';
+import { layout } from '@/components/kit/layout';
+import { Avatar } from '@/components/kit/Marks';
+import { IconTap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';
 import type { BoardLine } from '@/viewModels';
 

@@ -1,7 +1,7 @@
 import { TIER_POINTS, TIERS } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/kit/Text';
 
 import { TierBadge } from './TierBadge';
 

@@ -1,6 +1,6 @@
 import type { OffBoardsReason } from '@study-timer-friends/rules';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/kit/Notice';
 import { LONGEST_DAY } from '@/wording';
 
 const WHY: Record<OffBoardsReason, string> = {

@@ -1,9 +1,9 @@
 import { LIMITS } from '@study-timer-friends/rules';
 
-import type { IconName } from '@/components/Appearance';
-import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
+import type { IconName } from '@/components/kit/Appearance';
+import { Group } from '@/components/kit/Group';
+import { Row } from '@/components/kit/Row';
+import { Sheet } from '@/components/kit/Sheet';
 import { LONGEST_DAY, MOST_COUNTED } from '@/wording';
 
 import { Ladder } from './Ladder';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/kit/Icon';
+import { layout } from '@/components/kit/layout';
+import { Text } from '@/components/kit/Text';
 
 export function RankChange({ text }: { text: string | null }) {
     if (!text) return null;

@@ -1,12 +1,12 @@
 import { climbFrom } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { Group } from '@/components/Group';
-import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
-import { Meter } from '@/components/Marks';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { Group } from '@/components/kit/Group';
+import { Icon } from '@/components/kit/Icon';
+import { layout } from '@/components/kit/layout';
+import { Meter } from '@/components/kit/Marks';
+import { Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import { metrics, tierColours } from '@/theme';
 import type { WeekStanding } from '@/viewModels';
 import { counted } from '@/wording';

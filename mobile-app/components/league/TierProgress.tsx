@@ -2,9 +2,9 @@ import { climbFrom, formatMinutes } from '@study-timer-friends/rules';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { layout } from '@/components/layout';
-import { Meter } from '@/components/Marks';
-import { Row } from '@/components/Row';
+import { layout } from '@/components/kit/layout';
+import { Meter } from '@/components/kit/Marks';
+import { Row } from '@/components/kit/Row';
 import { tierColours } from '@/theme';
 import type { WeekStanding } from '@/viewModels';
 import { counted } from '@/wording';

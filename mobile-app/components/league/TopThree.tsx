@@ -1,11 +1,11 @@
 import { initialOf } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
-import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { usePalette } from '@/components/kit/Appearance';
+import { Icon } from '@/components/kit/Icon';
+import { layout } from '@/components/kit/layout';
+import { Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import { metrics, tierColours } from '@/theme';
 import type { BoardLine } from '@/viewModels';
 import { ordinal } from '@/wording';

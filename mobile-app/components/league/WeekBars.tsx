@@ -1,8 +1,8 @@
 import { formatDate, formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
-import { Text } from '@/components/Text';
+import { usePalette } from '@/components/kit/Appearance';
+import { Text } from '@/components/kit/Text';
 
 const BAR = { shortest: 4, tallest: 84 };
 

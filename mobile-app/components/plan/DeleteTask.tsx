@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Group } from '@/components/Group';
-import { layout } from '@/components/layout';
-import { Row } from '@/components/Row';
+import { Button } from '@/components/kit/Button';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Row } from '@/components/kit/Row';
 
 /** Asks within the task's own sheet, so that Keep loses none of her typing. */
 export function DeleteTask({ onDelete }: { onDelete(): void }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/kit/Button';
+import { ConfirmSheet } from '@/components/kit/ConfirmSheet';
+import { Notice } from '@/components/kit/Notice';
 import { counted } from '@/wording';
 
 const TITLES_SHOWN = 3;

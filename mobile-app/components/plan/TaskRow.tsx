@@ -1,10 +1,10 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
-import { layout } from '@/components/layout';
-import { SubjectDot } from '@/components/Marks';
-import { IconTap, Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { usePalette } from '@/components/kit/Appearance';
+import { layout } from '@/components/kit/layout';
+import { SubjectDot } from '@/components/kit/Marks';
+import { IconTap, Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 

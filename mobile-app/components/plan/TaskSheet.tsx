@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { SubjectChips } from '@/components/SubjectChips';
-import { TextSheet } from '@/components/TextSheet';
+import { TextSheet } from '@/components/kit/TextSheet';
+import { SubjectChips } from '@/components/studies/SubjectChips';
 import type { SubjectTag } from '@/viewModels';
 
 import { DeleteTask } from './DeleteTask';

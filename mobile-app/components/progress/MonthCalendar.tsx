@@ -5,11 +5,11 @@ import type { DateData } from 'react-native-calendars';
 // By its own path, since the index would bundle the agenda and timeline too.
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { usePalette } from '@/components/Appearance';
-import { Group } from '@/components/Group';
-import { layout } from '@/components/layout';
-import { IconTap, Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { usePalette } from '@/components/kit/Appearance';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { IconTap, Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';
 
 const MONDAY = 1;

@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // By its own path, since the index would bundle every other chart too.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
-import { AfterFirstFrame } from '@/components/AfterFirstFrame';
-import { usePalette } from '@/components/Appearance';
-import { Group, GroupHeading } from '@/components/Group';
-import { layout } from '@/components/layout';
-import { Loaded } from '@/components/Loaded';
-import { SubjectDot } from '@/components/Marks';
-import { Row } from '@/components/Row';
-import { Segments } from '@/components/Segments';
+import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
+import { usePalette } from '@/components/kit/Appearance';
+import { Group, GroupHeading } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Loaded } from '@/components/kit/Loaded';
+import { SubjectDot } from '@/components/kit/Marks';
+import { Row } from '@/components/kit/Row';
+import { Segments } from '@/components/kit/Segments';
 import { metrics, subjectColour, typeScale } from '@/theme';
 import type { Load, SubjectTotal } from '@/viewModels';
 

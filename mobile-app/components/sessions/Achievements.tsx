@@ -1,14 +1,14 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
-import { usePalette } from '@/components/Appearance';
 import { type MarkData, MarkRow } from '@/components/exams/MarkRow';
-import { Group } from '@/components/Group';
-import { layout } from '@/components/layout';
+import { usePalette } from '@/components/kit/Appearance';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Meter } from '@/components/kit/Marks';
+import { Row } from '@/components/kit/Row';
 import { RankChange } from '@/components/league/RankChange';
 import { TierProgress } from '@/components/league/TierProgress';
-import { Meter } from '@/components/Marks';
-import { Row } from '@/components/Row';
 import type { WeekStanding } from '@/viewModels';
 import { goalWords } from '@/wording';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { DestructiveRow } from '@/components/DestructiveRow';
-import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
-import { SubjectSheet } from '@/components/SubjectSheet';
+import { DestructiveRow } from '@/components/kit/DestructiveRow';
+import { Group } from '@/components/kit/Group';
+import { Row } from '@/components/kit/Row';
+import { SubjectSheet } from '@/components/studies/SubjectSheet';
 import type { SubjectTag } from '@/viewModels';
 
 import { type EndTimeQuestion } from './EndTimeForm';

@@ -1,11 +1,11 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
-import { Group } from '@/components/Group';
-import { layout } from '@/components/layout';
-import { Badge, SubjectDot } from '@/components/Marks';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Badge, SubjectDot } from '@/components/kit/Marks';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
 import type { SessionLine, SessionLink, StudyDay } from '@/viewModels';
 
 export function SessionBadges(

@@ -1,11 +1,11 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Problem } from '@/components/Field';
-import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
-import { WhenRow } from '@/components/WhenRow';
+import { Button } from '@/components/kit/Button';
+import { Problem } from '@/components/kit/Field';
+import { Group } from '@/components/kit/Group';
+import { Row } from '@/components/kit/Row';
+import { WhenRow } from '@/components/kit/WhenRow';
 import type { EndTimeOutcome } from '@/viewModels';
 
 export interface EndTimeQuestion {

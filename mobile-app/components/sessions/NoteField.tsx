@@ -1,7 +1,7 @@
 import { textProblem, tidyText } from '@study-timer-friends/rules';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Field } from '@/components/Field';
+import { Field } from '@/components/kit/Field';
 
 const TYPING_PAUSE_MS = 800;
 

@@ -1,10 +1,10 @@
 import { formatMinutes, type Tier } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
-import { SubjectDot } from '@/components/Marks';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/kit/Icon';
+import { layout } from '@/components/kit/layout';
+import { SubjectDot } from '@/components/kit/Marks';
+import { Text } from '@/components/kit/Text';
 import type { SessionLine } from '@/viewModels';
 import { counted } from '@/wording';
 

@@ -2,7 +2,7 @@ import { formatMinutes } from '@study-timer-friends/rules';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/kit/Text';
 import { stickerColours } from '@/theme';
 
 const WIDTH = 280;

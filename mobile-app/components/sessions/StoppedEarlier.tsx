@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/kit/Button';
+import { Notice } from '@/components/kit/Notice';
+import { Sheet } from '@/components/kit/Sheet';
 import { TIMER_LIFE } from '@/wording';
 
 import { EndTimeForm, type EndTimeQuestion } from './EndTimeForm';

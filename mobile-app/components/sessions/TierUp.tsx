@@ -2,9 +2,9 @@ import type { Tier } from '@study-timer-friends/rules';
 import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
-import { layout } from '@/components/layout';
+import { layout } from '@/components/kit/layout';
+import { Text } from '@/components/kit/Text';
 import { TierBadge } from '@/components/league/TierBadge';
-import { Text } from '@/components/Text';
 import { useReducedMotion } from '@/device/reducedMotion';
 
 export function TierUp({ tier }: { tier: Tier }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
+import { Group } from '@/components/kit/Group';
+import { Row } from '@/components/kit/Row';
 
 export interface CourseOption {
     key: string;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
+import { Group } from '@/components/kit/Group';
+import { Row } from '@/components/kit/Row';
+import { Sheet } from '@/components/kit/Sheet';
 
 export interface MoveOfferData {
     title: string;

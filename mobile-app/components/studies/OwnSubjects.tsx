@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { Group } from '@/components/Group';
-import { Row } from '@/components/Row';
-import { IconTap } from '@/components/Tap';
-import { TextSheet } from '@/components/TextSheet';
+import { Group } from '@/components/kit/Group';
+import { Row } from '@/components/kit/Row';
+import { IconTap } from '@/components/kit/Tap';
+import { TextSheet } from '@/components/kit/TextSheet';
 
 export interface OwnSubjectsData {
     names: string[];

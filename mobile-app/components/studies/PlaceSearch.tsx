@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 
-import { Field } from '@/components/Field';
-import { Group } from '@/components/Group';
-import { Loaded } from '@/components/Loaded';
-import { Page } from '@/components/Page';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Field } from '@/components/kit/Field';
+import { Group } from '@/components/kit/Group';
+import { Loaded } from '@/components/kit/Loaded';
+import { Page } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
 import type { Load } from '@/viewModels';
 
 export interface Place {

@@ -1,7 +1,7 @@
 import { formatDate, localDate } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
-import { zoneOf } from '@/api/resources/profile/store';
+import { zoneOf } from '@/api/resources/account/profileStore';
 import { timeText } from '@/device/clockText';
 
 import { findCachedSession } from './cache';

@@ -17,9 +17,9 @@ import { useMemo } from 'react';
 import type { AccountData } from '@/api/accountData';
 import { useAccountData } from '@/api/AccountDataContext';
 import { useQueuedUnhurried } from '@/api/queue/useQueued';
+import { useToday, useZone } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
-import { useToday, useZone } from '@/api/resources/profile/queries';
 import type { Session } from '@/api/types';
 
 import {

@@ -14,7 +14,7 @@ import type { AccountData } from '@/api/accountData';
 import { Refusal } from '@/api/errors';
 import { familyTest, type Handlers } from '@/api/queue/handler';
 import { waitingWrites } from '@/api/queue/waiting';
-import { zoneOf } from '@/api/resources/profile/store';
+import { zoneOf } from '@/api/resources/account/profileStore';
 import { noteAlreadySaved } from '@/api/resources/timer/alreadySaved';
 import type { Session } from '@/api/types';
 import type { QueueEntry, SubjectChoice } from '@/stores/ledger';

@@ -8,7 +8,7 @@ import {
 
 import type { AccountData } from '@/api/accountData';
 import { familyTest, type Handlers } from '@/api/queue/handler';
-import { zoneOf } from '@/api/resources/profile/store';
+import { zoneOf } from '@/api/resources/account/profileStore';
 
 import { noteAlreadySaved } from './alreadySaved';
 

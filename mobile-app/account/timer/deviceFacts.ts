@@ -1,0 +1,51 @@
+import { localDate, scoreWeek, weekKeyOf } from '@study-timer-friends/rules';
+
+import type { Account } from '@/account/account';
+import { withWaitingSettings } from '@/api/resources/account/writes';
+import { knownSessions } from '@/api/resources/sessions/known';
+import {
+    scoringRange,
+    sessionRangeQuery,
+} from '@/api/resources/sessions/queries';
+import type { DeviceFacts } from '@/device/display';
+
+export const SIGNED_OUT: DeviceFacts = {
+    timer: null,
+    clockOffsetMs: 0,
+    timezone: null,
+    hasWaitingPoints: false,
+    notificationsOn: false,
+    appBlockingOn: false,
+};
+
+function countedInWeekOf(account: Account, at: number, zone: string): number {
+    const date = localDate(at, zone);
+    const { queryKey } = sessionRangeQuery(account, scoringRange(date));
+    const sessions = knownSessions(
+        account.cache.queryClient.getQueryData(queryKey) ?? [],
+        account.ledger.getState().queue,
+        account.clock.now(),
+        zone
+    );
+    return scoreWeek(sessions, weekKeyOf(date)).minutes;
+}
+
+/** What the Lock Screen, notifications and shields are derived from. */
+export function deviceFactsOf(account: Account): DeviceFacts {
+    const { clock, preferences, profile } = account;
+    const { timer, queue } = account.ledger.getState();
+    const { me } = profile.getState();
+    if (!me?.segment) return SIGNED_OUT;
+    const unsent = knownSessions([], queue, clock.now(), me.timezone);
+    return {
+        timer,
+        weekMinutes: timer
+            ? countedInWeekOf(account, timer.startedAt, me.timezone)
+            : 0,
+        clockOffsetMs: clock.store.getState().offsetMs,
+        timezone: me.timezone,
+        hasWaitingPoints: unsent.some(({ counted }) => counted),
+        notificationsOn: preferences.getState().notificationsOn,
+        appBlockingOn: withWaitingSettings(me, queue).appBlockingOn,
+    };
+}

@@ -1,0 +1,158 @@
+import type { OffBoardsReason } from '@study-timer-friends/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Blank } from '@/components/kit/Blank';
+import { Button } from '@/components/kit/Button';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Loaded, Spinner } from '@/components/kit/Loaded';
+import { Notice } from '@/components/kit/Notice';
+import { Page } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Row';
+import { Segments } from '@/components/kit/Segments';
+import { Text } from '@/components/kit/Text';
+import { PersonMenu } from '@/components/squads/PersonMenu';
+import { SubjectChips } from '@/components/studies/SubjectChips';
+import type { BoardLine, Load, SafetyActions, SubjectTag } from '@/viewModels';
+
+import { Board } from './Board';
+import { OffBoardsNotice } from './OffBoardsNotice';
+import { PointsExplained } from './PointsExplained';
+import { StandingCard, type StandingData } from './StandingCard';
+
+const TABS = [
+    { value: 'division', title: 'Division' },
+    { value: 'subjects', title: 'Subjects' },
+    { value: 'universities', title: 'Universities' },
+] as const;
+type Tab = (typeof TABS)[number]['value'];
+
+interface BoardData {
+    load: Load;
+    lines: BoardLine[];
+    /** Why there are no lines. */
+    empty: { title: string; description: string };
+    footnote: string | null;
+}
+
+interface Props {
+    standing: StandingData | null;
+    lastWeekText: string | undefined;
+    offBoards: OffBoardsReason | null;
+    hidden: boolean;
+    tab: Tab;
+    board: BoardData;
+    subjects: SubjectTag[];
+    subjectId: string;
+    safety: SafetyActions;
+    onTab(tab: Tab): void;
+    onSubject(subject: SubjectTag): void;
+    onRefresh(): Promise<unknown>;
+    onOpenPoints(): void;
+    onOpenPastWeeks(): void;
+    onOpenFocus(): void;
+    onOpenSettings(): void;
+}
+
+export function League({ standing, tab, board, ...props }: Props) {
+    const [explaining, setExplaining] = useState(false);
+    const [menuFor, setMenuFor] = useState<BoardLine | null>(null);
+    return (
+        <Page inTab onRefresh={props.onRefresh}>
+            <View style={styles.race}>
+                {standing ? (
+                    <StandingCard
+                        {...standing}
+                        onOpenPoints={props.onOpenPoints}
+                    />
+                ) : (
+                    <Spinner />
+                )}
+                {props.offBoards && (
+                    <OffBoardsNotice
+                        reason={props.offBoards}
+                        onPress={props.onOpenPoints}
+                    />
+                )}
+                {props.hidden && (
+                    <Notice
+                        icon="eye-off-outline"
+                        title="You’re hidden from boards"
+                        detail="You still earn your tier. Change this in Settings."
+                        onPress={props.onOpenSettings}
+                    />
+                )}
+                <Segments
+                    tabs
+                    label="Board"
+                    options={TABS}
+                    value={tab}
+                    onChange={props.onTab}
+                />
+                {tab === 'subjects' && (
+                    <SubjectChips
+                        oneLine
+                        subjects={props.subjects}
+                        chosenId={props.subjectId}
+                        onChoose={props.onSubject}
+                    />
+                )}
+                <Loaded load={board.load}>
+                    {board.lines.length === 0 ? (
+                        <Blank icon="podium" {...board.empty}>
+                            {tab === 'division' && (
+                                <Button
+                                    kind="secondary"
+                                    title="Go to Focus"
+                                    onPress={props.onOpenFocus}
+                                />
+                            )}
+                        </Blank>
+                    ) : (
+                        <View style={layout.stack}>
+                            <Board
+                                key={`${tab} ${props.subjectId}`}
+                                lines={board.lines}
+                                onMenu={setMenuFor}
+                            />
+                            {board.footnote && (
+                                <Text size="footnote" tone="quiet" centred>
+                                    {board.footnote}
+                                </Text>
+                            )}
+                        </View>
+                    )}
+                </Loaded>
+            </View>
+            <Group>
+                <Row
+                    icon="history"
+                    title="Past weeks"
+                    detail={props.lastWeekText}
+                    onPress={props.onOpenPastWeeks}
+                />
+                <Row
+                    icon="help-circle-outline"
+                    title="How points work"
+                    onPress={() => setExplaining(true)}
+                />
+            </Group>
+            {explaining && (
+                <PointsExplained
+                    points={standing?.week.points ?? 0}
+                    onClose={() => setExplaining(false)}
+                />
+            )}
+            {menuFor && (
+                <PersonMenu
+                    person={{ userId: menuFor.id, nickname: menuFor.name }}
+                    safety={props.safety}
+                    onClose={() => setMenuFor(null)}
+                />
+            )}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({ race: { flexGrow: 1, gap: 10 } });

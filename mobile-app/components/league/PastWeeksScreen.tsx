@@ -1,0 +1,66 @@
+import { Blank } from '@/components/kit/Blank';
+import { Button } from '@/components/kit/Button';
+import { Group } from '@/components/kit/Group';
+import { Loaded } from '@/components/kit/Loaded';
+import { Page } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
+import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
+import type { Load, WeekResult } from '@/viewModels';
+
+import { TierBadge } from './TierBadge';
+
+const A_SCREENFUL = 9;
+
+interface Props {
+    weeks: { result: WeekResult; title: string; summary: string }[];
+    load: Load;
+    hasMore: boolean;
+    onLoadMore(): void;
+    onOpen(result: WeekResult): void;
+}
+
+export function PastWeeks({ weeks, load, ...props }: Props) {
+    const shown = useFirstFrameDrawn() ? weeks : weeks.slice(0, A_SCREENFUL);
+    return (
+        <Page>
+            <Loaded load={load}>
+                {weeks.length === 0 ? (
+                    <Blank
+                        icon="history"
+                        title="No finished weeks yet"
+                        description="Time a session this week, and its result will be here on Monday."
+                    />
+                ) : (
+                    <Group>
+                        {shown.map(({ result, title, summary }) => (
+                            <Row
+                                key={result.weekKey}
+                                lead={
+                                    <TierBadge tier={result.tier} size={36} />
+                                }
+                                title={title}
+                                detail={summary}
+                                onPress={() => props.onOpen(result)}
+                            >
+                                {result.personalBest && (
+                                    <Text size="footnote" tone="positive">
+                                        Personal best
+                                    </Text>
+                                )}
+                            </Row>
+                        ))}
+                    </Group>
+                )}
+                {props.hasMore && (
+                    <Button
+                        kind="secondary"
+                        title="Earlier weeks"
+                        busy={load.busy}
+                        onPress={props.onLoadMore}
+                    />
+                )}
+            </Loaded>
+        </Page>
+    );
+}

@@ -1,0 +1,118 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Blank } from '@/components/kit/Blank';
+import { Button } from '@/components/kit/Button';
+import { Completeness } from '@/components/kit/Completeness';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Loaded } from '@/components/kit/Loaded';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
+import { DayCard } from '@/components/sessions/DayCard';
+import type { Load, SessionLink, StudyDay } from '@/viewModels';
+
+import { MonthCalendar, type MonthData } from './MonthCalendar';
+import { SubjectTotals, type TotalsData } from './SubjectTotals';
+
+interface Props {
+    calendar: MonthData;
+    monthLoad: Load;
+    totals: TotalsData;
+    history: {
+        days: StudyDay[];
+        load: Load;
+        hasMore: boolean;
+        loadMore(): void;
+    };
+    onOpenDay(date: string): void;
+    onOpenSession(session: SessionLink): void;
+    onAddPastStudy(): void;
+    onOpenExams(): void;
+    onOpenFocus(): void;
+}
+
+export function Progress({ history, ...props }: Props) {
+    const hasSessions = history.days.length > 0;
+    const header = (
+        <View style={styles.header}>
+            <MonthCalendar
+                {...props.calendar}
+                onOpenDay={props.onOpenDay}
+                onOpenExams={props.onOpenExams}
+            />
+            {/* Below, or it would move the arrows between two taps. */}
+            <Completeness what="This month" load={props.monthLoad} />
+            <Group>
+                <Row
+                    icon="clock-plus-outline"
+                    title="Add past study"
+                    onPress={props.onAddPastStudy}
+                />
+            </Group>
+            {hasSessions && (
+                <>
+                    <SubjectTotals {...props.totals} />
+                    <Text
+                        role="heading"
+                        aria-level={2}
+                        size="heading"
+                        style={styles.history}
+                    >
+                        History
+                    </Text>
+                    {!history.load.hasData && (
+                        <Completeness what="Your history" load={history.load} />
+                    )}
+                </>
+            )}
+        </View>
+    );
+    return (
+        <FlatList
+            data={history.days}
+            keyExtractor={({ date }) => date}
+            // The header fills the screen, so the days can follow it.
+            initialNumToRender={0}
+            windowSize={5}
+            contentContainerStyle={layout.pageContent}
+            ListHeaderComponent={header}
+            renderItem={({ item }) => (
+                <DayCard day={item} onOpen={props.onOpenSession} />
+            )}
+            onEndReached={() => !history.load.failure && history.loadMore()}
+            ListEmptyComponent={
+                <Loaded load={history.load}>
+                    <Blank
+                        icon="timer-outline"
+                        title="Start your first session"
+                        description="Every day you study gets a dot."
+                    >
+                        <Button
+                            title="Go to Focus"
+                            onPress={props.onOpenFocus}
+                        />
+                    </Blank>
+                </Loaded>
+            }
+            ListFooterComponent={
+                history.hasMore ? (
+                    <Button
+                        kind="plain"
+                        title={
+                            history.load.failure
+                                ? 'Couldn’t load earlier days. Retry'
+                                : 'Show earlier days'
+                        }
+                        busy={history.load.busy}
+                        onPress={history.loadMore}
+                    />
+                ) : null
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: 20 },
+    history: { paddingHorizontal: 8, marginBottom: -8 },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Blank } from '@/components/kit/Blank';
+import { Button } from '@/components/kit/Button';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Loaded } from '@/components/kit/Loaded';
+import { Avatar } from '@/components/kit/Marks';
+import { Page } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Row';
+import type { Load, Person, SafetyActions } from '@/viewModels';
+
+import { PersonMenu } from './PersonMenu';
+
+interface Props {
+    people: Person[];
+    load: Load;
+    safety: SafetyActions;
+    onUnblock(person: Person): void;
+}
+
+export function BlockedPeople({ people, load, safety, onUnblock }: Props) {
+    const [reporting, setReporting] = useState<Person | null>(null);
+    return (
+        <Page>
+            <Loaded load={load}>
+                {people.length === 0 ? (
+                    <Blank
+                        icon="account-cancel-outline"
+                        title="Nobody is blocked"
+                        description="Block or report anyone from the ⋯ menu beside their name."
+                    />
+                ) : (
+                    <Group>
+                        {people.map((person) => (
+                            <View key={person.userId}>
+                                <Row
+                                    lead={<Avatar name={person.nickname} />}
+                                    title={person.nickname}
+                                />
+                                <View style={layout.line}>
+                                    <Button
+                                        kind="destructive"
+                                        title="Report"
+                                        onPress={() => setReporting(person)}
+                                        style={layout.fill}
+                                    />
+                                    <Button
+                                        kind="plain"
+                                        title="Unblock"
+                                        onPress={() => onUnblock(person)}
+                                        style={layout.fill}
+                                    />
+                                </View>
+                            </View>
+                        ))}
+                    </Group>
+                )}
+            </Loaded>
+            {reporting && (
+                <PersonMenu
+                    onlyReport
+                    person={reporting}
+                    safety={safety}
+                    onClose={() => setReporting(null)}
+                />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,162 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SyncNotice } from '@/components/account/SyncNotice';
+import { type PaperLine, PaperRow } from '@/components/exams/PaperRow';
+import {
+    type Suggestion,
+    SuggestionRow,
+} from '@/components/exams/SuggestionRow';
+import { UnloadedRow } from '@/components/kit/Completeness';
+import { Group } from '@/components/kit/Group';
+import { layout } from '@/components/kit/layout';
+import { Spinner } from '@/components/kit/Loaded';
+import { Notice } from '@/components/kit/Notice';
+import { type Offer, OfferRow } from '@/components/kit/OfferRow';
+import { Page } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Row';
+import { TierProgress } from '@/components/league/TierProgress';
+import type { Load, SessionLink, SyncState, WeekStanding } from '@/viewModels';
+
+import { Starter, type StarterData, starterHeight } from './Starter';
+import { Today } from './Today';
+
+// Roughly: the header, the tabs and the page's margins; and a row of the card.
+const FRAME_HEIGHT = 160;
+const ROW_HEIGHT = 68;
+
+export interface FocusExams {
+    /** Every paper still to end on the next day that has one. */
+    next: PaperLine[];
+    suggestion: Suggestion | null;
+    allDone: boolean;
+    offered: boolean;
+    onDismissOffer(): void;
+}
+
+interface Props {
+    today: Omit<ComponentProps<typeof Today>, 'room'>;
+    /** Null while a timer runs, and she has put it aside. */
+    starter: StarterData | null;
+    /** Null until this week's sessions have loaded. */
+    week: WeekStanding | null;
+    weekLoad: Load;
+    exams: FocusExams;
+    installHint: Offer | null;
+    sync: SyncState;
+    elsewhereText: string | null;
+    takenOver: { detail: string; session: SessionLink | null } | null;
+    onDismissTakenOver(): void;
+    onOpenSession(session: SessionLink): void;
+    onOpenExams(): void;
+    onAddPapers(): void;
+    onOpenLeague(): void;
+    onOpenSync(): void;
+}
+
+function OtherDevice({ takenOver, elsewhereText, ...props }: Props) {
+    if (takenOver) {
+        const { session, detail } = takenOver;
+        return (
+            <Notice
+                icon="cellphone-link"
+                title="Another device took over"
+                detail={detail}
+                onPress={
+                    session ? () => props.onOpenSession(session) : undefined
+                }
+                onDismiss={props.onDismissTakenOver}
+            />
+        );
+    }
+    return (
+        elsewhereText && (
+            <Notice
+                icon="cellphone-link"
+                title="Timing on another device"
+                detail={elsewhereText}
+            />
+        )
+    );
+}
+
+export function Focus(props: Props) {
+    const { starter, week, weekLoad, exams, installHint } = props;
+    const { height } = useWindowDimensions();
+    const { top, bottom } = useSafeAreaInsets();
+    const suggestion = starter && exams.suggestion;
+    const rows =
+        1 +
+        exams.next.length +
+        [suggestion, exams.allDone, exams.offered, installHint].filter(Boolean)
+            .length;
+    const room =
+        height -
+        top -
+        bottom -
+        FRAME_HEIGHT -
+        rows * ROW_HEIGHT -
+        (starter ? starterHeight(starter.subjects.length, height) : ROW_HEIGHT);
+    return (
+        <Page
+            inTab
+            footer={starter && <Starter {...starter} screenHeight={height} />}
+        >
+            <View style={[layout.stack, styles.content]}>
+                <OtherDevice {...props} />
+                <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
+                <Today {...props.today} room={room} />
+                <Group>
+                    {exams.next.map((paper, index) => (
+                        <PaperRow
+                            key={paper.id}
+                            paper={paper}
+                            caption={index === 0 ? 'Next exam' : 'Then'}
+                            onPress={props.onOpenExams}
+                        />
+                    ))}
+                    {suggestion && <SuggestionRow {...suggestion} />}
+                    {exams.allDone && (
+                        <Row
+                            wideLead
+                            icon="party-popper"
+                            title="Your exams are done"
+                            onPress={props.onOpenExams}
+                        />
+                    )}
+                    {exams.offered && (
+                        <OfferRow
+                            icon="calendar-clock-outline"
+                            title="Add your exam dates"
+                            detail="Count down, and see what to study next."
+                            onPress={props.onAddPapers}
+                            onDismiss={exams.onDismissOffer}
+                        />
+                    )}
+                    {week ? (
+                        <TierProgress
+                            week={week}
+                            onPress={props.onOpenLeague}
+                        />
+                    ) : (
+                        !weekLoad.failure && <Spinner />
+                    )}
+                    {!weekLoad.hasData && weekLoad.failure && (
+                        <UnloadedRow what="This week" load={weekLoad} />
+                    )}
+                    {installHint && (
+                        <OfferRow
+                            icon="cellphone-arrow-down"
+                            {...installHint}
+                        />
+                    )}
+                </Group>
+            </View>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, gap: 12, marginVertical: -10 },
+});

@@ -1,0 +1,44 @@
+import { Blank } from '@/components/kit/Blank';
+import { Cover } from '@/components/kit/Cover';
+import { DestructiveRow } from '@/components/kit/DestructiveRow';
+import { Group } from '@/components/kit/Group';
+import { Page } from '@/components/kit/Page';
+import {
+    EndTimeForm,
+    type EndTimeQuestion,
+} from '@/components/sessions/EndTimeForm';
+import { useBackButton } from '@/hooks/useBackButton';
+import { TIMER_LIFE } from '@/wording';
+
+interface Props extends EndTimeQuestion {
+    subjectName: string;
+    onAbandon(): void;
+}
+
+export function ForgottenTimer({ subjectName, onAbandon, ...question }: Props) {
+    useBackButton();
+    return (
+        <Cover>
+            <Page>
+                <Blank
+                    icon="timer-sand-complete"
+                    title="When did you stop?"
+                    description={`Your ${subjectName} timer started more than ${TIMER_LIFE} ago. It goes in your history as added study, which earns no points.`}
+                />
+                <EndTimeForm {...question} />
+                <Group>
+                    <DestructiveRow
+                        icon="trash-can-outline"
+                        title="I didn’t study"
+                        confirmation={{
+                            title: 'Discard this timer?',
+                            description: 'Nothing will be saved.',
+                            actionTitle: 'Discard',
+                            action: onAbandon,
+                        }}
+                    />
+                </Group>
+            </Page>
+        </Cover>
+    );
+}

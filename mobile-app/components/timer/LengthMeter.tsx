@@ -1,0 +1,31 @@
+import type { TimerReading } from '@study-timer-friends/rules';
+import { StyleSheet, View } from 'react-native';
+
+import { Meter } from '@/components/kit/Marks';
+import { useTicking } from '@/hooks/useTicking';
+
+// Finer than the eye can tell, and far fewer renders than ticks.
+const STEPS = 400;
+
+interface Props {
+    read(): TimerReading;
+    colour: string;
+}
+
+export function LengthMeter({ read, colour }: Props) {
+    const step = useTicking(() => {
+        const reading = read();
+        return reading.state === 'counting'
+            ? Math.round(reading.fraction * STEPS)
+            : STEPS;
+    });
+    return (
+        <View style={styles.meter}>
+            <Meter fraction={step / STEPS} colour={colour} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    meter: { width: '86%', maxWidth: 480, paddingBottom: 10 },
+});

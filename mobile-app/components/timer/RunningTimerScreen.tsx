@@ -1,0 +1,218 @@
+import type { TimerReading } from '@study-timer-friends/rules';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+    AccessibilityInfo,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
+import { usePalette } from '@/components/kit/Appearance';
+import { Button } from '@/components/kit/Button';
+import { layout } from '@/components/kit/layout';
+import { SubjectDot } from '@/components/kit/Marks';
+import { IconTap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
+import { SubjectSheet } from '@/components/studies/SubjectSheet';
+import { useAnyOrientation } from '@/device/orientation';
+import { useScreenAwake } from '@/device/useScreenAwake';
+import { useBackButton } from '@/hooks/useBackButton';
+import { metrics, subjectColour } from '@/theme';
+import type { SubjectTag } from '@/viewModels';
+
+import { Digits } from './Digits';
+import { LengthMeter } from './LengthMeter';
+import {
+    CONTROLS_HEIGHT,
+    TimerControls,
+    type TimerControlsData,
+} from './TimerControls';
+
+// A phone on its side, and not a laptop.
+const LANDSCAPE_BELOW = 500;
+
+interface Props extends TimerControlsData {
+    subject: SubjectTag;
+    taskTitle: string | null;
+    hasLength: boolean;
+    /** Such as "Reading time" or "Overtime". */
+    phaseTitle: string | null;
+    canDiscard: boolean;
+    /** Null when there is nothing to switch to. */
+    switching: {
+        subjects: SubjectTag[];
+        readHint(): string;
+        onChoose(subject: SubjectTag): void;
+    } | null;
+    asides(wide: boolean): ReactNode;
+    /** Whatever she needs to be told meanwhile. */
+    children: ReactNode;
+    read(): TimerReading;
+    onDiscard(): void;
+    onMinimise(): void;
+}
+
+function SubjectSwitch({
+    switching,
+    subject,
+}: Pick<Props, 'switching' | 'subject'>) {
+    const [hint, setHint] = useState<string | null>(null);
+    if (!switching) return null;
+    return (
+        <>
+            <IconTap
+                icon="swap-horizontal"
+                label="Switch subject"
+                onPress={() => setHint(switching.readHint())}
+            />
+            {hint && (
+                <SubjectSheet
+                    title="Switch subject"
+                    description={hint}
+                    subjects={switching.subjects}
+                    chosenId={subject.id}
+                    onChoose={switching.onChoose}
+                    onClose={() => setHint(null)}
+                />
+            )}
+        </>
+    );
+}
+
+function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
+    return (
+        <>
+            <View style={[layout.line, layout.shrink]}>
+                <SubjectDot colour={subject.colour} size={14} />
+                <Text
+                    role="heading"
+                    aria-level={1}
+                    size="figure"
+                    centred
+                    numberOfLines={2}
+                    style={layout.shrink}
+                >
+                    {subject.name}
+                </Text>
+            </View>
+            {taskTitle && (
+                <Text
+                    size="secondary"
+                    tone="quiet"
+                    centred
+                    numberOfLines={2}
+                    style={layout.shrink}
+                >
+                    {taskTitle}
+                </Text>
+            )}
+        </>
+    );
+}
+
+/** What the timer asks of the device, none of which its first frame needs. */
+function DeviceRequests({ paused, subject, onMinimise }: Props) {
+    useBackButton(onMinimise);
+    useScreenAwake();
+    useAnyOrientation();
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(
+            paused ? 'Timer paused' : `Timing ${subject.name}`
+        );
+    }, [paused, subject.name]);
+    return null;
+}
+
+export function RunningTimer(props: Props) {
+    const { subject, paused, read } = props;
+    const palette = usePalette();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
+    const wide = width > height && height < LANDSCAPE_BELOW;
+
+    const stateTitle = paused ? 'Paused' : props.phaseTitle;
+    const frame = {
+        backgroundColor: paused ? palette.pausedPage : palette.page,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    };
+    return (
+        <View style={[layout.fill, frame]}>
+            <View style={[layout.line, styles.bar]}>
+                <AfterFirstFrame>
+                    <IconTap
+                        icon="chevron-down"
+                        label="Hide timer"
+                        onPress={props.onMinimise}
+                    />
+                    <View style={[layout.line, layout.fill]}>
+                        {wide && <Title {...props} />}
+                    </View>
+                    {props.canDiscard && (
+                        <Button
+                            kind="destructive"
+                            title="Discard"
+                            onPress={props.onDiscard}
+                        />
+                    )}
+                    <SubjectSwitch {...props} />
+                    {wide && <TimerControls {...props} compact />}
+                </AfterFirstFrame>
+            </View>
+            {/* Not a Page: with no keyboard to avoid, Start need not draw one. */}
+            <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
+                <View style={[layout.middle, styles.face]}>
+                    {!wide && <Title {...props} />}
+                    <Digits read={read} tone={paused ? 'caution' : 'text'} />
+                    {props.hasLength && (
+                        <LengthMeter
+                            read={read}
+                            colour={subjectColour(palette, subject.colour)}
+                        />
+                    )}
+                    {stateTitle && (
+                        <Text
+                            aria-live="polite"
+                            size="heading"
+                            tone={paused ? 'caution' : 'positive'}
+                        >
+                            {stateTitle}
+                        </Text>
+                    )}
+                    <View style={!wide && styles.asides}>
+                        <AfterFirstFrame>{props.asides(wide)}</AfterFirstFrame>
+                    </View>
+                </View>
+                <AfterFirstFrame>
+                    {props.children}
+                    <DeviceRequests {...props} />
+                </AfterFirstFrame>
+            </ScrollView>
+            {!wide && (
+                <View style={[layout.column, layout.line, styles.controls]}>
+                    <AfterFirstFrame>
+                        <TimerControls {...props} compact={false} />
+                    </AfterFirstFrame>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { minHeight: 56, paddingHorizontal: metrics.gutter / 2 },
+    face: { gap: 4 },
+    // Room for all four lines, so that the digits stay put as friends come and go.
+    asides: { minHeight: 104, paddingTop: 4 },
+    controls: {
+        minHeight: CONTROLS_HEIGHT,
+        paddingHorizontal: metrics.gutter,
+        marginTop: 8,
+        marginBottom: metrics.gutter,
+    },
+});

@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/components/kit/Appearance';
+import { Group } from '@/components/kit/Group';
+import { Icon } from '@/components/kit/Icon';
+import { layout } from '@/components/kit/layout';
+import {
+    type MinutesChoice,
+    MinutesSheet,
+} from '@/components/kit/MinutesSheet';
+import { Row } from '@/components/kit/Row';
+import { Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
+import { SubjectChips } from '@/components/studies/SubjectChips';
+import { metrics } from '@/theme';
+import type { SubjectTag } from '@/viewModels';
+
+const BUTTON_HEIGHT = 60;
+const CHIP_ROW_HEIGHT = metrics.touch + 6;
+// Twelve subjects fit on a tall phone. More, or on a small one, scroll.
+const MOST_OF_SCREEN = 0.36;
+
+export interface StarterData {
+    subjects: (SubjectTag & { shortName: string })[];
+    chosenId: string | null;
+    length: MinutesChoice;
+    /** Practice papers in the chosen subject, each started by one tap. */
+    papers: { name: string; detail?: string; onStart(): void }[];
+    /** Another device is timing, and starting here ends its session. */
+    takesOver: boolean;
+    onChoose(subject: SubjectTag): void;
+    onStart(): void;
+}
+
+const chipsHeight = (subjects: number, screenHeight: number) =>
+    Math.min(
+        Math.ceil(subjects / 2) * CHIP_ROW_HEIGHT,
+        screenHeight * MOST_OF_SCREEN
+    );
+
+export const starterHeight = (subjects: number, screenHeight: number) =>
+    chipsHeight(subjects, screenHeight) + BUTTON_HEIGHT + 2 * metrics.gutter;
+
+/** Her subjects, the length and Start, which never scroll out of reach. */
+export function Starter({
+    subjects,
+    length,
+    screenHeight,
+    ...props
+}: StarterData & { screenHeight: number }) {
+    const palette = usePalette();
+    const [choosing, setChoosing] = useState(false);
+    const action = props.takesOver ? 'Take over' : 'Start';
+    const lengthText = length.chosen ? `${length.chosen} min` : 'Open';
+    const chosen = subjects.find(({ id }) => id === props.chosenId);
+    return (
+        <>
+            <ScrollView
+                style={[
+                    styles.chips,
+                    { maxHeight: screenHeight * MOST_OF_SCREEN },
+                ]}
+            >
+                <SubjectChips
+                    inColumns
+                    subjects={subjects}
+                    chosenId={props.chosenId}
+                    onChoose={props.onChoose}
+                />
+            </ScrollView>
+            <View style={layout.line}>
+                <Tap
+                    aria-label={`Length: ${lengthText}`}
+                    onPress={() => setChoosing(true)}
+                    style={[
+                        styles.button,
+                        styles.length,
+                        { backgroundColor: palette.track },
+                    ]}
+                >
+                    <Icon
+                        name={length.chosen ? 'timer-sand' : 'infinity'}
+                        tone="text"
+                        size={20}
+                    />
+                    <Text size="footnote">{lengthText}</Text>
+                </Tap>
+                <Tap
+                    aria-label={action}
+                    accessibilityHint={chosen?.name}
+                    onPress={() => props.onStart()}
+                    style={[
+                        styles.button,
+                        layout.fill,
+                        { backgroundColor: palette.primary },
+                    ]}
+                >
+                    <View style={[layout.line, styles.action]}>
+                        <Icon name="play" tone="onPrimary" size={22} />
+                        <Text size="strong" tone="onPrimary">
+                            {action}
+                        </Text>
+                    </View>
+                    <Text size="footnote" tone="onPrimary" numberOfLines={1}>
+                        {chosen?.name}
+                    </Text>
+                </Tap>
+            </View>
+            {choosing && (
+                <MinutesSheet
+                    {...length}
+                    title="Length"
+                    description="At zero the timer chimes and runs on. It never finishes for you."
+                    onClose={() => setChoosing(false)}
+                >
+                    {props.papers.length > 0 && (
+                        <Group title={`Practise ${chosen?.name}`}>
+                            {props.papers.map(({ name, detail, onStart }) => (
+                                <Row
+                                    key={name}
+                                    title={name}
+                                    detail={detail}
+                                    endIcon="play-circle"
+                                    endTone="link"
+                                    onPress={() => {
+                                        setChoosing(false);
+                                        onStart();
+                                    }}
+                                />
+                            ))}
+                        </Group>
+                    )}
+                </MinutesSheet>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    chips: { flexGrow: 0, marginBottom: 4 },
+    button: {
+        minHeight: BUTTON_HEIGHT,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: 12,
+        borderRadius: metrics.radius,
+    },
+    length: { minWidth: 80 },
+    action: { gap: 4, marginLeft: -6 },
+});

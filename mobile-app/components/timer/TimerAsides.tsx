@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@/components/kit/layout';
+import { QuietLine } from '@/components/kit/QuietLine';
+import { Text } from '@/components/kit/Text';
+import { useTicking } from '@/hooks/useTicking';
+
+interface Props {
+    /** Follows the clock: what the time is worth, or how the break stands. */
+    readProgress(): string;
+    todayText: string | null;
+    studyingLine: string | null;
+    cheerLine: string | null;
+    /** In landscape they share a line. */
+    wide: boolean;
+}
+
+/** The quiet lines under the digits. */
+export function TimerAsides({
+    todayText,
+    studyingLine,
+    cheerLine,
+    wide,
+    ...props
+}: Props) {
+    const progress = useTicking(props.readProgress, 250);
+    return (
+        <View
+            style={
+                wide ? [layout.wrappingLine, styles.wide] : layout.centredStack
+            }
+        >
+            {[progress, todayText].map(
+                (line, index) =>
+                    line && (
+                        <Text key={index} size="secondary" tone="quiet" centred>
+                            {line}
+                        </Text>
+                    )
+            )}
+            {studyingLine && <QuietLine live text={studyingLine} />}
+            {cheerLine && <QuietLine icon="hand-clap" text={cheerLine} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    wide: { justifyContent: 'center', columnGap: 24, rowGap: 0 },
+});

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { StorageNotice } from '@/components/account/SyncNotice';
+import { Button } from '@/components/kit/Button';
+import { layout } from '@/components/kit/layout';
+import { Notice } from '@/components/kit/Notice';
+
+interface Words {
+    title: string;
+    detail: string;
+}
+
+interface Props {
+    storageFailing: boolean;
+    longSession: Words | null;
+    unblocked: (Words & { onDismiss(): void }) | null;
+    clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
+    lockScreenTip:
+        | (Words & {
+              action?: { title: string; onPress(): void };
+              onDismiss(): void;
+          })
+        | null;
+}
+
+export function TimerNotices(props: Props) {
+    const { storageFailing, longSession, clash, lockScreenTip: tip } = props;
+    return (
+        <View style={[layout.column, layout.stack]}>
+            {storageFailing && <StorageNotice />}
+            {longSession && (
+                <Notice icon="timer-alert-outline" {...longSession} />
+            )}
+            {props.unblocked && (
+                <Notice icon="shield-off-outline" {...props.unblocked} />
+            )}
+            {clash && (
+                <Notice
+                    icon="cellphone-link"
+                    title="Another device is timing"
+                    detail={clash.detail}
+                >
+                    <Button title="Take over" onPress={clash.onTakeOver} />
+                    <Button
+                        kind="plain"
+                        title="Keep the other timer"
+                        onPress={clash.onStopHere}
+                    />
+                </Notice>
+            )}
+            {tip && !clash && (
+                <Notice
+                    icon="bell-outline"
+                    title={tip.title}
+                    detail={tip.detail}
+                    onDismiss={tip.onDismiss}
+                >
+                    {tip.action && <Button kind="secondary" {...tip.action} />}
+                </Notice>
+            )}
+        </View>
+    );
+}

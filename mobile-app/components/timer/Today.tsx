@@ -1,0 +1,75 @@
+import { formatMinutes } from '@study-timer-friends/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@/components/kit/layout';
+import {
+    type MinutesChoice,
+    MinutesSheet,
+} from '@/components/kit/MinutesSheet';
+import { QuietLine } from '@/components/kit/QuietLine';
+import { Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
+import type { DayTotal } from '@/viewModels';
+import { goalWords, unbroken } from '@/wording';
+
+import { DayRing } from './DayRing';
+
+const RING = { least: 104, most: 220 };
+// Below this the words go beside the ring, and above it underneath.
+const TALL = 250;
+const WORDS_HEIGHT = 76;
+
+interface Props {
+    day: DayTotal | null;
+    goal: MinutesChoice;
+    studyingLine: string | null;
+    /** The height that the rest of Focus leaves. */
+    room: number;
+}
+
+function goalLine(day: DayTotal | null, goalMin: number | null) {
+    if (!goalMin) return 'Set a daily goal';
+    return day
+        ? goalWords(day.minutes, goalMin)
+        : `Goal of ${formatMinutes(goalMin)}`;
+}
+
+export function Today({ day, goal, studyingLine, room }: Props) {
+    const [settingGoal, setSettingGoal] = useState(false);
+    const tall = room >= TALL;
+    const fits = tall ? room - WORDS_HEIGHT : Math.min(room, 140);
+    const size = Math.max(RING.least, Math.min(RING.most, fits));
+    return (
+        <View style={[layout.middle, !tall && styles.beside]}>
+            <DayRing size={size} day={day} />
+            <View style={tall ? styles.under : layout.shrink}>
+                {day && day.lastNightMin > 0 && (
+                    <Text size="strong">
+                        Last night {unbroken(formatMinutes(day.lastNightMin))}
+                    </Text>
+                )}
+                <Tap onPress={() => setSettingGoal(true)} style={styles.goal}>
+                    <Text size="secondary" tone="link">
+                        {goalLine(day, goal.chosen)}
+                    </Text>
+                </Tap>
+                {studyingLine && <QuietLine live text={studyingLine} />}
+            </View>
+            {settingGoal && (
+                <MinutesSheet
+                    {...goal}
+                    title="Daily goal"
+                    description="The ring fills toward it. Only you see it."
+                    onClose={() => setSettingGoal(false)}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    beside: { flexDirection: 'row', gap: 20 },
+    under: { alignItems: 'center', maxWidth: '100%' },
+    goal: { justifyContent: 'center' },
+});

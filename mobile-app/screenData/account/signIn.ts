@@ -1,0 +1,78 @@
+import { LIMITS } from '@study-timer-friends/rules';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { signInWith } from '@/account/signIn';
+import { logAppFault, Refusal } from '@/api/errors';
+import { isCodeLimit, type SignInCalls } from '@/api/resources/account/signIn';
+import type { SignInCode } from '@/components/account/SignInCodeScreen';
+import type { Welcome } from '@/components/account/WelcomeScreen';
+import type { ScreenData } from '@/screenData/ScreenData';
+import {
+    type AwaitedCode,
+    type CodeDelivery,
+    forgetAwaitedCode,
+} from '@/stores/account/awaitedCode';
+import { inviteStore } from '@/stores/squads/invite';
+import { toast } from '@/toast';
+
+/** `problem` says why no new code was sent. */
+export type CodeRequest = AwaitedCode & { problem?: string };
+
+const DELIVERY_HINTS: Record<CodeDelivery, string> = {
+    email: 'We’ll e-mail you a code. No password, and nobody else sees your address.',
+    terminal:
+        'This server sends no e-mail: your code is printed in its terminal.',
+    fixed: 'This is a practice server that stores nothing. The code is 000000.',
+};
+
+export function useWelcomeData(
+    calls: SignInCalls,
+    onAsked: (request: CodeRequest) => void
+): ScreenData<typeof Welcome, 'notice' | 'onOpenPrivacy'> {
+    const [delivery, setDelivery] = useState<CodeDelivery>('email');
+    useEffect(() => {
+        calls.readDelivery().then(
+            setDelivery,
+            // Sending the code will say what is wrong.
+            logAppFault('Asking how codes are sent')
+        );
+    }, [calls]);
+    return {
+        invited: useStore(inviteStore, ({ code }) => code !== null),
+        deliveryHint: DELIVERY_HINTS[delivery],
+        async onSendCode(email: string) {
+            try {
+                onAsked(await calls.requestCode(email));
+            } catch (error) {
+                if (!isCodeLimit(error)) throw error;
+                const awaited = await calls.awaitCode({ email, delivery });
+                onAsked({ ...awaited, problem: error.message });
+            }
+        },
+    };
+}
+
+export function useSignInCodeData(
+    calls: SignInCalls,
+    { email, delivery, problem }: CodeRequest
+): ScreenData<typeof SignInCode> {
+    return {
+        instruction:
+            delivery === 'email'
+                ? `Enter the code that we sent to ${email}. It lasts ${LIMITS.codeLifeMin} minutes.`
+                : `Enter the code for ${email}. ${DELIVERY_HINTS[delivery]}`,
+        initialProblem: problem ?? null,
+        async onVerify(code: string) {
+            await signInWith(await calls.verifyCode(email, code));
+        },
+        isSpent: (error: unknown) => error instanceof Refusal,
+        async onResend() {
+            await calls.requestCode(email);
+            toast('A new code is on its way.');
+        },
+    };
+}
+
+/** She has gone back, perhaps to correct her address. */
+export const leaveCodeScreen = () => void forgetAwaitedCode();

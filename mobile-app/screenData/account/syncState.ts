@@ -1,0 +1,45 @@
+import { SECOND_MS } from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { isWorthRetrying } from '@/api/queue/refusals';
+import { useQueuedUnhurried } from '@/api/queue/useQueued';
+import { handlerOf, isHerChange } from '@/api/queue/writes';
+import { countWaitingSessions } from '@/api/resources/sessions/writes';
+import type { SyncQueue } from '@/components/account/SyncQueueScreen';
+import { useLasting } from '@/hooks/useLasting';
+import type { ScreenData } from '@/screenData/ScreenData';
+import type { SyncState } from '@/viewModels';
+
+export function useSyncState(): SyncState {
+    const { status } = useAccount();
+    const queue = useQueuedUnhurried(isHerChange);
+    return {
+        outage: useStore(status, ({ outage }) => outage),
+        storageFailing: useStore(status, (state) => state.storageFailing),
+        waitingSessions: countWaitingSessions(queue),
+        refused: queue.filter(({ refusal }) => refusal).length,
+    };
+}
+
+/** Not for a change that is sent at once, or its row would flash in and out. */
+export function useHasUnsynced(): boolean {
+    const waits = useQueuedUnhurried(isHerChange).length > 0;
+    return useLasting(waits, SECOND_MS);
+}
+
+export function useSyncQueueData(): ScreenData<typeof SyncQueue> {
+    const account = useAccount();
+    const { writes } = account;
+    const changes = useQueuedUnhurried(isHerChange).map((queued) => ({
+        key: queued.key,
+        title: handlerOf(queued.write).describe(queued.write, account),
+        reason: queued.refusal?.message ?? '',
+        retry: isWorthRetrying(queued) ? () => writes.retry(queued.key) : null,
+        abandon: () => writes.abandon(queued),
+    }));
+    return {
+        waiting: changes.filter(({ reason }) => !reason),
+        refused: changes.filter(({ reason }) => reason),
+    };
+}

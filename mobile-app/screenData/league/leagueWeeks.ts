@@ -1,0 +1,143 @@
+import {
+    countedByDay,
+    datesOfWeek,
+    formatDate,
+    isImpossibleDay,
+    mondayOfWeekKey,
+    shiftWeekKey,
+    weekKeyOf,
+} from '@study-timer-friends/rules';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { useSubjectLookup, useToday } from '@/api/resources/account/queries';
+import { useLastWeek, usePastWeeks } from '@/api/resources/league/queries';
+import { useLoad } from '@/api/resources/load';
+import { useWeekOf } from '@/api/resources/sessions/queries';
+import type { PastWeeks } from '@/components/league/PastWeeksScreen';
+import type { WeekPoints } from '@/components/league/WeekPointsScreen';
+import type { WeekRecap } from '@/components/league/WeekRecapScreen';
+import type { ScreenData } from '@/screenData/ScreenData';
+import { explainPoints } from '@/screenData/sessions/explainPoints';
+import {
+    groupSessions,
+    sessionLineOf,
+    subjectTotalsOf,
+} from '@/screenData/sessions/sessionLines';
+import type { WeekResult } from '@/viewModels';
+
+import {
+    resultHeadline,
+    resultPlace,
+    resultSummary,
+    sumWords,
+    weekDates,
+} from './leagueWords';
+
+/** Last week's result, until she has been shown it on this device. */
+export function useUnseenResult() {
+    const { preferences } = useAccount();
+    const result = useLastWeek().data?.result;
+    const seen = useStore(preferences, (state) => state.seenResultOf);
+    if (!result || result.weekKey === seen) return null;
+    return {
+        result,
+        markSeen: () => preferences.setState({ seenResultOf: result.weekKey }),
+    };
+}
+
+export function useWeekRecapData(
+    result: WeekResult
+): ScreenData<typeof WeekRecap, 'onOpenPoints' | 'onDone'> {
+    const today = useToday();
+    const find = useSubjectLookup();
+    const monday = mondayOfWeekKey(result.weekKey);
+    const { sessions, score, load } = useWeekOf(monday);
+    const byDate = countedByDay(sessions, score);
+    const credited = sessions.map((session) => ({
+        ...session,
+        minutes: score.credits.get(session.id)?.minutes ?? 0,
+    }));
+    const dates = weekDates(result.weekKey, today);
+    const wasLastWeek = result.weekKey === shiftWeekKey(weekKeyOf(today), -1);
+    return {
+        result,
+        weekText: wasLastWeek ? `Last week, ${dates}` : dates,
+        headline: resultHeadline(result),
+        placeText: resultPlace(result),
+        load,
+        days: datesOfWeek(monday).map((date) => ({
+            date,
+            minutes: byDate.get(date) ?? 0,
+        })),
+        topSubject: subjectTotalsOf(credited, find)[0] ?? null,
+    };
+}
+
+export function usePastWeeksData(): ScreenData<typeof PastWeeks, 'onOpen'> {
+    const today = useToday();
+    const query = usePastWeeks();
+    const results = query.data?.pages.flatMap(({ items }) => items) ?? [];
+    return {
+        weeks: results.map((result) => ({
+            result,
+            title: weekDates(result.weekKey, today),
+            summary: resultSummary(result),
+        })),
+        load: useLoad(query),
+        hasMore: query.hasNextPage,
+        onLoadMore: () => void query.fetchNextPage(),
+    };
+}
+
+/** A finished week's result, from as far down the list as it lies. */
+export function usePastResult(weekKey: string) {
+    // The list, which is always under this screen, has just asked.
+    const query = usePastWeeks(false);
+    const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+    const load = useLoad(query);
+    const nearest = query.data?.pages
+        .flatMap(({ items }) => items)
+        .find((result) => result.weekKey <= weekKey);
+    const isFurther = !nearest && hasNextPage;
+    useEffect(() => {
+        if (isFurther && !isFetching && !isError) void fetchNextPage();
+    }, [isFurther, isFetching, isError, fetchNextPage]);
+    return {
+        result: nearest?.weekKey === weekKey ? nearest : null,
+        load: { ...load, hasData: load.hasData && !isFurther },
+    };
+}
+
+/** This week's, unless another is named. */
+export function useWeekPointsData(
+    weekKey?: string
+): ScreenData<typeof WeekPoints, 'onOpenSession'> {
+    const today = useToday();
+    const find = useSubjectLookup();
+    const week = useWeekOf(weekKey ? mondayOfWeekKey(weekKey) : today);
+    const { sessions, score, load } = week;
+    const byDate = countedByDay(sessions, score);
+    const days = groupSessions(sessions, 'localDate').map(([date, ofDay]) => ({
+        date,
+        title: date === today ? 'Today' : formatDate(date, 'dddd'),
+        countedMin: byDate.get(date) ?? 0,
+        impossible: isImpossibleDay(byDate.get(date) ?? 0),
+        sessions: ofDay.map((session) => {
+            const credit = score.credits.get(session.id);
+            return {
+                line: sessionLineOf(session, find),
+                points: credit ? credit.pointsAfter - credit.pointsBefore : 0,
+                explanation: explainPoints(session, credit),
+            };
+        }),
+    }));
+    return {
+        weekText: weekDates(week.weekKey, today),
+        week: score,
+        sumText: sumWords(score),
+        days: week.standing ? days : [],
+        load,
+    };
+}

@@ -1,0 +1,78 @@
+import { addDays, formatDate, monthAround } from '@study-timer-friends/rules';
+import { useMemo, useState } from 'react';
+
+import { useSubjectLookup, useToday } from '@/api/resources/account/queries';
+import { totalMinutes } from '@/api/resources/sessions/known';
+import {
+    useHistory,
+    useSessionsIn,
+    useWeekOf,
+} from '@/api/resources/sessions/queries';
+import type { DayDetail } from '@/components/progress/DayDetailScreen';
+import type { Progress } from '@/components/progress/ProgressScreen';
+import { useTimetable } from '@/screenData/exams/timetable';
+import type { ScreenData } from '@/screenData/ScreenData';
+import {
+    groupSessions,
+    studyDaysOf,
+    subjectTotalsOf,
+} from '@/screenData/sessions/sessionLines';
+
+export function useProgressData(): ScreenData<
+    typeof Progress,
+    | 'onOpenDay'
+    | 'onOpenSession'
+    | 'onAddPastStudy'
+    | 'onOpenExams'
+    | 'onOpenFocus'
+> {
+    const today = useToday();
+    const find = useSubjectLookup();
+    const [browsed, setBrowsed] = useState<string | null>(null);
+    const [period, onPeriod] = useState<'week' | 'month'>('week');
+    const range = monthAround(browsed ?? today);
+    const month = useSessionsIn(range);
+    const week = useWeekOf(today);
+    const { sessions, ...history } = useHistory();
+    const days = useMemo(
+        () => studyDaysOf(sessions, today, find),
+        [sessions, today, find]
+    );
+    const { ahead, done } = useTimetable();
+    const shown = { week, month }[period];
+    return {
+        calendar: {
+            month: range.from,
+            today,
+            examDates: new Set([...done, ...ahead].map(({ date }) => date)),
+            loaded: month.load.hasData,
+            minutesByDate: new Map(
+                groupSessions(month.sessions, 'localDate').map(
+                    ([date, ofDay]) => [date, totalMinutes(ofDay)]
+                )
+            ),
+            onShiftMonth: (by: 1 | -1) =>
+                setBrowsed(addDays(by < 0 ? range.from : range.to, by)),
+        },
+        monthLoad: month.load,
+        totals: {
+            period,
+            onPeriod,
+            monthName: formatDate(range.from, 'MMMM'),
+            totals: subjectTotalsOf(shown.sessions, find),
+            load: shown.load,
+        },
+        history: { ...history, days },
+    };
+}
+
+export function useDayDetailData(
+    date: string
+): ScreenData<typeof DayDetail, 'onOpenSession' | 'onAddPastStudy'> {
+    const today = useToday();
+    const find = useSubjectLookup();
+    // The calendar has the month already, so this opens at once and offline.
+    const { sessions, load } = useSessionsIn(monthAround(date));
+    const ofDay = sessions.filter(({ localDate }) => localDate === date);
+    return { day: studyDaysOf(ofDay, today, find)[0], load };
+}

@@ -1,0 +1,34 @@
+import { useLoad } from '@/api/resources/load';
+import {
+    useBlockedPeople,
+    useSafetyMutations,
+} from '@/api/resources/squads/safety';
+import type { BlockedPeople } from '@/components/squads/BlockedPeopleScreen';
+import type { ScreenData } from '@/screenData/ScreenData';
+import { toast, toastFailure } from '@/toast';
+import type { SafetyActions } from '@/viewModels';
+
+export function useSafetyActions(): SafetyActions {
+    const { block, report } = useSafetyMutations();
+    return {
+        async block({ userId, nickname }) {
+            await block(userId);
+            toast(`${nickname} is blocked.`);
+        },
+        async report({ userId }, reason, text) {
+            await report(userId, reason, text);
+            toast('Thanks. A moderator will look at it.');
+        },
+    };
+}
+
+export function useBlockedPeopleData(): ScreenData<typeof BlockedPeople> {
+    const blocked = useBlockedPeople();
+    const { unblock } = useSafetyMutations();
+    return {
+        people: blocked.data ?? [],
+        load: useLoad(blocked),
+        safety: useSafetyActions(),
+        onUnblock: ({ userId }) => void unblock(userId).catch(toastFailure),
+    };
+}

@@ -1,0 +1,116 @@
+import { inviteLink, weekKeyOf } from '@study-timer-friends/rules';
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { API_URL } from '@/api/client';
+import { useToday } from '@/api/resources/account/queries';
+import { useLoad } from '@/api/resources/load';
+import {
+    useSquad,
+    useSquadEntry,
+    useSquadList,
+    useSquadMutations,
+} from '@/api/resources/squads/squads';
+import type { Squad } from '@/api/types';
+import type { SquadDetail } from '@/components/squads/SquadDetailScreen';
+import type { Squads } from '@/components/squads/SquadsScreen';
+import { offerToShare } from '@/device/shareSheet';
+import { useTicking } from '@/hooks/useTicking';
+import { copyAndSay } from '@/screenData/copyAndSay';
+import type { ScreenData } from '@/screenData/ScreenData';
+import { toast, toastFailure } from '@/toast';
+
+import { useSafetyActions } from './safety';
+import { liveSince, presentMembers } from './squadMembers';
+
+/** Without the socket, who is studying could be out of date, so none is shown. */
+const useLive = () =>
+    useStore(useAccount().status, (state) => state.socketConnected);
+
+export function useSquadsData(
+    onOpen: (id: string) => void
+): ScreenData<typeof Squads> {
+    const { create, join } = useSquadEntry();
+    const list = useSquadList();
+    const live = useLive();
+    return {
+        squads: (list.data ?? []).map((squad) =>
+            live ? squad : { ...squad, studyingCount: 0 }
+        ),
+        load: useLoad(list),
+        onOpen,
+        onCreate: (name) => create(name).then(onOpen),
+        onJoin: (inviteCode) => join(inviteCode).then(onOpen),
+    };
+}
+
+function useMemberLines(squad: Squad | null, live: boolean) {
+    const { clock, userId } = useAccount();
+    const weekKey = weekKeyOf(useToday());
+    // One string, so that the screen draws again only when a dot changes.
+    const studyingIds = useTicking(() =>
+        (squad?.members ?? [])
+            .filter((member) => live && liveSince(member, clock.now()) !== null)
+            .map((member) => member.userId)
+            .join()
+    ).split(',');
+    if (!squad) return [];
+    return presentMembers(squad, { userId, weekKey, studyingIds }).map(
+        (member) => ({
+            ...member,
+            readMs: member.studying
+                ? () =>
+                      Math.max(
+                          0,
+                          clock.now() - Date.parse(member.runningSince!)
+                      )
+                : null,
+        })
+    );
+}
+
+async function shareInvite({ name, inviteCode }: Squad) {
+    const link = inviteLink(API_URL || location.origin, inviteCode);
+    const message = `Study with me in “${name}” on Study Timer Friends: ${link}`;
+    if (await offerToShare(message)) return;
+    await copyAndSay(
+        message,
+        'Invite copied. Paste it into a chat.',
+        'Couldn’t copy it. Read the code out instead.'
+    );
+}
+
+export function useSquadDetailData(
+    id: string,
+    onLeft: () => void
+): ScreenData<typeof SquadDetail, 'onBack'> {
+    const mutations = useSquadMutations(id);
+    const query = useSquad(id);
+    const live = useLive();
+    const squad = query.data ?? null;
+    const members = useMemberLines(squad, live);
+    return {
+        squad: squad && {
+            ...squad,
+            admin: squad.role === 'admin',
+            members,
+        },
+        load: useLoad(query),
+        live,
+        safety: useSafetyActions(),
+        onCheer: ({ userId, nickname }) =>
+            void mutations
+                .cheer(userId)
+                .then(() => toast(`You cheered ${nickname}.`), toastFailure),
+        onStay: () => void mutations.stay().catch(toastFailure),
+        async onInvite() {
+            if (squad) await shareInvite(squad);
+        },
+        onRename: mutations.rename,
+        onAddMember: mutations.addMember,
+        onMakeAdmin: ({ userId }) => mutations.makeAdmin(userId),
+        onRemove: ({ userId }) => mutations.removeMember(userId),
+        onRemoveBlocked: mutations.removeBlocked,
+        onLeave: () => mutations.leave().then(onLeft),
+    };
+}

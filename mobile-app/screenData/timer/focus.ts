@@ -1,0 +1,51 @@
+import { useAccount } from '@/account/AccountContext';
+import { useProfile, useToday } from '@/api/resources/account/queries';
+import { useWeekOf } from '@/api/resources/sessions/queries';
+import type { Focus } from '@/components/timer/FocusScreen';
+import { timeText } from '@/device/clockText';
+import { useInstallHint } from '@/screenData/account/installHint';
+import { useSyncState } from '@/screenData/account/syncState';
+import { useFocusExams } from '@/screenData/exams/focusExams';
+import type { ScreenData } from '@/screenData/ScreenData';
+import { useStudyingLine } from '@/screenData/squads/studyingLine';
+
+import { useDayTotal } from './dayTotals';
+import { useDailyGoal, useStarterData } from './starter';
+import { useTakenOverNotice } from './takenOver';
+import { useElsewhere, useTimerAside } from './timer';
+
+export function useFocusData(): ScreenData<
+    typeof Focus,
+    | 'onOpenSession'
+    | 'onOpenExams'
+    | 'onAddPapers'
+    | 'onOpenLeague'
+    | 'onOpenSync'
+> {
+    const { timer: commands } = useAccount();
+    const { timezone } = useProfile();
+    const today = useToday();
+    const { standing, load } = useWeekOf(today);
+    const timer = useTimerAside();
+    const elsewhere = useElsewhere();
+    const starter = useStarterData(elsewhere !== null);
+    return {
+        today: {
+            day: useDayTotal(timer),
+            goal: useDailyGoal(),
+            studyingLine: useStudyingLine(),
+        },
+        starter: timer ? null : starter,
+        week: standing,
+        weekLoad: load,
+        exams: useFocusExams(),
+        installHint: useInstallHint(),
+        sync: useSyncState(),
+        elsewhereText: timer
+            ? null
+            : elsewhere &&
+              `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, timezone)}. Taking over saves that session.`,
+        takenOver: useTakenOverNotice(),
+        onDismissTakenOver: commands.dismissTakenOver,
+    };
+}

@@ -1,0 +1,44 @@
+import { useStore } from 'zustand';
+
+import { useAccount } from '@/account/AccountContext';
+import { isHandheld } from '@/device/handheld';
+import { pushGateway } from '@/device/pushGateway';
+import { useNotificationAccess } from '@/screenData/account/notificationAccess';
+import type { Timer } from '@/stores/ledger';
+
+/** Warns her when a locked phone would not chime at the end of her countdown. */
+export function useSignalTip({ length }: Timer) {
+    const { preferences } = useAccount();
+    const dismissed = useStore(
+        preferences,
+        (state) => state.signalTipDismissed
+    );
+    const { permission, openSystemSettings, allowExactAlarms } =
+        useNotificationAccess();
+    if (!length || dismissed) return null;
+    const onDismiss = () => preferences.setState({ signalTipDismissed: true });
+
+    if (!pushGateway.reachesLockedPhone && isHandheld()) {
+        return {
+            title: 'A locked phone won’t chime',
+            detail: 'It still counts. Keep this screen open, or set an alarm.',
+            onDismiss,
+        };
+    }
+    if (permission === 'denied' && openSystemSettings) {
+        return {
+            title: 'A locked phone won’t chime',
+            detail: 'Keep this screen open, or turn on notifications for this app.',
+            action: { title: 'Open Settings', onPress: openSystemSettings },
+            onDismiss,
+        };
+    }
+    return (
+        allowExactAlarms && {
+            title: 'A locked phone may chime late',
+            detail: 'Android can hold it back by up to an hour, unless you allow alarms for this app.',
+            action: { title: 'Allow alarms', onPress: allowExactAlarms },
+            onDismiss,
+        }
+    );
+}
