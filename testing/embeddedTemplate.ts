@@ -16,7 +16,7 @@ import { fileURLToPath } from 'node:url';
 
 import { openDatabase } from '../api/src/db/database';
 import { MIGRATIONS } from '../api/src/db/driver';
-import { createCatalogueService } from '../api/src/services/catalogue/catalogue';
+import { createCatalogueService } from '../api/src/services/studies/catalogue';
 import { dependencies } from '../package.json';
 import { filesUnder } from '../scripts/sourceFiles';
 

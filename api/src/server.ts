@@ -24,13 +24,14 @@ import {
     createCodeSender,
 } from '@/services/account/codeDelivery';
 import { storedAddressKey } from '@/services/account/deletedAccounts';
-import { createCatalogueService } from '@/services/catalogue/catalogue';
 import type { Clock, ServiceContext } from '@/services/context';
 import { createHistogramCache } from '@/services/league/histogramCache';
-import { watchModerator } from '@/services/moderation/followUp';
-import { fillMissingLooks } from '@/services/names/names';
 import { createTotalsNews } from '@/services/squads/totalsNews';
 import { forgetExpired } from '@/services/upkeep';
+
+import { watchModerator } from './services/account/moderation';
+import { fillMissingLooks } from './services/account/names/names';
+import { createCatalogueService } from './services/studies/catalogue';
 
 export type { CodeDelivery };
 

@@ -4,7 +4,7 @@ import weekOfYear from 'dayjs/plugin/weekOfYear.js';
 import weekYear from 'dayjs/plugin/weekYear.js';
 
 import { DAY_MS } from './duration';
-import { type Interval, toIso } from './span';
+import { type Interval, toIso } from './sessions/span';
 
 dayjs.extend(utc);
 dayjs.extend(weekOfYear);

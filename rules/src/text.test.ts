@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { SEEDED } from '../test/sydney';
-import { tidyInviteCode } from './inviteCode';
+import { tidyInviteCode } from './squads/inviteCode';
 import {
     emailProblem,
     initialOf,

@@ -1,8 +1,8 @@
-import { readSchoolList } from '@/catalogue/schoolList';
 import {
     createCatalogueService,
     LargeRemovalError,
-} from '@/services/catalogue/catalogue';
+} from '@/services/studies/catalogue';
+import { readSchoolList } from '@/services/studies/lists/schoolList';
 
 import type { Settings } from './settings';
 import { describeStorage, openStorage } from './storage';

@@ -6,16 +6,16 @@ import { requireProfile } from '@/services/account/accounts';
 import { authenticate } from '@/services/account/tokens';
 import { recountMarkedWeeks } from '@/services/league/scores';
 
-import { accountRoutes, settingsRoutes } from './account';
-import { catalogueRoutes } from './catalogue';
+import { accountRoutes, settingsRoutes } from './account/profile';
+import { signInRoutes } from './account/signIn';
 import { examRoutes } from './exams';
 import { leagueRoutes } from './league';
+import { taskRoutes } from './plan';
 import type { Routes } from './routes';
-import { safetyRoutes } from './safety';
 import { sessionRoutes } from './sessions';
-import { signInRoutes } from './signIn';
-import { squadRoutes } from './squads';
-import { taskRoutes } from './tasks';
+import { safetyRoutes } from './squads/safety';
+import { squadRoutes } from './squads/squads';
+import { catalogueRoutes } from './studies';
 import { timerRoutes } from './timer';
 
 const CALLS_PER_MINUTE = 1200;

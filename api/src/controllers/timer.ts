@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import * as timers from '@/services/sessions/timers';
+import * as timers from '@/services/timer/timers';
 
 import { instant, pauses, textId, uuid } from './fields';
 import type { Routes } from './routes';

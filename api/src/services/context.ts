@@ -2,9 +2,10 @@ import type { ServerEvents } from '@study-timer-friends/rules';
 
 import type { Database } from '@/db/database';
 import type { CodeSender } from '@/services/account/codeDelivery';
-import type { CatalogueService } from '@/services/catalogue/catalogue';
 import type { HistogramCache } from '@/services/league/histogramCache';
 import type { TotalsNews } from '@/services/squads/totalsNews';
+
+import type { CatalogueService } from './studies/catalogue';
 
 /** Milliseconds since the epoch: the server's only source of the time. */
 export type Clock = () => number;

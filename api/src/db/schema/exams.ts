@@ -9,8 +9,8 @@ import {
     uuid,
 } from 'drizzle-orm/pg-core';
 
-import { sessions } from './study';
-import { userColumn } from './users';
+import { userColumn } from './account/users';
+import { sessions } from './sessions';
 
 export const exams = pgTable(
     'exams',

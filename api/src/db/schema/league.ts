@@ -14,8 +14,8 @@ import {
     uuid,
 } from 'drizzle-orm/pg-core';
 
+import { userColumn } from './account/users';
 import { instant } from './columns';
-import { userColumn } from './users';
 
 /** A row is a seat: its segment and division last the week. */
 export const weeklyScores = pgTable(

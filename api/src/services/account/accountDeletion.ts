@@ -1,4 +1,4 @@
-import * as userRows from '@/repositories/users';
+import * as userRows from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 import { leaveLeague } from '@/services/league/results';
 import { listMateIds } from '@/services/squads/presence';

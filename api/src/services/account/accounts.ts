@@ -1,10 +1,10 @@
 import type { Segment } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as userRows from '@/repositories/users';
+import * as userRows from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 
-export type { Account } from '@/repositories/users';
+export type { Account } from '@/repositories/account/users';
 
 /**
  * Runs a transaction that holds the user's row, so that her writes take turns

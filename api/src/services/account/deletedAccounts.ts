@@ -2,8 +2,8 @@ import { DAY_MS, HOUR_MS } from '@study-timer-friends/rules';
 import { createHmac, randomBytes } from 'node:crypto';
 
 import type { Database } from '@/db/database';
-import * as deletedRows from '@/repositories/deletedAccounts';
-import * as userRows from '@/repositories/users';
+import * as deletedRows from '@/repositories/account/deletedAccounts';
+import * as userRows from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 
 // Upkeep runs each hour, so the record is gone within the 30 days.

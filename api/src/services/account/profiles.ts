@@ -2,25 +2,29 @@ import { canChangeZone } from '@study-timer-friends/rules';
 import { isDeepStrictEqual } from 'node:util';
 
 import { Refusal } from '@/errors';
+import * as userRows from '@/repositories/account/users';
 import { failedOn } from '@/repositories/sqlState';
-import * as subjectRows from '@/repositories/subjects';
-import * as userRows from '@/repositories/users';
+import * as subjectRows from '@/repositories/studies/subjects';
 import type { ServiceContext } from '@/services/context';
 import {
     followSubjects,
     followUniversity,
     reshareCurrentWeeks,
 } from '@/services/league/scores';
-import { claimNickname, nicknameRefusal } from '@/services/names/names';
 import {
     announcePresence,
     listMateIds,
     withdrawPresence,
 } from '@/services/squads/presence';
+import { describePlace, settlePlace } from '@/services/studies/placeOfStudy';
+import {
+    chooseSubjects,
+    refilesRecords,
+    type SubjectChoice,
+} from '@/services/studies/subjects';
 
 import { requireProfile, withAccount } from './accounts';
-import { describePlace, settlePlace } from './placeOfStudy';
-import { chooseSubjects, refilesRecords, type SubjectChoice } from './subjects';
+import { claimNickname, nicknameRefusal } from './names/names';
 
 type User = userRows.User;
 

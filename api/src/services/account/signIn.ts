@@ -1,8 +1,8 @@
 import { LIMITS, MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as signInRows from '@/repositories/signIn';
-import * as userRows from '@/repositories/users';
+import * as signInRows from '@/repositories/account/signIn';
+import * as userRows from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
 

@@ -1,7 +1,7 @@
 import { LIMITS, MINUTE_MS } from '@study-timer-friends/rules';
 
 import { Refusal, type RefusalCode } from '@/errors';
-import * as signInRows from '@/repositories/signIn';
+import * as signInRows from '@/repositories/account/signIn';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
 

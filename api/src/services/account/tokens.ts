@@ -2,8 +2,8 @@ import { DAY_MS } from '@study-timer-friends/rules';
 import { randomBytes } from 'node:crypto';
 
 import { Refusal } from '@/errors';
+import * as tokenRows from '@/repositories/account/tokens';
 import { isStorageFull } from '@/repositories/sqlState';
-import * as tokenRows from '@/repositories/tokens';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
 

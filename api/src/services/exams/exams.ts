@@ -1,10 +1,10 @@
 import { LIMITS } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as examRows from '@/repositories/exams';
+import * as examRows from '@/repositories/exams/exams';
 import { changeOwn } from '@/services/account/ownChanges';
-import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
+import { requireSubject } from '@/services/studies/subjects';
 
 type Exam = examRows.ExamRow;
 type ExamChanges = Partial<Omit<Exam, 'userId' | 'id'>>;

@@ -1,8 +1,8 @@
 import { type Mark, markProblem, toIso } from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
-import * as examRows from '@/repositories/exams';
-import * as sessionRows from '@/repositories/sessions';
+import * as examRows from '@/repositories/exams/exams';
+import * as sessionRows from '@/repositories/sessions/sessions';
 import { changeOwn } from '@/services/account/ownChanges';
 import type { ServiceContext } from '@/services/context';
 

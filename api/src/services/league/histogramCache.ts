@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@study-timer-friends/rules';
 
 import type { Database } from '@/db/database';
-import { type Histogram, readHistogram } from '@/repositories/boards';
+import { type Histogram, readHistogram } from '@/repositories/league/boards';
 
 export type HistogramCache = (boardKey: string) => Promise<Histogram>;
 

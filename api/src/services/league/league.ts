@@ -5,7 +5,7 @@ import {
     withRanks,
 } from '@study-timer-friends/rules';
 
-import * as boardRows from '@/repositories/boards';
+import * as boardRows from '@/repositories/league/boards';
 import { type Account, requireProfile } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 

@@ -5,12 +5,12 @@ import {
     weekKeyAt,
 } from '@study-timer-friends/rules';
 
-import * as resultRows from '@/repositories/results';
+import * as userRows from '@/repositories/account/users';
+import * as resultRows from '@/repositories/league/results';
 import {
     takeTurnAtTotals,
     withdrawFromUniversities,
-} from '@/repositories/scores';
-import * as userRows from '@/repositories/users';
+} from '@/repositories/league/scores';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 

@@ -1,8 +1,8 @@
 import { shiftWeekKey, type Span, weekKeyAt } from '@study-timer-friends/rules';
 
-import * as scoreRows from '@/repositories/scores';
+import * as userRows from '@/repositories/account/users';
+import * as scoreRows from '@/repositories/league/scores';
 import { isStorageFull } from '@/repositories/sqlState';
-import * as userRows from '@/repositories/users';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 import { noteTotal } from '@/services/squads/totalsNews';

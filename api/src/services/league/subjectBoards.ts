@@ -1,7 +1,7 @@
 import { LIMITS, weekKeyAt, withRanks } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as boardRows from '@/repositories/boards';
+import * as boardRows from '@/repositories/league/boards';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 

@@ -7,7 +7,7 @@ import {
 } from '@study-timer-friends/rules';
 
 import { merged } from '@/merged';
-import type * as scoreRows from '@/repositories/scores';
+import type * as scoreRows from '@/repositories/league/scores';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 

@@ -1,11 +1,11 @@
 import { LIMITS } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import { unlinkTask } from '@/repositories/sessions';
-import * as taskRows from '@/repositories/tasks';
+import * as taskRows from '@/repositories/plan/tasks';
+import { unlinkTask } from '@/repositories/sessions/sessions';
 import { changeOwn } from '@/services/account/ownChanges';
-import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
+import { requireSubject } from '@/services/studies/subjects';
 
 type Task = taskRows.TaskRow;
 type TaskChanges = Partial<Pick<Task, 'title' | 'subjectId' | 'date' | 'done'>>;

@@ -8,9 +8,9 @@ import {
     weekKeyAt,
 } from '@study-timer-friends/rules';
 
-import * as pauseRows from '@/repositories/seenPauses';
-import * as startRows from '@/repositories/seenStarts';
-import type { TimerRow } from '@/repositories/timers';
+import * as pauseRows from '@/repositories/timer/seenPauses';
+import * as startRows from '@/repositories/timer/seenStarts';
+import type { TimerRow } from '@/repositories/timer/timers';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 

@@ -2,8 +2,8 @@
 // tests land each other kind of change in that gap.
 import { afterEach, expect, it, vi } from 'vitest';
 
-import * as newSessionRows from '@/repositories/newSessions';
-import * as userRows from '@/repositories/users';
+import * as userRows from '@/repositories/account/users';
+import * as newSessionRows from '@/repositories/sessions/newSessions';
 
 import { tally, times } from '../../../test/client';
 import { onPostgres, runSql } from '../../../test/database';

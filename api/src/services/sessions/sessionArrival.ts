@@ -2,12 +2,13 @@ import { addedStudyProblem, spanProblem } from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
 import { merged } from '@/merged';
-import * as sessionRows from '@/repositories/sessions';
-import * as takeOverRows from '@/repositories/takeOvers';
+import * as sessionRows from '@/repositories/sessions/sessions';
+import * as takeOverRows from '@/repositories/timer/takeOvers';
 import { type Account, withAccount } from '@/services/account/accounts';
-import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
 import { announceTimer } from '@/services/squads/presence';
+import { requireSubject } from '@/services/studies/subjects';
+import { saveOwnRecord } from '@/services/timer/takenOverPart';
 
 import { judgeOnArrival } from './grace';
 import { findLiving, withCounted } from './sessionHistory';
@@ -16,7 +17,6 @@ import {
     saveIfNew,
     saveIfUnchanged,
 } from './sessionSaving';
-import { saveOwnRecord } from './takenOverPart';
 
 /** Nothing if the post is neither a retry nor a taken-over timer's record. */
 async function receiveKnown(

@@ -1,13 +1,13 @@
 import { shortenSession } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as cheerRows from '@/repositories/cheers';
-import * as sessionRows from '@/repositories/sessions';
-import * as takeOverRows from '@/repositories/takeOvers';
+import * as sessionRows from '@/repositories/sessions/sessions';
+import * as cheerRows from '@/repositories/squads/cheers';
+import * as takeOverRows from '@/repositories/timer/takeOvers';
 import { withAccount } from '@/services/account/accounts';
-import { requireSubject } from '@/services/account/subjects';
 import type { ServiceContext } from '@/services/context';
 import { recountAround } from '@/services/league/scores';
+import { requireSubject } from '@/services/studies/subjects';
 
 type Stored = sessionRows.StoredSession;
 

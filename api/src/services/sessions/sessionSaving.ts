@@ -5,8 +5,8 @@ import {
 } from '@study-timer-friends/rules';
 
 import { merged } from '@/merged';
-import * as newSessionRows from '@/repositories/newSessions';
-import * as sessionRows from '@/repositories/sessions';
+import * as newSessionRows from '@/repositories/sessions/newSessions';
+import * as sessionRows from '@/repositories/sessions/sessions';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 import { recountAround, staysInItsWeek } from '@/services/league/scores';

@@ -1,5 +1,5 @@
 import { Refusal } from '@/errors';
-import * as cheerRows from '@/repositories/cheers';
+import * as cheerRows from '@/repositories/squads/cheers';
 import type { ServiceContext } from '@/services/context';
 
 import { readMates, visibleRunningSince } from './squadViews';

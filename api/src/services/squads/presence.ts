@@ -5,7 +5,7 @@ import {
     toIso,
 } from '@study-timer-friends/rules';
 
-import * as mateRows from '@/repositories/squadMates';
+import * as mateRows from '@/repositories/squads/squadMates';
 import type { ServiceContext } from '@/services/context';
 
 /** Now minus her focus time, or null unless she is studying now. */

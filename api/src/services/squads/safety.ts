@@ -1,10 +1,10 @@
 import { Refusal } from '@/errors';
-import * as safetyRows from '@/repositories/safety';
-import * as squadRows from '@/repositories/squads';
-import * as userRows from '@/repositories/users';
+import * as userRows from '@/repositories/account/users';
+import * as safetyRows from '@/repositories/squads/safety';
+import * as squadRows from '@/repositories/squads/squads';
+import { DELETED_ACCOUNT } from '@/services/account/names/labels';
 import type { ServiceContext } from '@/services/context';
 import { keepResultsBetween } from '@/services/league/results';
-import { DELETED_ACCOUNT } from '@/services/names/labels';
 
 import { announcePresence, listMateIds, publishPresence } from './presence';
 import { withdrawAdds } from './squadSeats';

@@ -1,8 +1,8 @@
 import { LIMITS } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as safetyRows from '@/repositories/safety';
-import * as squadRows from '@/repositories/squads';
+import * as safetyRows from '@/repositories/squads/safety';
+import * as squadRows from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 
 type Membership = squadRows.Membership;

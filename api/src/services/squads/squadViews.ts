@@ -1,9 +1,9 @@
 import { DAY_MS, weekKeyAt } from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
-import * as mateRows from '@/repositories/squadMates';
-import * as squadRows from '@/repositories/squads';
-import * as userRows from '@/repositories/users';
+import * as userRows from '@/repositories/account/users';
+import * as mateRows from '@/repositories/squads/squadMates';
+import * as squadRows from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 
 import { runningSince } from './presence';

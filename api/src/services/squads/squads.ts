@@ -6,11 +6,11 @@ import {
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { Refusal } from '@/errors';
-import * as squadRows from '@/repositories/squads';
-import * as userRows from '@/repositories/users';
+import * as userRows from '@/repositories/account/users';
+import * as squadRows from '@/repositories/squads/squads';
 import { withAccount } from '@/services/account/accounts';
+import { requireSquadName } from '@/services/account/names/names';
 import type { ServiceContext } from '@/services/context';
-import { requireSquadName } from '@/services/names/names';
 
 import { announcePresence } from './presence';
 import {

@@ -1,7 +1,7 @@
 import { weekKeyAt } from '@study-timer-friends/rules';
 
 import type { Database } from '@/db/database';
-import { listTotalViewers } from '@/repositories/squadMates';
+import { listTotalViewers } from '@/repositories/squads/squadMates';
 import type { Account } from '@/services/account/accounts';
 import type { Publisher, ServiceContext } from '@/services/context';
 

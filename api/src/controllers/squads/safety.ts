@@ -1,0 +1,48 @@
+import { REPORT_REASONS } from '@study-timer-friends/rules';
+import { z } from 'zod';
+
+import { itemsOf, person, typedText, uuid } from '@/controllers/fields';
+import type { Routes } from '@/controllers/routes';
+import * as safety from '@/services/squads/safety';
+
+const other = z.object({ userId: uuid });
+
+export const safetyRoutes: Routes = async (app, { context }) => {
+    app.get(
+        '/blocks',
+        {
+            schema: {
+                operationId: 'listBlocks',
+                response: { 200: itemsOf(person) },
+            },
+        },
+        ({ caller }) => safety.listBlocks(context, caller.id)
+    );
+
+    app.post(
+        '/blocks',
+        { schema: { operationId: 'blockUser', body: other } },
+        ({ caller, body }) => safety.block(context, caller.id, body.userId)
+    );
+
+    app.delete(
+        '/blocks/:userId',
+        { schema: { operationId: 'unblockUser', params: other } },
+        ({ caller, params }) =>
+            safety.unblock(context, caller.id, params.userId)
+    );
+
+    app.post(
+        '/reports',
+        {
+            schema: {
+                operationId: 'reportUser',
+                body: other.extend({
+                    reason: z.enum(REPORT_REASONS),
+                    text: typedText('reportText').nullish(),
+                }),
+            },
+        },
+        ({ caller, body }) => safety.report(context, caller.id, body)
+    );
+};

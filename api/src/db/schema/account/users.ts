@@ -1,0 +1,61 @@
+import {
+    type AustralianState,
+    type Segment,
+    THEMES,
+} from '@study-timer-friends/rules';
+import {
+    type AnyPgColumn,
+    bigint,
+    boolean,
+    index,
+    integer,
+    pgTable,
+    text,
+    uuid,
+} from 'drizzle-orm/pg-core';
+
+import { instant } from '@/db/schema/columns';
+import { schools, universities } from '@/db/schema/studies/catalogue';
+
+export const users = pgTable(
+    'users',
+    {
+        id: uuid('id').primaryKey().defaultRandom(),
+        email: text('email').notNull().unique(),
+        nickname: text('nickname'),
+        nicknameKey: text('nickname_key').unique(),
+        /** Shared with any nickname that looks the same. Null until worked out. */
+        nicknameLooks: text('nickname_looks').array(),
+        /** The last nickname that a moderator took away. */
+        resetNickname: text('reset_nickname'),
+        suspended: boolean('suspended').notNull().default(false),
+        /** Null until onboarding is finished. */
+        segment: text('segment').$type<Segment>(),
+        schoolId: text('school_id').references(() => schools.id),
+        /** With `schoolState`, a school that the catalogue does not list. */
+        schoolName: text('school_name'),
+        schoolState: text('school_state').$type<AustralianState>(),
+        yearGroup: integer('year_group'),
+        universityId: text('university_id').references(() => universities.id),
+        /** An institution that the catalogue does not list. */
+        universityName: text('university_name'),
+        timezone: text('timezone').notNull().default('UTC'),
+        sharePresence: boolean('share_presence').notNull().default(true),
+        shareTotals: boolean('share_totals').notNull().default(true),
+        shareLeaderboards: boolean('share_leaderboards')
+            .notNull()
+            .default(true),
+        appBlockingOn: boolean('app_blocking_on').notNull().default(false),
+        theme: text('theme', { enum: THEMES }).notNull().default('system'),
+        createdAt: instant('created_at').notNull(),
+        /** Rises whenever a write takes this row, as all that touch her study do. */
+        version: bigint('version', { mode: 'number' }).notNull().default(0),
+    },
+    (table) => [index('users_nickname_looks').using('gin', table.nicknameLooks)]
+);
+
+/** A column whose row goes when that account is deleted. */
+export const userColumn = (name = 'user_id') =>
+    uuid(name)
+        .notNull()
+        .references((): AnyPgColumn => users.id, { onDelete: 'cascade' });

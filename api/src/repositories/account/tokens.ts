@@ -1,0 +1,125 @@
+import { toIso } from '@study-timer-friends/rules';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
+import { gatheredRead } from '@/repositories/gatheredRead';
+import { prepared, type Slots } from '@/repositories/prepared';
+import { epochMs } from '@/repositories/sqlParts';
+
+import { type Account, ACCOUNT_COLUMNS } from './users';
+
+interface TokenHolder extends Account {
+    lastUsedAt: number;
+    /** Rides on the query that every call makes, to spare a round trip. */
+    weeksAreMarked: boolean;
+}
+
+export const findHolder = gatheredRead<{ hash: string }, TokenHolder>(
+    'find_token_holder',
+    { hash: 'text' },
+    ({ hash }) => sql`
+        select ${ACCOUNT_COLUMNS},
+            ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
+            exists (select from ${markedWeeks}) as "weeksAreMarked"
+        from ${tokens} join ${users} on ${users.id} = ${tokens.userId}
+        where ${tokens.hash} = ${hash}`
+);
+
+export const insert = prepared(
+    'insert_token',
+    (db, { hash, userId, lastUsedAt }: Slots<typeof tokens.$inferInsert>) =>
+        db.insert(tokens).values({ hash, userId, lastUsedAt })
+);
+
+/** Leaves out those of a suspended account. */
+export async function selectUsedSince(
+    database: Database,
+    hashes: string[],
+    since: number
+) {
+    const found = await database.sql
+        .select({ hash: tokens.hash })
+        .from(tokens)
+        .innerJoin(users, eq(users.id, tokens.userId))
+        .where(
+            and(
+                eq(users.suspended, false),
+                // One parameter, however many sockets are open.
+                sql`${tokens.hash} = any(${sql.param(hashes)})`,
+                gt(tokens.lastUsedAt, since)
+            )
+        );
+    return found.map(({ hash }) => hash);
+}
+
+export async function touch(database: Database, hash: string, now: number) {
+    await database.sql
+        .update(tokens)
+        .set({ lastUsedAt: now })
+        .where(eq(tokens.hash, hash));
+}
+
+export async function remove(database: Database, hash: string) {
+    await database.sql.delete(tokens).where(eq(tokens.hash, hash));
+}
+
+/** Returns the hashes that it removed. */
+export async function removeOthers(
+    database: Database,
+    userId: string,
+    keptHash: string
+) {
+    const removed = await database.sql
+        .delete(tokens)
+        .where(and(eq(tokens.userId, userId), ne(tokens.hash, keptHash)))
+        .returning();
+    return removed.map(({ hash }) => hash);
+}
+
+export const removeUnusedSince = prepared(
+    'remove_unused_tokens',
+    (db, { userId, since }: Slots<{ userId: string; since: number }>) =>
+        db
+            .delete(tokens)
+            .where(
+                and(
+                    eq(tokens.userId, userId),
+                    lte(tokens.lastUsedAt, sql.param(since, tokens.lastUsedAt))
+                )
+            )
+);
+
+/** Copies the hashes of an account's tokens to where they outlive it. */
+export async function orphanAll(
+    database: Database,
+    userId: string,
+    expiresAt: number
+) {
+    const hashes = database.sql
+        .select({
+            hash: tokens.hash,
+            expiresAt: sql`${toIso(expiresAt)}::timestamptz`.as('expiry'),
+        })
+        .from(tokens)
+        .where(eq(tokens.userId, userId));
+    await database.sql.insert(orphanedTokens).select(hashes);
+}
+
+export async function isOrphaned(
+    database: Database,
+    hash: string,
+    now: number
+) {
+    const found = await database.sql.$count(
+        orphanedTokens,
+        and(eq(orphanedTokens.hash, hash), gt(orphanedTokens.expiresAt, now))
+    );
+    return found > 0;
+}
+
+export async function removeExpiredOrphans(database: Database, now: number) {
+    await database.sql
+        .delete(orphanedTokens)
+        .where(lte(orphanedTokens.expiresAt, now));
+}

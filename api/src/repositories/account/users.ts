@@ -1,0 +1,110 @@
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { universities, users } from '@/db/schema';
+import { preparedRow, type Slots } from '@/repositories/prepared';
+import { excluded, named, setting } from '@/repositories/sqlParts';
+import { statement } from '@/repositories/statement';
+
+export type User = typeof users.$inferSelect;
+
+/** The part of a user that most decisions need. */
+export type Account = Pick<
+    User,
+    | 'id'
+    | 'segment'
+    | 'universityId'
+    | 'timezone'
+    | 'shareLeaderboards'
+    | 'suspended'
+    | 'version'
+>;
+
+export const ACCOUNT_COLUMNS = named({
+    id: users.id,
+    segment: users.segment,
+    timezone: users.timezone,
+    universityId: users.universityId,
+    shareLeaderboards: users.shareLeaderboards,
+    suspended: users.suspended,
+    // The driver would hand a bigint over as text.
+    version: sql`${users.version}::float8`,
+});
+
+/** For people whom others can meet: they have all chosen a nickname. */
+export const NICKNAME = sql<string>`${users.nickname}`;
+
+const takeRow = (userId: SQLWrapper) => sql`
+    update ${users} ${setting(users, { version: sql`${users.version} + 1` })}
+    where ${users.id} = ${userId}`;
+
+/** Holds her row until the transaction ends. */
+export const lock = statement<{ userId: string }, Account>(
+    'lock_user',
+    ({ userId }) => sql`${takeRow(userId)} returning ${ACCOUNT_COLUMNS}`
+);
+
+/** Holds and returns her row only if nothing has taken it since that version. */
+export const lockIfUnchanged = (userId: SQLWrapper, version: SQLWrapper) =>
+    sql`${takeRow(userId)} and ${users.version} = ${version} returning true`;
+
+export const find = preparedRow(
+    'find_user',
+    (db, { userId }: Slots<{ userId: string }>) =>
+        db.select().from(users).where(eq(users.id, userId))
+);
+
+/** A suspended account is not to be found. */
+export async function idForNicknameKey(database: Database, key: string) {
+    const [user] = await database.sql
+        .select({ id: users.id })
+        .from(users)
+        .where(and(eq(users.nicknameKey, key), eq(users.suspended, false)));
+    return user?.id;
+}
+
+export async function suspend(database: Database, id: string) {
+    await database.sql
+        .update(users)
+        .set({ suspended: true })
+        .where(eq(users.id, id));
+}
+
+const upsertByEmail = preparedRow(
+    'find_or_create_user',
+    (db, user: Slots<Pick<User, 'email' | 'createdAt'>>) =>
+        db
+            .insert(users)
+            .values({ email: user.email, createdAt: user.createdAt })
+            .onConflictDoUpdate({
+                target: users.email,
+                set: { email: excluded(users.email) },
+            })
+            .returning()
+);
+
+export const findOrCreate = async (
+    database: Database,
+    email: string,
+    now: number
+) => (await upsertByEmail(database, { email, createdAt: now }))!;
+
+export async function update(
+    database: Database,
+    { id, email, createdAt, version, ...profile }: User
+) {
+    await database.sql.update(users).set(profile).where(eq(users.id, id));
+}
+
+/** Every record of hers goes with this row. */
+export async function remove(database: Database, id: string) {
+    await database.sql.delete(users).where(eq(users.id, id));
+}
+
+export async function findUniversityName(database: Database, id: string) {
+    const [university] = await database.sql
+        .select({ name: universities.name })
+        .from(universities)
+        .where(eq(universities.id, id));
+    return university?.name ?? null;
+}

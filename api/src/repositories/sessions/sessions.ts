@@ -1,0 +1,122 @@
+import { DAY_MS, toIso } from '@study-timer-friends/rules';
+import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
+
+import type { Database, SqlHandle } from '@/db/database';
+import { deletedSessions, sessions, subjects } from '@/db/schema';
+import { preparedRow, type Slots } from '@/repositories/prepared';
+
+export type SessionRow = typeof sessions.$inferSelect;
+export type StoredSession = SessionRow & { subjectName: string };
+export type NewSession = Omit<
+    SessionRow,
+    'takenOverAt' | 'interimEdits' | 'voidedTime' | 'arrivedAt' | 'timerSeenAt'
+>;
+
+export interface HistoryQuery {
+    /** The last session of the page before. */
+    cursor?: { startedAt: number; id: string };
+    from?: string;
+    to?: string;
+    limit: number;
+}
+
+type Key = Pick<SessionRow, 'userId' | 'id'>;
+
+const isSession = ({ userId, id }: Key | Slots<Key>) =>
+    and(eq(sessions.userId, userId), eq(sessions.id, id));
+
+// Not a join, for which a long history makes the planner read every subject.
+const SUBJECT_NAME = sql`select ${subjects.name} from ${subjects}
+    where ${subjects.id} = ${sessions.subjectId}`;
+
+const selectStored = (db: SqlHandle) =>
+    db
+        .select({
+            ...getTableColumns(sessions),
+            subjectName: sql<string>`(${SUBJECT_NAME})`,
+        })
+        .from(sessions);
+
+export const find = preparedRow('find_session', (db, key: Slots<Key>) =>
+    selectStored(db).where(isSession(key))
+);
+
+/** Newest first. */
+export function list(
+    database: Database,
+    userId: string,
+    { cursor, from, to, limit }: HistoryQuery
+) {
+    // The bounds on the start fit any zone, and keep the scan on its index.
+    const conditions = [eq(sessions.userId, userId)];
+    if (from) {
+        conditions.push(
+            gte(sessions.localDate, from),
+            gte(sessions.startedAt, Date.parse(from) - DAY_MS)
+        );
+    }
+    if (to) {
+        conditions.push(
+            lte(sessions.localDate, to),
+            lt(sessions.startedAt, Date.parse(to) + 2 * DAY_MS)
+        );
+    }
+    if (cursor) {
+        conditions.push(
+            sql`(${sessions.startedAt}, ${sessions.id}) < (${toIso(cursor.startedAt)}, ${cursor.id})`
+        );
+    }
+    return selectStored(database.sql)
+        .where(and(...conditions))
+        .orderBy(desc(sessions.startedAt), desc(sessions.id))
+        .limit(limit);
+}
+
+export async function update(
+    database: Database,
+    session: Key,
+    changes: Partial<SessionRow>
+) {
+    await database.sql.update(sessions).set(changes).where(isSession(session));
+}
+
+export async function unlinkTask(
+    database: Database,
+    userId: string,
+    taskId: string
+) {
+    await database.sql
+        .update(sessions)
+        .set({ taskId: null })
+        .where(and(eq(sessions.userId, userId), eq(sessions.taskId, taskId)));
+}
+
+export async function remove(database: Database, userId: string, id: string) {
+    await database.sql.delete(sessions).where(isSession({ userId, id }));
+}
+
+const isTombstone = ({ userId, id }: Key | Slots<Key>) =>
+    and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id));
+
+export async function insertTombstone(
+    database: Database,
+    tombstone: typeof deletedSessions.$inferInsert
+) {
+    await database.sql.insert(deletedSessions).values(tombstone);
+}
+
+export const findTombstone = preparedRow(
+    'find_tombstone',
+    (db, key: Slots<Key>) =>
+        db.select().from(deletedSessions).where(isTombstone(key))
+);
+
+export async function removeTombstone(
+    database: Database,
+    userId: string,
+    id: string
+) {
+    await database.sql
+        .delete(deletedSessions)
+        .where(isTombstone({ userId, id }));
+}

@@ -1,0 +1,128 @@
+import {
+    and,
+    eq,
+    inArray,
+    isNull,
+    max,
+    sql,
+    type SQLWrapper,
+} from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { subjects, userSubjects } from '@/db/schema';
+import { prepared, type Slots } from '@/repositories/prepared';
+import { excluded, named } from '@/repositories/sqlParts';
+import { statement } from '@/repositories/statement';
+
+import { usedSubjectIds } from './subjectRecords';
+
+export type HeldSubject = Awaited<ReturnType<typeof listHeld>>[number];
+
+const isOwn = sql<boolean>`${subjects.ownerUserId} is not null`;
+
+/** Selects a subject if it is in the catalogue or is that user's own. */
+export const usableSubject = (userId: SQLWrapper, id: SQLWrapper) => sql`
+    select ${named({ id: subjects.id, name: subjects.name, own: isOwn })}
+    from ${subjects}
+    where ${subjects.id} = ${id} and (${subjects.ownerUserId} is null
+        or ${subjects.ownerUserId} = ${userId})`;
+
+export const findUsable = statement<
+    { userId: string; id: string },
+    { id: string; name: string; own: boolean }
+>('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
+
+/** Her subjects in her order, and the dropped ones in the order dropped. */
+export const listHeld = prepared(
+    'list_held_subjects',
+    (db, { userId }: Slots<{ userId: string }>) =>
+        db
+            .select({
+                id: subjects.id,
+                name: subjects.name,
+                own: isOwn,
+                curriculum: subjects.curriculum,
+                colour: userSubjects.colour,
+                dropped: userSubjects.dropped,
+                /** She takes it, or some record of hers names it. */
+                inUse: sql<boolean>`(not ${userSubjects.dropped}
+                or ${subjects.id} in (${usedSubjectIds(userId)}))`,
+            })
+            .from(userSubjects)
+            .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
+            .where(eq(userSubjects.userId, userId))
+            .orderBy(userSubjects.position, subjects.id)
+);
+
+export function countInCatalogue(database: Database, ids: string[]) {
+    return database.sql.$count(
+        subjects,
+        and(inArray(subjects.id, ids), isNull(subjects.ownerUserId))
+    );
+}
+
+export async function saveOwn(
+    database: Database,
+    ownerUserId: string,
+    own: { id: string; name: string }[]
+) {
+    if (own.length === 0) return;
+    await database.sql
+        .insert(subjects)
+        .values(own.map(({ id, name }) => ({ id, name, ownerUserId })))
+        .onConflictDoUpdate({
+            target: subjects.id,
+            set: { name: excluded(subjects.name) },
+        });
+}
+
+export async function removeOwn(
+    database: Database,
+    ownerUserId: string,
+    ids: string[]
+) {
+    if (ids.length === 0) return;
+    await database.sql
+        .delete(subjects)
+        .where(
+            and(
+                eq(subjects.ownerUserId, ownerUserId),
+                inArray(subjects.id, ids)
+            )
+        );
+}
+
+/** Makes these her subjects, in this order, and drops the rest. */
+export async function replaceHeld(
+    database: Database,
+    userId: string,
+    held: { id: string; colour: number }[]
+) {
+    const hers = eq(userSubjects.userId, userId);
+    const last = database.sql
+        .select({ position: max(userSubjects.position) })
+        .from(userSubjects)
+        .where(hers);
+    await database.sql
+        .update(userSubjects)
+        .set({ dropped: true, position: sql`(${last}) + 1` })
+        .where(and(hers, eq(userSubjects.dropped, false)));
+    await database.sql
+        .insert(userSubjects)
+        .values(
+            held.map(({ id, colour }, position) => ({
+                userId,
+                subjectId: id,
+                colour,
+                position,
+            }))
+        )
+        .onConflictDoUpdate({
+            target: [userSubjects.userId, userSubjects.subjectId],
+            set: {
+                dropped: false,
+                colour: excluded(userSubjects.colour),
+                position: excluded(userSubjects.position),
+            },
+        });
+}

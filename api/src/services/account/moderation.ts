@@ -1,0 +1,65 @@
+import { SECOND_MS } from '@study-timer-friends/rules';
+
+import * as changeRows from '@/repositories/account/moderatorChanges';
+import * as userRows from '@/repositories/account/users';
+import * as squadRows from '@/repositories/squads/squads';
+import type { ServiceContext } from '@/services/context';
+import { reshareCurrentWeeks } from '@/services/league/scores';
+import { listMateIds } from '@/services/squads/presence';
+import { tellMembers, withdrawAdds } from '@/services/squads/squadSeats';
+
+import { fillMissingLooks } from './names/names';
+
+const LOOK_EVERY_MS = 2 * SECOND_MS;
+
+async function followAccount(context: ServiceContext, userId: string) {
+    const { database, publisher } = context;
+    const account = await database.transaction(async () => {
+        const [account] = await userRows.lock(database, { userId });
+        if (!account) return null;
+        await reshareCurrentWeeks(context, account);
+        if (account.suspended) {
+            await withdrawAdds(
+                context,
+                await squadRows.listAddsFrom(database, userId)
+            );
+        }
+        return account;
+    });
+    await fillMissingLooks(context);
+    publisher.publish([userId], 'profile:changed', {});
+    publisher.publish(await listMateIds(context, userId), 'squads:changed', {});
+    if (account?.suspended) publisher.disconnectUser(userId);
+}
+
+/** A change is forgotten last, so a failure repeats it, which is harmless. */
+async function followChanges(context: ServiceContext) {
+    const { database } = context;
+    for (const { id, userId, squadId } of await changeRows.list(database)) {
+        if (userId) await followAccount(context, userId);
+        if (squadId)
+            tellMembers(
+                context,
+                await squadRows.listMemberships(database, squadId)
+            );
+        await changeRows.remove(database, id);
+    }
+}
+
+/** The console cannot call the API, so the API looks. Returns what stops it. */
+export async function watchModerator(
+    context: ServiceContext,
+    onFailure: (error: unknown) => void
+) {
+    let looking: Promise<void> | null = null;
+    const look = () =>
+        (looking ??= followChanges(context)
+            .catch(onFailure)
+            .finally(() => (looking = null)));
+    await look();
+    const timer = setInterval(look, LOOK_EVERY_MS).unref();
+    return async () => {
+        clearInterval(timer);
+        await looking;
+    };
+}

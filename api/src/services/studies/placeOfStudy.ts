@@ -1,0 +1,88 @@
+import { Refusal } from '@/errors';
+import * as userRows from '@/repositories/account/users';
+import type { ServiceContext } from '@/services/context';
+
+const NOWHERE = {
+    schoolId: null,
+    schoolName: null,
+    schoolState: null,
+    yearGroup: null,
+    universityId: null,
+    universityName: null,
+};
+
+export type Place = Pick<userRows.User, keyof typeof NOWHERE>;
+
+const missing = (what: string) =>
+    new Refusal('invalid_input', `Choose your ${what}.`);
+
+async function settleSchool(
+    { catalogue }: ServiceContext,
+    before: userRows.User,
+    changes: Partial<Place>
+): Promise<Place> {
+    const user = { ...before, ...changes };
+    const { schoolId, schoolName, yearGroup } = user;
+    if (!yearGroup) throw missing('year group');
+    if (changes.schoolId && !(await catalogue.findSchool(changes.schoolId))) {
+        throw new Refusal('unknown_school');
+    }
+    const namedHerOwn = changes.schoolName && !changes.schoolId;
+    if (schoolId && !namedHerOwn) return { ...NOWHERE, schoolId, yearGroup };
+    if (!schoolName) throw missing('school');
+    // A listed school's state is the catalogue's, and stands until changed.
+    const schoolState =
+        user.schoolState ??
+        (before.schoolId &&
+            (await catalogue.findSchool(before.schoolId))?.state);
+    if (!schoolState) throw missing("school's state");
+    return { ...NOWHERE, schoolName, schoolState, yearGroup };
+}
+
+async function settleUniversity(
+    { database }: ServiceContext,
+    before: userRows.User,
+    changes: Partial<Place>
+): Promise<Place> {
+    const { universityId, universityName } = { ...before, ...changes };
+    const namedHerOwn = changes.universityName && !changes.universityId;
+    if (!universityId || namedHerOwn) {
+        if (!universityName) throw missing('university');
+        return { ...NOWHERE, universityName };
+    }
+    if (!(await userRows.findUniversityName(database, universityId))) {
+        throw new Refusal('unknown_university');
+    }
+    return { ...NOWHERE, universityId };
+}
+
+/**
+ * Checks that a user, with her changes applied, has what her segment needs,
+ * and clears what belongs to the other segments.
+ */
+export async function settlePlace(
+    context: ServiceContext,
+    before: userRows.User,
+    changes: Partial<userRows.User>
+): Promise<Place> {
+    const { segment } = { ...before, ...changes };
+    if (segment === 'highschool') return settleSchool(context, before, changes);
+    if (segment !== 'university') return NOWHERE;
+    return settleUniversity(context, before, changes);
+}
+
+/** Her school and university, as the catalogue names them today. */
+export async function describePlace(
+    { catalogue, database }: ServiceContext,
+    { schoolId, schoolName, schoolState, universityId, universityName }: Place
+) {
+    const school = schoolId ? await catalogue.findSchool(schoolId) : null;
+    return {
+        schoolId: school?.id ?? null,
+        schoolName: school?.name ?? schoolName,
+        schoolState: school?.state ?? schoolState,
+        universityName: universityId
+            ? await userRows.findUniversityName(database, universityId)
+            : universityName,
+    };
+}

@@ -1,0 +1,120 @@
+import { MINUTE_MS, SECOND_MS } from '../duration';
+import { LIMITS } from '../limits';
+
+export interface Phase {
+    /** A practice paper has reading and writing; any other length is focus. */
+    kind: 'focus' | 'reading' | 'writing';
+    minutes: number;
+}
+
+/** What a timer counts down. It never ends the timer, or changes its points. */
+export interface Length {
+    phases: Phase[];
+    /** How much of it had gone before this timer, on another subject. */
+    carriedMs: number;
+}
+
+export type TimerReading =
+    | { state: 'open' | 'overtime'; shownMs: number }
+    | {
+          state: 'counting';
+          phase: Phase['kind'];
+          /** Rounded up, so that it reads zero only when the phase is over. */
+          shownMs: number;
+          endsAtFocusMs: number;
+          /** How much of the phase has gone, from 0 to 1. */
+          fraction: number;
+      };
+
+export interface Signal {
+    kind: 'start-writing' | 'nearly-over' | 'time-up';
+    atFocusMs: number;
+}
+
+// So that the warning does not sound over the signal for pens down.
+const WARNING_AFTER_END_MS = 5 * MINUTE_MS;
+
+export const focusLength = (minutes: number): Length => ({
+    phases: [{ kind: 'focus', minutes }],
+    carriedMs: 0,
+});
+
+export function paperLength(readingMin: number, workingMin: number): Length {
+    const phases: Phase[] = [
+        { kind: 'reading', minutes: readingMin },
+        { kind: 'writing', minutes: workingMin },
+    ];
+    return {
+        phases: phases.filter(({ minutes }) => minutes > 0),
+        carriedMs: 0,
+    };
+}
+
+export const isPaper = (length: Length | null) =>
+    length?.phases.some(({ kind }) => kind === 'writing') ?? false;
+
+/** Each phase, with the timer's focus time at its start and end. */
+function placePhases({ phases, carriedMs }: Length) {
+    let to = -carriedMs;
+    return phases.map(({ kind, minutes }) => {
+        const from = to;
+        to += minutes * MINUTE_MS;
+        return { kind, from, to };
+    });
+}
+
+/** The timer's focus time when the whole length is over. */
+export const lengthEndMs = (length: Length) =>
+    placePhases(length).at(-1)?.to ?? 0;
+
+/** The time to pens down. Zero after it, and for anything but a paper. */
+export const paperLeftMs = (length: Length | null, focusMs: number) =>
+    length && isPaper(length) ? Math.max(0, lengthEndMs(length) - focusMs) : 0;
+
+/** What is left after that much focus, or a fresh round once nothing is. */
+export function lengthAfter(length: Length, focusMs: number): Length | null {
+    if (focusMs < lengthEndMs(length)) {
+        return { ...length, carriedMs: length.carriedMs + focusMs };
+    }
+    // Nobody sits the same paper twice running.
+    return isPaper(length) ? null : { ...length, carriedMs: 0 };
+}
+
+export function readLength(
+    length: Length | null,
+    focusMs: number
+): TimerReading {
+    if (!length) return { state: 'open', shownMs: focusMs };
+    const phase = placePhases(length).find(({ to }) => focusMs < to);
+    if (!phase) {
+        return { state: 'overtime', shownMs: focusMs - lengthEndMs(length) };
+    }
+    return {
+        state: 'counting',
+        phase: phase.kind,
+        shownMs: Math.ceil((phase.to - focusMs) / SECOND_MS) * SECOND_MS,
+        endsAtFocusMs: phase.to,
+        fraction: (focusMs - phase.from) / (phase.to - phase.from),
+    };
+}
+
+/** The moments that she should hear, in order. */
+export function signalsOf(length: Length | null): Signal[] {
+    if (!length) return [];
+    const writing = placePhases(length).find(({ kind }) => kind === 'writing');
+    const signals: Signal[] = [];
+    if (writing) {
+        signals.push({ kind: 'start-writing', atFocusMs: writing.from });
+        const atFocusMs = writing.to - LIMITS.nearlyOverMin * MINUTE_MS;
+        if (atFocusMs > writing.from)
+            signals.push({ kind: 'nearly-over', atFocusMs });
+    }
+    signals.push({ kind: 'time-up', atFocusMs: lengthEndMs(length) });
+    return signals.filter(({ atFocusMs }) => atFocusMs > 0);
+}
+
+/** The focus time at which to suggest a break. It waits for the length to end. */
+export function breakWarningMs(length: Length | null): number {
+    const afterEnd = length ? lengthEndMs(length) + WARNING_AFTER_END_MS : 0;
+    return Math.max(LIMITS.longSessionWarningMs, afterEnd);
+}
