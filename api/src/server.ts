@@ -24,13 +24,14 @@ import {
     createCodeSender,
 } from '@/services/account/codeDelivery';
 import { storedAddressKey } from '@/services/account/deletedAccounts';
-import type { Clock, ServiceContext } from '@/services/context';
+import type { ServiceContext } from '@/services/context';
 import { createHistogramCache } from '@/services/league/histogramCache';
 import { createTotalsNews } from '@/services/squads/totalsNews';
 import { forgetExpired } from '@/services/upkeep';
 
 import { watchModerator } from './services/account/moderation';
 import { fillMissingLooks } from './services/account/names/names';
+import type { Clock } from './services/ports';
 import { createCatalogueService } from './services/studies/catalogue';
 
 export type { CodeDelivery };

@@ -9,8 +9,8 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 
 import { loggable, Refusal } from '@/errors';
-import type { Clock } from '@/services/context';
 import { refusalFor } from '@/services/failures';
+import type { Clock } from '@/services/ports';
 
 /** Fastify's own complaints about a request, in the API's terms. */
 function requestRefusal(error: FastifyError): Refusal | null {

@@ -14,6 +14,7 @@ export type DatabaseLocation =
 export interface Database {
     /** The open transaction, or else the outer handle. Read it at each use. */
     readonly sql: SqlHandle;
+    readonly inTransaction: boolean;
     /** Commits if `work` resolves. Inside another transaction, joins it. */
     transaction<T>(work: () => Promise<T>): Promise<T>;
     /** Runs `task` once the open transaction has committed, or now if none is open. */
@@ -50,6 +51,9 @@ export async function openDatabase(
     return {
         get sql() {
             return current.getStore()?.sql ?? driver.sql;
+        },
+        get inTransaction() {
+            return Boolean(current.getStore()?.sql);
         },
         async transaction(work) {
             if (current.getStore()?.sql) return work();

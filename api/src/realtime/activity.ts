@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 
-import type { Clock } from '@/services/context';
+import type { Clock } from '@/services/ports';
 
 /** What one account's sockets have done in its current minute. */
 interface Activity {

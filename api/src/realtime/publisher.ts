@@ -1,6 +1,6 @@
 import type { Server } from 'socket.io';
 
-import type { Publisher } from '@/services/context';
+import type { Publisher } from '@/services/ports';
 
 export const userRoom = (userId: string) => `user:${userId}`;
 export const tokenRoom = (tokenHash: string) => `token:${tokenHash}`;

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
 
-import { statement } from './statement';
+import { prepared } from './prepared';
 
-export const ping = statement('ping', () => sql`select 1`);
+export const ping = prepared('ping', () => sql`select 1`);

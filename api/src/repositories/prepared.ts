@@ -1,49 +1,30 @@
-import type { Placeholder } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
 
-import type { Database, SqlHandle } from '@/db/database';
+import type { Database } from '@/db/database';
 
-import { placeholders } from './statement';
+/** What stands for each of a statement's values in its SQL. */
+export type Params<Values> = Record<keyof Values, SQLWrapper>;
+
+const dialect = new PgDialect();
+const placeholders = new Proxy(
+    {},
+    { get: (_, name: string) => sql.placeholder(name) }
+);
 
 /**
- * What stands for each of a query's values. One that is compared with an
- * `instant` column needs `sql.param(slot, column)`, to be sent as a time.
+ * SQL for a busy route, compiled and planned once. Other queries use drizzle.
+ * Name tables and columns through the schema, so that a rename fails `tsc`.
  */
-export type Slots<Values> = {
-    [Key in keyof Values]: Placeholder<string, Values[Key]>;
-};
-
-interface Prepared<Result> {
-    execute(values: Record<string, unknown>): Promise<Result>;
-}
-
-type Build<Values, Result> = (
-    db: SqlHandle,
-    slots: Slots<Values>
-) => { prepare(name: string): Prepared<Result> };
-
-/** Like `statement`, for what drizzle can build. Built once for each connection. */
-export function prepared<Values extends object, Result>(
+export function prepared<Values extends object, Row = never>(
     name: string,
-    build: Build<Values, Result>
-) {
-    const byHandle = new WeakMap<SqlHandle, Prepared<Result>>();
-    return ({ sql: db }: Database, values: Values): Promise<Result> => {
-        if (!byHandle.has(db)) {
-            byHandle.set(
-                db,
-                build(db, placeholders as Slots<Values>).prepare(name)
-            );
-        }
-        return byHandle.get(db)!.execute(values as Record<string, unknown>);
+    write: (params: Params<Values>) => SQL
+): (database: Database, params: Values) => Promise<Row[]> {
+    const query = dialect.sqlToQuery(write(placeholders as Params<Values>));
+    return async (database, params) => {
+        const result = await database.sql._.session
+            .prepareQuery(query, undefined, name, false)
+            .execute(params as Record<string, unknown>);
+        return (result as { rows: Row[] }).rows;
     };
-}
-
-/** For a query that has one row at most. */
-export function preparedRow<Values extends object, Row>(
-    name: string,
-    build: Build<Values, Row[]>
-) {
-    const read = prepared(name, build);
-    return async (database: Database, values: Values) =>
-        (await read(database, values)).at(0);
 }

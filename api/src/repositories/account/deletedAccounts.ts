@@ -8,7 +8,6 @@ import {
     reports,
     serverKeys,
 } from '@/db/schema';
-import { preparedRow, type Slots } from '@/repositories/prepared';
 import { insertSelect } from '@/repositories/sqlParts';
 
 /** The key of that name, which is `candidate` unless one is stored already. */
@@ -64,23 +63,22 @@ export async function hold(
         .where(eq(reports.reportedId, userId));
 }
 
-export const lockUnexpired = preparedRow(
-    'lock_deleted_account',
-    (db, { addressHash, now }: Slots<{ addressHash: string; now: number }>) =>
-        db
-            .select()
-            .from(deletedAccounts)
-            .where(
-                and(
-                    eq(deletedAccounts.addressHash, addressHash),
-                    gt(
-                        deletedAccounts.expiresAt,
-                        sql.param(now, deletedAccounts.expiresAt)
-                    )
-                )
+export async function lockUnexpired(
+    database: Database,
+    { addressHash, now }: { addressHash: string; now: number }
+) {
+    const [held] = await database.sql
+        .select()
+        .from(deletedAccounts)
+        .where(
+            and(
+                eq(deletedAccounts.addressHash, addressHash),
+                gt(deletedAccounts.expiresAt, now)
             )
-            .for('update')
-);
+        )
+        .for('update');
+    return held;
+}
 
 /** Moves what was held onto a new account. */
 export async function handOver(database: Database, id: string, userId: string) {

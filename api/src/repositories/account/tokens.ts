@@ -3,34 +3,43 @@ import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
-import { gatheredRead } from '@/repositories/gatheredRead';
-import { prepared, type Slots } from '@/repositories/prepared';
+import { batched } from '@/repositories/batched';
+import { prepared } from '@/repositories/prepared';
 import { epochMs } from '@/repositories/sqlParts';
 
 import { type Account, ACCOUNT_COLUMNS } from './users';
 
 interface TokenHolder extends Account {
+    tokenHash: string;
     lastUsedAt: number;
     /** Rides on the query that every call makes, to spare a round trip. */
     weeksAreMarked: boolean;
 }
 
-export const findHolder = gatheredRead<{ hash: string }, TokenHolder>(
-    'find_token_holder',
-    { hash: 'text' },
-    ({ hash }) => sql`
-        select ${ACCOUNT_COLUMNS},
+const listHolders = prepared<{ hashes: readonly string[] }, TokenHolder>(
+    'list_token_holders',
+    ({ hashes }) => sql`
+        select ${ACCOUNT_COLUMNS}, ${tokens.hash} as "tokenHash",
             ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
             exists (select from ${markedWeeks}) as "weeksAreMarked"
         from ${tokens} join ${users} on ${users.id} = ${tokens.userId}
-        where ${tokens.hash} = ${hash}`
+        where ${tokens.hash} = any (${hashes}::text[])`
 );
 
-export const insert = prepared(
-    'insert_token',
-    (db, { hash, userId, lastUsedAt }: Slots<typeof tokens.$inferInsert>) =>
-        db.insert(tokens).values({ hash, userId, lastUsedAt })
+export const findHolder = batched(
+    async (database, hashes: readonly string[]) => {
+        const holders = await listHolders(database, { hashes });
+        const byHash = new Map(holders.map((one) => [one.tokenHash, one]));
+        return hashes.map((hash) => byHash.get(hash));
+    }
 );
+
+export async function insert(
+    database: Database,
+    token: typeof tokens.$inferInsert
+) {
+    await database.sql.insert(tokens).values(token);
+}
 
 /** Leaves out those of a suspended account. */
 export async function selectUsedSince(
@@ -77,18 +86,14 @@ export async function removeOthers(
     return removed.map(({ hash }) => hash);
 }
 
-export const removeUnusedSince = prepared(
-    'remove_unused_tokens',
-    (db, { userId, since }: Slots<{ userId: string; since: number }>) =>
-        db
-            .delete(tokens)
-            .where(
-                and(
-                    eq(tokens.userId, userId),
-                    lte(tokens.lastUsedAt, sql.param(since, tokens.lastUsedAt))
-                )
-            )
-);
+export async function removeUnusedSince(
+    database: Database,
+    { userId, since }: { userId: string; since: number }
+) {
+    await database.sql
+        .delete(tokens)
+        .where(and(eq(tokens.userId, userId), lte(tokens.lastUsedAt, since)));
+}
 
 /** Copies the hashes of an account's tokens to where they outlive it. */
 export async function orphanAll(

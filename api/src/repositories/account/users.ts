@@ -2,9 +2,8 @@ import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { universities, users } from '@/db/schema';
-import { preparedRow, type Slots } from '@/repositories/prepared';
-import { excluded, named, setting } from '@/repositories/sqlParts';
-import { statement } from '@/repositories/statement';
+import { prepared } from '@/repositories/prepared';
+import { named, setting } from '@/repositories/sqlParts';
 
 export type User = typeof users.$inferSelect;
 
@@ -39,20 +38,22 @@ const takeRow = (userId: SQLWrapper) => sql`
     where ${users.id} = ${userId}`;
 
 /** Holds her row until the transaction ends. */
-export const lock = statement<{ userId: string }, Account>(
+export const lock = prepared<{ userId: string }, Account>(
     'lock_user',
     ({ userId }) => sql`${takeRow(userId)} returning ${ACCOUNT_COLUMNS}`
 );
 
-/** Holds and returns her row only if nothing has taken it since that version. */
+/** Takes the user's row unless it has changed since that version. Null is any. */
 export const lockIfUnchanged = (userId: SQLWrapper, version: SQLWrapper) =>
-    sql`${takeRow(userId)} and ${users.version} = ${version} returning true`;
+    sql`${takeRow(userId)} and ${users.version} = coalesce(${version}, ${users.version}) returning true`;
 
-export const find = preparedRow(
-    'find_user',
-    (db, { userId }: Slots<{ userId: string }>) =>
-        db.select().from(users).where(eq(users.id, userId))
-);
+export async function find(database: Database, userId: string) {
+    const [user] = await database.sql
+        .select()
+        .from(users)
+        .where(eq(users.id, userId));
+    return user;
+}
 
 /** A suspended account is not to be found. */
 export async function idForNicknameKey(database: Database, key: string) {
@@ -70,24 +71,18 @@ export async function suspend(database: Database, id: string) {
         .where(eq(users.id, id));
 }
 
-const upsertByEmail = preparedRow(
-    'find_or_create_user',
-    (db, user: Slots<Pick<User, 'email' | 'createdAt'>>) =>
-        db
-            .insert(users)
-            .values({ email: user.email, createdAt: user.createdAt })
-            .onConflictDoUpdate({
-                target: users.email,
-                set: { email: excluded(users.email) },
-            })
-            .returning()
-);
-
-export const findOrCreate = async (
+export async function findOrCreate(
     database: Database,
     email: string,
     now: number
-) => (await upsertByEmail(database, { email, createdAt: now }))!;
+) {
+    const [user] = await database.sql
+        .insert(users)
+        .values({ email, createdAt: now })
+        .onConflictDoUpdate({ target: users.email, set: { email } })
+        .returning();
+    return user!;
+}
 
 export async function update(
     database: Database,

@@ -3,8 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { exams, practicePapers, sessions } from '@/db/schema';
+import { prepared } from '@/repositories/prepared';
 import { epochMs, named } from '@/repositories/sqlParts';
-import { listStatement } from '@/repositories/statement';
 
 export type ExamRow = typeof exams.$inferSelect;
 
@@ -20,7 +20,7 @@ export async function find(database: Database, userId: string, id: string) {
 }
 
 /** Soonest first. On one day, a paper with no time comes last. */
-export const list = listStatement<{ userId: string }, Omit<ExamRow, 'userId'>>(
+export const list = prepared<{ userId: string }, Omit<ExamRow, 'userId'>>(
     'list_exams',
     ({ userId }) => sql`
         select ${named({
@@ -59,7 +59,7 @@ interface ListedPractice {
 }
 
 /** Newest first. */
-export const listPractice = listStatement<{ userId: string }, ListedPractice>(
+export const listPractice = prepared<{ userId: string }, ListedPractice>(
     'list_practice_papers',
     ({ userId }) => sql`
         select ${named({

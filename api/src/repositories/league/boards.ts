@@ -16,11 +16,11 @@ import {
     userSubjects,
     weeklyScores,
 } from '@/db/schema';
+import { prepared } from '@/repositories/prepared';
 import { jsonObject } from '@/repositories/sqlParts';
-import { statement } from '@/repositories/statement';
 import { usableSubject } from '@/repositories/studies/subjects';
 
-import { isUserWeek, type Seat, type UserWeek } from './scores';
+import { isUserWeek, type Seat, type UserWeek } from './seats';
 
 export interface Standing {
     userId: string;
@@ -49,7 +49,7 @@ export const RIVAL_IS_SHOWN = sql`${rival.listed} and ${rival.offBoards} is null
  * Those in her division whom she may see, herself included, or no row if she
  * has no seat. One JSON value is cheaper for the driver than 30 rows.
  */
-export const readDivision = statement<
+export const readDivision = prepared<
     UserWeek,
     {
         segment: Segment;
@@ -89,7 +89,7 @@ export interface BoardView {
 }
 
 /** No row unless the subject is on her list. */
-export const readSubjectBoard = statement<
+export const readSubjectBoard = prepared<
     UserWeek & { subjectId: string; boardKey: string },
     BoardView
 >('read_subject_board', ({ userId, weekKey, subjectId, boardKey }) => {
@@ -128,7 +128,7 @@ export const readSubjectBoard = statement<
 
 export type Histogram = { minutes: number; people: number }[];
 
-export const readHistogram = statement<{ boardKey: string }, Histogram[number]>(
+export const readHistogram = prepared<{ boardKey: string }, Histogram[number]>(
     'read_histogram',
     ({ boardKey }) => sql`
         select ${subjectMinutes.minutes} as minutes, count(*)::int as people

@@ -5,12 +5,12 @@ import { type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { blocks, pastRivals, weeklyScores } from '@/db/schema';
+import { prepared } from '@/repositories/prepared';
 import { insertSelect, named, setting } from '@/repositories/sqlParts';
 import { isBlockBetween } from '@/repositories/squads/safety';
-import { statement } from '@/repositories/statement';
 
 import { hiddenFrom, rival, RIVAL_IS_SHOWN, SHARE_A_DIVISION } from './boards';
-import type { UserWeek } from './scores';
+import type { UserWeek } from './seats';
 
 const earlier = alias(weeklyScores, 'earlier');
 
@@ -44,7 +44,7 @@ export interface FinishedWeek {
 
 /** Newest first. The limit is in the SQL, or each call would be planned anew. */
 export const weeksBefore = (limit: number) =>
-    statement<UserWeek, FinishedWeek>(
+    prepared<UserWeek, FinishedWeek>(
         `list_${limit}_finished_weeks`,
         ({ userId, weekKey }) => sql`
             with page as (
@@ -75,7 +75,7 @@ export const weeksBefore = (limit: number) =>
     );
 
 /** Records, both ways, whether two people saw each other in weeks before that one. */
-export const recordRivalry = statement<{
+export const recordRivalry = prepared<{
     userId: string;
     otherId: string;
     weekKey: string;
@@ -97,7 +97,7 @@ export const recordRivalry = statement<{
 );
 
 /** Leaves her minutes, with no name, to those who saw her in weeks before that one. */
-export const recordDeparture = statement<{ userId: string; weekKey: string }>(
+export const recordDeparture = prepared<{ userId: string; weekKey: string }>(
     'record_departure',
     ({ userId, weekKey }) => sql`
         update ${weeklyScores} ${setting(weeklyScores, {

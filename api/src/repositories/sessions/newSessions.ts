@@ -1,5 +1,5 @@
-import { type Interval, LIMITS, toIso } from '@study-timer-friends/rules';
-import { type SQL, sql } from 'drizzle-orm';
+import { type Interval, toIso } from '@study-timer-friends/rules';
+import { sql } from 'drizzle-orm';
 
 import {
     activeTimers,
@@ -13,23 +13,21 @@ import {
 } from '@/db/schema';
 import { merged } from '@/merged';
 import { lockIfUnchanged } from '@/repositories/account/users';
-import { gatheredRead } from '@/repositories/gatheredRead';
+import { batched } from '@/repositories/batched';
 import {
     boundsOf,
-    ownNameOf,
-    type WeekBounds,
     type WeekRecords,
     weekRecords,
-    type WeekTotals,
-    weekWrites,
-} from '@/repositories/league/scores';
+} from '@/repositories/league/weekRecords';
+import { type WeekTotals, weekWrites } from '@/repositories/league/weekTotals';
+import { type Params, prepared } from '@/repositories/prepared';
 import {
     epochMs,
     insertSelect,
     jsonObject,
+    jsonRows,
     named,
 } from '@/repositories/sqlParts';
-import { type Params, statement } from '@/repositories/statement';
 import { usableSubject } from '@/repositories/studies/subjects';
 
 import type { NewSession } from './sessions';
@@ -37,13 +35,8 @@ import type { NewSession } from './sessions';
 /** A judged session at the moment of its arrival, as these statements take it. */
 export type Arrival = ReturnType<typeof arrivalOf>;
 
-export function arrivalOf(
-    session: NewSession,
-    arrivedAt: number,
-    weekLimit: number = LIMITS.sessionsPerWeek
-) {
+export function arrivalOf(session: NewSession, arrivedAt: number) {
     return merged(merged(session, boundsOf(session)), {
-        weekLimit,
         arrivedAt: toIso(arrivedAt),
         startedAt: toIso(session.startedAt),
         endedAt: toIso(session.endedAt),
@@ -51,18 +44,16 @@ export function arrivalOf(
     });
 }
 
-/** What only the database knew of a session that it has saved. */
-export interface Inserted {
-    subjectName: string;
-    taskId: string | null;
+interface ArrivalRecords extends WeekRecords {
+    /** Null unless the user may use it. */
+    subject: { name: string; own: boolean } | null;
     voidedTime: Interval[] | null;
-    endedTimer: boolean;
+    /** Its id is a session's, or a deleted one's. */
+    isKnown: boolean;
+    sessionsInWeek: number;
 }
 
-type Placing = WeekBounds &
-    Pick<Arrival, 'subjectId' | 'startedAt' | 'endedAt'>;
-
-const voidedDuring = (span: Params<Placing>) => sql`(
+const voidedDuring = (span: Asked) => sql`(
     select jsonb_agg(${jsonObject({
         from: epochMs(voidedTime.startedAt),
         to: epochMs(voidedTime.endedAt),
@@ -72,40 +63,70 @@ const voidedDuring = (span: Params<Placing>) => sql`(
         and ${voidedTime.startedAt} < ${span.endedAt}
         and ${voidedTime.endedAt} > ${span.startedAt})`;
 
-/** The week that a session is about to join, and the rest that scoring it takes. */
-export const readWeekFor = gatheredRead<
-    Placing,
-    WeekRecords & { ownName: string | null; voidedTime: Interval[] | null }
->(
-    'read_week_for_session',
-    {
-        userId: 'uuid',
-        weekKey: 'text',
-        subjectId: 'text',
-        startedAt: 'timestamptz',
-        endedAt: 'timestamptz',
-        earliestStart: 'timestamptz',
-        weekFrom: 'timestamptz',
-        weekTo: 'timestamptz',
-    },
-    (row) => sql`
-        select ${weekRecords(row)}, ${named({
-            ownName: ownNameOf(row.subjectId),
-            voidedTime: voidedDuring(row),
-        })}`
+const holdsId = (
+    table: typeof sessions | typeof deletedSessions,
+    row: Asked
+) => sql`
+    exists (select from ${table}
+        where ${table.userId} = ${row.userId} and ${table.id} = ${row.id})`;
+
+const ASKED = {
+    userId: 'uuid',
+    id: 'uuid',
+    weekKey: 'text',
+    subjectId: 'text',
+    startedAt: 'timestamptz',
+    endedAt: 'timestamptz',
+    earliestStart: 'timestamptz',
+    weekFrom: 'timestamptz',
+    weekTo: 'timestamptz',
+};
+type Asked = Params<typeof ASKED>;
+
+const listRecords = prepared<{ arrivals: string }, { records: ArrivalRecords }>(
+    'list_arrival_records',
+    ({ arrivals }) => {
+        const { table, row } = jsonRows(arrivals, ASKED);
+        return sql`
+            select (select to_json(records) from (
+                select ${weekRecords(row)}, ${named({
+                    subject: sql`(select to_json(subject)
+                from (${usableSubject(row.userId, row.subjectId)}) subject)`,
+                    voidedTime: voidedDuring(row),
+                    isKnown: sql`${holdsId(sessions, row)} or ${holdsId(deletedSessions, row)}`,
+                    sessionsInWeek: sql`(select count(*) from ${sessions}
+                where ${sessions.userId} = ${row.userId}
+                    and ${sessions.weekKey} = ${row.weekKey}
+                    and ${sessions.startedAt}
+                        between ${row.weekFrom} and ${row.weekTo})`,
+                })}) records) as records
+            from ${table} order by ordinality`;
+    }
 );
+
+/** All that it takes to decide on a new session, and to score its week. */
+export const readRecords = batched(
+    async (database, asked: readonly Arrival[]) => {
+        const arrivals = JSON.stringify(asked, Object.keys(ASKED));
+        const rows = await listRecords(database, { arrivals });
+        return rows.map(({ records }) => records);
+    }
+);
+
+/** `version` is the user's row's when the records were read, or null under its lock. */
+type Guarded = Arrival & { version: number | null };
 
 const isStartOf = (row: Params<Arrival>) =>
     sql`${seenStarts.userId} = ${row.userId} and ${seenStarts.timerId} = ${row.id}`;
 
-/** The parts of a `with` that save a session as `saved`, if `isDue`. */
-const sessionWrites = (row: Params<Arrival>, isDue: SQL) => sql`
-    subject as (${usableSubject(row.userId, row.subjectId)}),
+/** The parts of a `with` that save a session, less a stale task link, and clear its timer. */
+const sessionWrites = (row: Params<Guarded>) => sql`
+    unchanged as (${lockIfUnchanged(row.userId, row.version)}),
     saved as (
         ${insertSelect(sessions, {
             userId: row.userId,
             id: row.id,
-            subjectId: sql`subject.id`,
+            subjectId: row.subjectId,
             taskId: sql`(select ${tasks.id} from ${tasks}
                 where ${tasks.userId} = ${row.userId}
                     and ${tasks.id} = ${row.taskId})`,
@@ -126,18 +147,8 @@ const sessionWrites = (row: Params<Arrival>, isDue: SQL) => sql`
             weekKey: row.weekKey,
             timezone: row.timezone,
         })}
-        from subject
-        where ${isDue}
-            and not exists (select from ${deletedSessions}
-                where ${deletedSessions.userId} = ${row.userId}
-                    and ${deletedSessions.id} = ${row.id})
-            and ${row.weekLimit} > (select count(*) from ${sessions}
-                where ${sessions.userId} = ${row.userId}
-                    and ${sessions.weekKey} = ${row.weekKey}
-                    and ${sessions.startedAt}
-                        between ${row.weekFrom} and ${row.weekTo})
-        on conflict do nothing
-        returning ${named({ id: sessions.id, taskId: sessions.taskId, voidedTime: sessions.voidedTime })}),
+        from unchanged
+        returning ${named({ id: sessions.id, taskId: sessions.taskId })}),
     timer as (
         delete from ${activeTimers}
         where ${activeTimers.userId} = ${row.userId}
@@ -154,33 +165,25 @@ const sessionWrites = (row: Params<Arrival>, isDue: SQL) => sql`
                 where ${takeOvers.userId} = ${row.userId}
                     and ${takeOvers.timerId} = ${row.id}))`;
 
-const SELECT_INSERTED = sql`
-    select subject.name as "subjectName", saved."taskId", saved."voidedTime",
-        exists (select from timer) as "endedTimer"
-    from saved, subject`;
+export interface Inserted {
+    taskId: string | null;
+    endedTimer: boolean;
+}
 
-/**
- * Saves a session, less a stale task link, and clears the timer of its id.
- * Does nothing if the id is known, the subject is not one that she may use, or
- * its week already holds `weekLimit` sessions. The caller holds her row.
- */
-export const insertIfNew = statement<Arrival, Inserted>(
+const SELECT_INSERTED = sql`
+    select "taskId", exists (select from timer) as "endedTimer" from saved`;
+
+/** No row, and nothing saved, if the user's row has changed. */
+export const insert = prepared<Guarded, Inserted>(
     'insert_session',
-    (row) => sql`with ${sessionWrites(row, sql`true`)} ${SELECT_INSERTED}`
+    (row) => sql`with ${sessionWrites(row)} ${SELECT_INSERTED}`
 );
 
-/**
- * As `insertIfNew`, together with the week's totals, and only if her row is
- * still at that version. Being one statement, it needs no transaction.
- */
-export const insertWithTotals = statement<
-    Arrival & WeekTotals & { version: number },
-    Inserted
->(
+/** The same, with its week's totals. Being one statement, it needs no transaction. */
+export const insertWithTotals = prepared<Guarded & WeekTotals, Inserted>(
     'insert_session_with_totals',
     (row) => sql`
-        with unchanged as (${lockIfUnchanged(row.userId, row.version)}),
-        ${sessionWrites(row, sql`exists (select from unchanged)`)},
+        with ${sessionWrites(row)},
         ${weekWrites(row, sql`exists (select from saved)`)}
         ${SELECT_INSERTED}`
 );

@@ -1,9 +1,8 @@
 import { DAY_MS, toIso } from '@study-timer-friends/rules';
 import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
 
-import type { Database, SqlHandle } from '@/db/database';
+import type { Database } from '@/db/database';
 import { deletedSessions, sessions, subjects } from '@/db/schema';
-import { preparedRow, type Slots } from '@/repositories/prepared';
 
 export type SessionRow = typeof sessions.$inferSelect;
 export type StoredSession = SessionRow & { subjectName: string };
@@ -22,24 +21,25 @@ export interface HistoryQuery {
 
 type Key = Pick<SessionRow, 'userId' | 'id'>;
 
-const isSession = ({ userId, id }: Key | Slots<Key>) =>
+const isSession = ({ userId, id }: Key) =>
     and(eq(sessions.userId, userId), eq(sessions.id, id));
 
 // Not a join, for which a long history makes the planner read every subject.
 const SUBJECT_NAME = sql`select ${subjects.name} from ${subjects}
     where ${subjects.id} = ${sessions.subjectId}`;
 
-const selectStored = (db: SqlHandle) =>
-    db
+const selectStored = (database: Database) =>
+    database.sql
         .select({
             ...getTableColumns(sessions),
             subjectName: sql<string>`(${SUBJECT_NAME})`,
         })
         .from(sessions);
 
-export const find = preparedRow('find_session', (db, key: Slots<Key>) =>
-    selectStored(db).where(isSession(key))
-);
+export async function find(database: Database, key: Key) {
+    const [session] = await selectStored(database).where(isSession(key));
+    return session;
+}
 
 /** Newest first. */
 export function list(
@@ -66,7 +66,7 @@ export function list(
             sql`(${sessions.startedAt}, ${sessions.id}) < (${toIso(cursor.startedAt)}, ${cursor.id})`
         );
     }
-    return selectStored(database.sql)
+    return selectStored(database)
         .where(and(...conditions))
         .orderBy(desc(sessions.startedAt), desc(sessions.id))
         .limit(limit);
@@ -95,7 +95,7 @@ export async function remove(database: Database, userId: string, id: string) {
     await database.sql.delete(sessions).where(isSession({ userId, id }));
 }
 
-const isTombstone = ({ userId, id }: Key | Slots<Key>) =>
+const isTombstone = ({ userId, id }: Key) =>
     and(eq(deletedSessions.userId, userId), eq(deletedSessions.id, id));
 
 export async function insertTombstone(
@@ -105,11 +105,13 @@ export async function insertTombstone(
     await database.sql.insert(deletedSessions).values(tombstone);
 }
 
-export const findTombstone = preparedRow(
-    'find_tombstone',
-    (db, key: Slots<Key>) =>
-        db.select().from(deletedSessions).where(isTombstone(key))
-);
+export async function findTombstone(database: Database, key: Key) {
+    const [tombstone] = await database.sql
+        .select()
+        .from(deletedSessions)
+        .where(isTombstone(key));
+    return tombstone;
+}
 
 export async function removeTombstone(
     database: Database,

@@ -11,8 +11,8 @@ import {
     users,
     weeklyScores,
 } from '@/db/schema';
+import { prepared } from '@/repositories/prepared';
 import { epochMs, jsonObject, named } from '@/repositories/sqlParts';
-import { statement } from '@/repositories/statement';
 
 import type { Membership } from './squads';
 
@@ -74,7 +74,7 @@ const MATE_COLUMNS = named({
     blocksViewer: hasBlocked(mate.userId, own.userId),
 });
 
-export const listInAllSquads = statement<
+export const listInAllSquads = prepared<
     { viewerId: string },
     Mate & { squadName: string }
 >(
@@ -87,7 +87,7 @@ export const listInAllSquads = statement<
 );
 
 /** Empty unless the viewer is in that squad. */
-export const listInSquad = statement<
+export const listInSquad = prepared<
     { viewerId: string; squadId: string; sinceWeek: string },
     DetailedMate
 >(
@@ -115,7 +115,7 @@ export const listInSquad = statement<
 );
 
 /** A student's timer, and the mates who may see it while presence is shared. */
-export const readPresence = statement<
+export const readPresence = prepared<
     { userId: string },
     { sharePresence: boolean; timer: MateTimer | null; audience: string[] }
 >(
@@ -135,10 +135,7 @@ export const readPresence = statement<
 );
 
 /** Everyone who has one of these students' weekly totals in a squad, their own included. */
-export const listTotalViewers = statement<
-    { userIds: string[] },
-    { id: string }
->(
+export const listTotalViewers = prepared<{ userIds: string[] }, { id: string }>(
     'list_total_viewers',
     ({ userIds }) => sql`
         select distinct ${mate.userId} as id
@@ -151,7 +148,7 @@ export const listTotalViewers = statement<
 );
 
 /** Everyone who shares a squad with the student, the student included. */
-export const listIds = statement<{ userId: string }, { id: string }>(
+export const listIds = prepared<{ userId: string }, { id: string }>(
     'list_mate_ids',
     ({ userId }) => sql`
         select distinct ${mate.userId} as id from ${PAIRS}

@@ -10,9 +10,8 @@ import {
 
 import type { Database } from '@/db/database';
 import { subjects, userSubjects } from '@/db/schema';
-import { prepared, type Slots } from '@/repositories/prepared';
+import { prepared } from '@/repositories/prepared';
 import { excluded, named } from '@/repositories/sqlParts';
-import { statement } from '@/repositories/statement';
 
 import { usedSubjectIds } from './subjectRecords';
 
@@ -27,32 +26,30 @@ export const usableSubject = (userId: SQLWrapper, id: SQLWrapper) => sql`
     where ${subjects.id} = ${id} and (${subjects.ownerUserId} is null
         or ${subjects.ownerUserId} = ${userId})`;
 
-export const findUsable = statement<
+export const findUsable = prepared<
     { userId: string; id: string },
     { id: string; name: string; own: boolean }
 >('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
 
 /** Her subjects in her order, and the dropped ones in the order dropped. */
-export const listHeld = prepared(
-    'list_held_subjects',
-    (db, { userId }: Slots<{ userId: string }>) =>
-        db
-            .select({
-                id: subjects.id,
-                name: subjects.name,
-                own: isOwn,
-                curriculum: subjects.curriculum,
-                colour: userSubjects.colour,
-                dropped: userSubjects.dropped,
-                /** She takes it, or some record of hers names it. */
-                inUse: sql<boolean>`(not ${userSubjects.dropped}
-                or ${subjects.id} in (${usedSubjectIds(userId)}))`,
-            })
-            .from(userSubjects)
-            .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
-            .where(eq(userSubjects.userId, userId))
-            .orderBy(userSubjects.position, subjects.id)
-);
+export function listHeld(database: Database, userId: string) {
+    return database.sql
+        .select({
+            id: subjects.id,
+            name: subjects.name,
+            own: isOwn,
+            curriculum: subjects.curriculum,
+            colour: userSubjects.colour,
+            dropped: userSubjects.dropped,
+            /** She takes it, or some record of hers names it. */
+            inUse: sql<boolean>`(not ${userSubjects.dropped}
+                or ${subjects.id} in (${usedSubjectIds(sql`${userId}`)}))`,
+        })
+        .from(userSubjects)
+        .innerJoin(subjects, eq(subjects.id, userSubjects.subjectId))
+        .where(eq(userSubjects.userId, userId))
+        .orderBy(userSubjects.position, subjects.id);
+}
 
 export function countInCatalogue(database: Database, ids: string[]) {
     return database.sql.$count(

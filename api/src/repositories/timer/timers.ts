@@ -2,24 +2,22 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { activeTimers, subjects } from '@/db/schema';
-import { preparedRow, type Slots } from '@/repositories/prepared';
 
 export type TimerRow = typeof activeTimers.$inferSelect;
 export type StoredTimer = TimerRow & { subjectName: string };
 
 /** Her last timer, which may have expired. */
-export const find = preparedRow(
-    'find_timer',
-    (db, { userId }: Slots<{ userId: string }>) =>
-        db
-            .select({
-                ...getTableColumns(activeTimers),
-                subjectName: subjects.name,
-            })
-            .from(activeTimers)
-            .innerJoin(subjects, eq(subjects.id, activeTimers.subjectId))
-            .where(eq(activeTimers.userId, userId))
-);
+export async function find(database: Database, userId: string) {
+    const [timer] = await database.sql
+        .select({
+            ...getTableColumns(activeTimers),
+            subjectName: subjects.name,
+        })
+        .from(activeTimers)
+        .innerJoin(subjects, eq(subjects.id, activeTimers.subjectId))
+        .where(eq(activeTimers.userId, userId));
+    return timer;
+}
 
 export async function save(
     database: Database,

@@ -13,7 +13,7 @@ export async function deleteAccount(context: ServiceContext, userId: string) {
     const { database, publisher } = context;
     const mateIds = await withAccount(context, userId, async (account) => {
         await leaveLeague(context, account);
-        const user = (await userRows.find(database, { userId }))!;
+        const user = (await userRows.find(database, userId))!;
         const mateIds = await listMateIds(context, userId);
         await vacateAllSquads(context, userId);
         await forgetEmail(context, user.email);

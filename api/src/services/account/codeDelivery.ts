@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { createTransport } from 'nodemailer';
 
 import { loggable } from '@/errors';
-import type { Log } from '@/services/context';
+import type { Log } from '@/services/ports';
 
 import { type MailFailure, mailFailureOf, relayOptions } from './mailRelay';
 

@@ -51,9 +51,9 @@ export type ProfileChanges = SubjectChoice &
 
 export async function read(context: ServiceContext, userId: string) {
     const { database } = context;
-    const user = await userRows.find(database, { userId });
+    const user = await userRows.find(database, userId);
     if (!user) throw new Refusal('account_deleted');
-    const held = await subjectRows.listHeld(database, { userId });
+    const held = await subjectRows.listHeld(database, userId);
     return {
         ...user,
         ...(await describePlace(context, user)),
@@ -67,7 +67,7 @@ export async function checkNickname(
     userId: string,
     nickname: string
 ) {
-    const user = await userRows.find(context.database, { userId });
+    const user = await userRows.find(context.database, userId);
     if (!user) throw new Refusal('account_deleted');
     const refusal = await nicknameRefusal(context, user, nickname);
     if (refusal && refusal.code !== 'nickname_taken') throw refusal;
@@ -136,7 +136,7 @@ export async function update(
         context,
         userId,
         async () => {
-            const before = (await userRows.find(context.database, { userId }))!;
+            const before = (await userRows.find(context.database, userId))!;
             return save(context, before, changes);
         }
     );

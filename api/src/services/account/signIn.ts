@@ -110,7 +110,7 @@ export async function verifyCode(
         if (!live.some(({ hash }) => hash === entered)) {
             return new Refusal('wrong_code');
         }
-        await signInRows.deleteCodes(database, { email });
+        await signInRows.deleteCodes(database, email);
         const user = await userRows.findOrCreate(database, email, clock());
         if (user.segment === null) await restoreRecord(context, user);
         const token = await issueToken(context, user.id);
@@ -125,7 +125,7 @@ export async function verifyCode(
 }
 
 export async function forgetEmail(context: ServiceContext, email: string) {
-    await signInRows.deleteCodes(context.database, { email });
+    await signInRows.deleteCodes(context.database, email);
     await forgetCodeCount(context, email);
 }
 

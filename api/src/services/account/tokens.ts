@@ -46,17 +46,16 @@ export async function authenticate(
 ): Promise<Caller> {
     if (typeof token !== 'string') throw new Refusal('unauthorized');
     const hash = digest(token);
-    const holder = await tokenRows.findHolder(database, { hash });
+    const holder = await tokenRows.findHolder(database, hash);
     if (!holder) {
         // Devices erase their data on this code, so it is never a guess.
         const deleted = await tokenRows.isOrphaned(database, hash, clock());
         throw new Refusal(deleted ? 'account_deleted' : 'unauthorized');
     }
 
-    const { lastUsedAt, ...account } = holder;
-    const idleMs = clock() - lastUsedAt;
+    const idleMs = clock() - holder.lastUsedAt;
     if (idleMs >= TOKEN_LIFE_MS) throw new Refusal('unauthorized');
-    if (account.suspended && !allowSuspended) {
+    if (holder.suspended && !allowSuspended) {
         throw new Refusal('account_suspended');
     }
     if (idleMs >= NOTE_USE_EVERY_MS) {
@@ -65,7 +64,7 @@ export async function authenticate(
             if (!isStorageFull(error)) throw error;
         });
     }
-    return { tokenHash: hash, ...account };
+    return holder;
 }
 
 /** Those of these token hashes that `authenticate` would still accept. */

@@ -1,6 +1,6 @@
 import { subjectNameKey } from '@study-timer-friends/rules';
 
-import type { Seat } from '@/repositories/league/scores';
+import type { Seat } from '@/repositories/league/seats';
 import { type Account, requireProfile } from '@/services/account/accounts';
 import { digest } from '@/services/digest';
 

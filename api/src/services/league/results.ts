@@ -8,9 +8,9 @@ import {
 import * as userRows from '@/repositories/account/users';
 import * as resultRows from '@/repositories/league/results';
 import {
-    takeTurnAtTotals,
+    lockLeagueTotals,
     withdrawFromUniversities,
-} from '@/repositories/league/scores';
+} from '@/repositories/league/universityTotals';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 
@@ -69,7 +69,7 @@ export async function keepResultsBetween(
     userId: string,
     otherId: string
 ) {
-    const user = await userRows.find(database, { userId });
+    const user = await userRows.find(database, userId);
     if (!user) return;
     const weekKey = weekKeyAt(clock(), user.timezone);
     await resultRows.recordRivalry(database, { userId, otherId, weekKey });
@@ -81,7 +81,7 @@ export async function leaveLeague(
     { id: userId, timezone }: Pick<Account, 'id' | 'timezone'>
 ) {
     const weekKey = weekKeyAt(clock(), timezone);
-    await takeTurnAtTotals(database, {});
+    await lockLeagueTotals(database, {});
     await withdrawFromUniversities(database, userId);
     await resultRows.recordDeparture(database, { userId, weekKey });
 }

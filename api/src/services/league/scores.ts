@@ -1,11 +1,15 @@
 import { shiftWeekKey, type Span, weekKeyAt } from '@study-timer-friends/rules';
 
 import * as userRows from '@/repositories/account/users';
-import * as scoreRows from '@/repositories/league/scores';
+import * as markRows from '@/repositories/league/markedWeeks';
+import * as seatRows from '@/repositories/league/seats';
+import * as universityRows from '@/repositories/league/universityTotals';
+import * as weekRows from '@/repositories/league/weekRecords';
+import * as totalRows from '@/repositories/league/weekTotals';
 import { isStorageFull } from '@/repositories/sqlState';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
-import { noteTotal } from '@/services/squads/totalsNews';
+import { noteTotal } from '@/services/squads/noteTotal';
 
 import { seatFor } from './boardKeys';
 import {
@@ -17,13 +21,13 @@ import {
 
 type SpanInWeek = Span & { weekKey: string };
 
-async function takeSeat(
+export async function joinDivision(
     { database }: ServiceContext,
     account: Account,
     weekKey: string
-): Promise<scoreRows.HeldSeat> {
+): Promise<seatRows.HeldSeat> {
     const seat = seatFor(account);
-    await scoreRows.takeSeat(database, {
+    await seatRows.takeSeat(database, {
         userId: account.id,
         weekKey,
         ...seat,
@@ -40,20 +44,20 @@ async function takeSeat(
     };
 }
 
-/** Counts and stores a week. The caller holds her row. Returns what it read. */
+/** Counts and stores a week, under the user's lock. Returns what it read. */
 async function recountWeek(
     context: ServiceContext,
     account: Account,
     weekKey: string,
     cause: Cause = 'student'
-): Promise<scoreRows.CountedSession[]> {
+): Promise<weekRows.CountedSession[]> {
     const { database } = context;
     const week = { userId: account.id, weekKey };
-    const { seat: held, sessions } = await scoreRows.readWeek(database, week);
+    const { seat: held, sessions } = await weekRows.readWeek(database, week);
     const hasStudy = sessions.some((session) => session.weekKey === weekKey);
     if (!held && !hasStudy) return sessions;
 
-    const seat = held ?? (await takeSeat(context, account, weekKey));
+    const seat = held ?? (await joinDivision(context, account, weekKey));
     const { totals, minutesGained } = countWeek(
         context,
         account,
@@ -61,35 +65,32 @@ async function recountWeek(
         { seat, sessions },
         cause
     );
-    await scoreRows.writeWeek(database, totals);
+    await totalRows.writeWeek(database, totals);
     noteTotal(context, account, weekKey, minutesGained);
     return sessions;
 }
 
-const overlaps = (one: Span) => (other: Span) =>
-    other.startedAt < one.endedAt && other.endedAt > one.startedAt;
-
-const runsIntoNextWeek = (account: Account, span: SpanInWeek) =>
+export const runsIntoNextWeek = (account: Account, span: SpanInWeek) =>
     weekKeyAt(span.endedAt, account.timezone) !== span.weekKey;
 
-/**
- * Recounts a week whose own sessions changed, then the neighbours that are
- * still open. A finished week keeps its score, whatever the rules now say.
- */
-async function recountWithNeighbours(
+/** Those of other weeks that share some of its time. */
+export const neighboursOf = (span: SpanInWeek, nearby: SpanInWeek[]) =>
+    nearby.filter(
+        ({ weekKey, startedAt, endedAt }) =>
+            weekKey !== span.weekKey &&
+            startedAt < span.endedAt &&
+            endedAt > span.startedAt
+    );
+
+/** Recounts these sessions' weeks. A finished one keeps its score, whatever the rules now say. */
+export async function recountOpenWeeks(
     context: ServiceContext,
     account: Account,
-    weekKey: string,
-    cause: Cause,
-    isAffected: (other: Span) => boolean = () => true
+    sessions: SpanInWeek[]
 ) {
-    const nearby = await recountWeek(context, account, weekKey, cause);
-    const others = nearby
-        .filter((other) => other.weekKey !== weekKey && isAffected(other))
-        .map((other) => other.weekKey);
-    for (const otherWeek of new Set(others)) {
-        if (otherWeek >= weekKeyAt(context.clock(), account.timezone)) {
-            await recountWeek(context, account, otherWeek);
+    for (const weekKey of new Set(sessions.map((one) => one.weekKey))) {
+        if (weekKey >= weekKeyAt(context.clock(), account.timezone)) {
+            await recountWeek(context, account, weekKey);
         }
     }
 }
@@ -101,29 +102,10 @@ export async function recountAround(
     span: SpanInWeek
 ) {
     if (runsIntoNextWeek(account, span)) {
-        await scoreRows.takeTurnAtTotals(context.database, {});
+        await universityRows.lockLeagueTotals(context.database, {});
     }
-    await recountWithNeighbours(
-        context,
-        account,
-        span.weekKey,
-        'student',
-        overlaps(span)
-    );
-}
-
-/** Whether `recountAround` would have only the session's own week to do. */
-export function staysInItsWeek(
-    account: Account,
-    span: SpanInWeek,
-    nearby: SpanInWeek[]
-) {
-    return (
-        !runsIntoNextWeek(account, span) &&
-        nearby
-            .filter(overlaps(span))
-            .every(({ weekKey }) => weekKey === span.weekKey)
-    );
+    const nearby = await recountWeek(context, account, span.weekKey);
+    await recountOpenWeeks(context, account, neighboursOf(span, nearby));
 }
 
 /** Shows or hides each week that a board may be showing, in any zone. */
@@ -131,16 +113,16 @@ export async function reshareCurrentWeeks(
     context: ServiceContext,
     account: Account
 ) {
-    await scoreRows.takeTurnAtTotals(context.database, {});
+    await universityRows.lockLeagueTotals(context.database, {});
     const thisWeek = weekKeyAt(context.clock(), account.timezone);
     for (const offset of [-1, 0, 1]) {
         const weekKey = shiftWeekKey(thisWeek, offset);
         const week = { userId: account.id, weekKey };
-        const [totals] = await scoreRows.readTotals(context.database, week);
+        const [totals] = await totalRows.readTotals(context.database, week);
         if (!totals?.seat) continue;
         const { seat, boards } = totals;
         if (weekKey >= thisWeek) seat.listed = showsOnBoards(account);
-        await scoreRows.writeWeek(
+        await totalRows.writeWeek(
             context.database,
             totalsToStore(account, weekKey, seat, boards ?? {})
         );
@@ -155,10 +137,10 @@ export async function followUniversity(
     const { database, clock } = context;
     const { id: userId, universityId, timezone } = account;
     const week = { userId, weekKey: weekKeyAt(clock(), timezone) };
-    const [totals] = await scoreRows.readTotals(database, week);
+    const [totals] = await totalRows.readTotals(database, week);
     const segments = [account.segment, totals?.seat?.segment];
     if (segments.some((segment) => segment !== 'university')) return;
-    await scoreRows.moveToUniversity(database, week, universityId);
+    await universityRows.moveToUniversity(database, week, universityId);
     await recountWeek(context, account, week.weekKey);
 }
 
@@ -173,18 +155,23 @@ export async function followSubjects(
 
 async function recountMarkedWeek(
     context: ServiceContext,
-    week: scoreRows.UserWeek
+    week: seatRows.UserWeek
 ) {
     const { database } = context;
     await database.transaction(async () => {
         const [account] = await userRows.lock(database, week);
-        if (account && (await scoreRows.unmarkWeek(database, week))) {
-            await scoreRows.takeTurnAtTotals(database, {});
-            await recountWithNeighbours(
+        if (account && (await markRows.unmarkWeek(database, week))) {
+            await universityRows.lockLeagueTotals(database, {});
+            const nearby = await recountWeek(
                 context,
                 account,
                 week.weekKey,
                 'moderator'
+            );
+            await recountOpenWeeks(
+                context,
+                account,
+                nearby.filter(({ weekKey }) => weekKey !== week.weekKey)
             );
         }
     });
@@ -194,7 +181,7 @@ async function recountMarkedWeek(
 /** Follows up what a moderator has done in the console. */
 export async function recountMarkedWeeks(context: ServiceContext) {
     try {
-        for (const week of await scoreRows.listMarkedWeeks(context.database)) {
+        for (const week of await markRows.listMarkedWeeks(context.database)) {
             await recountMarkedWeek(context, week);
         }
     } catch (error) {

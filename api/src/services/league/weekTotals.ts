@@ -7,7 +7,9 @@ import {
 } from '@study-timer-friends/rules';
 
 import { merged } from '@/merged';
-import type * as scoreRows from '@/repositories/league/scores';
+import type * as seatRows from '@/repositories/league/seats';
+import type * as weekRows from '@/repositories/league/weekRecords';
+import type * as totalRows from '@/repositories/league/weekTotals';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 
@@ -22,9 +24,9 @@ export const showsOnBoards = (account: Account) =>
 export function totalsToStore(
     account: Account,
     weekKey: string,
-    seat: scoreRows.HeldSeat,
+    seat: seatRows.HeldSeat,
     boards: Record<string, number>
-): scoreRows.WeekTotals {
+): totalRows.WeekTotals {
     const { minutes, universityId, sharedMinutes: sharedBefore } = seat;
     const visible = showsOnBoards(account) && !seat.offBoards;
     const sharedMinutes = visible && universityId ? minutes : 0;
@@ -52,9 +54,9 @@ function placeInDivision(
     { clock }: ServiceContext,
     account: Account,
     weekKey: string,
-    held: scoreRows.HeldSeat,
+    held: seatRows.HeldSeat,
     { longestDayMin, cause }: { longestDayMin: number; cause: Cause }
-): Pick<scoreRows.SeatTotals, 'offBoards' | 'settledMinutes'> {
+): Pick<seatRows.SeatTotals, 'offBoards' | 'settledMinutes'> {
     const settlesAt = weekSettlesAt(mondayOfWeekKey(weekKey), account.timezone);
     if (cause === 'student' && clock() >= settlesAt) {
         const { offBoards, settledMinutes, minutes } = held;
@@ -72,7 +74,7 @@ export function countWeek(
     context: ServiceContext,
     account: Account,
     weekKey: string,
-    { seat, sessions }: scoreRows.WeekRecords & { seat: scoreRows.HeldSeat },
+    { seat, sessions }: weekRows.WeekRecords & { seat: seatRows.HeldSeat },
     cause: Cause
 ) {
     const score = scoreWeek(sessions, weekKey);

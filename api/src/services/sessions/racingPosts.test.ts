@@ -162,7 +162,7 @@ it('is told of a ruling even on a week that is marked already', async () => {
     const { mia, first } = await seated();
     const rule = async (tool: string) => {
         await inConsole(`select ${tool}('${mia.id}', '${first.weekKey}')`);
-        return (await userRows.find(api.database, { userId: mia.id }))!.version;
+        return (await userRows.find(api.database, mia.id))!.version;
     };
     const marked = await rule('take_off_boards');
     expect(await rule('put_back_on_boards')).toBeGreaterThan(marked);

@@ -12,11 +12,7 @@ import { saveOwnRecord } from '@/services/timer/takenOverPart';
 
 import { judgeOnArrival } from './grace';
 import { findLiving, withCounted } from './sessionHistory';
-import {
-    type PostedSession,
-    saveIfNew,
-    saveIfUnchanged,
-} from './sessionSaving';
+import { type PostedSession, saveIfNew } from './sessionSaving';
 
 /** Nothing if the post is neither a retry nor a taken-over timer's record. */
 async function receiveKnown(
@@ -48,51 +44,39 @@ async function receiveKnown(
     return session && { session, changed: false };
 }
 
-async function judge(
+const problemOf = ({ clock }: ServiceContext, posted: PostedSession) =>
+    posted.source === 'added' ? addedStudyProblem(posted, clock()) : null;
+
+/** Null if it is not a new session, or could not be saved on those terms. */
+async function receiveNew(
     context: ServiceContext,
     account: Account,
-    posted: PostedSession
-): Promise<sessionRows.NewSession> {
+    posted: PostedSession,
+    isLocked: boolean
+) {
+    if (problemOf(context, posted)) return null;
     const { id: userId, timezone } = account;
     const judged = await judgeOnArrival(context, account, posted);
-    return merged({ userId, timezone, ...posted }, judged);
+    const row = merged({ userId, timezone, ...posted }, judged);
+    const saved = await saveIfNew(context, account, row, { isLocked });
+    return saved && { changed: true, ...saved };
 }
 
-/** Settles any post. The caller holds her row. */
-async function receive(
+/** Settles any post, and cannot lose a race. */
+function receiveUnderLock(
     context: ServiceContext,
-    account: Account,
+    userId: string,
     posted: PostedSession
 ) {
-    const problem =
-        posted.source === 'added'
-            ? addedStudyProblem(posted, context.clock())
-            : null;
-    if (!problem) {
-        const row = await judge(context, account, posted);
-        const saved = await saveIfNew(context, account, row);
-        if (saved) return { ...saved, changed: true };
-    }
-    const known = await receiveKnown(context, account, posted);
-    if (known) return { ...known, endedTimer: false };
-
-    refuseProblem(problem);
-    await requireSubject(context, account.id, posted.subjectId);
-    throw new Refusal('too_many_sessions');
-}
-
-/** The second try waits for her row, so no race can make it need a third. */
-async function receiveInTwoTries(
-    context: ServiceContext,
-    caller: Account,
-    posted: PostedSession
-) {
-    const row = await judge(context, caller, posted);
-    const saved = await saveIfUnchanged(context, caller, row);
-    if (saved) return { changed: true, ...saved };
-    return withAccount(context, caller.id, (account) =>
-        receive(context, account, posted)
-    );
+    return withAccount(context, userId, async (account) => {
+        const saved = await receiveNew(context, account, posted, true);
+        if (saved) return saved;
+        const known = await receiveKnown(context, account, posted);
+        if (known) return { ...known, endedTimer: false };
+        refuseProblem(problemOf(context, posted));
+        await requireSubject(context, userId, posted.subjectId);
+        throw new Refusal('too_many_sessions');
+    });
 }
 
 /** Saves a session exactly once, however often it is posted. */
@@ -103,11 +87,9 @@ export async function postSession(
 ) {
     refuseProblem(spanProblem(posted));
     const { id: userId } = caller;
-    const { session, changed, endedTimer } = await receiveInTwoTries(
-        context,
-        caller,
-        posted
-    );
+    const { session, changed, endedTimer } =
+        (await receiveNew(context, caller, posted, false)) ??
+        (await receiveUnderLock(context, userId, posted));
     if (changed) context.publisher.publish([userId], 'sessions:changed', {});
     if (endedTimer) await announceTimer(context, userId);
     // Refused only now, so that the interim record's removal has committed.

@@ -66,8 +66,7 @@ async function findAdder(
     { database }: ServiceContext,
     { addedBy }: mateRows.Mate
 ) {
-    const adder =
-        addedBy && (await userRows.find(database, { userId: addedBy }));
+    const adder = addedBy && (await userRows.find(database, addedBy));
     return adder ? { userId: adder.id, nickname: adder.nickname! } : null;
 }
 

@@ -1,9 +1,6 @@
-import { weekKeyAt } from '@study-timer-friends/rules';
-
 import type { Database } from '@/db/database';
 import { listTotalViewers } from '@/repositories/squads/squadMates';
-import type { Account } from '@/services/account/accounts';
-import type { Publisher, ServiceContext } from '@/services/context';
+import type { Publisher } from '@/services/ports';
 
 const GATHER_MS = 250;
 
@@ -47,16 +44,4 @@ export function createTotalsNews(
             await sending;
         },
     };
-}
-
-/** Anything but a change to the total on show would give away a private session. */
-export function noteTotal(
-    { database, clock, totalsNews }: ServiceContext,
-    account: Account,
-    weekKey: string,
-    minutesGained: number
-) {
-    if (minutesGained === 0 || weekKey !== weekKeyAt(clock(), account.timezone))
-        return;
-    database.afterCommit(() => totalsNews.add(account.id));
 }

@@ -124,7 +124,7 @@ function applyChoice(choice: SubjectChoice, held: Held[]) {
 }
 
 async function forgetUnused({ database }: ServiceContext, userId: string) {
-    const unused = (await subjectRows.listHeld(database, { userId }))
+    const unused = (await subjectRows.listHeld(database, userId))
         .filter(({ own, inUse }) => own && !inUse)
         .map(({ id }) => id);
     const oldest = unused.slice(0, -UNUSED_NAMES_KEPT);
@@ -149,7 +149,7 @@ export async function chooseSubjects(
     if (moves.some(({ toId }) => moves.some(({ fromId }) => fromId === toId))) {
         throw new Refusal('invalid_input', 'Move one course at a time.');
     }
-    const held = await subjectRows.listHeld(database, { userId });
+    const held = await subjectRows.listHeld(database, userId);
     const { after, merges } = applyRenames(choice, held);
     const { courseIds, names } = applyChoice(choice, after);
     if (courseIds.length + names.length === 0) {

@@ -66,7 +66,10 @@ async function savePart(
     };
     const saved =
         measured.durationMin > 0 &&
-        (await saveIfNew(context, account, row, WEEK_LIMIT));
+        (await saveIfNew(context, account, row, {
+            isLocked: true,
+            weekLimit: WEEK_LIMIT,
+        }));
     if (!saved) {
         await sessionRows.insertTombstone(database, { userId, id, endedAt });
         return null;

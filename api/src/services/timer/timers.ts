@@ -40,7 +40,7 @@ export async function read(
     id?: string
 ) {
     // The timer is read first: one that has gone has then left its session.
-    const timer = await timerRows.find(context.database, { userId });
+    const timer = await timerRows.find(context.database, userId);
     const live = timer && isLive(timer, context.clock());
     return {
         timer: live ? withState(timer) : null,
@@ -78,7 +78,7 @@ export async function start(
     tap: Start
 ) {
     const { timer, isRepeat } = await withAccount(context, userId, async () => {
-        const stored = await timerRows.find(context.database, { userId });
+        const stored = await timerRows.find(context.database, userId);
         if (stored?.id === tap.id) return { timer: stored, isRepeat: true };
         if (await hasEnded(context, userId, tap.id)) {
             throw new Refusal('timer_ended');
@@ -114,7 +114,7 @@ async function applyTakeOver(
 ) {
     const { id: userId } = account;
     const now = context.clock();
-    const other = await timerRows.find(context.database, { userId });
+    const other = await timerRows.find(context.database, userId);
     if (other?.id === tap.id) return { timer: other, isRepeat: true };
 
     const ended = await hasEnded(context, userId, tap.id);
@@ -164,7 +164,7 @@ async function change(
         context,
         userId,
         async (account) => {
-            const stored = await timerRows.find(database, { userId });
+            const stored = await timerRows.find(database, userId);
             if (stored?.id !== tap.id) throw new Refusal('timer_ended');
             const changed = apply(
                 stored,

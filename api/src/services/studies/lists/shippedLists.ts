@@ -1,6 +1,6 @@
 import { STATES } from '@study-timer-friends/rules';
-import { parse } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
 import { z } from 'zod';
 
 import { shippedFile } from '@/db/shippedFile';
@@ -65,7 +65,11 @@ export type CatalogueCourse = z.output<typeof course>;
 
 function readList<Row>(file: string, row: z.ZodType<Row>): Row[] {
     const path = shippedFile(`catalogue/${file}`);
-    return z.array(row).parse(parse(readFileSync(path), { columns: true }));
+    const { data } = Papa.parse(readFileSync(path, 'utf8'), {
+        header: true,
+        skipEmptyLines: true,
+    });
+    return z.array(row).parse(data);
 }
 
 /** The lists in api/catalogue. */
