@@ -1,14 +1,7 @@
-const SCRIPTS = '\\.[jt]sx?$';
-
 // Runs native-test/ on the phones' code paths, once for each platform.
 function project(platform, otherPlatform) {
-    const { transform } = require(`jest-expo/${platform}/jest-preset`);
-    const [, babelOptions] = transform[SCRIPTS];
     return {
         preset: `jest-expo/${platform}`,
-        transform: {
-            [SCRIPTS]: ['<rootDir>/native-test/transformer.cjs', babelOptions],
-        },
         roots: ['<rootDir>/native-test'],
         testMatch: ['**/*.test.{ts,tsx}'],
         testPathIgnorePatterns: [`/native-test/${otherPlatform}/`],

@@ -22,7 +22,6 @@ export function launch({ cwd, args = [], env, command }: Launch) {
         cwd,
         env: {
             PATH: process.env.PATH,
-            NODE_OPTIONS: process.env.NODE_OPTIONS,
             PORT: '0',
             ...env,
         },

@@ -23,7 +23,6 @@ function findHermes(): string | undefined {
     return build && join(dirname(manifest), 'hermesc', build);
 }
 
-/** In one run, so that the platforms share Babel's work. */
 export function exportBundles(scratch: string, settings?: Settings) {
     const output = join(scratch, 'bundles');
     const flags = [

@@ -6,9 +6,6 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const APP = fileURLToPath(new URL('../../mobile-app', import.meta.url));
-const METRO_CONFIG = fileURLToPath(
-    new URL('metro.config.cjs', import.meta.url)
-);
 const PREBUILD_INPUTS = [
     'app.config.ts',
     'assets',
@@ -45,7 +42,7 @@ export function run(
                 CI: '1',
                 EXPO_OFFLINE: '1',
                 EXPO_NO_DOTENV: '1',
-                EXPO_OVERRIDE_METRO_CONFIG: METRO_CONFIG,
+
                 APPLE_TEAM_ID: '',
                 EXPO_PUBLIC_API_URL: 'https://api.example',
                 ...settings,
