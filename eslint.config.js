@@ -87,16 +87,16 @@ export default defineConfig(
         files: ['scripts/**', 'bench/**'],
         rules: { 'no-console': 'off' },
     },
-    {
-        // What Jest, Metro and `node --require` load is CommonJS.
-        files: ['**/*.cjs', 'mobile-app/jest.config.js'],
-        rules: { '@typescript-eslint/no-require-imports': 'off' },
-    },
     layer('rules/src', ['api', 'mobile-app'], ['node:', 'react', 'expo']),
     ...APP_LAYERS.map((folder, index) =>
         layer(
             `mobile-app/${folder}`,
-            ['routes', 'components', ...APP_LAYERS.slice(0, index)],
+            [
+                'routes',
+                'components',
+                ...APP_LAYERS.slice(0, index),
+                ...(folder === 'device' ? ['hooks'] : []),
+            ],
             ['@react-navigation'],
             // A screen's hook is typed by that screen's props.
             folder === 'screenData' ? ['components'] : []

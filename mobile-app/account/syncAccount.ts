@@ -1,5 +1,5 @@
 import { startSender } from '@/api/queue/sender';
-import type { QueuedWrite, Write } from '@/api/queue/writes';
+import type { QueuedWrite } from '@/api/queue/writes';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 import { commit } from '@/timer/commit';
 import { compareWithServer } from '@/timer/compareWithServer';
@@ -7,12 +7,8 @@ import { compareWithServer } from '@/timer/compareWithServer';
 import type { Account } from './account';
 
 /** Starts the account's sender, with the timer's part in it. */
-export function syncAccount(
-    account: Account,
-    hooks: { onDelivered(writes: Write[]): void; whenIdle(): Promise<void> }
-) {
+export function syncAccount(account: Account) {
     return startSender(account, {
-        ...hooks,
         // The timer itself carries on, and its later reports would fail too.
         dropReport({ key, write }: QueuedWrite) {
             const { queue } = account.ledger.getState();

@@ -15,6 +15,7 @@ import { createWriteQueue } from './queue/writeQueue';
 import type { Write } from './queue/writes';
 import { openProfile } from './resources/account/profileStore';
 import { keys } from './resources/keys';
+import { UPDATED_AT } from './resources/loadState';
 
 export interface AccountOptions extends Credentials {
     deviceId: string;
@@ -45,9 +46,8 @@ export async function openAccountData(options: AccountOptions) {
     );
     const { examsToCache } = profile.getState();
     if (examsToCache) {
-        // Loaded, but long ago, so that they are asked for all the same.
         cache.queryClient.setQueryData(keys.exams, examsToCache, {
-            updatedAt: 1,
+            updatedAt: UPDATED_AT.unconfirmed,
         });
         await cache.save();
         profile.setState({ examsToCache: null });

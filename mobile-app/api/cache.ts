@@ -15,12 +15,11 @@ import {
 
 import type { KeyValueStorage } from '@/stores/persisted';
 
+import { CACHE_VERSION, migrateCache } from './cacheMigrations';
 import { logAppFault, Refusal } from './errors';
 import { createRefetcher } from './refetcher';
 import { keys } from './resources/keys';
 
-/** Change it when a reply's shape does: the cache is then fetched afresh. */
-const CACHE_VERSION = '1';
 // Android allows 2 MB a key, and a character can take three bytes.
 const BUDGET_CHARACTERS = 500_000;
 
@@ -81,6 +80,7 @@ export async function openCache(storage: KeyValueStorage) {
             storage,
             key: 'cache',
             serialize: serialise,
+            deserialize: (text) => migrateCache(JSON.parse(text)),
             throttleTime,
         }),
         dehydrateOptions: {

@@ -1,9 +1,5 @@
 import { type AxiosAdapter, type AxiosResponse, getAdapter } from 'axios';
-import {
-    type Document,
-    OpenAPIClientAxios,
-    type Operation,
-} from 'openapi-client-axios';
+import { type Document, OpenAPIClientAxios } from 'openapi-client-axios';
 
 import type { Clock } from '@/stores/clock';
 import type { Outage } from '@/viewModels';
@@ -67,10 +63,6 @@ export function createClient(options: ClientOptions): Client {
             adapter: timedTransport,
         },
     });
-    // The library lists every operation again for each one, at every launch.
-    const { getOperations } = api;
-    let operations: Operation[] | undefined;
-    api.getOperations = () => (operations ??= getOperations());
     const client = api.initSync<Client>();
 
     client.interceptors.response.use((reply) => {

@@ -8,7 +8,7 @@ import {
     SettingsRoute,
     SyncRoute,
 } from './account';
-import { AddPapersRoute, ExamsRoute } from './focus';
+import { AddPapersRoute, ExamsRoute } from './exams';
 import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
 import { STACK_HEADER } from './NavigationRoot';
 import type { AppParams } from './params';

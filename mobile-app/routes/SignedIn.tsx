@@ -12,12 +12,12 @@ import { pushGateway } from '@/device/pushGateway';
 import { isAboutTimer } from '@/device/pushGateway/notices';
 import { useGateData } from '@/screenData/account/gate';
 
+import { SuspendedRoute } from './account';
 import { appLinking } from './appAddresses';
 import { AppStack } from './AppStack';
 import { NavigationRoot } from './NavigationRoot';
+import { Overlays } from './Overlays';
 import type { AppParams } from './params';
-import { SuspendedRoute } from './suspended';
-import { TimerCover } from './TimerCover';
 
 function Gate() {
     const { stage, theme, refreshStale, ...stalled } = useGateData();
@@ -46,7 +46,7 @@ function Gate() {
             ) : stage === 'suspended' ? (
                 <SuspendedRoute />
             ) : (
-                <TimerCover navigation={navigation}>
+                <Overlays navigation={navigation}>
                     <NavigationRoot
                         // Onboarding's screens go when it ends, from history too.
                         key={stage}
@@ -56,7 +56,7 @@ function Gate() {
                     >
                         <AppStack onboarded={onboarded} />
                     </NavigationRoot>
-                </TimerCover>
+                </Overlays>
             )}
         </Appearance>
     );

@@ -11,14 +11,13 @@ import { Icon } from '@/components/kit/Icon';
 import { BareTap, IconTap } from '@/components/kit/Tap';
 import { metrics } from '@/theme';
 
-import { FocusRoute } from './focus';
 import { LeagueRoute } from './league';
 import { HEADER } from './NavigationRoot';
 import type { AppRoute, TabParams } from './params';
 import { PlanRoute } from './plan';
 import { ProgressRoute } from './progress';
 import { SquadsRoute } from './squads';
-import { MinimisedTimer } from './timer';
+import { FocusRoute, MinimisedTimer } from './timer';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

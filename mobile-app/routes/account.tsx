@@ -1,12 +1,14 @@
 import { FaultLog } from '@/components/account/FaultLogScreen';
 import { Privacy } from '@/components/account/PrivacyScreen';
 import { Settings } from '@/components/account/SettingsScreen';
+import { Suspended } from '@/components/account/SuspendedScreen';
 import { SyncQueue } from '@/components/account/SyncQueueScreen';
 import { BlockedPeople } from '@/components/squads/BlockedPeopleScreen';
 import { Credits } from '@/components/studies/CreditsScreen';
 import { useAccountContact } from '@/screenData/account/contact';
 import { useFaultLogData } from '@/screenData/account/log';
 import { useCreditsData, useSettingsData } from '@/screenData/account/settings';
+import { useSuspendedData } from '@/screenData/account/suspended';
 import { useSyncQueueData } from '@/screenData/account/syncState';
 import { useBlockedPeopleData } from '@/screenData/squads/safety';
 
@@ -37,4 +39,8 @@ export function CreditsRoute() {
 
 export function LogRoute() {
     return <FaultLog {...useFaultLogData()} />;
+}
+
+export function SuspendedRoute() {
+    return <Suspended {...useSuspendedData()} />;
 }

@@ -1,8 +1,21 @@
-import { ShareSticker } from '@/components/sessions/ShareStickerScreen';
-import { useStickerData } from '@/screenData/sessions/sticker';
+import {
+    type NavigationContainerRef,
+    StackActions,
+} from '@react-navigation/native';
+import type { ComponentProps } from 'react';
 
-import type { AppRoute } from './params';
-import { Summary } from './summary';
+import { Cover } from '@/components/kit/Cover';
+import { Achievements } from '@/components/sessions/Achievements';
+import { SessionSummary } from '@/components/sessions/SessionSummaryScreen';
+import { ShareSticker } from '@/components/sessions/ShareStickerScreen';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useAchievementsData } from '@/screenData/sessions/achievements';
+import { useSessionSummaryData } from '@/screenData/sessions/sessionSummary';
+import { useStickerData } from '@/screenData/sessions/sticker';
+import { useJustFinished } from '@/screenData/timer/timer';
+import type { SessionLink } from '@/viewModels';
+
+import type { AppParams, AppRoute } from './params';
 
 export function SessionSummaryRoute({
     navigation,
@@ -20,4 +33,53 @@ export function SessionSummaryRoute({
 
 export function ShareStickerRoute({ route }: AppRoute<'ShareSticker'>) {
     return <ShareSticker {...useStickerData(route.params)} />;
+}
+
+interface Props {
+    session: SessionLink;
+}
+
+type Exits = Pick<
+    ComponentProps<typeof SessionSummary>,
+    'onShareSticker' | 'onDone' | 'carryOn'
+>;
+
+function AchievementsRoute({ session }: Props) {
+    return <Achievements {...useAchievementsData(session)} />;
+}
+
+/** A session's summary, just after it ends or opened from history. */
+function Summary({ session, ...exits }: Props & Exits) {
+    return (
+        <SessionSummary {...useSessionSummaryData(session)} {...exits}>
+            <AchievementsRoute session={session} />
+        </SessionSummary>
+    );
+}
+
+/** The summary that follows Finish, which lies over the navigators. */
+export function JustFinishedRoute({
+    navigation,
+    session,
+    dismiss,
+    carryOn,
+}: { navigation: NavigationContainerRef<AppParams> } & NonNullable<
+    ReturnType<typeof useJustFinished>
+>) {
+    function onDone() {
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Focus' }));
+        dismiss();
+    }
+    function onShareSticker() {
+        onDone();
+        navigation.navigate('SessionSummary', session);
+        // Apart, or a browser's Back would skip the summary.
+        setTimeout(() => navigation.navigate('ShareSticker', session));
+    }
+    useBackButton(onDone);
+    return (
+        <Cover title="Session saved">
+            <Summary {...{ session, onDone, onShareSticker, carryOn }} />
+        </Cover>
+    );
 }

@@ -1,10 +1,16 @@
+import {
+    type NavigationContainerRef,
+    StackActions,
+} from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
+import { Invite } from '@/components/squads/InviteScreen';
 import { SquadDetail } from '@/components/squads/SquadDetailScreen';
 import { Squads } from '@/components/squads/SquadsScreen';
+import { useInviteData } from '@/screenData/squads/invite';
 import { useSquadDetailData, useSquadsData } from '@/screenData/squads/squads';
 
-import type { AppRoute, TabRoute } from './params';
+import type { AppParams, AppRoute, TabRoute } from './params';
 
 export function SquadsRoute({ navigation }: TabRoute<'Squads'>) {
     return (
@@ -27,4 +33,17 @@ export function SquadDetailRoute({
         [navigation, title]
     );
     return <SquadDetail {...data} onBack={navigation.goBack} />;
+}
+
+interface InviteProps {
+    navigation: NavigationContainerRef<AppParams>;
+    code: string;
+}
+
+export function InviteRoute({ navigation, code }: InviteProps) {
+    const data = useInviteData(code, (id) => {
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Squads' }));
+        navigation.navigate('SquadDetail', { id });
+    });
+    return <Invite {...data} />;
 }

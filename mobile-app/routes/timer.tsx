@@ -1,10 +1,10 @@
-import { memo, useDeferredValue } from 'react';
-
+import { Focus } from '@/components/timer/FocusScreen';
 import { ForgottenTimer } from '@/components/timer/ForgottenTimerScreen';
 import { RunningTimer } from '@/components/timer/RunningTimerScreen';
 import { TimerAsides } from '@/components/timer/TimerAsides';
 import { TimerBar } from '@/components/timer/TimerBar';
 import { TimerNotices } from '@/components/timer/TimerNotices';
+import { useFocusData } from '@/screenData/timer/focus';
 import {
     useRunningTimerData,
     useTimerAsidesData,
@@ -17,6 +17,8 @@ import {
 import { useTimerNotices } from '@/screenData/timer/timerNotices';
 import type { Timer } from '@/stores/ledger';
 
+import { sessionParams, type TabRoute } from './params';
+
 interface Props {
     timer: Timer;
 }
@@ -25,19 +27,15 @@ function TimerNoticesRoute({ timer }: Props) {
     return <TimerNotices {...useTimerNotices(timer)} />;
 }
 
-const AsidesRoute = memo(function Asides(props: Props & { wide: boolean }) {
-    return (
-        <TimerAsides {...useTimerAsidesData(props.timer)} wide={props.wide} />
-    );
-});
+function AsidesRoute({ timer, wide }: Props & { wide: boolean }) {
+    return <TimerAsides {...useTimerAsidesData(timer)} wide={wide} />;
+}
 
 export function RunningTimerRoute({ timer }: Props) {
-    // The day's totals can follow a Pause by a frame.
-    const settled = useDeferredValue(timer);
     return (
         <RunningTimer
             {...useRunningTimerData(timer)}
-            asides={(wide) => <AsidesRoute timer={settled} wide={wide} />}
+            asides={(wide) => <AsidesRoute timer={timer} wide={wide} />}
         >
             <TimerNoticesRoute timer={timer} />
         </RunningTimer>
@@ -55,4 +53,19 @@ function TimerBarRoute({ timer }: Props) {
 export function MinimisedTimer() {
     const shown = useTimerPresentation();
     return shown?.face === 'bar' && <TimerBarRoute timer={shown.timer} />;
+}
+
+export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
+    return (
+        <Focus
+            {...useFocusData()}
+            onOpenSession={(session) =>
+                navigation.navigate('SessionSummary', sessionParams(session))
+            }
+            onOpenExams={() => navigation.navigate('Exams')}
+            onAddPapers={() => navigation.navigate('AddPapers')}
+            onOpenLeague={() => navigation.navigate('League')}
+            onOpenSync={() => navigation.navigate('Sync')}
+        />
+    );
 }

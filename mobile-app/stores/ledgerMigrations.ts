@@ -59,4 +59,22 @@ function toVersion2(ledger: Version1) {
     };
 }
 
-export const LEDGER_MIGRATIONS: Migration[] = [toVersion2];
+interface Version2 {
+    queue: { write: { kind: string; at?: number } }[];
+}
+
+/** A Take over queued by version 1 has only the time of its tap. */
+function toVersion3(ledger: Version2) {
+    return {
+        ...ledger,
+        queue: ledger.queue.map(({ write, ...entry }) => ({
+            ...entry,
+            write:
+                write.kind === 'timer.takeOver'
+                    ? { runningSince: write.at, ...write }
+                    : write,
+        })),
+    };
+}
+
+export const LEDGER_MIGRATIONS: Migration[] = [toVersion2, toVersion3];

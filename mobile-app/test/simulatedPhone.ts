@@ -132,10 +132,7 @@ export async function simulatePhone(
                     queryClient,
                     queryClient.defaultQueryOptions(weekQuery())
                 );
-            sender = syncAccount(phone.account, {
-                onDelivered() {},
-                whenIdle: async () => {},
-            });
+            sender = syncAccount(phone.account);
             await phone.sync();
         },
 

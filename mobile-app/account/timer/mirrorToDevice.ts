@@ -1,7 +1,5 @@
 import type { Account } from '@/account/account';
-import { whenIdle } from '@/account/whenIdle';
 import { nextSignalAt } from '@/device/display';
-import { onForeground } from '@/device/lifecycle';
 import { type Occasion, reconcileDevice } from '@/device/reconciler';
 
 import { deviceFactsOf } from './deviceFacts';
@@ -14,10 +12,10 @@ export async function reconcileAccount(
     account.status.setState(await reconcileDevice(facts, occasion));
 }
 
-/** Keeps the device in step with the stores. Returns what stops it. */
-export function mirrorToDevice(account: Account): () => void {
+/** Keeps the device in step with the stores, until it is stopped. */
+export function mirrorToDevice(account: Account) {
     const { ledger, profile, preferences, clock } = account;
-    let stopped = false;
+
     let phaseEnd: ReturnType<typeof setTimeout> | undefined;
 
     async function mirror(occasion: Occasion) {
@@ -28,24 +26,22 @@ export function mirrorToDevice(account: Account): () => void {
         if (at !== undefined) phaseEnd = setTimeout(onChange, at - Date.now());
         await reconcileAccount(account, occasion, facts);
     }
-    async function onChange() {
-        await whenIdle();
-        if (!stopped) await mirror('change');
-    }
+    const onChange = () => void mirror('change');
     void mirror('launch');
     const subscriptions = [
-        // This also resets the timeout, which loses count while the device sleeps.
-        onForeground(() => void mirror('foreground')),
         ledger.subscribe(onChange),
         profile.subscribe(onChange),
         preferences.subscribe(onChange),
         clock.store.subscribe((state, before) => {
-            if (state.offsetMs !== before.offsetMs) void onChange();
+            if (state.offsetMs !== before.offsetMs) onChange();
         }),
     ];
-    return () => {
-        stopped = true;
-        clearTimeout(phaseEnd);
-        subscriptions.forEach((unsubscribe) => unsubscribe());
+    return {
+        /** Also resets the timeout, which loses count while the device sleeps. */
+        onReopened: () => void mirror('foreground'),
+        stop() {
+            clearTimeout(phaseEnd);
+            subscriptions.forEach((unsubscribe) => unsubscribe());
+        },
     };
 }

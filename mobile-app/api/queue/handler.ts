@@ -1,5 +1,24 @@
-import type { AccountData } from '@/api/accountData';
+import type { openCache } from '@/api/cache';
+import type { Client } from '@/api/generated/client';
 import type { Topic } from '@/api/refetcher';
+import type { openProfile } from '@/api/resources/account/profileStore';
+import type { Clock } from '@/stores/clock';
+import type { Ledger } from '@/stores/ledger';
+
+type AnyLedger = Ledger<{ kind: string }>;
+
+/** What a handler may use of its account. */
+export interface WriteContext {
+    deviceId: string;
+    client: Client;
+    clock: Clock;
+    cache: Awaited<ReturnType<typeof openCache>>;
+    profile: Awaited<ReturnType<typeof openProfile>>;
+    ledger: {
+        getState(): AnyLedger;
+        setState(changes: Partial<Omit<AnyLedger, 'queue'>>): void;
+    };
+}
 
 /** All that the queue needs to know about one kind of write. */
 export interface WriteHandler<W> {
@@ -18,7 +37,7 @@ export interface WriteHandler<W> {
      * Sends it, and stores the result on the device. Only then does it leave
      * the queue, or a kill in between would hide it until the next connection.
      */
-    deliver(account: AccountData, write: W): Promise<unknown>;
+    deliver(account: WriteContext, write: W): Promise<unknown>;
     /** What to fetch again once it has arrived. */
     makesStale: readonly Topic[];
     /** Refusals whose cause can pass, so that Try again is worth offering. */
@@ -26,7 +45,7 @@ export interface WriteHandler<W> {
     /** The refusal that says its record is gone, which leaves nothing to do. */
     mootAfter?: string;
     /** Its line under Sync, which names what it is about. */
-    describe(write: W, account: AccountData): string;
+    describe(write: W, account: WriteContext): string;
 }
 
 /** One handler for each kind in `W`, so that a kind without one fails tsc. */

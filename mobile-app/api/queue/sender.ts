@@ -22,9 +22,6 @@ const isFinal = (error: unknown): error is Refusal =>
     error.code !== 'account_suspended';
 
 interface SenderOptions {
-    onDelivered(writes: Write[]): void;
-    /** Awaited before a round, so that a tap's own work comes first. */
-    whenIdle(): Promise<void>;
     /** Takes a report that could not be made out of the queue. */
     dropReport(queued: QueuedWrite): void;
     /** Compares timers with the server. Resolves false to be asked again. */
@@ -36,6 +33,7 @@ export type Sender = ReturnType<typeof startSender>;
 /** Empties the queue, one call at a time, for as long as the account is open. */
 export function startSender(account: AccountData, options: SenderOptions) {
     const { ledger, writes, cache } = account;
+    let onDelivered = (_writes: Write[]) => {};
     let stopped = false;
     let running: Promise<void> | null = null;
     let wokenMeanwhile = false;
@@ -93,7 +91,7 @@ export function startSender(account: AccountData, options: SenderOptions) {
             }
         });
         if (stopped) return true;
-        if (delivered.length > 0) options.onDelivered(delivered);
+        if (delivered.length > 0) onDelivered(delivered);
         if (timerCheckWanted) {
             timerCheckWanted = false;
             const settled = await options.compareTimers().catch((error) => {
@@ -119,7 +117,8 @@ export function startSender(account: AccountData, options: SenderOptions) {
     function wake(): Promise<void> {
         clearTimeout(retry);
         wokenMeanwhile = true;
-        running ??= options.whenIdle().then(run);
+        // Not at once: the ledger may still be telling its other listeners.
+        running ??= Promise.resolve().then(run);
         return running;
     }
 
@@ -143,6 +142,9 @@ export function startSender(account: AccountData, options: SenderOptions) {
             timerCheckWanted = true;
             return wake();
         },
+        /** Names the one listener that hears of each round's delivered writes. */
+        onDelivered: (listener: typeof onDelivered) =>
+            void (onDelivered = listener),
         /** Resolves when the calls under way have ended. */
         settled: () => running ?? Promise.resolve(),
         stop() {

@@ -1,7 +1,5 @@
-import { startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { shallow } from 'zustand/shallow';
 
 import { useAccountData } from '@/api/AccountDataContext';
 
@@ -20,22 +18,4 @@ export function useQueued<W extends Write>(isWanted: Test<W>) {
         useAccountData().ledger,
         useShallow((ledger) => only(ledger, isWanted))
     );
-}
-
-/**
- * The same, but a change renders after the tap's own frame. For totals, which
- * Finish changes on every screen that lies under its summary.
- */
-export function useQueuedUnhurried<W extends Write>(isWanted: Test<W>) {
-    const { ledger } = useAccountData();
-    const [queue, setQueue] = useState(() => only(ledger.getState(), isWanted));
-    useEffect(() => {
-        function follow() {
-            const next = only(ledger.getState(), isWanted);
-            if (!shallow(next, queue)) startTransition(() => setQueue(next));
-        }
-        follow();
-        return ledger.subscribe(follow);
-    }, [ledger, isWanted, queue]);
-    return queue;
 }

@@ -1,8 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-/** Whether the server has ever answered this query. */
-export const wasFetched = (state?: { dataUpdatedAt: number }) =>
-    Boolean(state?.dataUpdatedAt);
+import { loadStateOf, UPDATED_AT } from './loadState';
 
 /**
  * Puts a delivered write into a cached list. A list that was never fetched
@@ -13,6 +11,6 @@ export function amendCached<Data>(
     key: QueryKey,
     amend: (data: Data | undefined) => Data | undefined
 ) {
-    const fetched = wasFetched(queryClient.getQueryState(key));
-    queryClient.setQueryData<Data>(key, amend, fetched ? {} : { updatedAt: 0 });
+    const updatedAt = UPDATED_AT[loadStateOf(queryClient.getQueryState(key))];
+    queryClient.setQueryData<Data>(key, amend, { updatedAt });
 }

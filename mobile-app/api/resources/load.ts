@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { Unreachable } from '@/api/errors';
 import type { Load } from '@/viewModels';
 
-import { wasFetched } from './amend';
+import { isLoaded } from './loadState';
 
 type QueryState = Pick<
     UseQueryResult,
@@ -22,7 +22,7 @@ export function useLoad(query: QueryState) {
     const { isFetching, refetch } = query;
     // The first failure is shown while the second try is still under way.
     const error = query.error ?? query.failureReason;
-    const hasData = wasFetched(query) || query.isPlaceholderData;
+    const hasData = isLoaded(query) || query.isPlaceholderData;
     return useMemo(
         (): Load => ({
             hasData,

@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import type { AccountData } from '@/api/accountData';
+import type { WriteContext } from '@/api/queue/handler';
 
 import { amendCached } from './amend';
 
@@ -13,9 +13,9 @@ export function storingIn<Row, Family>(
     apply: (rows: Row[], write: Family) => Row[]
 ) {
     return <W extends Family>(
-            send: (client: AccountData['client'], write: W) => Promise<unknown>
+            send: (client: WriteContext['client'], write: W) => Promise<unknown>
         ) =>
-        async ({ client, cache }: AccountData, write: W) => {
+        async ({ client, cache }: WriteContext, write: W) => {
             await send(client, write);
             // A read that left before this write must not land after it.
             await cache.queryClient.cancelQueries({ queryKey });

@@ -1,8 +1,11 @@
-import type { PropsWithChildren } from 'react';
-
-import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 
 /** Holds back what can wait, so that a tap is answered in the next frame. */
 export function AfterFirstFrame({ children }: PropsWithChildren) {
-    return useFirstFrameDrawn() && children;
+    const [drawn, setDrawn] = useState(false);
+    useEffect(() => {
+        const frame = requestAnimationFrame(() => setDrawn(true));
+        return () => cancelAnimationFrame(frame);
+    }, []);
+    return drawn && children;
 }

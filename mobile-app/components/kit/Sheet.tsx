@@ -42,6 +42,8 @@ export function Sheet(props: PropsWithChildren<Props>) {
     const [translateY] = useState(() => new Animated.Value(from));
     useEffect(() => {
         Animated.timing(translateY, {
+            // Or Plan's list would put off a reset, and then drop a dragged row.
+            isInteraction: false,
             toValue: 0,
             duration: SLIDE.duration,
             useNativeDriver: Platform.OS !== 'web',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateTimeInput } from '@/device/DateTimeInput';
 import type { TypingFault } from '@/device/DateTimeInput/contract';
+import { useTapGuard } from '@/hooks/useTapGuard';
 
 import { type IconName, useIsDark, usePalette } from './Appearance';
 import { Problem } from './Field';
@@ -38,6 +39,7 @@ function explain(fault: TypingFault, mode: Props['mode']): string {
 export function WhenRow({ title, icon, onValidChange, ...input }: Props) {
     const palette = usePalette();
     const dark = useIsDark();
+    const admitsTap = useTapGuard();
     const [fault, setFault] = useState<TypingFault | null>(null);
     return (
         <View>
@@ -50,6 +52,7 @@ export function WhenRow({ title, icon, onValidChange, ...input }: Props) {
                             {...input}
                             label={title}
                             dark={dark}
+                            admitsTap={admitsTap}
                             textColour={palette[fault ? 'negative' : 'text']}
                             fillColour={palette.inset}
                             onFault={(next) => {

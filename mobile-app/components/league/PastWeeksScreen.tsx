@@ -5,12 +5,9 @@ import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
-import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
 import type { Load, WeekResult } from '@/viewModels';
 
 import { TierBadge } from './TierBadge';
-
-const A_SCREENFUL = 9;
 
 interface Props {
     weeks: { result: WeekResult; title: string; summary: string }[];
@@ -21,7 +18,6 @@ interface Props {
 }
 
 export function PastWeeks({ weeks, load, ...props }: Props) {
-    const shown = useFirstFrameDrawn() ? weeks : weeks.slice(0, A_SCREENFUL);
     return (
         <Page>
             <Loaded load={load}>
@@ -33,7 +29,7 @@ export function PastWeeks({ weeks, load, ...props }: Props) {
                     />
                 ) : (
                     <Group>
-                        {shown.map(({ result, title, summary }) => (
+                        {weeks.map(({ result, title, summary }) => (
                             <Row
                                 key={result.weekKey}
                                 lead={

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import './promptListResets';
-
 import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
 import { Completeness } from '@/components/kit/Completeness';

@@ -113,9 +113,14 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
     );
 }
 
-/** What the timer asks of the device, none of which its first frame needs. */
-function DeviceRequests({ paused, subject, onMinimise }: Props) {
-    useBackButton(onMinimise);
+export function RunningTimer(props: Props) {
+    const { subject, paused, read } = props;
+    const palette = usePalette();
+    const insets = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
+    const wide = width > height && height < LANDSCAPE_BELOW;
+
+    useBackButton(props.onMinimise);
     useScreenAwake();
     useAnyOrientation();
     useEffect(() => {
@@ -123,15 +128,6 @@ function DeviceRequests({ paused, subject, onMinimise }: Props) {
             paused ? 'Timer paused' : `Timing ${subject.name}`
         );
     }, [paused, subject.name]);
-    return null;
-}
-
-export function RunningTimer(props: Props) {
-    const { subject, paused, read } = props;
-    const palette = usePalette();
-    const insets = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
-    const wide = width > height && height < LANDSCAPE_BELOW;
 
     const stateTitle = paused ? 'Paused' : props.phaseTitle;
     const frame = {
@@ -144,27 +140,25 @@ export function RunningTimer(props: Props) {
     return (
         <View style={[layout.fill, frame]}>
             <View style={[layout.line, styles.bar]}>
-                <AfterFirstFrame>
-                    <IconTap
-                        icon="chevron-down"
-                        label="Hide timer"
-                        onPress={props.onMinimise}
+                <IconTap
+                    icon="chevron-down"
+                    label="Hide timer"
+                    onPress={props.onMinimise}
+                />
+                <View style={[layout.line, layout.fill]}>
+                    {wide && <Title {...props} />}
+                </View>
+                {props.canDiscard && (
+                    <Button
+                        kind="destructive"
+                        title="Discard"
+                        onPress={props.onDiscard}
                     />
-                    <View style={[layout.line, layout.fill]}>
-                        {wide && <Title {...props} />}
-                    </View>
-                    {props.canDiscard && (
-                        <Button
-                            kind="destructive"
-                            title="Discard"
-                            onPress={props.onDiscard}
-                        />
-                    )}
-                    <SubjectSwitch {...props} />
-                    {wide && <TimerControls {...props} compact />}
-                </AfterFirstFrame>
+                )}
+                <SubjectSwitch {...props} />
+                {wide && <TimerControls {...props} compact />}
             </View>
-            {/* Not a Page: with no keyboard to avoid, Start need not draw one. */}
+
             <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
                 <View style={[layout.middle, styles.face]}>
                     {!wide && <Title {...props} />}
@@ -188,16 +182,12 @@ export function RunningTimer(props: Props) {
                         <AfterFirstFrame>{props.asides(wide)}</AfterFirstFrame>
                     </View>
                 </View>
-                <AfterFirstFrame>
-                    {props.children}
-                    <DeviceRequests {...props} />
-                </AfterFirstFrame>
+
+                <AfterFirstFrame>{props.children}</AfterFirstFrame>
             </ScrollView>
             {!wide && (
                 <View style={[layout.column, layout.line, styles.controls]}>
-                    <AfterFirstFrame>
-                        <TimerControls {...props} compact={false} />
-                    </AfterFirstFrame>
+                    <TimerControls {...props} compact={false} />
                 </View>
             )}
         </View>

@@ -9,6 +9,8 @@ export interface DateTimeInputProps {
     onChange: (value: string) => void;
     /** Told at each edit. `onChange` hears only of those with no fault. */
     onFault: (fault: TypingFault | null) => void;
+    /** Whether a tap should open a dialog, where the picker is one. */
+    admitsTap(tap?: { pageX?: number; pageY?: number }): boolean;
     /** For screen readers. */
     label: string;
     min?: string;

@@ -5,7 +5,6 @@ import { Pressable, StyleSheet, Text } from 'react-native';
 
 import { wallTimeText } from '@/device/clockText';
 import { uses24Hours } from '@/device/hourCycle';
-import { useTapGuard } from '@/hooks/useTapGuard';
 
 import type { DateTimeInputProps } from './contract';
 import { pickerValues } from './pickerValues';
@@ -19,7 +18,7 @@ export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
         props.mode === 'time'
             ? wallTimeText(props.value)
             : dayjs(values.value).format('ddd D MMM YYYY');
-    const admits = useTapGuard();
+
     return (
         // eslint-disable-next-line no-restricted-syntax -- this layer is below Tap
         <Pressable
@@ -27,7 +26,7 @@ export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
             accessibilityLabel={props.label}
             accessibilityValue={{ text: shown }}
             onPress={(event) =>
-                admits(event?.nativeEvent) &&
+                props.admitsTap(event?.nativeEvent) &&
                 DateTimePickerAndroid.open({
                     ...values,
                     firstDayOfWeek: MONDAY,

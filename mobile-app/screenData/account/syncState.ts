@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { isWorthRetrying } from '@/api/queue/refusals';
-import { useQueuedUnhurried } from '@/api/queue/useQueued';
+import { useQueued } from '@/api/queue/useQueued';
 import { handlerOf, isHerChange } from '@/api/queue/writes';
 import { countWaitingSessions } from '@/api/resources/sessions/writes';
 import type { SyncQueue } from '@/components/account/SyncQueueScreen';
@@ -13,7 +13,7 @@ import type { SyncState } from '@/viewModels';
 
 export function useSyncState(): SyncState {
     const { status } = useAccount();
-    const queue = useQueuedUnhurried(isHerChange);
+    const queue = useQueued(isHerChange);
     return {
         outage: useStore(status, ({ outage }) => outage),
         storageFailing: useStore(status, (state) => state.storageFailing),
@@ -24,14 +24,14 @@ export function useSyncState(): SyncState {
 
 /** Not for a change that is sent at once, or its row would flash in and out. */
 export function useHasUnsynced(): boolean {
-    const waits = useQueuedUnhurried(isHerChange).length > 0;
+    const waits = useQueued(isHerChange).length > 0;
     return useLasting(waits, SECOND_MS);
 }
 
 export function useSyncQueueData(): ScreenData<typeof SyncQueue> {
     const account = useAccount();
     const { writes } = account;
-    const changes = useQueuedUnhurried(isHerChange).map((queued) => ({
+    const changes = useQueued(isHerChange).map((queued) => ({
         key: queued.key,
         title: handlerOf(queued.write).describe(queued.write, account),
         reason: queued.refusal?.message ?? '',

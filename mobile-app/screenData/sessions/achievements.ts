@@ -1,5 +1,4 @@
-import type { Mark } from '@study-timer-friends/rules';
-import { weekKeyOf } from '@study-timer-friends/rules';
+import { type Mark, weekKeyOf } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';

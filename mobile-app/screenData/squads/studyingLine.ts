@@ -12,8 +12,8 @@ export function useStudyingLine(): string | null {
     const { data: squads = [] } = useSquadList();
     const names = new Set(
         squads
-            // A list stored by release 0.1.0 names nobody.
-            .flatMap(({ studying = [] }) => studying)
+
+            .flatMap(({ studying }) => studying)
             .filter(({ userId }) => userId !== ownId)
             .map(({ nickname }) => nickname)
     );

@@ -1,5 +1,8 @@
-import type { AccountData } from '@/api/accountData';
-import { familyTest, type Handlers } from '@/api/queue/handler';
+import {
+    familyTest,
+    type Handlers,
+    type WriteContext,
+} from '@/api/queue/handler';
 import { keys } from '@/api/resources/keys';
 import { storingIn } from '@/api/resources/storeWrite';
 import type { Exam } from '@/api/types';
@@ -30,10 +33,11 @@ export function applyExamWrite(exams: Exam[], write: ExamWrite): Exam[] {
 
 const sendThenStore = storingIn(keys.exams, applyExamWrite);
 
-function nameOf({ cache, ledger, profile }: AccountData, id: string): string {
+function nameOf({ cache, ledger, profile }: WriteContext, id: string): string {
     const exam = ledger
         .getState()
         .queue.map(({ write }) => write)
+        .filter(isExamWrite)
         .filter((write) => write.kind === 'exam.create')
         .reduce(
             applyExamWrite,

@@ -1,5 +1,8 @@
-import type { AccountData } from '@/api/accountData';
-import { familyTest, type Handlers } from '@/api/queue/handler';
+import {
+    familyTest,
+    type Handlers,
+    type WriteContext,
+} from '@/api/queue/handler';
 import { keys } from '@/api/resources/keys';
 import { storingIn } from '@/api/resources/storeWrite';
 import type { Task } from '@/api/types';
@@ -46,11 +49,12 @@ export function applyTaskWrite(tasks: Task[], write: TaskWrite): Task[] {
 
 const sendThenStore = storingIn(keys.tasks, applyTaskWrite);
 
-function titleOf({ cache, ledger }: AccountData, id: string): string {
+function titleOf({ cache, ledger }: WriteContext, id: string): string {
     const saved = cache.queryClient.getQueryData<Task[]>(keys.tasks) ?? [];
     const tasks = ledger
         .getState()
         .queue.map(({ write }) => write)
+        .filter(isTaskWrite)
         .filter((write) => write.kind === 'task.create')
         .reduce(applyTaskWrite, saved);
     return tasks.find((task) => task.id === id)?.title ?? 'a task';

@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 
-import { wasFetched } from '@/api/resources/amend';
 import { keys } from '@/api/resources/keys';
+import { isLoaded } from '@/api/resources/loadState';
 import type { Session } from '@/api/types';
 
 import { cacheSession, findCoveredRange } from './cache';
@@ -27,7 +27,7 @@ test('a saved session does not make an unfetched list pass for loaded', async ()
         await cacheSession(client, date, on(date));
     }
     expect(client.getQueryData(rangeKey(JANUARY))).toHaveLength(2);
-    expect(wasFetched(client.getQueryState(rangeKey(JANUARY)))).toBe(false);
+    expect(isLoaded(client.getQueryState(rangeKey(JANUARY)))).toBe(false);
     expect(findCoveredRange(client, WEEK)).toBeUndefined();
 });
 

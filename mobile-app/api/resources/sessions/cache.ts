@@ -5,9 +5,10 @@ import type {
     QueryKey,
 } from '@tanstack/react-query';
 
-import { amendCached, wasFetched } from '@/api/resources/amend';
+import { amendCached } from '@/api/resources/amend';
 import { followSession } from '@/api/resources/exams/followSession';
 import { keys } from '@/api/resources/keys';
+import { isLoaded } from '@/api/resources/loadState';
 import type { PracticePaper, Session } from '@/api/types';
 
 export interface HistoryPage {
@@ -96,7 +97,7 @@ export function findCachedSession(queryClient: QueryClient, id: string) {
 export function findCoveredRange(queryClient: QueryClient, range: DateRange) {
     const wanted = withNeighbours(range);
     const isFetched = (key: QueryKey) =>
-        wasFetched(queryClient.getQueryState(key));
+        isLoaded(queryClient.getQueryState(key));
     const wider = queryClient
         .getQueriesData<Session[]>({ queryKey: keys.sessionRanges })
         .find(([key]) => {

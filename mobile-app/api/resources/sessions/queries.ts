@@ -16,10 +16,11 @@ import { useMemo } from 'react';
 
 import type { AccountData } from '@/api/accountData';
 import { useAccountData } from '@/api/AccountDataContext';
-import { useQueuedUnhurried } from '@/api/queue/useQueued';
+import { useQueued } from '@/api/queue/useQueued';
 import { useToday, useZone } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
+import { UPDATED_AT } from '@/api/resources/loadState';
 import type { Session } from '@/api/types';
 
 import {
@@ -66,7 +67,7 @@ export function scoringRange(date: string): DateRange {
 
 function useKnown(saved: Session[] | undefined): KnownSession[] {
     const { clock } = useAccountData();
-    const queue = useQueuedUnhurried(isSessionWrite);
+    const queue = useQueued(isSessionWrite);
     const zone = useZone();
     const today = useToday();
     return useMemo(
@@ -88,8 +89,8 @@ export function useSessionsIn(
         // So a week that begins offline is known to be empty, and not unloaded.
         initialData: () =>
             findCoveredRange(account.cache.queryClient, { from, to }),
-        // Loaded, but long ago, so that it is asked for all the same.
-        initialDataUpdatedAt: 1,
+
+        initialDataUpdatedAt: UPDATED_AT.unconfirmed,
     });
     const { data } = query;
     const missingId =

@@ -10,17 +10,20 @@ import {
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
-import type { AccountData } from '@/api/accountData';
 import { Refusal } from '@/api/errors';
-import { familyTest, type Handlers } from '@/api/queue/handler';
+import {
+    familyTest,
+    type Handlers,
+    type WriteContext,
+} from '@/api/queue/handler';
 import { waitingWrites } from '@/api/queue/waiting';
 import { zoneOf } from '@/api/resources/account/profileStore';
 import { noteAlreadySaved } from '@/api/resources/timer/alreadySaved';
 import type { Session } from '@/api/types';
+import { timeText } from '@/device/clockText';
 import type { QueueEntry, SubjectChoice } from '@/stores/ledger';
 
-import { cacheSession } from './cache';
-import { nameSession } from './describe';
+import { cacheSession, findCachedSession } from './cache';
 
 export interface SessionPost extends SubjectChoice {
     kind: 'session.post';
@@ -52,7 +55,7 @@ function deletedElsewhere(error: unknown): null {
 
 /** `reply` holds the session as stored, or null once it is deleted. */
 async function storeReply(
-    { cache }: AccountData,
+    { cache }: WriteContext,
     id: string,
     reply: Promise<{ data: Session } | null>
 ) {
@@ -60,6 +63,30 @@ async function storeReply(
     await cacheSession(cache.queryClient, id, stored);
     await cache.save();
     return stored;
+}
+
+function findSession({ ledger, cache }: WriteContext, id: string) {
+    for (const { write } of ledger.getState().queue) {
+        if (
+            isSessionWrite(write) &&
+            write.kind === 'session.post' &&
+            write.id === id
+        ) {
+            return { ...write, ...write.span };
+        }
+    }
+    const saved = findCachedSession(cache.queryClient, id);
+    return saved && { ...saved, startedAt: Date.parse(saved.startedAt) };
+}
+
+/** Such as "Chemistry at 16:00 on Tue 5 Jan", whether it is saved or waiting. */
+function nameSession(account: WriteContext, id: string): string {
+    const session = findSession(account, id);
+    if (!session) return 'a session';
+    const { subjectName, startedAt } = session;
+    const zone = zoneOf(account.profile.getState());
+    const day = formatDate(localDate(startedAt, zone), 'ddd D MMM');
+    return `${subjectName} at ${timeText(startedAt, zone)} on ${day}`;
 }
 
 export const sessionRecord = (id: string) => `session:${id}`;

@@ -1,9 +1,9 @@
-import type { AccountData } from '@/api/accountData';
+import type { WriteContext } from '@/api/queue/handler';
 import type { TakenOver } from '@/stores/ledger';
 
 /** She answered "When did you stop?" for a timer that a Take over had saved. */
 export function noteAlreadySaved(
-    { ledger, clock }: AccountData,
+    { ledger, clock }: WriteContext,
     { id, startedAt, subjectName }: Omit<TakenOver, 'learnedAt' | 'outcome'>
 ) {
     const learnedAt = clock.now();

@@ -6,8 +6,11 @@ import {
     weekEndsAt,
 } from '@study-timer-friends/rules';
 
-import type { AccountData } from '@/api/accountData';
-import { familyTest, type Handlers } from '@/api/queue/handler';
+import {
+    familyTest,
+    type Handlers,
+    type WriteContext,
+} from '@/api/queue/handler';
 import { zoneOf } from '@/api/resources/account/profileStore';
 
 import { noteAlreadySaved } from './alreadySaved';
@@ -25,8 +28,7 @@ interface Moment {
 
 export type TimerWrite =
     | ({ kind: 'timer.start' } & Opening)
-    | ({ kind: 'timer.takeOver' } & Opening &
-          Moment & { runningSince?: number })
+    | ({ kind: 'timer.takeOver' } & Opening & Moment & { runningSince: number })
     | ({
           kind: 'timer.abandon';
           startedAt: number;
@@ -40,7 +42,7 @@ export type TimerWrite =
 export const TIMER_RECORD = 'timer';
 
 const openingOf = (
-    { deviceId }: AccountData,
+    { deviceId }: WriteContext,
     { id, subjectId, startedAt }: Opening
 ) => ({ id, deviceId, subjectId, startedAt: toIso(startedAt) });
 
@@ -48,7 +50,7 @@ const momentOf = ({ id, at }: Moment) => ({ id, at: toIso(at) });
 
 /** As the server does, so that a waiting session shows the points it will get. */
 function notePauseSeen(
-    { ledger, profile, clock }: AccountData,
+    { ledger, profile, clock }: WriteContext,
     { id, at }: Moment
 ) {
     const { timer } = ledger.getState();
@@ -79,8 +81,8 @@ export const TIMER_WRITES: Handlers<TimerWrite> = {
             account.client.takeOverTimer(null, {
                 ...openingOf(account, write),
                 ...momentOf(write),
-                // One queued by release 0.1.0 has only the time of the tap.
-                runningSince: toIso(write.runningSince ?? write.at),
+
+                runningSince: toIso(write.runningSince),
             }),
     },
     'timer.pause': {

@@ -1,8 +1,5 @@
-import {
-    type NavigationContainerRef,
-    StackActions,
-} from '@react-navigation/native';
-import { type PropsWithChildren, useDeferredValue, useEffect } from 'react';
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { type PropsWithChildren, useEffect } from 'react';
 import {
     Keyboard,
     Platform,
@@ -11,21 +8,16 @@ import {
     type ViewStyle,
 } from 'react-native';
 
-import { Cover } from '@/components/kit/Cover';
 import { layout } from '@/components/kit/layout';
-import { useBackButton } from '@/hooks/useBackButton';
 import { useWaitingInvite } from '@/screenData/squads/invite';
 import {
     useJustFinished,
     useTimerPresentation,
 } from '@/screenData/timer/timer';
 
-import { InviteRoute } from './invite';
 import type { AppParams } from './params';
-
-import './readyForTaps';
-
-import { Summary } from './summary';
+import { JustFinishedRoute } from './sessions';
+import { InviteRoute } from './squads';
 import { ForgottenTimerRoute, RunningTimerRoute } from './timer';
 
 const OUT_OF_TAB_ORDER = Platform.select({
@@ -36,31 +28,7 @@ interface Props {
     navigation: NavigationContainerRef<AppParams>;
 }
 
-function ArrivalRoute({
-    navigation,
-    session,
-    dismiss,
-    carryOn,
-}: Props & NonNullable<ReturnType<typeof useJustFinished>>) {
-    function onDone() {
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Focus' }));
-        dismiss();
-    }
-    function onShareSticker() {
-        onDone();
-        navigation.navigate('SessionSummary', session);
-        // Apart, or a browser's Back would skip the summary.
-        setTimeout(() => navigation.navigate('ShareSticker', session));
-    }
-    useBackButton(onDone);
-    return (
-        <Cover title="Session saved">
-            <Summary {...{ session, onDone, onShareSticker, carryOn }} />
-        </Cover>
-    );
-}
-
-function useFace({ navigation }: Props) {
+function useOverlay({ navigation }: Props) {
     const shown = useTimerPresentation();
     const finished = useJustFinished();
     const invite = useWaitingInvite();
@@ -68,7 +36,8 @@ function useFace({ navigation }: Props) {
         return (
             <InviteRoute key={invite} navigation={navigation} code={invite} />
         );
-    if (finished) return <ArrivalRoute navigation={navigation} {...finished} />;
+    if (finished)
+        return <JustFinishedRoute navigation={navigation} {...finished} />;
     if (!shown || shown.face === 'bar') return null;
     const Face =
         shown.face === 'full' ? RunningTimerRoute : ForgottenTimerRoute;
@@ -79,10 +48,10 @@ function useFace({ navigation }: Props) {
  * The timer, its summary and an invite lie over the navigators, not in them:
  * Back cannot remove the timer, and no tap waits for a navigator to render.
  */
-export function TimerCover({ children, ...props }: PropsWithChildren<Props>) {
-    const face = useFace(props);
+export function Overlays({ children, ...props }: PropsWithChildren<Props>) {
+    const face = useOverlay(props);
     const covering = face !== null;
-    const hidden = useDeferredValue(covering) && covering;
+
     useEffect(() => {
         if (covering) Keyboard.dismiss();
     }, [covering]);
@@ -91,8 +60,8 @@ export function TimerCover({ children, ...props }: PropsWithChildren<Props>) {
             <View
                 // Or hiding it would rebuild the native navigators inside.
                 collapsable={false}
-                aria-hidden={hidden}
-                style={[layout.fill, hidden && OUT_OF_TAB_ORDER]}
+                aria-hidden={covering}
+                style={[layout.fill, covering && OUT_OF_TAB_ORDER]}
             >
                 {children}
             </View>
