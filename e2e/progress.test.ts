@@ -12,7 +12,7 @@ import { setUpWorld } from './support/world';
 
 const world = setUpWorld();
 
-test('check 4: added study has its badge in the calendar, and points stay', async () => {
+test('added study has its badge in the calendar, and points stay', async () => {
     const student = await world.student('Adder');
     await student.study('Wed 07:00', 30);
     const phone = await student.phone();
@@ -81,7 +81,7 @@ test('history pages back to her first session', async () => {
         .toBe(1);
 });
 
-test('case 12: in October, 15:00 on 28 September is shown at 15:00', async () => {
+test('in October, 15:00 on 28 September is shown at 15:00', async () => {
     await world.setNow(instantAt('2027-10-12', '16:00', SYDNEY));
     const student = await world.student('Spring');
     const phone = await student.phone();

@@ -34,14 +34,14 @@ const npm = (cwd: string, ...args: string[]) =>
 async function checkInstall(source: string) {
     const project = scratchFolder();
     const cwd = project.path;
-    const place = {
+    const setUp = {
         cwd,
         command: [join(cwd, 'node_modules/.bin', manifest.name)],
     };
     async function whileServing<T>(
         check: (server: ServerProcess) => Promise<T>
     ) {
-        const server = await startServerProcess(place);
+        const server = await startServerProcess(setUp);
         return check(server).finally(() => server.stop());
     }
     try {
@@ -57,7 +57,7 @@ async function checkInstall(source: string) {
         });
         assert.ok(existsSync(join(cwd, 'data/database')));
 
-        const imported = await importOneSchool(place);
+        const imported = await importOneSchool(setUp);
         assert.equal(imported.code, 0, imported.output);
         await whileServing(async ({ url }) => {
             assert.equal(await pointsOf(url, student), 5);

@@ -15,7 +15,7 @@ export const madeUpSchools = (count: number) =>
     ].join('\n');
 
 /** Imports a list of one made-up school, which a search for Hilltown finds. */
-export function importOneSchool(place: Launch) {
-    writeFileSync(join(place.cwd, 'schools.csv'), madeUpSchools(1));
-    return runCommand({ ...place, args: ['import-schools', 'schools.csv'] });
+export function importOneSchool(setUp: Launch) {
+    writeFileSync(join(setUp.cwd, 'schools.csv'), madeUpSchools(1));
+    return runCommand({ ...setUp, args: ['import-schools', 'schools.csv'] });
 }

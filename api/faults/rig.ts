@@ -28,16 +28,16 @@ export async function installation(settings: Record<string, string> = {}) {
     const folder = scratchFolder();
     onTestFinished(folder.remove);
     const port = await freePort();
-    const place = {
+    const setUp = {
         cwd: folder.path,
         env: { PORT: String(port), ...settings },
     };
     return {
-        ...place,
+        ...setUp,
         url: `http://127.0.0.1:${port}`,
         async start() {
             const server = await startServerProcess({
-                ...place,
+                ...setUp,
                 args: ['--api-only'],
             });
             onTestFinished(async () => void (await server.stop('SIGKILL')));

@@ -42,7 +42,7 @@ test('a change that needs the server says so, and keeps what she typed', async (
     await phone.role('button', 'Nickname After').waitFor();
 });
 
-test('case 14: a refused session is kept, explained, and can be tried again', async () => {
+test('a refused session is kept, explained, and can be tried again', async () => {
     const student = await world.student('Refused');
     const phone = await student.phone();
     await phone.context.route(

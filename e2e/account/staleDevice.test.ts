@@ -16,7 +16,7 @@ function callsOf(phone: Phone, path: string) {
     return methods;
 }
 
-test('case 32: A changes nickname and school, B unticks a subject, and both are kept', async () => {
+test('A changes nickname and school, B unticks a subject, and both are kept', async () => {
     const student = await world.student('Stale');
     const [a, b] = [await student.phone(), await student.phone()];
     await b.tap('Settings');

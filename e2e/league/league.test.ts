@@ -5,7 +5,7 @@ import { setUpWorld } from '../support/world';
 const world = setUpWorld();
 
 test.each(['online', 'offline'])(
-    'check 9: on Monday points read 0 and the tier Bronze, %s',
+    'on Monday points read 0 and the tier Bronze, %s',
     async (network) => {
         const student = await world.student(`Monday ${network}`);
         await student.study('Wed 09:00', 240);
@@ -46,7 +46,7 @@ test.each(['online', 'offline'])(
     }
 );
 
-test('check 10: each appears only in their own segment’s division', async () => {
+test('each appears only in their own segment’s division', async () => {
     const pupil = await world.student('Pupil');
     const undergrad = await world.student('Undergrad', {
         segment: 'university',
@@ -99,7 +99,7 @@ test('a subject board opens at three people, and hiding is explained', async () 
         .toMatchObject({ shareLeaderboards: false });
 });
 
-test('case 7: a session past midnight belongs to the day it started', async () => {
+test('a session past midnight belongs to the day it started', async () => {
     const student = await world.student('Owl');
     await student.study('Tue 23:00', 120);
     const phone = await student.phone();

@@ -65,7 +65,7 @@ function readSticker(png: PNG) {
     return { bars, textLines, clearShare: clear / (width * height) };
 }
 
-test('check 13, case 19: a transparent PNG with the time, the subject and seven bars', async () => {
+test('a transparent PNG with the time, the subject and seven bars', async () => {
     const student = await world.student('✨Mia✨', {
         segment: 'friends',
         units: ['中文', '日本'],
@@ -104,7 +104,7 @@ test('check 13, case 19: a transparent PNG with the time, the subject and seven 
     await phone.see('✨Mia✨ (you)');
 });
 
-test('case 11: a past session in the week that clocks go back has seven bars', async () => {
+test('a past session in the week that clocks go back has seven bars', async () => {
     await world.setNow(instantAt('2027-04-04', '23:10', SYDNEY));
     const phone = await (await world.student('Autumn')).phone();
     await world.timeSession(phone, 30);

@@ -59,7 +59,7 @@ test('create a squad, copy its invite, and join with it as pasted', async () => 
     await founder.see('Make someone else an admin before you leave.');
 });
 
-test('checks 5 and 6: the live dot comes, outlasts a locked phone, and goes with sharing', async () => {
+test('the live dot comes, outlasts a locked phone, and goes with sharing', async () => {
     const { adminPhone: watcher, memberPhone: studier } = await pair(
         'Watcher',
         'Studier'
@@ -89,7 +89,7 @@ test('checks 5 and 6: the live dot comes, outlasts a locked phone, and goes with
     await studier.see('Cheered on by Watcher');
 });
 
-test('check 7: only an admin is offered Remove, and the removed lose access', async () => {
+test('only an admin is offered Remove, and the removed lose access', async () => {
     const { member, squad, adminPhone, memberPhone } = await pair(
         'Captain',
         'Crew'
@@ -111,7 +111,7 @@ test('check 7: only an admin is offered Remove, and the removed lose access', as
     );
 });
 
-test('check 8: a blocked person vanishes from squad and boards, and cannot cheer', async () => {
+test('a blocked person vanishes from squad and boards, and cannot cheer', async () => {
     const { admin, member, squad, adminPhone, memberPhone } = await pair(
         'Blocker',
         'Pest'

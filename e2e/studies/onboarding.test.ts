@@ -49,7 +49,7 @@ async function pickHscSubjects(phone: Phone, school: RegExp) {
     ]);
 }
 
-test('check 1: Welcome to a running timer with three subjects, in at most 12 taps', async () => {
+test('Welcome to a running timer with three subjects, in at most 12 taps', async () => {
     const phone = await world.phone();
     await phone.see(/printed in its terminal/);
     await phone.signIn('first@example.com');

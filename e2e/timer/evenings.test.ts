@@ -5,7 +5,7 @@ import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
-test('case 21: a pause for dinner saves the first part, and Resume starts the second', async () => {
+test('a pause for dinner saves the first part, and Resume starts the second', async () => {
     const student = await world.student('Diner');
     const phone = await student.phone();
     await phone.tap('Physics', 'radio');
@@ -29,7 +29,7 @@ test('case 21: a pause for dinner saves the first part, and Resume starts the se
     expect(await student.points()).toBe(45);
 });
 
-test('case 27: a late Take over ends the other timer where this one began', async () => {
+test('a late Take over ends the other timer where this one began', async () => {
     const student = await world.student('Latecomer');
     const [phone, tablet] = [await student.phone(), await student.phone()];
     await tablet.context.setOffline(true);
@@ -57,7 +57,7 @@ test('case 27: a late Take over ends the other timer where this one began', asyn
     await phone.notSee('Another device took over');
 });
 
-test('case 30: the clock is set back an hour offline, and no minute is lost', async () => {
+test('the clock is set back an hour offline, and no minute is lost', async () => {
     const phone = await (await world.student('Rewound')).phone();
     await phone.tap('Start');
     await phone.context.setOffline(true);
@@ -68,7 +68,7 @@ test('case 30: the clock is set back an hour offline, and no minute is lost', as
     await phone.see('50 min');
 });
 
-test('case 26: Add past study proposes a free slot, names a clash, and counts it once', async () => {
+test('Add past study proposes a free slot, names a clash, and counts it once', async () => {
     const student = await world.student('Doubler');
     await student.study('Wed 08:00', 0);
     await world.goTo('Wed 16:43');

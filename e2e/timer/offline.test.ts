@@ -4,7 +4,7 @@ import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
-test('check 11: finished in airplane mode, it syncs once', async () => {
+test('finished in airplane mode, it syncs once', async () => {
     const student = await world.student('Flyer');
     const phone = await student.phone();
     await phone.context.setOffline(true);
@@ -23,7 +23,7 @@ test('check 11: finished in airplane mode, it syncs once', async () => {
     expect(await student.points()).toBe(5);
 });
 
-test('case 13: the server saves, three replies are lost, and there is one session', async () => {
+test('the server saves, three replies are lost, and there is one session', async () => {
     const student = await world.student('Unlucky');
     const phone = await student.phone();
     let posts = 0;
@@ -101,7 +101,7 @@ test('a filter that blocks one kind of call does not make the app hammer the API
     expect(blocked).toBeLessThan(8);
 });
 
-test('case 18: her timer and queue wait for her, unseen by the next account', async () => {
+test('her timer and queue wait for her, unseen by the next account', async () => {
     const [first, second] = [
         await world.student('Owner'),
         await world.student('Sibling'),

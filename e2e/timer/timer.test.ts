@@ -4,7 +4,7 @@ import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
-test('check 3: a 30-minute session is in history, and points rise by 5', async () => {
+test('a 30-minute session is in history, and points rise by 5', async () => {
     const student = await world.student('Thirty');
     const phone = await student.phone();
     await phone.tap('Physics', 'radio');
@@ -25,7 +25,7 @@ test('check 3: a 30-minute session is in history, and points rise by 5', async (
         .toMatchObject([{ note: '<b>Optics</b> & waves' }]);
 });
 
-test('case 1: killed at 16:10 and reopened at 16:30, it reads 30:00', async () => {
+test('killed at 16:10 and reopened at 16:30, it reads 30:00', async () => {
     const phone = await (await world.student('Killed')).phone();
     await phone.tap('Start');
     await world.pass(10);
@@ -38,7 +38,7 @@ test('case 1: killed at 16:10 and reopened at 16:30, it reads 30:00', async () =
     await expect.poll(() => phone.page.title()).toBe('Study Timer Friends');
 });
 
-test('case 4: reopened after 6 hours, she gives the end and it is added', async () => {
+test('reopened after 6 hours, she gives the end and it is added', async () => {
     const student = await world.student('Forgetful');
     const phone = await student.phone();
     await phone.tap('Start');
@@ -94,7 +94,7 @@ test('Discard lasts a minute, a pause freezes, and a double tap acts once', asyn
         .toMatchObject([{ durationMin: 2, counted: false }]);
 });
 
-test('case 5: three ten-minute summaries show +1, +2, +2', async () => {
+test('three ten-minute summaries show +1, +2, +2', async () => {
     const student = await world.student('Tens');
     const phone = await student.phone();
     for (const earned of ['+1 point', '+2 points', '+2 points']) {
@@ -105,7 +105,7 @@ test('case 5: three ten-minute summaries show +1, +2, +2', async () => {
     await expect.poll(student.points).toBe(5);
 });
 
-test('case 2: she corrects the end and the subject, then deletes it', async () => {
+test('she corrects the end and the subject, then deletes it', async () => {
     const student = await world.student('Careful');
     const phone = await student.phone();
     await world.timeSession(phone, 180);

@@ -10,7 +10,7 @@ import { pushGateway } from '@/device/pushGateway';
 import { toast } from '@/toast';
 
 import type { Account } from './account';
-import { stockForOffline } from './stockForOffline';
+import { prefetchForOffline } from './prefetchForOffline';
 import { syncAccount } from './syncAccount';
 
 const RECOVERY_GAP_MS = 30_000;
@@ -28,7 +28,7 @@ async function fetchEverything(account: Account, sender: Sender) {
     // Waiting sessions go before the profile can move to another time zone.
     await sender.sync();
     await refreshProfile();
-    await stockForOffline(account);
+    await prefetchForOffline(account);
 }
 
 function announceCheer({ preferences }: Account, nickname: string) {

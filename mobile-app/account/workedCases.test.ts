@@ -31,7 +31,7 @@ const digits = ({ ledger, account }: SimulatedPhone) =>
     formatStopwatch(focusMs(ledger.timer!, account.clock.now()));
 
 describe('the timer survives', () => {
-    test('case 1: a kill', async () => {
+    test('a kill', async () => {
         const { phone } = await begin();
         phone.timer.start(CHEMISTRY);
         server.goTo('16:10');
@@ -42,7 +42,7 @@ describe('the timer survives', () => {
         expect(phone.ledger.timer?.pausedAt).toBeNull();
     });
 
-    test('case 2: a flat battery, with the end moved back', async () => {
+    test('a flat battery, with the end moved back', async () => {
         const { phone, student } = await begin();
         phone.timer.start(CHEMISTRY);
         server.goTo('19:00');
@@ -62,7 +62,7 @@ describe('the timer survives', () => {
         expect((await student.division()).points).toBe(7);
     });
 
-    test('case 3: a pause', async () => {
+    test('a pause', async () => {
         const { phone, student } = await begin();
         phone.timer.start(CHEMISTRY);
         server.pass(30);
@@ -80,7 +80,7 @@ describe('the timer survives', () => {
         expect(await student.sessions()).toHaveLength(1);
     });
 
-    test('case 4: being forgotten', async () => {
+    test('being forgotten', async () => {
         const { phone, student } = await begin();
         phone.timer.start(CHEMISTRY);
         const { startedAt } = phone.ledger.timer!;
@@ -124,7 +124,7 @@ describe('the timer survives', () => {
 });
 
 describe('a wrong clock', () => {
-    test('case 16: moved ahead before Finish', async () => {
+    test('moved ahead before Finish', async () => {
         const { phone, student } = await begin();
         phone.timer.start(CHEMISTRY);
         await phone.settled();
@@ -140,7 +140,7 @@ describe('a wrong clock', () => {
     });
 
     test.each(['online', 'offline'] as const)(
-        'case 16: moved back for Start, %s',
+        'moved back for Start, %s',
         async (network) => {
             const { phone, student } = await begin();
             phone.network = network;
@@ -176,7 +176,7 @@ describe('a wrong clock', () => {
         expect(await student.division()).toMatchObject({ minutes: 30 });
     });
 
-    test('case 30: set back an hour offline, 50 minutes in', async () => {
+    test('set back an hour offline, 50 minutes in', async () => {
         const { phone, student } = await begin();
         phone.timer.start(CHEMISTRY);
         await phone.settled();
@@ -212,7 +212,7 @@ describe('the queue', () => {
         'sign-in page',
         'overloaded',
     ] as const)(
-        'case 13: retries by itself and saves once, after %s',
+        'retries by itself and saves once, after %s',
         async (network) => {
             const { phone, student } = await begin();
             phone.network = network;
@@ -233,7 +233,7 @@ describe('the queue', () => {
         }
     );
 
-    test('case 14: keeps and explains a refused write, and sends the rest', async () => {
+    test('keeps and explains a refused write, and sends the rest', async () => {
         const { phone, student } = await begin();
         phone.network = 'offline';
         const first = await study(phone, 10);
@@ -306,7 +306,7 @@ describe('the queue', () => {
         expect(phone.calls).not.toContain(`PATCH /tasks/${id}`);
     });
 
-    test('case 31: tasks keep her order when the first request hangs', async () => {
+    test('tasks keep her order when the first request hangs', async () => {
         const { phone, student } = await begin();
         vi.spyOn(phone.account.client, 'createTask').mockRejectedValueOnce(
             new Unreachable()
@@ -335,7 +335,7 @@ describe('the queue', () => {
         expect(await student.sessions()).toHaveLength(1);
     });
 
-    test('case 18: waits through a 401, and another account gets none of it', async () => {
+    test('waits through a 401, and another account gets none of it', async () => {
         const { phone, student } = await begin();
         phone.network = 'offline';
         await study(phone, 30);
@@ -359,7 +359,7 @@ describe('the queue', () => {
     });
 });
 
-describe('case 26: a minute counts once in her totals', () => {
+describe('a minute counts once in her totals', () => {
     function add(phone: SimulatedPhone, minutesAgo: number, minutes: number) {
         const startedAt = server.now - minutesAgo * MINUTE_MS;
         phone.account.writes.add({
@@ -408,7 +408,7 @@ describe('two devices', () => {
         ['phone', 'tablet'],
         ['tablet', 'phone'],
     ] as const)(
-        'case 15: shared time counts once when the %s syncs first',
+        'shared time counts once when the %s syncs first',
         async (...order) => {
             const { student, ...devices } = await beginWithTablet();
             devices.phone.network = devices.tablet.network = 'offline';

@@ -13,7 +13,7 @@ import { playChime } from './chime/browserChime';
 import { lockScreen } from './lockScreen';
 import { faceOf, type ShownTimer } from './lockScreen/face';
 import { pushGateway } from './pushGateway/index.web';
-import type { Notice } from './pushGateway/notices';
+import type { Reminder } from './pushGateway/reminders';
 
 vi.mock('./chime/browserChime');
 
@@ -136,7 +136,7 @@ describe('a signal in a browser', () => {
 });
 
 describe('browser notifications', () => {
-    const warningIn = (ms: number): Notice => ({
+    const warningIn = (ms: number): Reminder => ({
         kind: 'long-session',
         title: `In ${ms}`,
         body: '',

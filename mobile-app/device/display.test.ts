@@ -10,7 +10,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { deriveDisplay, type DeviceFacts } from './display';
-import type { NoticeKind } from './pushGateway/notices';
+import type { ReminderKind } from './pushGateway/reminders';
 import { SIGNAL_KINDS } from './pushGateway/signals';
 
 const ZONE = 'Australia/Sydney';
@@ -41,8 +41,12 @@ function display(facts: Partial<DeviceFacts>, deviceNow: number) {
     );
 }
 
-function notice(kind: NoticeKind, facts: Partial<DeviceFacts>, now: number) {
-    return display(facts, now).notices.scheduled.find(
+function reminder(
+    kind: ReminderKind,
+    facts: Partial<DeviceFacts>,
+    now: number
+) {
+    return display(facts, now).reminders.scheduled.find(
         (planned) => planned.kind === kind
     );
 }
@@ -56,11 +60,11 @@ describe('a running timer', () => {
             lockScreen: { stages: [{ zeroAt: at('16:10') }] },
             shieldUntil: at('22:10'),
         });
-        expect(notice('last-call', facts, at('16:10'))?.at).toBe(at('21:55'));
+        expect(reminder('last-call', facts, at('16:10'))?.at).toBe(at('21:55'));
     });
 
     it('names the time to finish by, and the points so far, in its last call', () => {
-        expect(notice('last-call', { timer }, at('16:00'))?.title).toBe(
+        expect(reminder('last-call', { timer }, at('16:00'))?.title).toBe(
             'Finish by 22:00 to keep your 57 points'
         );
     });
@@ -68,7 +72,11 @@ describe('a running timer', () => {
     it('has no warning when three hours of focus lie past its expiry', () => {
         const pauses = [{ from: at('16:30'), to: at('20:00') }];
         expect(
-            notice('long-session', { timer: { ...timer, pauses } }, at('20:00'))
+            reminder(
+                'long-session',
+                { timer: { ...timer, pauses } },
+                at('20:00')
+            )
         ).toBeUndefined();
     });
 
@@ -79,9 +87,9 @@ describe('a running timer', () => {
         });
     });
 
-    it('keeps the notices that protect points when notifications are off', () => {
+    it('keeps the reminders that protect points when notifications are off', () => {
         const facts = { timer, hasWaitingPoints: true, notificationsOn: false };
-        const { scheduled, withdrawn } = display(facts, at('16:00')).notices;
+        const { scheduled, withdrawn } = display(facts, at('16:00')).reminders;
         expect(scheduled.map(({ kind }) => kind)).toEqual([
             'long-session',
             'last-call',
@@ -116,8 +124,8 @@ describe('a paused timer', () => {
     });
 
     it('calls her back once, and threatens no points', () => {
-        expect(notice('last-call', { timer }, at('21:00'))).toBeUndefined();
-        expect(notice('break', { timer }, at('21:00'))).toMatchObject({
+        expect(reminder('last-call', { timer }, at('21:00'))).toBeUndefined();
+        expect(reminder('break', { timer }, at('21:00'))).toMatchObject({
             at: at('21:15'),
             body: expect.stringContaining('Resume by 21:30'),
         });
@@ -126,10 +134,14 @@ describe('a paused timer', () => {
     it('reminds her to open the app while its week can still take it', () => {
         const now = at('21:00', SUNDAY);
         const seen = { timer: pausedOn(SUNDAY, HOUR_MS) };
-        expect(notice('sunday-sync', seen, now)?.at).toBe(at('21:45', SUNDAY));
-        expect(notice('monday-sync', seen, now)?.at).toBe(at('09:00', MONDAY));
+        expect(reminder('sunday-sync', seen, now)?.at).toBe(
+            at('21:45', SUNDAY)
+        );
+        expect(reminder('monday-sync', seen, now)?.at).toBe(
+            at('09:00', MONDAY)
+        );
         expect(
-            notice('monday-sync', { timer: pausedOn(SUNDAY) }, now)
+            reminder('monday-sync', { timer: pausedOn(SUNDAY) }, now)
         ).toBeUndefined();
     });
 });
@@ -142,16 +154,16 @@ describe('waiting points', () => {
         ['21:00', at('21:45', SUNDAY)],
         ['22:30', undefined],
     ])('at %s on Sunday get the next evening reminder', (time, expected) => {
-        expect(notice('sunday-sync', facts, at(time, SUNDAY))?.at).toBe(
+        expect(reminder('sunday-sync', facts, at(time, SUNDAY))?.at).toBe(
             expected
         );
     });
 
     it('get a morning reminder only once Sunday midnight has passed', () => {
         expect(
-            notice('monday-sync', facts, at('23:00', SUNDAY))
+            reminder('monday-sync', facts, at('23:00', SUNDAY))
         ).toBeUndefined();
-        expect(notice('monday-sync', facts, at('00:30', MONDAY))?.at).toBe(
+        expect(reminder('monday-sync', facts, at('00:30', MONDAY))?.at).toBe(
             at('09:00', MONDAY)
         );
     });
@@ -164,11 +176,11 @@ it.each([
 ])(
     'announces the new week on the next Monday morning (%#)',
     (now, expected) => {
-        expect(notice('new-week', {}, now)?.at).toBe(Date.parse(expected));
+        expect(reminder('new-week', {}, now)?.at).toBe(Date.parse(expected));
     }
 );
 
-it('never plans a notice in the past, or a sound overnight', () => {
+it('never plans a reminder in the past, or a sound overnight', () => {
     const instants = fc.integer({
         min: at('00:00'),
         max: at('00:00') + 365 * DAY_MS,
@@ -185,7 +197,7 @@ it('never plans a notice in the past, or a sound overnight', () => {
                     timezone,
                     hasWaitingPoints: true,
                 };
-                for (const planned of display(facts, now).notices.scheduled) {
+                for (const planned of display(facts, now).reminders.scheduled) {
                     const time = localTime(planned.at, timezone);
                     expect(planned.at).toBeGreaterThan(now);
                     if (time >= '07:00' && time < '22:00') continue;

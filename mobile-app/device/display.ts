@@ -2,14 +2,14 @@ import { hasLapsed, isLive, liveUntil } from '@study-timer-friends/rules';
 
 import { faceOf, type LockScreenFace } from './lockScreen/face';
 import {
-    NO_NOTICES,
-    type NoticeFacts,
-    type NoticePlan,
-    planNotices,
-} from './pushGateway/notices';
+    NO_REMINDERS,
+    planReminders,
+    type ReminderFacts,
+    type ReminderPlan,
+} from './pushGateway/reminders';
 import { signalDrafts } from './pushGateway/signals';
 
-export interface DeviceFacts extends NoticeFacts {
+export interface DeviceFacts extends ReminderFacts {
     /** Server time minus device time. */
     clockOffsetMs: number;
     /** Null when signed out: everything is cleared. */
@@ -27,7 +27,7 @@ export type LockScreenStatus =
 /** What the device should show. Its instants are on the device's own clock. */
 export interface Display {
     lockScreen: LockScreenFace | null;
-    notices: NoticePlan;
+    reminders: ReminderPlan;
     /** When the shields must lift by themselves; null for no shields. */
     shieldUntil: number | null;
 }
@@ -42,12 +42,12 @@ const offsetOf = ({ clockOffsetMs }: DeviceFacts) =>
 export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
     const { timer, timezone, appBlockingOn } = facts;
     if (timezone === null) {
-        return { lockScreen: null, notices: NO_NOTICES, shieldUntil: null };
+        return { lockScreen: null, reminders: NO_REMINDERS, shieldUntil: null };
     }
 
     const offsetMs = offsetOf(facts);
     const now = deviceNow + offsetMs;
-    const { scheduled, withdrawn } = planNotices(facts, timezone, now);
+    const { scheduled, withdrawn } = planReminders(facts, timezone, now);
     const shielded = timer && appBlockingOn && isLive(timer, now);
 
     return {
@@ -55,10 +55,10 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
             timer && !hasLapsed(timer, now)
                 ? faceOf(timer, { now, offsetMs, zone: timezone })
                 : null,
-        notices: {
-            scheduled: scheduled.map((notice) => ({
-                ...notice,
-                at: notice.at - offsetMs,
+        reminders: {
+            scheduled: scheduled.map((reminder) => ({
+                ...reminder,
+                at: reminder.at - offsetMs,
             })),
             withdrawn,
         },

@@ -66,10 +66,12 @@ const stepLockScreen = keepInStep({
     isSettled: (status) => status === 'showing' || status === 'idle',
 });
 
-const stepNotices = keepInStep({
+const stepReminders = keepInStep({
     doing: 'Scheduling reminders',
-    learn: async () => ({ noticesRunLate: !(await exactAlarms.areAllowed()) }),
-    pick: (display) => display.notices,
+    learn: async () => ({
+        remindersRunLate: !(await exactAlarms.areAllowed()),
+    }),
+    pick: (display) => display.reminders,
     apply: (plan) => pushGateway.follow(plan),
     isSettled: (followed) => followed,
 });
@@ -91,7 +93,7 @@ export async function reconcileDevice(
     latestFacts = facts;
     const [face, , shields] = await Promise.all([
         stepLockScreen(facts, occasion),
-        stepNotices(facts, occasion),
+        stepReminders(facts, occasion),
         stepShields(facts, occasion),
     ]);
     return { lockScreen: face ?? 'idle', shields: shields ?? 'failed' };

@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { admitTap } from './secondTap';
 
 /** A browser's click also has `detail`, which is 0 when no pointer made it. */
-export type TapPlace = { pageX?: number; pageY?: number; detail?: number };
+export type TapPoint = { pageX?: number; pageY?: number; detail?: number };
 
 /**
  * Says whether a tap on this control should act. Keyboards and screen readers
@@ -11,7 +11,7 @@ export type TapPlace = { pageX?: number; pageY?: number; detail?: number };
  */
 export function useTapGuard(meaning?: string) {
     const control = useId();
-    return ({ pageX: x, pageY: y, detail }: TapPlace = {}) =>
+    return ({ pageX: x, pageY: y, detail }: TapPoint = {}) =>
         x === undefined ||
         y === undefined ||
         detail === 0 ||

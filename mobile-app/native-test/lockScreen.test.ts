@@ -21,7 +21,7 @@ const ticking = (shownMs: number) => [{ ticking: true, shownMs }];
 
 beforeEach(() => void jest.useFakeTimers({ doNotFake: ['Date'] }));
 
-describe('acceptance check 2', () => {
+describe('the Lock Screen matches the app', () => {
     type Step = (app: App) => unknown;
     const named = (name: string, step: Step) =>
         Object.assign(step, { toString: () => name });
@@ -132,7 +132,7 @@ describe('acceptance check 2', () => {
 });
 
 describe('worked cases', () => {
-    it('1: killed and reopened, one face reads 30:00', async () => {
+    it('killed and reopened, one face reads 30:00', async () => {
         const app = await openApp();
         await app.start();
         waitUntil('16:30');
@@ -140,7 +140,7 @@ describe('worked cases', () => {
         expect(drawnFaces()).toMatchObject(ticking(30 * MINUTE_MS));
     });
 
-    it('3: the face is frozen at 30:00 through a pause', async () => {
+    it('the face is frozen at 30:00 through a pause', async () => {
         const app = await openApp();
         await app.start();
         waitUntil('16:30');
@@ -157,7 +157,7 @@ describe('worked cases', () => {
         expect(drawnFaces()).toMatchObject(ticking(HOUR_MS));
     });
 
-    it('22: with the app closed, no face says that a saved session goes on', async () => {
+    it('with the app closed, no face says that a saved session goes on', async () => {
         const app = await openApp();
         await app.start();
         waitUntil('18:30');
@@ -174,7 +174,7 @@ describe('worked cases', () => {
         expect([...drawnFaces(), ...centre.delivered]).toEqual([]);
     });
 
-    it('17: kill, reopen and Finish leave no face or warning', async () => {
+    it('kill, reopen and Finish leave no face or warning', async () => {
         const app = await openApp();
         await app.start();
         waitUntil('19:10');

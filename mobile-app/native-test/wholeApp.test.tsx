@@ -199,7 +199,7 @@ it('Sign out does not say that a paused timer keeps counting', async () => {
     expect(screen.getByText(/^Your paused timer isn’t saved/)).toBeTruthy();
 });
 
-it('check 12: the switch blocks mid-session once allowed, and Android says why it cannot', async () => {
+it('the switch blocks mid-session once allowed, and Android says why it cannot', async () => {
     await launch();
     await tap('Hide timer');
     await tap('Settings');

@@ -8,7 +8,7 @@ export const USED_PERMISSIONS = [
     // expo-audio, which plays the chime, declares it.
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
-    // Scheduled notices survive a restart.
+    // Scheduled reminders survive a restart.
     'RECEIVE_BOOT_COMPLETED',
     // Where Android grants it, the last call before six hours comes on time.
     'SCHEDULE_EXACT_ALARM',

@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { Crashed } from '@/components/account/CrashedScreen';
+import { CrashedScreen } from '@/components/account/CrashedScreen';
 import { Appearance } from '@/components/kit/Appearance';
 import { appUpdates } from '@/device/appUpdates';
 import { logFault } from '@/log';
@@ -24,7 +24,7 @@ export class CrashBoundary extends Component<PropsWithChildren> {
         if (!this.state.crashed) return this.props.children;
         return (
             <Appearance choice="system">
-                <Crashed
+                <CrashedScreen
                     onRetry={() => this.setState({ crashed: false })}
                     onCopyLog={copyLog}
                 />

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { launch, signInStore } from '@/account/signIn';
-import { Stalled } from '@/components/account/StalledScreen';
+import { StalledScreen } from '@/components/account/StalledScreen';
 import { Appearance } from '@/components/kit/Appearance';
 import { useDebounced } from '@/hooks/useDebounced';
 import type { Load } from '@/viewModels';
@@ -15,7 +15,7 @@ const SLOW_FETCH_MS = 500;
 function Waiting(props: Pick<Load, 'failure' | 'retry'>) {
     return (
         <Appearance choice="system">
-            <Stalled load={{ ...props, hasData: false, busy: false }} />
+            <StalledScreen load={{ ...props, hasData: false, busy: false }} />
         </Appearance>
     );
 }

@@ -5,9 +5,9 @@ import {
 import { useMemo, useState } from 'react';
 
 import type { SignInCalls } from '@/api/resources/account/signIn';
-import { Privacy } from '@/components/account/PrivacyScreen';
-import { SignInCode } from '@/components/account/SignInCodeScreen';
-import { Welcome } from '@/components/account/WelcomeScreen';
+import { PrivacyScreen } from '@/components/account/PrivacyScreen';
+import { SignInCodeScreen } from '@/components/account/SignInCodeScreen';
+import { WelcomeScreen } from '@/components/account/WelcomeScreen';
 import { useContact } from '@/screenData/account/contact';
 import {
     type CodeRequest,
@@ -42,7 +42,7 @@ function WelcomeRoute({
         navigation.navigate('SignInCode');
     });
     return (
-        <Welcome
+        <WelcomeScreen
             {...data}
             notice={notice}
             onOpenPrivacy={() => navigation.navigate('Privacy')}
@@ -51,11 +51,11 @@ function WelcomeRoute({
 }
 
 function SignInCodeRoute({ calls, request }: Props & { request: CodeRequest }) {
-    return <SignInCode {...useSignInCodeData(calls, request)} />;
+    return <SignInCodeScreen {...useSignInCodeData(calls, request)} />;
 }
 
 function PrivacyRoute({ calls }: Props) {
-    return <Privacy contact={useContact(calls)} />;
+    return <PrivacyScreen contact={useContact(calls)} />;
 }
 
 const ON_CODE_SCREEN = {

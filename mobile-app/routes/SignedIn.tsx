@@ -6,10 +6,10 @@ import { useEffect, useMemo } from 'react';
 
 import type { Account } from '@/account/account';
 import { AccountProvider, useAccount } from '@/account/AccountContext';
-import { Stalled } from '@/components/account/StalledScreen';
+import { StalledScreen } from '@/components/account/StalledScreen';
 import { Appearance } from '@/components/kit/Appearance';
 import { pushGateway } from '@/device/pushGateway';
-import { isAboutTimer } from '@/device/pushGateway/notices';
+import { isAboutTimer } from '@/device/pushGateway/reminders';
 import { useGateData } from '@/screenData/account/gate';
 
 import { SuspendedRoute } from './account';
@@ -42,7 +42,7 @@ function Gate() {
     return (
         <Appearance choice={theme}>
             {stage === 'waiting' ? (
-                <Stalled {...stalled} />
+                <StalledScreen {...stalled} />
             ) : stage === 'suspended' ? (
                 <SuspendedRoute />
             ) : (

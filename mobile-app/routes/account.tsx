@@ -1,10 +1,10 @@
-import { FaultLog } from '@/components/account/FaultLogScreen';
-import { Privacy } from '@/components/account/PrivacyScreen';
-import { Settings } from '@/components/account/SettingsScreen';
-import { Suspended } from '@/components/account/SuspendedScreen';
-import { SyncQueue } from '@/components/account/SyncQueueScreen';
-import { BlockedPeople } from '@/components/squads/BlockedPeopleScreen';
-import { Credits } from '@/components/studies/CreditsScreen';
+import { FaultLogScreen } from '@/components/account/FaultLogScreen';
+import { PrivacyScreen } from '@/components/account/PrivacyScreen';
+import { SettingsScreen } from '@/components/account/SettingsScreen';
+import { SuspendedScreen } from '@/components/account/SuspendedScreen';
+import { SyncQueueScreen } from '@/components/account/SyncQueueScreen';
+import { BlockedPeopleScreen } from '@/components/squads/BlockedPeopleScreen';
+import { CreditsScreen } from '@/components/studies/CreditsScreen';
 import { useAccountContact } from '@/screenData/account/contact';
 import { useFaultLogData } from '@/screenData/account/log';
 import { useCreditsData, useSettingsData } from '@/screenData/account/settings';
@@ -17,30 +17,33 @@ import type { AppRoute } from './params';
 export function SettingsRoute({ navigation }: AppRoute<'Settings'>) {
     const data = useSettingsData((step) => navigation.navigate(step));
     return (
-        <Settings {...data} onOpen={(screen) => navigation.navigate(screen)} />
+        <SettingsScreen
+            {...data}
+            onOpen={(screen) => navigation.navigate(screen)}
+        />
     );
 }
 
 export function BlockedRoute() {
-    return <BlockedPeople {...useBlockedPeopleData()} />;
+    return <BlockedPeopleScreen {...useBlockedPeopleData()} />;
 }
 
 export function PrivacyRoute() {
-    return <Privacy contact={useAccountContact()} />;
+    return <PrivacyScreen contact={useAccountContact()} />;
 }
 
 export function SyncRoute() {
-    return <SyncQueue {...useSyncQueueData()} />;
+    return <SyncQueueScreen {...useSyncQueueData()} />;
 }
 
 export function CreditsRoute() {
-    return <Credits {...useCreditsData()} />;
+    return <CreditsScreen {...useCreditsData()} />;
 }
 
 export function LogRoute() {
-    return <FaultLog {...useFaultLogData()} />;
+    return <FaultLogScreen {...useFaultLogData()} />;
 }
 
 export function SuspendedRoute() {
-    return <Suspended {...useSuspendedData()} />;
+    return <SuspendedScreen {...useSuspendedData()} />;
 }

@@ -6,7 +6,7 @@ import {
 
 import type { StudiesDraft } from '@/stores/studies/studiesDraft';
 
-import { linkingFor, type Place, type Routes } from './linking';
+import { type Destination, linkingFor, type Routes } from './linking';
 import type { AppParams, TabParams } from './params';
 
 type Tab = keyof TabParams;
@@ -76,8 +76,8 @@ const isScreen = (name: string): name is Screen => name in SCREENS;
 
 type Draft = StudiesDraft & { openedWith: StudiesDraft };
 
-function canOpen(place: Place, onboarded: boolean, draft: Draft) {
-    const isAnswered = STEP_CHECKS[place.name];
+function canOpen(destination: Destination, onboarded: boolean, draft: Draft) {
+    const isAnswered = STEP_CHECKS[destination.name];
     if (isAnswered) {
         // Once she is onboarded, only Settings fills the draft in.
         const isFilled = !onboarded || draft.openedWith.segment !== null;
@@ -85,13 +85,16 @@ function canOpen(place: Place, onboarded: boolean, draft: Draft) {
     }
     return (
         onboarded &&
-        Object.entries(place.params ?? {}).every(
+        Object.entries(destination.params ?? {}).every(
             ([param, text]) => text === undefined || PARAM_CHECKS[param]?.(text)
         )
     );
 }
 
-function stackTo({ name, params }: Place): (Place & Routes[number])[] {
+function stackTo({
+    name,
+    params,
+}: Destination): (Destination & Routes[number])[] {
     if (!isScreen(name))
         return [{ name: 'Tabs', state: { routes: [{ name }] } }];
     const { path, over } = SCREENS[name];
@@ -110,8 +113,11 @@ const screens = {
 
 export function appLinking(onboarded: boolean, readDraft: () => Draft) {
     const home = { name: onboarded ? 'Focus' : 'AboutYou' };
-    return linkingFor<AppParams>(screens, (place) => {
-        const opens = (one: Place) => canOpen(one, onboarded, readDraft());
-        return stackTo(place && opens(place) ? place : home).filter(opens);
+    return linkingFor<AppParams>(screens, (destination) => {
+        const opens = (one: Destination) =>
+            canOpen(one, onboarded, readDraft());
+        return stackTo(
+            destination && opens(destination) ? destination : home
+        ).filter(opens);
     });
 }

@@ -1,12 +1,12 @@
-import { AddPapers } from '@/components/exams/AddPapersScreen';
-import { Exams } from '@/components/exams/ExamsScreen';
+import { AddPapersScreen } from '@/components/exams/AddPapersScreen';
+import { ExamsScreen } from '@/components/exams/ExamsScreen';
 import { useAddPapersData, useExamsData } from '@/screenData/exams/exams';
 
 import type { AppRoute } from './params';
 
 export function ExamsRoute({ navigation }: AppRoute<'Exams'>) {
     return (
-        <Exams
+        <ExamsScreen
             {...useExamsData()}
             onAddPapers={() => navigation.navigate('AddPapers')}
         />
@@ -14,5 +14,7 @@ export function ExamsRoute({ navigation }: AppRoute<'Exams'>) {
 }
 
 export function AddPapersRoute({ navigation }: AppRoute<'AddPapers'>) {
-    return <AddPapers {...useAddPapersData()} onDone={navigation.goBack} />;
+    return (
+        <AddPapersScreen {...useAddPapersData()} onDone={navigation.goBack} />
+    );
 }

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { Missing } from '@/components/kit/Missing';
-import { League } from '@/components/league/LeagueScreen';
-import { PastWeeks } from '@/components/league/PastWeeksScreen';
-import { WeekPoints } from '@/components/league/WeekPointsScreen';
-import { WeekRecap } from '@/components/league/WeekRecapScreen';
+import { LeagueScreen } from '@/components/league/LeagueScreen';
+import { PastWeeksScreen } from '@/components/league/PastWeeksScreen';
+import { WeekPointsScreen } from '@/components/league/WeekPointsScreen';
+import { WeekRecapScreen } from '@/components/league/WeekRecapScreen';
 import { useLeagueData } from '@/screenData/league/league';
 import {
     usePastResult,
@@ -35,7 +35,7 @@ function MondayRecap({
         [navigation, markSeen]
     );
     return (
-        <WeekRecap
+        <WeekRecapScreen
             {...useWeekRecapData(result)}
             onOpenPoints={() =>
                 navigation.navigate('WeekPoints', { weekKey: result.weekKey })
@@ -47,7 +47,7 @@ function MondayRecap({
 
 function ThisWeek({ navigation }: Props) {
     return (
-        <League
+        <LeagueScreen
             {...useLeagueData(useIsFocused())}
             onOpenPoints={() => navigation.navigate('WeekPoints', {})}
             onOpenPastWeeks={() => navigation.navigate('PastWeeks')}
@@ -68,7 +68,7 @@ export function LeagueRoute({ navigation }: TabRoute<'League'>) {
 
 export function WeekPointsRoute({ navigation, route }: AppRoute<'WeekPoints'>) {
     return (
-        <WeekPoints
+        <WeekPointsScreen
             {...useWeekPointsData(route.params.weekKey)}
             onOpenSession={(session) =>
                 navigation.navigate('SessionSummary', sessionParams(session))
@@ -79,7 +79,7 @@ export function WeekPointsRoute({ navigation, route }: AppRoute<'WeekPoints'>) {
 
 export function PastWeeksRoute({ navigation }: AppRoute<'PastWeeks'>) {
     return (
-        <PastWeeks
+        <PastWeeksScreen
             {...usePastWeeksData()}
             onOpen={({ weekKey }) =>
                 navigation.navigate('WeekRecap', { weekKey })
@@ -96,7 +96,10 @@ function PastRecap({
     onOpenPoints(): void;
 }) {
     return (
-        <WeekRecap {...useWeekRecapData(result)} onOpenPoints={onOpenPoints} />
+        <WeekRecapScreen
+            {...useWeekRecapData(result)}
+            onOpenPoints={onOpenPoints}
+        />
     );
 }
 

@@ -13,7 +13,7 @@ import { Platform } from 'react-native';
 export type Routes = PartialState<NavigationState>['routes'];
 
 /** What an address names. Its params are as she typed them. */
-export interface Place {
+export interface Destination {
     name: string;
     params?: Record<string, string>;
 }
@@ -25,11 +25,11 @@ const withoutQuery = (address: string) => address.replace(/\?.*/, '');
 
 /**
  * An address holds only what its pattern names. `routesFor` gives the whole
- * stack for one, so that there is a way back; its place is null if mistyped.
+ * stack for one, so that there is a way back; its destination is null if mistyped.
  */
 export function linkingFor<Params extends object>(
     screens: PathConfigMap<Params>,
-    routesFor: (place: Place | null, path: string) => Routes
+    routesFor: (destination: Destination | null, path: string) => Routes
 ): LinkingOptions<Params> {
     const config = { path: APP_PATH, screens };
     return {
@@ -43,8 +43,9 @@ export function linkingFor<Params extends object>(
             const path = withoutQuery(address);
             const state =
                 PLAIN_PATH.test(path) && getStateFromPath(path, config);
-            const place = state && (findFocusedRoute(state) as Place);
-            const routes = routesFor(place || null, path);
+            const destination =
+                state && (findFocusedRoute(state) as Destination);
+            const routes = routesFor(destination || null, path);
             return { routes, index: routes.length - 1 };
         },
     };

@@ -1,6 +1,6 @@
-import { Plan } from '@/components/plan/PlanScreen';
+import { PlanScreen } from '@/components/plan/PlanScreen';
 import { usePlanData } from '@/screenData/plan/plan';
 
 export function PlanRoute() {
-    return <Plan {...usePlanData()} />;
+    return <PlanScreen {...usePlanData()} />;
 }

@@ -1,6 +1,6 @@
-import { AddPastStudy } from '@/components/progress/AddPastStudyScreen';
-import { DayDetail } from '@/components/progress/DayDetailScreen';
-import { Progress } from '@/components/progress/ProgressScreen';
+import { AddPastStudyScreen } from '@/components/progress/AddPastStudyScreen';
+import { DayDetailScreen } from '@/components/progress/DayDetailScreen';
+import { ProgressScreen } from '@/components/progress/ProgressScreen';
 import { useAddPastStudyData } from '@/screenData/progress/addPastStudy';
 import {
     useDayDetailData,
@@ -11,7 +11,7 @@ import { type AppRoute, sessionParams, type TabRoute } from './params';
 
 export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
     return (
-        <Progress
+        <ProgressScreen
             {...useProgressData()}
             onOpenDay={(date) => navigation.navigate('DayDetail', { date })}
             onOpenSession={(session) =>
@@ -26,7 +26,7 @@ export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
 
 export function DayDetailRoute({ navigation, route }: AppRoute<'DayDetail'>) {
     return (
-        <DayDetail
+        <DayDetailScreen
             {...useDayDetailData(route.params.date)}
             onOpenSession={(session) =>
                 navigation.navigate('SessionSummary', sessionParams(session))
@@ -43,7 +43,7 @@ export function AddPastStudyRoute({
     route,
 }: AppRoute<'AddPastStudy'>) {
     return (
-        <AddPastStudy
+        <AddPastStudyScreen
             {...useAddPastStudyData(route.params.date, navigation.goBack)}
         />
     );

@@ -4,10 +4,10 @@ import {
 } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 
-import { Cover } from '@/components/kit/Cover';
+import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Achievements } from '@/components/sessions/Achievements';
-import { SessionSummary } from '@/components/sessions/SessionSummaryScreen';
-import { ShareSticker } from '@/components/sessions/ShareStickerScreen';
+import { SessionSummaryScreen } from '@/components/sessions/SessionSummaryScreen';
+import { ShareStickerScreen } from '@/components/sessions/ShareStickerScreen';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useAchievementsData } from '@/screenData/sessions/achievements';
 import { useSessionSummaryData } from '@/screenData/sessions/sessionSummary';
@@ -32,7 +32,7 @@ export function SessionSummaryRoute({
 }
 
 export function ShareStickerRoute({ route }: AppRoute<'ShareSticker'>) {
-    return <ShareSticker {...useStickerData(route.params)} />;
+    return <ShareStickerScreen {...useStickerData(route.params)} />;
 }
 
 interface Props {
@@ -40,7 +40,7 @@ interface Props {
 }
 
 type Exits = Pick<
-    ComponentProps<typeof SessionSummary>,
+    ComponentProps<typeof SessionSummaryScreen>,
     'onShareSticker' | 'onDone' | 'carryOn'
 >;
 
@@ -51,9 +51,9 @@ function AchievementsRoute({ session }: Props) {
 /** A session's summary, just after it ends or opened from history. */
 function Summary({ session, ...exits }: Props & Exits) {
     return (
-        <SessionSummary {...useSessionSummaryData(session)} {...exits}>
+        <SessionSummaryScreen {...useSessionSummaryData(session)} {...exits}>
             <AchievementsRoute session={session} />
-        </SessionSummary>
+        </SessionSummaryScreen>
     );
 }
 
@@ -78,8 +78,8 @@ export function JustFinishedRoute({
     }
     useBackButton(onDone);
     return (
-        <Cover title="Session saved">
+        <OverlayPage title="Session saved">
             <Summary {...{ session, onDone, onShareSticker, carryOn }} />
-        </Cover>
+        </OverlayPage>
     );
 }

@@ -10,8 +10,8 @@ const screens: Record<keyof SignInParams, string> = {
 };
 
 export function signInLinking(awaitsCode: boolean) {
-    return linkingFor<SignInParams>(screens, (place, path) => {
-        const name = place?.name;
+    return linkingFor<SignInParams>(screens, (destination, path) => {
+        const name = destination?.name;
         if (name === 'Privacy' || (name === 'SignInCode' && awaitsCode))
             return [{ name: 'Welcome' }, { name }];
         // Kept, for a chat app's "Open in browser" to pass on.

@@ -4,9 +4,9 @@ import {
 } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
-import { Invite } from '@/components/squads/InviteScreen';
-import { SquadDetail } from '@/components/squads/SquadDetailScreen';
-import { Squads } from '@/components/squads/SquadsScreen';
+import { InviteScreen } from '@/components/squads/InviteScreen';
+import { SquadDetailScreen } from '@/components/squads/SquadDetailScreen';
+import { SquadsScreen } from '@/components/squads/SquadsScreen';
 import { useInviteData } from '@/screenData/squads/invite';
 import { useSquadDetailData, useSquadsData } from '@/screenData/squads/squads';
 
@@ -14,7 +14,7 @@ import type { AppParams, AppRoute, TabRoute } from './params';
 
 export function SquadsRoute({ navigation }: TabRoute<'Squads'>) {
     return (
-        <Squads
+        <SquadsScreen
             {...useSquadsData((id) =>
                 navigation.navigate('SquadDetail', { id })
             )}
@@ -32,7 +32,7 @@ export function SquadDetailRoute({
         () => navigation.setOptions({ title }),
         [navigation, title]
     );
-    return <SquadDetail {...data} onBack={navigation.goBack} />;
+    return <SquadDetailScreen {...data} onBack={navigation.goBack} />;
 }
 
 interface InviteProps {
@@ -45,5 +45,5 @@ export function InviteRoute({ navigation, code }: InviteProps) {
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Squads' }));
         navigation.navigate('SquadDetail', { id });
     });
-    return <Invite {...data} />;
+    return <InviteScreen {...data} />;
 }

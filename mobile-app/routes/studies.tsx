@@ -1,8 +1,8 @@
-import { AboutYou } from '@/components/studies/AboutYouScreen';
-import { FindSchool } from '@/components/studies/FindSchoolScreen';
-import { FindUniversity } from '@/components/studies/FindUniversityScreen';
-import { NameUnits } from '@/components/studies/NameUnitsScreen';
-import { PickSubjects } from '@/components/studies/PickSubjectsScreen';
+import { AboutYouScreen } from '@/components/studies/AboutYouScreen';
+import { FindSchoolScreen } from '@/components/studies/FindSchoolScreen';
+import { FindUniversityScreen } from '@/components/studies/FindUniversityScreen';
+import { NameUnitsScreen } from '@/components/studies/NameUnitsScreen';
+import { PickSubjectsScreen } from '@/components/studies/PickSubjectsScreen';
 import { usePickSubjectsData } from '@/screenData/studies/pickSubjects';
 import type { Exits } from '@/screenData/studies/studiesDraft';
 import {
@@ -31,25 +31,25 @@ export function AboutYouRoute(props: AppRoute<'AboutYou'>) {
         highschool: () => props.navigation.navigate('FindSchool'),
         university: () => props.navigation.navigate('FindUniversity'),
     };
-    return <AboutYou {...useAboutYouData(next, exitsOf(props))} />;
+    return <AboutYouScreen {...useAboutYouData(next, exitsOf(props))} />;
 }
 
 export function FindSchoolRoute({ navigation }: AppRoute<'FindSchool'>) {
     const data = useFindSchoolData(() => navigation.navigate('PickSubjects'));
-    return <FindSchool {...data} />;
+    return <FindSchoolScreen {...data} />;
 }
 
 export function PickSubjectsRoute(props: AppRoute<'PickSubjects'>) {
-    return <PickSubjects {...usePickSubjectsData(exitsOf(props))} />;
+    return <PickSubjectsScreen {...usePickSubjectsData(exitsOf(props))} />;
 }
 
 export function FindUniversityRoute({
     navigation,
 }: AppRoute<'FindUniversity'>) {
     const data = useFindUniversityData(() => navigation.navigate('NameUnits'));
-    return <FindUniversity {...data} />;
+    return <FindUniversityScreen {...data} />;
 }
 
 export function NameUnitsRoute(props: AppRoute<'NameUnits'>) {
-    return <NameUnits {...useNameUnitsData(exitsOf(props))} />;
+    return <NameUnitsScreen {...useNameUnitsData(exitsOf(props))} />;
 }

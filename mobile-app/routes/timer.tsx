@@ -1,6 +1,6 @@
-import { Focus } from '@/components/timer/FocusScreen';
-import { ForgottenTimer } from '@/components/timer/ForgottenTimerScreen';
-import { RunningTimer } from '@/components/timer/RunningTimerScreen';
+import { FocusScreen } from '@/components/timer/FocusScreen';
+import { ForgottenTimerScreen } from '@/components/timer/ForgottenTimerScreen';
+import { RunningTimerScreen } from '@/components/timer/RunningTimerScreen';
 import { TimerAsides } from '@/components/timer/TimerAsides';
 import { TimerBar } from '@/components/timer/TimerBar';
 import { TimerNotices } from '@/components/timer/TimerNotices';
@@ -33,17 +33,17 @@ function AsidesRoute({ timer, wide }: Props & { wide: boolean }) {
 
 export function RunningTimerRoute({ timer }: Props) {
     return (
-        <RunningTimer
+        <RunningTimerScreen
             {...useRunningTimerData(timer)}
             asides={(wide) => <AsidesRoute timer={timer} wide={wide} />}
         >
             <TimerNoticesRoute timer={timer} />
-        </RunningTimer>
+        </RunningTimerScreen>
     );
 }
 
 export function ForgottenTimerRoute({ timer }: Props) {
-    return <ForgottenTimer {...useForgottenTimerData(timer)} />;
+    return <ForgottenTimerScreen {...useForgottenTimerData(timer)} />;
 }
 
 function TimerBarRoute({ timer }: Props) {
@@ -57,7 +57,7 @@ export function MinimisedTimer() {
 
 export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
     return (
-        <Focus
+        <FocusScreen
             {...useFocusData()}
             onOpenSession={(session) =>
                 navigation.navigate('SessionSummary', sessionParams(session))

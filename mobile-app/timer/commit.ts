@@ -3,7 +3,7 @@ import type { LedgerState, Write } from '@/api/queue/writes';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 
 /**
- * Changes the timer and the queue in one write to the device. Unsent reports
+ * Changes the timer and the queue in one write to the device. Unsent announcements
  * about `supersededId` are dropped, since `added` says all that they did.
  * A Take over stays, since nothing else ends the other device's timer.
  */

@@ -42,13 +42,14 @@ export async function compareWithServer(
     const { client, ledger, status, clock, profile, writes } = account;
     // Before onboarding there can be no timer.
     if (profile.getState().me?.segment === null) return true;
-    const hasUnsentReports = () =>
+    const hasUnsentAnnouncements = () =>
         ledger.getState().queue.some(({ write }) => isTimerWrite(write));
-    if (hasUnsentReports()) return false;
+    if (hasUnsentAnnouncements()) return false;
 
     const ours = ledger.getState().timer;
     const { data } = await client.getTimer({ id: ours?.id });
-    if (ledger.getState().timer !== ours || hasUnsentReports()) return false;
+    if (ledger.getState().timer !== ours || hasUnsentAnnouncements())
+        return false;
 
     const theirs = data.timer?.id === ours?.id ? null : data.timer;
     const leftover = theirs?.deviceId === account.deviceId;

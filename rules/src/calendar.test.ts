@@ -38,13 +38,13 @@ test('week keys are ISO weeks on every day for twelve years', () => {
     }
 });
 
-test('case 10: the last days of 2026 and first of 2027 share a week', () => {
+test('the last days of 2026 and first of 2027 share a week', () => {
     expect(weekKeyOf('2026-12-31')).toBe('2026-W53');
     expect(weekKeyOf('2027-01-03')).toBe('2026-W53');
     expect(shiftWeekKey('2026-W53', 1)).toBe('2027-W01');
 });
 
-test('case 11: the week in which clocks go back has 169 hours, seven days and one reset', () => {
+test('the week in which clocks go back has 169 hours, seven days and one reset', () => {
     const start = at('2027-03-29 00:00');
     const end = weekEndsAt('2027-03-29', SYDNEY);
     expect((end - start) / HOUR_MS).toBe(169);
@@ -56,7 +56,7 @@ test('case 11: the week in which clocks go back has 169 hours, seven days and on
     expect([...new Set(keys)]).toEqual(['2027-W13', '2027-W14']);
 });
 
-test('case 12: a wall time from before daylight saving reads the same', () => {
+test('a wall time from before daylight saving reads the same', () => {
     const instant = instantAt('2027-09-28', '15:00', SYDNEY);
     expect(new Date(instant).toISOString()).toBe('2027-09-28T05:00:00.000Z');
     expect(localTime(instant, SYDNEY)).toBe('15:00');

@@ -1,8 +1,8 @@
 import type { Dispatch } from './publisher';
 
-// PostgreSQL takes 8,000 bytes in a notice. A larger one goes by way of a
+// PostgreSQL takes 8,000 bytes in a NOTIFY. A larger one goes by way of a
 // table, and may be overtaken.
-const NOTICE_BYTES = 7_500;
+const NOTIFY_BYTES = 7_500;
 const HINT_WAIT_MS = 25;
 
 /** A hint only says what to fetch again, so it is as true a moment later. */
@@ -10,7 +10,7 @@ const isHint = (dispatch: Dispatch) =>
     dispatch.kind === 'event' && dispatch.name.endsWith(':changed');
 
 /**
- * Sends dispatches in order, several to a notice. With a notice for each, the
+ * Sends dispatches in order, several to a NOTIFY. With a NOTIFY for each, the
  * one connection that sends them falls ever further behind a busy server.
  */
 export function createOutbox(send: (dispatches: Dispatch[]) => void) {
@@ -30,7 +30,7 @@ export function createOutbox(send: (dispatches: Dispatch[]) => void) {
 
     function add(dispatch: Dispatch) {
         const size = Buffer.byteLength(`${JSON.stringify(dispatch)},`);
-        if (bytes + size > NOTICE_BYTES) flush();
+        if (bytes + size > NOTIFY_BYTES) flush();
         waiting.push(dispatch);
         bytes += size;
         if (isHint(dispatch)) later ??= setTimeout(flush, HINT_WAIT_MS);

@@ -21,7 +21,7 @@ async function paused(start: string, pause: string, day = 0) {
     return { student, phone, taskId };
 }
 
-test('case 21: dinner splits an evening in two, and both parts count', async () => {
+test('dinner splits an evening in two, and both parts count', async () => {
     const { student, phone, taskId } = await paused('16:00', '18:20');
     server.goTo('19:50');
     phone.timer.resume();
@@ -37,7 +37,7 @@ test('case 21: dinner splits an evening in two, and both parts count', async () 
     expect((await student.division()).points).toBe(45);
 });
 
-test('case 22: left paused past its sixth hour, it keeps its points', async () => {
+test('left paused past its sixth hour, it keeps its points', async () => {
     const { student, phone } = await paused('16:00', '18:30');
     await phone.kill();
     server.goTo('22:10');
@@ -55,7 +55,7 @@ test('case 22: left paused past its sixth hour, it keeps its points', async () =
     expect(phone.ledger.lapsed).toBeNull();
 });
 
-test('case 23: paused online on Sunday night, it counts on Monday morning', async () => {
+test('paused online on Sunday night, it counts on Monday morning', async () => {
     const { student, phone } = await paused('20:00', '22:00', SUNDAY);
     server.goTo('07:30', MONDAY);
     phone.network = 'offline';

@@ -42,7 +42,7 @@ test('the other timer stops being offered once it can no longer be live', async 
     expect(tablet.timer.elsewhere()).toBeNull();
 });
 
-test('case 27: a Take over learned of later ends the other at this one’s start', async () => {
+test('a Take over learned of later ends the other at this one’s start', async () => {
     const { student, phone, tablet } = await begin();
     tablet.network = 'offline';
     server.goTo('16:30');
@@ -62,7 +62,7 @@ test('case 27: a Take over learned of later ends the other at this one’s start
     expect(phone.today()).toBe(60);
 });
 
-test('case 28: a Take over with no signal outlasts Finish and a kill', async () => {
+test('a Take over with no signal outlasts Finish and a kill', async () => {
     const { student, phone, tablet } = await begin();
     server.goTo('16:30');
     await tablet.sync();
@@ -118,7 +118,7 @@ test('study on the other device during this one’s pause is kept', async () => 
     ]);
 });
 
-describe('case 29: "When did you stop?" for a timer that was taken over', () => {
+describe('"When did you stop?" for a timer that was taken over', () => {
     test.each(['an end time', 'I didn’t study'])(
         'answered with %s, changes nothing and says so',
         async (answer) => {

@@ -29,10 +29,10 @@ export interface WriteHandler<W> {
     /** The same from the other side: it waits behind whatever delays these. */
     alsoWaitsFor?(write: W): string[];
     /**
-     * What it does to its first record. A report only tells others what the
+     * What it does to its first record. An announcement only tells others what the
      * device has already done, so a refused one is dropped.
      */
-    effect: 'creates' | 'changes' | 'deletes' | 'reports';
+    effect: 'creates' | 'changes' | 'deletes' | 'announces';
     /**
      * Sends it, and stores the result on the device. Only then does it leave
      * the queue, or a kill in between would hide it until the next connection.
@@ -41,9 +41,9 @@ export interface WriteHandler<W> {
     /** What to fetch again once it has arrived. */
     makesStale: readonly Topic[];
     /** Refusals whose cause can pass, so that Try again is worth offering. */
-    mayPassLater?: readonly string[];
+    retryableCodes?: readonly string[];
     /** The refusal that says its record is gone, which leaves nothing to do. */
-    mootAfter?: string;
+    goneCode?: string;
     /** Its line under Sync, which names what it is about. */
     describe(write: W, account: WriteContext): string;
 }

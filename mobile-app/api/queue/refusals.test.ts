@@ -7,13 +7,13 @@ import { CHEMISTRY, setUpRealServer, SYDNEY } from '@/test/realServer';
 import { type SimulatedPhone, simulatePhone } from '@/test/simulatedPhone';
 
 import { isWorthRetrying } from './refusals';
-import { handlerOf, isHerChange } from './writes';
+import { handlerOf, isUserChange } from './writes';
 
 const server = setUpRealServer();
 
 const linesOf = ({ ledger, account }: SimulatedPhone) =>
     ledger.queue
-        .filter(({ write }) => isHerChange(write))
+        .filter(({ write }) => isUserChange(write))
         .map(({ write }) => handlerOf(write).describe(write, account));
 
 async function phoneWithSession() {

@@ -6,12 +6,12 @@ export const APP_FAULT = {
 };
 
 /** An update may mend these. Version 1 stored every refusal as `unknown`. */
-const MAY_PASS_FOR_ANY_WRITE = [APP_FAULT.code, 'not_found', 'unknown'];
+const ALWAYS_RETRYABLE = [APP_FAULT.code, 'not_found', 'unknown'];
 
 /** Whether sending a refused write again could ever succeed. */
 export function isWorthRetrying({ write, refusal }: QueuedWrite): boolean {
-    const { mayPassLater = [] } = handlerOf(write);
-    return [...MAY_PASS_FOR_ANY_WRITE, ...mayPassLater].some(
+    const { retryableCodes = [] } = handlerOf(write);
+    return [...ALWAYS_RETRYABLE, ...retryableCodes].some(
         (code) => code === refusal?.code
     );
 }

@@ -4,7 +4,12 @@ import { logFault } from '@/log';
 
 import { APP_FAULT } from './refusals';
 import { nextToSend } from './writeQueue';
-import { handlerOf, isHerChange, type QueuedWrite, type Write } from './writes';
+import {
+    handlerOf,
+    isUserChange,
+    type QueuedWrite,
+    type Write,
+} from './writes';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -22,8 +27,8 @@ const isFinal = (error: unknown): error is Refusal =>
     error.code !== 'account_suspended';
 
 interface SenderOptions {
-    /** Takes a report that could not be made out of the queue. */
-    dropReport(queued: QueuedWrite): void;
+    /** Takes an announcement that could not be made out of the queue. */
+    dropAnnouncement(queued: QueuedWrite): void;
     /** Compares timers with the server. Resolves false to be asked again. */
     compareTimers(): Promise<boolean>;
 }
@@ -46,9 +51,9 @@ export function startSender(account: AccountData, options: SenderOptions) {
         { code, message }: typeof APP_FAULT
     ) {
         const { key, write } = queued;
-        const { mootAfter, makesStale } = handlerOf(write);
-        if (!isHerChange(write)) return options.dropReport(queued);
-        if (code !== mootAfter) return writes.refuse(key, code, message);
+        const { goneCode, makesStale } = handlerOf(write);
+        if (!isUserChange(write)) return options.dropAnnouncement(queued);
+        if (code !== goneCode) return writes.refuse(key, code, message);
         writes.remove(key);
         cache.refetchAfterWrites(...makesStale);
     }
@@ -65,7 +70,7 @@ export function startSender(account: AccountData, options: SenderOptions) {
             if (isFinal(error)) {
                 setAside(queued, error);
                 const clash = error.status === 409;
-                timerCheckWanted ||= clash && handler.effect === 'reports';
+                timerCheckWanted ||= clash && handler.effect === 'announces';
             } else if (isAppFault(error)) {
                 // Unlike bad wifi, this would only fail the same way again.
                 logFault(`Sending ${write.kind}`, error);

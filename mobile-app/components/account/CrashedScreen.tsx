@@ -1,6 +1,6 @@
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
-import { Cover } from '@/components/kit/Cover';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Page } from '@/components/kit/Page';
 
 interface Props {
@@ -8,19 +8,19 @@ interface Props {
     onCopyLog(): void;
 }
 
-export function Crashed({ onRetry, onCopyLog }: Props) {
+export function CrashedScreen({ onRetry, onCopyLog }: Props) {
     return (
-        <Cover>
+        <OverlayPage>
             <Page>
-                <Blank
+                <EmptyState
                     icon="alert-circle-outline"
                     title="Something went wrong"
                     description="Your sessions are safe, and a running timer is still counting."
                 >
                     <Button title="Retry" onPress={onRetry} />
                     <Button kind="plain" title="Copy log" onPress={onCopyLog} />
-                </Blank>
+                </EmptyState>
             </Page>
-        </Cover>
+        </OverlayPage>
     );
 }

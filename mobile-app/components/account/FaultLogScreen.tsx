@@ -1,5 +1,5 @@
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
@@ -10,11 +10,11 @@ interface Props {
     onCopy(): void;
 }
 
-export function FaultLog({ lines, onCopy }: Props) {
+export function FaultLogScreen({ lines, onCopy }: Props) {
     if (lines.length === 0) {
         return (
             <Page>
-                <Blank
+                <EmptyState
                     icon="check-circle-outline"
                     title="Nothing has gone wrong"
                     description="Faults in the app are listed here, for you to copy and send to whoever runs it."

@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
+import { Avatar } from '@/components/kit/Avatar';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
-import { Avatar } from '@/components/kit/Marks';
 import { Text } from '@/components/kit/Text';
 import { metrics, tierColours } from '@/theme';
 

@@ -42,7 +42,7 @@ const SECTIONS: Record<string, [title: string, detail: string][]> = {
     ],
 };
 
-export function Privacy({ contact }: { contact: Contact }) {
+export function PrivacyScreen({ contact }: { contact: Contact }) {
     return (
         <Page>
             {Object.entries(SECTIONS).map(([heading, rows]) => (

@@ -97,7 +97,7 @@ function AppBlocking({ blocking }: Pick<Props, 'blocking'>) {
     );
 }
 
-export function Settings({ notifications, onOpen, ...props }: Props) {
+export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
     const [renaming, setRenaming] = useState(false);
     return (
         <Page>

@@ -24,7 +24,7 @@ function digitsOf(typed: string): string {
     return typed.normalize('NFKC').replace(/\D/g, '');
 }
 
-export function SignInCode({
+export function SignInCodeScreen({
     instruction,
     initialProblem,
     onVerify,

@@ -1,6 +1,6 @@
-import { Blank } from '@/components/kit/Blank';
-import { Cover } from '@/components/kit/Cover';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
+import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import type { Contact } from '@/viewModels';
@@ -14,11 +14,15 @@ interface Props {
     onDeleteAccount(): Promise<void>;
 }
 
-export function Suspended({ contact, onSignOut, onDeleteAccount }: Props) {
+export function SuspendedScreen({
+    contact,
+    onSignOut,
+    onDeleteAccount,
+}: Props) {
     return (
-        <Cover>
+        <OverlayPage>
             <Page>
-                <Blank
+                <EmptyState
                     icon="account-lock-outline"
                     title="This account is suspended"
                     description="A moderator has suspended it. Your sessions and points are kept. If this seems wrong, get in touch."
@@ -36,6 +40,6 @@ export function Suspended({ contact, onSignOut, onDeleteAccount }: Props) {
                     <DeleteAccountRow onDelete={onDeleteAccount} />
                 </Group>
             </Page>
-        </Cover>
+        </OverlayPage>
     );
 }

@@ -1,5 +1,5 @@
-import { Blank } from '@/components/kit/Blank';
 import { DestructiveRow } from '@/components/kit/DestructiveRow';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
@@ -19,11 +19,11 @@ interface Props {
     })[];
 }
 
-export function SyncQueue({ waiting, refused }: Props) {
+export function SyncQueueScreen({ waiting, refused }: Props) {
     return (
         <Page>
             {waiting.length + refused.length === 0 && (
-                <Blank
+                <EmptyState
                     icon="cloud-check-outline"
                     title="Everything is synced"
                     description="Whatever you do offline waits here until you’re back online."

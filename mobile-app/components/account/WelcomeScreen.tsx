@@ -41,7 +41,7 @@ function Invited() {
     );
 }
 
-export function Welcome({
+export function WelcomeScreen({
     notice,
     invited,
     deliveryHint,

@@ -26,7 +26,7 @@ interface Props {
     onDone(): void;
 }
 
-export function AddPapers({ subjects, load, catalogue, onDone }: Props) {
+export function AddPapersScreen({ subjects, load, catalogue, onDone }: Props) {
     const [form, setForm] = useState<PaperForm | null>(null);
     const groups = subjects.map(({ subject, rows }) => (
         <Group key={subject.id} title={subject.name}>

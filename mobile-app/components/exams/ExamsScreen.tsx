@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
-import { Completeness } from '@/components/kit/Completeness';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
 import { Segments } from '@/components/kit/Segments';
+import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import type { Load } from '@/viewModels';
 
 import { type PaperLine, PaperRow } from './PaperRow';
@@ -66,7 +66,7 @@ function Timetable({ ahead, done, load }: Props) {
     if (ahead.length + done.length === 0) {
         return (
             <Loaded load={load}>
-                <Blank
+                <EmptyState
                     icon="calendar-clock-outline"
                     title="No exams yet"
                     description="Add your papers to count down to them, time practice runs and see what to study next."
@@ -76,7 +76,7 @@ function Timetable({ ahead, done, load }: Props) {
     }
     return (
         <>
-            <Completeness what="Your timetable" load={load} />
+            <UnloadedNotice what="Your timetable" load={load} />
             {ahead.length > 0 ? (
                 <Group
                     title="Coming up"
@@ -85,7 +85,7 @@ function Timetable({ ahead, done, load }: Props) {
                     {rowsOf(ahead, false)}
                 </Group>
             ) : (
-                <Blank icon="party-popper" title="Your exams are done" />
+                <EmptyState icon="party-popper" title="Your exams are done" />
             )}
             {done.length > 0 && (
                 <Group title="Done">{rowsOf(done, true)}</Group>
@@ -95,7 +95,7 @@ function Timetable({ ahead, done, load }: Props) {
     );
 }
 
-export function Exams(props: Props) {
+export function ExamsScreen(props: Props) {
     const [view, setView] =
         useState<(typeof VIEWS)[number]['value']>('timetable');
     const hasPapers = props.ahead.length + props.done.length > 0;

@@ -3,10 +3,10 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { metrics } from '@/theme';
 
 import { type IconName, usePalette } from './Appearance';
+import { BusyIndicator } from './BusyIndicator';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text, type Tone } from './Text';
-import { Wheel } from './Wheel';
 
 const KINDS = {
     primary: { fill: 'primary', ink: 'onPrimary' },
@@ -42,7 +42,7 @@ export function Button({ kind = 'primary', icon, busy, ...props }: Props) {
             ]}
         >
             {busy ? (
-                <Wheel aria-hidden tone={ink} />
+                <BusyIndicator aria-hidden tone={ink} />
             ) : (
                 icon && <Icon name={icon} tone={ink} size={22} />
             )}

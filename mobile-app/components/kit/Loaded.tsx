@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useLasting } from '@/hooks/useLasting';
 import type { Load } from '@/viewModels';
 
-import { Blank } from './Blank';
+import { BusyIndicator } from './BusyIndicator';
 import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { Wheel } from './Wheel';
 
 const SLOW_CALL_MS = 800;
 
@@ -20,7 +20,7 @@ const iconFor = ({ failure }: Load) =>
 export function Spinner() {
     return (
         <View style={[layout.middle, styles.spinner]}>
-            <Wheel aria-label="Loading" />
+            <BusyIndicator aria-label="Loading" />
         </View>
     );
 }
@@ -35,7 +35,7 @@ export function Staleness({ load }: { load: Load }) {
     return (
         <Tap onPress={load.retry} style={[layout.line, styles.stale]}>
             {load.busy ? (
-                <Wheel aria-hidden />
+                <BusyIndicator aria-hidden />
             ) : (
                 <Icon name={iconFor(load)} size={18} />
             )}
@@ -64,7 +64,7 @@ export function Loaded({ load, children }: PropsWithChildren<{ load: Load }>) {
     if (!load.failure) return <Spinner />;
     const { offline, message } = load.failure;
     return (
-        <Blank
+        <EmptyState
             icon={iconFor(load)}
             title={offline ? 'You’re offline' : 'That didn’t load'}
             description={message}
@@ -75,7 +75,7 @@ export function Loaded({ load, children }: PropsWithChildren<{ load: Load }>) {
                 busy={load.busy}
                 onPress={load.retry}
             />
-        </Blank>
+        </EmptyState>
     );
 }
 

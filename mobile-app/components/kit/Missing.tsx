@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import type { Load } from '@/viewModels';
 
-import { Blank } from './Blank';
+import { EmptyState } from './EmptyState';
 import { Loaded } from './Loaded';
 import { Page } from './Page';
 
@@ -11,11 +11,11 @@ export function Missing({
     load,
     footer,
     ...blank
-}: ComponentProps<typeof Blank> & { load: Load; footer?: ReactNode }) {
+}: ComponentProps<typeof EmptyState> & { load: Load; footer?: ReactNode }) {
     return (
         <Page footer={footer}>
             <Loaded load={load}>
-                <Blank {...blank} />
+                <EmptyState {...blank} />
             </Loaded>
         </Page>
     );

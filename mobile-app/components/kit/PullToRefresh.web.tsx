@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { useRefreshing } from '@/hooks/useRefreshing';
 
+import { BusyIndicator } from './BusyIndicator';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import type { PullToRefreshProps } from './PullToRefresh';
-import { Wheel } from './Wheel';
 
 const OPEN_HEIGHT = 48;
 const FINGER_PER_POINT = 2;
@@ -54,7 +54,7 @@ export function PullToRefresh({ onRefresh, children }: PullToRefreshProps) {
                 <View style={{ height: refreshing ? OPEN_HEIGHT : pulled }}>
                     <View style={layout.middle}>
                         {refreshing ? (
-                            <Wheel aria-label="Refreshing" />
+                            <BusyIndicator aria-label="Refreshing" />
                         ) : (
                             <Icon
                                 name={

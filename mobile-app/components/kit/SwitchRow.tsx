@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { type TapPlace, useTapGuard } from '@/hooks/useTapGuard';
+import { type TapPoint, useTapGuard } from '@/hooks/useTapGuard';
 
 import { type IconName, usePalette } from './Appearance';
 import { Row } from './Row';
@@ -21,7 +21,7 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
     // react-native-web colours the thumb of a switch that is on by this prop.
     const webThumb = { activeThumbColor: palette.onPrimary };
     // A phone's switch takes its own touches, and does not say where they fell.
-    const touched = useRef<TapPlace>(undefined);
+    const touched = useRef<TapPoint>(undefined);
     const admits = useTapGuard();
     function onNativeSwitch(next: boolean) {
         if (admits(touched.current)) onChange(next);

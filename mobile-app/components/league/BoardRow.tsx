@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
+import { Avatar } from '@/components/kit/Avatar';
 import { layout } from '@/components/kit/layout';
-import { Avatar } from '@/components/kit/Marks';
 import { IconTap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';

@@ -2,8 +2,8 @@ import type { OffBoardsReason } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded, Spinner } from '@/components/kit/Loaded';
@@ -55,7 +55,7 @@ interface Props {
     onOpenSettings(): void;
 }
 
-export function League({ standing, tab, board, ...props }: Props) {
+export function LeagueScreen({ standing, tab, board, ...props }: Props) {
     const [explaining, setExplaining] = useState(false);
     const [menuFor, setMenuFor] = useState<BoardLine | null>(null);
     return (
@@ -100,7 +100,7 @@ export function League({ standing, tab, board, ...props }: Props) {
                 )}
                 <Loaded load={board.load}>
                     {board.lines.length === 0 ? (
-                        <Blank icon="podium" {...board.empty}>
+                        <EmptyState icon="podium" {...board.empty}>
                             {tab === 'division' && (
                                 <Button
                                     kind="secondary"
@@ -108,7 +108,7 @@ export function League({ standing, tab, board, ...props }: Props) {
                                     onPress={props.onOpenFocus}
                                 />
                             )}
-                        </Blank>
+                        </EmptyState>
                     ) : (
                         <View style={layout.stack}>
                             <Board

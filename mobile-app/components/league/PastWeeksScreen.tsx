@@ -1,5 +1,5 @@
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
@@ -17,12 +17,12 @@ interface Props {
     onOpen(result: WeekResult): void;
 }
 
-export function PastWeeks({ weeks, load, ...props }: Props) {
+export function PastWeeksScreen({ weeks, load, ...props }: Props) {
     return (
         <Page>
             <Loaded load={load}>
                 {weeks.length === 0 ? (
-                    <Blank
+                    <EmptyState
                         icon="history"
                         title="No finished weeks yet"
                         description="Time a session this week, and its result will be here on Monday."

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/kit/Group';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
-import { Meter } from '@/components/kit/Marks';
+import { Meter } from '@/components/kit/Meter';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics, tierColours } from '@/theme';

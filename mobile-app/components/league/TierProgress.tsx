@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/kit/layout';
-import { Meter } from '@/components/kit/Marks';
+import { Meter } from '@/components/kit/Meter';
 import { Row } from '@/components/kit/Row';
 import { tierColours } from '@/theme';
 import type { WeekStanding } from '@/viewModels';

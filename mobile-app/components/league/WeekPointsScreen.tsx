@@ -1,15 +1,15 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
-import { Blank } from '@/components/kit/Blank';
-import { Completeness } from '@/components/kit/Completeness';
+import { SubjectDot } from '@/components/kit/Dots';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
-import { SubjectDot } from '@/components/kit/Marks';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
+import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { SessionBadges } from '@/components/sessions/DayCard';
 import type { Load, PointsDay, SessionLink, WeekStanding } from '@/viewModels';
 import { counted, LONGEST_DAY } from '@/wording';
@@ -66,12 +66,17 @@ function DayPoints({
     );
 }
 
-export function WeekPoints({ days, load, onOpenSession, ...props }: Props) {
+export function WeekPointsScreen({
+    days,
+    load,
+    onOpenSession,
+    ...props
+}: Props) {
     if (days.length === 0) {
         return (
             <Page>
                 <Loaded load={load}>
-                    <Blank
+                    <EmptyState
                         icon="timer-outline"
                         title="No sessions in this week"
                         description="Each one that you time is listed here with its points."
@@ -82,7 +87,7 @@ export function WeekPoints({ days, load, onOpenSession, ...props }: Props) {
     }
     return (
         <Page>
-            <Completeness what="This week" load={load} />
+            <UnloadedNotice what="This week" load={load} />
             <View style={layout.centredStack}>
                 <Text size="secondary" tone="quiet">
                     {props.weekText}

@@ -2,11 +2,11 @@ import { formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
+import { SubjectDot } from '@/components/kit/Dots';
 import { Group } from '@/components/kit/Group';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
-import { SubjectDot } from '@/components/kit/Marks';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
@@ -31,7 +31,12 @@ interface Props {
     onDone?(): void;
 }
 
-export function WeekRecap({ result, topSubject, onDone, ...props }: Props) {
+export function WeekRecapScreen({
+    result,
+    topSubject,
+    onDone,
+    ...props
+}: Props) {
     const { tier, points, minutes } = result;
     return (
         <Page

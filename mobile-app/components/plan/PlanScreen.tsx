@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
-import { Completeness } from '@/components/kit/Completeness';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { GroupHeading } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
+import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { SubjectSheet } from '@/components/studies/SubjectSheet';
 import { metrics } from '@/theme';
 import type { Load, SubjectTag } from '@/viewModels';
@@ -40,7 +40,7 @@ interface Props {
     onStart(task: TaskLine, subject: SubjectTag): void;
 }
 
-export function Plan({
+export function PlanScreen({
     tasks,
     earlierTitles,
     subjects,
@@ -61,7 +61,9 @@ export function Plan({
     const done = tasks.filter((task) => task.done).length;
     const header = (
         <View style={styles.header}>
-            {tasks.length > 0 && <Completeness what="Your plan" load={load} />}
+            {tasks.length > 0 && (
+                <UnloadedNotice what="Your plan" load={load} />
+            )}
             {earlierTitles.length > 0 && (
                 <Leftovers
                     titles={earlierTitles}
@@ -81,7 +83,7 @@ export function Plan({
     );
     const empty = (
         <Loaded load={load}>
-            <Blank
+            <EmptyState
                 icon="checkbox-marked-circle-outline"
                 title="Nothing planned yet"
                 description="Add a task, then start its timer with one tap."

@@ -1,8 +1,8 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
+import { SubjectDot } from '@/components/kit/Dots';
 import { layout } from '@/components/kit/layout';
-import { SubjectDot } from '@/components/kit/Marks';
 import { IconTap, Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';

@@ -28,7 +28,7 @@ interface Props {
     onSave(): void;
 }
 
-export function AddPastStudy({
+export function AddPastStudyScreen({
     entry,
     clash,
     today,

@@ -1,8 +1,8 @@
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
-import { Completeness } from '@/components/kit/Completeness';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
+import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { DayCard } from '@/components/sessions/DayCard';
 import type { Load, SessionLink, StudyDay } from '@/viewModels';
 
@@ -13,7 +13,7 @@ interface Props {
     onAddPastStudy(): void;
 }
 
-export function DayDetail({ day, load, ...props }: Props) {
+export function DayDetailScreen({ day, load, ...props }: Props) {
     return (
         <Page
             footer={
@@ -26,12 +26,12 @@ export function DayDetail({ day, load, ...props }: Props) {
         >
             {day ? (
                 <>
-                    <Completeness what="This day" load={load} />
+                    <UnloadedNotice what="This day" load={load} />
                     <DayCard day={day} onOpen={props.onOpenSession} />
                 </>
             ) : (
                 <Loaded load={load}>
-                    <Blank
+                    <EmptyState
                         icon="calendar-blank-outline"
                         title="No study on this day"
                         description="Forgot to time it? Add it below."

@@ -1,13 +1,13 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
-import { Completeness } from '@/components/kit/Completeness';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
+import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { DayCard } from '@/components/sessions/DayCard';
 import type { Load, SessionLink, StudyDay } from '@/viewModels';
 
@@ -31,7 +31,7 @@ interface Props {
     onOpenFocus(): void;
 }
 
-export function Progress({ history, ...props }: Props) {
+export function ProgressScreen({ history, ...props }: Props) {
     const hasSessions = history.days.length > 0;
     const header = (
         <View style={styles.header}>
@@ -41,7 +41,7 @@ export function Progress({ history, ...props }: Props) {
                 onOpenExams={props.onOpenExams}
             />
             {/* Below, or it would move the arrows between two taps. */}
-            <Completeness what="This month" load={props.monthLoad} />
+            <UnloadedNotice what="This month" load={props.monthLoad} />
             <Group>
                 <Row
                     icon="clock-plus-outline"
@@ -61,7 +61,10 @@ export function Progress({ history, ...props }: Props) {
                         History
                     </Text>
                     {!history.load.hasData && (
-                        <Completeness what="Your history" load={history.load} />
+                        <UnloadedNotice
+                            what="Your history"
+                            load={history.load}
+                        />
                     )}
                 </>
             )}
@@ -82,7 +85,7 @@ export function Progress({ history, ...props }: Props) {
             onEndReached={() => !history.load.failure && history.loadMore()}
             ListEmptyComponent={
                 <Loaded load={history.load}>
-                    <Blank
+                    <EmptyState
                         icon="timer-outline"
                         title="Start your first session"
                         description="Every day you study gets a dot."
@@ -91,7 +94,7 @@ export function Progress({ history, ...props }: Props) {
                             title="Go to Focus"
                             onPress={props.onOpenFocus}
                         />
-                    </Blank>
+                    </EmptyState>
                 </Loaded>
             }
             ListFooterComponent={

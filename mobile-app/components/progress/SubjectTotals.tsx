@@ -1,18 +1,19 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-// By its own path, since the index would bundle every other chart too.
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
 import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
 import { usePalette } from '@/components/kit/Appearance';
+import { SubjectDot } from '@/components/kit/Dots';
 import { Group, GroupHeading } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
-import { SubjectDot } from '@/components/kit/Marks';
 import { Row } from '@/components/kit/Row';
 import { Segments } from '@/components/kit/Segments';
 import { metrics, subjectColour, typeScale } from '@/theme';
 import type { Load, SubjectTotal } from '@/viewModels';
+
+// By its own path, since the index would bundle every other chart too.
 
 const CHART = { height: 110, axisWidth: 40, sections: 2, widestBar: 36 };
 

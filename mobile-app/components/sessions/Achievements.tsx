@@ -5,7 +5,7 @@ import { type MarkData, MarkRow } from '@/components/exams/MarkRow';
 import { usePalette } from '@/components/kit/Appearance';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
-import { Meter } from '@/components/kit/Marks';
+import { Meter } from '@/components/kit/Meter';
 import { Row } from '@/components/kit/Row';
 import { RankChange } from '@/components/league/RankChange';
 import { TierProgress } from '@/components/league/TierProgress';

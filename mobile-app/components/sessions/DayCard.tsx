@@ -1,9 +1,10 @@
 import { formatMinutes } from '@study-timer-friends/rules';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/kit/Badge';
+import { SubjectDot } from '@/components/kit/Dots';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
-import { Badge, SubjectDot } from '@/components/kit/Marks';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import type { SessionLine, SessionLink, StudyDay } from '@/viewModels';

@@ -1,9 +1,9 @@
 import { formatMinutes, type Tier } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
+import { SubjectDot } from '@/components/kit/Dots';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
-import { SubjectDot } from '@/components/kit/Marks';
 import { Text } from '@/components/kit/Text';
 import type { SessionLine } from '@/viewModels';
 import { counted } from '@/wording';

@@ -56,7 +56,7 @@ function Exits({ carryOn, summary, ...props }: Props & { noteValid: boolean }) {
     );
 }
 
-export function SessionSummary(props: Props) {
+export function SessionSummaryScreen(props: Props) {
     const { summary, load, onDone } = props;
     const [noteValid, setNoteValid] = useState(true);
     if (!summary) {

@@ -21,7 +21,7 @@ interface Props {
     actions: { title: string; run(view: View): Promise<void> }[];
 }
 
-export function ShareSticker({ facts, load, hint, actions }: Props) {
+export function ShareStickerScreen({ facts, load, hint, actions }: Props) {
     const sticker = useRef<View>(null);
     const { submit, busy, error } = useSubmit(
         (action: Props['actions'][number]) =>

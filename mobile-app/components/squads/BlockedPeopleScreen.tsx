@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Blank } from '@/components/kit/Blank';
+import { Avatar } from '@/components/kit/Avatar';
 import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
-import { Avatar } from '@/components/kit/Marks';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import type { Load, Person, SafetyActions } from '@/viewModels';
@@ -20,13 +20,18 @@ interface Props {
     onUnblock(person: Person): void;
 }
 
-export function BlockedPeople({ people, load, safety, onUnblock }: Props) {
+export function BlockedPeopleScreen({
+    people,
+    load,
+    safety,
+    onUnblock,
+}: Props) {
     const [reporting, setReporting] = useState<Person | null>(null);
     return (
         <Page>
             <Loaded load={load}>
                 {people.length === 0 ? (
-                    <Blank
+                    <EmptyState
                         icon="account-cancel-outline"
                         title="Nobody is blocked"
                         description="Block or report anyone from the ⋯ menu beside their name."

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Blank } from '@/components/kit/Blank';
+import { Avatar } from '@/components/kit/Avatar';
 import { Button } from '@/components/kit/Button';
-import { Cover } from '@/components/kit/Cover';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Problem } from '@/components/kit/Field';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
-import { Avatar } from '@/components/kit/Marks';
+import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -50,7 +50,13 @@ function Question({ name, joined }: NonNullable<Props['squad']>) {
     );
 }
 
-export function Invite({ load, squad, refusal, onClose, ...props }: Props) {
+export function InviteScreen({
+    load,
+    squad,
+    refusal,
+    onClose,
+    ...props
+}: Props) {
     const { submit, busy, error } = useSubmit(props.onAccept);
     useBackButton(onClose);
     const footer = (
@@ -76,16 +82,16 @@ export function Invite({ load, squad, refusal, onClose, ...props }: Props) {
         </>
     );
     return (
-        <Cover title="Squad invite">
+        <OverlayPage title="Squad invite">
             <Page footer={footer}>
                 <Loaded load={load}>
                     {squad && <Question {...squad} />}
                     {refusal && (
-                        <Blank icon="account-off-outline" {...refusal} />
+                        <EmptyState icon="account-off-outline" {...refusal} />
                     )}
                 </Loaded>
             </Page>
-        </Cover>
+        </OverlayPage>
     );
 }
 

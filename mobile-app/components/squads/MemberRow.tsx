@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/kit/Avatar';
+import { LiveDot } from '@/components/kit/Dots';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
-import { Avatar, LiveDot } from '@/components/kit/Marks';
 import { Row } from '@/components/kit/Row';
 import { IconTap, Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';

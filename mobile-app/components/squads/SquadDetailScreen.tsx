@@ -1,9 +1,9 @@
 import { displayInviteCode } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
-import { Blank } from '@/components/kit/Blank';
 import { Button } from '@/components/kit/Button';
 import { DestructiveRow } from '@/components/kit/DestructiveRow';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
@@ -187,19 +187,19 @@ interface Props extends Actions {
     onBack(): void;
 }
 
-export function SquadDetail({ squad, load, onBack, ...actions }: Props) {
+export function SquadDetailScreen({ squad, load, onBack, ...actions }: Props) {
     return (
         <Page>
             <Loaded load={load}>
                 {squad ? (
                     <Members squad={squad} {...actions} />
                 ) : (
-                    <Blank
+                    <EmptyState
                         icon="account-off-outline"
                         title="You’re no longer in this squad"
                     >
                         <Button title="Back to squads" onPress={onBack} />
-                    </Blank>
+                    </EmptyState>
                 )}
             </Loaded>
         </Page>

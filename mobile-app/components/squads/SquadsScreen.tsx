@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Blank } from '@/components/kit/Blank';
+import { Avatar } from '@/components/kit/Avatar';
+import { Badge } from '@/components/kit/Badge';
 import { Button } from '@/components/kit/Button';
+import { LiveDot } from '@/components/kit/Dots';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
-import { Avatar, Badge, LiveDot } from '@/components/kit/Marks';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
@@ -32,7 +34,7 @@ interface Props {
     onOpen(id: string): void;
 }
 
-export function Squads({ squads, load, ...props }: Props) {
+export function SquadsScreen({ squads, load, ...props }: Props) {
     const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
     const close = () => setSheet(null);
     const footer = (
@@ -54,7 +56,7 @@ export function Squads({ squads, load, ...props }: Props) {
         <Page inTab footer={footer}>
             <Loaded load={load}>
                 {squads.length === 0 ? (
-                    <Blank
+                    <EmptyState
                         icon="account-group-outline"
                         title="Study with your friends"
                         description="A squad is private. See who’s studying now, and cheer them on."

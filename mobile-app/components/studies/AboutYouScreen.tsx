@@ -37,7 +37,7 @@ interface Props {
     onSignOut?(): void;
 }
 
-export function AboutYou({
+export function AboutYouScreen({
     segment,
     nickname,
     switchWarning,

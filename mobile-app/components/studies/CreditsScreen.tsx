@@ -9,7 +9,7 @@ interface Props {
     load: Load;
 }
 
-export function Credits({ credits, load }: Props) {
+export function CreditsScreen({ credits, load }: Props) {
     return (
         <Page>
             <Loaded load={load}>

@@ -5,19 +5,22 @@ import { Button } from '@/components/kit/Button';
 import { Segments } from '@/components/kit/Segments';
 import { TextSheet } from '@/components/kit/TextSheet';
 
-import { PlaceSearch, type PlaceSearchData } from './PlaceSearch';
+import {
+    InstitutionSearch,
+    type InstitutionSearchData,
+} from './InstitutionSearch';
 
 const STATE_ROWS = [STATES.slice(0, 4), STATES.slice(4)];
 
-interface Props extends PlaceSearchData {
+interface Props extends InstitutionSearchData {
     onUnlisted(name: string, state: AustralianState): void;
 }
 
-export function FindSchool({ onUnlisted, ...search }: Props) {
+export function FindSchoolScreen({ onUnlisted, ...search }: Props) {
     const [naming, setNaming] = useState(false);
     const [state, setState] = useState<AustralianState | null>(null);
     return (
-        <PlaceSearch
+        <InstitutionSearch
             {...search}
             label="Find your school"
             placeholder="Name or suburb"
@@ -56,6 +59,6 @@ export function FindSchool({ onUnlisted, ...search }: Props) {
                     ))}
                 </TextSheet>
             )}
-        </PlaceSearch>
+        </InstitutionSearch>
     );
 }

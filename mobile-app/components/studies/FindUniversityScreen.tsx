@@ -3,16 +3,19 @@ import { useState } from 'react';
 import { Button } from '@/components/kit/Button';
 import { TextSheet } from '@/components/kit/TextSheet';
 
-import { PlaceSearch, type PlaceSearchData } from './PlaceSearch';
+import {
+    InstitutionSearch,
+    type InstitutionSearchData,
+} from './InstitutionSearch';
 
-interface Props extends PlaceSearchData {
+interface Props extends InstitutionSearchData {
     onUnlisted(name: string): void;
 }
 
-export function FindUniversity({ onUnlisted, ...search }: Props) {
+export function FindUniversityScreen({ onUnlisted, ...search }: Props) {
     const [naming, setNaming] = useState(false);
     return (
-        <PlaceSearch
+        <InstitutionSearch
             {...search}
             label="Find your university"
             placeholder="Name or initials"
@@ -34,6 +37,6 @@ export function FindUniversity({ onUnlisted, ...search }: Props) {
                     onSubmit={onUnlisted}
                 />
             )}
-        </PlaceSearch>
+        </InstitutionSearch>
     );
 }

@@ -15,7 +15,7 @@ interface Props extends OwnSubjectsData {
     onSave(): Promise<void>;
 }
 
-export function NameUnits({ noun, names, ...props }: Props) {
+export function NameUnitsScreen({ noun, names, ...props }: Props) {
     const [typed, setTyped] = useState('');
     function addTyped() {
         props.onAdd(typed);

@@ -51,7 +51,11 @@ interface Props {
     onSave(): Promise<void>;
 }
 
-export function PickSubjects({ yearGroup, chosenNames, ...props }: Props) {
+export function PickSubjectsScreen({
+    yearGroup,
+    chosenNames,
+    ...props
+}: Props) {
     const [naming, setNaming] = useState(false);
     const { submit, busy, error } = useSubmit(props.onSave, chosenNames);
     const count = chosenNames.length;

@@ -8,7 +8,6 @@ import {
     type Suggestion,
     SuggestionRow,
 } from '@/components/exams/SuggestionRow';
-import { UnloadedRow } from '@/components/kit/Completeness';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Spinner } from '@/components/kit/Loaded';
@@ -16,6 +15,7 @@ import { Notice } from '@/components/kit/Notice';
 import { type Offer, OfferRow } from '@/components/kit/OfferRow';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
+import { UnloadedRow } from '@/components/kit/UnloadedNotice';
 import { TierProgress } from '@/components/league/TierProgress';
 import type { Load, SessionLink, SyncState, WeekStanding } from '@/viewModels';
 
@@ -81,7 +81,7 @@ function OtherDevice({ takenOver, elsewhereText, ...props }: Props) {
     );
 }
 
-export function Focus(props: Props) {
+export function FocusScreen(props: Props) {
     const { starter, week, weekLoad, exams, installHint } = props;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();

@@ -1,7 +1,7 @@
-import { Blank } from '@/components/kit/Blank';
-import { Cover } from '@/components/kit/Cover';
 import { DestructiveRow } from '@/components/kit/DestructiveRow';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
+import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Page } from '@/components/kit/Page';
 import {
     EndTimeForm,
@@ -15,12 +15,16 @@ interface Props extends EndTimeQuestion {
     onAbandon(): void;
 }
 
-export function ForgottenTimer({ subjectName, onAbandon, ...question }: Props) {
+export function ForgottenTimerScreen({
+    subjectName,
+    onAbandon,
+    ...question
+}: Props) {
     useBackButton();
     return (
-        <Cover>
+        <OverlayPage>
             <Page>
-                <Blank
+                <EmptyState
                     icon="timer-sand-complete"
                     title="When did you stop?"
                     description={`Your ${subjectName} timer started more than ${TIMER_LIFE} ago. It goes in your history as added study, which earns no points.`}
@@ -39,6 +43,6 @@ export function ForgottenTimer({ subjectName, onAbandon, ...question }: Props) {
                     />
                 </Group>
             </Page>
-        </Cover>
+        </OverlayPage>
     );
 }

@@ -1,7 +1,7 @@
 import type { TimerReading } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { Meter } from '@/components/kit/Marks';
+import { Meter } from '@/components/kit/Meter';
 import { useTicking } from '@/hooks/useTicking';
 
 // Finer than the eye can tell, and far fewer renders than ticks.

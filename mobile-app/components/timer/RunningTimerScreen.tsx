@@ -12,8 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
 import { usePalette } from '@/components/kit/Appearance';
 import { Button } from '@/components/kit/Button';
+import { SubjectDot } from '@/components/kit/Dots';
 import { layout } from '@/components/kit/layout';
-import { SubjectDot } from '@/components/kit/Marks';
 import { IconTap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { SubjectSheet } from '@/components/studies/SubjectSheet';
@@ -113,7 +113,7 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
     );
 }
 
-export function RunningTimer(props: Props) {
+export function RunningTimerScreen(props: Props) {
     const { subject, paused, read } = props;
     const palette = usePalette();
     const insets = useSafeAreaInsets();

@@ -2,9 +2,9 @@ import type { TimerReading } from '@study-timer-friends/rules';
 import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
+import { SubjectDot } from '@/components/kit/Dots';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
-import { SubjectDot } from '@/components/kit/Marks';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';

@@ -7,4 +7,4 @@ export type WatchBack = () => void;
 export type OnBack = (handler: () => void) => Unsubscribe;
 
 /** Leaves Back nothing of the screens so far to return to. */
-export type ForgetPlaces = () => Promise<void>;
+export type RewindHistory = () => Promise<void>;

@@ -1,6 +1,6 @@
 import { BackHandler } from 'react-native';
 
-import type { ForgetPlaces, OnBack, WatchBack } from './contract';
+import type { OnBack, RewindHistory, WatchBack } from './contract';
 
 export const watchBack: WatchBack = () => {};
 
@@ -12,5 +12,5 @@ export const onBack: OnBack = (handler) => {
     return () => listener.remove();
 };
 
-/** A phone's places go with their navigator. */
-export const forgetPlaces: ForgetPlaces | null = null;
+/** A phone's entries go with their navigator. */
+export const rewindHistory: RewindHistory | null = null;

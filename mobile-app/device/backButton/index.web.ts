@@ -1,6 +1,6 @@
 // A browser's Back cannot be refused, only undone. So each history entry gets
 // a number, which tells how far she has moved and which way.
-import type { ForgetPlaces, OnBack, WatchBack } from './contract';
+import type { OnBack, RewindHistory, WatchBack } from './contract';
 
 interface Entry {
     step: number;
@@ -94,7 +94,7 @@ export const onBack: OnBack = (handler) => {
     return () => void handlers.splice(handlers.indexOf(handler), 1);
 };
 
-export const forgetPlaces: ForgetPlaces | null = async () => {
+export const rewindHistory: RewindHistory | null = async () => {
     // A browser keeps only its latest entries.
     const behind = Math.min(here.entry.step, history.length - 1);
     const firstStep = here.entry.step - behind;

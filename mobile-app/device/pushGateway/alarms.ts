@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
 
-import type { Notice, NoticePlan } from './notices';
+import type { Reminder, ReminderPlan } from './reminders';
 import { isSignal } from './signals';
 
 // A corrected clock can bring a moment that has just passed round again.
@@ -8,31 +8,31 @@ const SAME_MOMENT_MS = 10 * SECOND_MS;
 // After the device has slept, "10 minutes left" would mislead.
 const STALE_SIGNAL_MS = MINUTE_MS;
 
-/** Rings each notice once, in this process. Returns what replaces the plan. */
-export function createAlarms(ring: (notice: Notice) => void) {
-    let waiting = new Map<Notice, ReturnType<typeof setTimeout>>();
+/** Rings each reminder once, in this process. Returns what replaces the plan. */
+export function createAlarms(ring: (reminder: Reminder) => void) {
+    let waiting = new Map<Reminder, ReturnType<typeof setTimeout>>();
     const rungFor = new Map<string, number>();
 
-    function fire(notice: Notice) {
-        const { kind, at } = notice;
-        waiting.delete(notice);
+    function fire(reminder: Reminder) {
+        const { kind, at } = reminder;
+        waiting.delete(reminder);
         if (Math.abs(at - (rungFor.get(kind) ?? 0)) < SAME_MOMENT_MS) return;
         if (isSignal(kind) && Date.now() - at > STALE_SIGNAL_MS) return;
         rungFor.set(kind, at);
-        ring(notice);
+        ring(reminder);
     }
 
-    return ({ scheduled, withdrawn }: NoticePlan) => {
-        for (const [notice, timeout] of waiting) {
+    return ({ scheduled, withdrawn }: ReminderPlan) => {
+        for (const [reminder, timeout] of waiting) {
             clearTimeout(timeout);
             // A plan made at the very moment leaves out what has yet to ring.
-            const isDue = notice.at <= Date.now();
-            if (isDue && !withdrawn.includes(notice.kind)) fire(notice);
+            const isDue = reminder.at <= Date.now();
+            if (isDue && !withdrawn.includes(reminder.kind)) fire(reminder);
         }
         waiting = new Map(
-            scheduled.map((notice) => [
-                notice,
-                setTimeout(() => fire(notice), notice.at - Date.now()),
+            scheduled.map((reminder) => [
+                reminder,
+                setTimeout(() => fire(reminder), reminder.at - Date.now()),
             ])
         );
     };

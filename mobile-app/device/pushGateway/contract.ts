@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/device/unsubscribe';
 
-import type { NoticePlan } from './notices';
+import type { ReminderPlan } from './reminders';
 
 export type PushPermission =
     'granted' | 'undetermined' | 'denied' | 'unsupported';
@@ -23,5 +23,5 @@ export interface PushGateway {
     /** Shows one now, unless the plan withdraws its kind. Never rejects. */
     notify(message: PushMessage): Promise<void>;
     /** Replaces the plan. False when a permission kept some of it out. */
-    follow(plan: NoticePlan): Promise<boolean>;
+    follow(plan: ReminderPlan): Promise<boolean>;
 }

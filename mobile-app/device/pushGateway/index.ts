@@ -7,7 +7,12 @@ import { logFault } from '@/log';
 
 import { createAlarms } from './alarms';
 import type { PushGateway, PushMessage } from './contract';
-import { MIN_LEAD_MS, NO_NOTICES, type Notice, NOTICE_KINDS } from './notices';
+import {
+    MIN_LEAD_MS,
+    NO_REMINDERS,
+    type Reminder,
+    REMINDER_KINDS,
+} from './reminders';
 import { isSignal } from './signals';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
@@ -27,7 +32,7 @@ let withdrawnKinds: string[] = [];
 const setChimes = createAlarms(() => {
     playChime().catch((error) => logFault('Playing the chime', error));
 });
-onBackground(() => setChimes(NO_NOTICES));
+onBackground(() => setChimes(NO_REMINDERS));
 
 // Without a handler, whatever arrives while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -72,22 +77,22 @@ function post(
     });
 }
 
-function schedule(notice: Notice) {
+function schedule(reminder: Reminder) {
     const through = (channelId: string) =>
         ({
             type: SchedulableTriggerInputTypes.DATE,
-            date: Math.max(notice.at, Date.now() + MIN_LEAD_MS),
+            date: Math.max(reminder.at, Date.now() + MIN_LEAD_MS),
             channelId,
         }) as const;
-    if (isSignal(notice.kind)) {
-        return post(notice, through(CHANNEL.signals), {
+    if (isSignal(reminder.kind)) {
+        return post(reminder, through(CHANNEL.signals), {
             sound: CHIME,
             interruptionLevel: 'timeSensitive',
         });
     }
-    return notice.quiet
-        ? post(notice, through(CHANNEL.quiet), { sound: false })
-        : post(notice, through(CHANNEL.audible));
+    return reminder.quiet
+        ? post(reminder, through(CHANNEL.quiet), { sound: false })
+        : post(reminder, through(CHANNEL.audible));
 }
 
 export const pushGateway: PushGateway = {
@@ -140,8 +145,8 @@ export const pushGateway: PushGateway = {
         const signals = scheduled.filter(({ kind }) => isSignal(kind));
         setChimes({ scheduled: away ? [] : signals, withdrawn });
         // One that is overdue stays on its way, unless she is here to see for herself.
-        const unplanned = (away ? withdrawn : NOTICE_KINDS).filter(
-            (kind) => !scheduled.some((notice) => notice.kind === kind)
+        const unplanned = (away ? withdrawn : REMINDER_KINDS).filter(
+            (kind) => !scheduled.some((reminder) => reminder.kind === kind)
         );
         await Promise.all([
             ...unplanned.map((kind) =>

@@ -31,8 +31,11 @@ async function post(message: PushMessage, silent = false) {
 
 // Where the page may not chime, the notification's own sound stands in.
 const setAlarms = createAlarms(
-    (notice) =>
-        void post(notice, isSignal(notice.kind) ? playChime() : notice.quiet)
+    (reminder) =>
+        void post(
+            reminder,
+            isSignal(reminder.kind) ? playChime() : reminder.quiet
+        )
 );
 
 export const pushGateway: PushGateway = {

@@ -27,7 +27,7 @@ export function signalDrafts(timer: ShownTimer | null, zone: string) {
     if (!timer?.length || timer.pausedAt !== null) return [];
     const { length, subjectName } = timer;
     const end = timeText(instantOfFocus(timer, lengthEndMs(length)), zone);
-    // The time is named, for a notice that is read or delivered late.
+    // The time is named, for a reminder that is read or delivered late.
     const pensDown = `${subjectName}: pens down at ${end}.`;
     const words = {
         'start-writing': { title: 'Start writing', body: pensDown },

@@ -26,7 +26,7 @@ async function startBlocking() {
 
 beforeEach(() => pickApps(SELECTION_ID, ['TikTok']));
 
-it('acceptance check 12: blocked while the timer runs, open after Finish', async () => {
+it('blocked while the timer runs, open after Finish', async () => {
     const app = await openApp({ appBlockingOn: true });
     expect(blockedApps()).toEqual([]);
     await app.start();
@@ -116,7 +116,7 @@ describe('after a crash', () => {
         expect(blockedApps()).toEqual([]);
     });
 
-    it('worked case 17: blocks again at launch, and lifts at Finish', async () => {
+    it('blocks again at launch, and lifts at Finish', async () => {
         const app = await startBlocking();
         await app.killAndRelaunch();
         expect(blockedApps()).toEqual(['TikTok']);

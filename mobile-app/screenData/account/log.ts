@@ -1,7 +1,7 @@
 import { formatDate, localDate } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
-import type { FaultLog } from '@/components/account/FaultLogScreen';
+import type { FaultLogScreen } from '@/components/account/FaultLogScreen';
 import { timeText } from '@/device/clockText';
 import { deviceTimeZone } from '@/device/lifecycle';
 import { faultLog, type LogEntry } from '@/log';
@@ -21,6 +21,6 @@ export function copyLog() {
     void copyAndSay(text.join('\n'), 'Log copied.', 'Couldn’t copy it.');
 }
 
-export function useFaultLogData(): ScreenData<typeof FaultLog> {
+export function useFaultLogData(): ScreenData<typeof FaultLogScreen> {
     return { lines: useStore(faultLog).entries.map(lineOf), onCopy: copyLog };
 }

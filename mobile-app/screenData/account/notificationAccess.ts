@@ -21,7 +21,7 @@ export function useNotificationAccess() {
     const runsLate = permission === 'granted' && onTime === false;
     return {
         permission,
-        /** Null unless Android may deliver her notices late. */
+        /** Null unless Android may deliver her reminders late. */
         allowExactAlarms: runsLate ? exactAlarms.openSetting : null,
         async ask() {
             await pushGateway.register();

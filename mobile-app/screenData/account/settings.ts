@@ -14,8 +14,8 @@ import { useLoad } from '@/api/resources/load';
 import { useBlockedPeople } from '@/api/resources/squads/safety';
 import { useCredits } from '@/api/resources/studies/lookups';
 import type { Me } from '@/api/types';
-import type { Settings } from '@/components/account/SettingsScreen';
-import type { Credits } from '@/components/studies/CreditsScreen';
+import type { SettingsScreen } from '@/components/account/SettingsScreen';
+import type { CreditsScreen } from '@/components/studies/CreditsScreen';
 import { pushGateway } from '@/device/pushGateway';
 import { faultLog } from '@/log';
 import type { ScreenData } from '@/screenData/ScreenData';
@@ -74,7 +74,7 @@ function studiesTextOf(me: Me): string {
 
 export function useSettingsData(
     openStep: (step: 'AboutYou' | 'PickSubjects' | 'NameUnits') => void
-): ScreenData<typeof Settings, 'onOpen'> {
+): ScreenData<typeof SettingsScreen, 'onOpen'> {
     const account = useAccount();
     const me = useProfile();
     const mutations = useProfileMutations();
@@ -124,7 +124,7 @@ export function useSettingsData(
     };
 }
 
-export function useCreditsData(): ScreenData<typeof Credits> {
+export function useCreditsData(): ScreenData<typeof CreditsScreen> {
     const credits = useCredits();
     return { credits: credits.data ?? [], load: useLoad(credits) };
 }

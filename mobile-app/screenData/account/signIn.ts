@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { signInWith } from '@/account/signIn';
 import { logAppFault, Refusal } from '@/api/errors';
 import { isCodeLimit, type SignInCalls } from '@/api/resources/account/signIn';
-import type { SignInCode } from '@/components/account/SignInCodeScreen';
-import type { Welcome } from '@/components/account/WelcomeScreen';
+import type { SignInCodeScreen } from '@/components/account/SignInCodeScreen';
+import type { WelcomeScreen } from '@/components/account/WelcomeScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import {
     type AwaitedCode,
@@ -29,7 +29,7 @@ const DELIVERY_HINTS: Record<CodeDelivery, string> = {
 export function useWelcomeData(
     calls: SignInCalls,
     onAsked: (request: CodeRequest) => void
-): ScreenData<typeof Welcome, 'notice' | 'onOpenPrivacy'> {
+): ScreenData<typeof WelcomeScreen, 'notice' | 'onOpenPrivacy'> {
     const [delivery, setDelivery] = useState<CodeDelivery>('email');
     useEffect(() => {
         calls.readDelivery().then(
@@ -56,7 +56,7 @@ export function useWelcomeData(
 export function useSignInCodeData(
     calls: SignInCalls,
     { email, delivery, problem }: CodeRequest
-): ScreenData<typeof SignInCode> {
+): ScreenData<typeof SignInCodeScreen> {
     return {
         instruction:
             delivery === 'email'

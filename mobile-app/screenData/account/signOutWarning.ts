@@ -1,4 +1,4 @@
-import { isHerChange, type LedgerState } from '@/api/queue/writes';
+import { isUserChange, type LedgerState } from '@/api/queue/writes';
 import {
     isSettingsWrite,
     type SettingsChanges,
@@ -31,7 +31,7 @@ const timerWarning = ({ pausedAt }: Timer) =>
 /** Everything that signing out would leave undone, the most harmful first. */
 export function signOutWarningFor(ledger: LedgerState, hasDrafts: boolean) {
     const { timer, queue } = ledger;
-    const unsent = hasDrafts || queue.some(({ write }) => isHerChange(write));
+    const unsent = hasDrafts || queue.some(({ write }) => isUserChange(write));
     const warnings = [
         privacyWarning(ledger),
         timer && `${timerWarning(timer)} It’s best to finish it first.`,

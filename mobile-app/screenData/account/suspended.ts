@@ -1,11 +1,11 @@
 import { useAccount } from '@/account/AccountContext';
 import { deleteAccount, signOutOf } from '@/account/signIn';
-import type { Suspended } from '@/components/account/SuspendedScreen';
+import type { SuspendedScreen } from '@/components/account/SuspendedScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 
 import { useAccountContact } from './contact';
 
-export function useSuspendedData(): ScreenData<typeof Suspended> {
+export function useSuspendedData(): ScreenData<typeof SuspendedScreen> {
     const account = useAccount();
     return {
         contact: useAccountContact(),

@@ -6,8 +6,8 @@ import {
     useCataloguePapers,
     usePracticePapers,
 } from '@/api/resources/exams/queries';
-import type { AddPapers } from '@/components/exams/AddPapersScreen';
-import type { Exams } from '@/components/exams/ExamsScreen';
+import type { AddPapersScreen } from '@/components/exams/AddPapersScreen';
+import type { ExamsScreen } from '@/components/exams/ExamsScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { startTimerOn } from '@/screenData/timer/startTimer';
 
@@ -19,7 +19,7 @@ import { type TimetableEntry, useTimetable } from './timetable';
 const FIRST_SUGGESTION_DAYS = 14;
 const NO_LENGTH = { readingMin: null, workingMin: null };
 
-export function useExamsData(): ScreenData<typeof Exams, 'onAddPapers'> {
+export function useExamsData(): ScreenData<typeof ExamsScreen, 'onAddPapers'> {
     const account = useAccount();
     const { ahead, done, today, load } = useTimetable();
     const recent = useRecentStudy(ahead);
@@ -55,7 +55,10 @@ export function useExamsData(): ScreenData<typeof Exams, 'onAddPapers'> {
     };
 }
 
-export function useAddPapersData(): ScreenData<typeof AddPapers, 'onDone'> {
+export function useAddPapersData(): ScreenData<
+    typeof AddPapersScreen,
+    'onDone'
+> {
     const { subjects } = useProfile();
     const { ahead, today, load } = useTimetable();
     const { papers, ...catalogue } = useCataloguePapers(

@@ -5,7 +5,7 @@ import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/account/queries';
 import { useLastWeek, useLeagueRefresh } from '@/api/resources/league/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
-import type { League } from '@/components/league/LeagueScreen';
+import type { LeagueScreen } from '@/components/league/LeagueScreen';
 import { useTicking } from '@/hooks/useTicking';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { useSafetyActions } from '@/screenData/squads/safety';
@@ -31,7 +31,7 @@ function useIsCovered() {
 export function useLeagueData(
     focused: boolean
 ): ScreenData<
-    typeof League,
+    typeof LeagueScreen,
     'onOpenFocus' | 'onOpenSettings' | 'onOpenPoints' | 'onOpenPastWeeks'
 > {
     const account = useAccount();

@@ -15,9 +15,9 @@ import { useSubjectLookup, useToday } from '@/api/resources/account/queries';
 import { useLastWeek, usePastWeeks } from '@/api/resources/league/queries';
 import { useLoad } from '@/api/resources/load';
 import { useWeekOf } from '@/api/resources/sessions/queries';
-import type { PastWeeks } from '@/components/league/PastWeeksScreen';
-import type { WeekPoints } from '@/components/league/WeekPointsScreen';
-import type { WeekRecap } from '@/components/league/WeekRecapScreen';
+import type { PastWeeksScreen } from '@/components/league/PastWeeksScreen';
+import type { WeekPointsScreen } from '@/components/league/WeekPointsScreen';
+import type { WeekRecapScreen } from '@/components/league/WeekRecapScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { explainPoints } from '@/screenData/sessions/explainPoints';
 import {
@@ -49,7 +49,7 @@ export function useUnseenResult() {
 
 export function useWeekRecapData(
     result: WeekResult
-): ScreenData<typeof WeekRecap, 'onOpenPoints' | 'onDone'> {
+): ScreenData<typeof WeekRecapScreen, 'onOpenPoints' | 'onDone'> {
     const today = useToday();
     const find = useSubjectLookup();
     const monday = mondayOfWeekKey(result.weekKey);
@@ -75,7 +75,10 @@ export function useWeekRecapData(
     };
 }
 
-export function usePastWeeksData(): ScreenData<typeof PastWeeks, 'onOpen'> {
+export function usePastWeeksData(): ScreenData<
+    typeof PastWeeksScreen,
+    'onOpen'
+> {
     const today = useToday();
     const query = usePastWeeks();
     const results = query.data?.pages.flatMap(({ items }) => items) ?? [];
@@ -113,7 +116,7 @@ export function usePastResult(weekKey: string) {
 /** This week's, unless another is named. */
 export function useWeekPointsData(
     weekKey?: string
-): ScreenData<typeof WeekPoints, 'onOpenSession'> {
+): ScreenData<typeof WeekPointsScreen, 'onOpenSession'> {
     const today = useToday();
     const find = useSubjectLookup();
     const week = useWeekOf(weekKey ? mondayOfWeekKey(weekKey) : today);

@@ -4,7 +4,7 @@ import { useAccount } from '@/account/AccountContext';
 import { useProfile, useSubjectLookup } from '@/api/resources/account/queries';
 import { useTasks } from '@/api/resources/plan/queries';
 import type { TaskChanges } from '@/api/resources/plan/writes';
-import type { Plan } from '@/components/plan/PlanScreen';
+import type { PlanScreen } from '@/components/plan/PlanScreen';
 import { haptic } from '@/device/haptics';
 import { changedFields } from '@/screenData/changedFields';
 import type { ScreenData } from '@/screenData/ScreenData';
@@ -21,7 +21,7 @@ type TaskLink = {
 
 const DAY_FULL = `A day can have at most ${LIMITS.tasksPerDay} tasks.`;
 
-export function usePlanData(): ScreenData<typeof Plan> {
+export function usePlanData(): ScreenData<typeof PlanScreen> {
     const account = useAccount();
     const { writes } = account;
     const { subjects } = useProfile();

@@ -7,7 +7,7 @@ import { useProfile, useToday } from '@/api/resources/account/queries';
 import { withRunningTimer } from '@/api/resources/sessions/known';
 import { useSessionsIn } from '@/api/resources/sessions/queries';
 import type {
-    AddPastStudy,
+    AddPastStudyScreen,
     PastEntry,
 } from '@/components/progress/AddPastStudyScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
@@ -19,7 +19,7 @@ import { clashText, proposedStart, readEntry } from './pastStudy';
 export function useAddPastStudyData(
     date: string | undefined,
     onSaved: () => void
-): ScreenData<typeof AddPastStudy> {
+): ScreenData<typeof AddPastStudyScreen> {
     const { clock, writes, newId, preferences, ledger } = useAccount();
     const { subjects, timezone } = useProfile();
     const [openedAt] = useState(clock.now);

@@ -8,8 +8,8 @@ import {
     useSessionsIn,
     useWeekOf,
 } from '@/api/resources/sessions/queries';
-import type { DayDetail } from '@/components/progress/DayDetailScreen';
-import type { Progress } from '@/components/progress/ProgressScreen';
+import type { DayDetailScreen } from '@/components/progress/DayDetailScreen';
+import type { ProgressScreen } from '@/components/progress/ProgressScreen';
 import { useTimetable } from '@/screenData/exams/timetable';
 import type { ScreenData } from '@/screenData/ScreenData';
 import {
@@ -19,7 +19,7 @@ import {
 } from '@/screenData/sessions/sessionLines';
 
 export function useProgressData(): ScreenData<
-    typeof Progress,
+    typeof ProgressScreen,
     | 'onOpenDay'
     | 'onOpenSession'
     | 'onAddPastStudy'
@@ -68,7 +68,7 @@ export function useProgressData(): ScreenData<
 
 export function useDayDetailData(
     date: string
-): ScreenData<typeof DayDetail, 'onOpenSession' | 'onAddPastStudy'> {
+): ScreenData<typeof DayDetailScreen, 'onOpenSession' | 'onAddPastStudy'> {
     const today = useToday();
     const find = useSubjectLookup();
     // The calendar has the month already, so this opens at once and offline.

@@ -14,7 +14,7 @@ import {
 } from '@/api/resources/account/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { SessionChanges } from '@/api/resources/sessions/writes';
-import type { SessionSummary } from '@/components/sessions/SessionSummaryScreen';
+import type { SessionSummaryScreen } from '@/components/sessions/SessionSummaryScreen';
 import { timeText } from '@/device/clockText';
 import type { ScreenData } from '@/screenData/ScreenData';
 import type { SessionLink, SubjectTag } from '@/viewModels';
@@ -29,7 +29,7 @@ export function useSessionSummaryData({
     id,
     localDate,
 }: SessionLink): ScreenData<
-    typeof SessionSummary,
+    typeof SessionSummaryScreen,
     'onShareSticker' | 'onDone' | 'carryOn' | 'children'
 > {
     const account = useAccount();

@@ -6,7 +6,7 @@ import { useSubjectLookup } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import { useWeekOf } from '@/api/resources/sessions/queries';
-import type { ShareSticker } from '@/components/sessions/ShareStickerScreen';
+import type { ShareStickerScreen } from '@/components/sessions/ShareStickerScreen';
 import { stickerExport } from '@/device/stickerExport';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { toast } from '@/toast';
@@ -49,7 +49,7 @@ const OFFERS = {
 export function useStickerData({
     id,
     localDate,
-}: SessionLink): ScreenData<typeof ShareSticker> {
+}: SessionLink): ScreenData<typeof ShareStickerScreen> {
     const find = useSubjectLookup();
     const { sessions, load } = useWeekOf(localDate, id);
     const { data: destination } = useQuery({

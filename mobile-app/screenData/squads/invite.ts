@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/account/AccountContext';
 import { useLoad } from '@/api/resources/load';
 import { useInvitePreview, useSquadEntry } from '@/api/resources/squads/squads';
-import type { Invite } from '@/components/squads/InviteScreen';
+import type { InviteScreen } from '@/components/squads/InviteScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { forgetInvite, inviteStore } from '@/stores/squads/invite';
 import { toast } from '@/toast';
@@ -29,7 +29,7 @@ export function useWaitingInvite(): string | null {
 export function useInviteData(
     code: string,
     openSquad: (id: string) => void
-): ScreenData<typeof Invite> {
+): ScreenData<typeof InviteScreen> {
     const { ledger, timer } = useAccount();
     const { join } = useSquadEntry();
     const query = useInvitePreview(code);

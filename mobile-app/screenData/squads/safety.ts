@@ -3,7 +3,7 @@ import {
     useBlockedPeople,
     useSafetyMutations,
 } from '@/api/resources/squads/safety';
-import type { BlockedPeople } from '@/components/squads/BlockedPeopleScreen';
+import type { BlockedPeopleScreen } from '@/components/squads/BlockedPeopleScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { toast, toastFailure } from '@/toast';
 import type { SafetyActions } from '@/viewModels';
@@ -22,7 +22,7 @@ export function useSafetyActions(): SafetyActions {
     };
 }
 
-export function useBlockedPeopleData(): ScreenData<typeof BlockedPeople> {
+export function useBlockedPeopleData(): ScreenData<typeof BlockedPeopleScreen> {
     const blocked = useBlockedPeople();
     const { unblock } = useSafetyMutations();
     return {

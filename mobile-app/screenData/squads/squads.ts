@@ -12,8 +12,8 @@ import {
     useSquadMutations,
 } from '@/api/resources/squads/squads';
 import type { Squad } from '@/api/types';
-import type { SquadDetail } from '@/components/squads/SquadDetailScreen';
-import type { Squads } from '@/components/squads/SquadsScreen';
+import type { SquadDetailScreen } from '@/components/squads/SquadDetailScreen';
+import type { SquadsScreen } from '@/components/squads/SquadsScreen';
 import { offerToShare } from '@/device/shareSheet';
 import { useTicking } from '@/hooks/useTicking';
 import { copyAndSay } from '@/screenData/copyAndSay';
@@ -29,7 +29,7 @@ const useLive = () =>
 
 export function useSquadsData(
     onOpen: (id: string) => void
-): ScreenData<typeof Squads> {
+): ScreenData<typeof SquadsScreen> {
     const { create, join } = useSquadEntry();
     const list = useSquadList();
     const live = useLive();
@@ -83,7 +83,7 @@ async function shareInvite({ name, inviteCode }: Squad) {
 export function useSquadDetailData(
     id: string,
     onLeft: () => void
-): ScreenData<typeof SquadDetail, 'onBack'> {
+): ScreenData<typeof SquadDetailScreen, 'onBack'> {
     const mutations = useSquadMutations(id);
     const query = useSquad(id);
     const live = useLive();

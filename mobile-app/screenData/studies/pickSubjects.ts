@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { useLoad } from '@/api/resources/load';
 import { useCourses } from '@/api/resources/studies/lookups';
 import type { CatalogueSubject } from '@/api/types';
-import type { PickSubjects } from '@/components/studies/PickSubjectsScreen';
+import type { PickSubjectsScreen } from '@/components/studies/PickSubjectsScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import type { Course, StudiesDraft } from '@/stores/studies/studiesDraft';
 import { toast } from '@/toast';
@@ -32,10 +32,10 @@ function useOffered({ school, yearGroup, courses }: StudiesDraft) {
     const [ib, setIb] = useState(false);
     const [senior, setSenior] = useState(false);
     const asksSenior = yearGroup === 10;
-    const place =
+    const yearAndState =
         school && yearGroup ? { state: school.state, yearGroup } : null;
     const catalogue = useCourses(
-        place && { ...place, ib, senior: senior && asksSenior }
+        yearAndState && { ...yearAndState, ib, senior: senior && asksSenior }
     );
     const offered = catalogue.data ?? NO_COURSES;
     const others = courses.filter(
@@ -43,7 +43,9 @@ function useOffered({ school, yearGroup, courses }: StudiesDraft) {
     );
     // One of the others may only be hidden by a switch, and not outgrown.
     const widest = useCourses(
-        place && others.length > 0 ? { ...place, ib: true, senior: true } : null
+        yearAndState && others.length > 0
+            ? { ...yearAndState, ib: true, senior: true }
+            : null
     );
     const isKnown = [catalogue, widest].every(
         ({ data, isPlaceholderData }) => data && !isPlaceholderData
@@ -61,7 +63,7 @@ function useOffered({ school, yearGroup, courses }: StudiesDraft) {
 
 export function usePickSubjectsData(
     exits: Exits
-): ScreenData<typeof PickSubjects> {
+): ScreenData<typeof PickSubjectsScreen> {
     const { draft, change, edit, save } = useStudiesDraft();
     const { courses: chosen, yearGroup, school } = draft;
     const ownNames = ownOf(draft).map(({ name }) => name);

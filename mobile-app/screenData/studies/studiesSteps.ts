@@ -14,10 +14,10 @@ import {
     useSchoolSearch,
     useUniversitySearch,
 } from '@/api/resources/studies/lookups';
-import type { AboutYou } from '@/components/studies/AboutYouScreen';
-import type { FindSchool } from '@/components/studies/FindSchoolScreen';
-import type { FindUniversity } from '@/components/studies/FindUniversityScreen';
-import type { NameUnits } from '@/components/studies/NameUnitsScreen';
+import type { AboutYouScreen } from '@/components/studies/AboutYouScreen';
+import type { FindSchoolScreen } from '@/components/studies/FindSchoolScreen';
+import type { FindUniversityScreen } from '@/components/studies/FindUniversityScreen';
+import type { NameUnitsScreen } from '@/components/studies/NameUnitsScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import type { StudiesDraft } from '@/stores/studies/studiesDraft';
 
@@ -28,7 +28,7 @@ import { type Exits, useStudiesDraft } from './studiesDraft';
 export function useAboutYouData(
     next: Record<'highschool' | 'university', () => void>,
     exits: Exits
-): ScreenData<typeof AboutYou> {
+): ScreenData<typeof AboutYouScreen> {
     const account = useAccount();
     const me = useProfile();
     const { draft, change, save } = useStudiesDraft();
@@ -47,7 +47,7 @@ export function useAboutYouData(
 
 export function useFindSchoolData(
     onChosen: () => void
-): ScreenData<typeof FindSchool> {
+): ScreenData<typeof FindSchoolScreen> {
     const { draft, change } = useStudiesDraft();
     const [query, onQuery] = useState('');
     const search = useSchoolSearch(query);
@@ -64,7 +64,7 @@ export function useFindSchoolData(
         query,
         onQuery,
         load: searching ? load : null,
-        places: schools.map(({ id, name, suburb, state }) => ({
+        institutions: schools.map(({ id, name, suburb, state }) => ({
             key: id ?? name,
             name,
             detail: [suburb, state].filter(Boolean).join(', '),
@@ -78,7 +78,7 @@ export function useFindSchoolData(
 
 export function useFindUniversityData(
     onChosen: () => void
-): ScreenData<typeof FindUniversity> {
+): ScreenData<typeof FindUniversityScreen> {
     const { draft, change } = useStudiesDraft();
     const [query, onQuery] = useState('');
     const search = useUniversitySearch(query);
@@ -96,7 +96,7 @@ export function useFindUniversityData(
         query,
         onQuery,
         load: useLoad(search),
-        places: [...unlisted, ...(search.data ?? [])].map(
+        institutions: [...unlisted, ...(search.data ?? [])].map(
             ({ id, name, shortName }) => ({
                 key: id ?? name,
                 name,
@@ -109,7 +109,9 @@ export function useFindUniversityData(
     };
 }
 
-export function useNameUnitsData(exits: Exits): ScreenData<typeof NameUnits> {
+export function useNameUnitsData(
+    exits: Exits
+): ScreenData<typeof NameUnitsScreen> {
     const { studiesDraft } = useAccount();
     const { draft, edit, save } = useStudiesDraft();
     const [noun, limit] =

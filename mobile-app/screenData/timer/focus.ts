@@ -1,7 +1,7 @@
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/account/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
-import type { Focus } from '@/components/timer/FocusScreen';
+import type { FocusScreen } from '@/components/timer/FocusScreen';
 import { timeText } from '@/device/clockText';
 import { useInstallHint } from '@/screenData/account/installHint';
 import { useSyncState } from '@/screenData/account/syncState';
@@ -15,7 +15,7 @@ import { useTakenOverNotice } from './takenOver';
 import { useElsewhere, useTimerAside } from './timer';
 
 export function useFocusData(): ScreenData<
-    typeof Focus,
+    typeof FocusScreen,
     | 'onOpenSession'
     | 'onOpenExams'
     | 'onAddPapers'

@@ -16,7 +16,7 @@ import {
     useZone,
 } from '@/api/resources/account/queries';
 import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
-import type { RunningTimer } from '@/components/timer/RunningTimerScreen';
+import type { RunningTimerScreen } from '@/components/timer/RunningTimerScreen';
 import type { TimerAsides } from '@/components/timer/TimerAsides';
 import type { TimerBar } from '@/components/timer/TimerBar';
 import { haptic } from '@/device/haptics';
@@ -42,7 +42,7 @@ function useTimerFace(timer: Timer) {
 
 export function useRunningTimerData(
     timer: Timer
-): ScreenData<typeof RunningTimer, 'asides' | 'children'> {
+): ScreenData<typeof RunningTimerScreen, 'asides' | 'children'> {
     const { clock, timer: commands } = useAccount();
     const { subjects } = useProfile();
     const withTap = (action: () => unknown) => () => {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useToday, useZone } from '@/api/resources/account/queries';
-import type { ForgottenTimer } from '@/components/timer/ForgottenTimerScreen';
+import type { ForgottenTimerScreen } from '@/components/timer/ForgottenTimerScreen';
 import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
@@ -70,7 +70,7 @@ export function useJustFinished() {
 
 export function useForgottenTimerData(
     timer: Timer
-): ScreenData<typeof ForgottenTimer> {
+): ScreenData<typeof ForgottenTimerScreen> {
     const { clock, timer: commands } = useAccount();
     const zone = useZone();
     const today = useToday();

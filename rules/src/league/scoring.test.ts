@@ -20,7 +20,7 @@ const counted = (spans: Span[]): ScoredSpan[] =>
         counted: true,
     }));
 
-test('case 5: spare minutes carry, so three tens earn +1, +2, +2', () => {
+test('spare minutes carry, so three tens earn +1, +2, +2', () => {
     const spans = ['16:00', '17:00', '18:00'].map((time) =>
         lasting(`2027-01-05 ${time}`, 10)
     );
@@ -31,7 +31,7 @@ test('case 5: spare minutes carry, so three tens earn +1, +2, +2', () => {
     ).toEqual([1, 2, 2]);
 });
 
-test('case 15: shared time counts once, for the session that started first', () => {
+test('shared time counts once, for the session that started first', () => {
     const both = counted([
         lasting('2027-01-05 16:00', 60),
         lasting('2027-01-05 16:30', 60),
@@ -112,24 +112,21 @@ const totalOf = (sessions: Parameters<typeof countOnce>[0]) =>
 test.each([
     [2, SECOND_MS],
     [1150, 1],
-])(
-    'case 25: %i sessions of 5 minutes, %i ms apart, make 5',
-    (length, gapMs) => {
-        const first = lasting('2027-01-05 16:00', 5);
-        const sessions = sourced(
-            'timed',
-            Array.from({ length }, (_, index) => ({
-                startedAt: first.startedAt + index * gapMs,
-                endedAt: first.endedAt + index * gapMs,
-                pauses: [],
-            }))
-        );
-        expect(scoreWeek(sessions, WEEK).minutes).toBe(5);
-        expect(totalOf(sessions)).toBe(5);
-    }
-);
+])('%i sessions of 5 minutes, %i ms apart, make 5', (length, gapMs) => {
+    const first = lasting('2027-01-05 16:00', 5);
+    const sessions = sourced(
+        'timed',
+        Array.from({ length }, (_, index) => ({
+            startedAt: first.startedAt + index * gapMs,
+            endedAt: first.endedAt + index * gapMs,
+            pauses: [],
+        }))
+    );
+    expect(scoreWeek(sessions, WEEK).minutes).toBe(5);
+    expect(totalOf(sessions)).toBe(5);
+});
 
-test('case 26: timed study comes before added, which also counts once', () => {
+test('timed study comes before added, which also counts once', () => {
     const shares = countOnce([
         ...sourced('added', [lasting('2027-01-05 15:43', 60)]),
         ...sourced('timed', [lasting('2027-01-05 16:00', 30)]),

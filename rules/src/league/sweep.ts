@@ -8,8 +8,8 @@ function sortedEdges(claims: Interval[][]): Float64Array {
     return new Float64Array(edges).sort();
 }
 
-/** The first place in the sorted edges that is not before `at`. */
-function placeOf(edges: Float64Array, at: number): number {
+/** The first index in the sorted edges that is not before `at`. */
+function indexAtOrAfter(edges: Float64Array, at: number): number {
     let low = 0;
     let high = edges.length;
     while (low < high) {
@@ -43,7 +43,7 @@ export function sweep(claims: Interval[][]): number[] {
     return claims.map((intervals) => {
         let wonMs = 0;
         for (const { from, to } of intervals) {
-            let slice = firstFree(placeOf(edges, from));
+            let slice = firstFree(indexAtOrAfter(edges, from));
             while (edges[slice]! < to) {
                 wonMs += edges[slice + 1]! - edges[slice]!;
                 onward[slice] = slice + 1;

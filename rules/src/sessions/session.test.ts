@@ -13,7 +13,7 @@ import { type Span, spanProblem } from './span';
 const judge = (span: Span, arrivedAt = span.endedAt) =>
     judgeSession({ ...span, source: 'timed' }, arrivedAt, SYDNEY);
 
-test('case 2: moving the end earlier keeps a session timed', () => {
+test('moving the end earlier keeps a session timed', () => {
     const session = judge(lasting('2027-01-05 16:00', 180));
     expect(shortenSession(session, at('2027-01-05 16:42'))).toMatchObject({
         durationMin: 42,
@@ -27,7 +27,7 @@ test('case 2: moving the end earlier keeps a session timed', () => {
     );
 });
 
-test('case 6: five whole minutes count, and a second less does not', () => {
+test('five whole minutes count, and a second less does not', () => {
     const five = lasting('2027-01-05 16:00', 5);
     expect(judge({ ...five, endedAt: five.endedAt - 1000 })).toMatchObject({
         durationMin: 4,
@@ -39,14 +39,14 @@ test('case 6: five whole minutes count, and a second less does not', () => {
     });
 });
 
-test('case 7: a session belongs wholly to the day it started', () => {
+test('a session belongs wholly to the day it started', () => {
     expect(judge(lasting('2027-01-05 23:00', 120))).toMatchObject({
         localDate: '2027-01-05',
         durationMin: 120,
     });
 });
 
-test('case 8: one that crosses Sunday midnight has until Monday noon', () => {
+test('one that crosses Sunday midnight has until Monday noon', () => {
     const span = lasting('2027-01-10 23:30', 60);
     expect(judge(span)).toMatchObject({
         weekKey: '2027-W01',
@@ -70,7 +70,7 @@ test('a timer paused over Sunday midnight still counts when she finishes it', ()
     });
 });
 
-test('case 9: any other that arrives after its week is history only', () => {
+test('any other that arrives after its week is history only', () => {
     const span = lasting('2027-01-10 20:00', 60);
     expect(judge(span, at('2027-01-10 23:59')).uncountedReason).toBeNull();
     expect(judge(span, at('2027-01-11 00:05'))).toMatchObject({
@@ -79,7 +79,7 @@ test('case 9: any other that arrives after its week is history only', () => {
     });
 });
 
-test('case 23: a pause seen in time earns grace, for no more than was seen', () => {
+test('a pause seen in time earns grace, for no more than was seen', () => {
     const judgeSeen = (minutes: number, seenMin: number, arrival = '07:30') =>
         judgeSession(
             { ...lasting('2027-01-10 20:00', minutes), source: 'timed' },
@@ -101,7 +101,7 @@ test('case 23: a pause seen in time earns grace, for no more than was seen', () 
     expect(judgeSeen(120, 120, '12:00').uncountedReason).toBe('synced_late');
 });
 
-test('case 24: a pause from Tuesday to Sunday midnight earns no grace', () => {
+test('a pause from Tuesday to Sunday midnight earns no grace', () => {
     const paused = pauseStopwatch(
         startStopwatch(at('2027-01-05 16:00')),
         at('2027-01-05 18:00')
@@ -113,7 +113,7 @@ test('case 24: a pause from Tuesday to Sunday midnight earns no grace', () => {
     });
 });
 
-test('case 16: no time after the server’s clock counts', () => {
+test('no time after the server’s clock counts', () => {
     const arrival = at('2027-01-05 16:12');
     expect(judge(lasting('2027-01-05 16:00', 312), arrival).durationMin).toBe(
         12

@@ -4,11 +4,11 @@ import { describe, expect, it } from 'vitest';
 import { createSearch } from './search';
 
 const ITEMS = [
-    { names: ['North Sydney Girls High School'], places: ['Crows Nest'] },
-    { names: ['Sydney Girls High School'], places: ['Surry Hills'] },
-    { names: ["St Joseph's College"], places: ['Geelong'] },
-    { names: ["St Joseph's College"], places: ['Hunters Hill'] },
-    { names: ['Saint Ignatius College'], places: ['Athelstone'] },
+    { names: ['North Sydney Girls High School'], localities: ['Crows Nest'] },
+    { names: ['Sydney Girls High School'], localities: ['Surry Hills'] },
+    { names: ["St Joseph's College"], localities: ['Geelong'] },
+    { names: ["St Joseph's College"], localities: ['Hunters Hill'] },
+    { names: ['Saint Ignatius College'], localities: ['Athelstone'] },
     { names: ['Mount Waverley Secondary College'] },
     { names: ['Penleigh & Essendon Grammar School'] },
     { names: ['Lycée Condorcet'] },
@@ -56,7 +56,7 @@ describe('search', () => {
         expect(search(query, 5)[0]?.names[0]).toBe(name);
     });
 
-    it('tells namesakes apart by place', () => {
+    it('tells namesakes apart by locality', () => {
         expect(search('Saint Joseph’s hunters', 1)).toEqual([ITEMS[3]]);
     });
 

@@ -14,7 +14,7 @@ export interface SearchFields {
     /** What the thing is called: its name first, then its aliases. */
     names: string[];
     /** Words that help to find it, such as a suburb or a campus. */
-    places?: string[];
+    localities?: string[];
 }
 
 const MOST_TYPED_WORDS = 10;
@@ -34,7 +34,10 @@ function findHits(index: SearchIndex, typed: string): TypedWord['hits'] {
     function record(occurrences: Occurrence[], likely: number) {
         if (likely === 0) return;
         for (const { name, bits } of occurrences) {
-            const hit = { quality: bits ? likely : likely * WORTH.place, bits };
+            const hit = {
+                quality: bits ? likely : likely * WORTH.locality,
+                bits,
+            };
             const known = hits.get(name);
             if (known) known.push(hit);
             else hits.set(name, [hit]);

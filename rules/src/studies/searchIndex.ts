@@ -10,7 +10,7 @@ export interface IndexedName {
     words: string[];
 }
 
-/** Where a term occurs. `bits` marks the name's words; a place has none. */
+/** Where a term occurs. `bits` marks the name's words; a locality has none. */
 export interface Occurrence {
     name: IndexedName;
     bits: number;
@@ -48,7 +48,11 @@ function addInitials(index: SearchIndex, name: IndexedName): void {
     }
 }
 
-function addName(index: SearchIndex, name: IndexedName, places: Set<string>) {
+function addName(
+    index: SearchIndex,
+    name: IndexedName,
+    localities: Set<string>
+) {
     name.words.forEach((word, at) => {
         for (const spelling of spellingsOf(word)) {
             add(index.words, spelling, { name, bits: 1 << at });
@@ -57,7 +61,7 @@ function addName(index: SearchIndex, name: IndexedName, places: Set<string>) {
         if (next) add(index.joined, word + next, { name, bits: 3 << at });
     });
     addInitials(index, name);
-    for (const word of places) {
+    for (const word of localities) {
         for (const spelling of spellingsOf(word)) {
             add(index.words, spelling, { name, bits: 0 });
         }
@@ -65,19 +69,19 @@ function addName(index: SearchIndex, name: IndexedName, places: Set<string>) {
 }
 
 export function buildIndex(
-    items: { names: string[]; places?: string[] }[]
+    items: { names: string[]; localities?: string[] }[]
 ): SearchIndex {
     const index: SearchIndex = {
         words: new Map(),
         joined: new Map(),
         initials: new Map(),
     };
-    items.forEach(({ names, places = [] }, item) => {
+    items.forEach(({ names, localities = [] }, item) => {
         names.forEach((text, position) => {
             const words = wordsOf(text).slice(0, MOST_WORDS);
             const isAlias = position > 0;
             // An alias may be typed with words of the name: "4u maths".
-            const nearby = isAlias ? [names[0]!, ...places] : places;
+            const nearby = isAlias ? [names[0]!, ...localities] : localities;
             addName(
                 index,
                 { item, isAlias, words },

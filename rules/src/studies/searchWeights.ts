@@ -14,7 +14,7 @@ export const LIKENESS = {
 
 /** What a match keeps when it was found by a roundabout way. */
 export const WORTH = {
-    place: 0.8,
+    locality: 0.8,
     /** "latrobe" for "La Trobe". */
     spaceLeftOut: 0.9,
     /** "mac rob" for "MacRobertson". */

@@ -54,7 +54,7 @@ export const isPaper = (length: Length | null) =>
     length?.phases.some(({ kind }) => kind === 'writing') ?? false;
 
 /** Each phase, with the timer's focus time at its start and end. */
-function placePhases({ phases, carriedMs }: Length) {
+function phaseBounds({ phases, carriedMs }: Length) {
     let to = -carriedMs;
     return phases.map(({ kind, minutes }) => {
         const from = to;
@@ -65,7 +65,7 @@ function placePhases({ phases, carriedMs }: Length) {
 
 /** The timer's focus time when the whole length is over. */
 export const lengthEndMs = (length: Length) =>
-    placePhases(length).at(-1)?.to ?? 0;
+    phaseBounds(length).at(-1)?.to ?? 0;
 
 /** The time to pens down. Zero after it, and for anything but a paper. */
 export const paperLeftMs = (length: Length | null, focusMs: number) =>
@@ -85,7 +85,7 @@ export function readLength(
     focusMs: number
 ): TimerReading {
     if (!length) return { state: 'open', shownMs: focusMs };
-    const phase = placePhases(length).find(({ to }) => focusMs < to);
+    const phase = phaseBounds(length).find(({ to }) => focusMs < to);
     if (!phase) {
         return { state: 'overtime', shownMs: focusMs - lengthEndMs(length) };
     }
@@ -101,7 +101,7 @@ export function readLength(
 /** The moments that she should hear, in order. */
 export function signalsOf(length: Length | null): Signal[] {
     if (!length) return [];
-    const writing = placePhases(length).find(({ kind }) => kind === 'writing');
+    const writing = phaseBounds(length).find(({ kind }) => kind === 'writing');
     const signals: Signal[] = [];
     if (writing) {
         signals.push({ kind: 'start-writing', atFocusMs: writing.from });

@@ -30,7 +30,7 @@ const taps = (earliestStepMs: number) =>
         )
     );
 
-test('case 3: a pause freezes the time, and is left out of the session', () => {
+test('a pause freezes the time, and is left out of the session', () => {
     const paused = pauseStopwatch(
         startStopwatch(START),
         at('2027-01-05 16:30')

@@ -94,7 +94,7 @@ export function createCatalogueRepository(database: Database) {
                             'name',
                             'suburb',
                             'state',
-                            'places',
+                            'localities',
                             'listed',
                         ]),
                     });

@@ -41,7 +41,7 @@ export function listHeld(database: Database, userId: string) {
             curriculum: subjects.curriculum,
             colour: userSubjects.colour,
             dropped: userSubjects.dropped,
-            /** She takes it, or some record of hers names it. */
+            /** She takes it, or some record of isTheUsers names it. */
             inUse: sql<boolean>`(not ${userSubjects.dropped}
                 or ${subjects.id} in (${usedSubjectIds(sql`${userId}`)}))`,
         })
@@ -95,15 +95,15 @@ export async function replaceHeld(
     userId: string,
     held: { id: string; colour: number }[]
 ) {
-    const hers = eq(userSubjects.userId, userId);
+    const isTheUsers = eq(userSubjects.userId, userId);
     const last = database.sql
         .select({ position: max(userSubjects.position) })
         .from(userSubjects)
-        .where(hers);
+        .where(isTheUsers);
     await database.sql
         .update(userSubjects)
         .set({ dropped: true, position: sql`(${last}) + 1` })
-        .where(and(hers, eq(userSubjects.dropped, false)));
+        .where(and(isTheUsers, eq(userSubjects.dropped, false)));
     await database.sql
         .insert(userSubjects)
         .values(

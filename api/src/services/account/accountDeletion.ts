@@ -1,8 +1,8 @@
 import * as userRows from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 import { leaveLeague } from '@/services/league/results';
+import { vacateAllSquads } from '@/services/squads/memberships';
 import { listMateIds } from '@/services/squads/presence';
-import { vacateAllSquads } from '@/services/squads/squadSeats';
 
 import { withAccount } from './accounts';
 import { holdRecord } from './deletedAccounts';

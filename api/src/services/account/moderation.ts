@@ -5,8 +5,8 @@ import * as userRows from '@/repositories/account/users';
 import * as squadRows from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 import { reshareCurrentWeeks } from '@/services/league/scores';
+import { tellMembers, withdrawAdds } from '@/services/squads/memberships';
 import { listMateIds } from '@/services/squads/presence';
-import { tellMembers, withdrawAdds } from '@/services/squads/squadSeats';
 
 import { fillMissingLooks } from './names/names';
 

@@ -165,7 +165,7 @@ it('changes timezone only while both zones are in the same week', async () => {
 });
 
 describe('a change from a stale device', () => {
-    it('case 32: unticking a subject undoes neither a nickname nor a school', async () => {
+    it('unticking a subject undoes neither a nickname nor a school', async () => {
         const mia = await api.student();
         await mia.study('Tue 16:00', 30, { subjectId: PHYSICS });
         const { items } = await mia.call('searchSchools', { q: 'james ruse' });

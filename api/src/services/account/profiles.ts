@@ -16,7 +16,10 @@ import {
     listMateIds,
     withdrawPresence,
 } from '@/services/squads/presence';
-import { describePlace, settlePlace } from '@/services/studies/placeOfStudy';
+import {
+    describeInstitution,
+    settleInstitution,
+} from '@/services/studies/institution';
 import {
     chooseSubjects,
     refilesRecords,
@@ -56,7 +59,7 @@ export async function read(context: ServiceContext, userId: string) {
     const held = await subjectRows.listHeld(database, userId);
     return {
         ...user,
-        ...(await describePlace(context, user)),
+        ...(await describeInstitution(context, user)),
         subjects: held.filter(({ dropped }) => !dropped),
         droppedSubjects: held.filter(({ dropped, inUse }) => dropped && inUse),
     };
@@ -80,7 +83,7 @@ async function save(
     { subjectIds, units, subjectChanges, ...fields }: ProfileChanges
 ) {
     const user = { ...before, ...fields };
-    Object.assign(user, await settlePlace(context, before, fields));
+    Object.assign(user, await settleInstitution(context, before, fields));
     if (fields.nickname && fields.nickname !== before.nickname) {
         Object.assign(
             user,

@@ -50,7 +50,7 @@ export function totalsToStore(
 }
 
 /** How her division is to see the seat, now that its longest day is known. */
-function placeInDivision(
+function standingInDivision(
     { clock }: ServiceContext,
     account: Account,
     weekKey: string,
@@ -91,7 +91,7 @@ export function countWeek(
     );
     const counted = merged(
         merged(seat, { minutes: score.minutes, longestDayMin }),
-        placeInDivision(context, account, weekKey, seat, {
+        standingInDivision(context, account, weekKey, seat, {
             longestDayMin,
             cause,
         })

@@ -20,7 +20,7 @@ const lastWeek = async (student: Student) =>
     (await student.call('getLastWeek')).result;
 
 describe('Monday’s grace', () => {
-    it('case 23: a session paused online on Sunday scores in the old week', async () => {
+    it('a session paused online on Sunday scores in the old week', async () => {
         const { mia, id } = await pausedOnSunday();
         expect(await mia.study('Sun 20:00', 120, { id })).toMatchObject({
             counted: true,
@@ -30,7 +30,7 @@ describe('Monday’s grace', () => {
         expect((await mia.division()).points).toBe(0);
     });
 
-    it('case 24: a pause from Tuesday to Sunday midnight is history only', async () => {
+    it('a pause from Tuesday to Sunday midnight is history only', async () => {
         const mia = await api.student();
         api.goTo('Mon+1 09:00');
         const endedAt = api.iso('Mon+1 00:00');

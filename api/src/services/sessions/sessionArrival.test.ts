@@ -9,7 +9,7 @@ import { setUpApi, type Student } from '../../../test/harness';
 const api = setUpApi();
 
 describe('worked cases', () => {
-    it('5: three sessions of 10 minutes earn 1, 2 and 2 points', async () => {
+    it('three sessions of 10 minutes earn 1, 2 and 2 points', async () => {
         const mia = await api.student();
         const points = [];
         for (const start of ['Tue 16:00', 'Tue 17:00', 'Tue 18:00']) {
@@ -19,7 +19,7 @@ describe('worked cases', () => {
         expect(points).toEqual([1, 3, 5]);
     });
 
-    it('6: 4 min 59 s is saved uncounted, and 5 min counts', async () => {
+    it('4 min 59 s is saved uncounted, and 5 min counts', async () => {
         const mia = await api.student();
         expect(await mia.study('Tue 16:00', 299 / 60)).toMatchObject({
             durationMin: 4,
@@ -31,7 +31,7 @@ describe('worked cases', () => {
         expect(await mia.division()).toMatchObject({ minutes: 5, rank: 1 });
     });
 
-    it('7: a session over midnight belongs to the day it began', async () => {
+    it('a session over midnight belongs to the day it began', async () => {
         const mia = await api.student();
         const { localDate } = await mia.study('Tue 23:00', 120);
         const next = (await mia.study('Wed 09:00', 10)).localDate;
@@ -44,7 +44,7 @@ describe('worked cases', () => {
         expect(await minutesOn(next)).toEqual([10]);
     });
 
-    it('8: one over Sunday midnight scores in the old week', async () => {
+    it('one over Sunday midnight scores in the old week', async () => {
         const mia = await api.student();
         api.goTo('Mon+1 00:30');
         await mia.study('Sun 23:30', 60);
@@ -52,7 +52,7 @@ describe('worked cases', () => {
         expect((await mia.division()).points).toBe(0);
     });
 
-    it('9: one synced after its week is history only', async () => {
+    it('one synced after its week is history only', async () => {
         const mia = await api.student();
         api.goTo('Mon+1 00:05');
         const { uncountedReason } = await mia.study('Sun 20:00', 60);
@@ -60,7 +60,7 @@ describe('worked cases', () => {
         expect((await mia.call('getLastWeek')).result).toBeNull();
     });
 
-    it('10: both sides of New Year are in 2026-W53', async () => {
+    it('both sides of New Year are in 2026-W53', async () => {
         api.now = Date.parse('2027-01-03T20:00:00+11:00');
         const mia = await api.student();
         for (const date of ['2026-12-31', '2027-01-03']) {
@@ -75,7 +75,7 @@ describe('worked cases', () => {
         });
     });
 
-    it('13: retries make one session', async () => {
+    it('retries make one session', async () => {
         const mia = await api.student();
         const session = mia.session('Tue 16:00', 30);
         const replies = await times(4, () => mia.call('postSession', session));
@@ -88,14 +88,14 @@ describe('worked cases', () => {
     it.each([
         ['Tue 16:00', 'Tue 16:30'],
         ['Tue 16:30', 'Tue 16:00'],
-    ])('15: an overlap counts once (%s, then %s)', async (first, second) => {
+    ])('an overlap counts once (%s, then %s)', async (first, second) => {
         const mia = await api.student();
         await mia.study(first, 60);
         await mia.study(second, 60);
         expect(await mia.division()).toMatchObject({ minutes: 90, points: 15 });
     });
 
-    it('16: an end five hours ahead is cut back to its arrival', async () => {
+    it('an end five hours ahead is cut back to its arrival', async () => {
         const mia = await api.student();
         expect(await mia.study('Wed 11:48', 312)).toMatchObject({
             durationMin: 12,
@@ -104,7 +104,7 @@ describe('worked cases', () => {
         expect((await mia.division()).points).toBe(2);
     });
 
-    it('19: any script is saved and ranked', async () => {
+    it('any script is saved and ranked', async () => {
         const students = [];
         for (const nickname of ['✨Mia✨', '小明同学', "'; drop--"]) {
             const answers = { segment: 'friends', nickname, units: ['中文'] };
@@ -232,7 +232,7 @@ describe('a crowded week', () => {
     }
 
     it.each([1, 1149])(
-        'case 25: one more on top of %i near copies leaves 5 minutes',
+        'one more on top of %i near copies leaves 5 minutes',
         async (count) => {
             const mia = await api.student();
             await crowd(mia, count);

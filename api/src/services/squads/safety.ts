@@ -6,8 +6,8 @@ import { DELETED_ACCOUNT } from '@/services/account/names/labels';
 import type { ServiceContext } from '@/services/context';
 import { keepResultsBetween } from '@/services/league/results';
 
+import { withdrawAdds } from './memberships';
 import { announcePresence, listMateIds, publishPresence } from './presence';
-import { withdrawAdds } from './squadSeats';
 
 /** Room for several reports' worth of text. */
 const LONGEST_REPORT = 4000;

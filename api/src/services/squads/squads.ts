@@ -12,7 +12,6 @@ import { withAccount } from '@/services/account/accounts';
 import { requireSquadName } from '@/services/account/names/names';
 import type { ServiceContext } from '@/services/context';
 
-import { announcePresence } from './presence';
 import {
     admit,
     blocksWithAdmins,
@@ -20,11 +19,12 @@ import {
     memberIn,
     membersBlockedBy,
     promote,
-    requireFreeSeat,
     requireRoom,
+    requireVacancy,
     tellMembers,
     vacate,
-} from './squadSeats';
+} from './memberships';
+import { announcePresence } from './presence';
 import { readSquad } from './squadViews';
 
 type Membership = squadRows.Membership;
@@ -109,7 +109,7 @@ export async function create(
     return readSquad(context, userId, squadId);
 }
 
-/** Refuses whatever a join would, so it names no squad that she could not enter. */
+/** Refuses whatever a join would, so it names no squad that the user could not enter. */
 export async function previewInvite(
     context: ServiceContext,
     userId: string,
@@ -123,7 +123,7 @@ export async function previewInvite(
     if (own && !own.pending) return { name: squad.name, joinedId: squad.id };
 
     await requireWelcome(context, members, userId);
-    if (!own) requireFreeSeat(members);
+    if (!own) requireVacancy(members);
     await requireRoom(context, { userId, pending: false });
     return { name: squad.name, joinedId: null };
 }

@@ -40,7 +40,7 @@ export function createCatalogueService(database: Database) {
         readShippedLists();
     const universitySearch = createSearch(universities, (one) => ({
         names: [one.name, one.shortName, ...one.aliases],
-        places: [one.state],
+        localities: [one.state],
     }));
 
     const listedSchools = async () =>
@@ -48,9 +48,9 @@ export function createCatalogueService(database: Database) {
 
     async function indexSchools() {
         const listed = await listedSchools();
-        return createSearch(listed, ({ name, suburb, state, places }) => ({
+        return createSearch(listed, ({ name, suburb, state, localities }) => ({
             names: [name],
-            places: [suburb, state, ...places],
+            localities: [suburb, state, ...localities],
         }));
     }
 

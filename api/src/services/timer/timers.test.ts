@@ -186,7 +186,7 @@ describe('Take over', () => {
         });
     });
 
-    it('case 29: neither answer to "When did you stop?" changes the saved session', async () => {
+    it('neither answer to "When did you stop?" changes the saved session', async () => {
         const { mia, id } = await takenOver('Wed 16:00', 'Wed 18:30');
         const { items } = await mia.call('listSessions');
         expect(items).toMatchObject([{ durationMin: 150, source: 'timed' }]);
@@ -322,7 +322,7 @@ describe('a Take over that was learned of later', () => {
         return { mia, id, tablet, finish, lengths };
     }
 
-    it('case 27: ends the other at this timer’s start', async () => {
+    it('ends the other at this timer’s start', async () => {
         const { mia, id, tablet, finish, lengths } = await rivals();
         const runningSince = api.iso('Wed 16:45');
         await mia.call('takeOverTimer', { ...tablet, runningSince });
@@ -337,7 +337,7 @@ describe('a Take over that was learned of later', () => {
         ['posted', 'Thu 09:00', [30, 30]],
         ['deleted', 'Wed 17:00', [30]],
     ])(
-        'case 28: saves and stops the other once this one is %s (%s)',
+        'saves and stops the other once this one is %s (%s)',
         async (fate, arrival, expected) => {
             const { mia, id, tablet, finish, lengths } = await rivals();
             api.goTo(arrival);

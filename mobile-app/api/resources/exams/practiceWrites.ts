@@ -39,7 +39,7 @@ export const PRACTICE_WRITES: Handlers<PracticeWrite> = {
             applyPracticeWrite
         )((client, { id, mark }) => client.savePracticePaper({ id }, { mark })),
         makesStale: ['exams'],
-        mootAfter: 'session_not_found',
+        goneCode: 'session_not_found',
         describe: ({ subjectName, mark }) =>
             `${mark === undefined ? 'A' : 'The mark for a'} practice paper in ${subjectName}`,
     },

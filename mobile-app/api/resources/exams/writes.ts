@@ -55,8 +55,8 @@ function nameOf({ cache, ledger, profile }: WriteContext, id: string): string {
 const shared = {
     recordsOf: ({ id }: ExamWrite) => [`exam:${id}`],
     makesStale: ['exams'],
-    mayPassLater: ['too_many_exams'],
-    mootAfter: 'exam_not_found',
+    retryableCodes: ['too_many_exams'],
+    goneCode: 'exam_not_found',
 } as const;
 
 export const EXAM_WRITES: Handlers<ExamWrite> = {

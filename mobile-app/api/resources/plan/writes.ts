@@ -63,7 +63,7 @@ function titleOf({ cache, ledger }: WriteContext, id: string): string {
 const recordOf = (id: string) => `task:${id}`;
 
 // The server appends, so the order of arrival is the order of her list.
-const placeOf = (write: TaskWrite) =>
+const orderRecordOf = (write: TaskWrite) =>
     write.kind === 'task.delete' ||
     (write.kind === 'task.edit' && !write.changes.date)
         ? []
@@ -71,11 +71,11 @@ const placeOf = (write: TaskWrite) =>
 
 const shared = {
     recordsOf: ({ id }: { id: string }) => [recordOf(id)],
-    alsoDelays: placeOf,
-    alsoWaitsFor: placeOf,
+    alsoDelays: orderRecordOf,
+    alsoWaitsFor: orderRecordOf,
     makesStale: ['tasks'],
-    mayPassLater: ['too_many_tasks'],
-    mootAfter: 'task_not_found',
+    retryableCodes: ['too_many_tasks'],
+    goneCode: 'task_not_found',
 } as const;
 
 export const TASK_WRITES: Handlers<TaskWrite> = {

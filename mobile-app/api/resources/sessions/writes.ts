@@ -101,7 +101,11 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
         ...shared,
         effect: 'creates',
         // The week's room, the time and the server's catalogue can all change.
-        mayPassLater: ['too_many_sessions', 'invalid_input', 'unknown_subject'],
+        retryableCodes: [
+            'too_many_sessions',
+            'invalid_input',
+            'unknown_subject',
+        ],
         async deliver(account, post) {
             const { id, subjectId, source, taskId, span } = post;
             const body = { id, subjectId, source, taskId, ...spanToIso(span) };
@@ -120,7 +124,7 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
     'session.edit': {
         ...shared,
         effect: 'changes',
-        mootAfter: 'session_not_found',
+        goneCode: 'session_not_found',
         deliver(account, { id, changes: { subject, endedAt, note } }) {
             const body = {
                 subjectId: subject?.subjectId,

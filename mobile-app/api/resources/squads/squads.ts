@@ -45,7 +45,7 @@ export function useSquad(id: string) {
     });
 }
 
-/** The squad that a code leads to, or why she cannot join it. */
+/** The squad that a code leads to, or why the user cannot join it. */
 export function useInvitePreview(inviteCode: string) {
     const { client } = useAccountData();
     return useQuery({
@@ -59,7 +59,7 @@ export function useInvitePreview(inviteCode: string) {
                     throw error;
                 }
             ),
-        // The same link may be opened again, after she has joined or left.
+        // The same link may be opened again, after the user has joined or left.
         gcTime: 0,
     });
 }

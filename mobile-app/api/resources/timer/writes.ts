@@ -62,21 +62,21 @@ function notePauseSeen(
     ledger.setState({ timer: { ...timer, seenFocusMs } });
 }
 
-const report = {
+const announcement = {
     recordsOf: () => [TIMER_RECORD],
-    effect: 'reports',
+    effect: 'announces',
     makesStale: ['squads'],
     describe: () => 'Your timer',
 } as const;
 
 export const TIMER_WRITES: Handlers<TimerWrite> = {
     'timer.start': {
-        ...report,
+        ...announcement,
         deliver: (account, write) =>
             account.client.startTimer(null, openingOf(account, write)),
     },
     'timer.takeOver': {
-        ...report,
+        ...announcement,
         deliver: (account, write) =>
             account.client.takeOverTimer(null, {
                 ...openingOf(account, write),
@@ -86,24 +86,24 @@ export const TIMER_WRITES: Handlers<TimerWrite> = {
             }),
     },
     'timer.pause': {
-        ...report,
+        ...announcement,
         async deliver(account, write) {
             await account.client.pauseTimer(null, momentOf(write));
             notePauseSeen(account, write);
         },
     },
     'timer.resume': {
-        ...report,
+        ...announcement,
         deliver: ({ client }, write) =>
             client.resumeTimer(null, momentOf(write)),
     },
     'timer.finish': {
-        ...report,
+        ...announcement,
         deliver: ({ client }, write) =>
             client.finishTimer(null, momentOf(write)),
     },
     'timer.abandon': {
-        ...report,
+        ...announcement,
         async deliver(account, write) {
             await account.client.discardTimer(null, momentOf(write));
             const { data } = await account.client.getTimer({ id: write.id });
@@ -112,7 +112,7 @@ export const TIMER_WRITES: Handlers<TimerWrite> = {
         makesStale: ['squads', 'sessions'],
     },
     'timer.discard': {
-        ...report,
+        ...announcement,
         deliver: ({ client }, write) =>
             client.discardTimer(null, momentOf(write)),
     },

@@ -7,7 +7,7 @@ export const schools = pgTable('schools', {
     suburb: text('suburb').notNull(),
     state: text('state').$type<AustralianState>().notNull(),
     /** Other suburbs and campus names. */
-    places: text('places').array().notNull().default([]),
+    localities: text('places').array().notNull().default([]),
     source: text('source', { enum: ['starter', 'acara'] }).notNull(),
     /** An unlisted school is left out of search, and keeps its students. */
     listed: boolean('listed').notNull().default(true),

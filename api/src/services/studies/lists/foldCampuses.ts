@@ -24,12 +24,12 @@ function foldSchool(id: string, campuses: Campus[]): CatalogueSchool[] {
 
     const { suburb, state } = head;
     const name = schoolName(head, campuses);
-    const places = new Set(
+    const localities = new Set(
         [head, ...secondary].flatMap((campus) => [campus.suburb, campus.name])
     );
-    places.delete(name);
-    places.delete(suburb);
-    return [{ id, name, suburb, state, places: [...places].sort() }];
+    localities.delete(name);
+    localities.delete(suburb);
+    return [{ id, name, suburb, state, localities: [...localities].sort() }];
 }
 
 /** One school for each parent that has a campus beyond primary school. */

@@ -21,7 +21,7 @@ const SCHOOLS = [
         name: 'Example Grammar',
         suburb: 'Hilltown',
         state: 'VIC',
-        places: [
+        localities: [
             'Baytown',
             'Example Grammar - Bay Campus',
             'Example Grammar - Hill Campus',
@@ -32,7 +32,7 @@ const SCHOOLS = [
         name: "St Example's School",
         suburb: 'Newtown',
         state: 'NT',
-        places: [],
+        localities: [],
     },
 ];
 

@@ -16,7 +16,7 @@ const starterSchool = z
         suburb: z.string(),
         state: z.enum(STATES),
     })
-    .transform((row) => ({ ...row, places: [] as string[] }));
+    .transform((row) => ({ ...row, localities: [] as string[] }));
 
 const university = z
     .object({

@@ -12,8 +12,8 @@ export function findSuccessors(
     listed: CatalogueSchool[]
 ): { id: string; replacedBy: string }[] {
     const ids = new Map(
-        listed.flatMap(({ id, name, suburb, state, places }) =>
-            [suburb, ...places].map((at) => [identity(name, at, state), id])
+        listed.flatMap(({ id, name, suburb, state, localities }) =>
+            [suburb, ...localities].map((at) => [identity(name, at, state), id])
         ) as [string, string][]
     );
     return earlier.flatMap(({ id, name, suburb, state }) => {

@@ -29,14 +29,18 @@ const SYNC_KINDS = ['sunday-sync', 'monday-sync'] as const;
 const OPTIONAL_KINDS = ['new-week', 'cheer'] as const;
 
 /** A kind is also its notification's id, so a kind never shows twice. */
-export const NOTICE_KINDS = [...TIMER_KINDS, ...SYNC_KINDS, ...OPTIONAL_KINDS];
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
+export const REMINDER_KINDS = [
+    ...TIMER_KINDS,
+    ...SYNC_KINDS,
+    ...OPTIONAL_KINDS,
+];
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 export const isAboutTimer = (kind: string) =>
     TIMER_KINDS.some((timerKind) => timerKind === kind);
 
-export interface Notice {
-    kind: NoticeKind;
+export interface Reminder {
+    kind: ReminderKind;
     title: string;
     body: string;
     at: number;
@@ -44,13 +48,13 @@ export interface Notice {
     quiet: boolean;
 }
 
-export interface NoticePlan {
-    scheduled: Notice[];
+export interface ReminderPlan {
+    scheduled: Reminder[];
     /** Kinds that are no longer true or wanted, even if already delivered. */
-    withdrawn: NoticeKind[];
+    withdrawn: ReminderKind[];
 }
 
-export interface NoticeFacts {
+export interface ReminderFacts {
     /** Stamped in server time. */
     timer: ShownTimer | null;
     /** Counted in the timer's week without it. They decide how its points round. */
@@ -59,11 +63,11 @@ export interface NoticeFacts {
     hasWaitingPoints: boolean;
     /** Silences the week and cheers, never what protects a timer or points. */
     notificationsOn: boolean;
-    /** The system may deliver a notice up to an hour late. */
-    noticesRunLate?: boolean;
+    /** The system may deliver a reminder up to an hour late. */
+    remindersRunLate?: boolean;
 }
 
-type Draft = Omit<Notice, 'quiet'>;
+type Draft = Omit<Reminder, 'quiet'>;
 
 const NIGHT = { from: '22:00', to: '07:00' };
 const NEW_WEEK_TIME = '08:00';
@@ -74,9 +78,9 @@ const MONDAY_SYNC_TIME = '09:00';
 // iOS refuses a time that has passed by the moment it is asked.
 export const MIN_LEAD_MS = 2 * SECOND_MS;
 
-export const NO_NOTICES: NoticePlan = {
+export const NO_REMINDERS: ReminderPlan = {
     scheduled: [],
-    withdrawn: NOTICE_KINDS,
+    withdrawn: REMINDER_KINDS,
 };
 
 function isNight(at: number, zone: string): boolean {
@@ -102,13 +106,13 @@ function lastCallDraft(
 
 function runningDrafts(
     timer: ShownTimer,
-    { noticesRunLate, weekMinutes = 0 }: NoticeFacts,
+    { remindersRunLate, weekMinutes = 0 }: ReminderFacts,
     zone: string
 ): Draft[] {
     const lastCallAt = timer.startedAt + LIMITS.lastCallMs;
     // The usual time serves again if she opens the app in between.
     const lastCalls = [
-        ...(noticesRunLate ? [lastCallAt - HOUR_MS] : []),
+        ...(remindersRunLate ? [lastCallAt - HOUR_MS] : []),
         lastCallAt,
     ].map((at) => lastCallDraft(timer, weekMinutes, at, zone));
     const warnAfterMs = breakWarningMs(timer.length);
@@ -144,7 +148,7 @@ function pausedDrafts(
     return reminder.at < savedAt ? [reminder, ...toSend] : toSend;
 }
 
-function timerDrafts(facts: NoticeFacts, zone: string): Draft[] {
+function timerDrafts(facts: ReminderFacts, zone: string): Draft[] {
     const { timer } = facts;
     if (!timer) return [];
     return timer.pausedAt === null
@@ -188,12 +192,12 @@ function newWeekDrafts(today: string, zone: string): Draft[] {
     }));
 }
 
-/** The next notice of each kind that applies. Times are the server's. */
-export function planNotices(
-    facts: NoticeFacts,
+/** The next reminder of each kind that applies. Times are the server's. */
+export function planReminders(
+    facts: ReminderFacts,
     zone: string,
     now: number
-): NoticePlan {
+): ReminderPlan {
     const { timer, hasWaitingPoints, notificationsOn } = facts;
     const today = localDate(now, zone);
     const signals = signalDrafts(timer, zone);
@@ -204,7 +208,7 @@ export function planNotices(
         ...(notificationsOn ? newWeekDrafts(today, zone) : []),
     ].filter(({ at }) => at >= now + MIN_LEAD_MS);
     const upcoming = [...signals.filter(({ at }) => at > now), ...reminders];
-    const next = NOTICE_KINDS.flatMap(
+    const next = REMINDER_KINDS.flatMap(
         (kind) => upcoming.find((draft) => draft.kind === kind) ?? []
     );
 

@@ -13,7 +13,11 @@ interface Props {
 }
 
 /** Nothing to show: why, and (as children) what to do next. */
-export function Blank({ icon, title, ...props }: PropsWithChildren<Props>) {
+export function EmptyState({
+    icon,
+    title,
+    ...props
+}: PropsWithChildren<Props>) {
     return (
         <View style={[layout.middle, styles.blank]}>
             <Icon name={icon} size={56} tone="faint" />

@@ -17,7 +17,7 @@ import {
 import type { Account } from './account';
 
 /** Fetches what Plan, Progress and Exams show, before the network goes. */
-export async function stockForOffline(account: Account) {
+export async function prefetchForOffline(account: Account) {
     const { me } = account.profile.getState();
     if (!me?.segment) return;
     const { queryClient } = account.cache;

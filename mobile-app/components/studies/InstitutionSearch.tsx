@@ -8,7 +8,7 @@ import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import type { Load } from '@/viewModels';
 
-export interface Place {
+export interface Institution {
     key: string;
     name: string;
     detail: string;
@@ -16,33 +16,33 @@ export interface Place {
     choose(): void;
 }
 
-export interface PlaceSearchData {
+export interface InstitutionSearchData {
     query: string;
     onQuery(query: string): void;
-    places: Place[];
+    institutions: Institution[];
     /** Null while there is nothing to look for. */
     load: Load | null;
 }
 
-interface Props extends PlaceSearchData {
+interface Props extends InstitutionSearchData {
     label: string;
     placeholder: string;
 }
 
-export function PlaceSearch({
-    places,
+export function InstitutionSearch({
+    institutions,
     load,
     ...props
 }: PropsWithChildren<Props>) {
-    const rows = places.length > 0 && (
+    const rows = institutions.length > 0 && (
         <Group>
-            {places.map((place) => (
+            {institutions.map((institution) => (
                 <Row
-                    key={place.key}
-                    title={place.name}
-                    detail={place.detail}
-                    endIcon={place.chosen ? 'check' : undefined}
-                    onPress={place.choose}
+                    key={institution.key}
+                    title={institution.name}
+                    detail={institution.detail}
+                    endIcon={institution.chosen ? 'check' : undefined}
+                    onPress={institution.choose}
                 />
             ))}
         </Group>

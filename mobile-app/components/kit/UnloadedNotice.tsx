@@ -23,7 +23,7 @@ export function UnloadedRow({ what, load }: Props) {
 }
 
 /** For content that is shown even when only this device's part of it is known. */
-export function Completeness({ what, load }: Props) {
+export function UnloadedNotice({ what, load }: Props) {
     if (load.hasData || !load.failure) return <Staleness load={load} />;
     return (
         <Group>

@@ -7,7 +7,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 
 /** A page that lies over the whole app, outside the navigators. */
-export function Cover({
+export function OverlayPage({
     title,
     children,
 }: PropsWithChildren<{ title?: string }>) {

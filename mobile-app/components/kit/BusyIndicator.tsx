@@ -6,6 +6,6 @@ import type { Tone } from './Text';
 type Props = ActivityIndicatorProps & { tone?: Tone };
 
 /** The platform's own: in a browser, Paper's runs script on every frame. */
-export function Wheel({ tone = 'primary', ...props }: Props) {
+export function BusyIndicator({ tone = 'primary', ...props }: Props) {
     return <ActivityIndicator {...props} color={usePalette()[tone]} />;
 }

@@ -11,7 +11,7 @@ const NOWHERE = {
     universityName: null,
 };
 
-export type Place = Pick<userRows.User, keyof typeof NOWHERE>;
+export type Institution = Pick<userRows.User, keyof typeof NOWHERE>;
 
 const missing = (what: string) =>
     new Refusal('invalid_input', `Choose your ${what}.`);
@@ -19,16 +19,16 @@ const missing = (what: string) =>
 async function settleSchool(
     { catalogue }: ServiceContext,
     before: userRows.User,
-    changes: Partial<Place>
-): Promise<Place> {
+    changes: Partial<Institution>
+): Promise<Institution> {
     const user = { ...before, ...changes };
     const { schoolId, schoolName, yearGroup } = user;
     if (!yearGroup) throw missing('year group');
     if (changes.schoolId && !(await catalogue.findSchool(changes.schoolId))) {
         throw new Refusal('unknown_school');
     }
-    const namedHerOwn = changes.schoolName && !changes.schoolId;
-    if (schoolId && !namedHerOwn) return { ...NOWHERE, schoolId, yearGroup };
+    const hasOwnSubjects = changes.schoolName && !changes.schoolId;
+    if (schoolId && !hasOwnSubjects) return { ...NOWHERE, schoolId, yearGroup };
     if (!schoolName) throw missing('school');
     // A listed school's state is the catalogue's, and stands until changed.
     const schoolState =
@@ -42,11 +42,11 @@ async function settleSchool(
 async function settleUniversity(
     { database }: ServiceContext,
     before: userRows.User,
-    changes: Partial<Place>
-): Promise<Place> {
+    changes: Partial<Institution>
+): Promise<Institution> {
     const { universityId, universityName } = { ...before, ...changes };
-    const namedHerOwn = changes.universityName && !changes.universityId;
-    if (!universityId || namedHerOwn) {
+    const hasOwnSubjects = changes.universityName && !changes.universityId;
+    if (!universityId || hasOwnSubjects) {
         if (!universityName) throw missing('university');
         return { ...NOWHERE, universityName };
     }
@@ -60,11 +60,11 @@ async function settleUniversity(
  * Checks that a user, with her changes applied, has what her segment needs,
  * and clears what belongs to the other segments.
  */
-export async function settlePlace(
+export async function settleInstitution(
     context: ServiceContext,
     before: userRows.User,
     changes: Partial<userRows.User>
-): Promise<Place> {
+): Promise<Institution> {
     const { segment } = { ...before, ...changes };
     if (segment === 'highschool') return settleSchool(context, before, changes);
     if (segment !== 'university') return NOWHERE;
@@ -72,9 +72,15 @@ export async function settlePlace(
 }
 
 /** Her school and university, as the catalogue names them today. */
-export async function describePlace(
+export async function describeInstitution(
     { catalogue, database }: ServiceContext,
-    { schoolId, schoolName, schoolState, universityId, universityName }: Place
+    {
+        schoolId,
+        schoolName,
+        schoolState,
+        universityId,
+        universityName,
+    }: Institution
 ) {
     const school = schoolId ? await catalogue.findSchool(schoolId) : null;
     return {

@@ -67,7 +67,7 @@ export async function requireRoom(
         throw new Refusal('too_many_adds');
 }
 
-export function requireFreeSeat(members: Membership[]) {
+export function requireVacancy(members: Membership[]) {
     if (members.length >= LIMITS.squadMembers) throw new Refusal('squad_full');
 }
 
@@ -77,7 +77,7 @@ export async function admit(
     members: Membership[],
     newcomer: Pick<Membership, 'squadId' | 'userId' | 'role' | 'addedBy'>
 ) {
-    requireFreeSeat(members);
+    requireVacancy(members);
     const membership = {
         ...newcomer,
         pending: newcomer.addedBy !== null,
