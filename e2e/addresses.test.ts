@@ -10,7 +10,7 @@ const isAt = (phone: Phone, path: string) =>
 // Not goBack(), which waits for a page that an open sheet never lets come.
 const pressBack = (phone: Phone) => phone.page.evaluate(() => history.back());
 
-test('Back, Forward and reload keep her place, and the next person starts afresh', async () => {
+test('Back, Forward and reload keep the user’s place, and the next person starts afresh', async () => {
     const mia = await world.student('Mia');
     const session = await mia.study('Wed 09:00', 30);
     await mia.call('PATCH', `/sessions/${session.id}`, { note: 'Secret' });

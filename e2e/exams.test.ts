@@ -16,7 +16,7 @@ const HSC_2026 = [
     ['Chemistry, Written exam', '2026-10-30', '09:25'],
 ] as const;
 
-test('she enters the 2026 HSC in 5 taps a paper, and the countdown follows the clock', async () => {
+test('the user enters the 2026 HSC in 5 taps a paper, and the countdown follows the clock', async () => {
     await world.setNow(at('2026-09-21 16:00'));
     const courses = [
         'english-advanced',
@@ -89,7 +89,7 @@ test('a practice paper runs 5 minutes and 3 hours through a kill with no network
     });
     const phone = await student.phone();
     await phone.role('button', 'Practise Chemistry').waitFor();
-    // Her week and her timetable are on the device before the network goes.
+    // The user's week and their timetable are on the device before the network goes.
     await expect
         .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
         .toMatch(/(?=.*Written exam)(?=.*history)/);

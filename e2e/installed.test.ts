@@ -84,7 +84,7 @@ test('with the server stopped, the app reopens, finishes and makes a sticker, an
     expect(await student.points()).toBe(5);
 });
 
-test('a new build waits for her typing, and then arrives with the timer running', async () => {
+test('a new build waits for the user’s typing, and then arrives with the timer running', async () => {
     const { student, phone } = await afterOneVisit('Upgrader');
     const { page } = phone;
     const first = await buildOf(page);
@@ -176,7 +176,7 @@ test('a tab that cannot read what a newer build stored stops, and leaves it whol
     );
 });
 
-test('a phone’s browser reminds her through the worker, and a tap opens the timer', async () => {
+test('a phone’s browser reminds the user through the worker, and a tap opens the timer', async () => {
     const { phone } = await afterOneVisit('Reminded', {
         hasTouch: true,
         isMobile: true,

@@ -53,7 +53,7 @@ test('a session from an earlier week opens offline, from the history that lists 
     expect(await phone.text('This session was deleted').count()).toBe(0);
 });
 
-test('history pages back to her first session', async () => {
+test('history pages back to the user’s first session', async () => {
     const student = await world.student('Veteran');
     for (let daysAgo = 1; daysAgo <= 70; daysAgo += 1) {
         const startedAt = instantAt(

@@ -63,7 +63,7 @@ test('a second tap neither reopens a sheet, closes a new one, nor goes back twic
     await phone.role('heading', 'Settings').waitFor();
 });
 
-test('quick taps that she means all count, and so does the keyboard', async () => {
+test('quick taps that the user means all count, and so does the keyboard', async () => {
     const phone = await (await world.student('Quick')).phone();
     await phone.role('tab', 'Progress').click();
     await phone.role('button', 'Previous month').click({ clickCount: 3 });

@@ -135,7 +135,7 @@ export const metrics = {
     font: 'System',
 };
 
-/** `colour` is the index that the server keeps for her subject. */
+/** `colour` is the index that the server keeps for the user's subject. */
 export function subjectColour(palette: Palette, colour: number | null): string {
     if (colour === null) return palette.faint;
     return palette.subjects[colour % palette.subjects.length] ?? palette.faint;

@@ -43,7 +43,7 @@ export interface SessionLine extends SessionLink {
     added: boolean;
     waiting: boolean;
     refused: boolean;
-    /** Why it adds less than its length to her points or totals. */
+    /** Why it adds less than its length to the user's points or totals. */
     caveats: string[];
 }
 
@@ -72,7 +72,7 @@ export interface WeekStanding {
     tier: Tier;
 }
 
-/** Why a call had no answer: her connection, or the server's own trouble. */
+/** Why a call had no answer: the user's connection, or the server's own trouble. */
 export type Outage = 'offline' | 'server';
 
 export interface SyncState {
@@ -118,6 +118,6 @@ export interface SafetyActions {
     report(person: Person, reason: ReportReason, text: string): Promise<void>;
 }
 
-/** What an end time that she has picked would give, or why it cannot be. */
+/** What an end time that the user has picked would give, or why it cannot be. */
 export type EndTimeOutcome =
     { endedAt: number; minutes: number; problem: null } | { problem: string };

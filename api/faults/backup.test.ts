@@ -34,7 +34,7 @@ function runDocumented(start: string, cwd: string, env = {}) {
 
 const modeOf = (file: string) => statSync(file).mode & 0o777;
 
-describe('a backup is private, and restores her sign-in and points', () => {
+describe('a backup is private, and restores the user’s sign-in and points', () => {
     it('on the embedded database', async () => {
         const { server, student, cwd } = await serverWithStudent();
         await server.stop();

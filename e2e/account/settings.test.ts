@@ -4,7 +4,7 @@ import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
-test('the theme changes at once offline, and follows her to another device', async () => {
+test('the theme changes at once offline, and follows the user to another device', async () => {
     const student = await world.student('Night');
     const inkOn =
         (phone: Awaited<ReturnType<typeof student.phone>>, text: string) =>
@@ -28,7 +28,7 @@ test('the theme changes at once offline, and follows her to another device', asy
     await expect.poll(inkOn(tablet, 'Physics')).toBe('rgb(246, 246, 246)');
 });
 
-test('a change that needs the server says so, and keeps what she typed', async () => {
+test('a change that needs the server says so, and keeps what the user typed', async () => {
     const phone = await (await world.student('Before')).phone();
     await phone.context.setOffline(true);
     await phone.tap('Settings');

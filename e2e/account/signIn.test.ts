@@ -23,7 +23,7 @@ async function enter(phone: Phone, code: string) {
     await phone.role('button', 'Start').waitFor();
 }
 
-test('she closes the app to read her mail, and the first of two codes works', async () => {
+test('the user closes the app to read their mail, and the first of two codes works', async () => {
     const { email } = await world.student('Reader');
     const phone = await world.phone();
     const first = await askForCode(phone, email);
@@ -37,7 +37,7 @@ test('she closes the app to read her mail, and the first of two codes works', as
     ).toBeUndefined();
 });
 
-test('the code screen is not kept once she goes back, or its code has expired', async () => {
+test('the code screen is not kept once the user goes back, or its code has expired', async () => {
     const phone = await world.phone();
     await askForCode(phone, 'mistyped@example.com');
     await reopen(phone);
@@ -53,7 +53,7 @@ test('the code screen is not kept once she goes back, or its code has expired', 
     ).not.toContain('@example.com');
 });
 
-test('a classmate uses up her codes and guesses, and hers still works', async () => {
+test('a classmate uses up the user’s codes and guesses, and theirs still works', async () => {
     const { email } = await world.student('Pestered');
     const phone = await world.phone();
     const code = await askForCode(phone, email);

@@ -46,7 +46,7 @@ test('A changes nickname and school, B unticks a subject, and both are kept', as
     ]);
 });
 
-test('a switch reaches her other device at once, even in another zone, for one fetch', async () => {
+test('a switch reaches the user’s other device at once, even in another zone, for one fetch', async () => {
     const student = await world.student('Private');
     const a = await student.phone();
     const b = await student.phone({ timezoneId: 'Australia/Perth' });
@@ -65,7 +65,7 @@ test('a switch reaches her other device at once, even in another zone, for one f
     expect(calls).toEqual(['PATCH', 'GET']);
 });
 
-test('a sheet that was left open changes only what she changed in it', async () => {
+test('a sheet that was left open changes only what the user changed in it', async () => {
     const student = await world.student('Sheet');
     const phone = await student.phone();
     const [id, date] = [randomUUID(), world.date('Wed')];
@@ -89,7 +89,7 @@ test('a sheet that was left open changes only what she changed in it', async () 
     await phone.role('button', 'Nickname Newer').waitFor();
 });
 
-test('a note that she has saved gives way to a newer one from another device', async () => {
+test('a note that the user has saved gives way to a newer one from another device', async () => {
     const student = await world.student('Noted');
     const phone = await student.phone();
     await world.timeSession(phone, 30);

@@ -75,7 +75,7 @@ test('an open League follows its rivals, and the summary says what changed', asy
     await phone.see('Up 2 places to 1st');
 });
 
-test('an impossible day is explained, and correcting it puts her back', async () => {
+test('an impossible day is explained, and correcting it puts the user back', async () => {
     const student = await world.student('Overnight');
     for (const start of ['Tue 00:00', 'Tue 06:00', 'Tue 12:00']) {
         await student.study(start, 360);

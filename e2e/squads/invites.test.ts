@@ -43,7 +43,7 @@ test('a new student follows an invite link through sign-up into the squad', asyn
     await phone.see('2 members');
 });
 
-test('an invite waits for the network, spares her timer, and says why it cannot be used', async () => {
+test('an invite waits for the network, spares the user’s timer, and says why it cannot be used', async () => {
     const { link, remove } = await squadOf('Host');
     const guest = await world.student('Guest');
     const phone = await guest.phone();

@@ -154,7 +154,7 @@ test('a blocked person vanishes from squad and boards, and cannot cheer', async 
     await dot(memberPhone, 'Blocker').waitFor();
 });
 
-test('someone added by nickname shares nothing until she taps Stay', async () => {
+test('someone added by nickname shares nothing until the user taps Stay', async () => {
     const admin = await world.student('Recruiter');
     await admin.call('POST', '/squads', { name: 'Library' });
     const added = await (await world.student('Newcomer')).phone();

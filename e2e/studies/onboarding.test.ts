@@ -102,7 +102,7 @@ test('the friends path has no set-up, and a returning account opens on Focus', a
     expect(await chips(second)).toEqual(['General study']);
 });
 
-test('an unlisted school, a subject of her own, and going back without loss', async () => {
+test('an unlisted school, a subject of the user’s own, and going back without loss', async () => {
     const phone = await introduce('Remote', /^High school/);
     await phone.tap('My school isn’t listed');
     await phone.type('School name', 'Sample Hills College');
@@ -154,7 +154,7 @@ test('a TAFE student’s answers outlast a closed app and a nickname taken meanw
     expect(await chips(phone)).toEqual(['Wiring']);
 });
 
-test('Year 11 moves her English, with its hours', async () => {
+test('Year 11 moves the user’s English, with its hours', async () => {
     const student = await world.student('Riser', {
         yearGroup: 10,
         subjectIds: ['ac-english'],
@@ -199,7 +199,7 @@ test('a wrong code, a pasted code and a taken nickname', async () => {
         .toContain('That nickname is taken. Try another.');
 });
 
-test('changing subjects and segment later keeps her history', async () => {
+test('changing subjects and segment later keeps the user’s history', async () => {
     const student = await world.student('Mover');
     await student.study('Wed 09:00', 60);
     const phone = await student.phone();

@@ -51,7 +51,7 @@ test('switching subject after 10 of 15 minutes gives 10 and 5', async () => {
     expect(second.startedAt).toBe(first.endedAt);
 });
 
-test('a mate’s start shows on her timer within 5 s, and a cheer sent while she was offline stays', async () => {
+test('a mate’s start shows on the user’s timer within 5 s, and a cheer sent to an offline device stays', async () => {
     const [student, mate] = [
         await world.student('Beside'),
         await world.student('Deskmate'),
@@ -74,7 +74,7 @@ test('a mate’s start shows on her timer within 5 s, and a cheer sent while she
     await phone.notSee('Deskmate is studying now');
 });
 
-test('Focus counts the running timer toward her goal, and keeps last night until 4 am', async () => {
+test('Focus counts the running timer toward the user’s goal, and keeps last night until 4 am', async () => {
     const student = await world.student('Owl');
     const phone = await student.phone();
     await phone.tap('Set a daily goal');

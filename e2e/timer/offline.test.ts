@@ -101,7 +101,7 @@ test('a filter that blocks one kind of call does not make the app hammer the API
     expect(blocked).toBeLessThan(8);
 });
 
-test('her timer and queue wait for her, unseen by the next account', async () => {
+test('the user’s timer and queue wait for them, unseen by the next account', async () => {
     const [first, second] = [
         await world.student('Owner'),
         await world.student('Sibling'),

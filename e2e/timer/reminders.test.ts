@@ -61,7 +61,7 @@ test.each(Object.entries(FAILURES))(
     }
 );
 
-test('once her account is deleted, another device erases its copy and says so', async () => {
+test('once the user’s account is deleted, another device erases its copy and says so', async () => {
     const student = await world.student('Gone');
     const phone = await student.phone();
     await world.timeSession(phone, 30);

@@ -38,7 +38,7 @@ test('killed at 16:10 and reopened at 16:30, it reads 30:00', async () => {
     await expect.poll(() => phone.page.title()).toBe('Study Timer Friends');
 });
 
-test('reopened after 6 hours, she gives the end and it is added', async () => {
+test('reopened after 6 hours, the user gives the end and it is added', async () => {
     const student = await world.student('Forgetful');
     const phone = await student.phone();
     await phone.tap('Start');
@@ -105,7 +105,7 @@ test('three ten-minute summaries show +1, +2, +2', async () => {
     await expect.poll(student.points).toBe(5);
 });
 
-test('she corrects the end and the subject, then deletes it', async () => {
+test('the user corrects the end and the subject, then deletes it', async () => {
     const student = await world.student('Careful');
     const phone = await student.phone();
     await world.timeSession(phone, 180);

@@ -10,7 +10,7 @@ interface Stores {
     status: StatusStore;
 }
 
-/** Puts off a new version while a reload would cost her something. Returns what stops it. */
+/** Puts off a new version while a reload would cost the user's something. Returns what stops it. */
 export function holdUpdates({ ledger, status }: Stores): Unsubscribe {
     let release: Unsubscribe | undefined;
 

@@ -34,9 +34,9 @@ const arrivals = vi.spyOn(server, 'transport');
 interface Device {
     phone: SimulatedPhone;
     sittings: Sitting[];
-    /** The one that she believes to be under way. */
+    /** The one that the user believes to be under way. */
     open: Sitting | null;
-    /** When her latest Finish was, if it stopped a running timer. */
+    /** When the user's latest Finish was, if it stopped a running timer. */
     stoppedAt: number | null;
     tasks: { id: string; done: boolean }[];
     setting: { name: (typeof SETTINGS)[number]; on: boolean };
@@ -46,7 +46,7 @@ interface Run {
     devices: Device[];
     /** Every moment at which a Take over may have ended the other timer. */
     handovers: number[];
-    /** The timers on which she tapped Take over. */
+    /** The timers on which the user tapped Take over. */
     takers: string[];
     seen: Record<
         'takeOvers' | 'lateTakeOvers' | 'longPauses' | 'switches' | 'sessions',
@@ -302,7 +302,7 @@ async function expectSessionsTrue(student: Student, run: Run) {
     );
     for (const { id, durationMin } of saved) {
         const sitting = kept.find((one) => one.id === id)!;
-        // Her answer cannot mend a record that the server made without her.
+        // The user's answer cannot mend a record that the server made without them.
         if (sitting.answered && run.handovers.length > 0) continue;
         expect(
             [Infinity, ...run.handovers].map((at) =>

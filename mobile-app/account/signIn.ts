@@ -42,7 +42,7 @@ export const signInStore = createStore<SignInState>(() => ({
     phase: 'launching',
 }));
 
-/** The timer and queue are not here: they wait for her next sign-in. */
+/** The timer and queue are not here: they wait for the user's next sign-in. */
 const ERASED_AT_SIGN_OUT = ['profile', 'cache', 'studiesDraft'];
 
 const become = (state: SignInState) => signInStore.setState(state, true);
@@ -73,7 +73,7 @@ async function leave(account: Account, erasing: string[], notice?: string) {
     await showWelcome(account, notice ?? null);
 }
 
-/** Her own deletion can come back as a 401 before its reply does. */
+/** The user's own deletion can come back as a 401 before its reply does. */
 const beingDeleted = new WeakSet<Account>();
 
 function erase(account: Account) {

@@ -306,7 +306,7 @@ describe('the queue', () => {
         expect(phone.calls).not.toContain(`PATCH /tasks/${id}`);
     });
 
-    test('tasks keep her order when the first request hangs', async () => {
+    test('tasks keep the user’s order when the first request hangs', async () => {
         const { phone, student } = await begin();
         vi.spyOn(phone.account.client, 'createTask').mockRejectedValueOnce(
             new Unreachable()
@@ -319,7 +319,7 @@ describe('the queue', () => {
         expect(items).toMatchObject(titles.map((title) => ({ title })));
     });
 
-    test('a timer is not announced ahead of her choice to hide it', async () => {
+    test('a timer is not announced ahead of the user’s choice to hide it', async () => {
         const { phone, student } = await begin();
         phone.failing = /PATCH \/me/;
         phone.account.writes.add({
@@ -359,7 +359,7 @@ describe('the queue', () => {
     });
 });
 
-describe('a minute counts once in her totals', () => {
+describe('a minute counts once in the user’s totals', () => {
     function add(phone: SimulatedPhone, minutesAgo: number, minutes: number) {
         const startedAt = server.now - minutesAgo * MINUTE_MS;
         phone.account.writes.add({
@@ -465,7 +465,7 @@ describe('two devices', () => {
         );
     });
 
-    test('a timer that she discarded offline is not kept by a later Take over', async () => {
+    test('a timer that the user discarded offline is not kept by a later Take over', async () => {
         const { phone, tablet, student } = await beginWithTablet();
         phone.timer.start(CHEMISTRY);
         await phone.settled();

@@ -38,7 +38,7 @@ function trimmed({ state, ...query }: StoredQuery): StoredQuery {
     };
 }
 
-/** Keeps the newest queries that fit, however long her history grows. */
+/** Keeps the newest queries that fit, however long the user's history grows. */
 function serialise(client: PersistedClient): string {
     let room = BUDGET_CHARACTERS;
     const queries = client.clientState.queries

@@ -29,7 +29,7 @@ function isJson({ data }: AxiosResponse): boolean {
     return typeof data === 'object' && data !== null;
 }
 
-/** The API's own, or a proxy's page in its place. Either way she is online. */
+/** The API's own, or a proxy's page in its place. Either way the user is online. */
 function isServerFailure({ status }: AxiosResponse): boolean {
     return status >= 500 && status !== WIFI_SIGN_IN_STATUS;
 }

@@ -28,7 +28,7 @@ const show = (timer: ShownTimer) =>
         faceOf(timer, { now: Date.now(), offsetMs: 0, zone: 'UTC' })
     );
 
-/** A laptop's browser with no worker yet, where she has allowed notifications. */
+/** A laptop's browser with no worker yet, where the user has allowed notifications. */
 const allowNotifications = (shown: object) =>
     vi.stubGlobal(
         'Notification',

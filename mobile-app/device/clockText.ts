@@ -1,4 +1,4 @@
-// Every time of day that she reads, by the device's 12- or 24-hour setting.
+// Every time of day that the user reads, by the device's 12- or 24-hour setting.
 import { localTime } from '@study-timer-friends/rules';
 
 import { uses24Hours } from './hourCycle';

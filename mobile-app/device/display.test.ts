@@ -123,7 +123,7 @@ describe('a paused timer', () => {
         });
     });
 
-    it('calls her back once, and threatens no points', () => {
+    it('calls the user back once, and threatens no points', () => {
         expect(reminder('last-call', { timer }, at('21:00'))).toBeUndefined();
         expect(reminder('break', { timer }, at('21:00'))).toMatchObject({
             at: at('21:15'),
@@ -131,7 +131,7 @@ describe('a paused timer', () => {
         });
     });
 
-    it('reminds her to open the app while its week can still take it', () => {
+    it('reminds the user to open the app while its week can still take it', () => {
         const now = at('21:00', SUNDAY);
         const seen = { timer: pausedOn(SUNDAY, HOUR_MS) };
         expect(reminder('sunday-sync', seen, now)?.at).toBe(

@@ -9,7 +9,7 @@ export const storage = {
     removeItem: (key: string) => AsyncStorage.removeItem(key),
 };
 
-/** Or a browser that is short of room may clear her timer and queue. */
+/** Or a browser that is short of room may clear the user's timer and queue. */
 export function askToKeepStorage(): void {
     // Plain http has no storage manager, and a refusal leaves nothing to do.
     if (Platform.OS === 'web') navigator.storage?.persist?.().catch(() => {});

@@ -13,7 +13,7 @@ let recent: Touch | null = null;
 
 function remember(touch: Touch) {
     recent = touch;
-    // From the next frame: a slow phone has shown her nothing new until then.
+    // From the next frame: a slow phone has shown the user nothing new until then.
     requestAnimationFrame(() =>
         setTimeout(() => {
             if (recent === touch) recent = null;

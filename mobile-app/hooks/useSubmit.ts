@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 /**
  * Runs one call at a time, and keeps its failure for the form to show until
- * she changes `answers`, which is any plain data.
+ * the user changes `answers`, which is any plain data.
  */
 export function useSubmit<Args extends unknown[]>(
     action: (...args: Args) => unknown,

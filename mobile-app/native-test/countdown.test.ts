@@ -138,7 +138,7 @@ it('moves the signal with a pause, and shows the time left meanwhile', async () 
     expect(speaker.heard).toEqual(['app']);
 });
 
-it('does not chime again when she opens the app at the notification', async () => {
+it('does not chime again when the user opens the app at the notification', async () => {
     await start();
     setAppState('background');
     wait(MINUTE_MS + 3 * SECOND_MS);
@@ -147,7 +147,7 @@ it('does not chime again when she opens the app at the notification', async () =
     expect(speaker.heard).toEqual(['time-up']);
 });
 
-it('still signals when she resumes with a second left, and locks', async () => {
+it('still signals when the user resumes with a second left, and locks', async () => {
     const { timer } = await start();
     await runFor(59 * SECOND_MS);
     timer.pause();

@@ -65,7 +65,7 @@ it('a link that launches a screen in an old process is asked about once', async 
     expect(waitingCode()).toBeNull();
 });
 
-it('a share sheet that she closes is no reason to copy, and a missing one is', async () => {
+it('a share sheet that the user closes is no reason to copy, and a missing one is', async () => {
     const share = jest.spyOn(Share, 'share');
     share.mockResolvedValue({ action: 'dismissedAction' });
     expect(await offerToShare(LINK)).toBe(true);

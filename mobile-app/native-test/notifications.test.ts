@@ -77,7 +77,7 @@ it('takes a refusal calmly', async () => {
     await expect(pushGateway.notify(CHEER)).resolves.toBeUndefined();
 });
 
-it('shows a cheer only while her notifications are on', async () => {
+it('shows a cheer only while the user’s notifications are on', async () => {
     const app = await openApp({ notificationsOn: false });
     await app.device.pushGateway.notify(CHEER);
     expect(centre.delivered.size).toBe(0);

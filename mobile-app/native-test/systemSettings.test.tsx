@@ -17,7 +17,7 @@ it('turns only while a screen that allows it is showing', () => {
     expect(system.orientationLock).toBe(OrientationLock.PORTRAIT_UP);
 });
 
-it('follows a change of the 24-hour setting when she comes back', () => {
+it('follows a change of the 24-hour setting when the user comes back', () => {
     expect(wallTimeText('21:15')).toBe('21:15');
     system.uses24Hours = false;
     setAppState('background');

@@ -164,7 +164,7 @@ it('draws every tab from what the device holds', async () => {
     }
 });
 
-it('says nothing of how far her goal is while today has not loaded', async () => {
+it('says nothing of how far the user’s goal is while today has not loaded', async () => {
     await AsyncStorage.multiRemove(
         ['cache', 'ledger'].map((key) => `account.${stored.userId}.${key}`)
     );
@@ -226,7 +226,7 @@ it('the switch blocks mid-session once allowed, and Android says why it cannot',
     expect([...screenTime.blocked]).toEqual([]);
 });
 
-it('tells her, and the log, when an iPhone could not block her apps', async () => {
+it('tells the user, and the log, when an iPhone could not block their apps', async () => {
     pickApps(SELECTION_ID, ['TikTok']);
     screenTime.blockingFails = true;
     await launch();
@@ -243,7 +243,7 @@ it('tells her, and the log, when an iPhone could not block her apps', async () =
     expect(screen.queryByText(/No shield went up/) !== null).toBe(onIphone);
 });
 
-it('has the keyboard and dialogs follow her theme', async () => {
+it('has the keyboard and dialogs follow the user’s theme', async () => {
     const told = jest.spyOn(Appearance, 'setColorScheme');
     await launch();
     for (const theme of ['light', 'dark', 'system'] as const) {

@@ -21,7 +21,7 @@ function Waiting(props: Pick<Load, 'failure' | 'retry'>) {
 }
 
 function AwaitedScreens({ failure }: Pick<Load, 'failure'>) {
-    // The wifi may have dropped the first try while she was signing in.
+    // The wifi may have dropped the first try while the user was signing in.
     useEffect(() => void fetchSignedInApp(), []);
     const isSlow = useDebounced(true, SLOW_FETCH_MS, false);
     return isSlow && <Waiting failure={failure} retry={fetchSignedInApp} />;

@@ -66,7 +66,7 @@ export function SignInStack({
     awaited,
     ...props
 }: Props & { awaited: AwaitedCode | null }) {
-    // Not a param, since it holds her e-mail address.
+    // Not a param, since it holds the user's e-mail address.
     const [request, setRequest] = useState<CodeRequest | null>(awaited);
     const linking = useMemo(() => signInLinking(request !== null), [request]);
     return (

@@ -22,7 +22,7 @@ import { FocusRoute, MinimisedTimer } from './timer';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 56;
-// A browser's Back retraces her steps, and Android's leads to the first tab.
+// A browser's Back retraces the user's steps, and Android's leads to the first tab.
 const BACK_LEADS_TO = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 const ICONS: Record<keyof TabParams, [idle: IconName, chosen: IconName]> = {
     Focus: ['timer-outline', 'timer'],

@@ -20,7 +20,7 @@ const TABS: Record<Tab, string> = {
     League: 'league',
 };
 
-/** `over` is where the back arrow leads when she opens the address directly. */
+/** `over` is where the back arrow leads when the user opens the address directly. */
 const SCREENS: Record<Screen, { path: string; over: Screen | Tab }> = {
     Exams: { path: 'exams', over: 'Focus' },
     AddPapers: { path: 'exams/add', over: 'Exams' },
@@ -62,7 +62,7 @@ const PARAM_CHECKS: Record<string, (text: string) => boolean> = {
         weekKeyOf(mondayOfWeekKey(text)) === text,
 };
 
-/** A step of her studies opens only once the steps before it are answered. */
+/** A step of the user's studies opens only once the steps before it are answered. */
 const STEP_CHECKS: Partial<Record<string, (draft: StudiesDraft) => boolean>> = {
     AboutYou: () => true,
     FindSchool: ({ segment }) => segment === 'highschool',
@@ -79,7 +79,7 @@ type Draft = StudiesDraft & { openedWith: StudiesDraft };
 function canOpen(destination: Destination, onboarded: boolean, draft: Draft) {
     const isAnswered = STEP_CHECKS[destination.name];
     if (isAnswered) {
-        // Once she is onboarded, only Settings fills the draft in.
+        // Once the user is onboarded, only Settings fills the draft in.
         const isFilled = !onboarded || draft.openedWith.segment !== null;
         return isFilled && isAnswered(draft);
     }

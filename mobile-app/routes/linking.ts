@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 
 export type Routes = PartialState<NavigationState>['routes'];
 
-/** What an address names. Its params are as she typed them. */
+/** What an address names. Its params are as the user typed them. */
 export interface Destination {
     name: string;
     params?: Record<string, string>;

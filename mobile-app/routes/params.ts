@@ -46,7 +46,7 @@ export type AppParams = {
     Credits: undefined;
 };
 
-/** A list's line has her note too, which is no part of where she is. */
+/** A list's line has the user's note too, which is no part of an address. */
 export const sessionParams = ({ id, localDate }: SessionLink) => ({
     id,
     localDate,

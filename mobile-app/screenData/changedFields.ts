@@ -1,4 +1,4 @@
-/** Only what she changed: another device may have the rest newer. */
+/** Only what the user changed: another device may have the rest newer. */
 export function changedFields<Fields extends object>(
     before: NoInfer<Fields>,
     after: Fields

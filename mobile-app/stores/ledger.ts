@@ -27,7 +27,7 @@ export interface TakenOver {
     startedAt: number;
     subjectName: string;
     learnedAt: number;
-    /** `kept`: saved already, when she answered "When did you stop?". */
+    /** `kept`: saved already, when the user answered "When did you stop?". */
     outcome: 'saved' | 'empty' | 'kept';
 }
 
@@ -45,9 +45,9 @@ export interface QueueEntry<Write> {
 export interface Ledger<Write> {
     timer: Timer | null;
     queue: QueueEntry<Write>[];
-    /** A timer that another device ended, until she has been told. */
+    /** A timer that another device ended, until the user has been told. */
     takenOver: TakenOver | null;
-    /** A timer that a long pause ended, until she has seen what it earned. */
+    /** A timer that a long pause ended, until the user has seen what it earned. */
     lapsed: Timer | null;
 }
 

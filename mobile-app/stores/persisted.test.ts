@@ -54,12 +54,14 @@ test('a write that fails is reported, and tried again', async () => {
 
 test('a closed account cannot overwrite what its next sign-in stores', async () => {
     const device = memoryStorage();
-    const earlier = openAccountStorage(device, 'her');
+    const earlier = openAccountStorage(device, 'one');
     const late = await open(earlier);
     await earlier.close([]);
-    (await open(openAccountStorage(device, 'her'))).setState({ count: 2 });
+    (await open(openAccountStorage(device, 'one'))).setState({ count: 2 });
     late.setState({ count: 1 });
-    expect((await open(openAccountStorage(device, 'her'))).getState()).toEqual({
+    expect(
+        (await open(openAccountStorage(device, 'one'))).getState()
+    ).toEqual({
         count: 2,
     });
 });

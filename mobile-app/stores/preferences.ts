@@ -8,7 +8,7 @@ export interface Preferences {
     ownLengthMin: number | null;
     dailyGoalMin: number | null;
     notificationsOn: boolean;
-    /** The latest week whose result she has been shown. */
+    /** The latest week whose result the user has been shown. */
     seenResultOf: string | null;
     examOfferDismissed: boolean;
     lockScreenTipDismissed: boolean;

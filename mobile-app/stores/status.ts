@@ -14,15 +14,15 @@ export interface Status {
     storageFailing: boolean;
     /** The last launch or return to the foreground. */
     reopenedAt: number;
-    /** Her timer on another device. */
+    /** The user's timer on another device. */
     elsewhere: {
         subjectName: string;
         startedAt: number;
         liveUntil: number;
     } | null;
-    /** The timer that she has put aside to use the rest of the app. */
+    /** The timer that the user has put aside to use the rest of the app. */
     minimisedTimerId: string | null;
-    /** The session whose summary she has yet to leave. */
+    /** The session whose summary the user has yet to leave. */
     justFinished: { timer: Timer; endedAt: number } | null;
     lockScreen: LockScreenStatus;
     shields: ShieldStatus;

@@ -1,4 +1,4 @@
-// What the student really did, worked out from her taps and apart from the app.
+// What the student really did, worked out from the user's taps and apart from the app.
 import { type Interval, MINUTE_MS } from '@study-timer-friends/rules';
 
 const LONG_PAUSE_MS = 30 * MINUTE_MS;
@@ -7,11 +7,11 @@ const LIFE_MS = 360 * MINUTE_MS;
 export interface Sitting {
     id: string;
     startedAt: number;
-    /** The last one runs to Infinity while she is still studying. */
+    /** The last one runs to Infinity while the user is still studying. */
     focus: Interval[];
-    /** She threw it away, or deleted its session. */
+    /** The user threw it away, or deleted its session. */
     erased: boolean;
-    /** She answered "When did you stop?" for it. */
+    /** The user answered "When did you stop?" for it. */
     answered: boolean;
 }
 

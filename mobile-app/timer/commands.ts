@@ -16,7 +16,7 @@ import { openingOf, pausesOf, takeOverWith } from './records';
 import { switchSubject } from './switchSubject';
 import { sequelTo, timerFor, type Topic } from './topics';
 
-// A Finish undone this soon was a slip, and she never stopped studying.
+// A Finish undone this soon was a slip, and the user never stopped studying.
 const SLIP_MS = MINUTE_MS;
 
 /**
@@ -40,7 +40,7 @@ export function createTimerCommands(account: AccountData) {
         return timer?.pausedAt === null && hasExpired(timer, seenAt);
     }
 
-    /** Her timer on another device, for as long as that can still be live. */
+    /** The user's timer on another device, for as long as that can still be live. */
     function elsewhere() {
         const other = status.getState().elsewhere;
         return other && clock.now() < other.liveUntil ? other : null;
@@ -76,7 +76,7 @@ export function createTimerCommands(account: AccountData) {
         commit(account, { timer }, pausesOf(timer).slice(-1));
     }
 
-    /** Null when there is no timer, or a forgotten one needs her answer. */
+    /** Null when there is no timer, or a forgotten one needs the user's answer. */
     function finish(at = clock.now()) {
         const timer = current();
         if (!timer || isForgotten()) return null;
@@ -95,7 +95,7 @@ export function createTimerCommands(account: AccountData) {
         elsewhere,
         /** Returns false when this device has a timer already. */
         start: (topic: Topic) => begin(topic, false),
-        /** Starts here and ends her timer on the other device, in one step. */
+        /** Starts here and ends the user's timer on the other device, in one step. */
         startInstead: (topic: Topic) => begin(topic, true),
         /** Here and in `resume` and `finish`, `at` is when a button was pressed. */
         pause(at = clock.now()) {
@@ -159,7 +159,7 @@ export function createTimerCommands(account: AccountData) {
                 id
             );
         },
-        /** Ends her timer on the other device, and carries on with this one. */
+        /** Ends the user's timer on the other device, and carries on with this one. */
         takeOver() {
             const timer = current();
             if (!timer) return;

@@ -34,7 +34,7 @@ function announceAgain(account: AccountData, timer: Timer) {
 
 /**
  * Compares this device's timer with the server's and settles any difference.
- * Resolves false when she acted meanwhile, so that the reply is out of date.
+ * Resolves false when the user acted meanwhile, so that the reply is out of date.
  */
 export async function compareWithServer(
     account: AccountData

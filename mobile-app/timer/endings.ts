@@ -17,7 +17,7 @@ import type { Timer } from '@/stores/ledger';
 import { commit } from './commit';
 import { sessionOf, writesToSave } from './records';
 
-/** Saves the session that she has just ended, and opens its summary. */
+/** Saves the session that the user has just ended, and opens its summary. */
 export function saveByHand(
     account: AccountData,
     timer: Timer,
@@ -46,7 +46,7 @@ export function discardIfEmpty(account: AccountData, timer: Timer): boolean {
     return true;
 }
 
-/** A long pause has ended the session where she paused, app open or not. */
+/** A long pause has ended the session where the user paused, app open or not. */
 export function endIfLapsed(account: AccountData) {
     const { timer } = account.ledger.getState();
     const now = account.clock.now();

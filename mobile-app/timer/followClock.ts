@@ -4,7 +4,7 @@ import type { AccountData } from '@/api/accountData';
 
 /**
  * A start in the future was stamped by a fast clock that we have only now
- * learned of. Left there, the timer would stand at zero and lose her time.
+ * learned of. Left there, the timer would stand at zero and lose the user's time.
  */
 export function followClock({ clock, ledger }: AccountData) {
     clock.store.subscribe(({ offsetMs }, before) => {

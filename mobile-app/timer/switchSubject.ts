@@ -12,7 +12,7 @@ import { commit } from './commit';
 import { openingOf, pausesOf, sessionOf } from './records';
 import { sequelTo, timerFor } from './topics';
 
-/** A first part too short for points goes with her, so that it still earns them. */
+/** A first part too short for points goes with the user, so that it still earns them. */
 export const movesWhole = (timer: Timer, now: number) =>
     wholeMinutes(focusMs(timer, now)) < LIMITS.minCountedMin;
 

@@ -3,7 +3,7 @@ import type { NotificationTap } from './messages';
 declare const self: ServiceWorkerGlobalScope;
 
 async function openApp(tap: NotificationTap) {
-    // The one that she used last comes first.
+    // The one that the user used last comes first.
     const [page] = await self.clients.matchAll({
         type: 'window',
         includeUncontrolled: true,

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, instantAt, localDate } from './calendar';
 import { MINUTE_MS } from './duration';
 
-/** One paper of one subject, on her own wall clock. */
+/** One paper of one subject, on the user's own wall clock. */
 export interface ExamSitting {
     subjectId: string;
     date: string;

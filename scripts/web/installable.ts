@@ -38,7 +38,7 @@ const ground = (scheme: Scheme) =>
 const barColour = (scheme: Scheme) =>
     `<meta name="theme-color" media="(prefers-color-scheme: ${scheme})" content="${palettes[scheme].page}" />`;
 
-// The page has her theme's colour before any bundle has loaded.
+// The page has the user's theme's colour before any bundle has loaded.
 const HEAD = `
 <link rel="manifest" href="/${MANIFEST_FILE}" />
 <meta name="apple-mobile-web-app-title" content="${MANIFEST.short_name}" />

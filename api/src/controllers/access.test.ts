@@ -48,7 +48,7 @@ it("lets nobody change another student's records", async () => {
     const outsider = await api.student({ segment: 'friends' });
     const before = await readEverything(student, furnished);
 
-    // These are hers to do: the code invites anyone, and the rest lock her out.
+    // These are the user's to do: the code invites anyone, and the rest lock them out.
     const skipped = ['joinSquad', 'signOut', 'deleteMe'];
     const outcomes: Partial<Record<Operation, string>> = {};
     for (const { name, method, isOpen } of listOperations(api.app)) {
@@ -76,7 +76,7 @@ it("lets nobody change another student's records", async () => {
 });
 
 describe('everything that a squad mate can receive', () => {
-    /** She lives a whole day, while her mate listens and then reads it all. */
+    /** The user lives a whole day, while their mate listens and then reads it all. */
     async function observe(
         prepare?: (furnished: Furnished) => Promise<unknown>
     ) {
@@ -121,7 +121,7 @@ describe('everything that a squad mate can receive', () => {
         };
     }
 
-    it('holds her nickname, her dot and her totals, and no more', async () => {
+    it('holds the user’s nickname, their dot and their totals, and no more', async () => {
         const seen = await observe();
         const { student, session, timer, task } = seen;
         const who = { userId: student.id, nickname: student.nickname };
@@ -176,7 +176,7 @@ describe('everything that a squad mate can receive', () => {
     const toggledOff = (toggle: string) =>
         observe(({ student }) => student.call('updateMe', { [toggle]: false }));
 
-    it('loses her dot with presence off', async () => {
+    it('loses the user’s dot with presence off', async () => {
         expect(await toggledOff('sharePresence')).toMatchObject({
             inSquad: { studying: false, runningSince: null, weekMinutes: 58 },
             inSquadList: undefined,
@@ -184,21 +184,21 @@ describe('everything that a squad mate can receive', () => {
         });
     });
 
-    it('loses her total with totals off', async () => {
+    it('loses the user’s total with totals off', async () => {
         expect(await toggledOff('shareTotals')).toMatchObject({
             inSquad: { studying: true, weekMinutes: null },
             toldOfTotal: false,
         });
     });
 
-    it('loses her rows with leaderboards off', async () => {
+    it('loses the user’s rows with leaderboards off', async () => {
         expect(await toggledOff('shareLeaderboards')).toMatchObject({
             inDivision: undefined,
             onBoard: undefined,
         });
     });
 
-    it('loses her dot and total once she blocks the mate', async () => {
+    it('loses the user’s dot and total on being blocked', async () => {
         const seen = await observe(({ student, mate }) =>
             student.call('blockUser', { userId: mate.id })
         );
@@ -218,7 +218,7 @@ describe('everything that a squad mate can receive', () => {
         expect(seen).toMatchObject(NOTHING_SHARED);
     });
 
-    it('names her only in the block list once the mate blocks her', async () => {
+    it('names the user only in the block list once the mate blocks them', async () => {
         const { student, everything, toldOfTotal } = await observe(
             ({ student, mate }) =>
                 mate.call('blockUser', { userId: student.id })

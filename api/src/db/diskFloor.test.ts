@@ -40,7 +40,7 @@ it('refuses writes and serves reads on a full disk, until there is room', async 
     const { token, subjectId, email } = await signUp(app);
     const client = createClient(app, token);
     const session = timedSession(subjectId, now, 30);
-    // After a day, even a read would note her token's use.
+    // After a day, even a read would note the user's token's use.
     now += DAY_MS;
     // And any call would recount a week that a moderator has marked.
     await runSql(

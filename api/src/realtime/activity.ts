@@ -6,7 +6,7 @@ import type { Clock } from '@/services/ports';
 interface Activity {
     endsAt: number;
     events: number;
-    /** The presence that she last asked to announce. */
+    /** The presence that the user last asked to announce. */
     announcedSince?: number | null;
 }
 

@@ -43,7 +43,7 @@ it('announces the stored timer once, whatever presence:set claims', async () => 
     ]);
 });
 
-it('announces a change of her timer, and no retry of it', async () => {
+it('announces a change of the user’s timer, and no retry of it', async () => {
     const [ada, ben] = [await api.student(), await api.student()];
     await squadOf(ada, ben);
     const bens = await ben.connect();
@@ -160,7 +160,7 @@ describe.each([
         return { ada, ben, app, squad, socket: await ben.connect(app) };
     }
 
-    it('sees a mate start, and her session end the timer', async () => {
+    it('sees a mate start, and the user’s session end the timer', async () => {
         const { ada, socket } = await mates();
         const { id } = await ada.start();
         await socket.hears('presence:update', live(ada));
@@ -168,7 +168,7 @@ describe.each([
         await socket.hears('presence:update', idle(ada));
     });
 
-    it('loses her dot when she stops sharing, or blocks', async () => {
+    it('loses the dot of a user who stops sharing, or blocks', async () => {
         for (const hide of ['updateMe', 'blockUser'] as const) {
             const { ada, ben, socket } = await mates();
             await ada.start();
@@ -190,7 +190,7 @@ describe.each([
         });
     });
 
-    it('hears of Take over on her own other device', async () => {
+    it('hears of Take over on the user’s own other device', async () => {
         const { ben, app } = await mates();
         await ben.start();
         const socket = await ben.connect(app);

@@ -9,7 +9,7 @@ export function refusalFor(error: unknown): Refusal {
     if (isDatabaseUnavailable(error) || failedOn(error, 'deadlock')) {
         return new Refusal('database_unavailable');
     }
-    // What she was pointing at was deleted while her request ran.
+    // What the user was pointing at was deleted while their request ran.
     if (failedOn(error, 'missingReference')) return new Refusal('not_found');
     return new Refusal('internal');
 }

@@ -5,7 +5,7 @@ import type { AccountData } from '@/api/accountData';
 // Far above a note's limit. Android cannot read back a key that holds too much.
 const LONGEST_DRAFT = 10_000;
 
-/** Takes a note from her keyboard to the queue, losing nothing on the way. */
+/** Takes a note from the user's keyboard to the queue, losing nothing on the way. */
 export function createNotes({ noteDrafts, writes }: AccountData) {
     const draftOf = (id: string): string | undefined =>
         noteDrafts.getState().bySession[id];

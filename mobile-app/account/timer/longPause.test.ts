@@ -48,7 +48,7 @@ test('left paused past its sixth hour, it keeps its points', async () => {
         points: 25,
     });
 
-    // Its summary waits through a kill, until she has seen it.
+    // Its summary waits through a kill, until the user has seen it.
     await phone.launch();
     expect(phone.ledger.lapsed).not.toBeNull();
     phone.timer.dismissSummary();
@@ -66,7 +66,7 @@ test('paused online on Sunday night, it counts on Monday morning', async () => {
     expect((await student.division()).points).toBe(0);
 });
 
-test('what she added offline after that pause is history only, on both sides', async () => {
+test('what the user added offline after that pause is history only, on both sides', async () => {
     const { student, phone } = await paused('20:00', '22:00', SUNDAY);
     phone.network = 'offline';
     server.goTo('22:10', SUNDAY);

@@ -43,6 +43,6 @@ export const handlerOf = (write: Write): WriteHandler<Write> =>
 
 export const recordsOf = (write: Write) => handlerOf(write).recordsOf(write);
 
-/** Announcements are the app's own business, so she is never shown one. */
+/** Announcements are the app's own business, so the user is never shown one. */
 export const isUserChange = (write: Write): write is Write =>
     handlerOf(write).effect !== 'announces';

@@ -35,7 +35,7 @@ async function listen() {
     return { emitter, cache, queryClient, status, reactions };
 }
 
-test('presence lights her dot, except in a squad where she has not tapped Stay', async () => {
+test('presence lights the user’s dot, except in a squad where Stay is pending', async () => {
     const { emitter, queryClient } = await listen();
     const squads = { joined: false, added: true };
     for (const [id, pending] of Object.entries(squads)) {
@@ -107,7 +107,7 @@ test('a write and its echo from the server cost one refetch', async () => {
     ]);
 });
 
-test('echoes of her profile changes wait for every write, and cost one fetch', async () => {
+test('echoes of the user’s profile changes wait for every write, and cost one fetch', async () => {
     const { emitter, cache, reactions } = await listen();
     await cache.whileWriting(async () => {
         await cache.whileWriting(

@@ -12,7 +12,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 interface Props {
     instruction: string;
-    /** Why no new code was sent on her way here. */
+    /** Why no new code was sent on the user's way here. */
     initialProblem: string | null;
     onVerify(code: string): Promise<void>;
     /** Whether that failure means that the code is no good. */

@@ -67,7 +67,7 @@ function ConnectionNotice({ sync, onOpen }: Props) {
 }
 
 export function SyncNotice({ sync, onOpen }: Props) {
-    // It stands alone, since the others say that her sessions are safe here.
+    // It stands alone, since the others say that the user's sessions are safe here.
     if (sync.storageFailing) return <StorageNotice />;
     return (
         <>

@@ -24,7 +24,7 @@ interface Props extends MinutesChoice {
     children?: ReactNode;
 }
 
-/** A few usual amounts of time, or one of her own. */
+/** A few usual amounts of time, or one of the user's own. */
 export function MinutesSheet({
     title,
     description,

@@ -5,7 +5,7 @@ import { IconTap } from './Tap';
 export interface Offer {
     title: string;
     detail: string;
-    /** Missing where she can only take it up outside the app. */
+    /** Missing where the user can only take it up outside the app. */
     onPress?(): void;
     onDismiss(): void;
 }

@@ -12,7 +12,7 @@ interface Props {
     live?: boolean;
 }
 
-/** News of her friends, which must not compete with the timer. */
+/** News of the user's friends, which must not compete with the timer. */
 export function QuietLine({ text, icon = 'circle', live }: Props) {
     return (
         <View style={layout.line}>

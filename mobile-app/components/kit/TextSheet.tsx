@@ -18,7 +18,7 @@ interface Props {
     label: string;
     /** What is stored, which is not submitted again. */
     initial?: string;
-    /** A start for something new, which she may submit as it is. */
+    /** A start for something new, which the user may submit as it is. */
     suggested?: string;
     /** What its children hold: changing that clears the error too. */
     otherAnswers?: unknown;

@@ -18,7 +18,7 @@ interface Props {
     min?: string;
     max?: string;
     onChange(value: string): void;
-    /** While false, `value` is not what she sees, and must not be saved. */
+    /** While false, `value` is not what the user sees, and must not be saved. */
     onValidChange(valid: boolean): void;
 }
 

@@ -18,7 +18,7 @@ interface Props extends Pick<LineProps, 'onMenu'> {
 
 /**
  * The top three, then rows. Those between the medals and the row above the
- * viewer's are folded away, so that her own race is in sight at any rank.
+ * viewer's are folded away, so that the user's own race is in sight at any rank.
  */
 export function Board({ lines, onMenu }: Props) {
     const [unfolded, setUnfolded] = useState(false);

@@ -19,7 +19,7 @@ export interface StandingData {
     rankText: string | null;
     race: { text: string; leading: boolean } | null;
     timeLeft: string;
-    /** Her points include sessions that the boards have not seen. */
+    /** The user's points include sessions that the boards have not seen. */
     includesWaiting: boolean;
     /** The server's sessions for this week have never reached this device. */
     partial: boolean;

@@ -22,7 +22,7 @@ interface Props {
     weekText: string;
     headline: string;
     placeText: string;
-    /** Of her sessions, which the bars and the subject come from. */
+    /** Of the user's sessions, which the bars and the subject come from. */
     load: Load;
     days: DayTotal[];
     topSubject: SubjectTotal | null;

@@ -6,7 +6,7 @@ import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Row } from '@/components/kit/Row';
 
-/** Asks within the task's own sheet, so that Keep loses none of her typing. */
+/** Asks within the task's own sheet, so that Keep loses none of the user's typing. */
 export function DeleteTask({ onDelete }: { onDelete(): void }) {
     const [asking, setAsking] = useState(false);
     if (!asking) {

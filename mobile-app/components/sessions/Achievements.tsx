@@ -52,7 +52,7 @@ function DayRow({ dayTitle, dayMinutes, goalMin }: Standing) {
     );
 }
 
-/** What a session did for her day, her week and her plan. */
+/** What a session did for the user's day, their week and their plan. */
 export function Achievements({
     standing,
     task,

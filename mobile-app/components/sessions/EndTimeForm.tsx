@@ -15,7 +15,7 @@ export interface EndTimeQuestion {
     onSave(endedAt: number): void;
 }
 
-/** Asks when she really stopped, and shows what that gives before saving. */
+/** Asks when the user really stopped, and shows what that gives before saving. */
 export function EndTimeForm(props: EndTimeQuestion) {
     const [time, setTime] = useState(props.proposedTime);
     const [timeValid, setTimeValid] = useState(true);

@@ -7,7 +7,7 @@ const TYPING_PAUSE_MS = 800;
 
 export interface NoteData {
     saved: string;
-    /** What she has typed on this device that is not saved yet. */
+    /** What the user has typed on this device that is not saved yet. */
     readDraft(): string | undefined;
     onType(text: string): void;
     onPause(): void;
@@ -16,13 +16,13 @@ export interface NoteData {
 
 type Props = NoteData & { onValidChange(valid: boolean): void };
 
-/** Saves as she types and as she leaves, so there is nothing to forget. */
+/** Saves as the user types and on leaving, so there is nothing to forget. */
 export function NoteField({ saved, onValidChange, ...note }: Props) {
     const [text, setText] = useState(() => note.readDraft() ?? saved);
     const [followed, setFollowed] = useState(saved);
     if (saved !== followed) {
         setFollowed(saved);
-        // Her own save comes back tidied, and must not move her cursor.
+        // The user's own save comes back tidied, and must not move their cursor.
         const isNews = saved !== tidyText('note', text);
         if (isNews && note.readDraft() === undefined) setText(saved);
     }

@@ -24,7 +24,7 @@ type Summary = OutcomeData &
 interface Props {
     summary: Summary | null;
     load: Load;
-    /** What the session did for her day and week. */
+    /** What the session did for the user's day and week. */
     children: ReactNode;
     /** Given when the session has only just ended. */
     carryOn?: { afterLongPause: boolean; onPress(subject: SubjectTag): void };

@@ -32,7 +32,7 @@ export function StoppedEarlierSheet({
     );
 }
 
-/** Leads the summary of a very long session: she may have fallen asleep. */
+/** Leads the summary of a very long session: the user may have fallen asleep. */
 export function StoppedEarlierQuestion({ endTime }: Props) {
     const [asking, setAsking] = useState(false);
     return (

@@ -29,7 +29,7 @@ interface Props {
     nickname: string;
     /** The server's answer: null if it is free, undefined until it is known. */
     nicknameProblem: string | null | undefined;
-    /** What she loses by the change of path that she has chosen. */
+    /** What the chosen change of path would lose. */
     switchWarning: string | null;
     onSegment(segment: Segment): void;
     onNickname(nickname: string): void;
@@ -55,7 +55,7 @@ export function AboutYouScreen({
         if (segment === 'friends' && switchWarning) return setConfirming(true);
         return props.onContinue(segment);
     }, [segment, nickname]);
-    // Too short is no fault while she is still typing it.
+    // Too short is no fault while the user is still typing it.
     const showProblem = tried || nickname.trim().length >= 3;
     return (
         <Page

@@ -13,7 +13,7 @@ export interface CourseOption {
 
 export interface CourseAreaData {
     title: string;
-    /** A long list that few need shows only what she has chosen. */
+    /** A long list that few need shows only what the user has chosen. */
     folds: boolean;
     courses: CourseOption[];
 }

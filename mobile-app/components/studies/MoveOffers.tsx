@@ -10,7 +10,7 @@ export interface MoveOfferData {
     matches: { key: string; name: string; detail?: string; choose(): void }[];
 }
 
-/** Subjects that miss her classmates' board, and the courses that they can become. */
+/** Subjects that miss the user's classmates' board, and the courses that they can become. */
 export function MoveOffers({ offers }: { offers: MoveOfferData[] }) {
     const [openTitle, setOpenTitle] = useState<string | null>(null);
     const open = offers.find(({ title }) => title === openTitle);

@@ -23,7 +23,7 @@ export function NameUnitsScreen({ noun, names, ...props }: Props) {
     }
     const add = useSubmit(addTyped, [typed, names]);
     const save = useSubmit(() => {
-        // A name that she typed but did not add is still meant.
+        // A name that the user typed but did not add is still meant.
         if (typed.trim() !== '') addTyped();
         return props.onSave();
     }, [typed, names]);

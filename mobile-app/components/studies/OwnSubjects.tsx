@@ -17,7 +17,7 @@ interface Props extends OwnSubjectsData {
     aside?: string;
 }
 
-/** The subjects or units that she has named herself. */
+/** The user's self-named subjects or units. */
 export function OwnSubjects({ title, aside, names, ...props }: Props) {
     const [renaming, setRenaming] = useState<string | null>(null);
     if (names.length === 0) return null;

@@ -37,7 +37,7 @@ export interface FocusExams {
 
 interface Props {
     today: Omit<ComponentProps<typeof Today>, 'room'>;
-    /** Null while a timer runs, and she has put it aside. */
+    /** Null while a timer runs, and the user has put it aside. */
     starter: StarterData | null;
     /** Null until this week's sessions have loaded. */
     week: WeekStanding | null;

@@ -48,7 +48,7 @@ interface Props extends TimerControlsData {
         onChoose(subject: SubjectTag): void;
     } | null;
     asides(wide: boolean): ReactNode;
-    /** Whatever she needs to be told meanwhile. */
+    /** Whatever the user needs to be told meanwhile. */
     children: ReactNode;
     read(): TimerReading;
     onDiscard(): void;

@@ -42,7 +42,7 @@ const chipsHeight = (subjects: number, screenHeight: number) =>
 export const starterHeight = (subjects: number, screenHeight: number) =>
     chipsHeight(subjects, screenHeight) + BUTTON_HEIGHT + 2 * metrics.gutter;
 
-/** Her subjects, the length and Start, which never scroll out of reach. */
+/** The user's subjects, the length and Start, which never scroll out of reach. */
 export function Starter({
     subjects,
     length,

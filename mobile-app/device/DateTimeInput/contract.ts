@@ -1,4 +1,4 @@
-/** Why what she has typed is no value. A phone's picker cannot have one. */
+/** Why what the user has typed is no value. A phone's picker cannot have one. */
 export type TypingFault =
     { kind: 'incomplete' } | { kind: 'early' | 'late'; limit: string };
 

@@ -26,7 +26,7 @@ function faultIn({ validity, min, max }: HTMLInputElement): TypingFault | null {
 /** The browser's own input. */
 export const DateTimeInput: FC<DateTimeInputProps> = (props) => {
     const { mode, value, onChange, min = WIDEST.min, max = WIDEST.max } = props;
-    // What she has typed so far. Putting `value` back mid-way would undo it.
+    // What the user has typed so far. Putting `value` back mid-way would undo it.
     const [draft, setDraft] = useState<string | null>(null);
     return (
         <input

@@ -1,4 +1,4 @@
-/** The last three are why shields that she wants are not up. */
+/** The last three are why shields that the user wants are not up. */
 export type ShieldStatus = 'up' | 'down' | 'no-apps' | 'no-access' | 'failed';
 
 export interface AppShield {

@@ -6,7 +6,7 @@ import { logFault } from '@/log';
 
 import type { AppShield, ShieldStatus } from './contract';
 
-/** The name under which the system picker keeps her choice of apps. */
+/** The name under which the system picker keeps the user's choice of apps. */
 export const SELECTION_ID = 'distracting-apps';
 
 // iOS refuses to monitor less than 15 minutes, and may miss the end of an

@@ -1,5 +1,5 @@
 // A browser's Back cannot be refused, only undone. So each history entry gets
-// a number, which tells how far she has moved and which way.
+// a number, which tells how far the user has moved and which way.
 import type { OnBack, RewindHistory, WatchBack } from './contract';
 
 interface Entry {
@@ -50,7 +50,7 @@ function keepAnEntryBehind() {
 
 function onMove(event: PopStateEvent) {
     const entry: Entry | null = event.state;
-    // She has typed a #fragment, which adds an entry.
+    // The user has typed a #fragment, which adds an entry.
     if (!entry) return write(replace, { step: here.entry.step + 1 });
 
     const steps = entry.step - here.entry.step;

@@ -8,7 +8,7 @@ import { CHIME_SECONDS } from './samples';
 
 const LOADING_SECONDS = 3;
 
-/** Sounds over her music without stopping it, and only buzzes on silent. */
+/** Sounds over the user's music without stopping it, and only buzzes on silent. */
 export async function playChime(): Promise<void> {
     haptic('success');
     await setAudioModeAsync({

@@ -3,7 +3,7 @@ import { getCalendars } from 'expo-localization';
 import { onForeground } from '@/device/lifecycle';
 
 let known: boolean | undefined;
-// She can only change the setting by leaving the app.
+// The user can only change the setting by leaving the app.
 onForeground(() => (known = undefined));
 
 /** The system's own setting, which Hermes's `Intl` does not follow. */

@@ -144,7 +144,7 @@ export const pushGateway: PushGateway = {
         const away = isAway();
         const signals = scheduled.filter(({ kind }) => isSignal(kind));
         setChimes({ scheduled: away ? [] : signals, withdrawn });
-        // One that is overdue stays on its way, unless she is here to see for herself.
+        // One that is overdue stays on its way, unless the user is here to see it.
         const unplanned = (away ? withdrawn : REMINDER_KINDS).filter(
             (kind) => !scheduled.some((reminder) => reminder.kind === kind)
         );

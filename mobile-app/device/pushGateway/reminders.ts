@@ -110,7 +110,7 @@ function runningDrafts(
     zone: string
 ): Draft[] {
     const lastCallAt = timer.startedAt + LIMITS.lastCallMs;
-    // The usual time serves again if she opens the app in between.
+    // The usual time serves again if the user opens the app in between.
     const lastCalls = [
         ...(remindersRunLate ? [lastCallAt - HOUR_MS] : []),
         lastCallAt,
@@ -213,7 +213,7 @@ export function planReminders(
     );
 
     return {
-        // A forgotten timer is no reason to wake anyone, but she asked for signals.
+        // A forgotten timer is no reason to wake anyone, but the user asked for signals.
         scheduled: next.map((draft) => ({
             ...draft,
             quiet: !isSignal(draft.kind) && isNight(draft.at, zone),

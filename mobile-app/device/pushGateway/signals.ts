@@ -1,4 +1,4 @@
-// The moments of a countdown that she has asked to hear.
+// The moments of a countdown that the user has asked to hear.
 import {
     instantOfFocus,
     isPaper,

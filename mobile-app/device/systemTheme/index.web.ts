@@ -6,7 +6,7 @@ import { palettes } from '@/theme';
 
 import { THEME_KEY } from './storedTheme';
 
-/** Has the page's ground and the browser's own bars and controls follow her choice too. */
+/** Has the page's ground and the browser's own bars and controls follow the user's choice too. */
 export function setSystemTheme(choice: ThemeChoice): void {
     document.documentElement.dataset.theme = choice;
     for (const system of ['light', 'dark'] as const) {

@@ -1,2 +1,2 @@
-/** Where a browser keeps her choice, which the page reads before any bundle loads. */
+/** Where a browser keeps the user's choice, which the page reads before any bundle loads. */
 export const THEME_KEY = 'theme';

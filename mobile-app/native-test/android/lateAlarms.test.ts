@@ -22,7 +22,7 @@ it('has the last call arrive before the deadline, though an hour late', async ()
     );
 });
 
-it('moves the last call back once she has allowed alarms', async () => {
+it('moves the last call back once the user has allowed alarms', async () => {
     const app = await openApp();
     await app.start();
     centre.exactAlarms = true;
@@ -32,7 +32,7 @@ it('moves the last call back once she has allowed alarms', async () => {
     );
 });
 
-it('lets an overdue signal arrive while she is away, under a face that is still true', async () => {
+it('lets an overdue signal arrive while the user is away, under a face that is still true', async () => {
     const app = await openApp();
     await app.start('Chemistry', focusLength(25));
     setAppState('background');
@@ -43,7 +43,7 @@ it('lets an overdue signal arrive while she is away, under a face that is still 
     expect(speaker.heard).toEqual(['time-up']);
 });
 
-it('drops an overdue signal once she has opened the app', async () => {
+it('drops an overdue signal once the user has opened the app', async () => {
     const app = await openApp();
     await app.start('Chemistry', focusLength(25));
     waitUntil('16:30');

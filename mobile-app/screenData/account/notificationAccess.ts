@@ -9,7 +9,7 @@ import { pushGateway } from '@/device/pushGateway';
 
 export function useNotificationAccess() {
     const account = useAccount();
-    // A query, so that it is read again when she comes back from Settings.
+    // A query, so that it is read again when the user comes back from Settings.
     const { data: permission, refetch } = useQuery({
         queryKey: [...keys.lookup, 'notification-permission'],
         queryFn: () => pushGateway.permission(),
@@ -21,7 +21,7 @@ export function useNotificationAccess() {
     const runsLate = permission === 'granted' && onTime === false;
     return {
         permission,
-        /** Null unless Android may deliver her reminders late. */
+        /** Null unless Android may deliver the user's reminders late. */
         allowExactAlarms: runsLate ? exactAlarms.openSetting : null,
         async ask() {
             await pushGateway.register();

@@ -74,5 +74,5 @@ export function useSignInCodeData(
     };
 }
 
-/** She has gone back, perhaps to correct her address. */
+/** The user has gone back, perhaps to correct their address. */
 export const leaveCodeScreen = () => void forgetAwaitedCode();

@@ -10,7 +10,7 @@ import { useTimetable } from './timetable';
 
 const DONE_SHOWN_DAYS = 14;
 
-/** What Focus says of her exams: the next day's papers, that they are over, or an offer. */
+/** What Focus says of the user's exams: the next day's papers, that they are over, or an offer. */
 export function useFocusExams(): FocusExams {
     const { preferences } = useAccount();
     const { yearGroup } = useProfile();

@@ -11,7 +11,7 @@ import type { SubjectTag } from '@/viewModels';
 import { draftOf, readDraft } from './paperForm';
 import type { TimetableEntry } from './timetable';
 
-/** The forms for a new paper and for one that she has. */
+/** The forms for a new paper and for one that the user has. */
 export function usePaperForms() {
     const { writes, newId } = useAccount();
     const { exams } = useExams();

@@ -6,7 +6,7 @@ import {
 } from '@/api/resources/sessions/known';
 import { groupSessions } from '@/screenData/sessions/sessionLines';
 
-/** By subject id: her recent minutes, and the last day that had any. */
+/** By subject id: the user's recent minutes, and the last day that had any. */
 export function recentBySubject(newestFirst: KnownSession[], today: string) {
     const studied = newestFirst.filter(({ minutes }) => minutes > 0);
     const bySubject = groupSessions(studied, 'subjectId');

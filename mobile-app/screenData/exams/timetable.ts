@@ -16,7 +16,7 @@ import { paperTitle, practiceOf, whenText } from './examWords';
 
 export type TimetableEntry = ReturnType<typeof useTimetable>['ahead'][number];
 
-/** The papers of the subjects that she takes, which move on as each one ends. */
+/** The papers of the subjects that the user takes, which move on as each one ends. */
 export function useTimetable() {
     const account = useAccount();
     const { subjects, timezone } = useProfile();

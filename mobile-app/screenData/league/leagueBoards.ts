@@ -33,7 +33,7 @@ export function useDivisionBoard(watched: boolean) {
     const division = query.data;
     const { items = [], rank, minutes = 0, offBoards = null } = division ?? {};
     const rivals = items.filter(({ userId }) => userId !== me.id);
-    // Off the boards, she follows the others with no rank, and takes no medal.
+    // Off the boards, the user follows the others with no rank, and takes no medal.
     const rows = offBoards
         ? [
               ...withRanks(

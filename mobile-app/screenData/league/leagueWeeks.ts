@@ -35,7 +35,7 @@ import {
     weekDates,
 } from './leagueWords';
 
-/** Last week's result, until she has been shown it on this device. */
+/** Last week's result, until the user has been shown it on this device. */
 export function useUnseenResult() {
     const { preferences } = useAccount();
     const result = useLastWeek().data?.result;

@@ -28,7 +28,7 @@ export function raceWords(
     return { text, leading: race.position !== 'behind' };
 }
 
-/** `before` is null for the session that seated her. Null if nothing changed. */
+/** `before` is null for the session that seated the user. Null if nothing changed. */
 export function rankChangeWords(
     before: number | null,
     after: number,

@@ -10,7 +10,7 @@ import { rankChangeWords } from './leagueWords';
 // Rivals move on, so after a while today's board says nothing of that session.
 const NEWS_FOR_MS = 60 * MINUTE_MS;
 
-/** What her newest session did to her rank, once the division includes it. */
+/** What the user's newest session did to their rank, once the division includes it. */
 export function useRankChange({ id, localDate }: SessionLink): string | null {
     const { clock, userId } = useAccount();
     const { sessions, score, weekKey } = useWeekOf(localDate, id);

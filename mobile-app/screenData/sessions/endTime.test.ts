@@ -10,7 +10,7 @@ function span(date: string, time: string, minutes: number) {
     return { startedAt, endedAt: startedAt + minutes * MINUTE_MS, pauses: [] };
 }
 
-test('the minutes are those between the two times that she sees', () => {
+test('the minutes are those between the two times that the user sees', () => {
     expect(
         earlierEnd(span('2027-01-05', '16:00', 180), '16:42', ZONE)
     ).toMatchObject({ minutes: 42 });
@@ -58,7 +58,7 @@ test('"I stopped earlier" must leave a minute', () => {
     expect(earlierEnd(hour, '16:01', ZONE)).toMatchObject({ minutes: 1 });
 });
 
-test('a forgotten timer’s proposed end is never before her last tap', () => {
+test('a forgotten timer’s proposed end is never before the user’s last tap', () => {
     const evening = span('2027-01-05', '16:00', 365);
     const after = (minutes: number) => evening.startedAt + minutes * MINUTE_MS;
     const resumedAt = (minutes: number) =>

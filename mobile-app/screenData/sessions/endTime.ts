@@ -61,7 +61,7 @@ export function earlierEnd(
         : outcome;
 }
 
-/** A first guess for a forgotten timer: an hour after her last tap. */
+/** A first guess for a forgotten timer: an hour after the user's last tap. */
 export function proposedEnd({ startedAt, endedAt, pauses }: Span): number {
     return Math.min(endedAt, (pauses.at(-1)?.to ?? startedAt) + HOUR_MS);
 }

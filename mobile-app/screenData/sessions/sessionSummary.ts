@@ -44,7 +44,7 @@ export function useSessionSummaryData({
     const edit = (changes: SessionChanges) =>
         writes.add({ kind: 'session.edit', id, changes });
     const credit = score.credits.get(id);
-    // Her other sessions decide what this one adds, and what tier it reaches.
+    // The user's other sessions decide what this one adds, and what tier it reaches.
     const known = load.hasData ? credit : undefined;
     const tierAfter = known && tierFor(known.pointsAfter);
     const line = sessionLineOf(session, find);

@@ -56,7 +56,7 @@ export function useStickerData({
         queryKey: [...keys.lookup, 'sticker-destination'],
         queryFn: () => stickerExport.destination(),
     });
-    // The bars of a week that has not loaded would be wrong, and she posts them.
+    // The bars of a week that has not loaded would be wrong, and the user posts them.
     const session = load.hasData
         ? sessions.find((one) => one.id === id)
         : undefined;

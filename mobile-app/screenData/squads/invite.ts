@@ -20,7 +20,7 @@ function refusalWords({ code, message }: { code: string; message: string }) {
         : { title: 'You can’t join', description: message };
 }
 
-/** The code of an invite that waits for her answer, once she is onboarded. */
+/** The code of an invite that waits for the user's answer, once onboarding is over. */
 export function useWaitingInvite(): string | null {
     const onboarded = useStore(useAccount().profile, ({ me }) => !!me?.segment);
     return useStore(inviteStore, ({ code }) => (onboarded ? code : null));
@@ -35,7 +35,7 @@ export function useInviteData(
     const query = useInvitePreview(code);
     const { squad, refusal } = query.data ?? {};
     function enter(id: string) {
-        // She may have left, or opened another invite, while the call was out.
+        // The user may have left, or opened another invite, while the call was out.
         if (inviteStore.getState().code !== code) return;
         timer.hide();
         openSquad(id);

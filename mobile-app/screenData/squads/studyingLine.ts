@@ -4,7 +4,7 @@ import { useAccount } from '@/account/AccountContext';
 import { useSquadList } from '@/api/resources/squads/squads';
 import { listNames } from '@/wording';
 
-/** Who in her squads is studying now, in one line, or null. */
+/** Who in the user's squads is studying now, in one line, or null. */
 export function useStudyingLine(): string | null {
     const { status, userId: ownId } = useAccount();
     // Without the socket this could be out of date, so nobody is named.

@@ -43,7 +43,7 @@ test('a form sends only its difference from what it opened with', async () => {
     expect(() => renameOwn(opened, 'Latni', 'chess')).toThrow('already have');
 });
 
-test('a new path takes nothing from the old, and leaves her nickname alone', async () => {
+test('a new path takes nothing from the old, and leaves the user’s nickname alone', async () => {
     const { me } = await server.student({ units: ['Latin'] });
     const opened = draftOf(me);
     const university = { id: null, name: 'Box Hill TAFE' };
@@ -92,7 +92,7 @@ test('Year 11 offers the courses that follow Year 10’s', async () => {
     });
 });
 
-test('her own Chemistry and an interstate one are labelled, and fold into one', async () => {
+test('the user’s own Chemistry and an interstate one are labelled, and fold into one', async () => {
     const student = await server.student({
         subjectIds: [CHEMISTRY.subjectId],
         units: ['chemistry', 'Chess'],
@@ -129,7 +129,7 @@ test('her own Chemistry and an interstate one are labelled, and fold into one', 
     });
 });
 
-test('the search hint names courses of her own state and year', async () => {
+test('the search hint names courses of the user’s own state and year', async () => {
     const student = await server.student();
     const hint = async (state: string, yearGroup: number) =>
         searchHintOf(await coursesOf(student, state, yearGroup));

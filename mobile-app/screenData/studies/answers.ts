@@ -4,7 +4,7 @@ import { BLANK_DRAFT, type StudiesDraft } from '@/stores/studies/studiesDraft';
 export const pathOf = ({ segment }: Pick<StudiesDraft, 'segment'>) =>
     segment ?? 'friends';
 
-/** What she has named herself on the path that she is on. */
+/** The self-named subjects of the draft's path. */
 export const ownOf = (draft: StudiesDraft) => draft.own[pathOf(draft)];
 
 export function draftOf(me: Me): StudiesDraft {
@@ -40,7 +40,7 @@ const universityOf = ({ university }: StudiesDraft) =>
         ? { universityId: university.id }
         : { universityName: university?.name };
 
-/** Only the answers on the path that she ended up taking. */
+/** Only the answers on the path that the user ended up taking. */
 export function answersOf(draft: StudiesDraft) {
     const { segment } = draft;
     const units = ownOf(draft).map(({ name }) => name);
@@ -104,7 +104,7 @@ function subjectChangesOf(opened: StudiesDraft, draft: StudiesDraft) {
         : undefined;
 }
 
-/** What she would lose by leaving her path, or null if she is not leaving one. */
+/** What the user would lose by leaving their path, or null if they stay on it. */
 export function switchWarningOf(opened: StudiesDraft, draft: StudiesDraft) {
     if (!opened.segment || opened.segment === draft.segment) return null;
     const cleared = {
@@ -115,7 +115,7 @@ export function switchWarningOf(opened: StudiesDraft, draft: StudiesDraft) {
     return `This clears your ${cleared}. Your history and points stay. If you already have a division, you change league next Monday.`;
 }
 
-/** Only what she changed in the form, so that a stale device undoes nothing. */
+/** Only what the user changed in the form, so that a stale device undoes nothing. */
 export function changesOf(
     opened: StudiesDraft,
     draft: StudiesDraft

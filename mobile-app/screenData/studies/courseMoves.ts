@@ -29,7 +29,7 @@ export const courseOf = ({ id, name, curriculum }: Course): Course => ({
 });
 
 /**
- * Her subjects that miss their classmates' board, each with what it could
+ * The user's subjects that miss their classmates' board, each with what it could
  * become. `allowed` also holds the courses that are offered only on request.
  */
 export function moveOffersOf(

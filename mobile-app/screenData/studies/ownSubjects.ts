@@ -24,7 +24,7 @@ function requireFreeName(typed: string, others: OwnSubject[]) {
     return name;
 }
 
-/** Throws with the reason. `room` is how many names she may have. */
+/** Throws with the reason. `room` is how many names the user may have. */
 export function addOwn(draft: StudiesDraft, typed: string, room: number) {
     const own = ownOf(draft);
     const name = requireFreeName(typed, own);

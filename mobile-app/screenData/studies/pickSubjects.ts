@@ -27,7 +27,7 @@ const NO_COURSES: CatalogueSubject[] = [];
 const kindOf = ({ curriculum }: Course) =>
     isJuniorCurriculum(curriculum) ? 'Junior' : (curriculum ?? undefined);
 
-/** The courses of her state and year, and the switches that add to them. */
+/** The courses of the user's state and year, and the switches that add to them. */
 function useOffered({ school, yearGroup, courses }: StudiesDraft) {
     const [ib, setIb] = useState(false);
     const [senior, setSenior] = useState(false);
@@ -156,7 +156,7 @@ export function usePickSubjectsData(
             onRemove: (name) => edit((now) => removeOwn(now, name)),
         },
         onAddOwn(name: string) {
-            // A copy of a listed course would keep her off its board.
+            // A copy of a listed course would keep the user off its board.
             const course = offered.find(
                 (one) => subjectNameKey(one.name) === subjectNameKey(name)
             );

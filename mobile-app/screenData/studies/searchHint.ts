@@ -5,7 +5,7 @@ import type { CatalogueSubject } from '@/api/types';
 const SHORT_NAMES = ['methods', 'ext 1', 'maths', 'chem', 'geo'];
 const SHOWN = 2;
 
-/** Suggests only short names that find one of her own state's courses. */
+/** Suggests only short names that find one of the user's own state's courses. */
 export function searchHintOf(offered: CatalogueSubject[]): string {
     const examples = SHORT_NAMES.filter(
         (name) => coursesCalled(name, offered).length > 0

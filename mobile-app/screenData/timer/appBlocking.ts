@@ -16,7 +16,7 @@ const WHY_UNBLOCKED = {
     failed: 'Screen Time refused. It will be tried again when you next open the app.',
 };
 
-/** Tells her when the apps that she thinks are blocked are not. */
+/** Tells the user when apps that should be blocked are not. */
 export function useUnblockedNotice() {
     const shields = useStore(useAccount().status, (state) => state.shields);
     const [dismissed, setDismissed] = useState(false);

@@ -6,7 +6,7 @@ import { pushGateway } from '@/device/pushGateway';
 import { useNotificationAccess } from '@/screenData/account/notificationAccess';
 import type { Timer } from '@/stores/ledger';
 
-/** Warns her when a locked phone would not chime at the end of her countdown. */
+/** Warns the user when a locked phone would not chime at the end of their countdown. */
 export function useSignalTip({ length }: Timer) {
     const { preferences } = useAccount();
     const dismissed = useStore(

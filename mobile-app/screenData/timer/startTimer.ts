@@ -7,7 +7,7 @@ import type { Topic } from '@/timer/topics';
 import { toast } from '@/toast';
 import type { SubjectTag } from '@/viewModels';
 
-/** Start, from wherever it is tapped. It takes her remembered length unless told. */
+/** Start, from wherever it is tapped. It takes the user's remembered length unless told. */
 export function startTimerOn(
     { timer, status, preferences }: Account,
     subject: SubjectTag,

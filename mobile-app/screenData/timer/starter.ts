@@ -54,7 +54,7 @@ export function useStarterData(takesOver: boolean): StarterData {
     const { papers: listed } = useCataloguePapers(
         chosen && sitsFinalExams(yearGroup) ? [chosen.id] : []
     );
-    // Her own lengths come last, and so replace the catalogue's.
+    // The user's own lengths come last, and so replace the catalogue's.
     const papers = new Map(
         [
             ...listed.flat(),

@@ -8,7 +8,7 @@ import { useTicking } from '@/hooks/useTicking';
 
 const NEWS_FOR_MS = 12 * HOUR_MS;
 
-/** Says how another device ended her timer, while that is news and is true. */
+/** Says how another device ended the user's timer, while that is news and is true. */
 export function useTakenOverNotice() {
     const { ledger, clock } = useAccount();
     const takenOver = useStore(ledger, (state) => state.takenOver);

@@ -31,7 +31,7 @@ export function useTimerPresentation() {
     return { timer, face } as const;
 }
 
-/** The timer, while she has put it aside. Start alone renders nothing here. */
+/** The timer, while the user has put it aside. Start alone renders nothing here. */
 export function useTimerAside(): Timer | null {
     const { ledger, status } = useAccount();
     const minimisedId = useStore(status, (state) => state.minimisedTimerId);
@@ -46,7 +46,7 @@ export function useElsewhere() {
     return useTicking(() => timer.elsewhere() !== null) ? other : null;
 }
 
-/** The session whose summary she has yet to leave, however it ended. */
+/** The session whose summary the user has yet to leave, however it ended. */
 export function useJustFinished() {
     const { status, ledger, timer } = useAccount();
     const finished = useStore(status, (state) => state.justFinished);
@@ -59,7 +59,7 @@ export function useJustFinished() {
         dismiss: timer.dismissSummary,
         carryOn: {
             afterLongPause: !finished,
-            // She may have corrected the subject on the summary.
+            // The user may have corrected the subject on the summary.
             onPress(subject: SubjectTag) {
                 timer.keepGoing(choiceOf(subject));
                 haptic('start');

@@ -53,7 +53,7 @@ export function progressLine(
         points === 0
             ? 'This session counts'
             : `+${counted(points, 'point')} so far`;
-    // The digits of a countdown do not say how long she has studied.
+    // The digits of a countdown do not say how long the user has studied.
     const studied = formatMinutes(wholeMinutes(focusMs(timer, now)));
     return timer.length ? `${studied} · ${worth}` : worth;
 }

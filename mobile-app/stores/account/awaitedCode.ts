@@ -5,7 +5,7 @@ import { logFault } from '@/log';
 
 export type CodeDelivery = 'email' | 'terminal' | 'fixed';
 
-/** Stored, because she may have to close the app to read her mail. */
+/** Stored, because the user may have to close the app to read their mail. */
 export interface AwaitedCode {
     email: string;
     delivery: CodeDelivery;
@@ -13,7 +13,7 @@ export interface AwaitedCode {
 
 const KEY = 'awaitedCode';
 
-// Without the record she types her address again, so no failure stops her.
+// Without the record the user types their address again, so no failure stops them.
 function carryOn(error: unknown) {
     logFault('Keeping the code screen', error);
     return null;

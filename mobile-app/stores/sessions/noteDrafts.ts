@@ -1,6 +1,6 @@
 import { type KeyValueStorage, openPersisted } from '@/stores/persisted';
 
-/** Notes as she typed them, by session, until they join the queue. */
+/** Notes as the user typed them, by session, until they join the queue. */
 export function openNoteDrafts(storage: KeyValueStorage) {
     return openPersisted<{ bySession: Record<string, string> }>({
         storage,

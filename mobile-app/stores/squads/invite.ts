@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { storage } from '@/device/storage';
 import { logFault } from '@/log';
 
-/** The invite that she has yet to answer. Stored, so that it outlasts sign-up. */
+/** The invite that the user has yet to answer. Stored, so that it outlasts sign-up. */
 export const inviteStore = createStore<{ code: string | null }>(() => ({
     code: null,
 }));
@@ -13,7 +13,7 @@ const KEY = 'invite';
 // One left on a library computer must not wait for whoever comes next week.
 const KEPT_FOR_MS = DAY_MS;
 
-// Without the record she taps the link again, so no failure stops her.
+// Without the record the user taps the link again, so no failure stops them.
 const carryOn = (error: unknown) => logFault('Keeping an invite', error);
 
 export function holdInvite(code: string) {

@@ -8,13 +8,13 @@ export interface Course {
     curriculum: string | null;
 }
 
-/** A subject or unit that she names herself. Its id is null until it is saved. */
+/** A self-named subject or unit. Its id is null until it is saved. */
 export interface OwnSubject {
     id: string | null;
     name: string;
 }
 
-/** Her answers so far, kept while she goes between steps or leaves the app. */
+/** The user's answers so far, kept between steps and launches. */
 export interface StudiesDraft {
     segment: Segment | null;
     nickname: string;
@@ -41,7 +41,7 @@ export const BLANK_DRAFT: StudiesDraft = {
     moves: [],
 };
 
-/** `openedWith` tells what she has changed from what she has only seen. */
+/** `openedWith` tells what the user has changed from what was only shown. */
 export function openStudiesDraft(storage: KeyValueStorage) {
     return openPersisted<StudiesDraft & { openedWith: StudiesDraft }>({
         storage,

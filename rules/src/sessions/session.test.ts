@@ -58,7 +58,7 @@ test('one that crosses Sunday midnight has until Monday noon', () => {
     );
 });
 
-test('a timer paused over Sunday midnight still counts when she finishes it', () => {
+test('a timer paused over Sunday midnight still counts when the user finishes it', () => {
     const paused = pauseStopwatch(
         startStopwatch(at('2027-01-10 21:30')),
         at('2027-01-10 23:45')

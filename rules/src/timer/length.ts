@@ -98,7 +98,7 @@ export function readLength(
     };
 }
 
-/** The moments that she should hear, in order. */
+/** The moments that the user should hear, in order. */
 export function signalsOf(length: Length | null): Signal[] {
     if (!length) return [];
     const writing = phaseBounds(length).find(({ kind }) => kind === 'writing');

@@ -103,7 +103,7 @@ export function hasLapsed(watch: Stopwatch, now: number): boolean {
     return now >= (pauseLapsesAt(watch) ?? Infinity);
 }
 
-/** When it stops being live, unless she acts first. */
+/** When it stops being live, unless the user acts first. */
 export function liveUntil(watch: Stopwatch): number {
     return pauseLapsesAt(watch) ?? expiresAt(watch);
 }

@@ -20,7 +20,7 @@ export const exams = pgTable(
         subjectId: text('subject_id').notNull(),
         name: text('name').notNull(),
         date: date('date').notNull(),
-        /** `HH:mm` on her wall, in whichever zone she is. */
+        /** `HH:mm` on the user's wall, in their current zone. */
         startTime: text('start_time'),
         readingMin: integer('reading_min'),
         workingMin: integer('working_min'),
@@ -28,7 +28,7 @@ export const exams = pgTable(
     (table) => [primaryKey({ columns: [table.userId, table.id] })]
 );
 
-/** The sessions that were practice papers, with a mark if she gave one. */
+/** The sessions that were practice papers, with a mark if the user gave one. */
 export const practicePapers = pgTable(
     'practice_papers',
     {

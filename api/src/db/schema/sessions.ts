@@ -55,7 +55,7 @@ export const sessions = pgTable(
         takenOverAt: instant('taken_over_at'),
         /**
          * Set from Take over until the device's own record arrives. It lists
-         * what she corrected meanwhile, which that record may not undo.
+         * what the user corrected meanwhile, which that record may not undo.
          */
         interimEdits: text('interim_edits').array().$type<CorrectedField[]>(),
     },

@@ -37,7 +37,7 @@ const takeRow = (userId: SQLWrapper) => sql`
     update ${users} ${setting(users, { version: sql`${users.version} + 1` })}
     where ${users.id} = ${userId}`;
 
-/** Holds her row until the transaction ends. */
+/** Holds the user's row until the transaction ends. */
 export const lock = prepared<{ userId: string }, Account>(
     'lock_user',
     ({ userId }) => sql`${takeRow(userId)} returning ${ACCOUNT_COLUMNS}`
@@ -91,7 +91,7 @@ export async function update(
     await database.sql.update(users).set(profile).where(eq(users.id, id));
 }
 
-/** Every record of hers goes with this row. */
+/** Every record of the user's goes with this row. */
 export async function remove(database: Database, id: string) {
     await database.sql.delete(users).where(eq(users.id, id));
 }

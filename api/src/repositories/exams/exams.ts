@@ -70,7 +70,7 @@ export const listPractice = prepared<{ userId: string }, ListedPractice>(
             outOf: practicePapers.outOf,
         })}
         from ${practicePapers}, lateral (
-            -- The limit keeps this to one look-up a paper, however many sessions she has.
+            -- The limit keeps this to one look-up a paper, however many sessions the user has.
             select * from ${sessions}
             where ${sessions.userId} = ${practicePapers.userId}
                 and ${sessions.id} = ${practicePapers.sessionId}

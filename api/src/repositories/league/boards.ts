@@ -46,7 +46,7 @@ export const SHARE_A_DIVISION = sql`
 export const RIVAL_IS_SHOWN = sql`${rival.listed} and ${rival.offBoards} is null`;
 
 /**
- * Those in her division whom she may see, herself included, or no row if she
+ * Those in the user's division who are visible, the user included, or no row if the user
  * has no seat. One JSON value is cheaper for the driver than 30 rows.
  */
 export const readDivision = prepared<
@@ -78,17 +78,17 @@ export const readDivision = prepared<
 );
 
 export interface BoardView {
-    /** Her name for the subject, if it is her own. */
+    /** The user's name for the subject, if it is their own. */
     ownName: string | null;
     seat: (Seat & { offBoards: OffBoardsReason | null }) | null;
-    /** The leaders whom she may see. */
+    /** The leaders whom the user may see. */
     top: Standing[];
     ownMinutes: number | null;
     /** The minutes of each person on the board whom a block hides. */
     blockedMinutes: number[];
 }
 
-/** No row unless the subject is on her list. */
+/** No row unless the subject is on the user's list. */
 export const readSubjectBoard = prepared<
     UserWeek & { subjectId: string; boardKey: string },
     BoardView

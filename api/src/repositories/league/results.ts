@@ -38,7 +38,7 @@ export interface FinishedWeek {
     offBoards: OffBoardsReason | null;
     rankedMinutes: number;
     rivalMinutes: number[];
-    /** The most in any of her weeks before it, if she had one on the boards. */
+    /** The most in any of the user's weeks before it that was on the boards. */
     earlierBest: number | null;
 }
 
@@ -96,7 +96,7 @@ export const recordRivalry = prepared<{
         on conflict do nothing`
 );
 
-/** Leaves her minutes, with no name, to those who saw her in weeks before that one. */
+/** Leaves the user's minutes, with no name, to those who saw them in weeks before that one. */
 export const recordDeparture = prepared<{ userId: string; weekKey: string }>(
     'record_departure',
     ({ userId, weekKey }) => sql`

@@ -8,14 +8,14 @@ import type { UserWeek } from './seats';
 
 /**
  * Changes that span several weeks or universities take turns, or they would
- * wait for each other's rows. Take this after her row, and before any squad's.
+ * wait for each other's rows. Take this after the user's row, and before any squad's.
  */
 export const lockLeagueTotals = prepared<object>(
     'lock_league_totals',
     () => sql`select pg_advisory_xact_lock(hashtext('league_totals'))`
 );
 
-/** Takes back her part of each week's total, or only of that week's. */
+/** Takes back the user's part of each week's total, or only of that week's. */
 export async function withdrawFromUniversities(
     database: Database,
     userId: string,
@@ -39,7 +39,7 @@ export async function withdrawFromUniversities(
         );
 }
 
-/** Reseats her with nothing shared, so a recount must follow in the transaction. */
+/** Reseats the user with nothing shared, so a recount must follow in the transaction. */
 export async function moveToUniversity(
     database: Database,
     { userId, weekKey }: UserWeek,

@@ -15,7 +15,7 @@ import { type HeldSeat, seatJson, type UserWeek } from './seats';
 
 export interface CountedSession extends ScoredSpan {
     localDate: string;
-    /** Set if she named the subject herself. */
+    /** Set for a self-named subject. */
     ownName: string | null;
 }
 
@@ -56,7 +56,7 @@ const COUNTED_SESSION = named({
     ownName: ownNameOf(sessions.subjectId),
 });
 
-/** Her seat, and each counted session that touches the week in any zone. */
+/** The user's seat, and each counted session that touches the week in any zone. */
 export const weekRecords = (week: Params<WeekBounds>) => sql`
     ${seatJson(week)} as seat, (
         select coalesce(json_agg(session), '[]') from (

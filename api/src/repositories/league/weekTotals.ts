@@ -12,7 +12,7 @@ import {
     type UserWeek,
 } from './seats';
 
-/** What the last recount wrote: her seat, and her minutes by board key. */
+/** What the last recount wrote: the user's seat, and their minutes by board key. */
 export const readTotals = prepared<
     UserWeek,
     { seat: HeldSeat | null; boards: Record<string, number> | null }

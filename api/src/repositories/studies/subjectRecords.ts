@@ -23,7 +23,7 @@ export const usedSubjectIds = (userId: SQLWrapper) =>
         sql` union `
     );
 
-/** Files all that she has under one subject under another. */
+/** Files all that the user has under one subject under another. */
 export async function move(
     database: Database,
     userId: string,

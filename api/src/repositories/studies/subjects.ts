@@ -31,7 +31,7 @@ export const findUsable = prepared<
     { id: string; name: string; own: boolean }
 >('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
 
-/** Her subjects in her order, and the dropped ones in the order dropped. */
+/** The user's subjects in their order, and the dropped ones in the order dropped. */
 export function listHeld(database: Database, userId: string) {
     return database.sql
         .select({
@@ -41,7 +41,7 @@ export function listHeld(database: Database, userId: string) {
             curriculum: subjects.curriculum,
             colour: userSubjects.colour,
             dropped: userSubjects.dropped,
-            /** She takes it, or some record of isTheUsers names it. */
+            /** The user takes it, or some record of theirs names it. */
             inUse: sql<boolean>`(not ${userSubjects.dropped}
                 or ${subjects.id} in (${usedSubjectIds(sql`${userId}`)}))`,
         })
@@ -89,21 +89,21 @@ export async function removeOwn(
         );
 }
 
-/** Makes these her subjects, in this order, and drops the rest. */
+/** Makes these the user's subjects, in this order, and drops the rest. */
 export async function replaceHeld(
     database: Database,
     userId: string,
     held: { id: string; colour: number }[]
 ) {
-    const isTheUsers = eq(userSubjects.userId, userId);
+    const isHeld = eq(userSubjects.userId, userId);
     const last = database.sql
         .select({ position: max(userSubjects.position) })
         .from(userSubjects)
-        .where(isTheUsers);
+        .where(isHeld);
     await database.sql
         .update(userSubjects)
         .set({ dropped: true, position: sql`(${last}) + 1` })
-        .where(and(isTheUsers, eq(userSubjects.dropped, false)));
+        .where(and(isHeld, eq(userSubjects.dropped, false)));
     await database.sql
         .insert(userSubjects)
         .values(

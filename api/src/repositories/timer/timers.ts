@@ -6,7 +6,7 @@ import { activeTimers, subjects } from '@/db/schema';
 export type TimerRow = typeof activeTimers.$inferSelect;
 export type StoredTimer = TimerRow & { subjectName: string };
 
-/** Her last timer, which may have expired. */
+/** The user's last timer, which may have expired. */
 export async function find(database: Database, userId: string) {
     const [timer] = await database.sql
         .select({
@@ -29,7 +29,7 @@ export async function save(
         .onConflictDoUpdate({ target: activeTimers.userId, set: timer });
 }
 
-/** False if that was not her timer. */
+/** False if that was not the user's timer. */
 export async function remove(database: Database, userId: string, id: string) {
     const removed = await database.sql
         .delete(activeTimers)

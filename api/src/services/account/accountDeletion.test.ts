@@ -66,7 +66,7 @@ it('tells its other devices, and forgets their tokens within 30 days', async () 
     expect((await dumpTables(api.database)).orphaned_tokens).toBe('');
 });
 
-it('hands her squad to its longest-standing member, and clears the boards', async () => {
+it('hands the user’s squad to its longest-standing member, and clears the boards', async () => {
     const [admin, first, second] = [
         await api.student(),
         await api.student(),

@@ -7,7 +7,7 @@ import type { ServiceContext } from '@/services/context';
 export type { Account } from '@/repositories/account/users';
 
 /**
- * Runs a transaction that holds the user's row, so that her writes take turns
+ * Runs a transaction that holds the user's row, so that their writes take turns
  * and each recount sees the one before. Take this lock before any squad's.
  */
 export function withAccount<T>(
@@ -23,7 +23,7 @@ export function withAccount<T>(
     });
 }
 
-/** Returns her segment, which only a finished onboarding sets. */
+/** Returns the user's segment, which only a finished onboarding sets. */
 export function requireProfile({ segment }: userRows.Account): Segment {
     if (!segment) throw new Refusal('onboarding_required');
     return segment;

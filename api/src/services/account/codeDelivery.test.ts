@@ -44,7 +44,7 @@ describe('e-mail', () => {
         expect(await enter(email)).toBe('200');
     });
 
-    it('says when mail fails, and keeps her last code and her allowance', async () => {
+    it('says when mail fails, and keeps the user’s last code and their allowance', async () => {
         const { mail, logs, ask, enter } = await mailingServer();
         const email = 'unlucky@example.com';
         await ask(email);
@@ -61,7 +61,7 @@ describe('e-mail', () => {
         expect(logs.join()).not.toContain('unlucky');
     });
 
-    it('tells her to check an address that the relay rejects', async () => {
+    it('tells the user to check an address that the relay rejects', async () => {
         const { mail, logs, ask, enter } = await mailingServer();
         const email = 'mistyped@example.com';
         mail.refusal = '550 5.1.1 No such user';

@@ -2,7 +2,7 @@ import type { ServiceContext } from '@/services/context';
 
 import { withAccount } from './accounts';
 
-/** A change to something private, made under her lock and told to her devices. */
+/** A change to something private, made under the user's lock and told to their devices. */
 export async function changeOwn<T>(
     context: ServiceContext,
     userId: string,

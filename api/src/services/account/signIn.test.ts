@@ -134,14 +134,14 @@ describe('several codes', () => {
         'are safe from a classmate whose device is %s',
         async (id) => {
             const { device, wrong } = await printingServer(`${id}@example.com`);
-            const [hers, his] = [device('hers'), device(id)];
-            const code = await hers.getCode();
-            await times(10, his.ask);
-            await times(8, () => his.enter(wrong()));
-            expect(await his.enter(code)).toBe('400 code_expired');
+            const [own, other] = [device('own'), device(id)];
+            const code = await own.getCode();
+            await times(10, other.ask);
+            await times(8, () => other.enter(wrong()));
+            expect(await other.enter(code)).toBe('400 code_expired');
             await leaveRoomFor('tries', 0);
-            expect(await hers.ask()).toBe('429 too_many_codes');
-            expect(await hers.enter(code)).toBe('200');
+            expect(await own.ask()).toBe('429 too_many_codes');
+            expect(await own.enter(code)).toBe('200');
         }
     );
 

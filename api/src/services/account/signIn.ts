@@ -95,7 +95,7 @@ export async function verifyCode(
     const { email, deviceId } = applicant;
 
     // A device guesses only at its own codes, which were counted. A shared
-    // limit would let a classmate stop her from entering hers.
+    // limit would let a classmate stop the user from entering theirs.
     const forIp = deviceId ? null : await countAgainst(context, 'tries', ip);
 
     // A refusal is returned and not thrown, so that the spent try commits.

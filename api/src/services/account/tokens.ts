@@ -60,7 +60,7 @@ export async function authenticate(
     }
     if (idleMs >= NOTE_USE_EVERY_MS) {
         await tokenRows.touch(database, hash, clock()).catch((error) => {
-            // She can still read, and a later call will note her use.
+            // The user can still read, and a later call will note their use.
             if (!isStorageFull(error)) throw error;
         });
     }

@@ -90,7 +90,7 @@ it('stops at its limit', async () => {
     );
 });
 
-it('keeps a mark through a retry, lets her change or clear it, and deletes it with its session', async () => {
+it('keeps a mark through a retry, lets the user’s change or clear it, and deletes it with its session', async () => {
     const mia = await api.student();
     const { id } = await mia.study('Tue 16:00', 185);
     async function markAfter(body: object) {

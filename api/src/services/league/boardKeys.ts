@@ -4,7 +4,7 @@ import type { Seat } from '@/repositories/league/seats';
 import { type Account, requireProfile } from '@/services/account/accounts';
 import { digest } from '@/services/digest';
 
-/** The seat that her first counted session of a week would give her. */
+/** The seat that the user's first counted session of a week would give them. */
 export function seatFor(account: Account): Seat {
     return {
         segment: requireProfile(account),

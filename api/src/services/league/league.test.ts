@@ -110,7 +110,7 @@ describe('subject boards', () => {
         });
     });
 
-    it('show the top 50, and her own rank below them', async () => {
+    it('show the top 50, and the user’s own rank below them', async () => {
         const minutes = Array.from({ length: 60 }, (_, index) => 200 - index);
         const students = await studentsWith(api, ...minutes, 145);
         const mia = students[58]!;
@@ -150,7 +150,7 @@ describe('subject boards', () => {
         expect((await friend.board(CHEMISTRY)).participants).toBe(0);
     });
 
-    it('are served only for the subjects on her list', async () => {
+    it('are served only for the subjects on the user’s list', async () => {
         const mia = await api.student();
         const biology = () =>
             mia.outcome('getSubjectBoard', { subjectId: BIOLOGY });

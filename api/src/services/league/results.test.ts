@@ -27,7 +27,7 @@ describe('a finished week', () => {
     const CHANGES: Record<string, Change> = {
         'is blocked': (winner, second) =>
             second.call('blockUser', { userId: winner.id }),
-        'blocks her': (winner, second) =>
+        'blocks the user': (winner, second) =>
             winner.call('blockUser', { userId: second.id }),
         hides: (winner) =>
             winner.call('updateMe', { shareLeaderboards: false }),
@@ -59,7 +59,7 @@ describe('a finished week', () => {
         }
     );
 
-    it('is ranked among those whom she saw as it ended', async () => {
+    it('is ranked among those whom the user saw as it ended', async () => {
         const [shy, blocked, gone, mia] = await studentsWith(
             api,
             120,
@@ -119,7 +119,7 @@ describe('a finished week', () => {
         [true, '2 of 2'],
         [false, '1 of 1'],
     ])(
-        'is put back as she shared it (%s), whatever she shares now',
+        'is put back as the user shared it (%s), whatever is shared now',
         async (shared, place) => {
             const [keen, mia] = await studentsWith(api, 300, 60);
             const { weekKey } = await firstSessionOf(keen);

@@ -129,7 +129,7 @@ export async function reshareCurrentWeeks(
     }
 }
 
-/** Takes this week's hours, and her units' boards, to her corrected university. */
+/** Takes this week's hours, and the user's units' boards, to their corrected university. */
 export async function followUniversity(
     context: ServiceContext,
     account: Account
@@ -144,7 +144,7 @@ export async function followUniversity(
     await recountWeek(context, account, week.weekKey);
 }
 
-/** Takes this week's hours to the boards of her renamed or moved subjects. */
+/** Takes this week's hours to the boards of the user's renamed or moved subjects. */
 export async function followSubjects(
     context: ServiceContext,
     account: Account

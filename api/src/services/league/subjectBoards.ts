@@ -27,8 +27,8 @@ function headCounter(
 }
 
 /**
- * The key depends on her seat and on whose subject it is. Nearly always that
- * is her present segment and a catalogue course, so that is tried first, and
+ * The key depends on the user's seat and on whose subject it is. Nearly always that
+ * is the user's present segment and a catalogue course, so that is tried first, and
  * the same query says whether it was right.
  */
 async function findBoard(

@@ -20,7 +20,7 @@ export type Cause = 'student' | 'moderator';
 export const showsOnBoards = (account: Account) =>
     account.shareLeaderboards && !account.suspended;
 
-/** A seat's totals as they are stored, shown or hidden as she now chooses. */
+/** A seat's totals as they are stored, shown or hidden as the user now chooses. */
 export function totalsToStore(
     account: Account,
     weekKey: string,
@@ -49,7 +49,7 @@ export function totalsToStore(
     };
 }
 
-/** How her division is to see the seat, now that its longest day is known. */
+/** How the user's division is to see the seat, now that its longest day is known. */
 function standingInDivision(
     { clock }: ServiceContext,
     account: Account,
@@ -67,7 +67,7 @@ function standingInDivision(
 }
 
 /**
- * The one recount: her score, subject boards and university total for a week,
+ * The one recount: the user's score, subject boards and university total for a week,
  * from its sessions alone.
  */
 export function countWeek(

@@ -40,7 +40,7 @@ async function postAcross(student: Student, change: () => Promise<unknown>) {
     return reply.json();
 }
 
-/** She holds a seat, for the hour from 08:30 on Tuesday. */
+/** The user holds a seat, for the hour from 08:30 on Tuesday. */
 async function seated(student: Promise<Student> = api.student()) {
     const mia = await student;
     return { mia, first: await mia.study('Tue 08:30', 60) };
@@ -129,7 +129,7 @@ it('is cut short if its own timer was taken over in the gap', async () => {
     expect(await minutesOf(mia)).toEqual([80, 80]);
 });
 
-it('stays off the boards that she left in the gap', async () => {
+it('stays off the boards that the user left in the gap', async () => {
     const { mia } = await seated(universityStudent(api, 'monash'));
     await postAcross(mia, () =>
         mia.call('updateMe', { shareLeaderboards: false })
@@ -139,7 +139,7 @@ it('stays off the boards that she left in the gap', async () => {
     expect(await universityLines(mia)).toEqual([]);
 });
 
-it('follows her seat to the university that she chose in the gap', async () => {
+it('follows the user’s seat to a university chosen in the gap', async () => {
     const { mia } = await seated(universityStudent(api, 'monash'));
     const { items } = await mia.call('searchUniversities', { q: 'deakin' });
     await postAcross(mia, () =>
@@ -168,7 +168,7 @@ it('is told of a ruling even on a week that is marked already', async () => {
     expect(await rule('put_back_on_boards')).toBeGreaterThan(marked);
 });
 
-it('is refused, and adds nothing, if her account went in the gap', async () => {
+it('is refused, and adds nothing, if the user’s account went in the gap', async () => {
     const { mia } = await seated(universityStudent(api, 'monash'));
     const reply = await postAcross(mia, () => mia.call('deleteMe'));
     expect(reply.error.code).toBe('account_deleted');
@@ -212,7 +212,7 @@ it('accepts every post of a burst from one student', async () => {
     expect(await universityLines(mia)).toEqual(['1 Monash University 660/1']);
 });
 
-it('gives each of several students who post at once her own week', async () => {
+it('gives each of several students who post at once the user’s own week', async () => {
     const students = await times(6, async (index) => {
         const student = await api.student();
         await student.study('Mon 08:00', 10 * (index + 1));

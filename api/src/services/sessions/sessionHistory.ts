@@ -18,7 +18,7 @@ export function withCounted<Row extends sessionRows.NewSession>(session: Row) {
     return { counted: session.uncountedReason === null, ...session };
 }
 
-/** The session, if she has one of that id. Refuses one that she deleted. */
+/** The user's session of that id, if any. Refuses a deleted one. */
 export async function findLiving(
     { database }: ServiceContext,
     userId: string,

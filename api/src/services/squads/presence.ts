@@ -8,7 +8,7 @@ import {
 import * as mateRows from '@/repositories/squads/squadMates';
 import type { ServiceContext } from '@/services/context';
 
-/** Now minus her focus time, or null unless she is studying now. */
+/** Now minus the user's focus time, or null unless the timer is running. */
 export function runningSince(timer: Stopwatch | null, now: number) {
     if (!timer || timer.pausedAt !== null || hasExpired(timer, now))
         return null;
@@ -28,7 +28,7 @@ export function publishPresence(
     });
 }
 
-/** Her stored presence, and the mates who may know it. */
+/** The user's stored presence, and the mates who may know it. */
 export async function readPresence(
     { database, clock }: ServiceContext,
     userId: string
@@ -40,7 +40,7 @@ export async function readPresence(
     };
 }
 
-/** Tells her own devices, and each mate who may know, what is stored. */
+/** Tells the user's own devices, and each mate who may know, what is stored. */
 export async function announcePresence(
     context: ServiceContext,
     userId: string
@@ -49,7 +49,7 @@ export async function announcePresence(
     publishPresence(context, [userId, ...mates], userId, since);
 }
 
-/** Puts out her dot for those who could see it until now. */
+/** Puts out the user's dot for those who could see it until now. */
 export async function withdrawPresence(
     context: ServiceContext,
     userId: string

@@ -108,7 +108,7 @@ describe('membership', () => {
         expect((await ben.call('listSquads')).items).toEqual([]);
     });
 
-    it('shows nothing of an added member until she taps Stay', async () => {
+    it('shows nothing of an added member until the user taps Stay', async () => {
         const { ada, ben } = await trio();
         const { id, row } = await squadOf(ada);
         await ben.study('Tue 16:00', 30);
@@ -187,7 +187,7 @@ describe('membership', () => {
         );
     });
 
-    it('never traps an admin with someone she has blocked', async () => {
+    it('never traps an admin with someone the user has blocked', async () => {
         const { ada, ben } = await trio();
         const { id } = await squadOf(ada, ben);
         await ada.call('blockUser', { userId: ben.id });
@@ -241,7 +241,7 @@ describe('presence', () => {
         expect(await studyingCount()).toBe(0);
     });
 
-    it("shows a mate's total for her own week", async () => {
+    it("shows a mate's total for the user’s own week", async () => {
         const ada = await api.student();
         const ben = await api.student({ timezone: 'America/Los_Angeles' });
         const { row } = await squadOf(ada, ben);

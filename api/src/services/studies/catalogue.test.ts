@@ -155,7 +155,7 @@ describe('an import by another process', () => {
         expect(await creditsAcara()).toBe(true);
     });
 
-    it('leaves every student her school', async () => {
+    it('leaves every student the user’s school', async () => {
         expect(await catalogue.findSchool(STARTER_ID)).toMatchObject({
             id: '1',
         });

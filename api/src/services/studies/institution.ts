@@ -57,7 +57,7 @@ async function settleUniversity(
 }
 
 /**
- * Checks that a user, with her changes applied, has what her segment needs,
+ * Checks that a user, with the user's changes applied, has what their segment needs,
  * and clears what belongs to the other segments.
  */
 export async function settleInstitution(
@@ -71,7 +71,7 @@ export async function settleInstitution(
     return settleUniversity(context, before, changes);
 }
 
-/** Her school and university, as the catalogue names them today. */
+/** The user's school and university, as the catalogue names them today. */
 export async function describeInstitution(
     { catalogue, database }: ServiceContext,
     {

@@ -7,7 +7,7 @@ const PALETTE = Array.from({ length: SUBJECT_COLOURS }, (_, colour) => colour);
 
 /**
  * A subject keeps its colour, unless that was reused while it was dropped, and
- * hands it on when it moves. A new one avoids those still in her charts, for
+ * hands it on when it moves. A new one avoids those still in the user's charts, for
  * as long as the palette has others.
  */
 export function assignColours(

@@ -29,7 +29,7 @@ const historyOf = async (student: Student) =>
     (await student.call('listSessions')).items;
 
 describe('moving to the matching course', () => {
-    it('takes her hours, tasks, exams, colour and place, and nobody else’s', async () => {
+    it('takes the user’s hours, tasks, exams, colour and place, and nobody else’s', async () => {
         const year10 = {
             yearGroup: 10,
             subjectIds: ['ac-science', JUNIOR_ENGLISH, 'ac-music'],
@@ -75,7 +75,7 @@ describe('moving to the matching course', () => {
         expect((await mia.board(BIOLOGY)).own).toMatchObject({ minutes: 60 });
     });
 
-    it('folds her own Chemistry into the catalogue’s, and still takes a late session', async () => {
+    it('folds the user’s own Chemistry into the catalogue’s, and still takes a late session', async () => {
         const mia = await api.student({ units: ['Chemistry'] });
         const own = { subjectId: mia.me.subjects[2]!.id };
         await mia.study('Tue 16:00', 30, own);
@@ -108,7 +108,7 @@ describe('moving to the matching course', () => {
 });
 
 describe('renaming a unit', () => {
-    it('keeps its id and hours, and joins her classmates’ board', async () => {
+    it('keeps its id and hours, and joins the user’s classmates’ board', async () => {
         const mia = await universityStudent(api, 'monash', ['Calcluus', 'Law']);
         const zoe = await universityStudent(api, 'monash', ['Calculus']);
         for (const one of [mia, zoe]) await one.study('Tue 16:00', 30);
@@ -138,7 +138,7 @@ describe('renaming a unit', () => {
         expect(await historyOf(mia)).toMatchObject([{ subjectId: id }]);
     });
 
-    it('refuses a name that she has, and a subject that is not her own', async () => {
+    it('refuses a name that the user has, and a subject that is not their own', async () => {
         const mia = await api.student({ units: ['Latin', 'Chess'] });
         const other = await universityStudent(api, 'monash');
         const rename = (id: string) =>

@@ -33,7 +33,7 @@ export interface SubjectChoice {
     };
 }
 
-/** A catalogue subject or one of her own, whether or not she takes it now. */
+/** A catalogue subject or one of the user's own, dropped or not. */
 export async function requireSubject(
     { database }: ServiceContext,
     userId: string,
@@ -44,12 +44,12 @@ export async function requireSubject(
     return subject;
 }
 
-/** A name that she has used before keeps its id, and so its history. */
+/** A name that the user has used before keeps its id, and so its history. */
 function identifyUnits(names: string[], held: Held[]) {
     const earlier = new Map(
         held
             .filter(({ own }) => own)
-            // The last entry wins, and that must be one that she still takes.
+            // The last entry wins, and that must be one that the user still takes.
             .sort((a, b) => Number(b.dropped) - Number(a.dropped))
             .map(({ id, name }) => [subjectNameKey(name), id])
     );
@@ -63,7 +63,7 @@ function identifyUnits(names: string[], held: Held[]) {
 }
 
 /**
- * Her subjects as they stand once those to be removed have gone and the rest
+ * The user's subjects as they stand once those to be removed have gone and the rest
  * are renamed. A new name takes over the hours of a dropped subject that had it.
  */
 function applyRenames({ subjectChanges = {} }: SubjectChoice, held: Held[]) {
@@ -95,7 +95,7 @@ function applyRenames({ subjectChanges = {} }: SubjectChoice, held: Held[]) {
     return { after, merges };
 }
 
-/** The catalogue ids and own names that the choice leaves her with. */
+/** The catalogue ids and own names that the choice leaves the user with. */
 function applyChoice(choice: SubjectChoice, held: Held[]) {
     const {
         addIds = [],
@@ -131,7 +131,7 @@ async function forgetUnused({ database }: ServiceContext, userId: string) {
     await subjectRows.removeOwn(database, userId, oldest);
 }
 
-/** Whether the choice changes how her sessions, tasks and exams are filed. */
+/** Whether the choice changes how the user's sessions, tasks and exams are filed. */
 export function refilesRecords({ subjectChanges = {} }: SubjectChoice) {
     const { renames = [], moves = [] } = subjectChanges;
     return renames.length + moves.length > 0;
@@ -145,7 +145,7 @@ export async function chooseSubjects(
 ) {
     const { database } = context;
     const { moves = [] } = choice.subjectChanges ?? {};
-    // Sent twice, a chain or a swap would move her records twice.
+    // Sent twice, a chain or a swap would move the user's records twice.
     if (moves.some(({ toId }) => moves.some(({ fromId }) => fromId === toId))) {
         throw new Refusal('invalid_input', 'Move one course at a time.');
     }

@@ -35,7 +35,7 @@ type Part = Span &
         'subjectId' | 'taskId' | 'note' | 'timezone' | 'interimEdits'
     >;
 
-// A full week must not cost her the part, nor Take over be a way round the limit.
+// A full week must not cost the user the part, nor Take over be a way round the limit.
 const WEEK_LIMIT = LIMITS.sessionsPerWeek + 100;
 
 const lastingReason = (reason: TakeOver['uncountedReason']) =>
@@ -125,7 +125,7 @@ function startingAt(startedAt: number, posted: Span): Span {
 }
 
 /**
- * Puts the device's record in place of the interim one, less what she has
+ * Puts the device's record in place of the interim one, less what the user has
  * corrected meanwhile. Null if it has no whole minute.
  */
 export async function saveOwnRecord(

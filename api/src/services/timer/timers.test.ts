@@ -265,7 +265,7 @@ describe('Take over', () => {
         ]);
     });
 
-    it('keeps what she corrected meanwhile', async () => {
+    it('keeps what the user corrected meanwhile', async () => {
         const { mia, id } = await takenOver();
         const edits = {
             endedAt: api.iso('Wed 12:25'),
@@ -278,7 +278,7 @@ describe('Take over', () => {
         ).toMatchObject(edits);
     });
 
-    it('never revives a session that she deleted meanwhile', async () => {
+    it('never revives a session that the user deleted meanwhile', async () => {
         const { mia, id } = await takenOver();
         await mia.call('deleteSession', { id });
         expect(
@@ -289,7 +289,7 @@ describe('Take over', () => {
         ).toBe('410 session_deleted');
     });
 
-    it('ends the other at the moment she chose, unless it began later', async () => {
+    it('ends the other at the moment the user chose, unless it began later', async () => {
         const mia = await api.student();
         await mia.start();
         api.goTo('Wed 13:00');

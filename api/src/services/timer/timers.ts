@@ -48,7 +48,7 @@ export async function read(
     };
 }
 
-/** Makes this her timer, in place of any that is stored. */
+/** Makes this the user's timer, in place of any that is stored. */
 async function begin(
     context: ServiceContext,
     userId: string,
@@ -136,7 +136,7 @@ async function applyTakeOver(
     };
 }
 
-/** Ends the other timer even if this one has finished since she chose. */
+/** Ends the other timer even if this one has finished since the user chose. */
 export async function takeOver(
     context: ServiceContext,
     userId: string,

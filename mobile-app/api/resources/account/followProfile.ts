@@ -4,7 +4,7 @@ import { logAppFault } from '@/api/errors';
 import { storeIfChanged } from './refreshProfile';
 
 /**
- * Makes the answer to news of her profile. It leaves the time zone alone, or
+ * Makes the answer to news of the user's profile. It leaves the time zone alone, or
  * two devices in different zones would take turns at it for ever.
  */
 export function createProfileFollower({ client, profile }: AccountData) {
@@ -19,5 +19,5 @@ export function createProfileFollower({ client, profile }: AccountData) {
     return () =>
         (latest = latest
             .then(fetchLatest)
-            .catch(logAppFault('Following her profile')));
+            .catch(logAppFault('Following the profile')));
 }

@@ -12,7 +12,7 @@ interface Version1 {
     me: { subjects: { id: string; examDate: string | null }[] } | null;
 }
 
-/** Exam dates leave her subjects, and become papers. */
+/** Exam dates leave the user's subjects, and become papers. */
 function toVersion2({ me }: Version1) {
     if (!me) return { me };
     return {
@@ -26,7 +26,7 @@ function toVersion2({ me }: Version1) {
     };
 }
 
-/** Stored apart from the cache, so that she can always start a timer. */
+/** Stored apart from the cache, so that the user can always start a timer. */
 export function openProfile(storage: KeyValueStorage) {
     return openPersisted<StoredProfile>({
         storage,

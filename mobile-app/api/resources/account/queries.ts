@@ -24,7 +24,7 @@ export function useProfileIfKnown(): Me | null {
 
 export function useProfile(): Me {
     const me = useProfileIfKnown();
-    if (!me) throw new Error('This screen needs her profile.');
+    if (!me) throw new Error('This screen needs a profile.');
     return me;
 }
 
@@ -32,14 +32,14 @@ export function useZone(): string {
     return useStore(useAccountData().profile, zoneOf);
 }
 
-/** Turns at her midnight, whether or not there is a network. */
+/** Turns at the user's midnight, whether or not there is a network. */
 export function useToday(): string {
     const { clock } = useAccountData();
     const zone = useZone();
     return useTicking(() => localDate(clock.now(), zone));
 }
 
-/** Finds a subject that she has or once had. */
+/** Finds a subject that the user has or once had. */
 export function useSubjectLookup() {
     const { subjects, droppedSubjects } = useProfile();
     return useMemo(() => {

@@ -11,13 +11,13 @@ export function storeIfChanged(profile: AccountData['profile'], me: Me) {
     if (!same) profile.setState({ me });
 }
 
-/** Fetches her profile, and follows the device's time zone when it may. */
+/** Fetches the user's profile, and follows the device's time zone when it may. */
 export async function refreshProfile(account: AccountData, deviceZone: string) {
     const { client, profile, ledger, clock } = account;
     const before = profile.getState();
     let { data: me } = await client.getMe();
 
-    // Waiting sessions go first, to land on the days that she was shown.
+    // Waiting sessions go first, to land on the days that the user was shown.
     const sessionsWait = countWaitingSessions(ledger.getState().queue) > 0;
     if (
         me.segment !== null &&

@@ -42,7 +42,7 @@ export function createSignInCalls(clock: Clock, deviceId: string) {
     };
 }
 
-/** No new code can be had for now, though one that she holds still works. */
+/** No new code can be had for now, though one that the user holds still works. */
 export const isCodeLimit = (error: unknown): error is Busy =>
     error instanceof Busy && error.status === 429;
 

@@ -38,7 +38,7 @@ function nameChanges({ theme, ...switches }: SettingsChanges): string[] {
 export const SETTINGS_WRITES: Handlers<SettingsWrite> = {
     'settings.edit': {
         recordsOf: () => ['settings'],
-        // Or her squad would see a timer that she had chosen to hide.
+        // Or the squad would see a timer that the user had chosen to hide.
         alsoDelays: ({ changes }) =>
             changes.sharePresence === false ? [TIMER_RECORD] : [],
         effect: 'changes',
@@ -53,7 +53,7 @@ export const SETTINGS_WRITES: Handlers<SettingsWrite> = {
 
 export const isSettingsWrite = familyTest<SettingsWrite>(SETTINGS_WRITES);
 
-/** Her profile as it will be once her unsent settings have arrived. */
+/** The user's profile as it will be once their unsent settings have arrived. */
 export function withWaitingSettings(
     me: Me,
     queue: QueueEntry<{ kind: string }>[]

@@ -9,7 +9,7 @@ import { keys } from '@/api/resources/keys';
 export interface Interest {
     /** Whether the board is wanted at all. */
     shown: boolean;
-    /** Whether she is looking at it, so that it should follow changes. */
+    /** Whether the user is looking at it, so that it should follow changes. */
     watched?: boolean;
 }
 
@@ -86,7 +86,7 @@ export function usePastWeeks(refetchOnMount: 'always' | false = 'always') {
     });
 }
 
-/** Fetches her sessions and every board on screen again. */
+/** Fetches the user's sessions and every board on screen again. */
 export function useLeagueRefresh() {
     const { cache } = useAccountData();
     return () => cache.refetch('sessions');

@@ -62,7 +62,7 @@ function titleOf({ cache, ledger }: WriteContext, id: string): string {
 
 const recordOf = (id: string) => `task:${id}`;
 
-// The server appends, so the order of arrival is the order of her list.
+// The server appends, so the order of arrival is the order of the user's list.
 const orderRecordOf = (write: TaskWrite) =>
     write.kind === 'task.delete' ||
     (write.kind === 'task.edit' && !write.changes.date)

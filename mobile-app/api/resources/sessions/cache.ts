@@ -79,7 +79,7 @@ export async function cacheSession(
     });
 }
 
-/** Her session from whichever cached list has it. */
+/** The user's session from whichever cached list has it. */
 export function findCachedSession(queryClient: QueryClient, id: string) {
     const history = queryClient.getQueryData<InfiniteData<HistoryPage>>(
         keys.history

@@ -35,7 +35,7 @@ interface MergedSession extends JudgedSession, SubjectChoice {
 }
 
 /**
- * A session as this device knows it: the server's, with her unsent changes.
+ * A session as this device knows it: the server's, with the user's unsent changes.
  * Totals add up `minutes`, which leaves out what another session covers.
  */
 export type KnownSession = MergedSession & TimeShare;
@@ -121,7 +121,7 @@ export function knownSessions(
     return withShares([...byId.values()]);
 }
 
-/** The same sessions, and her timer as if she finished it now. */
+/** The same sessions, and the timer as if it finished now. */
 export function withRunningTimer(
     sessions: KnownSession[],
     timer: Timer,

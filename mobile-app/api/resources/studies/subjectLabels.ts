@@ -15,7 +15,7 @@ function labelled(subject: UserSubject, others: UserSubject[]): UserSubject {
 }
 
 /**
- * Tells apart subjects that share a name. One that she takes keeps its plain
+ * Tells apart subjects that share a name. One that the user takes keeps its plain
  * name when its only twin is dropped.
  */
 export function withSubjectLabels(me: Me): Me {

@@ -1,7 +1,7 @@
 import type { WriteContext } from '@/api/queue/handler';
 import type { TakenOver } from '@/stores/ledger';
 
-/** She answered "When did you stop?" for a timer that a Take over had saved. */
+/** The user answered "When did you stop?" for a timer that a Take over had saved. */
 export function noteAlreadySaved(
     { ledger, clock }: WriteContext,
     { id, startedAt, subjectName }: Omit<TakenOver, 'learnedAt' | 'outcome'>

@@ -48,7 +48,7 @@ export const users = pgTable(
         appBlockingOn: boolean('app_blocking_on').notNull().default(false),
         theme: text('theme', { enum: THEMES }).notNull().default('system'),
         createdAt: instant('created_at').notNull(),
-        /** Rises whenever a write takes this row, as all that touch her study do. */
+        /** Rises whenever a write takes this row, as all that touch the user's study do. */
         version: bigint('version', { mode: 'number' }).notNull().default(0),
     },
     (table) => [index('users_nickname_looks').using('gin', table.nicknameLooks)]
