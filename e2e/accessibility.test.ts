@@ -7,7 +7,6 @@ import { openPhone, type Phone } from './support/phone';
 import { startServer } from './support/server';
 import { tourOnboarding, tourSampleAccount } from './support/tour';
 
-const SETTLE_MS = 300;
 const TIMEOUT_MS = 420_000;
 
 async function axeFaults(page: Page) {
@@ -59,7 +58,7 @@ test.each([
         const browser = await launchChromium();
         const faults: string[] = [];
         const check = (phone: Phone) => async (screen: string) => {
-            await phone.page.waitForTimeout(SETTLE_MS);
+            await phone.untilQuiet();
             const found = [
                 ...(await axeFaults(phone.page)),
                 ...(await smallTargets(phone.page)),

@@ -8,8 +8,6 @@ import { launchChromium } from './support/browser';
 import { openPhone } from './support/phone';
 import { startServer } from './support/server';
 
-const CACHE_SAVED_MS = 2000;
-
 const server = await startServer({ date: '2027-01-05', time: '16:00' });
 const browser = await launchChromium();
 try {
@@ -38,7 +36,7 @@ try {
     await phone.tap('Done');
     await phone.tab('League');
     await phone.see('Sample (you)');
-    await phone.page.waitForTimeout(CACHE_SAVED_MS);
+    await phone.untilCached('"division"');
 
     await phone.context.setOffline(true);
     await phone.tab('Focus');

@@ -5,8 +5,6 @@ import { openPhone, type Phone } from './support/phone';
 import { startServer } from './support/server';
 import { tourOnboarding, tourSampleAccount } from './support/tour';
 
-const SETTLE_MS = 600;
-
 const [scheme = 'dark', size = '390x844'] = process.argv.slice(2);
 const [width = 0, height = 0] = size.split('x').map(Number);
 const options = {
@@ -18,7 +16,7 @@ const options = {
 
 const picture = (phone: Phone) => async (screen: string) => {
     await phone.page.mouse.move(0, 0);
-    await phone.page.waitForTimeout(SETTLE_MS);
+    await phone.untilQuiet();
     await phone.page.screenshot({
         path: `e2e/screenshots/${scheme}-${width}/${screen}.png`,
     });

@@ -1,7 +1,7 @@
 import type { Locator } from 'playwright-core';
 import { expect, test } from 'vitest';
 
-import { SECOND_TAP } from '../mobile-app/hooks/secondTap';
+import { untilTapOver } from './support/deliberateTap';
 import type { Phone } from './support/phone';
 import { setUpWorld } from './support/world';
 
@@ -10,7 +10,7 @@ const world = setUpWorld();
 /** Twice at one place, `across` the button's width, whatever is there by then. */
 async function doubleTap(phone: Phone, name: string, across = 0.5) {
     const button = phone.role('button', name);
-    const rest = () => phone.page.waitForTimeout(SECOND_TAP.withinMs * 2);
+    const rest = () => untilTapOver(phone.page);
     await button.waitFor();
     await rest();
     const { x, y, width, height } = (await button.boundingBox())!;

@@ -55,13 +55,14 @@ test('a switch reaches the user’s other device at once, even in another zone, 
         .toMatchObject({ timezone: 'Australia/Perth' });
     await a.tap('Settings');
     await b.tap('Settings');
-    await a.page.waitForTimeout(1000);
+    await a.untilQuiet();
     const calls = callsOf(a, '/me');
     await a.tap('Share weekly totals', 'switch');
     await expect
         .poll(() => b.role('switch', 'Share weekly totals').isChecked())
         .toBe(false);
-    await a.page.waitForTimeout(1000);
+    await expect.poll(() => calls).toContain('GET');
+    await a.untilQuiet();
     expect(calls).toEqual(['PATCH', 'GET']);
 });
 

@@ -1,6 +1,6 @@
 // A test can tap what has just appeared under its last tap sooner than a person
 // could see it, and the app rightly takes that for a double tap.
-import type { BrowserContext, Locator } from 'playwright-core';
+import type { BrowserContext, Locator, Page } from 'playwright-core';
 
 import { SECOND_TAP } from '../../mobile-app/hooks/secondTap';
 
@@ -11,6 +11,7 @@ const WATCHER = `
         const over = new Promise((resolve) =>
             requestAnimationFrame(() =>
                 requestAnimationFrame(() => setTimeout(resolve, ${SECOND_TAP.withinMs}))));
+        window.lastTapOver = over;
         window.clearOfLastTap = (target) => {
             target.scrollIntoViewIfNeeded();
             const { x, y, width, height } = target.getBoundingClientRect();
@@ -25,6 +26,9 @@ type Watched = { clearOfLastTap?(target: Element): Promise<void> | undefined };
 
 export const watchTaps = (context: BrowserContext) =>
     context.addInitScript(WATCHER);
+
+/** Waits until the next tap, wherever it lands, is not a second one. */
+export const untilTapOver = (page: Page) => page.evaluate('window.lastTapOver');
 
 /** Waits only when the target lies under a tap of a moment ago. */
 export async function tapDeliberately(target: Locator) {

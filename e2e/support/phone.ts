@@ -3,6 +3,7 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { SYDNEY } from '../../testing/clock';
 import { PHONE, safeAreasOf } from './browser';
 import { tapDeliberately, watchTaps } from './deliberateTap';
+import { watchCalls } from './quiet';
 import type { TestServer } from './server';
 
 const NOT_IN_A_HIDDEN_TAB = ':not([aria-hidden="true"] *)';
@@ -40,6 +41,7 @@ export async function openPhone(
     await context.addInitScript('delete Navigator.prototype.connection');
     if (!ownClock) await context.clock.setSystemTime(server.now());
     await watchTaps(context);
+    const untilQuiet = watchCalls(context);
     const crashes: Error[] = [];
     context.on('weberror', (failure) => crashes.push(failure.error()));
 
@@ -87,6 +89,19 @@ export async function openPhone(
                       })
                     : route.abort();
             });
+        },
+        untilQuiet: () => untilQuiet(phone.page),
+        /** The cache is saved a moment after it changes. */
+        async untilCached(words: string) {
+            await phone.untilQuiet();
+            await phone.page.waitForFunction(
+                (text) =>
+                    Object.entries(localStorage).some(
+                        ([key, value]) =>
+                            key.endsWith('.cache') && value.includes(text)
+                    ),
+                words
+            );
         },
         /** As the system does: with no chance to tidy up. */
         kill: () => phone.page.close(),

@@ -163,7 +163,8 @@ test('two browser tabs share one timer and lose nothing', async () => {
 test('a tick changes only the digits, and touches neither storage nor the network', async () => {
     const phone = await (await world.student('Still')).phone();
     await phone.tap('Start');
-    await phone.page.waitForTimeout(3000);
+    await expect.poll(phone.digits).toMatch(/^00:0[3-9]/);
+    await phone.untilQuiet();
     const requests: string[] = [];
     phone.page.on('request', (request) => requests.push(request.url()));
     const touched = await phone.page.evaluate(async () => {
@@ -181,7 +182,11 @@ test('a tick changes only the digits, and touches neither storage nor the networ
             characterData: true,
             attributes: true,
         });
-        await new Promise((resolve) => setTimeout(resolve, 3000));
+        const digits = document.querySelector('[role=timer]')!;
+        for (const shown = new Set(); shown.size < 4;) {
+            shown.add(digits.textContent);
+            await new Promise(requestAnimationFrame);
+        }
         return [...seen];
     });
     expect(touched).toEqual(['timer']);
