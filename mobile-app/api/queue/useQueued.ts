@@ -1,5 +1,7 @@
+import { startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 
 import { useAccountData } from '@/api/AccountDataContext';
 
@@ -18,4 +20,22 @@ export function useQueued<W extends Write>(isWanted: Test<W>) {
         useAccountData().ledger,
         useShallow((ledger) => only(ledger, isWanted))
     );
+}
+
+/**
+ * The same, but a change renders after the tap's own frame. For totals, which
+ * Finish changes on every screen under its summary: worth 80 ms at 4× slowdown.
+ */
+export function useQueuedLater<W extends Write>(isWanted: Test<W>) {
+    const { ledger } = useAccountData();
+    const [queue, setQueue] = useState(() => only(ledger.getState(), isWanted));
+    useEffect(() => {
+        function follow() {
+            const next = only(ledger.getState(), isWanted);
+            if (!shallow(next, queue)) startTransition(() => setQueue(next));
+        }
+        follow();
+        return ledger.subscribe(follow);
+    }, [ledger, isWanted, queue]);
+    return queue;
 }

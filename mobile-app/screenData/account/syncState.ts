@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { isWorthRetrying } from '@/api/queue/refusals';
-import { useQueued } from '@/api/queue/useQueued';
+import { useQueuedLater } from '@/api/queue/useQueued';
 import { handlerOf, isUserChange } from '@/api/queue/writes';
 import { countWaitingSessions } from '@/api/resources/sessions/writes';
 import type { SyncQueueScreen } from '@/components/account/SyncQueueScreen';
@@ -13,7 +13,7 @@ import type { SyncState } from '@/viewModels';
 
 export function useSyncState(): SyncState {
     const { status } = useAccount();
-    const queue = useQueued(isUserChange);
+    const queue = useQueuedLater(isUserChange);
     return {
         outage: useStore(status, ({ outage }) => outage),
         storageFailing: useStore(status, (state) => state.storageFailing),
@@ -24,14 +24,14 @@ export function useSyncState(): SyncState {
 
 /** Not for a change that is sent at once, or its row would flash in and out. */
 export function useHasUnsynced(): boolean {
-    const waits = useQueued(isUserChange).length > 0;
+    const waits = useQueuedLater(isUserChange).length > 0;
     return useLasting(waits, SECOND_MS);
 }
 
 export function useSyncQueueData(): ScreenData<typeof SyncQueueScreen> {
     const account = useAccount();
     const { writes } = account;
-    const changes = useQueued(isUserChange).map((queued) => ({
+    const changes = useQueuedLater(isUserChange).map((queued) => ({
         key: queued.key,
         title: handlerOf(queued.write).describe(queued.write, account),
         reason: queued.refusal?.message ?? '',

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import type { AccountData } from '@/api/accountData';
 import { useAccountData } from '@/api/AccountDataContext';
-import { useQueued } from '@/api/queue/useQueued';
+import { useQueued, useQueuedLater } from '@/api/queue/useQueued';
 import { waitingWrites } from '@/api/queue/waiting';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
@@ -40,7 +40,7 @@ export function practiceQuery({ client }: AccountData) {
 export function usePracticePapers() {
     const { data } = useQuery(practiceQuery(useAccountData()));
     const saves = useQueued(isPracticeWrite);
-    const sessionWrites = useQueued(isSessionWrite);
+    const sessionWrites = useQueuedLater(isSessionWrite);
     return useMemo(() => {
         let papers = waitingWrites(saves).reduce(
             applyPracticeWrite,

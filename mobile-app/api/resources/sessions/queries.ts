@@ -16,7 +16,7 @@ import { useMemo } from 'react';
 
 import type { AccountData } from '@/api/accountData';
 import { useAccountData } from '@/api/AccountDataContext';
-import { useQueued } from '@/api/queue/useQueued';
+import { useQueuedLater } from '@/api/queue/useQueued';
 import { useToday, useZone } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
@@ -67,7 +67,7 @@ export function scoringRange(date: string): DateRange {
 
 function useKnown(saved: Session[] | undefined): KnownSession[] {
     const { clock } = useAccountData();
-    const queue = useQueued(isSessionWrite);
+    const queue = useQueuedLater(isSessionWrite);
     const zone = useZone();
     const today = useToday();
     return useMemo(
