@@ -59,9 +59,7 @@ test('a closed account cannot overwrite what its next sign-in stores', async () 
     await earlier.close([]);
     (await open(openAccountStorage(device, 'one'))).setState({ count: 2 });
     late.setState({ count: 1 });
-    expect(
-        (await open(openAccountStorage(device, 'one'))).getState()
-    ).toEqual({
+    expect((await open(openAccountStorage(device, 'one'))).getState()).toEqual({
         count: 2,
     });
 });

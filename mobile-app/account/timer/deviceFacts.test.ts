@@ -19,8 +19,8 @@ test('the last call quotes the points that finishing then earns', async () => {
 
     server.goTo('16:00');
     phone.timer.start(CHEMISTRY);
-    const { notices } = deriveDisplay(deviceFactsOf(phone.account), server.now);
-    const lastCall = notices.scheduled.find(({ kind }) => kind === 'last-call');
+    const { reminders } = deriveDisplay(deviceFactsOf(phone.account), server.now);
+    const lastCall = reminders.scheduled.find(({ kind }) => kind === 'last-call');
     expect(lastCall?.title).toBe('Finish by 22:00 to keep your 58 points');
 
     server.goTo('21:45');

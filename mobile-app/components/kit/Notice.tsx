@@ -15,7 +15,7 @@ interface Props {
     onDismiss?(): void;
 }
 
-/** A card that tells the user's something. Its children are its buttons. */
+/** A card that tells the user something. Its children are its buttons. */
 export function Notice({
     onDismiss,
     children,

@@ -4,11 +4,6 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '@/db/database';
 import { schools, subjects, universities } from '@/db/schema';
 import { excluded } from '@/repositories/sqlParts';
-import type {
-    CatalogueCourse,
-    CatalogueSchool,
-    CatalogueUniversity,
-} from '@/services/studies/lists/shippedLists';
 
 type SchoolSource = (typeof schools.source.enumValues)[number];
 
@@ -39,7 +34,7 @@ export function createCatalogueRepository(database: Database) {
             return database.sql.select().from(universities);
         },
 
-        async saveUniversities(rows: CatalogueUniversity[]) {
+        async saveUniversities(rows: (typeof universities.$inferInsert)[]) {
             await database.sql
                 .insert(universities)
                 .values(rows)
@@ -61,7 +56,7 @@ export function createCatalogueRepository(database: Database) {
                 .where(isNull(subjects.ownerUserId));
         },
 
-        async saveCourses(rows: CatalogueCourse[]) {
+        async saveCourses(rows: (typeof subjects.$inferInsert)[]) {
             await database.sql
                 .insert(subjects)
                 .values(rows)
@@ -79,7 +74,7 @@ export function createCatalogueRepository(database: Database) {
         },
 
         /** Makes these the only listed schools. The others stay, for their students. */
-        async listOnly(rows: CatalogueSchool[], source: SchoolSource) {
+        async listOnly(rows: Omit<typeof schools.$inferInsert, 'source'>[], source: SchoolSource) {
             await database.sql
                 .update(schools)
                 .set({ listed: false, replacedBy: null });

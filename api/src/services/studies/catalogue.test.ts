@@ -136,7 +136,7 @@ describe('an import by another process', () => {
         id: string,
         name: string,
         suburb: string
-    ): CatalogueSchool => ({ id, name, suburb, state: 'NSW', places: [] });
+    ): CatalogueSchool => ({ id, name, suburb, state: 'NSW', localities: [] });
     const ruse = school(
         '1',
         'James Ruse Agricultural High School',
