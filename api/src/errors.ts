@@ -42,6 +42,10 @@ export const REFUSALS = {
     nickname_taken: [409, 'That nickname is taken. Try another.'],
     timer_running: [409, 'A timer is already running on another device.'],
     timer_ended: [409, 'That timer has already ended.'],
+    note_changed: [
+        409,
+        'Another device changed this note, and the two are too long to join.',
+    ],
     too_many_sessions: [
         409,
         `A week holds at most ${LIMITS.sessionsPerWeek} sessions.`,

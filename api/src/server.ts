@@ -29,10 +29,10 @@ import { createHistogramCache } from '@/services/league/histogramCache';
 import { createTotalsNews } from '@/services/squads/totalsNews';
 import { forgetExpired } from '@/services/upkeep';
 
-import { watchModerator } from './services/account/moderation';
 import { fillMissingLooks } from './services/account/names/names';
 import type { Clock } from './services/ports';
 import { createCatalogueService } from './services/studies/catalogue';
+import { watchForDueWork } from './services/upkeep';
 
 export type { CodeDelivery };
 
@@ -119,7 +119,7 @@ export async function buildServer({
     app.addHook('onClose', async () => context.codeSender.close());
     await fillMissingLooks(context);
     app.addHook('onClose', context.totalsNews.stop);
-    app.addHook('preClose', await watchModerator(context, onFailure));
+    app.addHook('preClose', await watchForDueWork(context, onFailure));
     acceptSockets(io, context, onFailure);
     app.addHook('preClose', recheckTokens(io, context, onFailure));
     await app.register(apiRoutes, { context });

@@ -93,6 +93,11 @@ export async function furnishedStudent(api: Api) {
         pauseTimer: tap,
         resumeTimer: tap,
         finishTimer: tap,
+        finishTimerElsewhere: {
+            ...tap,
+            deviceId: 'tablet',
+            sittingId: timer.id,
+        },
         discardTimer: tap,
         listTasks: { date },
         createTask: { ...task, id: randomUUID() },

@@ -1,11 +1,13 @@
 import {
     emailProblem,
     isTimeZone,
+    LIMITS,
     type TextKind,
     textProblem,
     tidyEmail,
     tidyText,
     toIso,
+    TOO_MANY_PAUSES,
     YEAR_GROUPS,
 } from '@study-timer-friends/rules';
 import { z } from 'zod';
@@ -29,12 +31,23 @@ export const instant = z
 
 export const calendarDate = z.iso.date().refine(inRange, OUT_OF_RANGE);
 
-export const pauses = z.array(z.object({ from: instant, to: instant }));
+export const interval = z.object({ from: instant, to: instant });
+
+export const pauses = z.array(interval);
+
+export const postedPauses = pauses.max(
+    LIMITS.pausesPerSession,
+    TOO_MANY_PAUSES
+);
 
 export const uuid = z.guid('Expected a UUID').toLowerCase();
 
 /** The id of a school, university, subject or device. */
 export const textId = z.string().regex(/^[\w.:-]{1,200}$/, 'Expected an id');
+
+export const sitting = z.object({ id: uuid, startedAt: instant });
+
+export const round = z.int().min(1).max(10_000);
 
 export const idParams = z.object({ id: uuid });
 

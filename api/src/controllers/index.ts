@@ -5,6 +5,7 @@ import { Refusal } from '@/errors';
 import { requireProfile } from '@/services/account/accounts';
 import { authenticate } from '@/services/account/tokens';
 import { recountMarkedWeeks } from '@/services/league/scores';
+import { saveLongPause } from '@/services/timer/interimSaves';
 
 import { accountRoutes, settingsRoutes } from './account/profile';
 import { signInRoutes } from './account/signIn';
@@ -55,6 +56,9 @@ const signedInRoutes: Routes = async (app, options) => {
     // The console cannot call the API, so any request follows up a voiding.
     app.addHook('preHandler', async ({ caller }) => {
         if (caller.weeksAreMarked) await recountMarkedWeeks(options.context);
+        // So that the caller's own read never misses a long pause.
+        if ((caller.timerSaveAt ?? Infinity) <= options.context.clock())
+            await saveLongPause(options.context, caller.id);
     });
     app.register(accountRoutes, options);
     app.register(catalogueRoutes, options);

@@ -1,10 +1,7 @@
-import {
-    LIMITS,
-    SESSION_SOURCES,
-    UNCOUNTED_REASONS,
-} from '@study-timer-friends/rules';
+import { SESSION_SOURCES, UNCOUNTED_REASONS } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
+import * as corrections from '@/services/sessions/corrections';
 import { postSession } from '@/services/sessions/sessionArrival';
 import * as history from '@/services/sessions/sessionHistory';
 import { listCheers } from '@/services/squads/cheers';
@@ -13,16 +10,20 @@ import {
     calendarDate,
     idParams,
     instant,
+    interval,
     itemsOf,
     pauses,
     person,
+    postedPauses,
+    round,
+    sitting,
     textId,
     typedText,
     uuid,
 } from './fields';
 import type { Routes } from './routes';
 
-const session = z
+export const session = z
     .object({
         id: z.string(),
         userId: z.string(),
@@ -43,6 +44,11 @@ const session = z
         localDate: z.string(),
         weekKey: z.string(),
         timezone: z.string(),
+        sitting,
+        round: z.int(),
+        provisional: z.boolean(),
+        takenOverAt: instant.nullable(),
+        cutMin: z.int(),
     })
     .meta({ id: 'Session' });
 
@@ -52,14 +58,12 @@ const posted = z.object({
     source: z.enum(SESSION_SOURCES),
     startedAt: instant,
     endedAt: instant,
-    pauses: pauses
-        .max(
-            LIMITS.pausesPerSession,
-            `A session can have at most ${LIMITS.pausesPerSession} pauses.`
-        )
-        .optional(),
+    pauses: postedPauses.optional(),
     taskId: uuid.nullish(),
     note: typedText('note').nullish(),
+    sitting: sitting.optional(),
+    round: round.optional(),
+    deviceId: textId.optional(),
 });
 
 /** The start and id of a page's last session. Clients treat it as opaque. */
@@ -93,6 +97,8 @@ export const sessionRoutes: Routes = async (app, { context }) => {
                 pauses: body.pauses ?? [],
                 taskId: body.taskId ?? null,
                 note: body.note || null,
+                round: body.round ?? 1,
+                deviceId: body.deviceId ?? null,
             })
     );
 
@@ -134,18 +140,24 @@ export const sessionRoutes: Routes = async (app, { context }) => {
                 params: idParams,
                 body: posted
                     .pick({ subjectId: true, endedAt: true, note: true })
+                    .extend({
+                        pause: interval,
+                        previousNote: typedText('note'),
+                        keptWhole: z.literal(true),
+                    })
                     .partial(),
                 response: { 200: session },
             },
         },
         ({ caller, params, body }) =>
-            history.correct(context, caller.id, params.id, body)
+            corrections.correct(context, caller.id, params.id, body)
     );
 
     app.delete(
         '/sessions/:id',
         { schema: { operationId: 'deleteSession', params: idParams } },
-        ({ caller, params }) => history.remove(context, caller.id, params.id)
+        ({ caller, params }) =>
+            corrections.remove(context, caller.id, params.id)
     );
 
     app.get(

@@ -1,4 +1,5 @@
 import { PGlite } from '@electric-sql/pglite';
+import { MINUTE_MS, toIso } from '@study-timer-friends/rules';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -47,36 +48,52 @@ function addExamDates(
     }
 }
 
+/** Today's server on that release's database, at the moment that it was saved. */
+async function openRelease(release: string) {
+    const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
+    const expected: Expected = JSON.parse(
+        read(FIXTURES, release, 'expected.json')
+    );
+    const dataDir = mkdtempSync(join(tmpdir(), 'study-timer-'));
+    onTestFinished(() => rmSync(dataDir, { recursive: true }));
+
+    const restored = await PGlite.create(join(dataDir, 'database'));
+    await restored.exec(read(FIXTURES, release, 'database.sql'));
+    await restored.close();
+    // A PGlite on another major version could not open that release's folders.
+    expect(Number(read(dataDir, 'database', 'PG_VERSION'))).toBe(
+        expected.embeddedMajorVersion
+    );
+
+    const database = await openDatabase({ kind: 'embedded', dataDir });
+    onTestFinished(() => database.close());
+    const clock = { now: expected.now };
+    const app = await buildServer({
+        database,
+        clock: () => clock.now,
+        codeDelivery: { kind: 'fixed' },
+    });
+    onTestFinished(() => app.close());
+
+    async function ask(token: string, url: string, payload?: object) {
+        const headers = { authorization: `Bearer ${token}` };
+        return (
+            await app.inject({
+                method: payload ? 'POST' : 'GET',
+                url,
+                headers,
+                payload,
+            })
+        ).json();
+    }
+    return { expected, clock, ask };
+}
+
 it.each(readdirSync(FIXTURES))(
     'opens the database of release %s whole',
     async (release) => {
-        const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
-        const expected: Expected = JSON.parse(
-            read(FIXTURES, release, 'expected.json')
-        );
-        const dataDir = mkdtempSync(join(tmpdir(), 'study-timer-'));
-        onTestFinished(() => rmSync(dataDir, { recursive: true }));
-
-        const restored = await PGlite.create(join(dataDir, 'database'));
-        await restored.exec(read(FIXTURES, release, 'database.sql'));
-        await restored.close();
-        // A PGlite on another major version could not open that release's folders.
-        expect(Number(read(dataDir, 'database', 'PG_VERSION'))).toBe(
-            expected.embeddedMajorVersion
-        );
-
-        const database = await openDatabase({ kind: 'embedded', dataDir });
-        onTestFinished(() => database.close());
-        const app = await buildServer({
-            database,
-            clock: () => expected.now,
-            codeDelivery: { kind: 'fixed' },
-        });
-        onTestFinished(() => app.close());
-        async function get(url: string, token: string) {
-            const headers = { authorization: `Bearer ${token}` };
-            return (await app.inject({ url, headers })).json();
-        }
+        const { expected, ask } = await openRelease(release);
+        const get = (url: string, token: string) => ask(token, url);
         for (const { token, path, body } of expected.replies) {
             const { nickname } = await get('/me', token);
             const reply = await get(path, token);
@@ -92,3 +109,58 @@ it.each(readdirSync(FIXTURES))(
         }
     }
 );
+
+it('finishes the timers that release 0.2.0 left, for phones that have not updated', async () => {
+    const { expected, clock, ask } = await openRelease('0.2.0-timers');
+    const id = '00000000-0000-4000-8000-000000000001';
+    const ago = (minutes: number) => toIso(expected.now - minutes * MINUTE_MS);
+    function student(nickname: string) {
+        const { token } = expected.replies.find(
+            ({ body }) => 'nickname' in body && body.nickname === nickname
+        )!;
+        const session = {
+            id,
+            subjectId: 'hsc-chemistry',
+            source: 'timed',
+            startedAt: ago(120),
+            endedAt: ago(0),
+        };
+        return {
+            read: (url: string) => ask(token, url),
+            post: (changes: object = {}) =>
+                ask(token, '/sessions', { ...session, ...changes }),
+        };
+    }
+    const pauses = [{ from: ago(120), to: ago(110) }];
+
+    // Each of these was taken over, and its own record is still cut there.
+    expect(await student('interim').post({ pauses })).toMatchObject({
+        durationMin: 30,
+        counted: true,
+    });
+    expect(await student('emptied').post({ pauses })).toMatchObject({
+        durationMin: 15,
+    });
+    expect(await student('corrected').post()).toMatchObject({
+        durationMin: 25,
+        note: 'Edited',
+    });
+    const taker = { id: id.replace(/1$/, '2'), startedAt: ago(80) };
+    expect(await student('interim').post(taker)).toMatchObject({
+        durationMin: 80,
+    });
+    expect(await student('running').post()).toMatchObject({ durationMin: 120 });
+
+    clock.now += 20 * MINUTE_MS;
+    expect((await student('paused').read('/league/division')).minutes).toBe(
+        110
+    );
+    expect(await student('paused').read(`/timer?id=${id}`)).toEqual({
+        timer: null,
+        endedAt: null,
+    });
+    // Its week was over before the upgrade, so the server leaves it to its device.
+    expect(
+        (await student('lastweek').read('/league/last-week')).result.minutes
+    ).toBe(30);
+});

@@ -1,6 +1,11 @@
 import { MINUTE_MS, wholeMinutes } from '../duration';
 import { LIMITS } from '../limits';
-import type { SessionSource } from '../sessions/session';
+import {
+    datedAt,
+    type InSitting,
+    type SessionSource,
+} from '../sessions/session';
+import { byStart, carryingSeconds } from '../sessions/sitting';
 import {
     focusIntervals,
     type Interval,
@@ -18,7 +23,7 @@ interface CountableSpan extends Span {
     voidedTime?: Interval[] | null;
 }
 
-export interface ScoredSpan extends CountableSpan {
+export interface ScoredSpan extends CountableSpan, InSitting {
     id: string;
     subjectId: string;
     weekKey: string;
@@ -47,21 +52,26 @@ export interface WeekScore {
     credits: Map<string, SessionCredit>;
 }
 
-type IdentifiedSpan = Span & { id: string };
+type SharedSpan = Span & InSitting & { id: string; weekKey?: string };
 
-const byStart = (a: IdentifiedSpan, b: IdentifiedSpan) =>
-    a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1);
+/** Sessions with the same key carry their seconds over to one another. */
+const roundingKey = ({ id, sitting, weekKey }: SharedSpan) =>
+    `${sitting?.id ?? id} ${weekKey}`;
 
 /** Rounds down what is uncovered, so that no sum exceeds the time that passed. */
-function shareTime<Session>(
+function shareTime<Session extends SharedSpan>(
     inOrder: Session[],
-    intervalsOf: (session: Session) => Interval[]
+    intervalsOf: (session: Session) => Interval[],
+    allow: (session: Session, wonMs: number) => number = (_, wonMs) => wonMs
 ): [Session, TimeShare][] {
     const claims = inOrder.map(intervalsOf);
+    const minutesOf = carryingSeconds();
     return sweep(claims).map((wonMs, index) => {
-        const minutes = wholeMinutes(wonMs);
-        const overlapMin = wholeMinutes(totalMs(claims[index]!)) - minutes;
-        return [inOrder[index]!, { minutes, overlapMin }];
+        const session = inOrder[index]!;
+        const minutes = minutesOf(roundingKey(session), allow(session, wonMs));
+        const overlapMin =
+            wholeMinutes(totalMs(claims[index]!)) - wholeMinutes(wonMs);
+        return [session, { minutes, overlapMin }];
     });
 }
 
@@ -70,7 +80,7 @@ function shareTime<Session>(
  * study before added, and then to the earlier start.
  */
 export function countOnce(
-    sessions: (IdentifiedSpan & { source: SessionSource })[]
+    sessions: (SharedSpan & { source: SessionSource })[]
 ): Map<string, TimeShare> {
     const inOrder = [...sessions].sort(
         (a, b) =>
@@ -80,6 +90,21 @@ export function countOnce(
     return new Map(
         shareTime(inOrder, focusIntervals).map(([{ id }, share]) => [id, share])
     );
+}
+
+/** The sessions that begin in a sitting's first six hours have one cap between them. */
+function sharingCaps() {
+    const used = new Map<string, number>();
+    return (session: SharedSpan, wonMs: number) => {
+        const key = `${roundingKey(session)} ${datedAt(session)}`;
+        const usedMs = used.get(key) ?? 0;
+        const allowedMs = Math.min(
+            wonMs,
+            LIMITS.maxCountedMin * MINUTE_MS - usedMs
+        );
+        used.set(key, usedMs + allowedMs);
+        return allowedMs;
+    };
 }
 
 /** The session's focus, up to the most of it that may count. */
@@ -125,7 +150,11 @@ export function scoreWeek(sessions: ScoredSpan[], weekKey: string): WeekScore {
     const credits = new Map<string, SessionCredit>();
     let total = 0;
 
-    for (const [session, share] of shareTime(inOrder, countableIntervals)) {
+    for (const [session, share] of shareTime(
+        inOrder,
+        countableIntervals,
+        sharingCaps()
+    )) {
         if (session.weekKey !== weekKey) continue;
         const { minutes, overlapMin } = share;
         credits.set(session.id, {

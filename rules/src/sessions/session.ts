@@ -7,7 +7,14 @@ import {
 } from '../calendar';
 import { MINUTE_MS, wholeMinutes } from '../duration';
 import { LIMITS } from '../limits';
-import { cutSpan, type Span, spanFocusMs, totalMs } from './span';
+import {
+    cutSpan,
+    type Interval,
+    type Span,
+    spanFocusMs,
+    totalMs,
+    withoutTime,
+} from './span';
 
 export const SESSION_SOURCES = ['timed', 'added'] as const;
 export type SessionSource = (typeof SESSION_SOURCES)[number];
@@ -20,6 +27,31 @@ export const UNCOUNTED_REASONS = [
     'voided',
 ] as const;
 export type UncountedReason = (typeof UNCOUNTED_REASONS)[number];
+
+/** From Start to Finish or a long pause. Its id is its first session's. */
+export interface Sitting {
+    id: string;
+    startedAt: number;
+}
+
+/** A sitting's first session, or one that is all of it, need not name it. */
+export interface InSitting {
+    startedAt: number;
+    sitting?: Sitting;
+}
+
+/** The moment that gives a session its day and week. Those that share one share a cap. */
+export function datedAt({ startedAt, sitting }: InSitting): number {
+    const isEarly =
+        sitting && startedAt - sitting.startedAt < LIMITS.timerLifeMs;
+    return isEarly ? sitting.startedAt : startedAt;
+}
+
+/** Why that cannot be its sitting, or null. */
+export const sittingProblem = ({ startedAt, sitting }: InSitting) =>
+    sitting && sitting.startedAt > startedAt
+        ? 'A sitting cannot start after one of its sessions.'
+        : null;
 
 export interface MeasuredSpan extends Span {
     pausedMs: number;
@@ -51,44 +83,56 @@ export function measureSpan(
     };
 }
 
+/** Without Monday's grace, no study that crosses Sunday midnight could count. */
+export function hasGrace(
+    { localDate: date, timezone }: { localDate: string; timezone: string },
+    endedAt: number,
+    arrivedAt: number
+) {
+    return (
+        date === weekAround(date).to &&
+        endedAt >= weekEndsAt(date, timezone) - MINUTE_MS &&
+        arrivedAt < weekSettlesAt(date, timezone)
+    );
+}
+
 /** Whether a timed session came in time for its week, and how much of it. */
 function judgeArrival(
     span: Span,
+    day: { localDate: string; timezone: string },
     arrivedAt: number,
-    zone: string,
     seenFocusMs: number | null
 ): Pick<JudgedSession, 'countableMin'> & { late: boolean } {
-    const whole = { late: false, countableMin: null };
-    const late = { late: true, countableMin: null };
-    const date = localDate(span.startedAt, zone);
-    const weekEnd = weekEndsAt(date, zone);
-    if (arrivedAt < weekEnd) return whole;
-    if (arrivedAt >= weekSettlesAt(date, zone)) return late;
-
-    // Without this grace, no session that crosses midnight could count.
-    const isSunday = date === weekAround(date).to;
-    if (isSunday && span.endedAt >= weekEnd - MINUTE_MS) return whole;
-
-    if (seenFocusMs === null) return late;
-    const seenMin = wholeMinutes(seenFocusMs);
-    if (wholeMinutes(spanFocusMs(span)) <= seenMin) return whole;
+    const isInTime =
+        arrivedAt < weekEndsAt(day.localDate, day.timezone) ||
+        hasGrace(day, span.endedAt, arrivedAt);
+    const seenMin = wholeMinutes(seenFocusMs ?? -MINUTE_MS);
+    if (isInTime || wholeMinutes(spanFocusMs(span)) <= seenMin) {
+        return { late: false, countableMin: null };
+    }
     return seenMin < LIMITS.minCountedMin
-        ? late
+        ? { late: true, countableMin: null }
         : { late: false, countableMin: seenMin };
+}
+
+/** An end that is well ahead of the server's clock is cut back to its arrival. */
+export function endingBy(span: Span, arrivedAt: number): Span {
+    const latest = arrivedAt + LIMITS.clockToleranceMs;
+    const overruns = span.startedAt <= latest && span.endedAt > latest;
+    return overruns ? cutSpan(span, arrivedAt) : span;
 }
 
 /**
  * Fixes a session's length, day, week and standing as it arrives.
- * `seenFocusMs` is its focus at the last pause that reached the server before
- * its week closed.
+ * `seenFocusMs` is how much of it the server had heard of in time.
  */
 export function judgeSession(
-    posted: Span & { source: SessionSource },
+    posted: Span & InSitting & { source: SessionSource },
     arrivedAt: number,
-    zone: string,
+    timezone: string,
     seenFocusMs: number | null = null
 ): JudgedSession {
-    const date = localDate(posted.startedAt, zone);
+    const date = localDate(datedAt(posted), timezone);
     const judged = (
         span: Span,
         reason: UncountedReason | null,
@@ -99,27 +143,43 @@ export function judgeSession(
         weekKey: weekKeyOf(date),
         countableMin,
     });
-    const latest = arrivedAt + LIMITS.clockToleranceMs;
-    if (posted.source === 'added') return judged(posted, 'added');
-    if (posted.startedAt > latest) return judged(posted, 'clock');
 
-    const span = posted.endedAt > latest ? cutSpan(posted, arrivedAt) : posted;
+    if (posted.source === 'added') return judged(posted, 'added');
+    if (posted.startedAt > arrivedAt + LIMITS.clockToleranceMs)
+        return judged(posted, 'clock');
+    const span = endingBy(posted, arrivedAt);
+    const day = { localDate: date, timezone };
     const { late, countableMin } = judgeArrival(
         span,
+        day,
         arrivedAt,
-        zone,
         seenFocusMs
     );
     return judged(span, late ? 'synced_late' : null, countableMin);
 }
 
-/** "I stopped earlier". A later end changes nothing. */
-export function shortenSession(
-    session: Span & { uncountedReason: UncountedReason | null },
-    endedAt: number
-): MeasuredSpan {
-    return measureSpan(cutSpan(session, endedAt), session.uncountedReason);
+/** The focus of a timer's span if it is in time for its week now, and otherwise null. */
+export function focusSeenInTime(
+    timed: Span & InSitting,
+    now: number,
+    timezone: string
+) {
+    const judged = judgeSession({ ...timed, source: 'timed' }, now, timezone);
+    return judged.uncountedReason === 'synced_late' ? null : spanFocusMs(timed);
 }
+
+/** What the user can take out of a saved session. Nothing makes one longer. */
+export interface SpanCorrection {
+    /** "I stopped earlier". A later end changes nothing. */
+    endedAt?: number;
+    /** A break that the timer ran through. */
+    pause?: Interval;
+}
+
+export const correctSpan = (
+    span: Span,
+    { endedAt = Infinity, pause }: SpanCorrection
+) => withoutTime(cutSpan(span, endedAt), pause ? [pause] : []);
 
 /** Why this cannot be saved as added study, or null. */
 export function addedStudyProblem(span: Span, now: number): string | null {

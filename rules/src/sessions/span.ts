@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits';
+
 /** Two instants, in milliseconds since the epoch. */
 export interface Interval {
     from: number;
@@ -17,6 +19,12 @@ export interface IsoSpan {
     endedAt: string;
     pauses: { from: string; to: string }[];
 }
+
+export const spanOf = ({ startedAt, endedAt, pauses }: Span): Span => ({
+    startedAt,
+    endedAt,
+    pauses,
+});
 
 export const toIso = (at: number) => new Date(at).toISOString();
 
@@ -108,6 +116,25 @@ export function untilLastFocus(span: Span): Span {
     const stretches = focusIntervals(span).filter(({ from, to }) => to > from);
     return cutSpan(span, stretches.at(-1)?.to ?? span.startedAt);
 }
+
+/** The span with those times taken out: as pauses, or off its end. It keeps its start. */
+export function withoutTime(span: Span, holes: Interval[]): Span {
+    const { startedAt } = span;
+    const left = subtractIntervals(focusIntervals(span), holes);
+    if (totalMs(left) === spanFocusMs(span)) return spanOf(span);
+    const resumes = left.map(({ from }, index) => ({
+        from: left[index - 1]?.to ?? startedAt,
+        to: from,
+    }));
+    return {
+        startedAt,
+        endedAt: left.at(-1)?.to ?? startedAt,
+        // One of no length marks a tap, which a Take over goes by.
+        pauses: resumes.filter(({ to }) => to > startedAt),
+    };
+}
+
+export const TOO_MANY_PAUSES = `A session can have at most ${LIMITS.pausesPerSession} pauses.`;
 
 /** Why no timer could have made this span, or null. */
 export function spanProblem(span: Span): string | null {

@@ -3,13 +3,8 @@ import { expect, test } from 'vitest';
 
 import { SEEDED } from '../../test/sydney';
 import { formatStopwatch, HOUR_MS, MINUTE_MS } from '../duration';
-import {
-    breakWarningMs,
-    focusLength,
-    paperLength,
-    readLength,
-    signalsOf,
-} from './length';
+import { focusLength, paperLength, readLength, signalsOf } from './length';
+import { breakWarningMs, startSitting } from './progress';
 
 const PAPER = paperLength(5, 180);
 
@@ -55,8 +50,10 @@ test('a paper signals the start of writing, ten minutes left and pens down', () 
 });
 
 test('the warning to take a break waits for pens down', () => {
-    expect(breakWarningMs(PAPER)).toBe(190 * MINUTE_MS);
-    expect(breakWarningMs(focusLength(25))).toBe(3 * HOUR_MS);
+    expect(breakWarningMs(startSitting('id', 0, PAPER))).toBe(190 * MINUTE_MS);
+    expect(breakWarningMs(startSitting('id', 0, focusLength(25)))).toBe(
+        3 * HOUR_MS
+    );
 });
 
 test('a length carried to another subject reads as if nothing had changed', () => {

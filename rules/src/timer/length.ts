@@ -10,11 +10,13 @@ export interface Phase {
 /** What a timer counts down. It never ends the timer, or changes its points. */
 export interface Length {
     phases: Phase[];
-    /** How much of it had gone before this timer, on another subject. */
+    /** How much had gone before this timer. Negative for a round that began within it. */
     carriedMs: number;
+    /** The user's own choice of break, in place of a fifth of the length. */
+    breakMin?: number;
 }
 
-export type TimerReading =
+export type LengthReading =
     | { state: 'open' | 'overtime'; shownMs: number }
     | {
           state: 'counting';
@@ -31,10 +33,11 @@ export interface Signal {
     atFocusMs: number;
 }
 
-// So that the warning does not sound over the signal for pens down.
-const WARNING_AFTER_END_MS = 5 * MINUTE_MS;
-
-export const focusLength = (minutes: number): Length => ({
+export const focusLength = (
+    minutes: number,
+    breakMin?: number | null
+): Length => ({
+    ...(breakMin && { breakMin }),
     phases: [{ kind: 'focus', minutes }],
     carriedMs: 0,
 });
@@ -71,19 +74,10 @@ export const lengthEndMs = (length: Length) =>
 export const paperLeftMs = (length: Length | null, focusMs: number) =>
     length && isPaper(length) ? Math.max(0, lengthEndMs(length) - focusMs) : 0;
 
-/** What is left after that much focus, or a fresh round once nothing is. */
-export function lengthAfter(length: Length, focusMs: number): Length | null {
-    if (focusMs < lengthEndMs(length)) {
-        return { ...length, carriedMs: length.carriedMs + focusMs };
-    }
-    // Nobody sits the same paper twice running.
-    return isPaper(length) ? null : { ...length, carriedMs: 0 };
-}
-
 export function readLength(
     length: Length | null,
     focusMs: number
-): TimerReading {
+): LengthReading {
     if (!length) return { state: 'open', shownMs: focusMs };
     const phase = phaseBounds(length).find(({ to }) => focusMs < to);
     if (!phase) {
@@ -111,10 +105,4 @@ export function signalsOf(length: Length | null): Signal[] {
     }
     signals.push({ kind: 'time-up', atFocusMs: lengthEndMs(length) });
     return signals.filter(({ atFocusMs }) => atFocusMs > 0);
-}
-
-/** The focus time at which to suggest a break. It waits for the length to end. */
-export function breakWarningMs(length: Length | null): number {
-    const afterEnd = length ? lengthEndMs(length) + WARNING_AFTER_END_MS : 0;
-    return Math.max(LIMITS.longSessionWarningMs, afterEnd);
 }

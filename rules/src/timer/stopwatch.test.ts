@@ -5,14 +5,13 @@ import { at, SEEDED } from '../../test/sydney';
 import { formatStopwatch, HOUR_MS, MINUTE_MS } from '../duration';
 import { LIMITS } from '../limits';
 import { spanFocusMs, spanProblem } from '../sessions/span';
+import { canDiscard, carryOn, startSitting } from './progress';
 import {
-    canDiscard,
     canPause,
     focusMs,
     hasExpired,
     hasLapsed,
     isLive,
-    pauseLapsesAt,
     pauseStopwatch,
     resumeStopwatch,
     spanUntil,
@@ -94,30 +93,28 @@ test('the timer keeps within the limit on pauses', () => {
     expect(canPause(watch)).toBe(false);
 });
 
-test('Discard goes by focus time, and expiry by time since the start', () => {
-    const running = startStopwatch(START);
-    const paused = pauseStopwatch(running, START + 30_000);
+test('Discard goes by focus time, and only in a sitting’s first part', () => {
+    const running = startSitting('first', START, null);
     expect(canDiscard(running, START + MINUTE_MS - 1)).toBe(true);
     expect(canDiscard(running, START + MINUTE_MS)).toBe(false);
-    expect(canDiscard(paused, START + HOUR_MS)).toBe(true);
-    expect(hasExpired(paused, START + 6 * HOUR_MS)).toBe(false);
-    expect(hasExpired(paused, START + 6 * HOUR_MS + 1)).toBe(true);
+    expect(
+        canDiscard(pauseStopwatch(running, START + 30_000), START + HOUR_MS)
+    ).toBe(true);
+    expect(
+        canDiscard(carryOn(running, 'next', START + HOUR_MS), START + HOUR_MS)
+    ).toBe(false);
 });
 
-test('a pause lapses at 30 minutes, or at the timer’s sixth hour', () => {
-    const running = startStopwatch(START);
-    expect(pauseLapsesAt(running)).toBeNull();
-    expect(isLive(running, START + 6 * HOUR_MS)).toBe(true);
-    expect(isLive(running, START + 6 * HOUR_MS + 1)).toBe(false);
-    for (const [pause, lapse] of [
-        ['18:20', '18:50'],
-        ['21:50', '22:00'],
-    ]) {
-        const paused = pauseStopwatch(running, at(`2027-01-05 ${pause}`));
-        const lapsesAt = at(`2027-01-05 ${lapse}`);
-        expect(pauseLapsesAt(paused)).toBe(lapsesAt);
-        expect(isLive(paused, lapsesAt - 1)).toBe(true);
-        expect(hasLapsed(paused, lapsesAt)).toBe(true);
-        expect(isLive(paused, lapsesAt)).toBe(false);
-    }
+test('a timer is live for six hours from its last Resume, or 30 minutes into a pause', () => {
+    const paused = pauseStopwatch(
+        startStopwatch(START),
+        at('2027-01-05 21:50')
+    );
+    const lapsesAt = at('2027-01-05 22:20');
+    expect(isLive(paused, lapsesAt - 1)).toBe(true);
+    expect(hasLapsed(paused, lapsesAt)).toBe(true);
+
+    const resumed = resumeStopwatch(paused, at('2027-01-05 22:00'));
+    expect(isLive(resumed, at('2027-01-06 04:00'))).toBe(true);
+    expect(hasExpired(resumed, at('2027-01-06 04:00') + 1)).toBe(true);
 });

@@ -1,10 +1,7 @@
-import { wholeMinutes } from '../duration';
-import { pointsFor } from '../league/tiers';
 import { LIMITS } from '../limits';
 import {
     cutSpan,
     type Interval,
-    shiftIntervals,
     type Span,
     spanFocusMs,
     totalMs,
@@ -23,7 +20,7 @@ export function startStopwatch(at: number): Stopwatch {
 
 /** A clock that went backwards must not put events out of order. */
 function notBeforeLastEvent(watch: Stopwatch, at: number): number {
-    const last = watch.pausedAt ?? watch.pauses.at(-1)?.to ?? watch.startedAt;
+    const last = watch.pausedAt ?? lastResumedAt(watch);
     return Math.max(at, last);
 }
 
@@ -60,15 +57,6 @@ export function spanUntil(watch: Stopwatch, at: number): Span {
     return cutSpan(stopStopwatch(watch, at), at);
 }
 
-export function shiftStopwatch<T extends Stopwatch>(watch: T, byMs: number): T {
-    return {
-        ...watch,
-        startedAt: watch.startedAt + byMs,
-        pauses: shiftIntervals(watch.pauses, byMs),
-        pausedAt: watch.pausedAt === null ? null : watch.pausedAt + byMs,
-    };
-}
-
 export function focusMs(watch: Stopwatch, now: number): number {
     return spanFocusMs(stopStopwatch(watch, now));
 }
@@ -78,50 +66,37 @@ export function instantOfFocus(watch: Stopwatch, atFocusMs: number): number {
     return watch.startedAt + totalMs(watch.pauses) + atFocusMs;
 }
 
-export function canDiscard(watch: Stopwatch, now: number): boolean {
-    return focusMs(watch, now) < LIMITS.discardWithinMs;
-}
+/** When its latest stretch of focus began: at its start, or its last Resume. */
+export const lastResumedAt = (watch: Pick<Stopwatch, 'startedAt' | 'pauses'>) =>
+    watch.pauses.at(-1)?.to ?? watch.startedAt;
 
-export function expiresAt(watch: Pick<Stopwatch, 'startedAt'>): number {
-    return watch.startedAt + LIMITS.timerLifeMs;
-}
+/** Rises with every Pause and Resume, so the higher of two copies is the newer. */
+export const tapCount = ({ pauses, pausedAt }: Stopwatch) =>
+    2 * pauses.length + Number(pausedAt !== null);
 
-export function hasExpired(
-    watch: Pick<Stopwatch, 'startedAt'>,
-    now: number
-): boolean {
-    return now > expiresAt(watch);
-}
+/** When a timer that is left running can no longer say where its study ended. */
+export const expiresAt = (watch: Stopwatch) =>
+    lastResumedAt(watch) + LIMITS.timerLifeMs;
 
-/** When a pause ends the session by its length. Null while the timer runs. */
-export function pauseLapsesAt(watch: Stopwatch): number | null {
-    if (watch.pausedAt === null) return null;
-    return Math.min(watch.pausedAt + LIMITS.longPauseMs, expiresAt(watch));
-}
-
-export function hasLapsed(watch: Stopwatch, now: number): boolean {
-    return now >= (pauseLapsesAt(watch) ?? Infinity);
-}
+export const hasExpired = (watch: Stopwatch, now: number) =>
+    watch.pausedAt === null && now > expiresAt(watch);
 
 /** When it stops being live, unless the user acts first. */
-export function liveUntil(watch: Stopwatch): number {
-    return pauseLapsesAt(watch) ?? expiresAt(watch);
-}
+export const liveUntil = (watch: Stopwatch) =>
+    watch.pausedAt === null
+        ? expiresAt(watch)
+        : watch.pausedAt + LIMITS.longPauseMs;
 
-export function isLive(watch: Stopwatch, now: number): boolean {
-    return !hasExpired(watch, now) && !hasLapsed(watch, now);
-}
+/** Whether a pause has gone on long enough to end the sitting. */
+export const hasLapsed = (watch: Stopwatch, now: number) =>
+    watch.pausedAt !== null && now >= liveUntil(watch);
 
-/** What it adds to a week that has `weekMinutes` already. Null until it counts. */
-export function pointsSoFar(
-    watch: Stopwatch,
-    now: number,
-    weekMinutes: number
-) {
-    const minutes = Math.min(
-        wholeMinutes(focusMs(watch, now)),
-        LIMITS.maxCountedMin
+export const isLive = (watch: Stopwatch, now: number) =>
+    !hasExpired(watch, now) && !hasLapsed(watch, now);
+
+/** The study whose end is known: all of it up to the latest pause. */
+export const spanUntilLastPause = (watch: Stopwatch): Span =>
+    spanUntil(
+        watch,
+        watch.pausedAt ?? watch.pauses.at(-1)?.from ?? watch.startedAt
     );
-    if (minutes < LIMITS.minCountedMin) return null;
-    return pointsFor(weekMinutes + minutes) - pointsFor(weekMinutes);
-}

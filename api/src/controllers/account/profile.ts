@@ -24,12 +24,17 @@ const userSubject = z
     })
     .meta({ id: 'UserSubject' });
 
+const minutesUpTo = (most: number) => z.int().min(1).max(most).nullable();
+
 const preferences = z.object({
     sharePresence: z.boolean(),
     shareTotals: z.boolean(),
     shareLeaderboards: z.boolean(),
     appBlockingOn: z.boolean(),
     theme: z.enum(THEMES),
+    dailyGoalMin: minutesUpTo(LIMITS.maxGoalMin),
+    lengthMin: minutesUpTo(LIMITS.maxLengthMin),
+    breakMin: minutesUpTo(LIMITS.maxBreakMin),
 });
 
 const me = z

@@ -1,6 +1,7 @@
 import type {
     Interval,
     SessionSource,
+    Span,
     UncountedReason,
 } from '@study-timer-friends/rules';
 import { isNotNull } from 'drizzle-orm';
@@ -18,12 +19,12 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { userColumn } from './account/users';
-import { instant } from './columns';
+import { instant, sittingColumns } from './columns';
 
-// `subject_id` has no foreign key in these tables. A subject goes only with
+// `subject_id` has no foreign key, here or in timers and tasks. A subject goes only with
 // its owner, and a key would make every post lock a popular course's row.
 
-export type CorrectedField = 'endedAt' | 'subjectId' | 'note';
+export type CorrectedField = 'subjectId' | 'note';
 
 export const sessions = pgTable(
     'sessions',
@@ -52,26 +53,38 @@ export const sessions = pgTable(
         localDate: date('local_date').notNull(),
         weekKey: text('week_key').notNull(),
         timezone: text('timezone').notNull(),
+        ...sittingColumns(),
+        /** The round that its sitting had reached. */
+        round: integer('round').notNull().default(1),
+        deviceId: text('device_id'),
         takenOverAt: instant('taken_over_at'),
+        /** What its device timed, while a Take over cuts it. */
+        uncut: jsonb('uncut').$type<Span>(),
+        /** The user went on studying there, so no Take over cuts it. */
+        keptWhole: boolean('kept_whole').notNull().default(false),
+        /** Its sitting's study up to here was saved in time, by a Take over. */
+        savedUntil: instant('saved_until'),
         /**
-         * Set from Take over until the device's own record arrives. It lists
-         * what the user corrected meanwhile, which that record may not undo.
+         * Set while it is the server's record of a timer, and not its device's.
+         * It lists the fields corrected meanwhile, which that record may not undo.
          */
         interimEdits: text('interim_edits').array().$type<CorrectedField[]>(),
+        /** Set if it ever was the server's record: the time that the user took out. */
+        interimRemovals: jsonb('interim_removals').$type<Interval[]>(),
     },
     (table) => [
         primaryKey({ columns: [table.userId, table.id] }),
         index('sessions_history').on(table.userId, table.startedAt, table.id),
+        index('sessions_sitting')
+            .on(table.userId, table.sittingId)
+            .where(isNotNull(table.sittingId)),
         index('sessions_task')
             .on(table.userId, table.taskId)
             .where(isNotNull(table.taskId)),
     ]
 );
 
-/**
- * Enough of a deleted session to refuse a retry that would revive it. A timer
- * that was taken over before its first whole minute leaves one too.
- */
+/** Enough of a deleted session to refuse a retry that would revive it. */
 export const deletedSessions = pgTable(
     'deleted_sessions',
     {
@@ -80,75 +93,4 @@ export const deletedSessions = pgTable(
         endedAt: instant('ended_at').notNull(),
     },
     (table) => [primaryKey({ columns: [table.userId, table.id] })]
-);
-
-export const activeTimers = pgTable('active_timers', {
-    userId: userColumn().primaryKey(),
-    id: uuid('id').notNull(),
-    deviceId: text('device_id').notNull(),
-    subjectId: text('subject_id').notNull(),
-    startedAt: instant('started_at').notNull(),
-    pausedAt: instant('paused_at'),
-    pauses: jsonb('pauses').$type<Interval[]>().notNull(),
-});
-
-/** When each timer's start arrived, until its session does. */
-export const seenStarts = pgTable(
-    'seen_starts',
-    {
-        userId: userColumn(),
-        timerId: uuid('timer_id').notNull(),
-        seenAt: instant('seen_at').notNull(),
-    },
-    (table) => [primaryKey({ columns: [table.userId, table.timerId] })]
-);
-
-/**
- * The last pause of a timer that arrived within the timer's week. It is kept
- * apart from the timer, which another device may displace.
- */
-export const seenPauses = pgTable(
-    'seen_pauses',
-    {
-        userId: userColumn(),
-        timerId: uuid('timer_id').notNull(),
-        focusMs: bigint('focus_ms', { mode: 'number' }).notNull(),
-        seenAt: instant('seen_at').notNull(),
-    },
-    (table) => [primaryKey({ columns: [table.userId, table.timerId] })]
-);
-
-/** A timer that was taken over, until its device's own record arrives. */
-export const takeOvers = pgTable(
-    'take_overs',
-    {
-        userId: userColumn(),
-        timerId: uuid('timer_id').notNull(),
-        subjectId: text('subject_id').notNull(),
-        startedAt: instant('started_at').notNull(),
-        /** The record is cut here. */
-        endedAt: instant('ended_at').notNull(),
-        /** Its standing, which was fixed when the Take over arrived. */
-        uncountedReason: text('uncounted_reason').$type<UncountedReason>(),
-        countableMin: integer('countable_min'),
-    },
-    (table) => [primaryKey({ columns: [table.userId, table.timerId] })]
-);
-
-export const tasks = pgTable(
-    'tasks',
-    {
-        userId: userColumn(),
-        id: uuid('id').notNull(),
-        title: text('title').notNull(),
-        subjectId: text('subject_id'),
-        date: date('date').notNull(),
-        order: integer('position').notNull(),
-        done: boolean('done').notNull().default(false),
-    },
-    (table) => [
-        primaryKey({ columns: [table.userId, table.id] }),
-        index('tasks_day').on(table.userId, table.date, table.order),
-        index('tasks_unfinished').on(table.userId, table.done, table.date),
-    ]
 );

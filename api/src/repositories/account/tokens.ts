@@ -2,7 +2,13 @@ import { toIso } from '@study-timer-friends/rules';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { markedWeeks, orphanedTokens, tokens, users } from '@/db/schema';
+import {
+    activeTimers,
+    markedWeeks,
+    orphanedTokens,
+    tokens,
+    users,
+} from '@/db/schema';
 import { batched } from '@/repositories/batched';
 import { prepared } from '@/repositories/prepared';
 import { epochMs } from '@/repositories/sqlParts';
@@ -12,8 +18,9 @@ import { type Account, ACCOUNT_COLUMNS } from './users';
 interface TokenHolder extends Account {
     tokenHash: string;
     lastUsedAt: number;
-    /** Rides on the query that every call makes, to spare a round trip. */
+    /** These ride on the query that every call makes, to spare a round trip. */
     weeksAreMarked: boolean;
+    timerSaveAt: number | null;
 }
 
 const listHolders = prepared<{ hashes: readonly string[] }, TokenHolder>(
@@ -21,7 +28,9 @@ const listHolders = prepared<{ hashes: readonly string[] }, TokenHolder>(
     ({ hashes }) => sql`
         select ${ACCOUNT_COLUMNS}, ${tokens.hash} as "tokenHash",
             ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
-            exists (select from ${markedWeeks}) as "weeksAreMarked"
+            exists (select from ${markedWeeks}) as "weeksAreMarked",
+            (select ${epochMs(activeTimers.saveAt)} from ${activeTimers}
+                where ${activeTimers.userId} = ${users.id}) as "timerSaveAt"
         from ${tokens} join ${users} on ${users.id} = ${tokens.userId}
         where ${tokens.hash} = any (${hashes}::text[])`
 );

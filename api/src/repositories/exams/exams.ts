@@ -80,21 +80,19 @@ export const listPractice = prepared<{ userId: string }, ListedPractice>(
         limit ${sql.raw(String(LIMITS.practicePapersListed))}`
 );
 
-export async function findPractice(
+export async function removePractice(
     database: Database,
     userId: string,
     sessionId: string
 ) {
-    const [paper] = await database.sql
-        .select()
-        .from(practicePapers)
+    await database.sql
+        .delete(practicePapers)
         .where(
             and(
                 eq(practicePapers.userId, userId),
                 eq(practicePapers.sessionId, sessionId)
             )
         );
-    return paper;
 }
 
 /** Fields that are left out keep what is stored. */

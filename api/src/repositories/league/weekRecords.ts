@@ -15,6 +15,8 @@ import { type HeldSeat, seatJson, type UserWeek } from './seats';
 
 export interface CountedSession extends ScoredSpan {
     localDate: string;
+    sittingId: string | null;
+    sittingStartedAt: number | null;
     /** Set for a self-named subject. */
     ownName: string | null;
 }
@@ -54,6 +56,8 @@ const COUNTED_SESSION = named({
     startedAt: epochMs(sessions.startedAt),
     endedAt: epochMs(sessions.endedAt),
     ownName: ownNameOf(sessions.subjectId),
+    sittingId: sessions.sittingId,
+    sittingStartedAt: epochMs(sessions.sittingStartedAt),
 });
 
 /** The user's seat, and each counted session that touches the week in any zone. */

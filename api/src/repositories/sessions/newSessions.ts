@@ -1,189 +1,112 @@
-import { type Interval, toIso } from '@study-timer-friends/rules';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import {
     activeTimers,
-    deletedSessions,
     seenPauses,
     seenStarts,
     sessions,
-    takeOvers,
     tasks,
-    voidedTime,
 } from '@/db/schema';
-import { merged } from '@/merged';
 import { lockIfUnchanged } from '@/repositories/account/users';
-import { batched } from '@/repositories/batched';
-import {
-    boundsOf,
-    type WeekRecords,
-    weekRecords,
-} from '@/repositories/league/weekRecords';
 import { type WeekTotals, weekWrites } from '@/repositories/league/weekTotals';
 import { type Params, prepared } from '@/repositories/prepared';
 import {
-    epochMs,
+    bare,
+    excluded,
     insertSelect,
-    jsonObject,
-    jsonRows,
     named,
+    setting,
 } from '@/repositories/sqlParts';
-import { usableSubject } from '@/repositories/studies/subjects';
 
-import type { NewSession } from './sessions';
+import type { SessionRow } from './sessions';
 
-/** A judged session at the moment of its arrival, as these statements take it. */
-export type Arrival = ReturnType<typeof arrivalOf>;
+/** A session as it is decided on. The database knows when its timer was seen. */
+export type DecidedSession = Omit<SessionRow, 'timerSeenAt'>;
 
-export function arrivalOf(session: NewSession, arrivedAt: number) {
-    return merged(merged(session, boundsOf(session)), {
-        arrivedAt: toIso(arrivedAt),
-        startedAt: toIso(session.startedAt),
-        endedAt: toIso(session.endedAt),
-        pauses: JSON.stringify(session.pauses),
-    });
-}
+/** Each of these is written as it was decided. */
+const COLUMNS = Object.entries(getTableColumns(sessions)).filter(
+    ([key]) => key !== 'timerSeenAt'
+);
 
-interface ArrivalRecords extends WeekRecords {
-    /** Null unless the user may use it. */
-    subject: { name: string; own: boolean } | null;
-    voidedTime: Interval[] | null;
-    /** Its id is a session's, or a deleted one's. */
-    isKnown: boolean;
-    sessionsInWeek: number;
-}
-
-const voidedDuring = (span: Asked) => sql`(
-    select jsonb_agg(${jsonObject({
-        from: epochMs(voidedTime.startedAt),
-        to: epochMs(voidedTime.endedAt),
-    })})
-    from ${voidedTime}
-    where ${voidedTime.userId} = ${span.userId}
-        and ${voidedTime.startedAt} < ${span.endedAt}
-        and ${voidedTime.endedAt} > ${span.startedAt})`;
-
-const holdsId = (
-    table: typeof sessions | typeof deletedSessions,
-    row: Asked
-) => sql`
-    exists (select from ${table}
-        where ${table.userId} = ${row.userId} and ${table.id} = ${row.id})`;
-
-const ASKED = {
-    userId: 'uuid',
-    id: 'uuid',
-    weekKey: 'text',
-    subjectId: 'text',
-    startedAt: 'timestamptz',
-    endedAt: 'timestamptz',
-    earliestStart: 'timestamptz',
-    weekFrom: 'timestamptz',
-    weekTo: 'timestamptz',
+/** `version` is that of the user's row when the records were read, or null under its lock. */
+type Values = Record<keyof DecidedSession, unknown> & {
+    version: number | null;
 };
-type Asked = Params<typeof ASKED>;
 
-const listRecords = prepared<{ arrivals: string }, { records: ArrivalRecords }>(
-    'list_arrival_records',
-    ({ arrivals }) => {
-        const { table, row } = jsonRows(arrivals, ASKED);
-        return sql`
-            select (select to_json(records) from (
-                select ${weekRecords(row)}, ${named({
-                    subject: sql`(select to_json(subject)
-                from (${usableSubject(row.userId, row.subjectId)}) subject)`,
-                    voidedTime: voidedDuring(row),
-                    isKnown: sql`${holdsId(sessions, row)} or ${holdsId(deletedSessions, row)}`,
-                    sessionsInWeek: sql`(select count(*) from ${sessions}
-                where ${sessions.userId} = ${row.userId}
-                    and ${sessions.weekKey} = ${row.weekKey}
-                    and ${sessions.startedAt}
-                        between ${row.weekFrom} and ${row.weekTo})`,
-                })}) records) as records
-            from ${table} order by ordinality`;
+export function valuesOf(
+    session: DecidedSession,
+    version: number | null
+): Values {
+    const values: Record<string, unknown> = { version };
+    for (const [key, column] of COLUMNS) {
+        const value = session[key as keyof DecidedSession];
+        values[key] = value === null ? null : column.mapToDriverValue(value);
     }
-);
+    return values as Values;
+}
 
-/** All that it takes to decide on a new session, and to score its week. */
-export const readRecords = batched(
-    async (database, asked: readonly Arrival[]) => {
-        const arrivals = JSON.stringify(asked, Object.keys(ASKED));
-        const rows = await listRecords(database, { arrivals });
-        return rows.map(({ records }) => records);
-    }
-);
-
-/** `version` is the user's row's when the records were read, or null under its lock. */
-type Guarded = Arrival & { version: number | null };
-
-const isStartOf = (row: Params<Arrival>) =>
-    sql`${seenStarts.userId} = ${row.userId} and ${seenStarts.timerId} = ${row.id}`;
-
-/** The parts of a `with` that save a session, less a stale task link, and clear its timer. */
-const sessionWrites = (row: Params<Guarded>) => sql`
+/**
+ * The parts of a `with` that save a session, less a stale task link, in place of
+ * any interim one. A device's own record also clears its timer.
+ */
+const sessionWrites = (row: Params<Values>) => sql`
     unchanged as (${lockIfUnchanged(row.userId, row.version)}),
     saved as (
         ${insertSelect(sessions, {
-            userId: row.userId,
-            id: row.id,
-            subjectId: row.subjectId,
+            ...Object.fromEntries(
+                COLUMNS.map(([key]) => [key, row[key as keyof typeof row]])
+            ),
             taskId: sql`(select ${tasks.id} from ${tasks}
                 where ${tasks.userId} = ${row.userId}
                     and ${tasks.id} = ${row.taskId})`,
-            startedAt: row.startedAt,
-            endedAt: row.endedAt,
-            pauses: row.pauses,
-            pausedMs: row.pausedMs,
-            durationMin: row.durationMin,
-            source: row.source,
-            uncountedReason: row.uncountedReason,
-            countableMin: row.countableMin,
-            voidedTime: voidedDuring(row),
-            arrivedAt: row.arrivedAt,
-            timerSeenAt: sql`(select ${seenStarts.seenAt}
-                from ${seenStarts} where ${isStartOf(row)})`,
-            note: row.note,
-            localDate: row.localDate,
-            weekKey: row.weekKey,
-            timezone: row.timezone,
+            timerSeenAt: sql`(select ${seenStarts.seenAt} from ${seenStarts}
+                where ${seenStarts.userId} = ${row.userId}
+                    and ${seenStarts.timerId} = ${row.id})`,
         })}
         from unchanged
-        returning ${named({ id: sessions.id, taskId: sessions.taskId })}),
+        on conflict (${bare(sessions.userId, sessions.id)}) do update ${setting(
+            sessions,
+            Object.fromEntries(
+                COLUMNS.map(([key, column]) => [key, excluded(column)])
+            )
+        )}
+        returning ${named({ id: sessions.id, taskId: sessions.taskId, isOwn: sql`${sessions.interimEdits} is null` })}),
     timer as (
         delete from ${activeTimers}
         where ${activeTimers.userId} = ${row.userId}
-            and ${activeTimers.id} = (select id from saved)
+            and ${activeTimers.id} = (select id from saved where "isOwn")
         returning true),
     pause as (
         delete from ${seenPauses}
         where ${seenPauses.userId} = ${row.userId}
-            and ${seenPauses.timerId} = (select id from saved)),
+            and ${seenPauses.timerId} = (select id from saved where "isOwn")),
     sighting as (
         delete from ${seenStarts}
-        where ${isStartOf(row)} and exists (select from saved)
-            and not exists (select from ${takeOvers}
-                where ${takeOvers.userId} = ${row.userId}
-                    and ${takeOvers.timerId} = ${row.id}))`;
+        where ${seenStarts.userId} = ${row.userId}
+            and ${seenStarts.timerId} = (select id from saved))`;
 
-export interface Inserted {
+export interface Saved {
     taskId: string | null;
     endedTimer: boolean;
 }
 
-const SELECT_INSERTED = sql`
+const SELECT_SAVED = sql`
     select "taskId", exists (select from timer) as "endedTimer" from saved`;
 
 /** No row, and nothing saved, if the user's row has changed. */
-export const insert = prepared<Guarded, Inserted>(
-    'insert_session',
-    (row) => sql`with ${sessionWrites(row)} ${SELECT_INSERTED}`
+export const save = prepared<Values, Saved>(
+    'save_session',
+    (row) => sql`with ${sessionWrites(row)} ${SELECT_SAVED}`
 );
 
 /** The same, with its week's totals. Being one statement, it needs no transaction. */
-export const insertWithTotals = prepared<Guarded & WeekTotals, Inserted>(
-    'insert_session_with_totals',
+export const saveWithTotals = prepared<
+    Omit<Values, keyof WeekTotals> & WeekTotals,
+    Saved
+>(
+    'save_session_with_totals',
     (row) => sql`
         with ${sessionWrites(row)},
         ${weekWrites(row, sql`exists (select from saved)`)}
-        ${SELECT_INSERTED}`
+        ${SELECT_SAVED}`
 );

@@ -1,15 +1,33 @@
-import { DAY_MS, toIso } from '@study-timer-friends/rules';
-import { and, desc, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
+import {
+    DAY_MS,
+    type Interval,
+    type Sitting,
+    toIso,
+} from '@study-timer-friends/rules';
+import {
+    and,
+    desc,
+    eq,
+    getTableColumns,
+    gte,
+    isNotNull,
+    isNull,
+    lt,
+    lte,
+    not,
+    sql,
+} from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { deletedSessions, sessions, subjects } from '@/db/schema';
 
+import { isInSitting, withSitting } from './sittings';
+
 export type SessionRow = typeof sessions.$inferSelect;
-export type StoredSession = SessionRow & { subjectName: string };
-export type NewSession = Omit<
-    SessionRow,
-    'takenOverAt' | 'interimEdits' | 'voidedTime' | 'arrivedAt' | 'timerSeenAt'
->;
+export type StoredSession = SessionRow & {
+    subjectName: string;
+    sitting: Sitting;
+};
 
 export interface HistoryQuery {
     /** The last session of the page before. */
@@ -38,17 +56,74 @@ const selectStored = (database: Database) =>
 
 export async function find(database: Database, key: Key) {
     const [session] = await selectStored(database).where(isSession(key));
-    return session;
+    return session && withSitting(session);
 }
 
+export async function listInSitting(
+    database: Database,
+    userId: string,
+    sittingId: string
+) {
+    const rows = await selectStored(database).where(
+        isInSitting(userId, sittingId)
+    );
+    return rows.map(withSitting);
+}
+
+const startedWithin = (userId: string, { from, to }: Interval) =>
+    and(
+        eq(sessions.userId, userId),
+        gte(sessions.startedAt, from),
+        lte(sessions.startedAt, to)
+    );
+
+export async function listTimedWithin(
+    database: Database,
+    userId: string,
+    starts: Interval
+) {
+    const rows = await selectStored(database).where(
+        and(startedWithin(userId, starts), eq(sessions.source, 'timed'))
+    );
+    return rows.map(withSitting);
+}
+
+/** That device's own records which a Take over has cut, newest first. */
+export async function listCutWithin(
+    database: Database,
+    userId: string,
+    deviceId: string,
+    starts: Interval
+) {
+    const rows = await selectStored(database)
+        .where(
+            and(
+                startedWithin(userId, starts),
+                eq(sessions.deviceId, deviceId),
+                isNotNull(sessions.uncut),
+                isNull(sessions.interimEdits)
+            )
+        )
+        .orderBy(desc(sessions.startedAt));
+    return rows.map(withSitting);
+}
+
+/** Nothing is left of it, and its row stays only for what its device may yet send. */
+export const isEmptied = (row: Omit<SessionRow, 'timerSeenAt'>) =>
+    row.endedAt === row.startedAt &&
+    (row.takenOverAt !== null || row.interimRemovals !== null);
+
+const IS_EMPTIED = sql`(${sessions.endedAt} = ${sessions.startedAt}
+    and (${sessions.takenOverAt} is not null or ${sessions.interimRemovals} is not null))`;
+
 /** Newest first. */
-export function list(
+export async function list(
     database: Database,
     userId: string,
     { cursor, from, to, limit }: HistoryQuery
 ) {
     // The bounds on the start fit any zone, and keep the scan on its index.
-    const conditions = [eq(sessions.userId, userId)];
+    const conditions = [eq(sessions.userId, userId), not(IS_EMPTIED)];
     if (from) {
         conditions.push(
             gte(sessions.localDate, from),
@@ -66,10 +141,11 @@ export function list(
             sql`(${sessions.startedAt}, ${sessions.id}) < (${toIso(cursor.startedAt)}, ${cursor.id})`
         );
     }
-    return selectStored(database)
+    const rows = await selectStored(database)
         .where(and(...conditions))
         .orderBy(desc(sessions.startedAt), desc(sessions.id))
         .limit(limit);
+    return rows.map(withSitting);
 }
 
 export async function update(
@@ -111,14 +187,4 @@ export async function findTombstone(database: Database, key: Key) {
         .from(deletedSessions)
         .where(isTombstone(key));
     return tombstone;
-}
-
-export async function removeTombstone(
-    database: Database,
-    userId: string,
-    id: string
-) {
-    await database.sql
-        .delete(deletedSessions)
-        .where(isTombstone({ userId, id }));
 }

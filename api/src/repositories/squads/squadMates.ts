@@ -12,15 +12,17 @@ import {
     weeklyScores,
 } from '@/db/schema';
 import { prepared } from '@/repositories/prepared';
+import { sittingIdOf } from '@/repositories/sessions/sittings';
 import { epochMs, jsonObject, named } from '@/repositories/sqlParts';
 
 import type { Membership } from './squads';
 
-export type MateTimer = Stopwatch & { id: string };
+export type MateTimer = Stopwatch & { sittingId: string; carriedMs: number };
 
 const timerJson = sql`(
     select ${jsonObject({
-        id: activeTimers.id,
+        sittingId: sittingIdOf(activeTimers),
+        carriedMs: sql`coalesce(${activeTimers.progress} -> 'carriedMs', '0')`,
         pauses: activeTimers.pauses,
         startedAt: epochMs(activeTimers.startedAt),
         pausedAt: epochMs(activeTimers.pausedAt),
@@ -106,7 +108,7 @@ export const listInSquad = prepared<
                 where ${cheers.toUserId} = ${mate.userId}
                     and ${cheers.fromUserId} = ${own.userId}
                     and ${cheers.timerId} = (
-                        select ${activeTimers.id} from ${activeTimers}
+                        select ${sittingIdOf(activeTimers)} from ${activeTimers}
                         where ${activeTimers.userId} = ${mate.userId}))`,
         })}
         from ${MATES}

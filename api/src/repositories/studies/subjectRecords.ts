@@ -1,11 +1,11 @@
 import { and, eq, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { activeTimers, exams, sessions, takeOvers, tasks } from '@/db/schema';
+import { activeTimers, exams, sessions, tasks } from '@/db/schema';
 import { bare } from '@/repositories/sqlParts';
 
 /** Every table whose rows name one of a student's subjects. */
-const RECORDS = [sessions, tasks, exams, activeTimers, takeOvers];
+const RECORDS = [sessions, tasks, exams, activeTimers];
 
 export interface Move {
     fromId: string;
@@ -29,7 +29,7 @@ export async function move(
     userId: string,
     { fromId, toId }: Move
 ) {
-    // As a correction, which a taken-over timer's own record does not undo.
+    // As a correction, which the device's own record of a timer does not undo.
     await database.sql
         .update(sessions)
         .set({

@@ -1,22 +1,7 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { seenPauses } from '@/db/schema';
-
-const isForTimer = (userId: string, timerId: string) =>
-    and(eq(seenPauses.userId, userId), eq(seenPauses.timerId, timerId));
-
-export async function find(
-    database: Database,
-    userId: string,
-    timerId: string
-) {
-    const [pause] = await database.sql
-        .select()
-        .from(seenPauses)
-        .where(isForTimer(userId, timerId));
-    return pause;
-}
 
 export async function save(
     database: Database,

@@ -1,10 +1,12 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Sitting } from '@study-timer-friends/rules';
+import { and, eq, getTableColumns, lte } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { activeTimers, subjects } from '@/db/schema';
+import { withSitting } from '@/repositories/sessions/sittings';
 
 export type TimerRow = typeof activeTimers.$inferSelect;
-export type StoredTimer = TimerRow & { subjectName: string };
+export type StoredTimer = TimerRow & { subjectName: string; sitting: Sitting };
 
 /** The user's last timer, which may have expired. */
 export async function find(database: Database, userId: string) {
@@ -16,12 +18,12 @@ export async function find(database: Database, userId: string) {
         .from(activeTimers)
         .innerJoin(subjects, eq(subjects.id, activeTimers.subjectId))
         .where(eq(activeTimers.userId, userId));
-    return timer;
+    return timer && withSitting(timer);
 }
 
 export async function save(
     database: Database,
-    { subjectName, ...timer }: StoredTimer
+    { subjectName, sitting, ...timer }: StoredTimer
 ) {
     await database.sql
         .insert(activeTimers)
@@ -36,4 +38,15 @@ export async function remove(database: Database, userId: string, id: string) {
         .where(and(eq(activeTimers.userId, userId), eq(activeTimers.id, id)))
         .returning({ id: activeTimers.id });
     return removed.length > 0;
+}
+
+/** The users whose timers are to be saved by then, longest waiting first. */
+export async function listDue(database: Database, now: number, limit: number) {
+    const due = await database.sql
+        .select({ userId: activeTimers.userId })
+        .from(activeTimers)
+        .where(lte(activeTimers.saveAt, now))
+        .orderBy(activeTimers.saveAt)
+        .limit(limit);
+    return due.map(({ userId }) => userId);
 }

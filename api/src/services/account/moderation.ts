@@ -1,5 +1,3 @@
-import { SECOND_MS } from '@study-timer-friends/rules';
-
 import * as changeRows from '@/repositories/account/moderatorChanges';
 import * as userRows from '@/repositories/account/users';
 import * as squadRows from '@/repositories/squads/squads';
@@ -9,8 +7,6 @@ import { tellMembers, withdrawAdds } from '@/services/squads/memberships';
 import { listMateIds } from '@/services/squads/presence';
 
 import { fillMissingLooks } from './names/names';
-
-const LOOK_EVERY_MS = 2 * SECOND_MS;
 
 async function followAccount(context: ServiceContext, userId: string) {
     const { database, publisher } = context;
@@ -32,8 +28,11 @@ async function followAccount(context: ServiceContext, userId: string) {
     if (account?.suspended) publisher.disconnectUser(userId);
 }
 
-/** A change is forgotten last, so a failure repeats it, which is harmless. */
-async function followChanges(context: ServiceContext) {
+/**
+ * The console cannot call the API, so the API looks. A change is forgotten last,
+ * so a failure repeats it, which is harmless.
+ */
+export async function followModerator(context: ServiceContext) {
     const { database } = context;
     for (const { id, userId, squadId } of await changeRows.list(database)) {
         if (userId) await followAccount(context, userId);
@@ -44,22 +43,4 @@ async function followChanges(context: ServiceContext) {
             );
         await changeRows.remove(database, id);
     }
-}
-
-/** The console cannot call the API, so the API looks. Returns what stops it. */
-export async function watchModerator(
-    context: ServiceContext,
-    onFailure: (error: unknown) => void
-) {
-    let looking: Promise<void> | null = null;
-    const look = () =>
-        (looking ??= followChanges(context)
-            .catch(onFailure)
-            .finally(() => (looking = null)));
-    await look();
-    const timer = setInterval(look, LOOK_EVERY_MS).unref();
-    return async () => {
-        clearInterval(timer);
-        await looking;
-    };
 }

@@ -13,9 +13,11 @@ export interface Caller extends Account {
     tokenHash: string;
     /** A moderator has voided a session, anyone's, whose scores must follow. */
     weeksAreMarked: boolean;
+    /** When the server is to save the caller's timer itself. */
+    timerSaveAt: number | null;
 }
 
-const TOKEN_LIFE_MS = 180 * DAY_MS;
+export const TOKEN_LIFE_MS = 180 * DAY_MS;
 // Noting every use would turn each read into a write.
 const NOTE_USE_EVERY_MS = DAY_MS;
 // With upkeep's delay, within the 30 days that deletion may take.

@@ -21,7 +21,7 @@ import {
 
 type SpanInWeek = Span & { weekKey: string };
 
-export async function joinDivision(
+async function joinDivision(
     { database }: ServiceContext,
     account: Account,
     weekKey: string
@@ -70,11 +70,11 @@ async function recountWeek(
     return sessions;
 }
 
-export const runsIntoNextWeek = (account: Account, span: SpanInWeek) =>
+const runsIntoNextWeek = (account: Account, span: SpanInWeek) =>
     weekKeyAt(span.endedAt, account.timezone) !== span.weekKey;
 
 /** Those of other weeks that share some of its time. */
-export const neighboursOf = (span: SpanInWeek, nearby: SpanInWeek[]) =>
+const neighboursOf = (span: SpanInWeek, nearby: SpanInWeek[]) =>
     nearby.filter(
         ({ weekKey, startedAt, endedAt }) =>
             weekKey !== span.weekKey &&
@@ -83,7 +83,7 @@ export const neighboursOf = (span: SpanInWeek, nearby: SpanInWeek[]) =>
     );
 
 /** Recounts these sessions' weeks. A finished one keeps its score, whatever the rules now say. */
-export async function recountOpenWeeks(
+async function recountOpenWeeks(
     context: ServiceContext,
     account: Account,
     sessions: SpanInWeek[]
@@ -95,18 +95,37 @@ export async function recountOpenWeeks(
     }
 }
 
-/** Recounts a session's week, and any open one whose sessions it overlaps. */
+/** Recounts these sessions' weeks, and any open one whose sessions they overlap. */
 export async function recountAround(
     context: ServiceContext,
     account: Account,
-    span: SpanInWeek
+    spans: SpanInWeek[]
 ) {
-    if (runsIntoNextWeek(account, span)) {
+    const weekKeys = new Set(spans.map(({ weekKey }) => weekKey));
+    if (
+        weekKeys.size > 1 ||
+        spans.some((span) => runsIntoNextWeek(account, span))
+    ) {
         await universityRows.lockLeagueTotals(context.database, {});
     }
-    const nearby = await recountWeek(context, account, span.weekKey);
-    await recountOpenWeeks(context, account, neighboursOf(span, nearby));
+    for (const weekKey of weekKeys) {
+        const nearby = await recountWeek(context, account, weekKey);
+        const neighbours = spans.flatMap((span) => neighboursOf(span, nearby));
+        await recountOpenWeeks(
+            context,
+            account,
+            neighbours.filter((one) => !weekKeys.has(one.weekKey))
+        );
+    }
 }
+
+/** Whether `recountAround` would have only the session's own week to do. */
+export const staysInItsWeek = (
+    account: Account,
+    span: SpanInWeek,
+    nearby: SpanInWeek[]
+) =>
+    !runsIntoNextWeek(account, span) && neighboursOf(span, nearby).length === 0;
 
 /** Shows or hides each week that a board may be showing, in any zone. */
 export async function reshareCurrentWeeks(

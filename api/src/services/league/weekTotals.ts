@@ -10,6 +10,7 @@ import { merged } from '@/merged';
 import type * as seatRows from '@/repositories/league/seats';
 import type * as weekRows from '@/repositories/league/weekRecords';
 import type * as totalRows from '@/repositories/league/weekTotals';
+import { withSitting } from '@/repositories/sessions/sittings';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 
@@ -77,7 +78,7 @@ export function countWeek(
     { seat, sessions }: weekRows.WeekRecords & { seat: seatRows.HeldSeat },
     cause: Cause
 ) {
-    const score = scoreWeek(sessions, weekKey);
+    const score = scoreWeek(sessions.map(withSitting), weekKey);
     const boards: Record<string, number> = {};
     for (const session of sessions) {
         const credit = score.credits.get(session.id)?.minutes;

@@ -70,7 +70,12 @@ describe('Monday’s grace', () => {
     });
 
     it('sees no more focus than has really passed', async () => {
-        const { mia, id } = await pausedOnSunday('Sun 21:58');
+        const mia = await api.student();
+        api.goTo('Sun 21:58');
+        const { id } = await mia.start({ startedAt: api.iso('Sun 20:00') });
+        await mia.call('pauseTimer', { id, at: api.iso('Sun 22:00') });
+        await mia.call('finishTimer', { id });
+        api.goTo('Mon+1 07:30');
         expect((await mia.study('Sun 20:00', 120, { id })).countableMin).toBe(
             118
         );

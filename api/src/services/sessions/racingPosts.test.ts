@@ -22,12 +22,12 @@ const inConsole = (text: string) => runSql(api.database, text);
 
 /** Runs `change` once the next post has read its week, and before it writes. */
 function beforeNextWrite(change: () => Promise<unknown>) {
-    const { insertWithTotals } = newSessionRows;
+    const { saveWithTotals } = newSessionRows;
     return vi
-        .spyOn(newSessionRows, 'insertWithTotals')
+        .spyOn(newSessionRows, 'saveWithTotals')
         .mockImplementationOnce(async (...write) => {
             await change();
-            return insertWithTotals(...write);
+            return saveWithTotals(...write);
         });
 }
 

@@ -1,98 +1,99 @@
-import { addedStudyProblem, spanProblem } from '@study-timer-friends/rules';
+import {
+    addedStudyProblem,
+    idAfter,
+    sittingProblem,
+    spanProblem,
+} from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
-import { merged } from '@/merged';
 import * as sessionRows from '@/repositories/sessions/sessions';
-import * as takeOverRows from '@/repositories/timer/takeOvers';
+import * as timerRows from '@/repositories/timer/timers';
 import { type Account, withAccount } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 import { announceTimer } from '@/services/squads/presence';
 import { requireSubject } from '@/services/studies/subjects';
-import { saveOwnRecord } from '@/services/timer/takenOverPart';
 
-import { judgeOnArrival } from './grace';
-import { findLiving, withCounted } from './sessionHistory';
-import { type PostedSession, saveIfNew } from './sessionSaving';
+import type { TimedRecord } from './sessionDecision';
+import { findLiving, toReply } from './sessionHistory';
+import { saveRecord } from './sessionSaving';
 
-/** Nothing if the post is neither a retry nor a taken-over timer's record. */
-async function receiveKnown(
-    context: ServiceContext,
-    account: Account,
-    posted: PostedSession
-) {
-    const { database } = context;
-    const stored = await sessionRows.find(database, {
-        userId: account.id,
-        id: posted.id,
-    });
-    // Added study is a guess at an end, which a saved session already has.
-    const isFinal = stored?.interimEdits === null || posted.source === 'added';
-    if (stored && isFinal) return { session: stored, changed: false };
-
-    const takeOver = await takeOverRows.remove(database, account.id, posted.id);
-    if (takeOver) {
-        const session = await saveOwnRecord(
-            context,
-            account,
-            takeOver,
-            stored,
-            posted
-        );
-        return { session, changed: true };
-    }
-    const session = await findLiving(context, account.id, posted.id);
-    return session && { session, changed: false };
-}
-
-const problemOf = ({ clock }: ServiceContext, posted: PostedSession) =>
+const problemOf = ({ clock }: ServiceContext, posted: TimedRecord) =>
     posted.source === 'added' ? addedStudyProblem(posted, clock()) : null;
 
-/** Null if it is not a new session, or could not be saved on those terms. */
-async function receiveNew(
+/**
+ * Added study is a guess at an end, and changes nothing that the server saved.
+ * What it adds after a pause that was saved becomes a session of its own.
+ */
+async function addAfter(
     context: ServiceContext,
     account: Account,
-    posted: PostedSession,
-    isLocked: boolean
+    interim: sessionRows.StoredSession,
+    posted: TimedRecord
 ) {
-    if (problemOf(context, posted)) return null;
-    const { id: userId, timezone } = account;
-    const judged = await judgeOnArrival(context, account, posted);
-    const row = merged({ userId, timezone, ...posted }, judged);
-    const saved = await saveIfNew(context, account, row, { isLocked });
-    return saved && { changed: true, ...saved };
+    const pauses = posted.pauses.filter(({ from }) => from >= interim.endedAt);
+    const startedAt = pauses.shift()?.to ?? posted.endedAt;
+    const rest = { ...posted, id: idAfter(posted.id), startedAt, pauses };
+    if (interim.takenOverAt === null && !problemOf(context, rest)) {
+        await saveRecord(context, account, rest, { isLocked: true });
+    }
+    const endedTimer = await timerRows.remove(
+        context.database,
+        account.id,
+        posted.id
+    );
+    return { session: interim, endedTimer, changed: true };
 }
 
 /** Settles any post, and cannot lose a race. */
-function receiveUnderLock(
+async function receiveUnderLock(
     context: ServiceContext,
-    userId: string,
-    posted: PostedSession
+    account: Account,
+    posted: TimedRecord
 ) {
-    return withAccount(context, userId, async (account) => {
-        const saved = await receiveNew(context, account, posted, true);
-        if (saved) return saved;
-        const known = await receiveKnown(context, account, posted);
-        if (known) return { ...known, endedTimer: false };
-        refuseProblem(problemOf(context, posted));
-        await requireSubject(context, userId, posted.subjectId);
-        throw new Refusal('too_many_sessions');
-    });
+    const stored = await findLiving(context, account.id, posted.id);
+    if (stored?.interimEdits === null)
+        return { session: stored, endedTimer: false, changed: false };
+    if (stored && posted.source === 'added')
+        return addAfter(context, account, stored, posted);
+
+    refuseProblem(problemOf(context, posted));
+    const terms = { isLocked: true, replaced: stored };
+    const saved =
+        (await saveRecord(context, account, posted, terms)) ??
+        // The device's subject may be gone by now, and the server's is not.
+        (stored &&
+            (await saveRecord(
+                context,
+                account,
+                { ...posted, subjectId: stored.subjectId },
+                terms
+            )));
+    if (saved) return { changed: true, ...saved };
+    await requireSubject(context, account.id, posted.subjectId);
+    throw new Refusal('too_many_sessions');
 }
 
 /** Saves a session exactly once, however often it is posted. */
 export async function postSession(
     context: ServiceContext,
     caller: Account,
-    posted: PostedSession
+    posted: TimedRecord
 ) {
-    refuseProblem(spanProblem(posted));
+    refuseProblem(spanProblem(posted) ?? sittingProblem(posted));
     const { id: userId } = caller;
-    const { session, changed, endedTimer } =
-        (await receiveNew(context, caller, posted, false)) ??
-        (await receiveUnderLock(context, userId, posted));
+    const usual =
+        posted.source === 'timed' &&
+        (await saveRecord(context, caller, posted, { isLocked: false }));
+    const { session, changed, endedTimer } = usual
+        ? { changed: true, ...usual }
+        : await withAccount(context, userId, (account) =>
+              receiveUnderLock(context, account, posted)
+          );
     if (changed) context.publisher.publish([userId], 'sessions:changed', {});
-    if (endedTimer) await announceTimer(context, userId);
-    // Refused only now, so that the interim record's removal has committed.
-    if (!session) throw new Refusal('session_deleted');
-    return withCounted(session);
+    // A device asks what was cut when it hears that the timer has changed.
+    if (endedTimer || (changed && session.uncut))
+        await announceTimer(context, userId);
+    // Refused only now, so that what it did to an interim record has committed.
+    if (sessionRows.isEmptied(session)) throw new Refusal('session_deleted');
+    return toReply(session);
 }

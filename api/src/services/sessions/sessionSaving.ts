@@ -1,99 +1,136 @@
-import {
-    isWhollyVoided,
-    LIMITS,
-    type SessionSource,
-    type Span,
-} from '@study-timer-friends/rules';
+import { datedAt, LIMITS, weekKeyAt } from '@study-timer-friends/rules';
 
 import { merged } from '@/merged';
-import { lockLeagueTotals } from '@/repositories/league/universityTotals';
+import * as arrivalRecords from '@/repositories/sessions/arrivalRecords';
 import * as newSessionRows from '@/repositories/sessions/newSessions';
 import * as sessionRows from '@/repositories/sessions/sessions';
+import { withSitting } from '@/repositories/sessions/sittings';
 import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
-import {
-    joinDivision,
-    neighboursOf,
-    recountOpenWeeks,
-    runsIntoNextWeek,
-} from '@/services/league/scores';
+import { staysInItsWeek } from '@/services/league/scores';
 import { countWeek } from '@/services/league/weekTotals';
 import { noteTotal } from '@/services/squads/noteTotal';
 
-export interface PostedSession extends Span {
-    id: string;
-    subjectId: string;
-    source: SessionSource;
-    taskId: string | null;
-    note: string | null;
-}
+import { decideSession, inPlaceOf, type TimedRecord } from './sessionDecision';
+import { restatedParts, settleSitting } from './sittings';
+
+// A full week must not cost the user a timer, nor a timer be a way round the limit.
+const INTERIM_WEEK_LIMIT = LIMITS.sessionsPerWeek + 100;
 
 interface Terms {
     /** Whether the caller holds the user's row. */
     isLocked: boolean;
-    weekLimit?: number;
+    /** The server's interim record of the same timer. */
+    replaced?: sessionRows.StoredSession;
 }
 
-/**
- * Decides on a judged session from its week's records, and saves it with the
- * week's totals. Null, with nothing saved, if its id is known, its subject is
- * unusable or its week is full. Without the lock, also if the user's row has
- * changed since `account` was read, or it takes a seat or touches another week.
- */
-export async function saveIfNew(
+/** Null if its id is taken, its subject is unusable or its week is full. */
+async function decide(
     context: ServiceContext,
     account: Account,
-    judged: sessionRows.NewSession,
-    { isLocked, weekLimit = LIMITS.sessionsPerWeek }: Terms
+    given: TimedRecord,
+    replaced: Terms['replaced']
 ) {
-    const { database, clock } = context;
-    const arrival = newSessionRows.arrivalOf(judged, clock());
-    const records = await newSessionRows.readRecords(database, arrival);
-    const { subject, voidedTime, isKnown, sessionsInWeek, ...week } = records;
-    if (isKnown || !subject || sessionsInWeek >= weekLimit) return null;
-
-    const session = merged(judged, { subjectName: subject.name, voidedTime });
-    session.uncountedReason ??= isWhollyVoided(session) ? 'voided' : null;
-    const { uncountedReason, weekKey } = session;
-    const row = Object.assign(arrival, {
-        uncountedReason,
-        version: isLocked ? null : account.version,
+    const now = context.clock();
+    const record = replaced ? inPlaceOf(replaced, given) : given;
+    const { id, subjectId, startedAt, endedAt } = record;
+    const { timezone } = replaced ?? account;
+    const userId = account.id;
+    const records = await arrivalRecords.read(context.database, {
+        ...{ userId, id, subjectId, startedAt, endedAt },
+        sittingId: record.sitting?.id ?? id,
+        weekKey: weekKeyAt(datedAt(record), timezone),
     });
-    const outcome = (saved?: newSessionRows.Inserted) =>
-        saved
-            ? {
-                  session: merged(session, { taskId: saved.taskId }),
-                  endedTimer: saved.endedTimer,
-              }
-            : null;
-    if (uncountedReason)
-        return outcome((await newSessionRows.insert(database, row))[0]);
+    const { subject, wasDeleted, sessionsInWeek } = records;
+    const others = records.sitting.filter((part) => part.id !== id);
+    const isTaken = wasDeleted || others.length < records.sitting.length;
+    const isFull =
+        sessionsInWeek >=
+        (record.interim ? INTERIM_WEEK_LIMIT : LIMITS.sessionsPerWeek);
+    if (!subject || (!replaced && (isTaken || isFull))) return null;
 
-    const neighbours = neighboursOf(session, week.sessions);
-    const spansWeeks = runsIntoNextWeek(account, session);
-    if (!isLocked && (!week.seat || spansWeeks || neighbours.length > 0))
-        return null;
-    if (spansWeeks) await lockLeagueTotals(database, {});
+    const row = decideSession(record, {
+        userId,
+        timezone,
+        now,
+        records,
+        replaced,
+    });
+    const restated = restatedParts([...others, row]);
+    Object.assign(row, restated.find(({ part }) => part === row)?.standing);
+    const changesOthers = restated.some(({ part }) => part !== row);
+    return { row, subject, records, changesOthers };
+}
 
-    const seat = week.seat ?? (await joinDivision(context, account, weekKey));
-    const ownName = subject.own ? subject.name : null;
-    const sessions = [
-        ...week.sessions,
-        merged(session, { ownName, counted: true }),
-    ];
+type Decision = NonNullable<Awaited<ReturnType<typeof decide>>>;
+
+/** The usual commit: one statement, if the user's row has not changed since it was read. */
+async function commitIfUnchanged(
+    context: ServiceContext,
+    account: Account,
+    { row, subject, records: { seat, sessions }, changesOthers }: Decision
+) {
+    const isUsual =
+        seat &&
+        !row.uncountedReason &&
+        !changesOthers &&
+        staysInItsWeek(account, row, sessions);
+    if (!isUsual) return undefined;
+    const counted = merged(row, {
+        ownName: subject.own ? subject.name : null,
+        counted: true,
+    });
+    const week = { seat, sessions: [...sessions, counted] };
     const { totals, minutesGained } = countWeek(
         context,
         account,
-        weekKey,
-        { seat, sessions },
+        row.weekKey,
+        week,
         'student'
     );
-    const [saved] = await newSessionRows.insertWithTotals(
-        database,
-        Object.assign(row, totals)
+    const [saved] = await newSessionRows.saveWithTotals(
+        context.database,
+        Object.assign(newSessionRows.valuesOf(row, account.version), totals)
     );
+    if (saved) noteTotal(context, account, row.weekKey, minutesGained);
+    return saved;
+}
+
+async function commitUnderLock(
+    context: ServiceContext,
+    account: Account,
+    { row }: Decision,
+    replaced: Terms['replaced']
+) {
+    const [saved] = await newSessionRows.save(
+        context.database,
+        newSessionRows.valuesOf(row, null)
+    );
+    await settleSitting(
+        context,
+        account,
+        row.sittingId ?? row.id,
+        replaced ? [replaced, row] : [row]
+    );
+    return saved;
+}
+
+/** Decides on a record and saves it, with its points. Null if nothing was saved. */
+export async function saveRecord(
+    context: ServiceContext,
+    account: Account,
+    record: TimedRecord,
+    { isLocked, replaced }: Terms
+) {
+    const decision = await decide(context, account, record, replaced);
+    if (!decision) return null;
+    const saved = isLocked
+        ? await commitUnderLock(context, account, decision, replaced)
+        : await commitIfUnchanged(context, account, decision);
     if (!saved) return null;
-    noteTotal(context, account, weekKey, minutesGained);
-    await recountOpenWeeks(context, account, neighbours);
-    return outcome(saved);
+    const found = { subjectName: decision.subject.name, taskId: saved.taskId };
+    return {
+        session: withSitting(Object.assign(decision.row, found)),
+        endedTimer: saved.endedTimer,
+    };
 }

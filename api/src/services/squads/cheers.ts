@@ -1,4 +1,5 @@
 import { Refusal } from '@/errors';
+import * as sessionRows from '@/repositories/sessions/sessions';
 import * as cheerRows from '@/repositories/squads/cheers';
 import type { ServiceContext } from '@/services/context';
 
@@ -22,7 +23,7 @@ export async function sendCheer(
     if (!mate.timer || visibleRunningSince(fromUserId, mate, at) === null) {
         throw new Refusal('not_studying');
     }
-    const cheer = { toUserId, timerId: mate.timer.id, fromUserId, at };
+    const cheer = { toUserId, timerId: mate.timer.sittingId, fromUserId, at };
     if (!(await cheerRows.insertIfNew(context.database, cheer))) return;
     context.publisher.publish([toUserId], 'cheer:received', {
         fromUserId,
@@ -31,10 +32,13 @@ export async function sendCheer(
     });
 }
 
+/** A sitting's cheers, by its own id or that of any of its sessions. */
 export async function listCheers(
     { database }: ServiceContext,
     userId: string,
-    timerId: string
+    id: string
 ) {
-    return { items: await cheerRows.listSenders(database, userId, timerId) };
+    const session = await sessionRows.find(database, { userId, id });
+    const sittingId = session?.sitting.id ?? id;
+    return { items: await cheerRows.listSenders(database, userId, sittingId) };
 }

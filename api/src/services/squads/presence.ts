@@ -1,18 +1,13 @@
-import {
-    focusMs,
-    hasExpired,
-    type Stopwatch,
-    toIso,
-} from '@study-timer-friends/rules';
+import { focusMs, hasExpired, toIso } from '@study-timer-friends/rules';
 
 import * as mateRows from '@/repositories/squads/squadMates';
 import type { ServiceContext } from '@/services/context';
 
-/** Now minus the user's focus time, or null unless the timer is running. */
-export function runningSince(timer: Stopwatch | null, now: number) {
+/** Now minus the sitting's focus time, or null unless the timer is running. */
+export function runningSince(timer: mateRows.MateTimer | null, now: number) {
     if (!timer || timer.pausedAt !== null || hasExpired(timer, now))
         return null;
-    return now - focusMs(timer, now);
+    return now - timer.carriedMs - focusMs(timer, now);
 }
 
 export function publishPresence(

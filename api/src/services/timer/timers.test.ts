@@ -106,15 +106,17 @@ describe('a long pause', () => {
     });
 
     it.each(['startTimer', 'takeOverTimer'] as const)(
-        'gives way to %s, and leaves the session to its own device',
+        'is saved, gives way to %s, and takes its own device’s record',
         async (operation) => {
             const { mia, id } = await lapsed();
             const tablet = await mia.call(operation, mia.timer());
-            expect((await mia.call('listSessions')).items).toEqual([]);
+            expect((await mia.call('listSessions')).items).toMatchObject([
+                { id, durationMin: 60, provisional: true },
+            ]);
             api.goTo('Wed 14:00');
-            expect(
-                (await mia.study('Wed 12:00', 120, { id })).durationMin
-            ).toBe(120);
+            expect((await mia.study('Wed 12:00', 80, { id })).durationMin).toBe(
+                80
+            );
             expect((await mia.call('getTimer')).timer?.id).toBe(tablet.id);
         }
     );

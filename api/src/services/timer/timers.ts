@@ -1,155 +1,171 @@
 import {
+    type Interval,
     isLive,
     LIMITS,
     pauseStopwatch,
     resumeStopwatch,
+    type Sitting,
+    sittingProblem,
     startStopwatch,
+    type Stopwatch,
+    tapCount,
 } from '@study-timer-friends/rules';
 
-import { Refusal } from '@/errors';
+import type { TimerProgress } from '@/db/schema';
+import { Refusal, refuseProblem } from '@/errors';
+import * as sessionRows from '@/repositories/sessions/sessions';
+import {
+    sittingColumnsOf,
+    withSitting,
+} from '@/repositories/sessions/sittings';
 import * as cheerRows from '@/repositories/squads/cheers';
 import * as startRows from '@/repositories/timer/seenStarts';
+import * as takeOverRows from '@/repositories/timer/takeOvers';
 import * as timerRows from '@/repositories/timer/timers';
 import { type Account, withAccount } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
-import { notePause } from '@/services/sessions/grace';
-import { findTimerEnd } from '@/services/sessions/sessionHistory';
+import {
+    findTimerEnd,
+    listShortened,
+} from '@/services/sessions/sessionHistory';
 import { announceTimer } from '@/services/squads/presence';
 import { requireSubject } from '@/services/studies/subjects';
 
-import { saveInterim, wasTakenOver } from './takenOverPart';
+import { saveDueAt, saveIfDue } from './interimSaves';
+import { notePause } from './sightings';
 
 type Timer = timerRows.StoredTimer;
-type Start = Pick<Timer, 'id' | 'deviceId' | 'subjectId' | 'startedAt'>;
-type Tap = { id: string; at?: number };
-type TakeOverTap = Start & Tap & { runningSince?: number };
 
-function withState(timer: Timer) {
+export interface Start extends Pick<
+    Timer,
+    'id' | 'deviceId' | 'subjectId' | 'startedAt'
+> {
+    /** These describe a timer that is already under way, or carries a sitting on. */
+    pauses?: Interval[];
+    pausedAt?: number | null;
+    sitting?: Sitting;
+    progress?: TimerProgress;
+}
+
+interface Tap {
+    id: string;
+    at?: number;
+    progress?: TimerProgress;
+}
+
+export function withState(timer: Timer) {
     const state = timer.pausedAt === null ? 'running' : 'paused';
     return { ...timer, state } as const;
 }
 
 /** A time from the future would keep a timer from ever expiring. */
-function believable(at: number, now: number) {
+export function believable(at: number, now: number) {
     return at > now + LIMITS.clockToleranceMs ? now : at;
 }
 
 export async function read(
     context: ServiceContext,
     userId: string,
-    id?: string
+    { id, deviceId, since }: { id?: string; deviceId?: string; since?: number }
 ) {
+    const { database } = context;
+    const now = context.clock();
     // The timer is read first: one that has gone has then left its session.
-    const timer = await timerRows.find(context.database, userId);
-    const live = timer && isLive(timer, context.clock());
+    const timer = await timerRows.find(database, userId);
     return {
-        timer: live ? withState(timer) : null,
-        endedAt: id ? await findTimerEnd(context, userId, id) : null,
+        timer: timer && isLive(timer, now) ? withState(timer) : null,
+        endedAt:
+            id && id !== timer?.id
+                ? await findTimerEnd(context, userId, id)
+                : null,
+        takeOvers:
+            since === undefined
+                ? undefined
+                : await takeOverRows.listSince(database, userId, since),
+        shortened:
+            deviceId === undefined
+                ? undefined
+                : await listShortened(context, userId, deviceId),
     };
+}
+
+/** Its taps are played in turn, which keeps them in order and out of the future. */
+export function watchOf(
+    { startedAt, pauses = [], pausedAt }: Start,
+    now: number
+): Stopwatch {
+    const resumed = pauses.reduce(
+        (watch, { from, to }) =>
+            resumeStopwatch(
+                pauseStopwatch(watch, believable(from, now)),
+                believable(to, now)
+            ),
+        startStopwatch(believable(startedAt, now))
+    );
+    return pausedAt
+        ? pauseStopwatch(resumed, believable(pausedAt, now))
+        : resumed;
+}
+
+/** Whether it tells of pauses that the stored timer has missed. */
+export const isNewerThan = (stored: Timer, start: Start, now: number) =>
+    tapCount(watchOf(start, now)) > tapCount(stored);
+
+async function store(context: ServiceContext, account: Account, timer: Timer) {
+    const stored = { ...timer, saveAt: saveDueAt(timer, context.clock()) };
+    await timerRows.save(context.database, stored);
+    if (timer.pausedAt !== null) await notePause(context, account, timer);
+    return stored;
 }
 
 /** Makes this the user's timer, in place of any that is stored. */
-async function begin(
+export async function begin(
     context: ServiceContext,
-    userId: string,
-    { id, deviceId, subjectId, startedAt }: Start
+    account: Account,
+    start: Start
 ) {
+    const { database, clock } = context;
+    const { id, deviceId, subjectId, progress = null } = start;
+    const userId = account.id;
+    refuseProblem(sittingProblem(start));
     const subject = await requireSubject(context, userId, subjectId);
-    const timer = {
-        ...startStopwatch(believable(startedAt, context.clock())),
-        userId,
-        id,
-        deviceId,
-        subjectId,
-        subjectName: subject.name,
-    };
-    await timerRows.save(context.database, timer);
-    const sighting = { userId, timerId: id, seenAt: context.clock() };
-    await startRows.insert(context.database, sighting);
-    return timer;
-}
+    await saveIfDue(context, account);
+    await startRows.insert(database, { userId, timerId: id, seenAt: clock() });
 
-const hasEnded = async (context: ServiceContext, userId: string, id: string) =>
-    (await findTimerEnd(context, userId, id)) !== null;
+    const watch = watchOf(start, clock());
+    const sitting = start.sitting ?? { id, startedAt: watch.startedAt };
+    const timer = withSitting({
+        ...{ userId, id, deviceId, subjectId, progress, ...watch },
+        ...sittingColumnsOf({ id, ...watch, sitting }),
+        subjectName: subject.name,
+        saveAt: null,
+    });
+    return store(context, account, timer);
+}
 
 export async function start(
     context: ServiceContext,
     userId: string,
     tap: Start
 ) {
-    const { timer, isRepeat } = await withAccount(context, userId, async () => {
-        const stored = await timerRows.find(context.database, userId);
-        if (stored?.id === tap.id) return { timer: stored, isRepeat: true };
-        if (await hasEnded(context, userId, tap.id)) {
-            throw new Refusal('timer_ended');
-        }
-        if (stored && isLive(stored, context.clock())) {
-            throw new Refusal('timer_running');
-        }
-        return { timer: await begin(context, userId, tap) };
-    });
-    if (!isRepeat) await announceTimer(context, userId);
-    return withState(timer);
-}
-
-/** When the other timer ends, or null if this choice does not end it. */
-function endOfOther(other: Timer, tap: TakeOverTap, now: number) {
-    const tappedAt = Math.min(tap.at ?? now, now);
-    const otherStart = Math.min(other.startedAt, now);
-    // A choice that waited offline must not end a timer begun since.
-    if (otherStart > tappedAt) return null;
-    // One begun during this timer's pause keeps the time until it resumed.
-    const handOverAt =
-        otherStart <= tap.startedAt
-            ? tap.startedAt
-            : (tap.runningSince ?? tap.startedAt);
-    const endedAt = Math.max(otherStart, Math.min(handOverAt, tappedAt));
-    return isLive(other, endedAt) ? endedAt : null;
-}
-
-async function applyTakeOver(
-    context: ServiceContext,
-    account: Account,
-    tap: TakeOverTap
-) {
-    const { id: userId } = account;
-    const now = context.clock();
-    const other = await timerRows.find(context.database, userId);
-    if (other?.id === tap.id) return { timer: other, isRepeat: true };
-
-    const ended = await hasEnded(context, userId, tap.id);
-    // A late copy must not undo the later choice that took this timer over.
-    if (ended && (await wasTakenOver(context, userId, tap.id))) {
-        throw new Refusal('timer_ended');
-    }
-    const endedAt = other ? endOfOther(other, tap, now) : null;
-    if (other && endedAt !== null) {
-        await saveInterim(context, account, other, endedAt);
-    } else if (ended) {
-        throw new Refusal('timer_ended');
-    } else if (other && isLive(other, now)) {
-        throw new Refusal('timer_running');
-    }
-    return {
-        timer: ended ? null : await begin(context, userId, tap),
-        endedOther: endedAt !== null,
-    };
-}
-
-/** Ends the other timer even if this one has finished since the user chose. */
-export async function takeOver(
-    context: ServiceContext,
-    userId: string,
-    tap: TakeOverTap
-) {
-    const { timer, endedOther, isRepeat } = await withAccount(
+    const { timer, isRepeat } = await withAccount(
         context,
         userId,
-        (account) => applyTakeOver(context, account, tap)
+        async (account) => {
+            const now = context.clock();
+            const stored = await timerRows.find(context.database, userId);
+            if (stored?.id === tap.id) {
+                if (!isNewerThan(stored, tap, now))
+                    return { timer: stored, isRepeat: true };
+            } else if ((await findTimerEnd(context, userId, tap.id)) !== null) {
+                throw new Refusal('timer_ended');
+            } else if (stored && isLive(stored, now)) {
+                throw new Refusal('timer_running');
+            }
+            return { timer: await begin(context, account, tap) };
+        }
     );
-    if (endedOther) context.publisher.publish([userId], 'sessions:changed', {});
     if (!isRepeat) await announceTimer(context, userId);
-    if (!timer) throw new Refusal('timer_ended');
     return withState(timer);
 }
 
@@ -171,10 +187,10 @@ async function change(
                 believable(tap.at ?? clock(), clock())
             );
             if (changed === stored) return { timer: stored, isRepeat: true };
-            await timerRows.save(database, changed);
-            if (changed.pausedAt !== null)
-                await notePause(context, account, changed);
-            return { timer: changed };
+            const progress = tap.progress ?? stored.progress;
+            return {
+                timer: await store(context, account, { ...changed, progress }),
+            };
         }
     );
     if (!isRepeat) await announceTimer(context, userId);
@@ -217,7 +233,7 @@ export async function discard(
     id: string
 ) {
     await finish(context, userId, id);
-    if (!(await hasEnded(context, userId, id))) {
+    if (!(await sessionRows.find(context.database, { userId, id }))) {
         await cheerRows.removeForTimer(context.database, userId, id);
     }
 }

@@ -47,6 +47,10 @@ export const users = pgTable(
             .default(true),
         appBlockingOn: boolean('app_blocking_on').notNull().default(false),
         theme: text('theme', { enum: THEMES }).notNull().default('system'),
+        dailyGoalMin: integer('daily_goal_min'),
+        /** What Start counts down from, and the break after it. */
+        lengthMin: integer('length_min'),
+        breakMin: integer('break_min'),
         createdAt: instant('created_at').notNull(),
         /** Rises whenever a write takes this row, as all that touch the user's study do. */
         version: bigint('version', { mode: 'number' }).notNull().default(0),

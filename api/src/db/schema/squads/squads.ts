@@ -68,6 +68,7 @@ export const cheers = pgTable(
     'cheers',
     {
         toUserId: userColumn('to_user_id'),
+        /** The sitting's id, which is its first timer's. */
         timerId: uuid('timer_id').notNull(),
         fromUserId: userColumn('from_user_id'),
         at: instant('at').notNull(),

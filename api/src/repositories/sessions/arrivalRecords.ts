@@ -1,0 +1,135 @@
+import {
+    type Interval,
+    type SittingPart,
+    type TakeOver,
+    toIso,
+} from '@study-timer-friends/rules';
+import { sql } from 'drizzle-orm';
+
+import { deletedSessions, seenPauses, sessions, voidedTime } from '@/db/schema';
+import { batched } from '@/repositories/batched';
+import type { UserWeek } from '@/repositories/league/seats';
+import {
+    boundsOf,
+    type WeekRecords,
+    weekRecords,
+} from '@/repositories/league/weekRecords';
+import { type Params, prepared } from '@/repositories/prepared';
+import { epochMs, jsonObject, jsonRows, named } from '@/repositories/sqlParts';
+import { usableSubject } from '@/repositories/studies/subjects';
+import { tapsSince } from '@/repositories/timer/takeOvers';
+
+/** A session that is about to be saved, as its records are asked for. */
+export interface Arrival extends UserWeek {
+    id: string;
+    sittingId: string;
+    subjectId: string;
+    startedAt: number;
+    endedAt: number;
+}
+
+export interface ArrivalRecords extends WeekRecords {
+    /** Null unless the user may use it. */
+    subject: { name: string; own: boolean } | null;
+    voidedTime: Interval[] | null;
+    wasDeleted: boolean;
+    sessionsInWeek: number;
+    takeOvers: TakeOver[];
+    /** Its timer's focus at the last pause that came in time. */
+    seenFocusMs: number | null;
+    /** The stored sessions of its sitting, and any that has its own id. */
+    sitting: (SittingPart & { savedUntil: number | null })[];
+}
+
+const ASKED = {
+    userId: 'uuid',
+    id: 'uuid',
+    sittingId: 'uuid',
+    weekKey: 'text',
+    subjectId: 'text',
+    startedAt: 'timestamptz',
+    endedAt: 'timestamptz',
+    earliestStart: 'timestamptz',
+    weekFrom: 'timestamptz',
+    weekTo: 'timestamptz',
+};
+type Asked = Params<typeof ASKED>;
+
+const voidedDuring = (span: Asked) => sql`(
+    select jsonb_agg(${jsonObject({
+        from: epochMs(voidedTime.startedAt),
+        to: epochMs(voidedTime.endedAt),
+    })})
+    from ${voidedTime}
+    where ${voidedTime.userId} = ${span.userId}
+        and ${voidedTime.startedAt} < ${span.endedAt}
+        and ${voidedTime.endedAt} > ${span.startedAt})`;
+
+const PART = named({
+    id: sessions.id,
+    startedAt: epochMs(sessions.startedAt),
+    endedAt: epochMs(sessions.endedAt),
+    pauses: sessions.pauses,
+    durationMin: sessions.durationMin,
+    uncountedReason: sessions.uncountedReason,
+    countableMin: sessions.countableMin,
+    localDate: sessions.localDate,
+    weekKey: sessions.weekKey,
+    timezone: sessions.timezone,
+    arrivedAt: epochMs(sessions.arrivedAt),
+    savedUntil: epochMs(sessions.savedUntil),
+});
+
+// A union, so that each side is planned on its own index.
+const partsOf = ({ userId, id, sittingId }: Asked) => sql`(
+    select coalesce(json_agg(part), '[]') from (
+        select ${PART} from ${sessions}
+        where ${sessions.userId} = ${userId} and ${sessions.id} in (${id}, ${sittingId})
+        union all
+        select ${PART} from ${sessions}
+        where ${sessions.userId} = ${userId} and ${sessions.sittingId} = ${sittingId}
+    ) part)`;
+
+const recordsOf = (row: Asked) => sql`
+    select ${weekRecords(row)}, ${named({
+        subject: sql`(select to_json(subject)
+            from (${usableSubject(row.userId, row.subjectId)}) subject)`,
+        voidedTime: voidedDuring(row),
+        wasDeleted: sql`exists (select from ${deletedSessions}
+            where ${deletedSessions.userId} = ${row.userId}
+                and ${deletedSessions.id} = ${row.id})`,
+        sessionsInWeek: sql`(select count(*) from ${sessions}
+            where ${sessions.userId} = ${row.userId}
+                and ${sessions.weekKey} = ${row.weekKey}
+                and ${sessions.startedAt}
+                    between ${row.weekFrom} and ${row.weekTo})`,
+        takeOvers: tapsSince(row.userId, row.startedAt),
+        seenFocusMs: sql`(select ${seenPauses.focusMs} from ${seenPauses}
+            where ${seenPauses.userId} = ${row.userId}
+                and ${seenPauses.timerId} = ${row.id}
+                and ${seenPauses.weekKey} = ${row.weekKey})`,
+        sitting: partsOf(row),
+    })}`;
+
+const listRecords = prepared<{ arrivals: string }, { records: ArrivalRecords }>(
+    'list_arrival_records',
+    ({ arrivals }) => {
+        const { table, row } = jsonRows(arrivals, ASKED);
+        return sql`
+            select (select to_json(records) from (${recordsOf(row)}) records) as records
+            from ${table} order by ordinality`;
+    }
+);
+
+const askedOf = (arrival: Arrival) =>
+    Object.assign(boundsOf(arrival), arrival, {
+        startedAt: toIso(arrival.startedAt),
+        endedAt: toIso(arrival.endedAt),
+    });
+
+/** All that it takes to decide on a session, and to score its week. */
+export const read = batched(async (database, asked: readonly Arrival[]) => {
+    const arrivals = JSON.stringify(asked.map(askedOf));
+    const rows = await listRecords(database, { arrivals });
+    return rows.map(({ records }) => records);
+});
