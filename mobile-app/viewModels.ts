@@ -1,8 +1,10 @@
 /** The plain data that screen-data hooks hand to more than one screen. */
 import type {
+    Interval,
     OffBoardsReason,
     ReportReason,
     Tier,
+    TimerReading,
 } from '@study-timer-friends/rules';
 
 export interface Load {
@@ -38,6 +40,8 @@ export interface SessionLink {
 export interface SessionLine extends SessionLink {
     subject: SubjectTag;
     times: string;
+    /** Such as "25 min paused". Null under a minute. */
+    pausedText: string | null;
     durationMin: number;
     note: string;
     added: boolean;
@@ -121,3 +125,30 @@ export interface SafetyActions {
 /** What an end time that the user has picked would give, or why it cannot be. */
 export type EndTimeOutcome =
     { endedAt: number; minutes: number; problem: null } | { problem: string };
+
+/** A timer as every screen that shows one draws it. */
+export interface TimerFace {
+    subject: SubjectTag;
+    state: 'running' | 'paused' | 'break';
+    /** Such as "Reading time" or "Overtime". */
+    stateTitle: string | null;
+    roundTitle: string | null;
+    read(): TimerReading;
+}
+
+export type MainButton =
+    'pause' | 'resume' | 'takeBreak' | 'skipBreak' | 'startRound';
+
+/** What another device did to study that this one timed. */
+export interface TakenOverNews {
+    title: string;
+    detail: string;
+    session: SessionLink | null;
+    /** Given if it took a minute or more. */
+    onKeep: (() => void) | null;
+    onDismiss(): void;
+}
+
+/** The same for a break that the user takes out of a session. */
+export type BreakOutcome =
+    { pause: Interval; minutes: number; problem: null } | { problem: string };

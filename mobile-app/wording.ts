@@ -86,3 +86,10 @@ export const BROWSER_REMINDERS =
 
 /** So that a line never ends in the middle of them. */
 export const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');
+
+/** The button that ends the break after that round. */
+export const startRoundText = (round: number) => `Start round ${round + 1}`;
+
+export const UNATTENDED = inHours(LIMITS.unattendedMs);
+
+export const CAP_IS_NEAR = `At most ${MOST_COUNTED} count in one go. Pause then, and what follows counts afresh.`;

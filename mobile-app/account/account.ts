@@ -1,7 +1,7 @@
 import { type AccountOptions, openAccountData } from '@/api/accountData';
 import { openStudiesDraft } from '@/stores/studies/studiesDraft';
 import { createTimerCommands } from '@/timer/commands';
-import { endIfLapsed } from '@/timer/endings';
+import { reopenSummary, settle } from '@/timer/endings';
 import { followClock } from '@/timer/followClock';
 
 import { createNotes } from './sessions/notes';
@@ -15,7 +15,8 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 export async function openAccount(options: AccountOptions) {
     const data = await openAccountData(options);
     followClock(data);
-    endIfLapsed(data);
+    reopenSummary(data);
+    settle(data);
     const notes = createNotes(data);
     notes.saveAll();
     return {

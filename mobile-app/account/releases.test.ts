@@ -1,8 +1,16 @@
-import { focusLength, focusMs, wholeMinutes } from '@study-timer-friends/rules';
-import { expect, test } from 'vitest';
+import {
+    focusLength,
+    focusMs,
+    MINUTE_MS,
+    readTimer,
+    wholeMinutes,
+} from '@study-timer-friends/rules';
+import { describe, expect, test } from 'vitest';
 
+import { withWaitingSettings } from '@/api/resources/account/writes';
 import { keys } from '@/api/resources/keys';
 import firstRelease from '@/fixtures/0.1.0.json';
+import timers from '@/fixtures/0.2.0-timers.json';
 import secondRelease from '@/fixtures/0.2.0.json';
 import { paperFromDate } from '@/stores/exams/examDatesOfVersion1';
 import { memoryStorage } from '@/test/memoryStorage';
@@ -103,4 +111,77 @@ test('the device and the server give a migrated paper the same id', () => {
     expect(paperFromDate('hsc-chemistry', '2027-10-20').id).toBe(
         'ef9f742c-46ef-3364-82a2-09f8676d0447'
     );
+});
+
+describe('what release 0.2.0 held of an offline evening', () => {
+    async function open(release: typeof timers.running) {
+        server.date = '2027-01-12';
+        server.now = release.now;
+        const student = await server.student();
+        const stored = JSON.stringify(release.items).replaceAll(
+            release.userId,
+            student.userId
+        );
+        const disk = memoryStorage(new Map(Object.entries(JSON.parse(stored))));
+        return {
+            student,
+            phone: await simulatePhone(server, student, disk, 'offline'),
+        };
+    }
+
+    test('a Take over, a switch and a running countdown finish rightly', async () => {
+        const { student, phone } = await open(timers.running);
+        expect(readTimer(phone.ledger.timer!, server.now).shownMs).toBe(
+            15 * MINUTE_MS
+        );
+        await phone.reconnect();
+        await phone.sync();
+        expect((await student.ask('/timer')).timer).toMatchObject({
+            subjectName: 'Physics',
+            pauses: [{}],
+        });
+
+        server.pass(15);
+        phone.timer.takeBreak();
+        expect(phone.ledger.timer?.breakMs).toBe(10 * MINUTE_MS);
+        phone.timer.finish();
+        await phone.settled();
+        expect(await student.sessions()).toMatchObject([
+            { durationMin: 30 },
+            { durationMin: 20 },
+        ]);
+    });
+
+    test('a long pause keeps its summary, and its Resume', async () => {
+        const { student, phone } = await open(timers.lapsed);
+        expect(phone.ledger.ended).toMatchObject({ by: 'pause' });
+        phone.timer.resume();
+        await phone.reconnect();
+        expect((await student.division()).minutes).toBe(35);
+        expect((await student.ask('/timer')).timer.subjectName).toBe('Physics');
+    });
+
+    test('its length and goal move to the account, unless that has its own', async () => {
+        const { student, phone } = await open(timers.running);
+        const shown = () =>
+            withWaitingSettings(
+                phone.account.profile.getState().me!,
+                phone.ledger.queue
+            );
+        expect(shown()).toMatchObject({ lengthMin: 50, dailyGoalMin: 120 });
+
+        const laptop = await simulatePhone(server, student);
+        laptop.account.writes.add({
+            kind: 'settings.edit',
+            changes: { dailyGoalMin: 180 },
+        });
+        await laptop.settled();
+        await phone.launch();
+        await phone.reconnect();
+        const choices = { lengthMin: 50, dailyGoalMin: 180 };
+        expect([shown(), await student.ask('/me')]).toMatchObject([
+            choices,
+            choices,
+        ]);
+    });
 });

@@ -9,8 +9,14 @@ import { holdUpdates } from './holdUpdates';
 import { mirrorToDevice } from './timer/mirrorToDevice';
 
 function followOtherTabs(account: Account, reopen: () => unknown) {
-    const { ledger, preferences, noteDrafts, profile } = account;
-    const shared = Object.entries({ ledger, preferences, noteDrafts, profile });
+    const { ledger, otherDevice, preferences, noteDrafts, profile } = account;
+    const shared = Object.entries({
+        ledger,
+        otherDevice,
+        preferences,
+        noteDrafts,
+        profile,
+    });
     return onStorageChange((changedKey) => {
         for (const [key, store] of shared) {
             if (changedKey === accountKey(account.userId, key)) {

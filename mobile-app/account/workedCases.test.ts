@@ -3,6 +3,7 @@ import {
     formatStopwatch,
     HOUR_MS,
     MINUTE_MS,
+    toIso,
 } from '@study-timer-friends/rules';
 import { describe, expect, test, vi } from 'vitest';
 
@@ -22,9 +23,8 @@ async function study(phone: SimulatedPhone, minutes: number) {
     phone.timer.start(CHEMISTRY);
     await phone.settled();
     server.pass(minutes);
-    const session = phone.timer.finish()!;
+    phone.timer.finish();
     await phone.settled();
-    return session;
 }
 
 const digits = ({ ledger, account }: SimulatedPhone) =>
@@ -47,8 +47,9 @@ describe('the timer survives', () => {
         phone.timer.start(CHEMISTRY);
         server.goTo('19:00');
         await phone.launch();
-        const { id, span } = phone.timer.finish()!;
-        const endedAt = span.startedAt + 42 * MINUTE_MS;
+        const { id, startedAt } = phone.ledger.timer!;
+        phone.timer.finish();
+        const endedAt = startedAt + 42 * MINUTE_MS;
         phone.account.writes.add({
             kind: 'session.edit',
             id,
@@ -88,7 +89,7 @@ describe('the timer survives', () => {
         server.pass(361);
         await phone.launch();
         expect(phone.timer.isForgotten()).toBe(true);
-        expect(phone.timer.finish()).toBeNull();
+        expect(phone.timer.finish()).toBe(false);
         phone.timer.finishAsAdded(startedAt + HOUR_MS);
         await phone.settled();
         expect(await student.sessions()).toMatchObject([
@@ -103,8 +104,8 @@ describe('the timer survives', () => {
         phone.timer.start(PHYSICS);
         server.pass(1);
         expect(phone.timer.discard()).toBe(false);
-        expect(phone.timer.finish()).toMatchObject(CHEMISTRY);
-        expect(phone.timer.finish()).toBeNull();
+        expect(phone.timer.finish()).toBe(true);
+        expect(phone.timer.finish()).toBe(false);
         await phone.settled();
         expect(await student.sessions()).toHaveLength(1);
     });
@@ -131,7 +132,7 @@ describe('a wrong clock', () => {
         server.pass(12);
         phone.clockErrorMs = 5 * HOUR_MS;
         phone.timer.finish();
-        await phone.settled();
+        await phone.sync();
         expect(await student.division()).toMatchObject({
             minutes: 12,
             points: 2,
@@ -189,6 +190,56 @@ describe('a wrong clock', () => {
         expect(await student.sessions()).toMatchObject([{ durationMin: 50 }]);
     });
 
+    test('jumped an hour ahead online, with a Pause and a Resume', async () => {
+        const { phone } = await begin();
+        phone.timer.start(CHEMISTRY);
+        await phone.settled();
+        server.pass(20);
+        phone.clockErrorMs = HOUR_MS;
+        phone.timer.pause();
+        await phone.settled();
+        server.pass(5);
+        phone.timer.resume();
+        server.pass(10);
+        expect(digits(phone)).toBe('30:00');
+    });
+
+    test('jumped ahead offline, and put right before Resume', async () => {
+        const { phone } = await begin();
+        phone.network = 'offline';
+        phone.timer.start(CHEMISTRY);
+        server.pass(20);
+        phone.clockErrorMs = HOUR_MS;
+        phone.timer.pause();
+        server.pass(5);
+        phone.clockErrorMs = 0;
+        await phone.sync();
+        digits(phone);
+        await phone.settled();
+        phone.timer.resume();
+        server.pass(10);
+        expect(digits(phone)).toBe('30:00');
+    });
+
+    test.each(['open', 'closed'])(
+        'set 20 minutes fast offline, with the app %s, and found out after Finish',
+        async (app) => {
+            const { phone, student } = await begin();
+            phone.network = 'offline';
+            if (app === 'closed') await phone.kill();
+            server.pass(90);
+            const startedAt = toIso(server.now);
+            phone.clockErrorMs = 20 * MINUTE_MS;
+            if (app === 'closed') await phone.launch();
+            await study(phone, 60);
+            await phone.launch();
+            await phone.reconnect();
+            expect(await student.sessions()).toMatchObject([
+                { startedAt, durationMin: 60 },
+            ]);
+        }
+    );
+
     test('ten minutes fast, known from the last contact', async () => {
         const { phone, student } = await begin();
         phone.clockErrorMs = 10 * MINUTE_MS;
@@ -236,14 +287,21 @@ describe('the queue', () => {
     test('keeps and explains a refused write, and sends the rest', async () => {
         const { phone, student } = await begin();
         phone.network = 'offline';
-        const first = await study(phone, 10);
+        await study(phone, 10);
         const span = {
             startedAt: server.now,
             endedAt: server.now + 5 * HOUR_MS,
             pauses: [],
         };
         const id = phone.account.newId();
-        phone.account.writes.add({ ...first, id, source: 'added', span });
+        phone.account.writes.add({
+            kind: 'session.post',
+            ...CHEMISTRY,
+            taskId: null,
+            id,
+            source: 'added',
+            span,
+        });
         phone.account.writes.add({
             kind: 'session.edit',
             id,
@@ -442,7 +500,7 @@ describe('two devices', () => {
         server.goTo('16:40');
         tablet.timer.start(PHYSICS);
         await tablet.settled();
-        expect(tablet.account.status.getState().elsewhere).toMatchObject({
+        expect(tablet.timer.elsewhere()).toMatchObject({
             subjectName: 'Chemistry',
         });
         tablet.timer.takeOver();
@@ -472,9 +530,10 @@ describe('two devices', () => {
         phone.network = 'offline';
         phone.timer.discard();
         server.pass(60);
-        tablet.timer.start(PHYSICS);
+        await tablet.sync();
         tablet.timer.takeOver();
         await tablet.settled();
+        expect(await student.sessions()).toHaveLength(1);
         phone.network = 'online';
         await phone.sync();
         expect(await student.sessions()).toEqual([]);
@@ -491,7 +550,7 @@ describe('two devices', () => {
         phone.timer.finish();
         await phone.settled();
         await tablet.sync();
-        expect(tablet.account.status.getState().elsewhere).toBeNull();
+        expect(tablet.timer.elsewhere()).toBeNull();
         expect((await student.ask('/timer')).timer).toMatchObject({
             ...PHYSICS,
             state: 'paused',

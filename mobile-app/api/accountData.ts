@@ -8,6 +8,7 @@ import type { KeyValueStorage } from '@/stores/persisted';
 import { openPreferences } from '@/stores/preferences';
 import { openNoteDrafts } from '@/stores/sessions/noteDrafts';
 import { createStatusStore } from '@/stores/status';
+import { openOtherDevice } from '@/stores/timer/otherDevice';
 
 import { openCache } from './cache';
 import { createClient } from './client';
@@ -33,17 +34,17 @@ export async function openAccountData(options: AccountOptions) {
     const { userId, token, deviceId, clock, newId } = options;
     const storage = openAccountStorage(options.deviceStorage, userId);
     const status = createStatusStore(clock.now());
-    const [ledger, preferences, noteDrafts, profile, cache] = await Promise.all(
-        [
+    const [ledger, otherDevice, preferences, noteDrafts, profile, cache] =
+        await Promise.all([
             openLedger<Write>(storage, (kept) =>
                 status.setState({ storageFailing: !kept })
             ),
+            openOtherDevice(storage),
             openPreferences(storage),
             openNoteDrafts(storage),
             openProfile(storage),
             openCache(storage),
-        ]
-    );
+        ]);
     const { examsToCache } = profile.getState();
     if (examsToCache) {
         cache.queryClient.setQueryData(keys.exams, examsToCache, {
@@ -52,6 +53,17 @@ export async function openAccountData(options: AccountOptions) {
         await cache.save();
         profile.setState({ examsToCache: null });
     }
+    const writes = createWriteQueue(ledger, newId);
+    const { forAccount } = preferences.getState();
+    if (forAccount) {
+        writes.add({
+            kind: 'settings.edit',
+            changes: forAccount,
+            onlyIfUnset: true,
+        });
+        preferences.setState({ forAccount: null });
+    }
+
     return {
         userId,
         token,
@@ -61,11 +73,12 @@ export async function openAccountData(options: AccountOptions) {
         storage,
         status,
         ledger,
+        otherDevice,
         preferences,
         noteDrafts,
         profile,
         cache,
-        writes: createWriteQueue(ledger, newId),
+        writes,
         client: createClient({
             ...options,
             onOutcome: (outage) => status.setState({ outage }),

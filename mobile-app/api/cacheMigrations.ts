@@ -4,12 +4,42 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 /** Turns one query's data into the next version's. It declares what it reads. */
 type CacheMigration = (key: QueryKey, data: never) => unknown;
 
-/** The list of squads gains the names of those who are studying. */
-function toVersion2([resource, part]: QueryKey, data: object[]) {
-    const isSquadList = resource === 'squads' && part === 'list';
-    return isSquadList
-        ? data.map((squad) => ({ studying: [], ...squad }))
-        : data;
+const withSitting = (session: { id: string; startedAt: string }) => ({
+    ...{
+        voidedTime: null,
+        countableMin: null,
+        round: 1,
+        provisional: false,
+        takenOverAt: null,
+        cutMin: 0,
+    },
+    sitting: { id: session.id, startedAt: session.startedAt },
+    ...session,
+});
+
+type Sessions = Parameters<typeof withSitting>[0][];
+
+/** Sessions gain their sitting, and squads the names of those who are studying. */
+function toVersion2(
+    [resource, part]: QueryKey,
+    data: Sessions & { pages: { items: Sessions }[] }
+) {
+    switch (`${resource} ${part}`) {
+        case 'squads list':
+            return data.map((squad) => ({ studying: [], ...squad }));
+        case 'sessions range':
+            return data.map(withSitting);
+        case 'sessions history':
+            return {
+                ...data,
+                pages: data.pages.map((page) => ({
+                    ...page,
+                    items: page.items.map(withSitting),
+                })),
+            };
+        default:
+            return data;
+    }
 }
 
 /** In order, from version 1. Add one when a reply gains a field that screens need. */

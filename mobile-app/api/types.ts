@@ -11,3 +11,7 @@ export type ProfileChanges = Paths.UpdateMe.RequestBody;
 export type ServerTimer = Components.Schemas.ActiveTimer;
 export type Exam = Components.Schemas.Exam;
 export type PracticePaper = Components.Schemas.PracticePaper;
+
+export type ServerTakeOver = NonNullable<
+    Paths.GetTimer.Responses.$200['takeOvers']
+>[number];

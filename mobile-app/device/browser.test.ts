@@ -5,7 +5,7 @@ import {
     paperLength,
     pauseStopwatch,
     SECOND_MS,
-    startStopwatch,
+    startSitting,
 } from '@study-timer-friends/rules';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -18,10 +18,8 @@ import type { Reminder } from './pushGateway/reminders';
 vi.mock('./chime/browserChime');
 
 const timerOf = (length: Length | null, start = Date.now()): ShownTimer => ({
-    ...startStopwatch(start),
-    id: 'timer',
+    ...startSitting('timer', start, length),
     subjectName: 'Chemistry',
-    length,
 });
 const show = (timer: ShownTimer) =>
     lockScreen.show(

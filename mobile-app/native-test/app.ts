@@ -7,8 +7,9 @@ import {
     type Length,
     pauseStopwatch,
     readLength,
-    resumeStopwatch,
-    startStopwatch,
+    resumeTimer,
+    startSitting,
+    takeBreak,
 } from '@study-timer-friends/rules';
 
 import type { DeviceFacts, LockScreenStatus } from '@/device/display';
@@ -125,10 +126,8 @@ export async function openApp(
             const id = `timer-${++timersStarted}`;
             return app.change({
                 timer: {
-                    ...startStopwatch(serverNow()),
-                    id,
+                    ...startSitting(id, serverNow(), length),
                     subjectName,
-                    length,
                 },
             });
         },
@@ -138,10 +137,16 @@ export async function openApp(
                 timer: timer && pauseStopwatch(timer, serverNow()),
             });
         },
+        takeBreak() {
+            const { timer } = app.facts;
+            return app.change({
+                timer: timer && takeBreak(timer, serverNow()),
+            });
+        },
         resume() {
             const { timer } = app.facts;
             return app.change({
-                timer: timer && resumeStopwatch(timer, serverNow()),
+                timer: timer && resumeTimer(timer, serverNow()),
             });
         },
         finish: (): Promise<LockScreenStatus> => app.change({ timer: null }),

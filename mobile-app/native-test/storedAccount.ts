@@ -18,8 +18,9 @@ export const mockServer = {
     online: false,
     received: [] as { url?: string; body: object }[],
     async answer({ url, data, method }: InternalAxiosRequestConfig) {
-        if (!mockServer.online || method === 'get') throw new Error('No route');
-        mockServer.received.push({ url, body: JSON.parse(data) });
+        const isRead = method === 'get' && url !== '/health';
+        if (!mockServer.online || isRead) throw new Error('No route');
+        if (data) mockServer.received.push({ url, body: JSON.parse(data) });
         const headers = { 'x-server-time': String(clock.trueNow) };
         return { status: 200, headers, data: '{}' };
     },

@@ -18,11 +18,21 @@ import {
 import type { AppParams } from './params';
 import { JustFinishedRoute } from './sessions';
 import { InviteRoute } from './squads';
-import { ForgottenTimerRoute, RunningTimerRoute } from './timer';
+import {
+    ForgottenTimerRoute,
+    RunningTimerRoute,
+    UnattendedTimerRoute,
+} from './timer';
 
 const OUT_OF_TAB_ORDER = Platform.select({
     web: { visibility: 'hidden' } as ViewStyle,
 });
+
+const TIMER_FACES = {
+    full: RunningTimerRoute,
+    forgotten: ForgottenTimerRoute,
+    asking: UnattendedTimerRoute,
+};
 
 interface Props {
     navigation: NavigationContainerRef<AppParams>;
@@ -39,9 +49,8 @@ function useOverlay({ navigation }: Props) {
     if (finished)
         return <JustFinishedRoute navigation={navigation} {...finished} />;
     if (!shown || shown.face === 'bar') return null;
-    const Face =
-        shown.face === 'full' ? RunningTimerRoute : ForgottenTimerRoute;
-    return <Face key={shown.timer.id} timer={shown.timer} />;
+    const Face = TIMER_FACES[shown.face];
+    return <Face key={shown.timer.sitting.id} timer={shown.timer} />;
 }
 
 /**

@@ -8,6 +8,7 @@ import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Achievements } from '@/components/sessions/Achievements';
 import { SessionSummaryScreen } from '@/components/sessions/SessionSummaryScreen';
 import { ShareStickerScreen } from '@/components/sessions/ShareStickerScreen';
+import { UnsentFinishScreen } from '@/components/timer/UnsentFinishScreen';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useAchievementsData } from '@/screenData/sessions/achievements';
 import { useSessionSummaryData } from '@/screenData/sessions/sessionSummary';
@@ -63,6 +64,7 @@ export function JustFinishedRoute({
     session,
     dismiss,
     carryOn,
+    unsentFinish,
 }: { navigation: NavigationContainerRef<AppParams> } & NonNullable<
     ReturnType<typeof useJustFinished>
 >) {
@@ -77,6 +79,8 @@ export function JustFinishedRoute({
         setTimeout(() => navigation.navigate('ShareSticker', session));
     }
     useBackButton(onDone);
+    if (unsentFinish)
+        return <UnsentFinishScreen timeText={unsentFinish} onDone={onDone} />;
     return (
         <OverlayPage title="Session saved">
             <Summary {...{ session, onDone, onShareSticker, carryOn }} />

@@ -1,20 +1,24 @@
 import { FocusScreen } from '@/components/timer/FocusScreen';
 import { ForgottenTimerScreen } from '@/components/timer/ForgottenTimerScreen';
+import { OtherTimer } from '@/components/timer/OtherTimer';
 import { RunningTimerScreen } from '@/components/timer/RunningTimerScreen';
 import { TimerAsides } from '@/components/timer/TimerAsides';
 import { TimerBar } from '@/components/timer/TimerBar';
 import { TimerNotices } from '@/components/timer/TimerNotices';
+import { UnattendedTimerScreen } from '@/components/timer/UnattendedTimerScreen';
+import { useElsewhere, useOtherTimerData } from '@/screenData/timer/elsewhere';
 import { useFocusData } from '@/screenData/timer/focus';
 import {
     useRunningTimerData,
     useTimerAsidesData,
     useTimerBarData,
 } from '@/screenData/timer/runningTimer';
+import { useTimerPresentation } from '@/screenData/timer/timer';
+import { useTimerNotices } from '@/screenData/timer/timerNotices';
 import {
     useForgottenTimerData,
-    useTimerPresentation,
-} from '@/screenData/timer/timer';
-import { useTimerNotices } from '@/screenData/timer/timerNotices';
+    useUnattendedTimerData,
+} from '@/screenData/timer/whenStopped';
 import type { Timer } from '@/stores/ledger';
 
 import { sessionParams, type TabRoute } from './params';
@@ -46,6 +50,14 @@ export function ForgottenTimerRoute({ timer }: Props) {
     return <ForgottenTimerScreen {...useForgottenTimerData(timer)} />;
 }
 
+export function UnattendedTimerRoute({ timer }: Props) {
+    return <UnattendedTimerScreen {...useUnattendedTimerData(timer)} />;
+}
+
+function OtherTimerRoute(sighting: Props & { seenAt: number }) {
+    return <OtherTimer {...useOtherTimerData(sighting)} />;
+}
+
 function TimerBarRoute({ timer }: Props) {
     return <TimerBar {...useTimerBarData(timer)} />;
 }
@@ -56,9 +68,11 @@ export function MinimisedTimer() {
 }
 
 export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
+    const elsewhere = useElsewhere();
     return (
         <FocusScreen
             {...useFocusData()}
+            otherTimer={elsewhere && <OtherTimerRoute {...elsewhere} />}
             onOpenSession={(session) =>
                 navigation.navigate('SessionSummary', sessionParams(session))
             }

@@ -1,9 +1,42 @@
 import { SECOND_MS } from '@study-timer-friends/rules';
+import { createStore } from 'zustand/vanilla';
 
-import { type Timepieces, watchClockChanges } from './clockChanges';
+import {
+    LEAST_CHANGE_MS,
+    SAME_CHANGE_MS,
+    type Timepieces,
+    watchClockChanges,
+} from './clockChanges';
 import { type KeyValueStorage, openPersisted } from './persisted';
 
 const DRIFT_ALLOWED_MS = SECOND_MS;
+const LEAPS_KEPT = 100;
+
+/** Time that passed unwatched. The device slept, or else its clock was set ahead. */
+interface Leap {
+    to: number;
+    ms: number;
+}
+
+/** Every stamp from `since` on was made by a clock that was `aheadMs` fast. */
+export interface ClockCorrection {
+    since: number;
+    aheadMs: number;
+    /** When the server had last been heard. */
+    heardAt: number;
+}
+
+/** A leap of that very size, or else the first that could have hidden it. */
+function findFault(
+    leaps: Leap[],
+    aheadMs: number,
+    heardAt: number
+): ClockCorrection {
+    const leap =
+        leaps.find(({ ms }) => Math.abs(ms - aheadMs) < SAME_CHANGE_MS) ??
+        leaps.find(({ ms }) => ms > aheadMs);
+    return { since: leap?.to ?? heardAt + aheadMs, aheadMs, heardAt };
+}
 
 export type Clock = Awaited<ReturnType<typeof openClock>>;
 
@@ -12,38 +45,71 @@ export async function openClock(storage: KeyValueStorage, time: Timepieces) {
     const store = await openPersisted({
         storage,
         key: 'clock',
-        initial: { offsetMs: 0, lastServerTime: 0, lastDeviceTime: 0 },
+        initial: {
+            offsetMs: 0,
+            lastServerTime: 0,
+            lastDeviceTime: 0,
+            leaps: [] as Leap[],
+        },
         migrations: [],
     });
-    const changes = watchClockChanges(time, store.getState().lastDeviceTime);
-    let unstoredMs = 0;
+    const corrections = createStore<ClockCorrection | null>(() => null);
+    const { lastDeviceTime } = store.getState();
+    const changes = watchClockChanges(time, lastDeviceTime);
+    let { offsetMs, leaps } = store.getState();
 
-    const offsetMs = () => store.getState().offsetMs + unstoredMs;
+    function noteLeap(deviceTime: number, ms: number) {
+        if (ms < LEAST_CHANGE_MS) return;
+
+        leaps = [
+            ...leaps.slice(0, LEAPS_KEPT),
+            { to: deviceTime + offsetMs, ms },
+        ];
+    }
+
+    function correct(aheadMs: number) {
+        if (aheadMs < LEAST_CHANGE_MS) return;
+        corrections.setState(
+            findFault(leaps, aheadMs, store.getState().lastServerTime),
+            true
+        );
+    }
 
     function deviceNow() {
-        const reading = changes.read();
-        if (reading.errorMs !== 0) {
-            unstoredMs -= reading.errorMs;
-            // Screens read the time as they render, when no store may change.
-            void Promise.resolve().then(() => remember());
-        }
-        return reading.time;
+        const { time: deviceTime, errorMs, believedMs } = changes.read();
+        if (errorMs === 0 && believedMs === 0) return deviceTime;
+        offsetMs -= errorMs;
+        noteLeap(deviceTime, believedMs);
+        // Screens read the time as they render, when no store may change.
+        void Promise.resolve().then(() => {
+            correct(-believedMs);
+            remember();
+        });
+        return deviceTime;
     }
 
-    function remember(
-        measured: { offsetMs?: number; lastServerTime?: number } = {}
-    ) {
-        const lastDeviceTime = deviceNow();
-        const known = { offsetMs: offsetMs(), lastDeviceTime };
-        unstoredMs = 0;
-        store.setState({ ...known, ...measured });
+    function remember(heard: { lastServerTime?: number } = {}) {
+        const deviceTime = deviceNow();
+        store.setState({
+            offsetMs,
+            leaps,
+            lastDeviceTime: deviceTime,
+            ...heard,
+        });
     }
 
-    const now = () => deviceNow() + offsetMs();
+    const now = () => deviceNow() + offsetMs;
+
+    const launchedAt = deviceNow();
+    noteLeap(launchedAt, launchedAt - lastDeviceTime);
+    remember();
 
     return {
         store,
+        corrections,
         now,
+        /** Whether the clock may have been set ahead since the server was last heard. */
+        isInDoubt: () => leaps.length > 0,
         /** Call on leaving the app, so that a launch can tell a clock set back. */
         remember: () => remember(),
         /** Winding the clock back must not buy an earlier start. */
@@ -53,18 +119,20 @@ export async function openClock(storage: KeyValueStorage, time: Timepieces) {
             const sentAt = deviceNow();
             return (serverTime: number, longestTripMs: number) => {
                 const tripMs = deviceNow() - sentAt;
-                const measured = Math.round(serverTime - sentAt - tripMs / 2);
                 // A longer trip means that the app slept or the clock moved.
-                const usable = tripMs >= 0 && tripMs <= longestTripMs;
+                if (tripMs < 0 || tripMs > longestTripMs)
+                    return remember({ lastServerTime: serverTime });
+
+                const aheadMs =
+                    offsetMs - Math.round(serverTime - sentAt - tripMs / 2);
                 // Slow wifi must not make the digits jump.
-                const doubtMs = tripMs / 2 + DRIFT_ALLOWED_MS;
-                const wrong =
-                    usable && Math.abs(measured - offsetMs()) > doubtMs;
-                if (wrong) changes.forget();
-                remember({
-                    lastServerTime: serverTime,
-                    ...(wrong && { offsetMs: measured }),
-                });
+                if (Math.abs(aheadMs) > tripMs / 2 + DRIFT_ALLOWED_MS) {
+                    offsetMs -= aheadMs;
+                    changes.forget();
+                    correct(aheadMs);
+                }
+                leaps = [];
+                remember({ lastServerTime: serverTime });
             };
         },
     };

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@study-timer-friends/rules';
 
 // Clocks are set by the minute. Anything less is drift.
-const LEAST_CHANGE_MS = 30 * SECOND_MS;
-const SAME_CHANGE_MS = 90 * SECOND_MS;
+export const LEAST_CHANGE_MS = 30 * SECOND_MS;
+export const SAME_CHANGE_MS = 90 * SECOND_MS;
 
 export interface Timepieces {
     /** The device's clock, which anyone can set. */
@@ -27,7 +27,10 @@ export function watchClockChanges(
     let lastJumpMs = 0;
 
     return {
-        /** `errorMs` is how far it has been put wrong since the last reading. */
+        /**
+         * `errorMs` is how far it has been put wrong since the last reading.
+         * `believedMs` is a jump forward, or if negative the undoing of one.
+         */
         read() {
             const next = { device: deviceNow(), steady: steadyNow() };
             const jumpMs = Math.round(
@@ -35,7 +38,7 @@ export function watchClockChanges(
             );
             last = next;
             if (Math.abs(jumpMs) < LEAST_CHANGE_MS) {
-                return { time: next.device, errorMs: 0 };
+                return { time: next.device, errorMs: 0, believedMs: 0 };
             }
             const undoes =
                 jumpMs * lastJumpMs < 0 &&
@@ -45,7 +48,12 @@ export function watchClockChanges(
                 ? Math.max(0, -lastJumpMs)
                 : Math.min(0, jumpMs);
             lastJumpMs = undoes ? 0 : jumpMs;
-            return { time: next.device, errorMs };
+            const isBelieved = undoes ? jumpMs < 0 : jumpMs > 0;
+            return {
+                time: next.device,
+                errorMs,
+                believedMs: isBelieved ? jumpMs : 0,
+            };
         },
         /** The server has given the time, so earlier jumps are accounted for. */
         forget() {

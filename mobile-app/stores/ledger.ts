@@ -1,4 +1,4 @@
-import type { Length, Stopwatch } from '@study-timer-friends/rules';
+import type { SittingTimer } from '@study-timer-friends/rules';
 
 import { LEDGER_MIGRATIONS } from './ledgerMigrations';
 import {
@@ -12,16 +12,25 @@ export interface SubjectChoice {
     subjectName: string;
 }
 
-export interface Timer extends Stopwatch, SubjectChoice {
-    id: string;
+export interface Timer extends SittingTimer, SubjectChoice {
     taskId: string | null;
     taskTitle: string | null;
-    /** Null for an open timer, which counts up. */
-    length: Length | null;
-    /** Its focus at the last pause that the server heard of within its week. */
+    /** Its focus at the last pause that the server heard of in time for its week. */
     seenFocusMs?: number;
+    /** The Lock Screen paused it after hours untouched, where nothing could be asked. */
+    mayHaveRunOn?: boolean;
 }
 
+/** A timer that has stopped, as it stood then. */
+export interface Ended {
+    timer: Timer;
+    /** Where its study stopped, and when the user made it so. */
+    at: number;
+    tappedAt: number;
+    by: 'finish' | 'pause' | 'answer' | 'elsewhere';
+}
+
+/** News that another device has ended study that this one timed. */
 export interface TakenOver {
     id: string;
     startedAt: number;
@@ -29,6 +38,12 @@ export interface TakenOver {
     learnedAt: number;
     /** `kept`: saved already, when the user answered "When did you stop?". */
     outcome: 'saved' | 'empty' | 'kept';
+    /** The minutes that it took, which "I kept studying here" gives back. */
+    cutMin?: number;
+    /** Given if it was still this device's timer. */
+    timer?: Timer;
+    /** It tapped Finish, and not Take over. */
+    finished?: boolean;
 }
 
 export interface QueueEntry<Write> {
@@ -47,8 +62,12 @@ export interface Ledger<Write> {
     queue: QueueEntry<Write>[];
     /** A timer that another device ended, until the user has been told. */
     takenOver: TakenOver | null;
-    /** A timer that a long pause ended, until the user has seen what it earned. */
-    lapsed: Timer | null;
+    /** The sitting whose summary the user has yet to leave. */
+    ended: Ended | null;
+    /** The latest timers to have left it, which the server must not give back. */
+    pastIds: string[];
+    /** When a wrong clock's stamps were last put right, by any tab. */
+    correctedAt: number;
 }
 
 export function openLedger<Write>(
@@ -58,7 +77,14 @@ export function openLedger<Write>(
     return openPersisted<Ledger<Write>>({
         storage,
         key: 'ledger',
-        initial: { timer: null, queue: [], takenOver: null, lapsed: null },
+        initial: {
+            timer: null,
+            queue: [],
+            takenOver: null,
+            ended: null,
+            pastIds: [],
+            correctedAt: 0,
+        },
         migrations: LEDGER_MIGRATIONS,
         onSave,
     });

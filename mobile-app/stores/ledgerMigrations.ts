@@ -59,20 +59,52 @@ function toVersion2(ledger: Version1) {
     };
 }
 
-interface Version2 {
-    queue: { write: { kind: string; at?: number } }[];
+interface Version2Timer {
+    id: string;
+    startedAt: number;
+    pausedAt?: number | null;
 }
 
-/** A Take over queued by version 1 has only the time of its tap. */
-function toVersion3(ledger: Version2) {
+interface Version2 {
+    timer: Version2Timer | null;
+    lapsed?: Version2Timer | null;
+    queue: { write: Version2Timer & { kind: string; at?: number } }[];
+}
+
+const asWholeSitting = (timer: Version2Timer) => ({
+    length: null,
+    taskId: null,
+    taskTitle: null,
+    pauses: [],
+    pausedAt: null,
+    ...timer,
+    sitting: { id: timer.id, startedAt: timer.startedAt },
+    carriedMs: 0,
+    round: 1,
+    breakMs: null,
+});
+
+/** An opening holds its whole timer. A Take over from version 1 has only the time of its tap. */
+function withTimer(write: Version2['queue'][number]['write']) {
+    if (!['timer.start', 'timer.takeOver'].includes(write.kind)) return write;
+    return { runningSince: write.at, ...write, timer: asWholeSitting(write) };
+}
+
+/** Each timer becomes a sitting of its own, and one that lapsed has ended by a pause. */
+function toVersion3({ lapsed, ...ledger }: Version2) {
+    const at = lapsed?.pausedAt;
     return {
         ...ledger,
-        queue: ledger.queue.map(({ write, ...entry }) => ({
+        timer: ledger.timer && asWholeSitting(ledger.timer),
+        ended: lapsed
+            ? { timer: asWholeSitting(lapsed), at, tappedAt: at, by: 'pause' }
+            : null,
+        pastIds: ledger.queue.flatMap(({ write }) =>
+            write.kind.startsWith('session.') ? write.id : []
+        ),
+        queue: ledger.queue.map((entry) => ({
             ...entry,
-            write:
-                write.kind === 'timer.takeOver'
-                    ? { runningSince: write.at, ...write }
-                    : write,
+            write: withTimer(entry.write),
         })),
     };
 }

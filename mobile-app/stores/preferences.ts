@@ -3,10 +3,10 @@ import { type KeyValueStorage, openPersisted } from './persisted';
 /** Choices that stay on this device. */
 export interface Preferences {
     subjectId: string | null;
-    /** What Start counts down from, or null for an open timer. */
-    lengthMin: number | null;
+    /** The length that the user last typed, which the Length sheet keeps on offer. */
     ownLengthMin: number | null;
-    dailyGoalMin: number | null;
+    /** Version 1's choices, until they are queued for the account. */
+    forAccount: { lengthMin?: number; dailyGoalMin?: number } | null;
     notificationsOn: boolean;
     /** The latest week whose result the user has been shown. */
     seenResultOf: string | null;
@@ -18,9 +18,8 @@ export interface Preferences {
 
 const initial: Preferences = {
     subjectId: null,
-    lengthMin: null,
     ownLengthMin: null,
-    dailyGoalMin: null,
+    forAccount: null,
     notificationsOn: true,
     seenResultOf: null,
     examOfferDismissed: false,
@@ -29,11 +28,28 @@ const initial: Preferences = {
     installHintDismissed: false,
 };
 
+interface Version1 {
+    lengthMin?: number | null;
+    dailyGoalMin?: number | null;
+}
+
+/** The length and the daily goal now belong to the account. */
+function toVersion2({ lengthMin, dailyGoalMin, ...rest }: Version1) {
+    const forAccount = {
+        ...(lengthMin && { lengthMin }),
+        ...(dailyGoalMin && { dailyGoalMin }),
+    };
+    return {
+        ...rest,
+        forAccount: lengthMin || dailyGoalMin ? forAccount : null,
+    };
+}
+
 export function openPreferences(storage: KeyValueStorage) {
     return openPersisted({
         storage,
         key: 'preferences',
         initial,
-        migrations: [],
+        migrations: [toVersion2],
     });
 }

@@ -4,7 +4,11 @@ import type { ShieldStatus } from '@/device/appShield/contract';
 import type { LockScreenStatus } from '@/device/display';
 import type { Outage } from '@/viewModels';
 
-import type { Timer } from './ledger';
+import type { SubjectChoice } from './ledger';
+
+export type StoppingTap =
+    | { kind: 'finish' | 'pause' | 'break' }
+    | { kind: 'switch'; subject: SubjectChoice };
 
 /** What is true only while the app runs. */
 export interface Status {
@@ -14,16 +18,12 @@ export interface Status {
     storageFailing: boolean;
     /** The last launch or return to the foreground. */
     reopenedAt: number;
-    /** The user's timer on another device. */
-    elsewhere: {
-        subjectName: string;
-        startedAt: number;
-        liveUntil: number;
-    } | null;
-    /** The timer that the user has put aside to use the rest of the app. */
-    minimisedTimerId: string | null;
-    /** The session whose summary the user has yet to leave. */
-    justFinished: { timer: Timer; endedAt: number } | null;
+    /** The sitting that the user has put aside to use the rest of the app. */
+    minimisedSittingId: string | null;
+    /** A tap that waits for the answer to "When did you stop?". */
+    heldTap: StoppingTap | null;
+    /** The timer whose Finish this tab is to show. Another tab's summary is its own. */
+    summaryOf: string | null;
     lockScreen: LockScreenStatus;
     shields: ShieldStatus;
 }
@@ -36,9 +36,10 @@ export function createStatusStore(now: number) {
         socketConnected: false,
         storageFailing: false,
         reopenedAt: now,
-        elsewhere: null,
-        minimisedTimerId: null,
-        justFinished: null,
+
+        minimisedSittingId: null,
+        heldTap: null,
+        summaryOf: null,
         lockScreen: 'idle',
         shields: 'down',
     }));

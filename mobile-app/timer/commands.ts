@@ -1,23 +1,30 @@
 import {
+    carryOn,
     hasExpired,
-    MINUTE_MS,
+    isUnattended,
     pauseStopwatch,
-    resumeStopwatch,
-    spanUntil,
-    stopStopwatch,
+    resumeTimer,
+    takeBreak,
 } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
-import type { SubjectChoice } from '@/stores/ledger';
+import type { Write } from '@/api/queue/writes';
+import type { Ended, SubjectChoice, Timer } from '@/stores/ledger';
+import type { StoppingTap } from '@/stores/status';
 
 import { commit } from './commit';
-import { discardIfEmpty, endIfLapsed, saveByHand } from './endings';
-import { openingOf, pausesOf, takeOverWith } from './records';
-import { switchSubject } from './switchSubject';
-import { sequelTo, timerFor, type Topic } from './topics';
-
-// A Finish undone this soon was a slip, and the user never stopped studying.
-const SLIP_MS = MINUTE_MS;
+import { discardIfEmpty, finishAsAdded, finishAt, settle } from './endings';
+import { switchSubject } from './joins';
+import { canCarryOn, planToKeepGoing } from './keepGoing';
+import {
+    elsewhere,
+    finishElsewhere,
+    forgetElsewhere,
+    insist,
+    keepWhole,
+} from './otherDevice';
+import { lastTapOf, startOf, takeOverWith } from './records';
+import { timerFor, type Topic } from './topics';
 
 /**
  * All that can be done with the timer, from a screen or from anywhere else.
@@ -28,7 +35,7 @@ export function createTimerCommands(account: AccountData) {
 
     /** The timer as the clock says it stands, whether or not anything ticked. */
     function current() {
-        endIfLapsed(account);
+        settle(account);
         return ledger.getState().timer;
     }
 
@@ -37,13 +44,13 @@ export function createTimerCommands(account: AccountData) {
         const { timer } = ledger.getState();
         // A wrong clock that has since been put right must not cost the points.
         const seenAt = Math.min(status.getState().reopenedAt, clock.now());
-        return timer?.pausedAt === null && hasExpired(timer, seenAt);
+        return timer !== null && hasExpired(timer, seenAt);
     }
 
-    /** The user's timer on another device, for as long as that can still be live. */
-    function elsewhere() {
-        const other = status.getState().elsewhere;
-        return other && clock.now() < other.liveUntil ? other : null;
+    /** Null if there is none, or a forgotten one needs its answer first. */
+    function usable() {
+        const timer = current();
+        return isForgotten() ? null : timer;
     }
 
     function rememberSubject({ subjectId }: SubjectChoice) {
@@ -51,37 +58,70 @@ export function createTimerCommands(account: AccountData) {
             preferences.setState({ subjectId });
     }
 
-    function begin(topic: Topic, takingOver: boolean, at = clock.stampStart()) {
-        if (current()) return false;
-        const timer = timerFor(topic, account.newId(), at);
-        commit(account, { timer, takenOver: null, lapsed: null }, [
-            takingOver
-                ? takeOverWith(timer, timer.startedAt)
-                : { kind: 'timer.start', ...openingOf(timer) },
-        ]);
-        status.setState({
-            minimisedTimerId: null,
-            justFinished: null,
-            ...(takingOver && { elsewhere: null }),
-        });
-        rememberSubject(topic);
-        return true;
+    function begin(timer: Timer, writes: Write[] = [startOf(timer)]) {
+        commit(account, { timer, takenOver: null, ended: null }, writes);
+        status.setState({ minimisedSittingId: null, heldTap: null });
+        rememberSubject(timer);
     }
 
-    function togglePause(step: typeof pauseStopwatch, at: number) {
-        const before = current();
-        if (!before || isForgotten()) return;
-        const timer = step(before, at);
-        if (timer === before) return;
-        commit(account, { timer }, pausesOf(timer).slice(-1));
+    function tap(step: (timer: Timer) => Timer) {
+        const before = usable();
+        const timer = before && step(before);
+        if (timer && timer !== before)
+            commit(account, { timer }, [lastTapOf(timer)]);
+        settle(account);
     }
 
-    /** Null when there is no timer, or a forgotten one needs the user's answer. */
-    function finish(at = clock.now()) {
-        const timer = current();
-        if (!timer || isForgotten()) return null;
-        const span = stopStopwatch(timer, at);
-        return saveByHand(account, timer, span, 'timed');
+    function stopAt(stopping: StoppingTap, at: number) {
+        const timer = usable();
+        const theirs = elsewhere(account);
+        if (!timer)
+            return theirs && !current() && finishElsewhere(account, theirs, at);
+        switch (stopping.kind) {
+            case 'finish':
+                return finishAt(account, timer, at);
+            case 'pause':
+                return tap(() => pauseStopwatch(timer, at));
+            case 'break':
+                return tap(() => takeBreak(timer, at));
+            case 'switch':
+                switchSubject(account, timer, stopping.subject, at);
+                return rememberSubject(stopping.subject);
+        }
+    }
+
+    /** Returns false if it did nothing, or asks first when the user stopped. */
+    function stop(stopping: StoppingTap, at: number, timer = usable()) {
+        if (!timer) return false;
+        const mustAsk = isUnattended(timer, at);
+        if (mustAsk) status.setState({ heldTap: stopping });
+        else stopAt(stopping, at);
+        return !mustAsk;
+    }
+
+    /** Answers the question that a tap raised: with a time, or else "Just now". */
+    function answer(stoppedAt?: number) {
+        const { heldTap } = status.getState();
+        if (!heldTap) return;
+        status.setState({ heldTap: null });
+        if (heldTap.kind === 'switch' && stoppedAt) {
+            stopAt({ kind: 'pause' }, stoppedAt);
+            if (!current()) return;
+        }
+        stopAt(heldTap, stoppedAt ?? clock.now());
+    }
+
+    // The hours that raised the question may have been a wrong clock's.
+    clock.corrections.subscribe(() => {
+        const { timer } = ledger.getState();
+        if (timer && !isUnattended(timer, clock.now())) answer();
+    });
+
+    function keepGoing() {
+        const { ended } = ledger.getState();
+        if (!ended || current()) return;
+        const { timer, writes } = planToKeepGoing(account, ended);
+        begin(timer, writes);
     }
 
     /** Returns false once there is a minute to lose. */
@@ -90,63 +130,49 @@ export function createTimerCommands(account: AccountData) {
         return timer !== null && discardIfEmpty(account, timer);
     }
 
+    const finish = (at = clock.now()) => stop({ kind: 'finish' }, at);
+
     return {
         isForgotten,
-        elsewhere,
+        elsewhere: () => elsewhere(account),
+
         /** Returns false when this device has a timer already. */
-        start: (topic: Topic) => begin(topic, false),
-        /** Starts here and ends the user's timer on the other device, in one step. */
-        startInstead: (topic: Topic) => begin(topic, true),
-        /** Here and in `resume` and `finish`, `at` is when a button was pressed. */
-        pause(at = clock.now()) {
-            togglePause(pauseStopwatch, at);
-            // Past its sixth hour, there is no time left to pause in.
-            endIfLapsed(account);
+        start(topic: Topic) {
+            if (current()) return false;
+            begin(timerFor(topic, account.newId(), clock.stampStart()));
+            return true;
         },
-        /** After a long pause this is a new session, on the same subject and task. */
+        /** In these four, `at` is when a button was pressed. */
+        pause: (at = clock.now()) => stop({ kind: 'pause' }, at),
+        takeBreak: (at = clock.now()) => stop({ kind: 'break' }, at),
+        finish,
+        /** After a break it starts the next round, and after a long pause a new sitting. */
         resume(at = clock.now()) {
-            togglePause(resumeStopwatch, at);
-            const { lapsed } = ledger.getState();
-            if (lapsed) begin(sequelTo(lapsed, at), false);
+            tap((timer) => resumeTimer(timer, at));
+            if (ledger.getState().ended?.by === 'pause') keepGoing();
         },
         switchSubject(subject: SubjectChoice) {
-            const timer = current();
-            if (
-                !timer ||
-                isForgotten() ||
-                timer.subjectId === subject.subjectId
-            )
-                return;
-            switchSubject(account, timer, subject);
-            rememberSubject(subject);
+            if (current()?.subjectId !== subject.subjectId)
+                stop({ kind: 'switch', subject }, clock.now());
         },
-        finish,
         discard,
-        /** From a summary: a new session that takes up where that one ended. */
-        keepGoing(changes: Partial<Topic> = {}) {
-            const { lapsed } = ledger.getState();
-            const finished = status.getState().justFinished;
-            const now = clock.stampStart();
-            const ended =
-                finished ?? (lapsed && { timer: lapsed, endedAt: now });
-            if (!ended) return;
-            const { timer, endedAt } = ended;
-            const slipped = timer.pausedAt === null && now - endedAt < SLIP_MS;
-            begin(
-                { ...sequelTo(timer, endedAt), ...changes },
-                false,
-                slipped ? endedAt : now
-            );
+        keepGoing,
+        canCarryOn: (ended: Ended) => canCarryOn(account, ended),
+
+        answer,
+        /** For the Lock Screen, which cannot ask. The summary will. */
+        answerLater() {
+            const timer = usable();
+            if (!timer || !status.getState().heldTap) return;
+            ledger.setState({ timer: { ...timer, mayHaveRunOn: true } });
+            answer();
         },
-        /** Answers "When did you stop?" with an end time. */
+        withdrawTap: () => status.setState({ heldTap: null }),
+        /** These two answer "When did you stop?" for a forgotten timer. */
         finishAsAdded(endedAt: number) {
             const timer = current();
-            return (
-                timer &&
-                saveByHand(account, timer, spanUntil(timer, endedAt), 'added')
-            );
+            if (timer) finishAsAdded(account, timer, endedAt);
         },
-        /** Answers "When did you stop?" with "I didn’t study". */
         abandon() {
             const timer = current();
             if (!timer) return;
@@ -159,32 +185,38 @@ export function createTimerCommands(account: AccountData) {
                 id
             );
         },
-        /** Ends the user's timer on the other device, and carries on with this one. */
+
+        /** Carries on the other device's sitting or, if this one has its own, ends that. */
         takeOver() {
-            const timer = current();
-            if (!timer) return;
-            status.setState({ elsewhere: null });
-            const writes = [
-                takeOverWith(timer, clock.now()),
-                ...pausesOf(timer),
-            ];
-            commit(account, {}, writes, timer.id);
+            const [ours, theirs] = [current(), elsewhere(account)];
+            if (ours) return theirs ? insist(account, ours) : undefined;
+            if (!theirs) return;
+            const at = clock.stampStart();
+            const timer = carryOn(theirs, account.newId(), at);
+            begin(timer, [takeOverWith(timer, at)]);
+            forgetElsewhere(account);
         },
+        finishElsewhere: () =>
+            !current() &&
+            stop({ kind: 'finish' }, clock.now(), elsewhere(account)),
         /** Ends this timer in favour of the other device's, losing no minute. */
-        keepOther: () => (discard() ? null : finish()),
-        /** Applies whatever the passing of time has decided. */
-        settle: () => endIfLapsed(account),
-        noteReopened() {
-            status.setState({ reopenedAt: clock.now() });
-            endIfLapsed(account);
-        },
-        hide: () =>
-            status.setState({ minimisedTimerId: current()?.id ?? null }),
-        show: () => status.setState({ minimisedTimerId: null }),
-        dismissSummary() {
-            status.setState({ justFinished: null });
-            if (ledger.getState().lapsed) ledger.setState({ lapsed: null });
+        keepOther: () => discard() || finish(),
+        keepWhole() {
+            const { takenOver } = ledger.getState();
+            if (takenOver) keepWhole(account, takenOver);
         },
         dismissTakenOver: () => ledger.setState({ takenOver: null }),
+
+        settle: () => settle(account),
+        noteReopened() {
+            status.setState({ reopenedAt: clock.now() });
+            settle(account);
+        },
+        hide: () =>
+            status.setState({
+                minimisedSittingId: current()?.sitting.id ?? null,
+            }),
+        show: () => status.setState({ minimisedSittingId: null }),
+        dismissSummary: () => ledger.setState({ ended: null }),
     };
 }

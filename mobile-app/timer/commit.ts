@@ -2,6 +2,8 @@ import type { AccountData } from '@/api/accountData';
 import type { LedgerState, Write } from '@/api/queue/writes';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 
+const PAST_IDS_KEPT = 50;
+
 /**
  * Changes the timer and the queue in one write to the device. Unsent announcements
  * about `supersededId` are dropped, since `added` says all that they did.
@@ -17,8 +19,14 @@ export function commit(
         isTimerWrite(write) &&
         write.id === supersededId &&
         write.kind !== 'timer.takeOver';
-    const kept = ledger
-        .getState()
-        .queue.filter(({ write }) => !isSuperseded(write));
-    ledger.setState({ ...state, queue: [...kept, ...added.map(writes.wrap)] });
+    const { timer, queue, pastIds } = ledger.getState();
+    const kept = queue.filter(({ write }) => !isSuperseded(write));
+    const leaves = timer && 'timer' in state && state.timer?.id !== timer.id;
+    ledger.setState({
+        ...state,
+        ...(leaves && {
+            pastIds: [...pastIds, timer.id].slice(-PAST_IDS_KEPT),
+        }),
+        queue: [...kept, ...added.map(writes.wrap)],
+    });
 }

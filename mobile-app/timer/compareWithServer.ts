@@ -1,45 +1,78 @@
 import {
+    cutByTakeOvers,
     isLive,
+    lastResumedAt,
     LIMITS,
-    liveUntil,
-    startStopwatch,
+    spanUntil,
+    spanUntilLastPause,
+    takenOverAt,
+    tapCount,
+    toIso,
 } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
-import type { Write } from '@/api/queue/writes';
+import type { Paths } from '@/api/generated/client';
+import { takeOverFromWire, timerFromWire } from '@/api/resources/timer/wire';
 import { isTimerWrite } from '@/api/resources/timer/writes';
-import type { ServerTimer } from '@/api/types';
 import type { Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
-import { yieldAt } from './endings';
-import { openingOf, pausesOf } from './records';
+import { splitAtLastResume } from './joins';
+import { noteShortened, yieldTo } from './otherDevice';
+import { clearingOf, startOf, writesToSave } from './records';
 
-function sightingOf({ subjectName, startedAt, pausedAt }: ServerTimer) {
-    const watch = {
-        ...startStopwatch(Date.parse(startedAt)),
-        pausedAt: pausedAt === null ? null : Date.parse(pausedAt),
+type Reply = Paths.GetTimer.Responses.$200;
+
+/** Follows what has become of this device's timer. False if there is more to ask. */
+function followOwn(account: AccountData, ours: Timer, reply: Reply): boolean {
+    const takeOvers = (reply.takeOvers ?? []).map(takeOverFromWire);
+    const timed = { ...ours, deviceId: account.deviceId };
+    const endedAt = takenOverAt(timed, takeOvers);
+    if (endedAt !== null) {
+        yieldTo(account, ours, takeOvers, endedAt);
+        return true;
+    }
+    const earlier = {
+        ...timed,
+        ...spanUntilLastPause({ ...ours, pausedAt: null }),
     };
-    return {
-        subjectName,
-        startedAt: watch.startedAt,
-        liveUntil: liveUntil(watch),
-    };
+    const wasTakenOver =
+        cutByTakeOvers(earlier, takeOvers).takenOverAt !== null ||
+        (reply.endedAt !== null &&
+            takeOvers.some(({ at }) => at < lastResumedAt(ours)));
+    if (wasTakenOver) {
+        // The user has resumed here since, and that study is kept.
+        splitAtLastResume(account, ours, takeOvers);
+    } else if (reply.endedAt !== null) {
+        // It was finished here, and storage could not record that.
+        const span = spanUntil(ours, Date.parse(reply.endedAt));
+        commit(account, { timer: null }, writesToSave(ours, span), ours.id);
+    } else {
+        return true;
+    }
+    return false;
 }
 
-function announceAgain(account: AccountData, timer: Timer) {
-    const opening: Write = { kind: 'timer.start', ...openingOf(timer) };
-    commit(account, {}, [opening, ...pausesOf(timer)], timer.id);
+/** The server's timer is this device's own, which storage may have failed to keep. */
+function followLeftover(account: AccountData, stored: Timer) {
+    const { ledger, writes, clock } = account;
+    const { timer: ours, pastIds } = ledger.getState();
+    const isLost = ours
+        ? ours.id === stored.id && tapCount(stored) > tapCount(ours)
+        : !pastIds.includes(stored.id);
+    if (isLost) ledger.setState({ timer: stored });
+    else if (ours?.id !== stored.id)
+        writes.add(clearingOf(stored, clock.now()));
 }
 
 /**
  * Compares this device's timer with the server's and settles any difference.
- * Resolves false when the user acted meanwhile, so that the reply is out of date.
+ * Resolves false when it must be asked again, as when the user acted meanwhile.
  */
 export async function compareWithServer(
     account: AccountData
 ): Promise<boolean> {
-    const { client, ledger, status, clock, profile, writes } = account;
+    const { client, ledger, otherDevice, clock, profile, deviceId } = account;
     // Before onboarding there can be no timer.
     if (profile.getState().me?.segment === null) return true;
     const hasUnsentAnnouncements = () =>
@@ -47,27 +80,25 @@ export async function compareWithServer(
     if (hasUnsentAnnouncements()) return false;
 
     const ours = ledger.getState().timer;
-    const { data } = await client.getTimer({ id: ours?.id });
+    const since = ours ? toIso(ours.startedAt) : undefined;
+    const { data } = await client.getTimer({ id: ours?.id, deviceId, since });
     if (ledger.getState().timer !== ours || hasUnsentAnnouncements())
         return false;
 
-    const theirs = data.timer?.id === ours?.id ? null : data.timer;
-    const leftover = theirs?.deviceId === account.deviceId;
-    status.setState({
-        elsewhere: theirs && !leftover ? sightingOf(theirs) : null,
-    });
+    const stored = data.timer && timerFromWire(data.timer);
+    const isOwn = data.timer?.deviceId === deviceId || stored?.id === ours?.id;
+    const theirs = isOwn ? null : stored;
+    if (theirs || otherDevice.getState().timer)
+        otherDevice.setState({ timer: theirs, seenAt: clock.now() });
+    noteShortened(account, data.shortened ?? []);
+    if (ours && !followOwn(account, ours, data)) return false;
+    if (stored && isOwn) followLeftover(account, stored);
 
-    if (theirs && leftover) {
-        // This device has ended it, and its session is saved or in the queue.
-        writes.add({ kind: 'timer.finish', id: theirs.id, at: clock.now() });
-    }
-    if (!ours) return true;
-    if (data.endedAt !== null) {
-        yieldAt(account, ours, Date.parse(data.endedAt));
-    } else if (!data.timer || leftover) {
-        // The margin keeps us from offering one that the server calls ended.
-        const soon = clock.now() + LIMITS.clockToleranceMs;
-        if (isLive(ours, soon)) announceAgain(account, ours);
-    }
+    // The margin keeps us from offering one that the server calls ended.
+    const soon = clock.now() + LIMITS.clockToleranceMs;
+    const isUnheard =
+        ledger.getState().timer === ours && !theirs && stored?.id !== ours?.id;
+    if (ours && isUnheard && isLive(ours, soon))
+        commit(account, {}, [startOf(ours)], ours.id);
     return true;
 }

@@ -1,35 +1,64 @@
-// Each way in which a timer leaves the ledger.
 import {
     canDiscard,
     hasLapsed,
-    type SessionSource,
+    isDueToSplit,
+    LIMITS,
+    sittingFocusMs,
     type Span,
-    spanFocusMs,
     spanUntil,
-    untilLastFocus,
+    spanUntilLastPause,
+    stopStopwatch,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
 import type { Write } from '@/api/queue/writes';
-import type { Timer } from '@/stores/ledger';
+import type { Ended, Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
-import { sessionOf, writesToSave } from './records';
+import { splitAtLastResume } from './joins';
+import { clearingOf, isFirstPart, writesToSave } from './records';
 
-/** Saves the session that the user has just ended, and opens its summary. */
-export function saveByHand(
+// Each way in which a sitting ends on this device.
+
+/** A last few seconds that change no total would only leave a row of no minutes. */
+export const isWorthSaving = (timer: Timer, at: number) =>
+    isFirstPart(timer) ||
+    wholeMinutes(sittingFocusMs(timer, at)) > wholeMinutes(timer.carriedMs);
+
+/** Queues those writes, and opens the summary. */
+export function end(
     account: AccountData,
-    timer: Timer,
-    span: Span,
-    source: SessionSource
+    ended: Omit<Ended, 'tappedAt'>,
+    writes: Write[]
 ) {
-    const session = sessionOf(timer, span, source);
-    commit(account, { timer: null }, writesToSave(timer, session), timer.id);
-    account.status.setState({
-        justFinished: { timer, endedAt: span.endedAt },
+    const { timer } = ended;
+    account.status.setState({ summaryOf: timer.id });
+    commit(
+        account,
+        { timer: null, ended: { ...ended, tappedAt: account.clock.now() } },
+        writes,
+        timer.id
+    );
+}
+
+function save(account: AccountData, timer: Timer, span: Span, by: Ended['by']) {
+    const at = span.endedAt;
+    const writes = isWorthSaving(timer, at)
+        ? writesToSave(timer, span)
+        : [clearingOf(timer, at)];
+    end(account, { timer, at, by }, writes);
+}
+
+export const finishAt = (account: AccountData, timer: Timer, at: number) =>
+    save(account, timer, stopStopwatch(timer, at), 'finish');
+
+/** For a forgotten timer, whose end is the user's guess. */
+export function finishAsAdded(account: AccountData, timer: Timer, at: number) {
+    const writes = writesToSave(timer, spanUntil(timer, at), {
+        source: 'added',
     });
-    return session;
+    end(account, { timer, at, by: 'answer' }, writes);
 }
 
 /** Returns false, and keeps the timer, once there is a minute to lose. */
@@ -46,34 +75,21 @@ export function discardIfEmpty(account: AccountData, timer: Timer): boolean {
     return true;
 }
 
-/** A long pause has ended the session where the user paused, app open or not. */
-export function endIfLapsed(account: AccountData) {
+/** Applies what the passing of time has decided, whether or not the app was open. */
+export function settle(account: AccountData) {
     const { timer } = account.ledger.getState();
     const now = account.clock.now();
-    if (!timer || !hasLapsed(timer, now)) return;
-    if (discardIfEmpty(account, timer)) return;
-    const span = spanUntil(timer, timer.pausedAt ?? now);
-    commit(
-        account,
-        { timer: null, lapsed: timer },
-        writesToSave(timer, sessionOf(timer, span, 'timed')),
-        timer.id
-    );
+    if (!timer) return;
+    if (!hasLapsed(timer, now)) {
+        if (isDueToSplit(timer, now)) splitAtLastResume(account, timer);
+    } else if (!discardIfEmpty(account, timer)) {
+        save(account, timer, spanUntilLastPause(timer), 'pause');
+    }
 }
 
-/** Another device took over: our own record ends at that moment. */
-export function yieldAt(account: AccountData, timer: Timer, endedAt: number) {
-    const { id, startedAt, subjectName } = timer;
-    const span = untilLastFocus(spanUntil(timer, endedAt));
-    const empty = wholeMinutes(spanFocusMs(span)) === 0;
-    const takenOver = {
-        ...{ id, startedAt, subjectName },
-        learnedAt: account.clock.now(),
-        outcome: empty ? 'empty' : 'saved',
-    } as const;
-    const writes: Write[] = empty
-        ? // The server may have counted through a pause that it never heard of.
-          [{ kind: 'session.delete', id }]
-        : writesToSave(timer, sessionOf(timer, span, 'timed'));
-    commit(account, { timer: null, takenOver }, writes, id);
+/** A launch soon after Finish comes back to its summary. */
+export function reopenSummary({ ledger, status, clock }: AccountData) {
+    const { ended } = ledger.getState();
+    const isRecent = ended && clock.now() - ended.tappedAt < LIMITS.longPauseMs;
+    if (isRecent) status.setState({ summaryOf: ended.timer.id });
 }

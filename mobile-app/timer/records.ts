@@ -1,59 +1,63 @@
-// The queued writes that describe a timer.
-import {
-    isPaper,
-    type SessionSource,
-    type Span,
-} from '@study-timer-friends/rules';
+import { isPaper, lastResumedAt, type Span } from '@study-timer-friends/rules';
 
 import type { Write } from '@/api/queue/writes';
 import type { SessionPost } from '@/api/resources/sessions/writes';
+import { progressOf } from '@/api/resources/timer/wire';
 import type { TimerWrite } from '@/api/resources/timer/writes';
 import type { Timer } from '@/stores/ledger';
 
-export const openingOf = ({ id, subjectId, startedAt }: Timer) => ({
-    id,
-    subjectId,
-    startedAt,
+// The queued writes that describe a timer.
+
+export const startOf = (timer: Timer): TimerWrite => ({
+    kind: 'timer.start',
+    id: timer.id,
+    timer,
 });
 
-export function pausesOf({ id, pauses, pausedAt }: Timer): TimerWrite[] {
-    const past = pauses.flatMap(({ from, to }): TimerWrite[] => [
-        { kind: 'timer.pause', id, at: from },
-        { kind: 'timer.resume', id, at: to },
-    ]);
-    if (pausedAt === null) return past;
-    return [...past, { kind: 'timer.pause', id, at: pausedAt }];
+/** The Pause or Resume that has just left the timer as it is. */
+export const lastTapOf = (timer: Timer): TimerWrite => ({
+    kind: timer.pausedAt === null ? 'timer.resume' : 'timer.pause',
+    id: timer.id,
+    at: timer.pausedAt ?? lastResumedAt(timer),
+    progress: progressOf(timer),
+});
+
+export function takeOverWith(
+    timer: Timer,
+    at: number,
+    runningSince = at
+): TimerWrite {
+    return { kind: 'timer.takeOver', id: timer.id, timer, at, runningSince };
 }
 
-export function takeOverWith(timer: Timer, at: number): TimerWrite {
-    const lastResume = timer.pauses.at(-1)?.to ?? timer.startedAt;
-    const runningSince = timer.pausedAt === null ? lastResume : at;
-    return { kind: 'timer.takeOver', ...openingOf(timer), at, runningSince };
-}
+export const isFirstPart = ({ id, sitting }: Timer) => id === sitting.id;
 
-/** The session, and after it the record that it was a practice paper. */
-export function writesToSave(timer: Timer, session: SessionPost): Write[] {
-    if (!isPaper(timer.length)) return [session];
-    const { id, subjectId, subjectName, startedAt } = timer;
-    return [
-        session,
-        { kind: 'practice.save', id, subjectId, subjectName, startedAt },
-    ];
-}
-
-export function sessionOf(
-    { id, subjectId, subjectName, taskId, seenFocusMs }: Timer,
+/** The session, and after a paper's first part the record that it was one. */
+export function writesToSave(
+    timer: Timer,
     span: Span,
-    source: SessionSource
-): SessionPost {
-    const subject = { subjectId, subjectName };
-    return {
+    details: Partial<Pick<SessionPost, 'source' | 'takeOvers'>> = {}
+): Write[] {
+    const { id, subjectId, subjectName, taskId, seenFocusMs, sitting, round } =
+        timer;
+    const named = { id, subjectId, subjectName };
+    const session: SessionPost = {
         kind: 'session.post',
-        id,
-        ...subject,
-        taskId,
-        span,
-        source,
-        seenFocusMs,
+        source: 'timed',
+        ...{ ...named, taskId, span, seenFocusMs, sitting, round },
+        ...details,
     };
+    return isPaper(timer.length) && isFirstPart(timer)
+        ? [
+              session,
+              { kind: 'practice.save', ...named, startedAt: timer.startedAt },
+          ]
+        : [session];
 }
+
+/** The server takes a new subject, or gives up a timer, only this way. */
+export const clearingOf = ({ id }: Timer, at: number): TimerWrite => ({
+    kind: 'timer.finish',
+    id,
+    at,
+});

@@ -1,8 +1,8 @@
 import {
     focusMs,
     isPaper,
-    lengthAfter,
-    startStopwatch,
+    paperLeftMs,
+    startSitting,
 } from '@study-timer-friends/rules';
 
 import type { SubjectChoice, Timer } from '@/stores/ledger';
@@ -14,21 +14,26 @@ export type Topic = SubjectChoice &
 export function timerFor(topic: Topic, id: string, at: number): Timer {
     const { subjectId, subjectName } = topic;
     return {
-        id,
         subjectId,
         subjectName,
         taskId: topic.taskId ?? null,
         taskTitle: topic.taskTitle ?? null,
-        length: topic.length ?? null,
-        ...startStopwatch(at),
+        ...startSitting(id, at, topic.length ?? null),
     };
 }
 
-/** The same subject and task, with whatever was left of its length at `at`. */
-export function sequelTo(timer: Timer, at: number): Topic {
-    const length =
-        timer.length && lengthAfter(timer.length, focusMs(timer, at));
-    // A paper's name is its timer's title, and ends with the paper.
-    const paperIsOver = isPaper(timer.length) && !length;
-    return { ...timer, length, ...(paperIsOver && { taskTitle: null }) };
+/** For a new sitting: the same subject, task and length, or what is left of a paper. */
+export function topicAfter(timer: Timer, at: number): Topic {
+    const { length } = timer;
+    if (!length) return timer;
+    if (!isPaper(length))
+        return { ...timer, length: { ...length, carriedMs: 0 } };
+    const doneMs = focusMs(timer, at);
+    // Nobody sits the same paper twice running, and its name ends with it.
+    return paperLeftMs(length, doneMs) > 0
+        ? {
+              ...timer,
+              length: { ...length, carriedMs: length.carriedMs + doneMs },
+          }
+        : { ...timer, length: null, taskTitle: null };
 }

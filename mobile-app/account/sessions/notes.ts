@@ -12,9 +12,9 @@ export function createNotes({ noteDrafts, writes }: AccountData) {
 
     function drop(id: string) {
         if (draftOf(id) === undefined) return;
-        const { [id]: _dropped, ...bySession } =
-            noteDrafts.getState().bySession;
-        noteDrafts.setState({ bySession });
+        const { [id]: _draft, ...bySession } = noteDrafts.getState().bySession;
+        const { [id]: _base, ...bases } = noteDrafts.getState().bases;
+        noteDrafts.setState({ bySession, bases });
     }
 
     /** A draft that cannot be saved stays, and the reason is returned. */
@@ -24,8 +24,13 @@ export function createNotes({ noteDrafts, writes }: AccountData) {
         const problem = textProblem('note', draft);
         if (problem) return problem;
         const note = tidyText('note', draft);
+        const previousNote = noteDrafts.getState().bases[id];
         if (note !== savedNote) {
-            writes.add({ kind: 'session.edit', id, changes: { note } });
+            writes.add({
+                kind: 'session.edit',
+                id,
+                changes: { note, previousNote },
+            });
         }
         drop(id);
         return null;
@@ -35,8 +40,13 @@ export function createNotes({ noteDrafts, writes }: AccountData) {
         draftOf,
         drop,
         save,
-        keep: (id: string, text: string) =>
-            noteDrafts.setState(({ bySession }) => ({
+        /** `before` is what the field held until this keystroke. */
+        keep: (id: string, text: string, before: string) =>
+            noteDrafts.setState(({ bySession, bases }) => ({
+                bases:
+                    id in bySession
+                        ? bases
+                        : { ...bases, [id]: tidyText('note', before) },
                 bySession: { ...bySession, [id]: text.slice(0, LONGEST_DRAFT) },
             })),
         /** For whatever a kill left behind. */

@@ -56,10 +56,11 @@ test('a first part too short for points moves to the new subject', async () => {
 
 test('Keep going just after Finish leaves no gap, and later starts from then', async () => {
     const { phone } = await minutesIntoFifty(20);
-    const { span } = phone.timer.finish()!;
+    const finishedAt = server.now;
+    phone.timer.finish();
     server.pass(0.5);
     phone.timer.keepGoing();
-    expect(phone.ledger.timer?.startedAt).toBe(span.endedAt);
+    expect(phone.ledger.timer?.startedAt).toBe(finishedAt);
     expect(minutesLeft(phone)).toBe(29.5);
 
     server.pass(40);
@@ -69,7 +70,7 @@ test('Keep going just after Finish leaves no gap, and later starts from then', a
     expect(minutesLeft(phone)).toBe(50);
 });
 
-test('Keep going is the same paper until pens down, and plain study after it', async () => {
+test('Keep going is the same paper until pens down, and Start again is plain study', async () => {
     const phone = await simulatePhone(server, await server.student());
     const taskTitle = 'Practice paper';
     phone.timer.start({ ...CHEMISTRY, length: paperLength(5, 60), taskTitle });
@@ -81,6 +82,7 @@ test('Keep going is the same paper until pens down, and plain study after it', a
 
     server.pass(25);
     phone.timer.finish();
+    server.pass(6);
     phone.timer.keepGoing();
     expect(phone.ledger.timer).toMatchObject({ length: null, taskTitle: null });
 });

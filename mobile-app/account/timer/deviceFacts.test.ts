@@ -19,12 +19,18 @@ test('the last call quotes the points that finishing then earns', async () => {
 
     server.goTo('16:00');
     phone.timer.start(CHEMISTRY);
-    const { reminders } = deriveDisplay(deviceFactsOf(phone.account), server.now);
-    const lastCall = reminders.scheduled.find(({ kind }) => kind === 'last-call');
+    const { reminders } = deriveDisplay(
+        deviceFactsOf(phone.account),
+        server.now
+    );
+    const lastCall = reminders.scheduled.find(
+        ({ kind }) => kind === 'last-call'
+    );
     expect(lastCall?.title).toBe('Finish by 22:00 to keep your 58 points');
 
     server.goTo('21:45');
     phone.timer.finish();
+    phone.timer.answer();
     await phone.settled();
     expect(phone.score().points).toBe(1 + 58);
 });

@@ -1,4 +1,9 @@
-import { localDate, scoreWeek, weekKeyOf } from '@study-timer-friends/rules';
+import {
+    datedAt,
+    localDate,
+    scoreWeek,
+    weekKeyOf,
+} from '@study-timer-friends/rules';
 
 import type { Account } from '@/account/account';
 import { withWaitingSettings } from '@/api/resources/account/writes';
@@ -40,7 +45,7 @@ export function deviceFactsOf(account: Account): DeviceFacts {
     return {
         timer,
         weekMinutes: timer
-            ? countedInWeekOf(account, timer.startedAt, me.timezone)
+            ? countedInWeekOf(account, datedAt(timer), me.timezone)
             : 0,
         clockOffsetMs: clock.store.getState().offsetMs,
         timezone: me.timezone,

@@ -13,14 +13,14 @@ test('a Pause pressed with the app killed is on the server at the time of the pr
     const phone = await simulatePhone(server, student);
     phone.timer.start(CHEMISTRY);
     await phone.settled();
-    const timerId = phone.ledger.timer!.id;
+    const sittingId = phone.ledger.timer!.id;
     await phone.kill();
 
     server.goTo('16:30');
     const at = server.now;
     server.pass(0.1);
     await phone.launch();
-    pressButton(phone.account, { button: 'pause', timerId, at });
+    pressButton(phone.account, { button: 'pause', sittingId, at });
     await untilStoredAndSent(phone.account);
     await phone.kill();
 

@@ -10,12 +10,16 @@ const CHANCE_TO_SEND_MS = 25_000;
 /** A Lock Screen button, pressed at that time on the account's clock. */
 export function pressButton(
     { ledger, timer: commands }: Account,
-    { button, timerId, at }: { button: Button; timerId: string; at: number }
+    { button, sittingId, at }: { button: Button; sittingId: string; at: number }
 ) {
-    const { timer, lapsed } = ledger.getState();
-    const pressedOn = timer ?? lapsed;
-    if (pressedOn?.id !== timerId) return;
-    if (button !== 'finish') return commands[button](at);
+    const { timer, ended } = ledger.getState();
+    const pressedOn = timer ?? (ended?.by === 'pause' ? ended.timer : null);
+    if (pressedOn?.sitting.id !== sittingId) return;
+    if (button !== 'finish') {
+        commands[button](at);
+        return commands.answerLater();
+    }
+
     commands.show();
     // Before pens down it is left to the timer's own Finish, which asks first.
     if (paperLeftMs(pressedOn.length, focusMs(pressedOn, at)) > 0) return;

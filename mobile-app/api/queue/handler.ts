@@ -38,6 +38,8 @@ export interface WriteHandler<W> {
      * the queue, or a kill in between would hide it until the next connection.
      */
     deliver(account: WriteContext, write: W): Promise<unknown>;
+    /** It holds times from the device's clock, which is checked before it is sent. */
+    isStamped?: boolean;
     /** What to fetch again once it has arrived. */
     makesStale: readonly Topic[];
     /** Refusals whose cause can pass, so that Try again is worth offering. */

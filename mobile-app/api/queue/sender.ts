@@ -37,7 +37,7 @@ export type Sender = ReturnType<typeof startSender>;
 
 /** Empties the queue, one call at a time, for as long as the account is open. */
 export function startSender(account: AccountData, options: SenderOptions) {
-    const { ledger, writes, cache } = account;
+    const { ledger, writes, cache, clock, client } = account;
     let onDelivered = (_writes: Write[]) => {};
     let stopped = false;
     let running: Promise<void> | null = null;
@@ -82,6 +82,11 @@ export function startSender(account: AccountData, options: SenderOptions) {
         }
     }
 
+    async function checkClock() {
+        await client.getHealth().catch(logAppFault('Checking the clock'));
+        return !clock.isInDoubt();
+    }
+
     /** Tries each write once. Resolves true when nothing needs another try. */
     async function round(): Promise<boolean> {
         const failed = new Set<string>();
@@ -90,6 +95,11 @@ export function startSender(account: AccountData, options: SenderOptions) {
             while (!stopped) {
                 const next = nextToSend(ledger.getState().queue, failed);
                 if (!next) break;
+                if (clock.isInDoubt() && handlerOf(next.write).isStamped) {
+                    // The reply may correct the write, which is why it is looked up again.
+                    if (!(await checkClock())) failed.add(next.key);
+                    continue;
+                }
                 const outcome = await send(next);
                 if (outcome === 'delivered') delivered.push(next.write);
                 if (outcome === 'failed') failed.add(next.key);
@@ -139,14 +149,21 @@ export function startSender(account: AccountData, options: SenderOptions) {
         if (queue.some((one) => !known.has(one) && !one.refusal)) void wake();
     });
 
+    function sync(): Promise<void> {
+        timerCheckWanted = true;
+        return wake();
+    }
+
+    // Only the server can tell a clock that was set ahead from a sleep.
+    const unwatchClock = clock.store.subscribe(({ leaps }, before) => {
+        if (leaps.length > before.leaps.length) void sync();
+    });
+
     return {
         /** Sends what waits. */
         send: wake,
         /** Sends what waits, then compares timers with the server. */
-        sync(): Promise<void> {
-            timerCheckWanted = true;
-            return wake();
-        },
+        sync,
         /** Names the one listener that hears of each round's delivered writes. */
         onDelivered: (listener: typeof onDelivered) =>
             void (onDelivered = listener),
@@ -156,6 +173,7 @@ export function startSender(account: AccountData, options: SenderOptions) {
             stopped = true;
             clearTimeout(retry);
             unsubscribe();
+            unwatchClock();
         },
     };
 }

@@ -43,7 +43,13 @@ function DayPoints({
                     key={line.id}
                     lead={<SubjectDot colour={line.subject.colour} />}
                     title={line.subject.name}
-                    detail={`${line.times} · ${formatMinutes(line.durationMin)}`}
+                    detail={[
+                        line.times,
+                        formatMinutes(line.durationMin),
+                        line.pausedText,
+                    ]
+                        .filter(Boolean)
+                        .join(' · ')}
                     value={`+${points}`}
                     onPress={() =>
                         onOpenSession({

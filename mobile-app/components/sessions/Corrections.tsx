@@ -6,20 +6,25 @@ import { Row } from '@/components/kit/Row';
 import { SubjectSheet } from '@/components/studies/SubjectSheet';
 import type { SubjectTag } from '@/viewModels';
 
-import { type EndTimeQuestion } from './EndTimeForm';
+import type { EndTimeQuestion } from './EndTimeForm';
+import { type BreakQuestion, ForgottenBreakSheet } from './ForgottenBreakSheet';
 import { StoppedEarlierSheet } from './StoppedEarlier';
 
 export interface CorrectionsData {
-    session: { subject: SubjectTag };
+    /** The subjects that the sitting was on. */
+    studied: SubjectTag[];
     whenText: string;
     subjects: SubjectTag[];
     endTime: EndTimeQuestion;
-    onSubject(subject: SubjectTag): void;
+    forgottenBreak: BreakQuestion;
+    onSubject(from: SubjectTag, to: SubjectTag): void;
     onDelete(): void;
 }
 
 export function Corrections({ endTime, ...props }: CorrectionsData) {
-    const [sheet, setSheet] = useState<'subject' | 'end' | null>(null);
+    const [sheet, setSheet] = useState<SubjectTag | 'end' | 'break' | null>(
+        null
+    );
     const [open, setOpen] = useState(false);
     const close = () => setSheet(null);
     if (!open) {
@@ -38,15 +43,26 @@ export function Corrections({ endTime, ...props }: CorrectionsData) {
     return (
         <>
             <Group footnote={props.whenText}>
-                <Row
-                    icon="book-outline"
-                    title="Change subject"
-                    onPress={() => setSheet('subject')}
-                />
+                {props.studied.map((subject) => (
+                    <Row
+                        key={subject.id}
+                        icon="book-outline"
+                        title="Change subject"
+                        detail={
+                            props.studied.length > 1 ? subject.name : undefined
+                        }
+                        onPress={() => setSheet(subject)}
+                    />
+                ))}
                 <Row
                     icon="clock-edit-outline"
                     title="I stopped earlier"
                     onPress={() => setSheet('end')}
+                />
+                <Row
+                    icon="coffee-outline"
+                    title="Take out a break"
+                    onPress={() => setSheet('break')}
                 />
             </Group>
             <Group>
@@ -62,12 +78,18 @@ export function Corrections({ endTime, ...props }: CorrectionsData) {
                     }}
                 />
             </Group>
-            {sheet === 'subject' && (
+            {sheet === 'break' && (
+                <ForgottenBreakSheet
+                    {...props.forgottenBreak}
+                    onClose={close}
+                />
+            )}
+            {sheet && typeof sheet === 'object' && (
                 <SubjectSheet
                     title="Change subject"
                     subjects={props.subjects}
-                    chosenId={props.session.subject.id}
-                    onChoose={props.onSubject}
+                    chosenId={sheet.id}
+                    onChoose={(subject) => props.onSubject(sheet, subject)}
                     onClose={close}
                 />
             )}

@@ -46,6 +46,11 @@ export function DayCard({ day, onOpen }: Props) {
                         <Text size="footnote" tone="quiet">
                             {session.times}
                         </Text>
+                        {session.pausedText && (
+                            <Text size="footnote" tone="quiet">
+                                {session.pausedText}
+                            </Text>
+                        )}
                         <SessionBadges {...session} />
                     </View>
                     {session.caveats.map((caveat) => (

@@ -15,8 +15,15 @@ export interface EndTimeQuestion {
     onSave(endedAt: number): void;
 }
 
+interface Props extends EndTimeQuestion {
+    /** It asks only about what followed a Resume. */
+    isResumed?: boolean;
+    /** Another answer is on offer, and is the likelier. */
+    secondary?: boolean;
+}
+
 /** Asks when the user really stopped, and shows what that gives before saving. */
-export function EndTimeForm(props: EndTimeQuestion) {
+export function EndTimeForm(props: Props) {
     const [time, setTime] = useState(props.proposedTime);
     const [timeValid, setTimeValid] = useState(true);
     const outcome = props.outcomeOf(time);
@@ -24,7 +31,10 @@ export function EndTimeForm(props: EndTimeQuestion) {
     return (
         <>
             <Group>
-                <Row title="Started" value={props.startedText} />
+                <Row
+                    title={props.isResumed ? 'Carried on' : 'Started'}
+                    value={props.startedText}
+                />
                 <WhenRow
                     title="Stopped at"
                     mode="time"
@@ -33,12 +43,13 @@ export function EndTimeForm(props: EndTimeQuestion) {
                     onValidChange={setTimeValid}
                 />
                 <Row
-                    title="Focus time"
+                    title={props.isResumed ? 'Focus since then' : 'Focus time'}
                     value={valid ? formatMinutes(valid.minutes) : '–'}
                 />
             </Group>
             {timeValid && <Problem message={outcome.problem} />}
             <Button
+                kind={props.secondary ? 'secondary' : 'primary'}
                 title="Save"
                 disabled={!valid}
                 onPress={() => valid && props.onSave(valid.endedAt)}

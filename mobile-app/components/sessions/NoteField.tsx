@@ -9,7 +9,7 @@ export interface NoteData {
     saved: string;
     /** What the user has typed on this device that is not saved yet. */
     readDraft(): string | undefined;
-    onType(text: string): void;
+    onType(text: string, before: string): void;
     onPause(): void;
     onLeave(): void;
 }
@@ -45,7 +45,7 @@ export function NoteField({ saved, onValidChange, ...note }: Props) {
             value={text}
             error={problem}
             onChangeText={(typed) => {
-                note.onType(typed);
+                note.onType(typed, text);
                 setText(typed);
             }}
         />

@@ -5,24 +5,31 @@ import { SubjectDot } from '@/components/kit/Dots';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Text } from '@/components/kit/Text';
-import type { SessionLine } from '@/viewModels';
-import { counted } from '@/wording';
+import type { SessionLine, SubjectTotal } from '@/viewModels';
+import { counted, unbroken } from '@/wording';
 
 import { SessionBadges } from './DayCard';
 import { TierUp } from './TierUp';
 
 export interface OutcomeData {
     session: SessionLine;
+    bySubject: SubjectTotal[];
+    roundsText: string | null;
     counts: boolean;
     /** Null when it does not count, or its week has not loaded. */
     pointsEarned: number | null;
     /** Why it earned nothing, or less than its length. */
     explanation: string | null;
+    /** When it must reach the server, if that is soon. */
+    syncDeadline: string | null;
     tierReached: Tier | null;
 }
 
 export function Outcome({
     session,
+    bySubject,
+    roundsText,
+    syncDeadline,
     counts,
     pointsEarned,
     tierReached,
@@ -43,10 +50,22 @@ export function Outcome({
             <Text size="hero" centred>
                 {formatMinutes(session.durationMin)}
             </Text>
-            <View style={layout.line}>
-                <SubjectDot colour={session.subject.colour} />
-                <Text style={layout.shrink}>{session.subject.name}</Text>
-            </View>
+            {bySubject.map(({ id, colour, name, minutes }) => (
+                <View key={id} style={layout.line}>
+                    <SubjectDot colour={colour} />
+                    <Text style={layout.shrink}>{name}</Text>
+                    {bySubject.length > 1 && (
+                        <Text tone="quiet">
+                            {unbroken(formatMinutes(minutes))}
+                        </Text>
+                    )}
+                </View>
+            ))}
+            {roundsText && (
+                <Text size="secondary" tone="quiet">
+                    {roundsText}
+                </Text>
+            )}
             <Text size="heading" tone={pointsEarned ? 'positive' : 'quiet'}>
                 {pointsEarned === null
                     ? unnumbered
@@ -60,11 +79,22 @@ export function Outcome({
             <View style={styles.badges}>
                 <SessionBadges {...session} />
             </View>
+            {syncDeadline && (
+                <Text
+                    size="secondary"
+                    tone="caution"
+                    centred
+                    style={styles.deadline}
+                >
+                    {syncDeadline}
+                </Text>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    deadline: { marginTop: 8 },
     // Keeps its height when empty, so that syncing moves nothing.
     badges: { flexDirection: 'row', gap: 6, minHeight: 20, marginBottom: -8 },
 });

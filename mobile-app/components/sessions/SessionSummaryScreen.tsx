@@ -8,31 +8,34 @@ import { Staleness } from '@/components/kit/Loaded';
 import { Missing } from '@/components/kit/Missing';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
-import type { Load, SubjectTag } from '@/viewModels';
+import { TakenOverNotice } from '@/components/timer/TakenOverNotice';
+import type { Load, TakenOverNews } from '@/viewModels';
 
 import { Corrections, type CorrectionsData } from './Corrections';
 import { type NoteData, NoteField } from './NoteField';
 import { Outcome, type OutcomeData } from './Outcome';
 import { StoppedEarlierQuestion } from './StoppedEarlier';
 
-type Summary = OutcomeData &
-    CorrectionsData & {
-        mayHaveSlept: boolean;
-        note: NoteData;
-    };
+type Summary = OutcomeData & { corrections: CorrectionsData; note: NoteData };
 
 interface Props {
     summary: Summary | null;
     load: Load;
+    takenOver: TakenOverNews | null;
     /** What the session did for the user's day and week. */
     children: ReactNode;
     /** Given when the session has only just ended. */
-    carryOn?: { afterLongPause: boolean; onPress(subject: SubjectTag): void };
+    carryOn?: {
+        title: string;
+        explanation: string | null;
+        mayHaveRunOn: boolean;
+        onPress(): void;
+    };
     onShareSticker(): void;
     onDone(): void;
 }
 
-function Exits({ carryOn, summary, ...props }: Props & { noteValid: boolean }) {
+function Exits({ carryOn, ...props }: Props & { noteValid: boolean }) {
     const disabled = !props.noteValid;
     const shared = { disabled, kind: 'secondary', style: layout.fill } as const;
     return (
@@ -43,11 +46,11 @@ function Exits({ carryOn, summary, ...props }: Props & { noteValid: boolean }) {
                     title="Share sticker"
                     onPress={props.onShareSticker}
                 />
-                {carryOn && summary && (
+                {carryOn && (
                     <Button
                         {...shared}
-                        title={carryOn.afterLongPause ? 'Resume' : 'Keep going'}
-                        onPress={() => carryOn.onPress(summary.session.subject)}
+                        title={carryOn.title}
+                        onPress={carryOn.onPress}
                     />
                 )}
             </View>
@@ -59,13 +62,16 @@ function Exits({ carryOn, summary, ...props }: Props & { noteValid: boolean }) {
 export function SessionSummaryScreen(props: Props) {
     const { summary, load, onDone } = props;
     const [noteValid, setNoteValid] = useState(true);
+    const notice = props.takenOver && <TakenOverNotice {...props.takenOver} />;
+    const done = <Button title="Done" onPress={onDone} />;
+    if (!summary && notice) return <Page footer={done}>{notice}</Page>;
     if (!summary) {
         return (
             <Missing
                 load={load}
                 icon="trash-can-outline"
                 title="This session was deleted"
-                footer={<Button title="Done" onPress={onDone} />}
+                footer={done}
             />
         );
     }
@@ -76,14 +82,14 @@ export function SessionSummaryScreen(props: Props) {
     );
     return (
         <Page footer={exits}>
-            {summary.mayHaveSlept && (
-                <StoppedEarlierQuestion endTime={summary.endTime} />
+            {notice}
+            {props.carryOn?.mayHaveRunOn && (
+                <StoppedEarlierQuestion endTime={summary.corrections.endTime} />
             )}
             <Outcome {...summary} />
-            {props.carryOn?.afterLongPause && (
+            {props.carryOn?.explanation && (
                 <Text size="secondary" tone="quiet" centred>
-                    Your break ran on, so this session ended where you paused.
-                    Resume starts a new one.
+                    {props.carryOn.explanation}
                 </Text>
             )}
             <AfterFirstFrame>
@@ -95,10 +101,10 @@ export function SessionSummaryScreen(props: Props) {
                     onValidChange={setNoteValid}
                 />
                 <Corrections
-                    {...summary}
+                    {...summary.corrections}
                     onDelete={() => {
                         onDone();
-                        summary.onDelete();
+                        summary.corrections.onDelete();
                     }}
                 />
             </AfterFirstFrame>

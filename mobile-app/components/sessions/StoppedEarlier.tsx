@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/kit/Button';
 import { Notice } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
-import { TIMER_LIFE } from '@/wording';
+import { UNATTENDED } from '@/wording';
 
 import { EndTimeForm, type EndTimeQuestion } from './EndTimeForm';
 
@@ -32,7 +32,7 @@ export function StoppedEarlierSheet({
     );
 }
 
-/** Leads the summary of a very long session: the user may have fallen asleep. */
+/** Leads the summary of a timer that was paused with no question: the user may have fallen asleep. */
 export function StoppedEarlierQuestion({ endTime }: Props) {
     const [asking, setAsking] = useState(false);
     return (
@@ -40,7 +40,7 @@ export function StoppedEarlierQuestion({ endTime }: Props) {
             <Notice
                 icon="sleep"
                 title="Did you stop earlier?"
-                detail={`This timer ran for over ${TIMER_LIFE}.`}
+                detail={`This timer ran untouched for over ${UNATTENDED}.`}
             >
                 <Button
                     kind="secondary"

@@ -15,7 +15,12 @@ const CHECK_EVERY_MS = 100;
 /** Widths in ems, with room for the widest system font. */
 const WIDTH = { digit: 0.64, colon: 0.34 };
 const MARGIN = 52;
-const SPOKEN = { open: 'of focus', counting: 'left', overtime: 'of overtime' };
+const SPOKEN = {
+    open: 'of focus',
+    counting: 'left',
+    overtime: 'of overtime',
+    break: 'of break left',
+};
 
 interface Props {
     read(): TimerReading;
@@ -52,9 +57,13 @@ export function Digits({ read, tone }: Props) {
     );
 }
 
-export function SmallDigits({ read, tone }: Props) {
+export function SmallDigits({
+    read,
+    tone,
+    size = 'secondary',
+}: Props & { size?: 'secondary' | 'title' }) {
     return (
-        <Text size="secondary" tone={tone}>
+        <Text size={size} tone={tone}>
             {useTicking(() => digitsOf(read()), CHECK_EVERY_MS)}
         </Text>
     );

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,15 +11,22 @@ import {
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Spinner } from '@/components/kit/Loaded';
-import { Notice } from '@/components/kit/Notice';
 import { type Offer, OfferRow } from '@/components/kit/OfferRow';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { UnloadedRow } from '@/components/kit/UnloadedNotice';
 import { TierProgress } from '@/components/league/TierProgress';
-import type { Load, SessionLink, SyncState, WeekStanding } from '@/viewModels';
+import type {
+    Load,
+    SessionLink,
+    SyncState,
+    TakenOverNews,
+    WeekStanding,
+} from '@/viewModels';
 
+import { OTHER_TIMER_HEIGHT } from './OtherTimer';
 import { Starter, type StarterData, starterHeight } from './Starter';
+import { TakenOverNotice } from './TakenOverNotice';
 import { Today } from './Today';
 
 // Roughly: the header, the tabs and the page's margins; and a row of the card.
@@ -45,9 +52,9 @@ interface Props {
     exams: FocusExams;
     installHint: Offer | null;
     sync: SyncState;
-    elsewhereText: string | null;
-    takenOver: { detail: string; session: SessionLink | null } | null;
-    onDismissTakenOver(): void;
+    /** Takes the starter's place while another device is timing. */
+    otherTimer: ReactNode;
+    takenOver: TakenOverNews | null;
     onOpenSession(session: SessionLink): void;
     onOpenExams(): void;
     onAddPapers(): void;
@@ -55,37 +62,18 @@ interface Props {
     onOpenSync(): void;
 }
 
-function OtherDevice({ takenOver, elsewhereText, ...props }: Props) {
-    if (takenOver) {
-        const { session, detail } = takenOver;
-        return (
-            <Notice
-                icon="cellphone-link"
-                title="Another device took over"
-                detail={detail}
-                onPress={
-                    session ? () => props.onOpenSession(session) : undefined
-                }
-                onDismiss={props.onDismissTakenOver}
-            />
-        );
-    }
-    return (
-        elsewhereText && (
-            <Notice
-                icon="cellphone-link"
-                title="Timing on another device"
-                detail={elsewhereText}
-            />
-        )
-    );
+function footerHeight({ starter, otherTimer }: Props, screenHeight: number) {
+    if (!starter) return ROW_HEIGHT;
+    return otherTimer
+        ? OTHER_TIMER_HEIGHT
+        : starterHeight(starter.subjects.length, screenHeight);
 }
 
 export function FocusScreen(props: Props) {
-    const { starter, week, weekLoad, exams, installHint } = props;
+    const { starter, otherTimer, week, weekLoad, exams, installHint } = props;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
-    const suggestion = starter && exams.suggestion;
+    const suggestion = starter && !otherTimer && exams.suggestion;
     const rows =
         1 +
         exams.next.length +
@@ -97,14 +85,22 @@ export function FocusScreen(props: Props) {
         bottom -
         FRAME_HEIGHT -
         rows * ROW_HEIGHT -
-        (starter ? starterHeight(starter.subjects.length, height) : ROW_HEIGHT);
+        footerHeight(props, height);
     return (
         <Page
             inTab
-            footer={starter && <Starter {...starter} screenHeight={height} />}
+            footer={
+                starter &&
+                (otherTimer || <Starter {...starter} screenHeight={height} />)
+            }
         >
             <View style={[layout.stack, styles.content]}>
-                <OtherDevice {...props} />
+                {props.takenOver && (
+                    <TakenOverNotice
+                        {...props.takenOver}
+                        onOpen={props.onOpenSession}
+                    />
+                )}
                 <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
                 <Today {...props.today} room={room} />
                 <Group>

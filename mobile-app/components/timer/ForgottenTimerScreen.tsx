@@ -12,11 +12,14 @@ import { TIMER_LIFE } from '@/wording';
 
 interface Props extends EndTimeQuestion {
     subjectName: string;
+    /** The sitting had study before this stretch, which is saved already. */
+    hasEarlierStudy: boolean;
     onAbandon(): void;
 }
 
 export function ForgottenTimerScreen({
     subjectName,
+    hasEarlierStudy,
     onAbandon,
     ...question
 }: Props) {
@@ -27,16 +30,22 @@ export function ForgottenTimerScreen({
                 <EmptyState
                     icon="timer-sand-complete"
                     title="When did you stop?"
-                    description={`Your ${subjectName} timer started more than ${TIMER_LIFE} ago. It goes in your history as added study, which earns no points.`}
+                    description={
+                        hasEarlierStudy
+                            ? `Your ${subjectName} timer has run for over ${TIMER_LIFE} since you last touched it. Your study before that is saved, with its points. The rest goes in your history as added study.`
+                            : `Your ${subjectName} timer started more than ${TIMER_LIFE} ago. It goes in your history as added study, which earns no points.`
+                    }
                 />
-                <EndTimeForm {...question} />
+                <EndTimeForm {...question} isResumed={hasEarlierStudy} />
                 <Group>
                     <DestructiveRow
                         icon="trash-can-outline"
                         title="I didn’t study"
                         confirmation={{
                             title: 'Discard this timer?',
-                            description: 'Nothing will be saved.',
+                            description: hasEarlierStudy
+                                ? 'Your earlier study stays.'
+                                : 'Nothing will be saved.',
                             actionTitle: 'Discard',
                             action: onAbandon,
                         }}

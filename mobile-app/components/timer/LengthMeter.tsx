@@ -15,7 +15,7 @@ interface Props {
 export function LengthMeter({ read, colour }: Props) {
     const step = useTicking(() => {
         const reading = read();
-        return reading.state === 'counting'
+        return 'fraction' in reading
             ? Math.round(reading.fraction * STEPS)
             : STEPS;
     });

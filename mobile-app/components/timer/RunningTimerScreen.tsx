@@ -1,4 +1,3 @@
-import type { TimerReading } from '@study-timer-friends/rules';
 import { type ReactNode, useEffect, useState } from 'react';
 import {
     AccessibilityInfo,
@@ -21,10 +20,11 @@ import { useAnyOrientation } from '@/device/orientation';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
 import { metrics, subjectColour } from '@/theme';
-import type { SubjectTag } from '@/viewModels';
+import type { SubjectTag, TimerFace } from '@/viewModels';
 
 import { Digits } from './Digits';
 import { LengthMeter } from './LengthMeter';
+import { STATE_LOOKS } from './stateLooks';
 import {
     CONTROLS_HEIGHT,
     TimerControls,
@@ -34,12 +34,10 @@ import {
 // A phone on its side, and not a laptop.
 const LANDSCAPE_BELOW = 500;
 
-interface Props extends TimerControlsData {
-    subject: SubjectTag;
+interface Props extends TimerFace, TimerControlsData {
     taskTitle: string | null;
     hasLength: boolean;
-    /** Such as "Reading time" or "Overtime". */
-    phaseTitle: string | null;
+
     canDiscard: boolean;
     /** Null when there is nothing to switch to. */
     switching: {
@@ -50,7 +48,7 @@ interface Props extends TimerControlsData {
     asides(wide: boolean): ReactNode;
     /** Whatever the user needs to be told meanwhile. */
     children: ReactNode;
-    read(): TimerReading;
+
     onDiscard(): void;
     onMinimise(): void;
 }
@@ -82,7 +80,8 @@ function SubjectSwitch({
     );
 }
 
-function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
+function Title({ subject, taskTitle, roundTitle }: Props) {
+    const caption = [roundTitle, taskTitle].filter(Boolean).join(' · ');
     return (
         <>
             <View style={[layout.line, layout.shrink]}>
@@ -98,7 +97,7 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
                     {subject.name}
                 </Text>
             </View>
-            {taskTitle && (
+            {caption !== '' && (
                 <Text
                     size="secondary"
                     tone="quiet"
@@ -106,7 +105,7 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
                     numberOfLines={2}
                     style={layout.shrink}
                 >
-                    {taskTitle}
+                    {caption}
                 </Text>
             )}
         </>
@@ -114,7 +113,8 @@ function Title({ subject, taskTitle }: Pick<Props, 'subject' | 'taskTitle'>) {
 }
 
 export function RunningTimerScreen(props: Props) {
-    const { subject, paused, read } = props;
+    const { subject, state, stateTitle, read } = props;
+    const look = STATE_LOOKS[state];
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { width, height } = useWindowDimensions();
@@ -125,13 +125,16 @@ export function RunningTimerScreen(props: Props) {
     useAnyOrientation();
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(
-            paused ? 'Timer paused' : `Timing ${subject.name}`
+            {
+                running: `Timing ${subject.name}`,
+                paused: 'Timer paused',
+                break: 'On a break',
+            }[state]
         );
-    }, [paused, subject.name]);
+    }, [state, subject.name]);
 
-    const stateTitle = paused ? 'Paused' : props.phaseTitle;
     const frame = {
-        backgroundColor: paused ? palette.pausedPage : palette.page,
+        backgroundColor: palette[look.page],
         paddingTop: insets.top,
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,
@@ -162,7 +165,7 @@ export function RunningTimerScreen(props: Props) {
             <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
                 <View style={[layout.middle, styles.face]}>
                     {!wide && <Title {...props} />}
-                    <Digits read={read} tone={paused ? 'caution' : 'text'} />
+                    <Digits read={read} tone={look.digits} />
                     {props.hasLength && (
                         <LengthMeter
                             read={read}
@@ -173,7 +176,7 @@ export function RunningTimerScreen(props: Props) {
                         <Text
                             aria-live="polite"
                             size="heading"
-                            tone={paused ? 'caution' : 'positive'}
+                            tone={look.title}
                         >
                             {stateTitle}
                         </Text>

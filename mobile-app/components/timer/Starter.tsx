@@ -25,10 +25,11 @@ export interface StarterData {
     subjects: (SubjectTag & { shortName: string })[];
     chosenId: string | null;
     length: MinutesChoice;
+    /** The break after each round. Null for an open timer, which has none. */
+    rest: (MinutesChoice & { text: string }) | null;
     /** Practice papers in the chosen subject, each started by one tap. */
     papers: { name: string; detail?: string; onStart(): void }[];
-    /** Another device is timing, and starting here ends its session. */
-    takesOver: boolean;
+
     onChoose(subject: SubjectTag): void;
     onStart(): void;
 }
@@ -46,12 +47,13 @@ export const starterHeight = (subjects: number, screenHeight: number) =>
 export function Starter({
     subjects,
     length,
+    rest,
     screenHeight,
     ...props
 }: StarterData & { screenHeight: number }) {
     const palette = usePalette();
-    const [choosing, setChoosing] = useState(false);
-    const action = props.takesOver ? 'Take over' : 'Start';
+    const [choosing, setChoosing] = useState<'length' | 'break' | null>(null);
+
     const lengthText = length.chosen ? `${length.chosen} min` : 'Open';
     const chosen = subjects.find(({ id }) => id === props.chosenId);
     return (
@@ -72,7 +74,7 @@ export function Starter({
             <View style={layout.line}>
                 <Tap
                     aria-label={`Length: ${lengthText}`}
-                    onPress={() => setChoosing(true)}
+                    onPress={() => setChoosing('length')}
                     style={[
                         styles.button,
                         styles.length,
@@ -87,7 +89,7 @@ export function Starter({
                     <Text size="footnote">{lengthText}</Text>
                 </Tap>
                 <Tap
-                    aria-label={action}
+                    aria-label="Start"
                     accessibilityHint={chosen?.name}
                     onPress={() => props.onStart()}
                     style={[
@@ -99,7 +101,7 @@ export function Starter({
                     <View style={[layout.line, styles.action]}>
                         <Icon name="play" tone="onPrimary" size={22} />
                         <Text size="strong" tone="onPrimary">
-                            {action}
+                            Start
                         </Text>
                     </View>
                     <Text size="footnote" tone="onPrimary" numberOfLines={1}>
@@ -107,13 +109,31 @@ export function Starter({
                     </Text>
                 </Tap>
             </View>
-            {choosing && (
+            {choosing === 'break' && rest && (
+                <MinutesSheet
+                    {...rest}
+                    title="Break"
+                    description="It’s offered when a length ends, and is longer after every fourth round."
+                    onClose={() => setChoosing(null)}
+                />
+            )}
+            {choosing === 'length' && (
                 <MinutesSheet
                     {...length}
                     title="Length"
                     description="At zero the timer chimes and runs on. It never finishes for you."
-                    onClose={() => setChoosing(false)}
+                    onClose={() => setChoosing(null)}
                 >
+                    {rest && (
+                        <Group>
+                            <Row
+                                icon="coffee-outline"
+                                title="Break"
+                                value={rest.text}
+                                onPress={() => setChoosing('break')}
+                            />
+                        </Group>
+                    )}
                     {props.papers.length > 0 && (
                         <Group title={`Practise ${chosen?.name}`}>
                             {props.papers.map(({ name, detail, onStart }) => (
@@ -124,7 +144,7 @@ export function Starter({
                                     endIcon="play-circle"
                                     endTone="link"
                                     onPress={() => {
-                                        setChoosing(false);
+                                        setChoosing(null);
                                         onStart();
                                     }}
                                 />

@@ -1,4 +1,3 @@
-import type { TimerReading } from '@study-timer-friends/rules';
 import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
@@ -8,21 +7,22 @@ import { layout } from '@/components/kit/layout';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';
-import type { SubjectTag } from '@/viewModels';
+import type { TimerFace } from '@/viewModels';
 
 import { SmallDigits } from './Digits';
-
-interface Props {
-    subject: SubjectTag;
-    paused: boolean;
-    read(): TimerReading;
-    onShow(): void;
-}
+import { STATE_LOOKS } from './stateLooks';
 
 /** The running timer, put aside above the tabs. */
-export function TimerBar({ subject, paused, read, onShow }: Props) {
+export function TimerBar({
+    subject,
+    state,
+    stateTitle,
+    read,
+    onShow,
+}: TimerFace & { onShow(): void }) {
     const palette = usePalette();
-    const backgroundColor = paused ? palette.pausedPage : palette.ownRow;
+    const backgroundColor =
+        state === 'paused' ? palette.pausedPage : palette.ownRow;
     return (
         <Tap
             aria-label={`Show timer: ${subject.name}`}
@@ -31,9 +31,11 @@ export function TimerBar({ subject, paused, read, onShow }: Props) {
         >
             <SubjectDot colour={subject.colour} />
             <Text size="secondary" numberOfLines={1} style={layout.fill}>
-                {paused ? `Paused · ${subject.name}` : subject.name}
+                {state === 'running'
+                    ? subject.name
+                    : `${stateTitle} · ${subject.name}`}
             </Text>
-            <SmallDigits read={read} tone={paused ? 'caution' : 'text'} />
+            <SmallDigits read={read} tone={STATE_LOOKS[state].digits} />
             <Icon name="chevron-up" />
         </Tap>
     );

@@ -4,21 +4,47 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { ConfirmSheet } from '@/components/kit/ConfirmSheet';
 import { layout } from '@/components/kit/layout';
+import type { MainButton } from '@/viewModels';
+import { startRoundText } from '@/wording';
 
 export interface TimerControlsData {
-    paused: boolean;
+    mainButton: MainButton;
+    round: number;
     canPause: boolean;
     /** Why Finish should ask first, at this moment, or null. */
     readFinishWarning(): string | null;
     onPause(): void;
+    onTakeBreak(): void;
     onResume(): void;
     onFinish(): void;
 }
 
 export const CONTROLS_HEIGHT = 60;
 
+function mainButtonProps(props: TimerControlsData) {
+    const onward = { icon: 'play', onPress: props.onResume } as const;
+    const nextRound = { ...onward, title: startRoundText(props.round) };
+    const buttons = {
+        pause: {
+            kind: 'secondary',
+            title: 'Pause',
+            icon: 'pause',
+            disabled: !props.canPause,
+            onPress: props.onPause,
+        },
+        takeBreak: {
+            title: 'Take a break',
+            icon: 'coffee-outline',
+            onPress: props.onTakeBreak,
+        },
+        resume: { ...onward, title: 'Resume' },
+        skipBreak: { ...nextRound, kind: 'secondary' },
+        startRound: nextRound,
+    } as const;
+    return buttons[props.mainButton];
+}
+
 export function TimerControls({
-    paused,
     compact,
     ...props
 }: TimerControlsData & { compact: boolean }) {
@@ -32,12 +58,8 @@ export function TimerControls({
     return (
         <>
             <Button
-                kind={paused ? 'primary' : 'secondary'}
-                title={paused ? 'Resume' : 'Pause'}
-                icon={paused ? 'play' : 'pause'}
-                disabled={!paused && !props.canPause}
-                onPress={paused ? props.onResume : props.onPause}
-                style={style}
+                {...mainButtonProps(props)}
+                style={[style, !compact && styles.main]}
             />
             <Button
                 kind="secondary"
@@ -61,6 +83,7 @@ export function TimerControls({
 }
 
 const styles = StyleSheet.create({
+    main: { flex: 1.4 },
     tall: { minHeight: CONTROLS_HEIGHT },
     compact: { minHeight: 44, minWidth: 116, paddingVertical: 0 },
 });

@@ -4,6 +4,9 @@ import { StorageNotice } from '@/components/account/SyncNotice';
 import { Button } from '@/components/kit/Button';
 import { layout } from '@/components/kit/layout';
 import { Notice } from '@/components/kit/Notice';
+import type { TakenOverNews } from '@/viewModels';
+
+import { TakenOverNotice } from './TakenOverNotice';
 
 interface Words {
     title: string;
@@ -12,6 +15,7 @@ interface Words {
 
 interface Props {
     storageFailing: boolean;
+    takenOver: TakenOverNews | null;
     longSession: Words | null;
     unblocked: (Words & { onDismiss(): void }) | null;
     clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
@@ -34,6 +38,7 @@ export function TimerNotices(props: Props) {
             {props.unblocked && (
                 <Notice icon="shield-off-outline" {...props.unblocked} />
             )}
+            {props.takenOver && <TakenOverNotice {...props.takenOver} />}
             {clash && (
                 <Notice
                     icon="cellphone-link"

@@ -15,10 +15,11 @@ import notifications, {
 import { type Button, BUTTONS } from '@/device/lockScreenEvents/contract';
 import { pushGateway } from '@/device/pushGateway';
 import { brand } from '@/theme';
+import { startRoundText } from '@/wording';
 
 import type { LockScreen } from './contract';
 import type { LockScreenFace, Stage } from './face';
-import { pausedLabel, runningLabel, savingLabel } from './words';
+import { pausedLabel, savingLabel, subjectLabel, tickingLabel } from './words';
 
 const NOTIFICATION_ID = 'running-timer';
 
@@ -41,11 +42,20 @@ function escapeHtml(text: string): string {
     return text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 
-const actionOf = (id: Button): AndroidAction => ({
-    title: BUTTONS[id],
-    // Pause and Resume work on a locked phone, since they open nothing.
+const actionOf = (id: Button, title: string = BUTTONS[id]): AndroidAction => ({
+    title,
+    // The others work on a locked phone, since they open nothing.
     pressAction: { id, ...(id === 'finish' && { launchActivity: 'default' }) },
 });
+
+function mainActionOf(face: LockScreenFace) {
+    if (face.state === 'paused') return actionOf('resume');
+    if (face.state === 'break')
+        return actionOf('resume', startRoundText(face.round!));
+    const isRoundOver =
+        face.round !== null && face.stages[0].kind === 'overtime';
+    return actionOf(isRoundOver ? 'takeBreak' : 'pause');
+}
 
 function chronometerOf({ counts, zeroAt }: Stage, shownAt: number) {
     return {
@@ -58,15 +68,15 @@ function chronometerOf({ counts, zeroAt }: Stage, shownAt: number) {
 }
 
 function notificationOf(face: LockScreenFace, shownAt: number): Notification {
-    const running = face.state === 'running';
-    const body = running
-        ? runningLabel(face.stages, face.actBy)
+    const ticking = face.state !== 'paused';
+    const body = ticking
+        ? tickingLabel(face)
         : `${pausedLabel(face.reading)} · ${savingLabel(face.actBy)}`;
     return {
         id: NOTIFICATION_ID,
-        title: escapeHtml(face.subjectName),
+        title: escapeHtml(subjectLabel(face)),
         body,
-        data: { timerId: face.timerId },
+        data: { timerId: face.sittingId },
         android: {
             channelId: CHANNEL.id,
             category: AndroidCategory.STATUS,
@@ -78,13 +88,10 @@ function notificationOf(face: LockScreenFace, shownAt: number): Notification {
             ongoing: true,
             autoCancel: false,
             onlyAlertOnce: true,
-            actions: [
-                actionOf(running ? 'pause' : 'resume'),
-                actionOf('finish'),
-            ],
+            actions: [mainActionOf(face), actionOf('finish')],
             // A duration, whatever the library's validator calls it.
             timeoutAfter: Math.max(1, face.liveUntil - shownAt),
-            ...(running && chronometerOf(face.stages[0], shownAt)),
+            ...(ticking && chronometerOf(face.stages[0], shownAt)),
         },
     };
 }

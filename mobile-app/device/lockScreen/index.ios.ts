@@ -18,7 +18,7 @@ import {
     recallActivity,
     rememberActivity,
 } from './liveActivityRecord';
-import { pausedLabel, runningLabel, savingLabel } from './words';
+import { pausedLabel, savingLabel, subjectLabel, tickingLabel } from './words';
 
 // iOS ends an activity at this age, and may leave it showing, deaf to updates.
 const ACTIVITY_LIFE_MS = 8 * HOUR_MS;
@@ -51,19 +51,19 @@ function stateOf(face: LockScreenFace): LiveActivityState {
         const progress =
             reading.state === 'counting'
                 ? 1 - reading.fraction
-                : face.focusMs / LIMITS.timerLifeMs;
+                : Math.min(1, face.focusMs / LIMITS.timerLifeMs);
         return {
             ...IMAGES,
             title: pausedLabel(reading),
-            subtitle: `${face.subjectName} · ${savingLabel(face.actBy)}`,
+            subtitle: `${subjectLabel(face)} · ${savingLabel(face.actBy)}`,
             progressBar: { progress },
         };
     }
     const [{ counts, zeroAt }] = face.stages;
     return {
         ...IMAGES,
-        title: face.subjectName,
-        subtitle: runningLabel(face.stages, face.actBy),
+        title: subjectLabel(face),
+        subtitle: tickingLabel(face),
         // A countdown stops at zero, and stays there until the app next runs.
         progressBar:
             counts === 'down'
@@ -85,7 +85,7 @@ function reach(call: () => void): boolean {
 
 function update(record: LiveActivityRecord, face: LockScreenFace): boolean {
     return (
-        record.timerId === face.timerId &&
+        record.timerId === face.sittingId &&
         Date.now() - record.startedAt < ACTIVITY_LIFE_MS &&
         reach(() => updateActivity(record.activityId, stateOf(face)))
     );
@@ -102,7 +102,7 @@ async function start(face: LockScreenFace): Promise<LockScreenStatus> {
         if (!activityId) return 'disabled';
         await rememberActivity({
             activityId,
-            timerId: face.timerId,
+            timerId: face.sittingId,
             startedAt: Date.now(),
         });
         return 'showing';

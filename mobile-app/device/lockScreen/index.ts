@@ -3,7 +3,7 @@ import { formatStopwatch, SECOND_MS } from '@study-timer-friends/rules';
 
 import type { LockScreen } from './contract';
 import type { LockScreenFace, Stage } from './face';
-import { pausedLabel } from './words';
+import { pausedLabel, subjectLabel } from './words';
 
 let idleTitle: string | null = null;
 let nextTick: ReturnType<typeof setTimeout> | undefined;
@@ -14,11 +14,13 @@ const SUFFIXES: Record<Stage['kind'], string> = {
     reading: ' of reading left',
     writing: ' of writing left',
     overtime: ' over',
+    break: ' of break left',
+    rested: ' since your break ended',
 };
 
 function draw(face: LockScreenFace) {
     if (face.state === 'paused') {
-        document.title = `${pausedLabel(face.reading)} · ${face.subjectName}`;
+        document.title = `${pausedLabel(face.reading)} · ${subjectLabel(face)}`;
         return;
     }
     const now = Date.now();
@@ -30,7 +32,7 @@ function draw(face: LockScreenFace) {
     const seconds = Math.floor((now - zeroAt) / SECOND_MS);
     const shownMs =
         Math.max(0, counts === 'up' ? seconds : -seconds) * SECOND_MS;
-    document.title = `${formatStopwatch(shownMs)}${SUFFIXES[kind]} · ${face.subjectName}`;
+    document.title = `${formatStopwatch(shownMs)}${SUFFIXES[kind]} · ${subjectLabel(face)}`;
     nextTick = setTimeout(
         () => draw(face),
         zeroAt + (seconds + 1) * SECOND_MS - now

@@ -1,8 +1,11 @@
 // Each line stays true once its time has passed, since iOS cannot change it by
 // itself, and Android may do so late.
-import { formatStopwatch, type TimerReading } from '@study-timer-friends/rules';
+import {
+    formatStopwatch,
+    type LengthReading,
+} from '@study-timer-friends/rules';
 
-import type { Stage, Stages } from './face';
+import type { LockScreenFace, Stage, TickingFace } from './face';
 
 const STAGE_NAMES: Record<Stage['kind'], string> = {
     open: 'Focusing',
@@ -10,21 +13,40 @@ const STAGE_NAMES: Record<Stage['kind'], string> = {
     reading: 'Reading',
     writing: 'Writing',
     overtime: 'Overtime',
+    break: 'Break',
+    rested: 'Break’s over',
 };
 
+/** The first round goes unnamed, since it may be the only one. */
+export function subjectLabel({
+    subjectName,
+    round,
+    state,
+}: LockScreenFace): string {
+    return round && round > 1 && state !== 'break'
+        ? `${subjectName} · Round ${round}`
+        : subjectName;
+}
+
 /** `Reading until 9:30 am, writing until 12:30 pm · finish by 3:25 pm`. */
-export function runningLabel(stages: Stages, finishBy: string): string {
+export function tickingLabel({
+    state,
+    stages,
+    round,
+    actBy,
+}: TickingFace): string {
     const phases = stages.flatMap((stage, index) => {
         if (stage.counts === 'up') return [];
         const name = STAGE_NAMES[stage.kind];
         return `${index === 0 ? name : name.toLowerCase()} until ${stage.until}`;
     });
     const doing = phases.join(', ') || STAGE_NAMES[stages[0].kind];
-    return `${doing} · finish by ${finishBy}`;
+    const next = state === 'break' ? `start round ${round! + 1}` : 'finish';
+    return `${doing} · ${next} by ${actBy}`;
 }
 
 /** No system clock can be frozen, so a paused timer is drawn as still text. */
-export function pausedLabel(reading: TimerReading): string {
+export function pausedLabel(reading: LengthReading): string {
     const time = formatStopwatch(reading.shownMs);
     if (reading.state !== 'counting') {
         return reading.state === 'open'

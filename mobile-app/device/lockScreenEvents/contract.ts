@@ -1,4 +1,9 @@
-export const BUTTONS = { pause: 'Pause', resume: 'Resume', finish: 'Finish' };
+export const BUTTONS = {
+    pause: 'Pause',
+    takeBreak: 'Take a break',
+    resume: 'Resume',
+    finish: 'Finish',
+};
 export type Button = keyof typeof BUTTONS;
 
 /** Where a tap on the live activity leads, after the app's scheme. */
@@ -6,7 +11,7 @@ export const TIMER_LINK = 'timer';
 
 export type LockScreenEvent =
     /** `pressedAt` is on the device's own clock. */
-    | { kind: 'button'; button: Button; timerId: string; pressedAt: number }
+    | { kind: 'button'; button: Button; sittingId: string; pressedAt: number }
     | { kind: 'tap' }
     /** The system has moved on to a face that was left with it earlier. */
     | { kind: 'next-stage' };

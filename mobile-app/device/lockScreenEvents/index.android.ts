@@ -16,7 +16,12 @@ function eventOf({ type, detail }: Event): LockScreenEvent | null {
     if (type === EventType.ACTION_PRESS && isButton(button)) {
         // The event carries no time, so it is stamped before anything is awaited.
         const pressedAt = Date.now();
-        return { kind: 'button', button, timerId: String(timerId), pressedAt };
+        return {
+            kind: 'button',
+            button,
+            sittingId: String(timerId),
+            pressedAt,
+        };
     }
     if (type === EventType.PRESS) return { kind: 'tap' };
     return type === EventType.DELIVERED && wasScheduled

@@ -1,24 +1,29 @@
 import {
     breakWarningMs,
+    carriedSinceBreakMs,
+    countsUntil,
+    datedAt,
     expiresAt,
     focusMs,
     HOUR_MS,
     instantAt,
     instantOfFocus,
+    lastResumedAt,
     LIMITS,
     liveUntil,
     localDate,
     localTime,
     nextMonday,
-    pointsSoFar,
+    pointsFor,
     SECOND_MS,
+    sittingFocusMs,
     weekAround,
     wholeMinutes,
 } from '@study-timer-friends/rules';
 
 import { timeText } from '@/device/clockText';
 import type { ShownTimer } from '@/device/lockScreen/face';
-import { counted, TIMER_LIFE } from '@/wording';
+import { CAP_IS_NEAR, counted, TIMER_LIFE } from '@/wording';
 
 import { isSignal, SIGNAL_KINDS, signalDrafts } from './signals';
 
@@ -88,19 +93,30 @@ function isNight(at: number, zone: string): boolean {
     return time >= NIGHT.from || time < NIGHT.to;
 }
 
+/** What the running stretch would add to the week by then. */
+function pointsAtStake(timer: ShownTimer, weekMinutes: number, at: number) {
+    const stretchMin = wholeMinutes(at - lastResumedAt(timer));
+    const beforeMin =
+        weekMinutes + wholeMinutes(focusMs(timer, at)) - stretchMin;
+    return pointsFor(beforeMin + stretchMin) - pointsFor(beforeMin);
+}
+
 function lastCallDraft(
     timer: ShownTimer,
     weekMinutes: number,
     at: number,
     zone: string
 ): Draft {
-    const points = pointsSoFar(timer, at, weekMinutes);
-    const atStake = points ? counted(points, 'point') : 'points';
+    const by = timeText(countsUntil(timer), zone);
+    if (countsUntil(timer) < expiresAt(timer)) {
+        const title = `Take a break by ${by} to keep earning points`;
+        return { kind: 'last-call', at, title, body: CAP_IS_NEAR };
+    }
     return {
         kind: 'last-call',
         at,
-        title: `Finish by ${timeText(expiresAt(timer), zone)} to keep your ${atStake}`,
-        body: `After ${TIMER_LIFE}, your ${timer.subjectName} session is saved to your history but earns no points.`,
+        title: `Finish by ${by} to keep your ${counted(pointsAtStake(timer, weekMinutes, at), 'point')}`,
+        body: `After ${TIMER_LIFE} untouched, your ${timer.subjectName} time is saved to your history but earns no points.`,
     };
 }
 
@@ -109,17 +125,19 @@ function runningDrafts(
     { remindersRunLate, weekMinutes = 0 }: ReminderFacts,
     zone: string
 ): Draft[] {
-    const lastCallAt = timer.startedAt + LIMITS.lastCallMs;
+    const lastCallAt = countsUntil(timer) - LIMITS.lastCallLeadMs;
     // The usual time serves again if the user opens the app in between.
     const lastCalls = [
         ...(remindersRunLate ? [lastCallAt - HOUR_MS] : []),
         lastCallAt,
     ].map((at) => lastCallDraft(timer, weekMinutes, at, zone));
-    const warnAfterMs = breakWarningMs(timer.length);
+    const hours = Math.floor(
+        (carriedSinceBreakMs(timer) + breakWarningMs(timer)) / HOUR_MS
+    );
     const warning: Draft = {
         kind: 'long-session',
-        at: instantOfFocus(timer, warnAfterMs),
-        title: `${counted(Math.floor(warnAfterMs / HOUR_MS), 'hour')} of ${timer.subjectName}`,
+        at: instantOfFocus(timer, breakWarningMs(timer)),
+        title: `${counted(hours, 'hour')} of ${timer.carriedMs > 0 ? 'study' : timer.subjectName}`,
         body: 'Still studying? Take a break, or open the app to finish.',
     };
     return warning.at < expiresAt(timer) ? [warning, ...lastCalls] : lastCalls;
@@ -137,15 +155,16 @@ function pausedDrafts(
         title: `Back to ${timer.subjectName}?`,
         body: `Resume by ${timeText(savedAt, zone)} to carry on. After that, the session is saved as it stands.`,
     };
-    // The session that a long pause saves still needs the app, to be sent.
-    const date = localDate(timer.startedAt, zone);
+    // Unless the server has heard of this pause, its session needs the app to be sent.
+    const date = localDate(datedAt(timer), zone);
+    const isHeard = (timer.seenFocusMs ?? -1) >= focusMs(timer, pausedAt);
     const counts =
-        wholeMinutes(focusMs(timer, pausedAt)) >= LIMITS.minCountedMin;
-    const toSend = [
-        ...sundayDrafts(date, zone),
-        ...(timer.seenFocusMs ? [mondayDraft(nextMonday(date), zone)] : []),
-    ].filter(({ at }) => counts && at >= savedAt);
-    return reminder.at < savedAt ? [reminder, ...toSend] : toSend;
+        wholeMinutes(sittingFocusMs(timer, pausedAt)) >= LIMITS.minCountedMin;
+    const toSend = sundayDrafts(date, zone).filter(
+        ({ at }) => counts && !isHeard && at >= savedAt
+    );
+    // A break ends in a signal of its own.
+    return timer.breakMs === null ? [reminder, ...toSend] : toSend;
 }
 
 function timerDrafts(facts: ReminderFacts, zone: string): Draft[] {

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+    focusLength,
     type Length,
     MINUTE_MS,
     paperLength,
@@ -65,7 +66,7 @@ it('a Pause with the app killed is stored and sent with the time of the press', 
 
     const { timer, queue } = await storedLedger();
     expect([timer.pausedAt, queue]).toEqual([at('16:30'), []]);
-    expect(mockServer.received.at(-1)).toEqual({
+    expect(mockServer.received.at(-1)).toMatchObject({
         url: '/timer/pause',
         body: { id: timer.id, at: toIso(at('16:30')) },
     });
@@ -90,7 +91,7 @@ it('Pause, Resume and Finish work offline, and Finish opens the summary', async 
     const { timer, queue } = await storedLedger();
     expect(timer).toBeNull();
     expect(queue.at(-1).write).toMatchObject({
-        id: status.getState().justFinished?.timer.id,
+        id: status.getState().summaryOf,
         span: {
             endedAt: at('17:00'),
             pauses: [{ from: at('16:30'), to: at('16:40') }],
@@ -120,7 +121,7 @@ it('Finish only opens a paper until pens down', async () => {
     void deliverShadeEvents();
     await settle();
     expect(ledger.getState().timer).not.toBeNull();
-    expect(status.getState().minimisedTimerId).toBeNull();
+    expect(status.getState().minimisedSittingId).toBeNull();
 
     waitUntil('17:06');
     await pressWhileKilled('Finish');
@@ -143,5 +144,37 @@ it('a tap on the notification opens the timer', async () => {
     pressInShade();
     await deliverShadeEvents();
     await settle();
-    expect(status.getState().minimisedTimerId).toBeNull();
+    expect(status.getState().minimisedSittingId).toBeNull();
+});
+
+it('the buttons follow a round and its break, with the app killed', async () => {
+    await start(focusLength(25));
+    kill();
+    waitUntil('16:27');
+    await pressWhileKilled('Take a break');
+    expect((await storedLedger()).timer).toMatchObject({
+        pausedAt: at('16:27'),
+        breakMs: 5 * MINUTE_MS,
+    });
+
+    waitUntil('16:40');
+    await pressWhileKilled('Start round 2');
+    waitUntil('16:45');
+    expect(drawnFaces()).toMatchObject([
+        {
+            text: expect.stringContaining('Chemistry · Round 2'),
+            ticking: true,
+            shownMs: 20 * MINUTE_MS,
+        },
+    ]);
+});
+
+it('Pause after hours untouched stops the timer at once, and leaves the question to its summary', async () => {
+    await start();
+    waitUntil('20:30');
+    await pressWhileKilled('Pause');
+    expect((await storedLedger()).timer).toMatchObject({
+        pausedAt: at('20:30'),
+        mayHaveRunOn: true,
+    });
 });

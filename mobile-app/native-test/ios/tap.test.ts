@@ -23,9 +23,9 @@ it('a tap on the live activity opens the timer, and another link does not', asyn
     timer.start(CHEMISTRY);
     timer.hide();
     await open('join/ABCD2345');
-    expect(status.getState().minimisedTimerId).not.toBeNull();
+    expect(status.getState().minimisedSittingId).not.toBeNull();
 
     const [activity] = activityKit.activities.values();
     await open(activity?.config.deepLinkUrl);
-    expect(status.getState().minimisedTimerId).toBeNull();
+    expect(status.getState().minimisedSittingId).toBeNull();
 });

@@ -1,3 +1,5 @@
+import { focusMs } from '@study-timer-friends/rules';
+
 import { isUserChange, type LedgerState } from '@/api/queue/writes';
 import {
     isSettingsWrite,
@@ -23,10 +25,13 @@ function privacyWarning({ queue }: LedgerState) {
     );
 }
 
-const timerWarning = ({ pausedAt }: Timer) =>
-    pausedAt === null
-        ? `Your timer keeps counting with no reminders, and earns nothing after ${TIMER_LIFE}.`
+const timerWarning = (timer: Timer) => {
+    if (timer.pausedAt === null)
+        return `Your timer keeps counting with no reminders, and earns nothing after ${TIMER_LIFE}.`;
+    return timer.seenFocusMs === focusMs(timer, timer.pausedAt)
+        ? 'Your paused timer is saved half an hour into its pause.'
         : 'Your paused timer isn’t saved until you sign in on this device again.';
+};
 
 /** Everything that signing out would leave undone, the most harmful first. */
 export function signOutWarningFor(ledger: LedgerState, hasDrafts: boolean) {

@@ -14,6 +14,7 @@ import { useAccount } from '@/account/AccountContext';
 import { useSubjectLookup, useToday } from '@/api/resources/account/queries';
 import { useLastWeek, usePastWeeks } from '@/api/resources/league/queries';
 import { useLoad } from '@/api/resources/load';
+import { creditOf, joinBySubject } from '@/api/resources/sessions/joined';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { PastWeeksScreen } from '@/components/league/PastWeeksScreen';
 import type { WeekPointsScreen } from '@/components/league/WeekPointsScreen';
@@ -127,8 +128,8 @@ export function useWeekPointsData(
         title: date === today ? 'Today' : formatDate(date, 'dddd'),
         countedMin: byDate.get(date) ?? 0,
         impossible: isImpossibleDay(byDate.get(date) ?? 0),
-        sessions: ofDay.map((session) => {
-            const credit = score.credits.get(session.id);
+        sessions: joinBySubject(ofDay).map((session) => {
+            const credit = creditOf(session, score);
             return {
                 line: sessionLineOf(session, find),
                 points: credit ? credit.pointsAfter - credit.pointsBefore : 0,

@@ -1,10 +1,10 @@
 import { type Mark, weekKeyOf } from '@study-timer-friends/rules';
-import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import { useToday } from '@/api/resources/account/queries';
+import { useProfile, useToday } from '@/api/resources/account/queries';
 import { usePracticePapers } from '@/api/resources/exams/queries';
 import { useTask } from '@/api/resources/plan/queries';
+import { findSitting } from '@/api/resources/sessions/joined';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
 import type { Achievements } from '@/components/sessions/Achievements';
@@ -19,20 +19,23 @@ export function useAchievementsData({
     id,
     localDate,
 }: SessionLink): ScreenData<typeof Achievements> {
-    const { preferences, writes } = useAccount();
-    const goalMin = useStore(preferences, (state) => state.dailyGoalMin);
+    const { writes } = useAccount();
+    const goalMin = useProfile().dailyGoalMin;
     const today = useToday();
     const { sessions, score, weekKey, load } = useWeekOf(localDate, id);
-    const session = sessions.find((one) => one.id === id);
+    const session = findSitting(sessions, id);
+    const sittingId = session?.sitting.id ?? id;
     const task = useTask(session?.taskId ?? null);
-    const paper = usePracticePapers().find(({ sessionId }) => sessionId === id);
+    const paper = usePracticePapers().find(
+        ({ sessionId }) => sessionId === sittingId
+    );
     const ofDay = sessions.filter((one) => one.localDate === localDate);
     function saveMark(mark: Mark | null) {
         if (!session) return;
         const { subjectId, subjectName, startedAt } = session;
         writes.add({
             kind: 'practice.save',
-            id,
+            id: sittingId,
             subjectId,
             subjectName,
             startedAt,
@@ -65,6 +68,6 @@ export function useAchievementsData({
             },
         },
         rankChange: useRankChange({ id, localDate }),
-        cheeredBy: useCheersFor(id).map(({ nickname }) => nickname),
+        cheeredBy: useCheersFor(sittingId).map(({ nickname }) => nickname),
     };
 }

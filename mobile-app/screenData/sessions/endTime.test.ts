@@ -1,7 +1,7 @@
 import { instantAt, MINUTE_MS } from '@study-timer-friends/rules';
 import { expect, test } from 'vitest';
 
-import { earlierEnd, forgottenEnd, proposedEnd } from './endTime';
+import { earlierEnd, forgottenEnd, withBreak } from './endTime';
 
 const ZONE = 'Australia/Sydney';
 
@@ -58,15 +58,14 @@ test('"I stopped earlier" must leave a minute', () => {
     expect(earlierEnd(hour, '16:01', ZONE)).toMatchObject({ minutes: 1 });
 });
 
-test('a forgotten timer’s proposed end is never before the user’s last tap', () => {
-    const evening = span('2027-01-05', '16:00', 365);
-    const after = (minutes: number) => evening.startedAt + minutes * MINUTE_MS;
-    const resumedAt = (minutes: number) =>
-        proposedEnd({
-            ...evening,
-            pauses: [{ from: after(minutes - 20), to: after(minutes) }],
-        });
-    expect(proposedEnd(evening)).toBe(after(60));
-    expect(resumedAt(200)).toBe(after(260));
-    expect(resumedAt(350)).toBe(evening.endedAt);
+test('a break comes out of the middle, and a useless one says why', () => {
+    const hour = span('2027-01-05', '23:30', 60);
+    const outcome = (from: string, to: string) =>
+        withBreak(hour, { from, to }, ZONE);
+    expect(outcome('23:50', '00:15')).toMatchObject({ minutes: 35 });
+    expect(outcome('00:15', '23:50').problem).toMatch(/must end after/);
+    expect(outcome('23:00', '23:40').problem).toMatch(
+        /between 23:30 and 00:30/
+    );
+    expect(outcome('23:30', '00:30').problem).toMatch(/less than a minute/);
 });

@@ -2,17 +2,17 @@ import {
     addDays,
     addedStudyProblem,
     cutSpan,
-    HOUR_MS,
     instantAt,
     localDate,
     MINUTE_MS,
     type Span,
     spanFocusMs,
     wholeMinutes,
+    withoutTime,
 } from '@study-timer-friends/rules';
 
 import { timeText } from '@/device/clockText';
-import type { EndTimeOutcome } from '@/viewModels';
+import type { BreakOutcome, EndTimeOutcome } from '@/viewModels';
 
 /** A time on the wall means the first such time from the start onwards. */
 function firstInstantAt(time: string, startedAt: number, zone: string): number {
@@ -24,7 +24,7 @@ function firstInstantAt(time: string, startedAt: number, zone: string): number {
 }
 
 /** What ending `span` at a picked `HH:mm` gives. It can only get shorter. */
-function endAt(span: Span, time: string, zone: string): EndTimeOutcome {
+export function endAt(span: Span, time: string, zone: string): EndTimeOutcome {
     const picked = firstInstantAt(time, span.startedAt, zone);
     if (picked > span.endedAt) {
         const [from, to] = [span.startedAt, span.endedAt].map((at) =>
@@ -61,11 +61,6 @@ export function earlierEnd(
         : outcome;
 }
 
-/** A first guess for a forgotten timer: an hour after the user's last tap. */
-export function proposedEnd({ startedAt, endedAt, pauses }: Span): number {
-    return Math.min(endedAt, (pauses.at(-1)?.to ?? startedAt) + HOUR_MS);
-}
-
 /** For a forgotten timer, which is saved as added study. */
 export function forgottenEnd(
     span: Span,
@@ -79,4 +74,31 @@ export function forgottenEnd(
         span.endedAt
     );
     return problem === null ? outcome : { problem };
+}
+
+/** What taking out a break between two picked times gives. */
+export function withBreak(
+    span: Span,
+    times: { from: string; to: string },
+    zone: string
+): BreakOutcome {
+    const [from, to] = [
+        endAt(span, times.from, zone),
+        endAt(span, times.to, zone),
+    ];
+    if (from.problem !== null) return from;
+    if (to.problem !== null) return to;
+    if (to.endedAt <= from.endedAt)
+        return { problem: 'The break must end after it starts.' };
+
+    const pause = { from: from.endedAt, to: to.endedAt };
+    const leftMs = spanFocusMs(withoutTime(span, [pause]));
+    if (leftMs === spanFocusMs(span))
+        return { problem: 'The timer was already paused then.' };
+    if (leftMs < MINUTE_MS)
+        return {
+            problem:
+                'That leaves less than a minute. Choose a shorter break, or delete the session.',
+        };
+    return { pause, minutes: wholeMinutes(leftMs), problem: null };
 }

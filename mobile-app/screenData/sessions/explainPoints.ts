@@ -6,6 +6,7 @@ import {
     voidedMinutes,
 } from '@study-timer-friends/rules';
 
+import type { JoinedSession } from '@/api/resources/sessions/joined';
 import type { KnownSession } from '@/api/resources/sessions/known';
 import { MOST_COUNTED } from '@/wording';
 
@@ -18,28 +19,41 @@ const WHY_UNCOUNTED: Record<UncountedReason, string> = {
     voided: 'A moderator took it out of the league. It stays in your history.',
 };
 
+/** Why one session of a sitting that counts gave less than its length. */
+function explainPart(part: KnownSession): string | null {
+    const { uncountedReason, countableMin, durationMin } = part;
+    if (uncountedReason) {
+        return `${formatMinutes(durationMin)} of it earns no points. ${WHY_UNCOUNTED[uncountedReason]}`;
+    }
+    const voidedMin = voidedMinutes(part);
+    if (voidedMin > 0) {
+        return `${formatMinutes(voidedMin)} of it is time that a moderator took out of the league.`;
+    }
+    return countableMin && countableMin < durationMin
+        ? `Its week ended before it could sync, so the first ${formatMinutes(countableMin)} counts: that much had reached the server.`
+        : null;
+}
+
 /** Why a session earned nothing, or less than its length. */
 export function explainPoints(
-    session: KnownSession,
+    session: JoinedSession,
     credit: SessionCredit | undefined
 ) {
     if (session.refusal) {
         return `The server didn’t take it: ${session.refusal} It’s kept under Sync in Settings.`;
     }
     if (session.uncountedReason) return WHY_UNCOUNTED[session.uncountedReason];
-    const voidedMin = voidedMinutes(session);
-    if (voidedMin > 0) {
-        return `${formatMinutes(voidedMin)} of it is time that a moderator took out of the league.`;
-    }
-    const { countableMin, durationMin } = session;
-    if (countableMin && countableMin < durationMin) {
-        return `Its week ended before it could sync, so the first ${formatMinutes(countableMin)} counts: that much had reached the server.`;
-    }
+    const ofPart = session.parts.map(explainPart).find(Boolean);
+    if (ofPart) return ofPart;
     if (credit?.overlapMin) {
         return `${formatMinutes(credit.overlapMin)} overlaps an earlier session, and time counts once.`;
     }
-    if (durationMin > LIMITS.maxCountedMin) {
-        return `The first ${MOST_COUNTED} of a session count.`;
+    if (
+        credit &&
+        credit.minutes >= LIMITS.maxCountedMin &&
+        credit.minutes < session.durationMin
+    ) {
+        return `At most ${MOST_COUNTED} count in one go.`;
     }
     return credit && credit.pointsAfter === credit.pointsBefore
         ? 'These minutes count toward your next point.'

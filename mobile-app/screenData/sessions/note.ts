@@ -9,7 +9,7 @@ export function noteDataOf(
     return {
         saved: note,
         readDraft: () => notes.draftOf(id),
-        onType: (text) => notes.keep(id, text),
+        onType: (text, before) => notes.keep(id, text, before),
         onPause: () => void notes.save(id, note),
         onLeave() {
             const problem = notes.save(id, note);

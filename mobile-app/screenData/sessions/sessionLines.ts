@@ -3,8 +3,10 @@ import {
     formatMinutes,
     LIMITS,
     type UncountedReason,
+    wholeMinutes,
 } from '@study-timer-friends/rules';
 
+import { joinBySubject } from '@/api/resources/sessions/joined';
 import {
     type KnownSession,
     totalMinutes,
@@ -18,7 +20,7 @@ import type {
 } from '@/viewModels';
 import { dayTitle } from '@/wording';
 
-type FindSubject = (id: string) => SubjectTag | undefined;
+export type FindSubject = (id: string) => SubjectTag | undefined;
 
 export function subjectTagOf(
     { subjectId, subjectName }: { subjectId: string; subjectName: string },
@@ -57,6 +59,7 @@ export function sessionLineOf(
     find: FindSubject
 ): SessionLine {
     const { id, localDate, durationMin, note, waiting, timezone } = session;
+    const pausedMin = wholeMinutes(session.pausedMs);
     return {
         id,
         localDate,
@@ -65,6 +68,7 @@ export function sessionLineOf(
         waiting,
         subject: subjectTagOf(session, find),
         times: timesText(session.startedAt, session.endedAt, timezone),
+        pausedText: pausedMin > 0 ? `${formatMinutes(pausedMin)} paused` : null,
         added: session.source === 'added',
         refused: session.refusal !== null,
         caveats: caveatsOf(session),
@@ -89,12 +93,16 @@ export function studyDaysOf(
     today: string,
     find: FindSubject
 ): StudyDay[] {
-    return groupSessions(sessions, 'localDate').map(([date, ofDay]) => ({
-        date,
-        title: dayTitle(date, today),
-        minutes: totalMinutes(ofDay),
-        sessions: ofDay.map((session) => sessionLineOf(session, find)),
-    }));
+    return groupSessions(sessions, 'localDate')
+        .map(([date, ofDay]) => ({
+            date,
+            title: dayTitle(date, today),
+            minutes: totalMinutes(ofDay),
+            sessions: joinBySubject(ofDay).map((session) =>
+                sessionLineOf(session, find)
+            ),
+        }))
+        .filter((day) => day.sessions.length > 0);
 }
 
 /** Most studied first. */

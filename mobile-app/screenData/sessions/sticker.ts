@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 
 import { useSubjectLookup } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
+import { findSitting } from '@/api/resources/sessions/joined';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { ShareStickerScreen } from '@/components/sessions/ShareStickerScreen';
@@ -11,8 +12,9 @@ import { stickerExport } from '@/device/stickerExport';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { toast } from '@/toast';
 import type { SessionLink } from '@/viewModels';
+import { listNames } from '@/wording';
 
-import { subjectTagOf } from './sessionLines';
+import { subjectTagOf, subjectTotalsOf } from './sessionLines';
 
 async function saveToPhotos(view: View) {
     if ((await stickerExport.save(view)) === 'denied') {
@@ -57,12 +59,13 @@ export function useStickerData({
         queryFn: () => stickerExport.destination(),
     });
     // The bars of a week that has not loaded would be wrong, and the user posts them.
-    const session = load.hasData
-        ? sessions.find((one) => one.id === id)
-        : undefined;
+    const session = load.hasData ? findSitting(sessions, id) : undefined;
     const facts = session && {
         minutes: session.durationMin,
-        subjectName: subjectTagOf(session, find).name,
+        subjectName:
+            listNames(
+                subjectTotalsOf(session.parts, find).map(({ name }) => name)
+            ) || subjectTagOf(session, find).name,
         week: datesOfWeek(localDate).map((date) => ({
             minutes: totalMinutes(
                 sessions.filter((one) => one.localDate === date)

@@ -1,20 +1,9 @@
-import {
-    formatMinutes,
-    hasExpired,
-    withRanks,
-} from '@study-timer-friends/rules';
+import { formatMinutes, withRanks } from '@study-timer-friends/rules';
 
 import type { Squad } from '@/api/types';
 import { ordinal } from '@/wording';
 
 type Member = Squad['members'][number];
-
-/** Focus time alone can show that a timer has expired before the server is asked. */
-export function liveSince({ studying, runningSince }: Member, now: number) {
-    if (!studying || !runningSince) return null;
-    const startedAt = Date.parse(runningSince);
-    return hasExpired({ startedAt }, now) ? null : startedAt;
-}
 
 function totalText({ pending, weekMinutes }: Member, own: boolean) {
     if (pending) return `${own ? 'You haven’t' : 'Hasn’t'} chosen to stay yet`;

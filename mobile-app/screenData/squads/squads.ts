@@ -15,13 +15,12 @@ import type { Squad } from '@/api/types';
 import type { SquadDetailScreen } from '@/components/squads/SquadDetailScreen';
 import type { SquadsScreen } from '@/components/squads/SquadsScreen';
 import { offerToShare } from '@/device/shareSheet';
-import { useTicking } from '@/hooks/useTicking';
 import { copyAndSay } from '@/screenData/copyAndSay';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { toast, toastFailure } from '@/toast';
 
 import { useSafetyActions } from './safety';
-import { liveSince, presentMembers } from './squadMembers';
+import { presentMembers } from './squadMembers';
 
 /** Without the socket, who is studying could be out of date, so none is shown. */
 const useLive = () =>
@@ -47,14 +46,10 @@ export function useSquadsData(
 function useMemberLines(squad: Squad | null, live: boolean) {
     const { clock, userId } = useAccount();
     const weekKey = weekKeyOf(useToday());
-    // One string, so that the screen draws again only when a dot changes.
-    const studyingIds = useTicking(() =>
-        (squad?.members ?? [])
-            .filter((member) => live && liveSince(member, clock.now()) !== null)
-            .map((member) => member.userId)
-            .join()
-    ).split(',');
     if (!squad) return [];
+    const studyingIds = squad.members
+        .filter(({ studying }) => live && studying)
+        .map((member) => member.userId);
     return presentMembers(squad, { userId, weekKey, studyingIds }).map(
         (member) => ({
             ...member,

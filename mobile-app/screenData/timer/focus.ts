@@ -1,8 +1,6 @@
-import { useAccount } from '@/account/AccountContext';
-import { useProfile, useToday } from '@/api/resources/account/queries';
+import { useToday } from '@/api/resources/account/queries';
 import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { FocusScreen } from '@/components/timer/FocusScreen';
-import { timeText } from '@/device/clockText';
 import { useInstallHint } from '@/screenData/account/installHint';
 import { useSyncState } from '@/screenData/account/syncState';
 import { useFocusExams } from '@/screenData/exams/focusExams';
@@ -12,23 +10,22 @@ import { useStudyingLine } from '@/screenData/squads/studyingLine';
 import { useDayTotal } from './dayTotals';
 import { useDailyGoal, useStarterData } from './starter';
 import { useTakenOverNotice } from './takenOver';
-import { useElsewhere, useTimerAside } from './timer';
+import { useTimerAside } from './timer';
 
 export function useFocusData(): ScreenData<
     typeof FocusScreen,
+    | 'otherTimer'
     | 'onOpenSession'
     | 'onOpenExams'
     | 'onAddPapers'
     | 'onOpenLeague'
     | 'onOpenSync'
 > {
-    const { timer: commands } = useAccount();
-    const { timezone } = useProfile();
     const today = useToday();
     const { standing, load } = useWeekOf(today);
     const timer = useTimerAside();
-    const elsewhere = useElsewhere();
-    const starter = useStarterData(elsewhere !== null);
+
+    const starter = useStarterData();
     return {
         today: {
             day: useDayTotal(timer),
@@ -41,11 +38,6 @@ export function useFocusData(): ScreenData<
         exams: useFocusExams(),
         installHint: useInstallHint(),
         sync: useSyncState(),
-        elsewhereText: timer
-            ? null
-            : elsewhere &&
-              `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, timezone)}. Taking over saves that session.`,
         takenOver: useTakenOverNotice(),
-        onDismissTakenOver: commands.dismissTakenOver,
     };
 }

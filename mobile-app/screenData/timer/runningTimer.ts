@@ -1,12 +1,13 @@
 import {
+    breakEndsAt,
     canDiscard,
     canPause,
-    focusMs,
+    canTakeBreak,
     formatMinutes,
     isPaper,
+    isUnattended,
     LIMITS,
-    localDate,
-    readLength,
+    readTimer,
 } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
@@ -15,7 +16,7 @@ import {
     useSubjectLookup,
     useZone,
 } from '@/api/resources/account/queries';
-import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
+import { useCheersFor } from '@/api/resources/sessions/queries';
 import type { RunningTimerScreen } from '@/components/timer/RunningTimerScreen';
 import type { TimerAsides } from '@/components/timer/TimerAsides';
 import type { TimerBar } from '@/components/timer/TimerBar';
@@ -25,19 +26,37 @@ import type { ScreenData } from '@/screenData/ScreenData';
 import { choiceOf, subjectTagOf } from '@/screenData/sessions/sessionLines';
 import { useStudyingLine } from '@/screenData/squads/studyingLine';
 import type { Timer } from '@/stores/ledger';
-import { movesWhole } from '@/timer/switchSubject';
+import { movesWhole } from '@/timer/joins';
+import { isFirstPart } from '@/timer/records';
+import type { MainButton, TimerFace } from '@/viewModels';
 import { listNames } from '@/wording';
 
-import { useDayTotal } from './dayTotals';
-import { dayLine, finishWarning, phaseTitle, progressLine } from './timerWords';
+import { useDayTotal, useSittingSoFar } from './dayTotals';
+import {
+    dayLine,
+    finishWarning,
+    progressLine,
+    roundTitle,
+    stateTitle,
+} from './timerWords';
 
-function useTimerFace(timer: Timer) {
+export function useTimerFace(timer: Timer): TimerFace {
     const { clock } = useAccount();
+    const pause = timer.breakMs === null ? 'paused' : 'break';
     return {
         subject: subjectTagOf(timer, useSubjectLookup()),
-        paused: timer.pausedAt !== null,
-        read: () => readLength(timer.length, focusMs(timer, clock.now())),
+        state: timer.pausedAt === null ? 'running' : pause,
+        stateTitle: useTicking(() => stateTitle(timer, clock.now()), 250),
+        roundTitle: roundTitle(timer),
+        read: () => readTimer(timer, clock.now()),
     };
+}
+
+function mainButtonOf(timer: Timer, now: number): MainButton {
+    const breakEnd = breakEndsAt(timer);
+    if (breakEnd !== null) return now < breakEnd ? 'skipBreak' : 'startRound';
+    if (timer.pausedAt !== null) return 'resume';
+    return canTakeBreak(timer, now) ? 'takeBreak' : 'pause';
 }
 
 export function useRunningTimerData(
@@ -56,7 +75,8 @@ export function useRunningTimerData(
         ...useTimerFace(timer),
         taskTitle: timer.taskTitle,
         hasLength: timer.length !== null,
-        phaseTitle: useTicking(() => phaseTitle(timer, clock.now()), 250),
+        round: timer.round,
+        mainButton: useTicking(() => mainButtonOf(timer, clock.now()), 250),
         canPause: canPause(timer),
         canDiscard: useTicking(() => canDiscard(timer, clock.now())),
         switching: canSwitch
@@ -64,8 +84,8 @@ export function useRunningTimerData(
                   subjects,
                   readHint: () =>
                       movesWhole(timer, clock.now())
-                          ? `You’re under ${formatMinutes(LIMITS.minCountedMin)} in, so your time so far moves with you.`
-                          : `Your ${timer.subjectName} so far is saved, and the next starts at once.`,
+                          ? `You’re under ${formatMinutes(isFirstPart(timer) ? LIMITS.minCountedMin : 1)} in, so your time so far moves with you.`
+                          : `Your ${timer.subjectName} so far is saved, and the timer ${timer.pausedAt === null ? 'runs on' : 'stays paused'}.`,
                   onChoose: (subject) =>
                       commands.switchSubject(choiceOf(subject)),
               }
@@ -73,6 +93,7 @@ export function useRunningTimerData(
         readFinishWarning: () => finishWarning(timer, clock.now()),
         onFinish: () => commands.finish() && haptic('success'),
         onPause: withTap(commands.pause),
+        onTakeBreak: withTap(commands.takeBreak),
         onResume: withTap(commands.resume),
         onDiscard: withTap(commands.discard),
         onMinimise: commands.hide,
@@ -84,13 +105,15 @@ export function useTimerAsidesData(
 ): ScreenData<typeof TimerAsides, 'wide'> {
     const { clock } = useAccount();
     const zone = useZone();
-    const { score } = useWeekOf(localDate(timer.startedAt, zone));
+    const soFar = useSittingSoFar(timer);
     const day = useDayTotal(timer);
-    const cheers = useCheersFor(timer.id).map(({ nickname }) => nickname);
+    const unattended = useTicking(() => isUnattended(timer, clock.now()));
+    const cheers = useCheersFor(timer.sitting.id).map(
+        ({ nickname }) => nickname
+    );
     return {
-        readProgress: () =>
-            progressLine(timer, clock.now(), zone, score.minutes),
-        todayText: day && dayLine(day),
+        readProgress: () => progressLine(timer, clock.now(), zone, soFar),
+        todayText: day && !unattended ? dayLine(day) : null,
         studyingLine: useStudyingLine(),
         cheerLine:
             cheers.length > 0 ? `Cheered on by ${listNames(cheers)}` : null,

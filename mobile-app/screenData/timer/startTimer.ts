@@ -1,6 +1,7 @@
 import { focusLength } from '@study-timer-friends/rules';
 
 import type { Account } from '@/account/account';
+import { withWaitingSettings } from '@/api/resources/account/writes';
 import { haptic } from '@/device/haptics';
 import { choiceOf } from '@/screenData/sessions/sessionLines';
 import type { Topic } from '@/timer/topics';
@@ -9,17 +10,19 @@ import type { SubjectTag } from '@/viewModels';
 
 /** Start, from wherever it is tapped. It takes the user's remembered length unless told. */
 export function startTimerOn(
-    { timer, status, preferences }: Account,
+    { timer, status, profile, ledger }: Account,
     subject: SubjectTag,
-    { takesOver, ...details }: Partial<Topic> & { takesOver?: boolean } = {}
+    details: Partial<Topic> = {}
 ) {
-    const { lengthMin } = preferences.getState();
-    const length = lengthMin === null ? null : focusLength(lengthMin);
-    const start = takesOver ? timer.startInstead : timer.start;
-    if (start({ ...choiceOf(subject), length, ...details }))
+    const { lengthMin, breakMin } = withWaitingSettings(
+        profile.getState().me!,
+        ledger.getState().queue
+    );
+    const length = lengthMin === null ? null : focusLength(lengthMin, breakMin);
+    if (timer.start({ ...choiceOf(subject), length, ...details }))
         return haptic('start');
     // With the timer on screen already, this was a second tap.
-    if (status.getState().minimisedTimerId === null) return;
+    if (status.getState().minimisedSittingId === null) return;
     timer.show();
     toast('Finish this timer first.', 'error');
 }

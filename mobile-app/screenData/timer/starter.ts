@@ -1,4 +1,6 @@
 import {
+    breakMinutes,
+    focusLength,
     formatMinutes,
     LIMITS,
     sitsFinalExams,
@@ -18,10 +20,14 @@ import { requireMinutes } from '@/screenData/typedMinutes';
 import { startTimerOn } from './startTimer';
 
 const USUAL_LENGTHS = [25, 50];
+const USUAL_BREAKS = [5, 10, 15];
 const USUAL_GOALS = [60, 120, 180, 240];
 
-function optionsOf(usual: number[], own: number | null) {
-    const all = new Set(own === null ? usual : [...usual, own]);
+function optionsOf(usual: number[], ...own: (number | null)[]) {
+    const all = new Set([
+        ...usual,
+        ...own.filter((minutes) => minutes !== null),
+    ]);
     return [...all].map((minutes) => ({
         minutes,
         title: formatMinutes(minutes),
@@ -29,10 +35,10 @@ function optionsOf(usual: number[], own: number | null) {
 }
 
 export function useDailyGoal(): MinutesChoice {
-    const { preferences } = useAccount();
-    const chosen = useStore(preferences, (state) => state.dailyGoalMin);
+    const { writes } = useAccount();
+    const chosen = useProfile().dailyGoalMin;
     const onChoose = (dailyGoalMin: number | null) =>
-        preferences.setState({ dailyGoalMin });
+        writes.add({ kind: 'settings.edit', changes: { dailyGoalMin } });
     return {
         chosen,
         options: [
@@ -44,11 +50,55 @@ export function useDailyGoal(): MinutesChoice {
     };
 }
 
-export function useStarterData(takesOver: boolean): StarterData {
+function useLength(): MinutesChoice {
+    const { preferences, writes } = useAccount();
+    const chosen = useProfile().lengthMin;
+    const own = useStore(preferences, (state) => state.ownLengthMin);
+    const onChoose = (lengthMin: number | null) =>
+        writes.add({ kind: 'settings.edit', changes: { lengthMin } });
+    return {
+        chosen,
+        options: [
+            {
+                minutes: null,
+                title: 'Open',
+                detail: 'Counts up until you finish.',
+            },
+            ...optionsOf(USUAL_LENGTHS, own, chosen),
+        ],
+        onChoose,
+        onType(text) {
+            const ownLengthMin = requireMinutes(text, 1, LIMITS.maxLengthMin);
+            preferences.setState({ ownLengthMin });
+            onChoose(ownLengthMin);
+        },
+    };
+}
+
+function useBreak(): StarterData['rest'] {
+    const { writes } = useAccount();
+    const { lengthMin, breakMin: chosen } = useProfile();
+    if (lengthMin === null) return null;
+    const onChoose = (breakMin: number | null) =>
+        writes.add({ kind: 'settings.edit', changes: { breakMin } });
+    const fifth = formatMinutes(breakMinutes(focusLength(lengthMin), 1));
+    return {
+        chosen,
+        text: chosen ? formatMinutes(chosen) : fifth,
+        options: [
+            { minutes: null, title: 'A fifth of the length', detail: fifth },
+            ...optionsOf(USUAL_BREAKS, chosen),
+        ],
+        onChoose,
+        onType: (text) => onChoose(requireMinutes(text, 1, LIMITS.maxBreakMin)),
+    };
+}
+
+export function useStarterData(): StarterData {
     const account = useAccount();
     const { preferences } = account;
     const { subjects, yearGroup } = useProfile();
-    const { subjectId, lengthMin, ownLengthMin } = useStore(preferences);
+    const subjectId = useStore(preferences, (state) => state.subjectId);
     const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
     const { exams } = useExams();
     const { papers: listed } = useCataloguePapers(
@@ -70,37 +120,16 @@ export function useStarterData(takesOver: boolean): StarterData {
             detail: lengthText(paper),
             onStart: () =>
                 chosen &&
-                startTimerOn(account, chosen, {
-                    ...practiceOf(paper),
-                    takesOver,
-                }),
+                startTimerOn(account, chosen, { ...practiceOf(paper) }),
         })),
         subjects: withShortNames(subjects),
         chosenId: chosen?.id ?? null,
-        takesOver,
-        length: {
-            chosen: lengthMin,
-            options: [
-                {
-                    minutes: null,
-                    title: 'Open',
-                    detail: 'Counts up until you finish.',
-                },
-                ...optionsOf(USUAL_LENGTHS, ownLengthMin),
-            ],
-            onChoose: (minutes) => preferences.setState({ lengthMin: minutes }),
-            onType(text) {
-                const minutes = requireMinutes(text, 1, LIMITS.maxLengthMin);
-                preferences.setState({
-                    lengthMin: minutes,
-                    ownLengthMin: minutes,
-                });
-            },
-        },
+        length: useLength(),
+        rest: useBreak(),
         onChoose({ id }) {
             haptic('tap');
             preferences.setState({ subjectId: id });
         },
-        onStart: () => chosen && startTimerOn(account, chosen, { takesOver }),
+        onStart: () => chosen && startTimerOn(account, chosen),
     };
 }

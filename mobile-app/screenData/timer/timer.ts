@@ -1,88 +1,81 @@
-import { localDate, localTime, spanUntil } from '@study-timer-friends/rules';
+import { datedAt, localDate } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import { useToday, useZone } from '@/api/resources/account/queries';
-import type { ForgottenTimerScreen } from '@/components/timer/ForgottenTimerScreen';
+import { useZone } from '@/api/resources/account/queries';
 import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
-import type { ScreenData } from '@/screenData/ScreenData';
-import { forgottenEnd, proposedEnd } from '@/screenData/sessions/endTime';
-import { choiceOf } from '@/screenData/sessions/sessionLines';
 import type { Timer } from '@/stores/ledger';
-import type { SubjectTag } from '@/viewModels';
-import { dayTitle } from '@/wording';
+import { isWorthSaving } from '@/timer/endings';
+
+import { carryOnWords } from './timerWords';
 
 /** Which face the timer shows, if there is one. */
 export function useTimerPresentation() {
     const { ledger, status, timer: commands } = useAccount();
-    const timer = useStore(ledger, (state) => state.timer);
-    const minimisedId = useStore(status, (state) => state.minimisedTimerId);
+    const own = useStore(ledger, (state) => state.timer);
+    const minimisedId = useStore(status, (state) => state.minimisedSittingId);
+    const isAsking = useStore(status, (state) => state.heldTap !== null);
     // Read at once on reopening, and each second in case the clock is put right.
     useStore(status, (state) => state.reopenedAt);
     const forgotten = useTicking(commands.isForgotten);
+
+    const timer = own ?? (isAsking ? commands.elsewhere() : null);
     if (!timer) return null;
-    const face = forgotten
-        ? 'forgotten'
-        : minimisedId === timer.id
-          ? 'bar'
-          : 'full';
-    return { timer, face } as const;
+    if (forgotten) return { timer, face: 'forgotten' } as const;
+    if (isAsking) return { timer, face: 'asking' } as const;
+    return {
+        timer,
+        face: minimisedId === timer.sitting.id ? 'bar' : 'full',
+    } as const;
 }
 
 /** The timer, while the user has put it aside. Start alone renders nothing here. */
 export function useTimerAside(): Timer | null {
     const { ledger, status } = useAccount();
-    const minimisedId = useStore(status, (state) => state.minimisedTimerId);
+    const minimisedId = useStore(status, (state) => state.minimisedSittingId);
     return useStore(ledger, ({ timer }) =>
-        timer?.id === minimisedId ? timer : null
+        timer?.sitting.id === minimisedId ? timer : null
     );
 }
 
-export function useElsewhere() {
-    const { status, timer } = useAccount();
-    const other = useStore(status, (state) => state.elsewhere);
-    return useTicking(() => timer.elsewhere() !== null) ? other : null;
-}
-
-/** The session whose summary the user has yet to leave, however it ended. */
+/** The sitting whose summary the user has yet to leave, however it ended. */
 export function useJustFinished() {
-    const { status, ledger, timer } = useAccount();
-    const finished = useStore(status, (state) => state.justFinished);
-    const lapsed = useStore(ledger, (state) => state.lapsed);
+    const { status, ledger, timer: commands } = useAccount();
+    const summaryOf = useStore(status, (state) => state.summaryOf);
+    const ended = useStore(ledger, (state) => state.ended);
+    const isUnsent = useStore(ledger, ({ queue }) =>
+        queue.some(({ write }) => write.kind === 'timer.finishElsewhere')
+    );
+    const carriesOn = useTicking(
+        () => ended !== null && commands.canCarryOn(ended)
+    );
     const zone = useZone();
-    const ended = finished?.timer ?? lapsed;
-    if (!ended) return null;
+    // A long pause ends it in whichever tab notices first.
+    if (!ended || (ended.by !== 'pause' && ended.timer.id !== summaryOf))
+        return null;
+
+    const { timer, at, by } = ended;
+    const dated = isWorthSaving(timer, at)
+        ? datedAt(timer)
+        : timer.sitting.startedAt;
     return {
-        session: { id: ended.id, localDate: localDate(ended.startedAt, zone) },
-        dismiss: timer.dismissSummary,
+        // Added study stands apart from the sitting that it came after.
+        session:
+            by === 'answer'
+                ? { id: timer.id, localDate: localDate(timer.startedAt, zone) }
+                : { id: timer.sitting.id, localDate: localDate(dated, zone) },
+        unsentFinish:
+            by === 'elsewhere' && isUnsent ? timeText(at, zone) : null,
+        dismiss: commands.dismissSummary,
         carryOn: {
-            afterLongPause: !finished,
-            // The user may have corrected the subject on the summary.
-            onPress(subject: SubjectTag) {
-                timer.keepGoing(choiceOf(subject));
+            ...carryOnWords(by === 'pause', carriesOn),
+            mayHaveRunOn: timer.mayHaveRunOn ?? false,
+            onPress() {
+                commands.keepGoing();
                 haptic('start');
             },
         },
-    };
-}
-
-export function useForgottenTimerData(
-    timer: Timer
-): ScreenData<typeof ForgottenTimerScreen> {
-    const { clock, timer: commands } = useAccount();
-    const zone = useZone();
-    const today = useToday();
-    const { startedAt } = timer;
-    const soFar = () => spanUntil(timer, clock.now());
-    return {
-        subjectName: timer.subjectName,
-        startedText: `${dayTitle(localDate(startedAt, zone), today)}, ${timeText(startedAt, zone)}`,
-        proposedTime: localTime(proposedEnd(soFar()), zone),
-        outcomeOf: (time) => forgottenEnd(soFar(), time, zone),
-        onSave: (endedAt) =>
-            commands.finishAsAdded(endedAt) && haptic('success'),
-        onAbandon: commands.abandon,
     };
 }

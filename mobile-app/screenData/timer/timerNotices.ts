@@ -1,12 +1,9 @@
-import { localDate } from '@study-timer-friends/rules';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useZone } from '@/api/resources/account/queries';
-import { useWeekOf } from '@/api/resources/sessions/queries';
 import type { TimerNotices } from '@/components/timer/TimerNotices';
-import { timeText } from '@/device/clockText';
 import { pushGateway } from '@/device/pushGateway';
 import { useTicking } from '@/hooks/useTicking';
 import { useNotificationAccess } from '@/screenData/account/notificationAccess';
@@ -15,17 +12,22 @@ import type { Timer } from '@/stores/ledger';
 import { BROWSER_REMINDERS, LONG_SESSION, TIMER_LIFE } from '@/wording';
 
 import { useUnblockedNotice } from './appBlocking';
+import { useElsewhere } from './elsewhere';
 import { useSignalTip } from './signalTip';
-import { useElsewhere } from './timer';
-import { finishByLine, longSessionTitle } from './timerWords';
+import { useTakenOverNotice } from './takenOver';
+import {
+    longSessionLine,
+    longSessionTitle,
+    otherTimerText,
+} from './timerWords';
 
 function useLongSession(timer: Timer) {
     const { clock } = useAccount();
     const zone = useZone();
-    const { score } = useWeekOf(localDate(timer.startedAt, zone));
+
     const title = useTicking(() => longSessionTitle(timer, clock.now()));
     const detail = useTicking(
-        () => title && finishByLine(timer, clock.now(), zone, score.minutes)
+        () => title && longSessionLine(timer, clock.now(), zone)
     );
     return title && detail ? { title, detail } : null;
 }
@@ -81,9 +83,10 @@ export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
         storageFailing: useStore(status, (state) => state.storageFailing),
         longSession: useLongSession(timer),
         unblocked: useUnblockedNotice(),
+        takenOver: useTakenOverNotice(),
         lockScreenTip: useLockScreenTip() ?? signalTip,
         clash: elsewhere && {
-            detail: `${elsewhere.subjectName}, since ${timeText(elsewhere.startedAt, zone)}. Taking over saves that session and carries on here.`,
+            detail: `${otherTimerText(elsewhere.timer, zone)}. Taking over saves that session and carries on here.`,
             onTakeOver: commands.takeOver,
             onStopHere: commands.keepOther,
         },

@@ -1,19 +1,17 @@
 import {
     breakWarningMs,
     canDiscard,
-    expiresAt,
+    countsUntil,
     focusMs,
     formatMinutes,
     formatStopwatch,
-    hasExpired,
     isPaper,
+    isUnattended,
     LIMITS,
     liveUntil,
     MINUTE_MS,
     paperLeftMs,
-    pointsSoFar,
-    readLength,
-    wholeMinutes,
+    readTimer,
 } from '@study-timer-friends/rules';
 
 import { timeText } from '@/device/clockText';
@@ -27,26 +25,44 @@ const PHASE_TITLES = {
     writing: 'Writing time',
 };
 
-export function phaseTitle(timer: Timer, now: number): string | null {
-    const reading = readLength(timer.length, focusMs(timer, now));
+/** Such as "Paused", "Reading time" or "Overtime". */
+export function stateTitle(timer: Timer, now: number): string | null {
+    const reading = readTimer(timer, now);
+    if (reading.state === 'break')
+        return reading.shownMs > 0 ? 'Break' : 'Break’s over';
+    if (timer.pausedAt !== null) return 'Paused';
     if (reading.state === 'counting') return PHASE_TITLES[reading.phase];
     if (reading.state === 'open') return null;
     return isPaper(timer.length) ? 'Pens down' : 'Overtime';
 }
 
-/** What the time is worth, or while paused how the break stands. */
+/** Null until the first break, so that a user who takes none never meets rounds. */
+export function roundTitle({ round, breakMs }: Timer): string | null {
+    if (breakMs !== null) return `Round ${round} done`;
+    return round > 1 ? `Round ${round}` : null;
+}
+
+/** The sitting as it would be saved now. `points` is null until it counts. */
+export interface SittingSoFar {
+    minutes: number;
+    points: number | null;
+}
+
+/** What the time is worth, or while paused what will become of it. */
 export function progressLine(
     timer: Timer,
     now: number,
     zone: string,
-    weekMinutes: number
+    { minutes, points }: SittingSoFar
 ): string {
     if (timer.pausedAt !== null) {
-        const rested = formatStopwatch(Math.max(0, now - timer.pausedAt));
-        const fate = canDiscard(timer, now) ? 'Discarded' : 'Saved';
-        return `Break ${rested}\n${fate} at ${timeText(liveUntil(timer), zone)} unless you resume`;
+        const fate = `${canDiscard(timer, now) ? 'Discarded' : 'Saved'} at ${timeText(liveUntil(timer), zone)}`;
+        if (timer.breakMs !== null)
+            return `${formatMinutes(minutes)} so far\n${fate} unless you start round ${timer.round + 1}`;
+        return `Break ${formatStopwatch(Math.max(0, now - timer.pausedAt))}\n${fate} unless you resume`;
     }
-    const points = pointsSoFar(timer, now, weekMinutes);
+    if (isUnattended(timer, now))
+        return 'When you finish, it will ask when you stopped';
     if (points === null)
         return `Counts for points from ${LIMITS.minCountedMin} minutes`;
     const worth =
@@ -54,8 +70,7 @@ export function progressLine(
             ? 'This session counts'
             : `+${counted(points, 'point')} so far`;
     // The digits of a countdown do not say how long the user has studied.
-    const studied = formatMinutes(wholeMinutes(focusMs(timer, now)));
-    return timer.length ? `${studied} · ${worth}` : worth;
+    return timer.length ? `${formatMinutes(minutes)} · ${worth}` : worth;
 }
 
 export function dayLine({ minutes, goalMin, lastNightMin }: DayTotal): string {
@@ -76,19 +91,40 @@ export function finishWarning(timer: Timer, now: number): string | null {
 /** Null while there is nothing to warn of. A paused timer saves itself. */
 export function longSessionTitle(timer: Timer, now: number): string | null {
     if (timer.pausedAt !== null) return null;
-    if (now - timer.startedAt >= LIMITS.lastCallMs) return 'Time to finish';
-    const long = focusMs(timer, now) >= breakWarningMs(timer.length);
-    return long ? `Over ${LONG_SESSION} of focus. Take a break?` : null;
+    if (isUnattended(timer, now)) return 'Still studying?';
+    const isLong = focusMs(timer, now) >= breakWarningMs(timer);
+    if (isLong) return `Over ${LONG_SESSION} of focus. Take a break?`;
+    return now >= countsUntil(timer) - LIMITS.lastCallLeadMs
+        ? 'Time for a break'
+        : null;
 }
 
-export function finishByLine(
+/** It names no points, since the user may have stopped long ago. */
+export function longSessionLine(
     timer: Timer,
     now: number,
-    zone: string,
-    weekMinutes: number
+    zone: string
 ): string {
-    const points = counted(pointsSoFar(timer, now, weekMinutes) ?? 0, 'point');
-    return hasExpired(timer, now)
-        ? `Finish now to keep your ${points}. At most ${MOST_COUNTED} count.`
-        : `Finish by ${timeText(expiresAt(timer), zone)} to keep your ${points}.`;
+    const until = countsUntil(timer);
+    const time = timeText(until, zone);
+    return now < until
+        ? `Pause or finish by ${time}. At most ${MOST_COUNTED} count in one go.`
+        : `Time after ${time} earns no points. Pause, and what follows counts afresh.`;
+}
+
+/** Such as "Physics, since 09:00". */
+export const otherTimerText = ({ subjectName, sitting }: Timer, zone: string) =>
+    `${subjectName}, since ${timeText(sitting.startedAt, zone)}`;
+
+/** The summary's way back to the timer, which is the same sitting only if it `carriesOn`. */
+export function carryOnWords(afterLongPause: boolean, carriesOn: boolean) {
+    if (!afterLongPause)
+        return {
+            title: carriesOn ? 'Keep going' : 'Start again',
+            explanation: null,
+        };
+    return {
+        title: 'Resume',
+        explanation: `Your break ran on, so this session ended where you paused. Resume ${carriesOn ? 'carries it on' : 'starts a new one'}.`,
+    };
 }

@@ -2,6 +2,7 @@ import type { KeyValueStorage } from '@/stores/persisted';
 
 export const ACCOUNT_KEYS = [
     'ledger',
+    'otherDevice',
     'preferences',
     'noteDrafts',
     'studiesDraft',

@@ -26,13 +26,24 @@ function toVersion2({ me }: Version1) {
     };
 }
 
+const NO_TIMER_CHOICES = {
+    dailyGoalMin: null,
+    lengthMin: null,
+    breakMin: null,
+};
+
+const toVersion3 = (stored: { me: object | null }) => ({
+    ...stored,
+    me: stored.me && { ...NO_TIMER_CHOICES, ...stored.me },
+});
+
 /** Stored apart from the cache, so that the user can always start a timer. */
 export function openProfile(storage: KeyValueStorage) {
     return openPersisted<StoredProfile>({
         storage,
         key: 'profile',
         initial: { me: null, examsToCache: null },
-        migrations: [toVersion2],
+        migrations: [toVersion2, toVersion3],
     });
 }
 

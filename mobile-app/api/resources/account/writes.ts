@@ -13,11 +13,16 @@ export interface SettingsChanges {
     shareLeaderboards?: boolean;
     appBlockingOn?: boolean;
     theme?: ThemeChoice;
+    dailyGoalMin?: number | null;
+    lengthMin?: number | null;
+    breakMin?: number | null;
 }
 
 export interface SettingsWrite {
     kind: 'settings.edit';
     changes: SettingsChanges;
+    /** What a device had stored must not undo a choice made on the account. */
+    onlyIfUnset?: boolean;
 }
 
 const SWITCH_NAMES = {
@@ -25,8 +30,29 @@ const SWITCH_NAMES = {
     appBlockingOn: 'Block apps while timing',
 };
 
-function nameChanges({ theme, ...switches }: SettingsChanges): string[] {
+function changesTo(
+    me: Me,
+    { changes, onlyIfUnset }: SettingsWrite
+): SettingsChanges {
+    if (!onlyIfUnset) return changes;
+    return Object.fromEntries(
+        Object.entries(changes).filter(
+            ([key]) => me[key as keyof SettingsChanges] === null
+        )
+    );
+}
+
+function nameChanges({
+    theme,
+    dailyGoalMin,
+    lengthMin,
+    breakMin,
+    ...switches
+}: SettingsChanges): string[] {
     return [
+        ...(dailyGoalMin === undefined ? [] : ['Your daily goal']),
+        ...(lengthMin === undefined ? [] : ['Your timer’s length']),
+        ...(breakMin === undefined ? [] : ['Your break’s length']),
         ...(theme ? [`The ${theme} theme`] : []),
         ...Object.entries(switches).map(
             ([key, on]) =>
@@ -42,7 +68,10 @@ export const SETTINGS_WRITES: Handlers<SettingsWrite> = {
         alsoDelays: ({ changes }) =>
             changes.sharePresence === false ? [TIMER_RECORD] : [],
         effect: 'changes',
-        async deliver({ client, profile }, { changes }) {
+        async deliver({ client, profile }, write) {
+            const changes = write.onlyIfUnset
+                ? changesTo((await client.getMe()).data, write)
+                : write.changes;
             const { data } = await client.updateMe(null, changes);
             profile.setState({ me: data });
         },
@@ -60,5 +89,8 @@ export function withWaitingSettings(
 ): Me {
     return waitingWrites(queue)
         .filter(isSettingsWrite)
-        .reduce((shown, { changes }) => ({ ...shown, ...changes }), me);
+        .reduce(
+            (shown, write) => ({ ...shown, ...changesTo(shown, write) }),
+            me
+        );
 }

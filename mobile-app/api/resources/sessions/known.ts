@@ -1,17 +1,23 @@
 import {
+    correctSpan,
     countOnce,
+    cutByTakeOvers,
     type Interval,
     type JudgedSession,
     judgeSession,
+    measureSpan,
     parseIntervals,
     parseSpan,
     type SessionSource,
-    shortenSession,
+    type Sitting,
+    spanFocusMs,
+    standingsInSitting,
     stopStopwatch,
     type TimeShare,
 } from '@study-timer-friends/rules';
 
 import type { QueuedWrite } from '@/api/queue/writes';
+import { sittingFromWire } from '@/api/resources/timer/wire';
 import type { Session } from '@/api/types';
 import type { SubjectChoice, Timer } from '@/stores/ledger';
 
@@ -25,6 +31,12 @@ interface MergedSession extends JudgedSession, SubjectChoice {
     id: string;
     source: SessionSource;
     counted: boolean;
+    sitting: Sitting;
+    round: number;
+    provisional?: boolean;
+    wasTakenOver: boolean;
+    /** No later than this, which is all that Monday's grace needs to know. */
+    arrivedAt: number;
     voidedTime?: Interval[] | null;
     note: string;
     taskId: string | null;
@@ -40,37 +52,59 @@ interface MergedSession extends JudgedSession, SubjectChoice {
  */
 export type KnownSession = MergedSession & TimeShare;
 
-function fromServer(session: Session): MergedSession {
+function fromServer(session: Session, now: number): MergedSession {
     return {
         ...session,
         ...parseSpan(session),
+        sitting: sittingFromWire(session.sitting),
         voidedTime: session.voidedTime && parseIntervals(session.voidedTime),
         note: session.note ?? '',
+        wasTakenOver: session.takenOverAt !== null,
+        arrivedAt: now,
         waiting: false,
         refusal: null,
     };
 }
 
 function fromPost(
-    { kind, span, seenFocusMs, ...post }: SessionPost,
+    post: SessionPost,
     refusal: string | null,
     now: number,
     timezone: string
 ): MergedSession {
+    const { id, source, subjectId, subjectName, taskId, round = 1 } = post;
+    const sitting = (source === 'timed' && post.sitting) || {
+        id,
+        startedAt: post.span.startedAt,
+    };
+    const cut = cutByTakeOvers(
+        { id, sitting, deviceId: null, ...post.span },
+        post.takeOvers ?? []
+    );
     const judged = judgeSession(
-        { ...span, ...post },
+        { source, sitting, ...cut.span },
         now,
         timezone,
-        seenFocusMs
+        post.seenFocusMs
     );
     return {
-        ...post,
+        ...{
+            id,
+            source,
+            subjectId,
+            subjectName,
+            taskId,
+            round,
+            sitting,
+            timezone,
+            refusal,
+        },
         ...judged,
         counted: judged.uncountedReason === null && refusal === null,
         note: '',
-        timezone,
+        wasTakenOver: cut.takenOverAt !== null,
+        arrivedAt: now,
         waiting: refusal === null,
-        refusal,
     };
 }
 
@@ -78,15 +112,36 @@ function edited(
     session: MergedSession,
     changes: SessionChanges
 ): MergedSession {
-    const measured = shortenSession(session, changes.endedAt ?? Infinity);
     return {
         ...session,
-        ...measured,
+        ...measureSpan(correctSpan(session, changes), session.uncountedReason),
         ...changes.subject,
-        counted: session.counted && measured.uncountedReason === null,
         note: changes.note ?? session.note,
         waiting: session.refusal === null,
     };
+}
+
+/** As the server will, once the changes to these sittings have arrived. */
+function restate(sessions: MergedSession[], changedSittings: Set<string>) {
+    const standings = new Map(
+        [...changedSittings].flatMap((id) => [
+            ...standingsInSitting(
+                sessions.filter(
+                    ({ sitting, refusal }) => sitting.id === id && !refusal
+                )
+            ),
+        ])
+    );
+    return sessions.map((session) => {
+        const standing = standings.get(session.id);
+        return standing
+            ? {
+                  ...session,
+                  ...standing,
+                  counted: standing.uncountedReason === null,
+              }
+            : session;
+    });
 }
 
 function withShares(sessions: MergedSession[]): KnownSession[] {
@@ -96,6 +151,13 @@ function withShares(sessions: MergedSession[]): KnownSession[] {
         .sort((a, b) => b.startedAt - a.startedAt);
 }
 
+/** A pause that the server saved gives way to a record that went on from it. */
+const outgrows = (post: SessionPost, saved: MergedSession) =>
+    saved.provisional &&
+    !saved.wasTakenOver &&
+    post.source === 'timed' &&
+    spanFocusMs(post.span) > spanFocusMs(saved);
+
 /** Newest first. Merging by id is what keeps a session from showing twice. */
 export function knownSessions(
     saved: Session[],
@@ -103,22 +165,27 @@ export function knownSessions(
     now: number,
     timezone: string
 ): KnownSession[] {
-    const byId = new Map(saved.map((one) => [one.id, fromServer(one)]));
+    const byId = new Map(saved.map((one) => [one.id, fromServer(one, now)]));
+    const changedSittings = new Set<string>();
     for (const { write, refusal } of queue) {
         if (!isSessionWrite(write)) continue;
-        const session = byId.get(write.id);
+        let session = byId.get(write.id);
         if (write.kind === 'session.post') {
-            if (session) continue;
-            byId.set(
-                write.id,
-                fromPost(write, refusal && refusal.message, now, timezone)
+            if (session && !outgrows(write, session)) continue;
+            session = fromPost(
+                write,
+                refusal && refusal.message,
+                now,
+                timezone
             );
+            byId.set(write.id, session);
         } else if (session && refusal === null) {
             if (write.kind === 'session.delete') byId.delete(write.id);
             else byId.set(write.id, edited(session, write.changes));
         }
+        if (session) changedSittings.add(session.sitting.id);
     }
-    return withShares([...byId.values()]);
+    return withShares(restate([...byId.values()], changedSittings));
 }
 
 /** The same sessions, and the timer as if it finished now. */
@@ -129,14 +196,16 @@ export function withRunningTimer(
     timezone: string
 ): KnownSession[] {
     const span = stopStopwatch(timer, now);
-    const post = {
-        ...timer,
-        kind: 'session.post',
-        source: 'timed',
-        span,
-    } as const;
+    const running = fromPost(
+        { ...timer, kind: 'session.post', source: 'timed', span },
+        null,
+        now,
+        timezone
+    );
     const others = sessions.filter(({ id }) => id !== timer.id);
-    return withShares([...others, fromPost(post, null, now, timezone)]);
+    return withShares(
+        restate([...others, running], new Set([timer.sitting.id]))
+    );
 }
 
 export const totalMinutes = (sessions: KnownSession[]) =>

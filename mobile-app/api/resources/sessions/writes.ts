@@ -3,9 +3,12 @@ import {
     formatMinutes,
     localDate,
     type SessionSource,
+    type Sitting,
     type Span,
+    type SpanCorrection,
     spanFocusMs,
     spanToIso,
+    type TakeOver,
     toIso,
     wholeMinutes,
 } from '@study-timer-friends/rules';
@@ -19,6 +22,7 @@ import {
 import { waitingWrites } from '@/api/queue/waiting';
 import { zoneOf } from '@/api/resources/account/profileStore';
 import { noteAlreadySaved } from '@/api/resources/timer/alreadySaved';
+import { sittingToWire } from '@/api/resources/timer/wire';
 import type { Session } from '@/api/types';
 import { timeText } from '@/device/clockText';
 import type { QueueEntry, SubjectChoice } from '@/stores/ledger';
@@ -33,12 +37,20 @@ export interface SessionPost extends SubjectChoice {
     taskId: string | null;
     /** See Timer. The server has its own record, so this is not sent. */
     seenFocusMs?: number;
+    /** These two come with a session that a timer made. */
+    sitting?: Sitting;
+    round?: number;
+    /** The cuts that the server will make, so that it shows rightly meanwhile. */
+    takeOvers?: TakeOver[];
 }
 
-export interface SessionChanges {
+export interface SessionChanges extends SpanCorrection {
     subject?: SubjectChoice;
-    endedAt?: number;
     note?: string;
+    /** The note that the edit began from. */
+    previousNote?: string;
+    /** "I kept studying here". */
+    keptWhole?: true;
 }
 
 export type SessionWrite =
@@ -100,6 +112,7 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
     'session.post': {
         ...shared,
         effect: 'creates',
+        isStamped: true,
         // The week's room, the time and the server's catalogue can all change.
         retryableCodes: [
             'too_many_sessions',
@@ -107,8 +120,13 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
             'unknown_subject',
         ],
         async deliver(account, post) {
-            const { id, subjectId, source, taskId, span } = post;
-            const body = { id, subjectId, source, taskId, ...spanToIso(span) };
+            const { id, subjectId, source, taskId, span, round } = post;
+            const body = {
+                ...{ id, subjectId, source, taskId, round },
+                ...spanToIso(span),
+                sitting: post.sitting && sittingToWire(post.sitting),
+                deviceId: account.deviceId,
+            };
             const reply = account.client.postSession(null, body);
             const stored = await storeReply(account, id, reply);
             if (source === 'added' && stored?.source === 'timed') {
@@ -125,22 +143,34 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
         ...shared,
         effect: 'changes',
         goneCode: 'session_not_found',
-        deliver(account, { id, changes: { subject, endedAt, note } }) {
+        retryableCodes: ['note_changed'],
+        deliver(
+            account,
+            { id, changes: { subject, endedAt, pause, ...rest } }
+        ) {
             const body = {
+                ...rest,
                 subjectId: subject?.subjectId,
                 endedAt: endedAt === undefined ? undefined : toIso(endedAt),
-                note,
+                pause: pause && {
+                    from: toIso(pause.from),
+                    to: toIso(pause.to),
+                },
             };
             const reply = account.client.updateSession({ id }, body);
             return storeReply(account, id, reply);
         },
-        describe({ id, changes: { subject, note } }, account) {
+        describe({ id, changes: { subject, note, pause } }, account) {
             const part = subject
                 ? 'subject of'
                 : note === undefined
-                  ? 'end of'
+                  ? pause
+                      ? 'break in'
+                      : 'end of'
                   : 'note on';
-            return `The ${part} ${nameSession(account, id)}`;
+            // Or a note that was refused could not be read again.
+            const words = note ? `: “${note}”` : '';
+            return `The ${part} ${nameSession(account, id)}${words}`;
         },
     },
     'session.delete': {

@@ -1,10 +1,4 @@
-import {
-    localDate,
-    spanFocusMs,
-    spanUntil,
-    toIso,
-    weekEndsAt,
-} from '@study-timer-friends/rules';
+import { focusSeenInTime, spanUntil, toIso } from '@study-timer-friends/rules';
 
 import {
     familyTest,
@@ -12,14 +6,10 @@ import {
     type WriteContext,
 } from '@/api/queue/handler';
 import { zoneOf } from '@/api/resources/account/profileStore';
+import type { Timer } from '@/stores/ledger';
 
 import { noteAlreadySaved } from './alreadySaved';
-
-interface Opening {
-    id: string;
-    subjectId: string;
-    startedAt: number;
-}
+import { timerToWire, type WireProgress } from './wire';
 
 interface Moment {
     id: string;
@@ -27,24 +17,21 @@ interface Moment {
 }
 
 export type TimerWrite =
-    | ({ kind: 'timer.start' } & Opening)
-    | ({ kind: 'timer.takeOver' } & Opening & Moment & { runningSince: number })
+    | { kind: 'timer.start'; id: string; timer: Timer }
+    | ({ kind: 'timer.takeOver'; timer: Timer; runningSince: number } & Moment)
+    | ({
+          kind: 'timer.pause' | 'timer.resume';
+          progress?: WireProgress;
+      } & Moment)
+    | ({ kind: 'timer.finish' | 'timer.discard' } & Moment)
+    | ({ kind: 'timer.finishElsewhere'; sittingId: string } & Moment)
     | ({
           kind: 'timer.abandon';
           startedAt: number;
           subjectName: string;
-      } & Moment)
-    | ({
-          kind:
-              'timer.pause' | 'timer.resume' | 'timer.finish' | 'timer.discard';
       } & Moment);
 
 export const TIMER_RECORD = 'timer';
-
-const openingOf = (
-    { deviceId }: WriteContext,
-    { id, subjectId, startedAt }: Opening
-) => ({ id, deviceId, subjectId, startedAt: toIso(startedAt) });
 
 const momentOf = ({ id, at }: Moment) => ({ id, at: toIso(at) });
 
@@ -55,16 +42,20 @@ function notePauseSeen(
 ) {
     const { timer } = ledger.getState();
     if (timer?.id !== id) return;
-    const zone = zoneOf(profile.getState());
-    const weekEnd = weekEndsAt(localDate(timer.startedAt, zone), zone);
-    if (clock.now() >= weekEnd) return;
-    const seenFocusMs = spanFocusMs(spanUntil(timer, at));
-    ledger.setState({ timer: { ...timer, seenFocusMs } });
+    const timed = { ...spanUntil(timer, at), sitting: timer.sitting };
+    const seenFocusMs = focusSeenInTime(
+        timed,
+        clock.now(),
+        zoneOf(profile.getState())
+    );
+    if (seenFocusMs !== null)
+        ledger.setState({ timer: { ...timer, seenFocusMs } });
 }
 
 const announcement = {
     recordsOf: () => [TIMER_RECORD],
     effect: 'announces',
+    isStamped: true,
     makesStale: ['squads'],
     describe: () => 'Your timer',
 } as const;
@@ -72,35 +63,59 @@ const announcement = {
 export const TIMER_WRITES: Handlers<TimerWrite> = {
     'timer.start': {
         ...announcement,
-        deliver: (account, write) =>
-            account.client.startTimer(null, openingOf(account, write)),
+        async deliver(account, { id, timer }) {
+            await account.client.startTimer(
+                null,
+                timerToWire(timer, account.deviceId)
+            );
+            if (timer.pausedAt !== null)
+                notePauseSeen(account, { id, at: timer.pausedAt });
+        },
     },
     'timer.takeOver': {
         ...announcement,
-        deliver: (account, write) =>
-            account.client.takeOverTimer(null, {
-                ...openingOf(account, write),
+        deliver: ({ client, deviceId }, write) =>
+            client.takeOverTimer(null, {
+                ...timerToWire(write.timer, deviceId),
                 ...momentOf(write),
-
                 runningSince: toIso(write.runningSince),
             }),
+        makesStale: ['squads', 'sessions'],
     },
     'timer.pause': {
         ...announcement,
         async deliver(account, write) {
-            await account.client.pauseTimer(null, momentOf(write));
+            await account.client.pauseTimer(null, {
+                ...momentOf(write),
+                progress: write.progress,
+            });
             notePauseSeen(account, write);
         },
     },
     'timer.resume': {
         ...announcement,
         deliver: ({ client }, write) =>
-            client.resumeTimer(null, momentOf(write)),
+            client.resumeTimer(null, {
+                ...momentOf(write),
+                progress: write.progress,
+            }),
     },
     'timer.finish': {
         ...announcement,
         deliver: ({ client }, write) =>
             client.finishTimer(null, momentOf(write)),
+    },
+    'timer.finishElsewhere': {
+        ...announcement,
+        async deliver({ client, cache, deviceId }, write) {
+            await client.finishTimerElsewhere(null, {
+                ...momentOf(write),
+                deviceId,
+                sittingId: write.sittingId,
+            });
+            // Its summary waits for this write, and needs the session that it made.
+            await cache.refetch('sessions');
+        },
     },
     'timer.abandon': {
         ...announcement,
