@@ -121,6 +121,7 @@ test('a practice paper runs 5 minutes and 3 hours through a kill with no network
     await expect
         .poll(async () => (await student.ask('GET /practice-papers')).items)
         .toMatchObject([{ mark: { score: 78, outOf: 100 } }]);
+    await phone.tap('Done');
     await phone.tap(/Next exam/);
     await phone.tab('On track');
     await phone.role('img', 'Practice marks, oldest first: 78%').waitFor();

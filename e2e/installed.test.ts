@@ -116,7 +116,7 @@ test('a new build waits for the user’s typing, and then arrives with the timer
     const second = await buildOf(secondTab);
     expect(second).not.toBe(first);
     await secondTab
-        .getByRole('button', { name: 'Start', exact: true })
+        .getByRole('button', { name: 'Done', exact: true })
         .waitFor();
     await secondTab.close();
 

@@ -309,6 +309,6 @@ test('a suspension reaches an open app, and a session waits until it is lifted',
     await moderate(`select lift_suspension('${student.id}')`);
     await phone.kill();
     await phone.open();
-    await phone.role('button', 'Start').waitFor();
+    await phone.see('+5 points');
     await expect.poll(student.points).toBe(5);
 });

@@ -1,6 +1,8 @@
-import { MINUTE_MS } from '@study-timer-friends/rules';
+import { MINUTE_MS, toIso } from '@study-timer-friends/rules';
+import { randomUUID } from 'node:crypto';
 
 import { runSql } from '../../api/test/database';
+import { newTimer, PHYSICS } from '../../testing/students';
 import type { Phone } from './phone';
 import type { TestServer } from './server';
 
@@ -73,6 +75,61 @@ export async function tourOnboarding(
     await phone.tap('Universities', 'tab');
     await phone.see('You’re offline');
     await visit('league-offline');
+}
+
+/** A sitting with two rounds and two subjects, then one on another device. */
+async function tourRounds(phone: Phone, server: TestServer, visit: Visit) {
+    const pass = (minutes: number) =>
+        server.moveClocks(server.now() + minutes * MINUTE_MS, [phone.context]);
+    await phone.tap(/^Length: /);
+    await phone.tap('25 min', 'radio');
+    await phone.tap('Length: 25 min');
+    await visit('length-chosen');
+    await phone.tap(/^Break/);
+    await visit('break-length');
+    await phone.tap('Cancel');
+
+    await phone.tap('Start');
+    await pass(26);
+    await phone.see('Overtime');
+    await visit('round-over');
+    await phone.tap('Take a break');
+    await visit('break');
+    await pass(6);
+    await phone.see('Break’s over');
+    await visit('break-over');
+    await phone.tap('Start round 2');
+    await phone.tap('Switch subject');
+    await phone.tap('Chemistry', 'radio');
+    await pass(270);
+    await phone.see('Still studying?');
+    await visit('timer-unattended');
+    await phone.tap('Finish');
+    await visit('when-stopped');
+    await phone.tap('Save');
+    await visit('summary-rounds');
+    await phone.tap(/^Correct this session/);
+    await phone.tap('Take out a break');
+    await visit('forgotten-break');
+    await phone.tap('Cancel');
+    await phone.tap('Done');
+
+    const laptop = await server.signIn('demo@example.com');
+    const timer = {
+        ...newTimer(PHYSICS, server.now() - 12 * MINUTE_MS),
+        deviceId: 'laptop',
+    };
+    await laptop.ask('POST /timer/start', timer);
+    await phone.see('Timing on another device');
+    await visit('other-device');
+    await phone.tap('Take over');
+    await pass(20);
+    const at = toIso(server.now() - 10 * MINUTE_MS);
+    const second = { ...timer, id: randomUUID(), startedAt: at, at };
+    await laptop.ask('POST /timer/take-over', second);
+    await laptop.ask('POST /timer/discard', second);
+    await phone.role('button', 'I kept studying here').waitFor();
+    await visit('taken-over');
 }
 
 /** Every other screen, as the demo's sample account sees it. */
@@ -179,6 +236,8 @@ export async function tourSampleAccount(
     await open('I stopped earlier', 'stopped-earlier', cancel);
     await open('Share sticker', 'sticker');
     await phone.tap('Done');
+
+    await tourRounds(phone, server, visit);
 
     await phone.tap('Start');
     await phone.kill();

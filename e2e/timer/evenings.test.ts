@@ -40,7 +40,7 @@ test('a late Take over ends the other timer where this one began', async () => {
     await world.pass(20);
     await tablet.context.setOffline(false);
     await tablet.tap('Take over');
-    await phone.see('Your 30 min of Chemistry ended then, and is saved.');
+    await phone.see(/^Your 30 min of Chemistry ended then, and is saved\./);
     await world.pass(10);
     await tablet.tap('Finish');
     await expect.poll(phone.today).toBe('Today: 1 h');

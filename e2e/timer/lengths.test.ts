@@ -20,7 +20,8 @@ test('25 minutes reads right after a reload, runs into overtime, and saves its t
     await phone.see('+4 points');
     await expect.poll(student.sessions).toMatchObject([{ durationMin: 28 }]);
 
-    await phone.tap('Keep going');
+    await world.pass(6);
+    await phone.tap('Start again');
     expect(await phone.digits()).toMatch(/^(25:00|24:\d\d)$/);
     await phone.tap('Discard');
     await phone.tap('Length: 25 min');
@@ -88,6 +89,7 @@ test('Focus counts the running timer toward the user’s goal, and keeps last ni
     await phone.tap(/^Show timer/);
     await world.pass(160);
     await phone.tap('Pause');
+    await phone.tap('Just now');
     await phone.see(/^Break 00:\d\d\sSaved at 00:40 unless you resume$/);
     await phone.tap('Finish');
     await phone.see('Goal of 4 h reached');

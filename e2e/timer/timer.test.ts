@@ -64,11 +64,12 @@ test('left in the foreground, it warns at 3 hours and counts 360 minutes', async
     await world.pass(180);
     await phone.see(/^Over 3 hours of focus/);
     await world.pass(200);
-    await phone.see('Time to finish');
+    await phone.see('Still studying?');
     await phone.tap('Finish');
+    await phone.tap('Just now');
     await phone.see('+60 points');
     await phone.see('You reached Silver');
-    await phone.see('Did you stop earlier?');
+    await phone.see('At most 6 hours count in one go.');
     await expect.poll(student.points).toBe(60);
 });
 
@@ -133,11 +134,12 @@ test('Take over saves the other device’s session and tells it at once', async 
     await phone.tap('Start');
     await tablet.see('Timing on another device');
     await world.pass(24);
-    await tablet.tap('Physics', 'radio');
     await tablet.tap('Take over');
     await phone.see('Another device took over');
     await expect.poll(phone.today).toBe('Today: 24 min');
     await expect.poll(() => phone.page.title()).toBe('Study Timer Friends');
+    await tablet.tap('Switch subject');
+    await tablet.tap('Physics', 'radio');
     await world.pass(12);
     await tablet.tap('Finish');
     await expect.poll(phone.today).toBe('Today: 36 min');

@@ -60,6 +60,8 @@ export function connectAccount(account: Account) {
     const stops = [
         sender.stop,
         link.close,
+        // No event tells of the timers that expired meanwhile.
+        account.clock.onLeap(() => account.cache.refetch('squads')),
         onNetworkChange((online) => {
             if (!online) status.setState({ outage: 'offline' });
             // Offline, a socket that seems connected is known to be dead.

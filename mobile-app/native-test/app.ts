@@ -9,7 +9,6 @@ import {
     readLength,
     resumeTimer,
     startSitting,
-    takeBreak,
 } from '@study-timer-friends/rules';
 
 import type { DeviceFacts, LockScreenStatus } from '@/device/display';
@@ -135,12 +134,6 @@ export async function openApp(
             const { timer } = app.facts;
             return app.change({
                 timer: timer && pauseStopwatch(timer, serverNow()),
-            });
-        },
-        takeBreak() {
-            const { timer } = app.facts;
-            return app.change({
-                timer: timer && takeBreak(timer, serverNow()),
             });
         },
         resume() {

@@ -158,3 +158,30 @@ it('still signals when the user resumes with a second left, and locks', async ()
     wait(2 * SECOND_MS);
     expect(speaker.heard).toEqual(['time-up']);
 });
+
+it('shows a break and the next round on one face, and chimes when the break is over', async () => {
+    const { timer } = await start(focusLength(25));
+    waitUntil('16:26');
+    timer.takeBreak();
+    await settle();
+    kill();
+    waitUntil('16:28');
+    expect(drawnFaces()).toEqual([
+        {
+            text: 'Chemistry\nBreak until 16:31 · start round 2 by 16:56',
+            ticking: true,
+            shownMs: 3 * MINUTE_MS,
+        },
+    ]);
+
+    waitUntil('16:35');
+    expect(titles()).toEqual(['Break’s over']);
+    (await openOnScreen()).timer.resume();
+    await settle();
+    expect(drawnFaces()).toMatchObject([
+        {
+            text: 'Chemistry · Round 2\nFocusing until 17:00 · finish by 22:35',
+            shownMs: 25 * MINUTE_MS,
+        },
+    ]);
+});

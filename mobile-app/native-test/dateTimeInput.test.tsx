@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { DateTimeInput } from '@/device/DateTimeInput';
 
 const LOOK = {
+    admitsTap: () => true,
     dark: false,
     textColour: 'black',
     fillColour: 'white',

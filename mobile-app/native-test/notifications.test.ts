@@ -24,7 +24,7 @@ it('takes the warning back during a pause, and moves it after', async () => {
     waitUntil('17:20');
     await app.resume();
     expect(pendingAt('long-session')).toBe(at('19:20'));
-    expect(pendingAt('last-call')).toBe(at('21:45'));
+    expect(pendingAt('last-call')).toBe(at('22:05'));
 });
 
 it('schedules the rest when one notice is a moment away', async () => {

@@ -169,7 +169,12 @@ it('says nothing of how far the user’s goal is while today has not loaded', as
         ['cache', 'ledger'].map((key) => `account.${stored.userId}.${key}`)
     );
     await launch();
-    act(() => signedIn().preferences.setState({ dailyGoalMin: 120 }));
+    act(() =>
+        signedIn().writes.add({
+            kind: 'settings.edit',
+            changes: { dailyGoalMin: 120 },
+        })
+    );
     await settle();
     expect(screen.getByText('This week hasn’t loaded')).toBeTruthy();
     expect(screen.getByText('Goal of 2 h')).toBeTruthy();

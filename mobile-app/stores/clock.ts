@@ -110,6 +110,11 @@ export async function openClock(storage: KeyValueStorage, time: Timepieces) {
         now,
         /** Whether the clock may have been set ahead since the server was last heard. */
         isInDoubt: () => leaps.length > 0,
+        /** The device has slept, or its clock has been set ahead. Returns what stops it. */
+        onLeap: (listener: () => void) =>
+            store.subscribe((state, before) => {
+                if (state.leaps.length > before.leaps.length) listener();
+            }),
         /** Call on leaving the app, so that a launch can tell a clock set back. */
         remember: () => remember(),
         /** Winding the clock back must not buy an earlier start. */

@@ -161,11 +161,11 @@ export function createTimerCommands(account: AccountData) {
 
         answer,
         /** For the Lock Screen, which cannot ask. The summary will. */
-        answerLater() {
+        answerLater(pressedAt: number) {
             const timer = usable();
             if (!timer || !status.getState().heldTap) return;
             ledger.setState({ timer: { ...timer, mayHaveRunOn: true } });
-            answer();
+            answer(pressedAt);
         },
         withdrawTap: () => status.setState({ heldTap: null }),
         /** These two answer "When did you stop?" for a forgotten timer. */

@@ -1,5 +1,5 @@
 import { PGlite } from '@electric-sql/pglite';
-import { MINUTE_MS, toIso } from '@study-timer-friends/rules';
+import { DAY_MS, MINUTE_MS, toIso } from '@study-timer-friends/rules';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -49,7 +49,7 @@ function addExamDates(
 }
 
 /** Today's server on that release's database, at the moment that it was saved. */
-async function openRelease(release: string) {
+async function openRelease(release: string, changes = '') {
     const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
     const expected: Expected = JSON.parse(
         read(FIXTURES, release, 'expected.json')
@@ -59,6 +59,7 @@ async function openRelease(release: string) {
 
     const restored = await PGlite.create(join(dataDir, 'database'));
     await restored.exec(read(FIXTURES, release, 'database.sql'));
+    await restored.exec(`set search_path = public; ${changes}`);
     await restored.close();
     // A PGlite on another major version could not open that release's folders.
     expect(Number(read(dataDir, 'database', 'PG_VERSION'))).toBe(
@@ -164,3 +165,41 @@ it('finishes the timers that release 0.2.0 left, for phones that have not update
         (await student('lastweek').read('/league/last-week')).result.minutes
     ).toBe(30);
 });
+
+it.each([
+    [
+        'paused',
+        `update active_timers set paused_at = started_at + interval '15 minutes'`,
+        { countableMin: 15 },
+    ],
+    [
+        'taken over',
+        `with taken as (delete from active_timers returning *)
+        insert into sessions (user_id, id, subject_id, started_at, ended_at, pauses, paused_ms,
+            duration_min, source, local_date, week_key, timezone, taken_over_at, interim_edits)
+        select user_id, id, subject_id, started_at, started_at + interval '15 minutes', '[]', 0,
+            15, 'timed', '2027-01-06', '2027-W01', 'Australia/Sydney', started_at + interval '15 minutes', '{}'
+        from taken`,
+        { durationMin: 15, counted: true },
+    ],
+])(
+    'a timer that 0.1.0 left %s keeps that much, after its week',
+    async (_, changes, kept) => {
+        const { expected, clock, ask } = await openRelease('0.1.0', changes);
+        const { token, body } = expected.replies.find(
+            (reply) => 'timer' in reply.body && reply.body.timer
+        )!;
+        const { timer } = body as { timer: object };
+        clock.now += 7 * DAY_MS;
+        const session = {
+            ...timer,
+            source: 'timed',
+            endedAt: toIso(expected.now),
+            note: 'Own',
+        };
+        expect(await ask(token, '/sessions', session)).toMatchObject({
+            ...kept,
+            note: 'Own',
+        });
+    }
+);

@@ -17,7 +17,7 @@ export function pressButton(
     if (pressedOn?.sitting.id !== sittingId) return;
     if (button !== 'finish') {
         commands[button](at);
-        return commands.answerLater();
+        return commands.answerLater(at);
     }
 
     commands.show();

@@ -155,9 +155,7 @@ export function startSender(account: AccountData, options: SenderOptions) {
     }
 
     // Only the server can tell a clock that was set ahead from a sleep.
-    const unwatchClock = clock.store.subscribe(({ leaps }, before) => {
-        if (leaps.length > before.leaps.length) void sync();
-    });
+    const unwatchClock = clock.onLeap(sync);
 
     return {
         /** Sends what waits. */

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
@@ -34,6 +35,12 @@ const NUDGES = [
 export function TaskRow({ task, lifted, ...props }: Props) {
     const palette = usePalette();
     const { title, subject, done } = task;
+    const [isHeld, setHeld] = useState(false);
+    const lift = useEffectEvent(() => props.onDrag());
+    // Again if need be: the list drops its row a moment after its tasks change.
+    useEffect(() => {
+        if (isHeld && !lifted) lift();
+    }, [isHeld, lifted]);
     const backgroundColor = lifted ? palette.inset : palette.card;
     return (
         <View style={[styles.row, { backgroundColor }]}>
@@ -82,7 +89,8 @@ export function TaskRow({ task, lifted, ...props }: Props) {
                 icon="drag-horizontal-variant"
                 tone="faint"
                 label={`Reorder ${title}`}
-                onPressIn={props.onDrag}
+                onPressIn={() => setHeld(true)}
+                onPressOut={() => setHeld(false)}
                 accessibilityActions={NUDGES}
                 onAccessibilityAction={({ nativeEvent }) =>
                     props.onNudge(nativeEvent.actionName === 'up' ? -1 : 1)

@@ -13,7 +13,7 @@ import { counted } from '@/wording';
 // Often enough that each second turns on time.
 const CHECK_EVERY_MS = 100;
 /** Widths in ems, with room for the widest system font. */
-const WIDTH = { digit: 0.64, colon: 0.34 };
+const WIDTH = { digit: 0.64, colon: 0.34, plus: 0.84 };
 const MARGIN = 52;
 const SPOKEN = {
     open: 'of focus',
@@ -40,7 +40,11 @@ export function Digits({ read, tone }: Props) {
     const { width, height } = useWindowDimensions();
     const { left, right } = useSafeAreaInsets();
     const colons = digits.split(':').length - 1;
-    const ems = (digits.length - colons) * WIDTH.digit + colons * WIDTH.colon;
+    const pluses = Number(digits.startsWith('+'));
+    const ems =
+        (digits.length - colons - pluses) * WIDTH.digit +
+        colons * WIDTH.colon +
+        pluses * WIDTH.plus;
     const tallest = height * (width > height ? 0.4 : 0.25);
     const fontSize = Math.min((width - left - right - MARGIN) / ems, tallest);
     return (

@@ -70,6 +70,6 @@ export function Today({ day, goal, studyingLine, room }: Props) {
 
 const styles = StyleSheet.create({
     beside: { flexDirection: 'row', gap: 20 },
-    under: { alignItems: 'center', maxWidth: '100%' },
+    under: { paddingTop: 6, alignItems: 'center', maxWidth: '100%' },
     goal: { justifyContent: 'center' },
 });

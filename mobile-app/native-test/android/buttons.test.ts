@@ -50,6 +50,14 @@ async function pressWhileKilled(title: string) {
     return account;
 }
 
+/** Android wakes the app on the way, as it shows a face that was left with it. */
+async function sleepUntil(time: string) {
+    kill();
+    waitUntil(time);
+    await startProcess();
+    await deliverShadeEvents();
+}
+
 beforeEach(storeAccount);
 afterEach(kill);
 
@@ -149,15 +157,14 @@ it('a tap on the notification opens the timer', async () => {
 
 it('the buttons follow a round and its break, with the app killed', async () => {
     await start(focusLength(25));
-    kill();
-    waitUntil('16:27');
+    await sleepUntil('16:27');
     await pressWhileKilled('Take a break');
     expect((await storedLedger()).timer).toMatchObject({
         pausedAt: at('16:27'),
         breakMs: 5 * MINUTE_MS,
     });
 
-    waitUntil('16:40');
+    await sleepUntil('16:40');
     await pressWhileKilled('Start round 2');
     waitUntil('16:45');
     expect(drawnFaces()).toMatchObject([
