@@ -19,6 +19,7 @@ dayjs.locale(
 );
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const QUARTER_HOUR_MS = DAY_MS / 96;
 const CACHE_LIMIT = 2000;
 
 /** Date sums are slow, and the same few are asked for all day. */
@@ -32,6 +33,8 @@ function remembered<T>(cache: Map<string, T>, key: string, make: () => T): T {
 }
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
+const dates = new Map<string, string>();
+const mondays = new Map<string, string>();
 const instants = new Map<string, number>();
 const weekKeys = new Map<string, string>();
 const weeks = new Map<string, DateRange>();
@@ -73,7 +76,13 @@ export function isTimeZone(zone: string): boolean {
 
 /** The `YYYY-MM-DD` on the wall at that instant. */
 export function localDate(at: number, zone: string): string {
-    return wallClock(at, zone).date;
+    // Every zone's days begin on a quarter of an hour.
+    const quarter = Math.floor(at / QUARTER_HOUR_MS);
+    return remembered(
+        dates,
+        `${quarter} ${zone}`,
+        () => wallClock(at, zone).date
+    );
 }
 
 /** The `HH:mm` on the wall at that instant. */
@@ -156,8 +165,13 @@ export function weekKeyAt(at: number, zone: string): string {
 }
 
 export function mondayOfWeekKey(weekKey: string): string {
-    const [year, week] = weekKey.split('-W');
-    return addDays(weekAround(`${year}-01-04`).from, (Number(week) - 1) * 7);
+    return remembered(mondays, weekKey, () => {
+        const [year, week] = weekKey.split('-W');
+        return addDays(
+            weekAround(`${year}-01-04`).from,
+            (Number(week) - 1) * 7
+        );
+    });
 }
 
 /** Instants between which the week lies, whatever the zone. */

@@ -66,22 +66,3 @@ export function setting<Table extends PgTable>(
         )
     )}`;
 }
-
-/** A JSON array as a table, numbered by `ordinality`, and its row's fields. */
-export function jsonRows<Key extends string>(
-    json: SQLWrapper,
-    sqlTypes: Record<Key, string>
-) {
-    const columns = Object.entries(sqlTypes).map(
-        ([key, type]) => `"${key}" ${type}`
-    );
-    const fields = Object.keys(sqlTypes).map((key) => [
-        key,
-        sql.raw(`asked."${key}"`),
-    ]);
-    return {
-        table: sql`rows from (json_to_recordset(${json}::text::json)
-            as (${sql.raw(columns.join())})) with ordinality as asked`,
-        row: Object.fromEntries(fields) as Record<Key, SQL>,
-    };
-}

@@ -3,6 +3,7 @@ import {
     focusIntervals,
     type Interval,
     type Span,
+    spanOf,
     withoutTime,
 } from '../sessions/span';
 import { isLive, lastResumedAt, type Stopwatch } from './stopwatch';
@@ -74,6 +75,7 @@ function endOfStretch(
  * stretch that was running, so the order in which things arrive cannot matter.
  */
 export function cutByTakeOvers(timed: Timed & Span, taps: TakeOver[]) {
+    if (taps.length === 0) return { span: spanOf(timed), takenOverAt: null };
     const cuts = focusIntervals(timed)
         .map((stretch) => ({
             from: endOfStretch(timed, stretch, taps),

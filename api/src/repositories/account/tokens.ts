@@ -1,5 +1,5 @@
 import { toIso } from '@study-timer-friends/rules';
-import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
@@ -9,7 +9,12 @@ import {
     tokens,
     users,
 } from '@/db/schema';
-import { batched } from '@/repositories/batched';
+import {
+    type Answer,
+    answerEach,
+    batched,
+    type Questions,
+} from '@/repositories/batched';
 import { prepared } from '@/repositories/prepared';
 import { epochMs } from '@/repositories/sqlParts';
 
@@ -23,24 +28,23 @@ interface TokenHolder extends Account {
     timerSaveAt: number | null;
 }
 
-const listHolders = prepared<{ hashes: readonly string[] }, TokenHolder>(
+const holderOf = (hash: SQLWrapper) => sql`
+    select ${ACCOUNT_COLUMNS}, ${tokens.hash} as "tokenHash",
+        ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
+        exists (select from ${markedWeeks}) as "weeksAreMarked",
+        (select ${epochMs(activeTimers.saveAt)} from ${activeTimers}
+            where ${activeTimers.userId} = ${users.id}) as "timerSaveAt"
+    from ${tokens} join ${users} on ${users.id} = ${tokens.userId}
+    where ${tokens.hash} = ${hash}`;
+
+const listHolders = prepared<Questions, Answer<TokenHolder | null>>(
     'list_token_holders',
-    ({ hashes }) => sql`
-        select ${ACCOUNT_COLUMNS}, ${tokens.hash} as "tokenHash",
-            ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
-            exists (select from ${markedWeeks}) as "weeksAreMarked",
-            (select ${epochMs(activeTimers.saveAt)} from ${activeTimers}
-                where ${activeTimers.userId} = ${users.id}) as "timerSaveAt"
-        from ${tokens} join ${users} on ${users.id} = ${tokens.userId}
-        where ${tokens.hash} = any (${hashes}::text[])`
+    ({ questions }) =>
+        answerEach(questions, { hash: 'text' }, ({ hash }) => holderOf(hash))
 );
 
-export const findHolder = batched(
-    async (database, hashes: readonly string[]) => {
-        const holders = await listHolders(database, { hashes });
-        const byHash = new Map(holders.map((one) => [one.tokenHash, one]));
-        return hashes.map((hash) => byHash.get(hash));
-    }
+export const findHolder = batched<{ hash: string }, TokenHolder | null>(
+    listHolders
 );
 
 export async function insert(

@@ -6,8 +6,9 @@ import {
 } from '@study-timer-friends/rules';
 import { sql } from 'drizzle-orm';
 
+import type { Database } from '@/db/database';
 import { deletedSessions, seenPauses, sessions, voidedTime } from '@/db/schema';
-import { batched } from '@/repositories/batched';
+import { answerEach, batched } from '@/repositories/batched';
 import type { UserWeek } from '@/repositories/league/seats';
 import {
     boundsOf,
@@ -15,7 +16,7 @@ import {
     weekRecords,
 } from '@/repositories/league/weekRecords';
 import { type Params, prepared } from '@/repositories/prepared';
-import { epochMs, jsonObject, jsonRows, named } from '@/repositories/sqlParts';
+import { epochMs, jsonObject, named } from '@/repositories/sqlParts';
 import { usableSubject } from '@/repositories/studies/subjects';
 import { tapsSince } from '@/repositories/timer/takeOvers';
 
@@ -32,12 +33,13 @@ export interface ArrivalRecords extends WeekRecords {
     /** Null unless the user may use it. */
     subject: { name: string; own: boolean } | null;
     voidedTime: Interval[] | null;
-    wasDeleted: boolean;
+    /** Its id is a session's, or a deleted one's. */
+    isKnown: boolean;
     sessionsInWeek: number;
     takeOvers: TakeOver[];
     /** Its timer's focus at the last pause that came in time. */
     seenFocusMs: number | null;
-    /** The stored sessions of its sitting, and any that has its own id. */
+    /** The stored sessions of its sitting. */
     sitting: (SittingPart & { savedUntil: number | null })[];
 }
 
@@ -81,23 +83,27 @@ const PART = named({
 });
 
 // A union, so that each side is planned on its own index.
-const partsOf = ({ userId, id, sittingId }: Asked) => sql`(
+const partsOf = ({ userId, sittingId }: Asked) => sql`(
     select coalesce(json_agg(part), '[]') from (
         select ${PART} from ${sessions}
-        where ${sessions.userId} = ${userId} and ${sessions.id} in (${id}, ${sittingId})
+        where ${sessions.userId} = ${userId} and ${sessions.id} = ${sittingId}
         union all
         select ${PART} from ${sessions}
         where ${sessions.userId} = ${userId} and ${sessions.sittingId} = ${sittingId}
     ) part)`;
+
+const holdsId = (
+    table: typeof sessions | typeof deletedSessions,
+    { userId, id }: Asked
+) =>
+    sql`exists (select from ${table} where ${table.userId} = ${userId} and ${table.id} = ${id})`;
 
 const recordsOf = (row: Asked) => sql`
     select ${weekRecords(row)}, ${named({
         subject: sql`(select to_json(subject)
             from (${usableSubject(row.userId, row.subjectId)}) subject)`,
         voidedTime: voidedDuring(row),
-        wasDeleted: sql`exists (select from ${deletedSessions}
-            where ${deletedSessions.userId} = ${row.userId}
-                and ${deletedSessions.id} = ${row.id})`,
+        isKnown: sql`${holdsId(deletedSessions, row)} or ${holdsId(sessions, row)}`,
         sessionsInWeek: sql`(select count(*) from ${sessions}
             where ${sessions.userId} = ${row.userId}
                 and ${sessions.weekKey} = ${row.weekKey}
@@ -111,25 +117,18 @@ const recordsOf = (row: Asked) => sql`
         sitting: partsOf(row),
     })}`;
 
-const listRecords = prepared<{ arrivals: string }, { records: ArrivalRecords }>(
-    'list_arrival_records',
-    ({ arrivals }) => {
-        const { table, row } = jsonRows(arrivals, ASKED);
-        return sql`
-            select (select to_json(records) from (${recordsOf(row)}) records) as records
-            from ${table} order by ordinality`;
-    }
+const readOne = batched<Record<keyof typeof ASKED, string>, ArrivalRecords>(
+    prepared('list_arrival_records', ({ questions }) =>
+        answerEach(questions, ASKED, recordsOf)
+    )
 );
 
-const askedOf = (arrival: Arrival) =>
-    Object.assign(boundsOf(arrival), arrival, {
-        startedAt: toIso(arrival.startedAt),
-        endedAt: toIso(arrival.endedAt),
-    });
-
 /** All that it takes to decide on a session, and to score its week. */
-export const read = batched(async (database, asked: readonly Arrival[]) => {
-    const arrivals = JSON.stringify(asked.map(askedOf));
-    const rows = await listRecords(database, { arrivals });
-    return rows.map(({ records }) => records);
-});
+export const read = (database: Database, arrival: Arrival) =>
+    readOne(
+        database,
+        Object.assign(boundsOf(arrival), arrival, {
+            startedAt: toIso(arrival.startedAt),
+            endedAt: toIso(arrival.endedAt),
+        })
+    );

@@ -45,11 +45,19 @@ export function valuesOf(
     return values as Values;
 }
 
+const OR_REPLACE = sql`
+        on conflict (${bare(sessions.userId, sessions.id)}) do update ${setting(
+            sessions,
+            Object.fromEntries(
+                COLUMNS.map(([key, column]) => [key, excluded(column)])
+            )
+        )}`;
+
 /**
- * The parts of a `with` that save a session, less a stale task link, in place of
- * any interim one. A device's own record also clears its timer.
+ * The parts of a `with` that save a session, less a stale task link.
+ * A device's own record also clears its timer.
  */
-const sessionWrites = (row: Params<Values>) => sql`
+const sessionWrites = (row: Params<Values>, onConflict = sql``) => sql`
     unchanged as (${lockIfUnchanged(row.userId, row.version)}),
     saved as (
         ${insertSelect(sessions, {
@@ -64,12 +72,7 @@ const sessionWrites = (row: Params<Values>) => sql`
                     and ${seenStarts.timerId} = ${row.id})`,
         })}
         from unchanged
-        on conflict (${bare(sessions.userId, sessions.id)}) do update ${setting(
-            sessions,
-            Object.fromEntries(
-                COLUMNS.map(([key, column]) => [key, excluded(column)])
-            )
-        )}
+        ${onConflict}
         returning ${named({ id: sessions.id, taskId: sessions.taskId, isOwn: sql`${sessions.interimEdits} is null` })}),
     timer as (
         delete from ${activeTimers}
@@ -93,13 +96,16 @@ export interface Saved {
 const SELECT_SAVED = sql`
     select "taskId", exists (select from timer) as "endedTimer" from saved`;
 
-/** No row, and nothing saved, if the user's row has changed. */
+/** Also in place of an interim one. The caller holds the user's row. */
 export const save = prepared<Values, Saved>(
     'save_session',
-    (row) => sql`with ${sessionWrites(row)} ${SELECT_SAVED}`
+    (row) => sql`with ${sessionWrites(row, OR_REPLACE)} ${SELECT_SAVED}`
 );
 
-/** The same, with its week's totals. Being one statement, it needs no transaction. */
+/**
+ * Saves a new one with its week's totals, unless the user's row has changed.
+ * Being one statement, it needs no transaction.
+ */
 export const saveWithTotals = prepared<
     Omit<Values, keyof WeekTotals> & WeekTotals,
     Saved

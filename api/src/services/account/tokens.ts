@@ -48,7 +48,7 @@ export async function authenticate(
 ): Promise<Caller> {
     if (typeof token !== 'string') throw new Refusal('unauthorized');
     const hash = digest(token);
-    const holder = await tokenRows.findHolder(database, hash);
+    const holder = await tokenRows.findHolder(database, { hash });
     if (!holder) {
         // Devices erase their data on this code, so it is never a guess.
         const deleted = await tokenRows.isOrphaned(database, hash, clock());

@@ -140,7 +140,7 @@ function judge(
         replaced ? focusInTime(replaced) : 0,
         spanFocusMs(cutSpan(timed, savedUntil))
     );
-    const judged = merged(
+    const judged = Object.assign(
         judgeSession(timed, now, timezone, seenFocusMs || null),
         { voidedTime: records.voidedTime }
     );

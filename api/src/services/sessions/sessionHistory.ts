@@ -11,15 +11,14 @@ export function toReply(
     session: DecidedSession & Pick<Stored, 'sitting' | 'subjectName'>
 ) {
     const { uncountedReason, interimEdits, uncut } = session;
-    return {
+    return Object.assign(session, {
         counted: uncountedReason === null,
         provisional: interimEdits !== null,
         cutMin:
             uncut && !interimEdits
                 ? wholeMinutes(spanFocusMs(uncut) - spanFocusMs(session))
                 : 0,
-        ...session,
-    };
+    });
 }
 
 /** The user's session of that id, if any. Refuses a deleted one. */

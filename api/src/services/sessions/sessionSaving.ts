@@ -1,6 +1,5 @@
 import { datedAt, LIMITS, weekKeyAt } from '@study-timer-friends/rules';
 
-import { merged } from '@/merged';
 import * as arrivalRecords from '@/repositories/sessions/arrivalRecords';
 import * as newSessionRows from '@/repositories/sessions/newSessions';
 import * as sessionRows from '@/repositories/sessions/sessions';
@@ -37,17 +36,21 @@ async function decide(
     const { timezone } = replaced ?? account;
     const userId = account.id;
     const records = await arrivalRecords.read(context.database, {
-        ...{ userId, id, subjectId, startedAt, endedAt },
+        userId,
+        id,
+        subjectId,
+        startedAt,
+        endedAt,
         sittingId: record.sitting?.id ?? id,
         weekKey: weekKeyAt(datedAt(record), timezone),
     });
-    const { subject, wasDeleted, sessionsInWeek } = records;
+    const { subject, isKnown, sessionsInWeek } = records;
     const others = records.sitting.filter((part) => part.id !== id);
-    const isTaken = wasDeleted || others.length < records.sitting.length;
+
     const isFull =
         sessionsInWeek >=
         (record.interim ? INTERIM_WEEK_LIMIT : LIMITS.sessionsPerWeek);
-    if (!subject || (!replaced && (isTaken || isFull))) return null;
+    if (!subject || (!replaced && (isKnown || isFull))) return null;
 
     const row = decideSession(record, {
         userId,
@@ -76,7 +79,7 @@ async function commitIfUnchanged(
         !changesOthers &&
         staysInItsWeek(account, row, sessions);
     if (!isUsual) return undefined;
-    const counted = merged(row, {
+    const counted = Object.assign(row, {
         ownName: subject.own ? subject.name : null,
         counted: true,
     });
