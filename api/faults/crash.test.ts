@@ -27,6 +27,27 @@ describe('kill -9', () => {
         }
     );
 
+    it('of two processes in turn loses and doubles nothing', async () => {
+        const settings = { DATABASE_URL: await postgres().createDatabase() };
+        const sites = [
+            await installation(settings),
+            await installation(settings),
+        ];
+        const servers = await Promise.all(sites.map((site) => site.start()));
+        const load = await startWriteLoad(
+            servers[0]!,
+            sites.map(({ url }) => url)
+        );
+        for (let kills = 0; kills < KILLS / 2; kills++) {
+            const turn = kills % 2;
+            await load.progress();
+            await servers[turn]!.stop('SIGKILL');
+            servers[turn] = await sites[turn]!.start();
+        }
+        await load.expectAllSaved();
+        expect([...load.statuses]).toEqual([200]);
+    });
+
     it.each(['database.new/PG_VERSION', 'database'])(
         'in a first start, once %s exists, spoils nothing',
         async (path) => {

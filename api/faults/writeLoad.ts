@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@study-timer-friends/rules';
+import { MINUTE_MS, toIso } from '@study-timer-friends/rules';
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
@@ -10,6 +10,8 @@ import { enrol, type Student, timedSession } from '../../testing/students';
 
 const STUDENTS = 30;
 const RETRY_MS = 100;
+/** Leaves room for the longest session, and a pause long enough to save it. */
+const LATEST_START_MIN = COUNTABLE_MIN - 40;
 
 /** What one phone believes that the server has saved. */
 interface Ledger {
@@ -57,9 +59,14 @@ async function expectLedgersHold(url: string, ledgers: Ledger[]) {
     });
 }
 
-/** Students who post sessions without a break, retrying each as the app does. */
-export async function startWriteLoad(server: ServerProcess) {
-    const { url } = server;
+/**
+ * Students who save sessions without a break, retrying each call as the app
+ * does. Some are posted, some are left paused for the server to save, and some both.
+ */
+export async function startWriteLoad(
+    server: ServerProcess,
+    urls = [server.url]
+) {
     const ledgers: Ledger[] = [];
     for (let at = 0; at < STUDENTS; at++) {
         const student = await enrol(server, `writer${at}`);
@@ -71,41 +78,49 @@ export async function startWriteLoad(server: ServerProcess) {
     onTestFinished(() => void (phase = 'over'));
 
     // One asks for all, or their retries would slow the server that is starting.
-    let recovery: Promise<void> | undefined;
-    async function awaitRecovery() {
+    const recoveries = new Map<string, Promise<void>>();
+    async function awaitRecovery(url: string) {
         do await sleep(RETRY_MS);
         while (
             phase !== 'over' &&
             (await statusOf(url, 'GET /health')) !== 200
         );
-        recovery = undefined;
+        recoveries.delete(url);
     }
 
-    async function post({ token }: Student, session: object) {
+    async function post({ token }: Student, path: string, body: object) {
         while (phase !== 'over') {
-            const status = await statusOf(
-                url,
-                'POST /sessions',
-                token,
-                session
-            );
+            const url = urls[randomInt(urls.length)]!;
+            const status = await statusOf(url, `POST ${path}`, token, body);
             if (status) statuses.add(status);
             if (status === 200) return;
-            await (recovery ??= awaitRecovery());
+            if (!recoveries.has(url)) recoveries.set(url, awaitRecovery(url));
+            await recoveries.get(url);
         }
+    }
+
+    async function save(student: Student, startedAt: number, length: number) {
+        const session = timedSession(student.subjectId, startedAt, length);
+        const leavePaused = (afterMin: number) =>
+            post(student, '/timer/start', {
+                ...session,
+                deviceId: 'phone',
+                pausedAt: toIso(startedAt + afterMin * MINUTE_MS),
+            });
+        const way = randomInt(4);
+        if (way === 0) await leavePaused(length);
+        else {
+            if (way === 1) await leavePaused(length - 1);
+            await post(student, '/sessions', session);
+        }
+        return session.id;
     }
 
     const writers = ledgers.map(async ({ student, ids, minutes }) => {
         do {
-            const first = randomInt(COUNTABLE_MIN - 10);
+            const first = randomInt(LATEST_START_MIN);
             const length = randomInt(5, 10);
-            const session = timedSession(
-                student.subjectId,
-                origin + first * MINUTE_MS,
-                length
-            );
-            await post(student, session);
-            ids.push(session.id);
+            ids.push(await save(student, origin + first * MINUTE_MS, length));
             for (let at = 0; at < length; at++) minutes.add(first + at);
         } while (phase === 'writing');
     });
@@ -126,7 +141,7 @@ export async function startWriteLoad(server: ServerProcess) {
         async expectAllSaved() {
             phase = 'finishing';
             await Promise.all(writers);
-            await expectLedgersHold(url, ledgers);
+            await expectLedgersHold(server.url, ledgers);
         },
     };
 }
