@@ -20,6 +20,7 @@ ALTER TABLE "sessions" ADD COLUMN "round" integer DEFAULT 1 NOT NULL;--> stateme
 ALTER TABLE "sessions" ADD COLUMN "device_id" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "uncut" jsonb;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "kept_whole" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "closed_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "saved_until" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "interim_removals" jsonb;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "daily_goal_min" integer;--> statement-breakpoint

@@ -27,12 +27,11 @@ import { storedAddressKey } from '@/services/account/deletedAccounts';
 import type { ServiceContext } from '@/services/context';
 import { createHistogramCache } from '@/services/league/histogramCache';
 import { createTotalsNews } from '@/services/squads/totalsNews';
-import { forgetExpired } from '@/services/upkeep';
+import { forgetExpired, watchForDueWork } from '@/services/upkeep';
 
 import { fillMissingLooks } from './services/account/names/names';
 import type { Clock } from './services/ports';
 import { createCatalogueService } from './services/studies/catalogue';
-import { watchForDueWork } from './services/upkeep';
 
 export type { CodeDelivery };
 

@@ -28,6 +28,7 @@ export interface Ended {
     at: number;
     tappedAt: number;
     by: 'finish' | 'pause' | 'answer' | 'elsewhere';
+    wasCorrected?: boolean;
 }
 
 /** News that another device has ended study that this one timed. */

@@ -7,7 +7,7 @@ import type { Outage } from '@/viewModels';
 import type { SubjectChoice } from './ledger';
 
 export type StoppingTap =
-    | { kind: 'finish' | 'pause' | 'break' }
+    | { kind: 'finish' | 'pause' | 'break' | 'takeOver' }
     | { kind: 'switch'; subject: SubjectChoice };
 
 /** What is true only while the app runs. */

@@ -69,14 +69,25 @@ export function createTimerCommands(account: AccountData) {
         const timer = before && step(before);
         if (timer && timer !== before)
             commit(account, { timer }, [lastTapOf(timer)]);
-        settle(account);
+        settle(account, clock.now());
+    }
+
+    function carryOnFrom(theirs: Timer) {
+        const at = clock.stampStart();
+        const timer = carryOn(theirs, account.newId(), at);
+        begin(timer, [takeOverWith(timer, at)]);
+        forgetElsewhere(account);
     }
 
     function stopAt(stopping: StoppingTap, at: number) {
         const timer = usable();
-        const theirs = elsewhere(account);
-        if (!timer)
-            return theirs && !current() && finishElsewhere(account, theirs, at);
+        if (!timer) {
+            const theirs = !current() && elsewhere(account);
+            if (!theirs) return;
+            return stopping.kind === 'takeOver'
+                ? carryOnFrom(theirs)
+                : finishElsewhere(account, theirs, at);
+        }
         switch (stopping.kind) {
             case 'finish':
                 return finishAt(account, timer, at);
@@ -108,7 +119,9 @@ export function createTimerCommands(account: AccountData) {
             stopAt({ kind: 'pause' }, stoppedAt);
             if (!current()) return;
         }
-        stopAt(heldTap, stoppedAt ?? clock.now());
+        // What stopped hours ago is not there to be taken over.
+        const isOver = heldTap.kind === 'takeOver' && stoppedAt;
+        stopAt(isOver ? { kind: 'finish' } : heldTap, stoppedAt ?? clock.now());
     }
 
     // The hours that raised the question may have been a wrong clock's.
@@ -157,6 +170,12 @@ export function createTimerCommands(account: AccountData) {
         },
         discard,
         keepGoing,
+        /** The timer that ended no longer says where its sitting stands. */
+        noteCorrected(sittingId: string) {
+            const { ended } = ledger.getState();
+            if (ended?.timer.sitting.id === sittingId)
+                ledger.setState({ ended: { ...ended, wasCorrected: true } });
+        },
         canCarryOn: (ended: Ended) => canCarryOn(account, ended),
 
         answer,
@@ -189,12 +208,8 @@ export function createTimerCommands(account: AccountData) {
         /** Carries on the other device's sitting or, if this one has its own, ends that. */
         takeOver() {
             const [ours, theirs] = [current(), elsewhere(account)];
-            if (ours) return theirs ? insist(account, ours) : undefined;
-            if (!theirs) return;
-            const at = clock.stampStart();
-            const timer = carryOn(theirs, account.newId(), at);
-            begin(timer, [takeOverWith(timer, at)]);
-            forgetElsewhere(account);
+            if (ours && theirs) insist(account, ours);
+            else stop({ kind: 'takeOver' }, clock.now(), theirs);
         },
         finishElsewhere: () =>
             !current() &&

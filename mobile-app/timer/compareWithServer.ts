@@ -88,6 +88,9 @@ export async function compareWithServer(
     const stored = data.timer && timerFromWire(data.timer);
     const isOwn = data.timer?.deviceId === deviceId || stored?.id === ours?.id;
     const theirs = isOwn ? null : stored;
+    // A question about their timer does not pass to the next one.
+    if (!ours && theirs?.id !== otherDevice.getState().timer?.id)
+        account.status.setState({ heldTap: null });
     if (theirs || otherDevice.getState().timer)
         otherDevice.setState({ timer: theirs, seenAt: clock.now() });
     noteShortened(account, data.shortened ?? []);
@@ -96,8 +99,9 @@ export async function compareWithServer(
 
     // The margin keeps us from offering one that the server calls ended.
     const soon = clock.now() + LIMITS.clockToleranceMs;
-    const isUnheard =
-        ledger.getState().timer === ours && !theirs && stored?.id !== ours?.id;
+    const isHeard =
+        stored?.id === ours?.id && stored && isLive(stored, clock.now());
+    const isUnheard = ledger.getState().timer === ours && !theirs && !isHeard;
     if (ours && isUnheard && isLive(ours, soon))
         commit(account, {}, [startOf(ours)], ours.id);
     return true;

@@ -1,8 +1,10 @@
 import {
     canDiscard,
+    cutSpan,
     hasLapsed,
     isDueToSplit,
     LIMITS,
+    liveUntil,
     sittingFocusMs,
     type Span,
     spanUntil,
@@ -17,7 +19,7 @@ import type { Ended, Timer } from '@/stores/ledger';
 
 import { commit } from './commit';
 import { splitAtLastResume } from './joins';
-import { clearingOf, isFirstPart, writesToSave } from './records';
+import { isFirstPart, writesToSave } from './records';
 
 // Each way in which a sitting ends on this device.
 
@@ -42,16 +44,25 @@ export function end(
     );
 }
 
-function save(account: AccountData, timer: Timer, span: Span, by: Ended['by']) {
+/** Even an empty record is sent, to replace whatever the server has saved. */
+function save(
+    account: AccountData,
+    timer: Timer,
+    span: Span,
+    { by, closedAt }: { by: Ended['by']; closedAt: number }
+) {
     const at = span.endedAt;
-    const writes = isWorthSaving(timer, at)
-        ? writesToSave(timer, span)
-        : [clearingOf(timer, at)];
-    end(account, { timer, at, by }, writes);
+    const kept = isWorthSaving(timer, at)
+        ? span
+        : cutSpan(span, span.startedAt);
+    end(account, { timer, at, by }, writesToSave(timer, kept, { closedAt }));
 }
 
 export const finishAt = (account: AccountData, timer: Timer, at: number) =>
-    save(account, timer, stopStopwatch(timer, at), 'finish');
+    save(account, timer, stopStopwatch(timer, at), {
+        by: 'finish',
+        closedAt: account.clock.now(),
+    });
 
 /** For a forgotten timer, whose end is the user's guess. */
 export function finishAsAdded(account: AccountData, timer: Timer, at: number) {
@@ -76,14 +87,18 @@ export function discardIfEmpty(account: AccountData, timer: Timer): boolean {
 }
 
 /** Applies what the passing of time has decided, whether or not the app was open. */
-export function settle(account: AccountData) {
+export function settle(account: AccountData, touchedAt = 0) {
     const { timer } = account.ledger.getState();
     const now = account.clock.now();
     if (!timer) return;
     if (!hasLapsed(timer, now)) {
         if (isDueToSplit(timer, now)) splitAtLastResume(account, timer);
     } else if (!discardIfEmpty(account, timer)) {
-        save(account, timer, spanUntilLastPause(timer), 'pause');
+        const closedAt = Math.max(liveUntil(timer), touchedAt);
+        save(account, timer, spanUntilLastPause(timer), {
+            by: 'pause',
+            closedAt,
+        });
     }
 }
 

@@ -1,7 +1,16 @@
-import type { Interval, Sitting } from '@study-timer-friends/rules';
+import {
+    focusIntervals,
+    type Interval,
+    type Sitting,
+    spanUntilLastPause,
+    totalMs,
+    withoutCarried,
+} from '@study-timer-friends/rules';
 
 import type { AccountData } from '@/api/accountData';
 import type { Write } from '@/api/queue/writes';
+import type { SessionPost } from '@/api/resources/sessions/writes';
+import { progressOf } from '@/api/resources/timer/wire';
 import { isTimerWrite } from '@/api/resources/timer/writes';
 import type { Timer } from '@/stores/ledger';
 
@@ -10,28 +19,66 @@ type Restamp = (at: number) => number;
 const restampPauses = (pauses: Interval[], restamp: Restamp) =>
     pauses.map(({ from, to }) => ({ from: restamp(from), to: restamp(to) }));
 
-const restampSitting = ({ id, startedAt }: Sitting, restamp: Restamp) => ({
+const restampStart = ({ id, startedAt }: Sitting, restamp: Restamp) => ({
     id,
     startedAt: restamp(startedAt),
 });
 
-function restampTimer(timer: Timer, restamp: Restamp): Timer {
+/** How much shorter the last `ms` of that focus becomes. */
+function lostFromLast(stretches: Interval[], ms: number, restamp: Restamp) {
+    let lostMs = 0;
+    for (const { from: began, to } of [...stretches].reverse()) {
+        const from = Math.max(began, to - ms);
+        lostMs += to - from - (restamp(to) - restamp(from));
+        ms -= to - from;
+    }
+    return lostMs;
+}
+
+/** `posts` hold the earlier sessions that the same clock stamped. */
+function restampTimer(
+    timer: Timer,
+    restamp: Restamp,
+    posts: SessionPost[]
+): Timer {
+    const own = focusIntervals(spanUntilLastPause(timer));
+    const earlier = posts
+        .filter(
+            ({ id, sitting }) =>
+                sitting?.id === timer.sitting.id && id !== timer.id
+        )
+        .flatMap(({ span }) => focusIntervals(span))
+        .filter(({ to }) => to <= timer.startedAt);
+    const ownMs = totalMs(own);
+    const lostFrom = (carriedMs: number) =>
+        lostFromLast([...earlier, ...own], carriedMs + ownMs, restamp) -
+        lostFromLast(own, ownMs, restamp);
     return {
-        ...timer,
-        sitting: restampSitting(timer.sitting, restamp),
+        ...withoutCarried(
+            timer,
+            lostFrom(timer.carriedMs),
+            lostFrom(timer.length?.carriedMs ?? 0)
+        ),
+        sitting: restampStart(timer.sitting, restamp),
         startedAt: restamp(timer.startedAt),
         pauses: restampPauses(timer.pauses, restamp),
         pausedAt: timer.pausedAt && restamp(timer.pausedAt),
     };
 }
 
-function restampWrite(write: Write, restamp: Restamp): Write {
+function restampWrite(
+    write: Write,
+    restamp: Restamp,
+    posts: SessionPost[]
+): Write {
     // The times of added study are the user's own words.
     if (write.kind === 'session.post' && write.source === 'timed') {
         const { startedAt, endedAt, pauses } = write.span;
         return {
             ...write,
-            sitting: write.sitting && restampSitting(write.sitting, restamp),
+            sitting: write.sitting && restampStart(write.sitting, restamp),
+            closedAt: write.closedAt && restamp(write.closedAt),
+            next: write.next && restampStart(write.next, restamp),
             span: {
                 startedAt: restamp(startedAt),
                 endedAt: restamp(endedAt),
@@ -50,7 +97,9 @@ function restampWrite(write: Write, restamp: Restamp): Write {
     if (!isTimerWrite(write)) return write;
     return {
         ...write,
-        ...('timer' in write && { timer: restampTimer(write.timer, restamp) }),
+        ...('timer' in write && {
+            timer: restampTimer(write.timer, restamp, posts),
+        }),
         ...('at' in write && { at: restamp(write.at) }),
         ...('runningSince' in write && {
             runningSince: restamp(write.runningSince),
@@ -71,18 +120,27 @@ export function followClock({ clock, ledger }: AccountData) {
         // Stamps stay in order, however the fault's moment was misjudged.
         const restamp: Restamp = (at) =>
             at >= since ? at - aheadMs : Math.min(at, since - aheadMs);
+        const posts = queue.flatMap(({ write }) =>
+            write.kind === 'session.post' ? write : []
+        );
+        const restamped = timer && restampTimer(timer, restamp, posts);
+        // Taps that wait would tell other devices of the progress that the wrong clock made.
+        const withProgress = (write: Write) =>
+            'progress' in write && write.id === restamped?.id
+                ? { ...write, progress: progressOf(restamped) }
+                : write;
         ledger.setState({
             correctedAt: clock.now(),
-            timer: timer && restampTimer(timer, restamp),
+            timer: restamped,
             ended: ended && {
                 ...ended,
-                timer: restampTimer(ended.timer, restamp),
+                timer: restampTimer(ended.timer, restamp, posts),
                 at: restamp(ended.at),
                 tappedAt: restamp(ended.tappedAt),
             },
             queue: queue.map((entry) => ({
                 ...entry,
-                write: restampWrite(entry.write, restamp),
+                write: withProgress(restampWrite(entry.write, restamp, posts)),
             })),
         });
     });

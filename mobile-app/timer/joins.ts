@@ -1,6 +1,7 @@
 import {
     carryOn,
     cutByTakeOvers,
+    cutSpan,
     focusMs,
     LIMITS,
     sinceLastResume,
@@ -34,10 +35,14 @@ function handOn(
     next: Timer,
     takeOvers?: TakeOver[]
 ) {
-    const saving =
-        spanFocusMs(span) > 0
-            ? writesToSave(timer, span, { takeOvers })
-            : [clearingOf(timer, span.endedAt)];
+    const saving = writesToSave(
+        timer,
+        spanFocusMs(span) > 0 ? span : cutSpan(span, span.startedAt),
+        {
+            takeOvers,
+            next: { id: next.id, startedAt: next.startedAt },
+        }
+    );
     commit(
         account,
         { timer: unheard(next) },

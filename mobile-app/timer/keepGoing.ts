@@ -9,7 +9,6 @@ import {
     paperLeftMs,
     pauseStopwatch,
     resumeStopwatch,
-    spanFocusMs,
     startStopwatch,
 } from '@study-timer-friends/rules';
 
@@ -46,9 +45,9 @@ function sessionOf(
 /** Whether going on now would be the same sitting. */
 export function canCarryOn(
     { clock, profile }: AccountData,
-    { timer, at, tappedAt, by }: Ended
+    { timer, at, tappedAt, by, wasCorrected }: Ended
 ): boolean {
-    if (by === 'answer') return false;
+    if (by === 'answer' || wasCorrected) return false;
     const now = clock.now();
     const stoppedAt = timer.pausedAt ?? at;
     if (paperLeftMs(timer.length, focusMs(timer, at)) > 0) {
@@ -103,15 +102,13 @@ export function planToKeepGoing(account: AccountData, ended: Ended) {
         subjectId: session.subjectId,
         subjectName: session.subjectName,
     };
-    const wasCorrected =
-        session && spanFocusMs(session) + MINUTE_MS <= focusMs(timer, at);
     const hasNote = Boolean(
         session?.note || account.noteDrafts.getState().bySession[timer.id]
     );
     const isOwn = ended.by !== 'elsewhere';
     const isBareStart = isOwn && canDiscard(timer, at) && !hasNote;
 
-    const isSame = canCarryOn(account, ended) && !wasCorrected;
+    const isSame = canCarryOn(account, ended);
     const goOn =
         isBareStart || (isOwn && !isWorthSaving(timer, at))
             ? timerAgain

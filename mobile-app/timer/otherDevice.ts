@@ -111,6 +111,7 @@ export function yieldTo(
         writesToSave(timer, timed, { takeOvers }),
         id
     );
+    account.status.setState({ heldTap: null });
     markTold(account, id);
 }
 

@@ -36,7 +36,9 @@ export const isFirstPart = ({ id, sitting }: Timer) => id === sitting.id;
 export function writesToSave(
     timer: Timer,
     span: Span,
-    details: Partial<Pick<SessionPost, 'source' | 'takeOvers'>> = {}
+    details: Partial<
+        Pick<SessionPost, 'source' | 'takeOvers' | 'closedAt' | 'next'>
+    > = {}
 ): Write[] {
     const { id, subjectId, subjectName, taskId, seenFocusMs, sitting, round } =
         timer;

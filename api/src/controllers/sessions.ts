@@ -64,6 +64,8 @@ const posted = z.object({
     sitting: sitting.optional(),
     round: round.optional(),
     deviceId: textId.optional(),
+    closedAt: instant.optional(),
+    next: z.object({ id: uuid, startedAt: instant }).optional(),
 });
 
 /** The start and id of a page's last session. Clients treat it as opaque. */

@@ -11,7 +11,10 @@ import {
 import { describe, expect, test } from 'vitest';
 
 import { findSitting, joinBySubject } from '@/api/resources/sessions/joined';
-import { writesToCorrect } from '@/screenData/sessions/corrections';
+import {
+    correctionsOf,
+    writesToCorrect,
+} from '@/screenData/sessions/corrections';
 import { CHEMISTRY, PHYSICS, setUpRealServer } from '@/test/realServer';
 import { simulatePhone } from '@/test/simulatedPhone';
 import type { Topic } from '@/timer/topics';
@@ -214,13 +217,15 @@ describe('Keep going', () => {
     test('does not bring back time that a correction took out', async () => {
         const { phone, timer, finish } = await begin();
         const { id, startedAt } = phone.ledger.timer!;
-        server.pass(60);
+        server.pass(30);
+        timer.switchSubject(PHYSICS);
+        server.pass(30);
         timer.finish();
-        phone.account.writes.add({
-            kind: 'session.edit',
-            id,
-            changes: { endedAt: startedAt + 20 * MINUTE_MS },
-        });
+        const sitting = findSitting(phone.shown(), id)!;
+        correctionsOf(phone.account, sitting, {
+            dayText: '',
+            bySubject: [],
+        }).endTime.onSave(startedAt + 20 * MINUTE_MS);
         timer.keepGoing();
         expect(readTimer(phone.ledger.timer!, server.now).shownMs).toBe(0);
         server.pass(10);
@@ -418,3 +423,86 @@ test('a correction takes a break out of the middle, across a join', async () => 
     ]);
     expect((await student.division()).minutes).toBe(35);
 });
+
+test('a correction that is sent twice leaves a short part counted', async () => {
+    const { student, phone, timer, finish } = await begin();
+    const { id, startedAt } = phone.ledger.timer!;
+    server.pass(20.5);
+    timer.switchSubject(PHYSICS);
+    server.pass(39.5);
+    await finish();
+    phone.network = 'losing replies';
+    writesToCorrect(findSitting(phone.shown(), id)!, {
+        pause: {
+            from: startedAt + 22 * MINUTE_MS,
+            to: startedAt + 58 * MINUTE_MS,
+        },
+    }).forEach(phone.account.writes.add);
+    await phone.settled();
+    await phone.reconnect();
+    expect(await student.sessions()).toMatchObject([
+        { durationMin: 4, counted: true },
+        { durationMin: 20 },
+    ]);
+});
+
+describe('a sitting that is open at Sunday midnight has until Monday noon', () => {
+    async function sundayNight() {
+        server.goTo('22:00', 5);
+        const night = await begin();
+        const minutes = async () =>
+            (await night.student.ask('/league/last-week')).result?.minutes;
+        return { ...night, minutes, stoppedAt: server.now + 80 * MINUTE_MS };
+    }
+
+    test.each(['finish', 'pause'] as const)(
+        'though the answer to %s ends it earlier',
+        async (command) => {
+            const { phone, timer, minutes, stoppedAt } = await sundayNight();
+            server.goTo('07:00', 6);
+            timer[command]();
+            timer.answer(stoppedAt);
+            expect(phone.shown()).toMatchObject([{ counted: true }]);
+            await phone.sync();
+            expect(await minutes()).toBe(80);
+        }
+    );
+
+    test('though only a part with no focus reaches it', async () => {
+        const { phone, timer, minutes } = await sundayNight();
+        phone.network = 'offline';
+        server.goTo('23:50', 5);
+        timer.pause();
+        timer.switchSubject(PHYSICS);
+        server.goTo('00:05', 6);
+        timer.finish();
+        server.goTo('08:00', 6);
+        expect(phone.shown()).toMatchObject([{ counted: true }]);
+        await phone.reconnect();
+        expect(await minutes()).toBe(110);
+    });
+});
+
+test.each([
+    ['a new round', 20],
+    ['a switch', 30],
+])(
+    'the digits are put right after %s on a clock that had jumped ahead',
+    async (join, shownMin) => {
+        const isRound = join === 'a new round';
+        const { phone, timer, reading } = await begin({
+            length: isRound ? focusLength(25) : null,
+        });
+        server.pass(25);
+        phone.network = 'offline';
+        phone.clockErrorMs = HOUR_MS;
+        if (isRound) {
+            timer.takeBreak();
+            server.pass(5);
+            timer.resume();
+        } else timer.switchSubject(PHYSICS);
+        server.pass(5);
+        await phone.reconnect();
+        expect(minutesOf(reading())).toBe(shownMin);
+    }
+);

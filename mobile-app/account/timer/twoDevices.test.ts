@@ -496,8 +496,10 @@ describe('Take over gives one answer in any order', () => {
         phone.timer.finish();
         await phone.settled();
         expect(await student.sessions()).toMatchObject([
+            { ...PHYSICS, durationMin: 10 },
             { ...CHEMISTRY, durationMin: 60 },
         ]);
+        expect((await student.division()).minutes).toBe(60);
     });
 
     test.each(['nothing', 'an end time'])(

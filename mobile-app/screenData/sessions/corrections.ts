@@ -35,13 +35,15 @@ export function writesToCorrect(
 }
 
 export function correctionsOf(
-    { writes, notes }: Account,
+    { writes, notes, timer }: Account,
     sitting: JoinedSession,
     { dayText, bySubject }: { dayText: string; bySubject: SubjectTag[] }
 ): Omit<CorrectionsData, 'subjects'> {
     const { parts, timezone, startedAt, endedAt } = sitting;
-    const correct = (correction: SpanCorrection) =>
+    function correct(correction: SpanCorrection) {
+        timer.noteCorrected(sitting.sitting.id);
         writesToCorrect(sitting, correction).forEach(writes.add);
+    }
     const pausedMin = wholeMinutes(sitting.pausedMs);
     const timeAt = (fraction: number) =>
         localTime(startedAt + (endedAt - startedAt) * fraction, timezone);
@@ -76,6 +78,7 @@ export function correctionsOf(
             }
         },
         onDelete() {
+            timer.noteCorrected(sitting.sitting.id);
             for (const { id } of parts) {
                 notes.drop(id);
                 writes.add({ kind: 'session.delete', id });

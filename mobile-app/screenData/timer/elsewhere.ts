@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useZone } from '@/api/resources/account/queries';
-import { OtherTimer } from '@/components/timer/OtherTimer';
+import type { OtherTimer } from '@/components/timer/OtherTimer';
 import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';

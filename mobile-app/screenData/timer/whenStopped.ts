@@ -11,8 +11,8 @@ import {
 
 import { useAccount } from '@/account/AccountContext';
 import { useToday, useZone } from '@/api/resources/account/queries';
-import { ForgottenTimerScreen } from '@/components/timer/ForgottenTimerScreen';
-import { UnattendedTimerScreen } from '@/components/timer/UnattendedTimerScreen';
+import type { ForgottenTimerScreen } from '@/components/timer/ForgottenTimerScreen';
+import type { UnattendedTimerScreen } from '@/components/timer/UnattendedTimerScreen';
 import { timeText } from '@/device/clockText';
 import { haptic } from '@/device/haptics';
 import type { ScreenData } from '@/screenData/ScreenData';

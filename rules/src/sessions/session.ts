@@ -12,6 +12,7 @@ import {
     type Interval,
     type Span,
     spanFocusMs,
+    spanOf,
     totalMs,
     withoutTime,
 } from './span';
@@ -83,29 +84,38 @@ export function measureSpan(
     };
 }
 
+export interface Closed {
+    endedAt: number;
+    /** When its timer stopped being open, if that was after its study ended. */
+    closedAt?: number | null;
+}
+
+export const openUntil = ({ endedAt, closedAt }: Closed) =>
+    Math.max(endedAt, closedAt ?? endedAt);
+
 /** Without Monday's grace, no study that crosses Sunday midnight could count. */
 export function hasGrace(
     { localDate: date, timezone }: { localDate: string; timezone: string },
-    endedAt: number,
+    closedAt: number,
     arrivedAt: number
 ) {
     return (
         date === weekAround(date).to &&
-        endedAt >= weekEndsAt(date, timezone) - MINUTE_MS &&
+        closedAt >= weekEndsAt(date, timezone) - MINUTE_MS &&
         arrivedAt < weekSettlesAt(date, timezone)
     );
 }
 
 /** Whether a timed session came in time for its week, and how much of it. */
 function judgeArrival(
-    span: Span,
+    span: Span & Closed,
     day: { localDate: string; timezone: string },
     arrivedAt: number,
     seenFocusMs: number | null
 ): Pick<JudgedSession, 'countableMin'> & { late: boolean } {
     const isInTime =
         arrivedAt < weekEndsAt(day.localDate, day.timezone) ||
-        hasGrace(day, span.endedAt, arrivedAt);
+        hasGrace(day, openUntil(span), arrivedAt);
     const seenMin = wholeMinutes(seenFocusMs ?? -MINUTE_MS);
     if (isInTime || wholeMinutes(spanFocusMs(span)) <= seenMin) {
         return { late: false, countableMin: null };
@@ -127,7 +137,7 @@ export function endingBy(span: Span, arrivedAt: number): Span {
  * `seenFocusMs` is how much of it the server had heard of in time.
  */
 export function judgeSession(
-    posted: Span & InSitting & { source: SessionSource },
+    posted: Span & InSitting & Closed & { source: SessionSource },
     arrivedAt: number,
     timezone: string,
     seenFocusMs: number | null = null
@@ -150,7 +160,7 @@ export function judgeSession(
     const span = endingBy(posted, arrivedAt);
     const day = { localDate: date, timezone };
     const { late, countableMin } = judgeArrival(
-        span,
+        { closedAt: posted.closedAt, ...spanOf(span) },
         day,
         arrivedAt,
         seenFocusMs
@@ -160,7 +170,7 @@ export function judgeSession(
 
 /** The focus of a timer's span if it is in time for its week now, and otherwise null. */
 export function focusSeenInTime(
-    timed: Span & InSitting,
+    timed: Span & InSitting & Closed,
     now: number,
     timezone: string
 ) {

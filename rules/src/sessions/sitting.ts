@@ -1,6 +1,11 @@
 import { wholeMinutes } from '../duration';
 import { LIMITS } from '../limits';
-import { hasGrace, type UncountedReason } from './session';
+import {
+    type Closed,
+    hasGrace,
+    openUntil,
+    type UncountedReason,
+} from './session';
 import { type Span, spanFocusMs } from './span';
 
 /** What a session's sitting can change of it. */
@@ -10,7 +15,7 @@ export interface Standing {
     countableMin: number | null;
 }
 
-export interface SittingPart extends Span, Standing {
+export interface SittingPart extends Span, Closed, Standing {
     id: string;
     localDate: string;
     weekKey: string;
@@ -49,7 +54,7 @@ export function standingsInSitting(
         parts.reduce((sum, part) => sum + spanFocusMs(part), 0)
     );
     const byLength = totalMin < LIMITS.minCountedMin ? 'too_short' : null;
-    const lastEnd = Math.max(...parts.map(({ endedAt }) => endedAt));
+    const closedAt = Math.max(...parts.map(openUntil));
     const minutesOf = carryingSeconds();
 
     return new Map(
@@ -57,7 +62,7 @@ export function standingsInSitting(
             const wasLate = part.uncountedReason === 'synced_late';
             const isExcused =
                 (wasLate || part.countableMin !== null) &&
-                hasGrace(part, lastEnd, part.arrivedAt ?? Infinity);
+                hasGrace(part, closedAt, part.arrivedAt ?? Infinity);
             const standing: Standing = {
                 durationMin: minutesOf(part.weekKey, spanFocusMs(part)),
                 uncountedReason:

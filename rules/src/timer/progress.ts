@@ -84,6 +84,20 @@ export function carryOn<T extends SittingTimer>(
     });
 }
 
+/** The same progress, less focus that turns out not to have happened. */
+export function withoutCarried<T extends Progress>(
+    progress: T,
+    sittingMs: number,
+    roundMs = sittingMs
+): T {
+    const { length, carriedMs } = progress;
+    return {
+        ...progress,
+        carriedMs: carriedMs - sittingMs,
+        length: length && { ...length, carriedMs: length.carriedMs - roundMs },
+    };
+}
+
 /** An id that any tab or launch would work out alike. */
 export function idAfter(id: string): string {
     const last = (parseInt(id.slice(-8), 16) + 1) % 2 ** 32;

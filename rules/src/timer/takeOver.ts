@@ -59,7 +59,7 @@ function endOfStretch(
                 !isTaker(timed, tap) &&
                 (tap.endsOnly ?? timed.sitting.id) === timed.sitting.id
         )
-        .filter(({ at }) => at >= from && at >= reclaimedAt)
+        .filter(({ at }) => from <= at && at <= to && at >= reclaimedAt)
         .map(({ startedAt, runningSince, at }) =>
             // One that began during the taker's pause keeps the time until it resumed.
             Math.max(

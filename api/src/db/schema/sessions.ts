@@ -62,6 +62,8 @@ export const sessions = pgTable(
         uncut: jsonb('uncut').$type<Span>(),
         /** The user went on studying there, so no Take over cuts it. */
         keptWhole: boolean('kept_whole').notNull().default(false),
+        /** When its timer stopped being open, which decides Monday's grace. */
+        closedAt: instant('closed_at'),
         /** Its sitting's study up to here was saved in time, by a Take over. */
         savedUntil: instant('saved_until'),
         /**

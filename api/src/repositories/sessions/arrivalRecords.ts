@@ -79,6 +79,7 @@ const PART = named({
     weekKey: sessions.weekKey,
     timezone: sessions.timezone,
     arrivedAt: epochMs(sessions.arrivedAt),
+    closedAt: epochMs(sessions.closedAt),
     savedUntil: epochMs(sessions.savedUntil),
 });
 

@@ -108,13 +108,13 @@ export async function listCutWithin(
     return rows.map(withSitting);
 }
 
-/** Nothing is left of it, and its row stays only for what its device may yet send. */
+/** Nothing is left of it, and its row stays only for what its device or its sitting may yet need. */
 export const isEmptied = (row: Omit<SessionRow, 'timerSeenAt'>) =>
     row.endedAt === row.startedAt &&
-    (row.takenOverAt !== null || row.interimRemovals !== null);
+    (row.takenOverAt ?? row.interimRemovals ?? row.sittingId) !== null;
 
 const IS_EMPTIED = sql`(${sessions.endedAt} = ${sessions.startedAt}
-    and (${sessions.takenOverAt} is not null or ${sessions.interimRemovals} is not null))`;
+    and num_nonnulls(${sessions.takenOverAt}, ${sessions.interimRemovals}, ${sessions.sittingId}) > 0)`;
 
 /** Newest first. */
 export async function list(

@@ -1,6 +1,8 @@
 import {
     correctSpan,
+    cutByTakeOvers,
     DAY_MS,
+    focusSeenInTime,
     type Interval,
     LIMITS,
     measureSpan,
@@ -109,6 +111,13 @@ function changesFor(
     };
 }
 
+const scoredPartOf = (session: Stored) => [
+    spanOf(session),
+    session.subjectId,
+    session.durationMin,
+    session.uncountedReason,
+];
+
 async function store(
     context: ServiceContext,
     account: Account,
@@ -117,10 +126,7 @@ async function store(
 ) {
     await sessionRows.update(context.database, stored, changes);
     const next = { ...stored, ...changes };
-    if (
-        next.subjectId !== stored.subjectId ||
-        !isDeepStrictEqual(spanOf(next), spanOf(stored))
-    ) {
+    if (!isDeepStrictEqual(scoredPartOf(next), scoredPartOf(stored))) {
         await settleSitting(context, account, stored.sitting.id, [
             stored,
             next,
@@ -151,6 +157,30 @@ export async function correct(
     return toReply(session);
 }
 
+const reachOf = ({ startedAt, at }: TakeOver) => ({
+    from: Math.min(startedAt, at) - DAY_MS,
+    to: at,
+});
+
+/** The study that took over would be too late to make up for such a cut. */
+export async function cutsClosedWeek(
+    { database, clock }: ServiceContext,
+    userId: string,
+    tap: TakeOver
+) {
+    const nearby = await sessionRows.listTimedWithin(
+        database,
+        userId,
+        reachOf(tap)
+    );
+    return nearby.some(
+        (stored) =>
+            stored.uncountedReason === null &&
+            focusSeenInTime(stored, clock(), stored.timezone) === null &&
+            cutByTakeOvers(stored, [tap]).takenOverAt !== null
+    );
+}
+
 /** Applies the user's Take overs afresh to the sessions that this one may touch. */
 export async function recutAround(
     context: ServiceContext,
@@ -158,12 +188,13 @@ export async function recutAround(
     tap: TakeOver
 ) {
     const { database } = context;
-    const from = Math.min(tap.startedAt, tap.at) - DAY_MS;
-    const nearby = await sessionRows.listTimedWithin(database, account.id, {
-        from,
-        to: tap.at,
-    });
-    const taps = await takeOverRows.listSince(database, account.id, from);
+    const reach = reachOf(tap);
+    const nearby = await sessionRows.listTimedWithin(
+        database,
+        account.id,
+        reach
+    );
+    const taps = await takeOverRows.listSince(database, account.id, reach.from);
     for (const stored of nearby) {
         const changes = recut(stored, taps);
         const isSame = isDeepStrictEqual(

@@ -3,6 +3,7 @@ import {
     idAfter,
     sittingProblem,
     spanProblem,
+    withoutTime,
 } from '@study-timer-friends/rules';
 
 import { Refusal, refuseProblem } from '@/errors';
@@ -14,7 +15,7 @@ import { announceTimer } from '@/services/squads/presence';
 import { requireSubject } from '@/services/studies/subjects';
 
 import type { TimedRecord } from './sessionDecision';
-import { findLiving, toReply } from './sessionHistory';
+import { findLiving, findTimerEnd, toReply } from './sessionHistory';
 import { saveRecord } from './sessionSaving';
 
 const problemOf = ({ clock }: ServiceContext, posted: TimedRecord) =>
@@ -44,6 +45,39 @@ async function addAfter(
     return { session: interim, endedTimer, changed: true };
 }
 
+/**
+ * What a Take over saved beyond the end of this record passes to the timer
+ * that went on from it, with the user's corrections.
+ */
+async function passOnRest(
+    context: ServiceContext,
+    account: Account,
+    interim: sessionRows.StoredSession,
+    next: NonNullable<TimedRecord['next']>
+) {
+    const { takenOverAt, interimEdits, pauses } = interim;
+    if (takenOverAt === null || takenOverAt <= next.startedAt) return;
+    if (next.startedAt < interim.startedAt) return;
+    if ((await findTimerEnd(context, account.id, next.id)) !== null) return;
+    const endedAt = Math.max(interim.endedAt, next.startedAt);
+    const rest = {
+        ...interim,
+        ...withoutTime(
+            { startedAt: next.startedAt, endedAt, pauses: [] },
+            pauses
+        ),
+        id: next.id,
+        note: null,
+        interimEdits: interimEdits!.filter((field) => field !== 'note'),
+    };
+    await saveRecord(
+        context,
+        account,
+        { ...rest, interim: { takenOverAt } },
+        { isLocked: true, replaced: rest }
+    );
+}
+
 /** Settles any post, and cannot lose a race. */
 async function receiveUnderLock(
     context: ServiceContext,
@@ -68,6 +102,8 @@ async function receiveUnderLock(
                 { ...posted, subjectId: stored.subjectId },
                 terms
             )));
+    if (saved && stored && posted.next)
+        await passOnRest(context, account, stored, posted.next);
     if (saved) return { changed: true, ...saved };
     await requireSubject(context, account.id, posted.subjectId);
     throw new Refusal('too_many_sessions');

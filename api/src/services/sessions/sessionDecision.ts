@@ -1,4 +1,5 @@
 import {
+    type Closed,
     cutByTakeOvers,
     cutSpan,
     datedAt,
@@ -8,6 +9,7 @@ import {
     judgeSession,
     measureSpan,
     MINUTE_MS,
+    openUntil,
     type SessionSource,
     shiftIntervals,
     type Sitting,
@@ -30,7 +32,7 @@ import { sittingColumnsOf } from '@/repositories/sessions/sittings';
 type Stored = sessionRows.StoredSession;
 
 /** Study as a device timed it, or as the server heard of it. */
-export interface TimedRecord extends Span {
+export interface TimedRecord extends Span, Closed {
     id: string;
     /** Not sent by release 0.2.0, whose every session stands alone. */
     sitting?: Sitting;
@@ -40,6 +42,8 @@ export interface TimedRecord extends Span {
     taskId: string | null;
     note: string | null;
     round: number;
+    /** The timer that went on from it, on the same device. */
+    next?: { id: string; startedAt: number };
     /** Given when the server saves a timer itself. */
     interim?: { takenOverAt: number | null };
 }
@@ -101,7 +105,8 @@ function asTimed(record: TimedRecord, savedUntil: number, now: number) {
     const source = wasSaved ? 'timed' : record.source;
     const sitting = (source === 'timed' && record.sitting) || { id, startedAt };
     const span = wasSaved ? cutSpan(record, savedUntil) : endingBy(record, now);
-    return { id, deviceId, source, sitting, ...spanOf(span) };
+    const closedAt = Math.min(openUntil(record), now);
+    return { id, deviceId, source, sitting, closedAt, ...spanOf(span) };
 }
 
 type TimedSpan = ReturnType<typeof asTimed>;
@@ -194,6 +199,7 @@ export function decideSession(
             takenOverAt,
             uncut,
             source: timed.source,
+            closedAt: timed.closedAt,
             arrivedAt: now,
             keptWhole: replaced?.keptWhole ?? false,
             savedUntil:

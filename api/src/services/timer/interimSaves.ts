@@ -50,6 +50,7 @@ export async function saveInterim(
         ...{ id, deviceId, subjectId, ...span },
         sitting: progress ? sitting : undefined,
         source: 'timed' as const,
+        closedAt: liveUntil(timer),
         taskId: progress?.taskId ?? null,
         note: null,
         round: progress?.round ?? 1,

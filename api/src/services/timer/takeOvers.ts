@@ -1,4 +1,12 @@
-import { isLive, takenOverAt, type TakeOver } from '@study-timer-friends/rules';
+import {
+    byStart,
+    isLive,
+    MINUTE_MS,
+    spanFocusMs,
+    takenOverAt,
+    type TakeOver,
+    withoutCarried,
+} from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
 import type { Account } from '@/repositories/account/users';
@@ -7,7 +15,7 @@ import * as takeOverRows from '@/repositories/timer/takeOvers';
 import * as timerRows from '@/repositories/timer/timers';
 import { withAccount } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
-import { recutAround } from '@/services/sessions/corrections';
+import { cutsClosedWeek, recutAround } from '@/services/sessions/corrections';
 import { findTimerEnd } from '@/services/sessions/sessionHistory';
 import { announceTimer } from '@/services/squads/presence';
 import { requireSubject } from '@/services/studies/subjects';
@@ -27,7 +35,9 @@ type TakeOverTap = Start & { at?: number; runningSince?: number };
 /** Stores the tap, and cuts what it ends: saved sessions, and the user's timer. */
 async function apply(context: ServiceContext, account: Account, tap: TakeOver) {
     const { database } = context;
-    const isNew = await takeOverRows.insertIfNew(database, account.id, tap);
+    const isNew =
+        !(await cutsClosedWeek(context, account.id, tap)) &&
+        (await takeOverRows.insertIfNew(database, account.id, tap));
     if (isNew) await recutAround(context, account, tap);
 
     const timer = await timerRows.find(database, account.id);
@@ -60,6 +70,35 @@ async function isOver(context: ServiceContext, userId: string, start: Start) {
             await takeOverRows.listSince(database, userId, watch.startedAt)
         ) !== null
     );
+}
+
+/** Offline, a device takes over from what it last saw, and the other may have stopped since. */
+async function fromWhatWasSaved(
+    { database }: ServiceContext,
+    userId: string,
+    start: Start
+): Promise<Start> {
+    const { sitting, progress, startedAt, deviceId } = start;
+    if (!sitting || !progress) return start;
+    const earlier = (
+        await sessionRows.listInSitting(database, userId, sitting.id)
+    )
+        .filter((part) => part.startedAt < startedAt)
+        .sort(byStart);
+    const unstudiedMs = earlier.reduce(
+        (ms, part) => ms - spanFocusMs(part),
+        progress.carriedMs
+    );
+    const isAfterOther = (earlier.at(-1)?.deviceId ?? deviceId) !== deviceId;
+    if (!isAfterOther || unstudiedMs < MINUTE_MS) return start;
+    const roundMs = Math.min(
+        unstudiedMs,
+        Math.max(0, progress.length?.carriedMs ?? 0)
+    );
+    return {
+        ...start,
+        progress: withoutCarried(progress, unstudiedMs, roundMs),
+    };
 }
 
 async function tell(context: ServiceContext, userId: string) {
@@ -101,8 +140,9 @@ export async function takeOver(
                 return { outcome: new Refusal('timer_ended'), isNew };
             if (remaining && !isOwn && isLive(remaining, now))
                 return { outcome: new Refusal('timer_running'), isNew };
+            const carriedOn = await fromWhatWasSaved(context, userId, start);
             return {
-                outcome: await begin(context, account, start),
+                outcome: await begin(context, account, carriedOn),
                 isNew: true,
             };
         }

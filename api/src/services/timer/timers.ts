@@ -72,8 +72,11 @@ export async function read(
     const now = context.clock();
     // The timer is read first: one that has gone has then left its session.
     const timer = await timerRows.find(database, userId);
+    // Its own device may have failed to store it, or its latest pause.
+    const isShown =
+        timer && (isLive(timer, now) || timer.deviceId === deviceId);
     return {
-        timer: timer && isLive(timer, now) ? withState(timer) : null,
+        timer: isShown ? withState(timer) : null,
         endedAt:
             id && id !== timer?.id
                 ? await findTimerEnd(context, userId, id)

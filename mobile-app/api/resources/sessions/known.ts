@@ -1,4 +1,5 @@
 import {
+    type Closed,
     correctSpan,
     countOnce,
     cutByTakeOvers,
@@ -22,12 +23,13 @@ import type { Session } from '@/api/types';
 import type { SubjectChoice, Timer } from '@/stores/ledger';
 
 import {
+    isEmptyPost,
     isSessionWrite,
     type SessionChanges,
     type SessionPost,
 } from './writes';
 
-interface MergedSession extends JudgedSession, SubjectChoice {
+interface MergedSession extends JudgedSession, Closed, SubjectChoice {
     id: string;
     source: SessionSource;
     counted: boolean;
@@ -81,8 +83,9 @@ function fromPost(
         { id, sitting, deviceId: null, ...post.span },
         post.takeOvers ?? []
     );
+    const closedAt = post.closedAt ?? post.span.endedAt;
     const judged = judgeSession(
-        { source, sitting, ...cut.span },
+        { source, sitting, closedAt, ...cut.span },
         now,
         timezone,
         post.seenFocusMs
@@ -98,6 +101,7 @@ function fromPost(
             sitting,
             timezone,
             refusal,
+            closedAt,
         },
         ...judged,
         counted: judged.uncountedReason === null && refusal === null,
@@ -167,6 +171,7 @@ export function knownSessions(
 ): KnownSession[] {
     const byId = new Map(saved.map((one) => [one.id, fromServer(one, now)]));
     const changedSittings = new Set<string>();
+    const emptyIds = new Set<string>();
     for (const { write, refusal } of queue) {
         if (!isSessionWrite(write)) continue;
         let session = byId.get(write.id);
@@ -179,13 +184,15 @@ export function knownSessions(
                 timezone
             );
             byId.set(write.id, session);
+            if (isEmptyPost(write)) emptyIds.add(write.id);
         } else if (session && refusal === null) {
             if (write.kind === 'session.delete') byId.delete(write.id);
             else byId.set(write.id, edited(session, write.changes));
         }
         if (session) changedSittings.add(session.sitting.id);
     }
-    return withShares(restate([...byId.values()], changedSittings));
+    const restated = restate([...byId.values()], changedSittings);
+    return withShares(restated.filter(({ id }) => !emptyIds.has(id)));
 }
 
 /** The same sessions, and the timer as if it finished now. */

@@ -21,7 +21,10 @@ import {
 } from '@/api/queue/handler';
 import { waitingWrites } from '@/api/queue/waiting';
 import { zoneOf } from '@/api/resources/account/profileStore';
-import { noteAlreadySaved } from '@/api/resources/timer/alreadySaved';
+import {
+    noteAlreadySaved,
+    notePauseTakenOver,
+} from '@/api/resources/timer/alreadySaved';
 import { sittingToWire } from '@/api/resources/timer/wire';
 import type { Session } from '@/api/types';
 import { timeText } from '@/device/clockText';
@@ -40,6 +43,10 @@ export interface SessionPost extends SubjectChoice {
     /** These two come with a session that a timer made. */
     sitting?: Sitting;
     round?: number;
+    /** When its sitting ended, if that was after its study did. */
+    closedAt?: number;
+    /** The timer that went on from it. */
+    next?: { id: string; startedAt: number };
     /** The cuts that the server will make, so that it shows rightly meanwhile. */
     takeOvers?: TakeOver[];
 }
@@ -113,6 +120,7 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
         ...shared,
         effect: 'creates',
         isStamped: true,
+        alsoDelays: ({ next }) => (next ? [sessionRecord(next.id)] : []),
         // The week's room, the time and the server's catalogue can all change.
         retryableCodes: [
             'too_many_sessions',
@@ -120,17 +128,30 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
             'unknown_subject',
         ],
         async deliver(account, post) {
-            const { id, subjectId, source, taskId, span, round } = post;
+            const {
+                id,
+                subjectId,
+                source,
+                taskId,
+                span,
+                round,
+                closedAt,
+                next,
+            } = post;
             const body = {
                 ...{ id, subjectId, source, taskId, round },
                 ...spanToIso(span),
                 sitting: post.sitting && sittingToWire(post.sitting),
                 deviceId: account.deviceId,
+                closedAt: closedAt === undefined ? undefined : toIso(closedAt),
+                next: next && { id: next.id, startedAt: toIso(next.startedAt) },
             };
             const reply = account.client.postSession(null, body);
             const stored = await storeReply(account, id, reply);
             if (source === 'added' && stored?.source === 'timed') {
                 noteAlreadySaved(account, { ...post, ...span });
+            } else if (stored?.takenOverAt) {
+                notePauseTakenOver(account, id);
             }
         },
         describe({ span, subjectName }, { profile }) {
@@ -186,5 +207,12 @@ export const SESSION_WRITES: Handlers<SessionWrite> = {
 
 export const isSessionWrite = familyTest<SessionWrite>(SESSION_WRITES);
 
+/** It only tells the server that a timer ended with nothing to add to its sitting. */
+export const isEmptyPost = ({ id, span, sitting }: SessionPost) =>
+    span.endedAt === span.startedAt && id !== (sitting?.id ?? id);
+
 export const countWaitingSessions = (queue: QueueEntry<{ kind: string }>[]) =>
-    waitingWrites(queue).filter(({ kind }) => kind === 'session.post').length;
+    waitingWrites(queue)
+        .filter(isSessionWrite)
+        .filter((write) => write.kind === 'session.post' && !isEmptyPost(write))
+        .length;

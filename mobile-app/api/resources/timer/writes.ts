@@ -9,7 +9,7 @@ import { zoneOf } from '@/api/resources/account/profileStore';
 import type { Timer } from '@/stores/ledger';
 
 import { noteAlreadySaved } from './alreadySaved';
-import { timerToWire, type WireProgress } from './wire';
+import { timerFromWire, timerToWire, type WireProgress } from './wire';
 
 interface Moment {
     id: string;
@@ -52,6 +52,16 @@ function notePauseSeen(
         ledger.setState({ timer: { ...timer, seenFocusMs } });
 }
 
+/** The server knows how far the other device had really got. */
+function followCarried({ ledger }: WriteContext, sent: Timer, stored: Timer) {
+    const { timer } = ledger.getState();
+    if (timer?.id !== sent.id || timer.carriedMs <= stored.carriedMs) return;
+    const { length } = timer.round === stored.round ? stored : timer;
+    ledger.setState({
+        timer: { ...timer, carriedMs: stored.carriedMs, length },
+    });
+}
+
 const announcement = {
     recordsOf: () => [TIMER_RECORD],
     effect: 'announces',
@@ -74,12 +84,14 @@ export const TIMER_WRITES: Handlers<TimerWrite> = {
     },
     'timer.takeOver': {
         ...announcement,
-        deliver: ({ client, deviceId }, write) =>
-            client.takeOverTimer(null, {
-                ...timerToWire(write.timer, deviceId),
+        async deliver(account, write) {
+            const { data } = await account.client.takeOverTimer(null, {
+                ...timerToWire(write.timer, account.deviceId),
                 ...momentOf(write),
                 runningSince: toIso(write.runningSince),
-            }),
+            });
+            followCarried(account, write.timer, timerFromWire(data));
+        },
         makesStale: ['squads', 'sessions'],
     },
     'timer.pause': {
