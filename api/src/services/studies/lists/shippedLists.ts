@@ -60,7 +60,6 @@ const paper = z
     }));
 
 export type CatalogueSchool = z.output<typeof starterSchool>;
-export type CatalogueUniversity = z.output<typeof university>;
 export type CatalogueCourse = z.output<typeof course>;
 
 function readList<Row>(file: string, row: z.ZodType<Row>): Row[] {
