@@ -74,7 +74,10 @@ export function createCatalogueRepository(database: Database) {
         },
 
         /** Makes these the only listed schools. The others stay, for their students. */
-        async listOnly(rows: Omit<typeof schools.$inferInsert, 'source'>[], source: SchoolSource) {
+        async listOnly(
+            rows: Omit<typeof schools.$inferInsert, 'source'>[],
+            source: SchoolSource
+        ) {
             await database.sql
                 .update(schools)
                 .set({ listed: false, replacedBy: null });
