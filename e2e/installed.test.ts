@@ -142,13 +142,13 @@ test('with no worker, a page whose chunk is gone moves to the new build', async 
     const phone = await (await world.student('Stranded')).phone();
     const first = await buildOf(phone.page);
     await world.timeSession(phone, 30);
-    await phone.tap('Share sticker');
+    await phone.untilQuiet();
     await world.server.restart(await makeNextBuild());
     onTestFinished(() => world.server.restart());
 
     await Promise.all([
         phone.page.waitForEvent('load'),
-        phone.tap('Download sticker'),
+        phone.tap('Share sticker'),
     ]);
     expect(await buildOf(phone.page)).not.toBe(first);
     await phone.role('button', 'Download sticker').waitFor();

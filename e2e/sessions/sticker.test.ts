@@ -123,3 +123,59 @@ test('a past session in the week that clocks go back has seven bars', async () =
         true,
     ]);
 });
+
+/** A share sheet as Safari's: it opens only while the tap is being handled. */
+async function addShareSheet({ page }: Phone, refusal?: string) {
+    await page.evaluate(`
+        window.shared = [];
+        navigator.canShare = () => true;
+        addEventListener('click', () => {
+            window.inTap = true;
+            setTimeout(() => (window.inTap = false));
+        }, true);
+        navigator.share = async ({ files: [file] }) => {
+            const refusal = ${JSON.stringify(refusal)} ?? (!inTap && 'NotAllowedError');
+            shared.push({ name: file.name, type: file.type, refusal,
+                bytes: [...new Uint8Array(await file.arrayBuffer())] });
+            if (refusal) throw new DOMException('', refusal);
+        };
+    `);
+    type Shared = { refusal: unknown; bytes: number[] };
+    return () => page.evaluate<Shared[]>('shared');
+}
+
+test('a share sheet gets the file within the tap, and nothing is downloaded', async () => {
+    const phone = await (await world.student('Sharer')).phone();
+    const shared = await addShareSheet(phone);
+    const downloads: unknown[] = [];
+    phone.page.on('download', (download) => downloads.push(download));
+    await world.timeSession(phone, 30);
+    await phone.tap('Share sticker');
+    await phone.tap('Share');
+
+    await expect
+        .poll(shared)
+        .toMatchObject([
+            { name: 'study-sticker.png', type: 'image/png', refusal: false },
+        ]);
+    const png = PNG.sync.read(Buffer.from((await shared())[0]!.bytes));
+    expect(readSticker(png).bars).toHaveLength(7);
+    expect(downloads).toEqual([]);
+});
+
+test.each([
+    ['AbortError', 0],
+    ['NotAllowedError', 1],
+])('a share that ends in %s downloads %i files', async (refusal, files) => {
+    const phone = await (await world.student(refusal)).phone();
+    const shared = await addShareSheet(phone, refusal);
+    const downloads: unknown[] = [];
+    phone.page.on('download', (download) => downloads.push(download));
+    await world.timeSession(phone, 30);
+    await phone.tap('Share sticker');
+    await phone.tap('Share');
+
+    await expect.poll(shared).toHaveLength(1);
+    await phone.untilQuiet();
+    await expect.poll(() => downloads).toHaveLength(files);
+});

@@ -9,13 +9,13 @@ import { media } from './fakes/media';
 
 const AT_THREE_TIMES = { format: 'png', width: 900, height: 600 };
 
-function mountSticker(): View {
+function mountSticker() {
     const ref = createRef<View>();
     render(<View ref={ref} collapsable={false} />);
     const view = ref.current as View;
     view.measure = (report) => report(0, 0, 300, 200, 0, 0);
     // The test renderer gives views no native tag.
-    return Object.assign(view, { _nativeTag: 1 });
+    return stickerExport.prepare(Object.assign(view, { _nativeTag: 1 }));
 }
 
 it.each([
@@ -29,19 +29,19 @@ it.each([
 });
 
 it('hands the share sheet a PNG at three times the view', async () => {
-    await stickerExport.share(mountSticker());
+    await (await mountSticker()).share();
     expect(media.shared).toEqual([
         { ...AT_THREE_TIMES, mimeType: 'image/png' },
     ]);
 });
 
 it('saves to Photos without asking to read them', async () => {
-    expect(await stickerExport.save(mountSticker())).toBe('saved');
+    expect(await (await mountSticker()).save()).toBe('saved');
     expect(media.photos).toEqual([AT_THREE_TIMES]);
     expect(media.askedToRead).toBe(false);
 });
 
 it('reports a refusal', async () => {
     media.allowsPhotos = false;
-    expect(await stickerExport.save(mountSticker())).toBe('denied');
+    expect(await (await mountSticker()).save()).toBe('denied');
 });

@@ -8,11 +8,13 @@ import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Achievements } from '@/components/sessions/Achievements';
 import { SessionSummaryScreen } from '@/components/sessions/SessionSummaryScreen';
 import { ShareStickerScreen } from '@/components/sessions/ShareStickerScreen';
+import { Sticker } from '@/components/sessions/Sticker';
 import { UnsentFinishScreen } from '@/components/timer/UnsentFinishScreen';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useAchievementsData } from '@/screenData/sessions/achievements';
 import { useSessionSummaryData } from '@/screenData/sessions/sessionSummary';
 import { useStickerData } from '@/screenData/sessions/sticker';
+import { useStickerSharing } from '@/screenData/sessions/stickerSharing';
 import { useJustFinished } from '@/screenData/timer/timer';
 import type { SessionLink } from '@/viewModels';
 
@@ -33,7 +35,12 @@ export function SessionSummaryRoute({
 }
 
 export function ShareStickerRoute({ route }: AppRoute<'ShareSticker'>) {
-    return <ShareStickerScreen {...useStickerData(route.params)} />;
+    const data = useStickerData(route.params);
+    return (
+        <ShareStickerScreen {...data} {...useStickerSharing()}>
+            {data.facts && <Sticker {...data.facts} />}
+        </ShareStickerScreen>
+    );
 }
 
 interface Props {

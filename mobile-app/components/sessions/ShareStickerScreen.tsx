@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
@@ -7,25 +7,52 @@ import { layout } from '@/components/kit/layout';
 import { Missing } from '@/components/kit/Missing';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
+import type { ReadySticker } from '@/device/stickerExport/contract';
 import { useSubmit } from '@/hooks/useSubmit';
 import { metrics, stickerColours } from '@/theme';
 import type { Load } from '@/viewModels';
 
-import { Sticker, type StickerFacts } from './Sticker';
-
 interface Props {
-    facts: StickerFacts | null;
+    /** All that the sticker shows, as plain data. Null while there is none. */
+    facts: object | null;
+    /** The sticker, which has no background of its own. */
+    children: ReactNode;
     load: Load;
     hint: string;
+    prepare(view: View): Promise<ReadySticker>;
     /** The first is the main one. */
-    actions: { title: string; run(view: View): Promise<void> }[];
+    actions: { title: string; run(sticker: ReadySticker): Promise<void> }[];
 }
 
-export function ShareStickerScreen({ facts, load, hint, actions }: Props) {
-    const sticker = useRef<View>(null);
+export function ShareStickerScreen({
+    facts,
+    load,
+    hint,
+    actions,
+    prepare,
+    children,
+}: Props) {
+    const view = useRef<View>(null);
+    const drawn = facts && JSON.stringify(facts);
+    const [prepared, setPrepared] = useState<{
+        of: string;
+        sticker: ReadySticker | null;
+    }>();
+    useEffect(() => {
+        if (!drawn || !view.current) return;
+        let isCurrent = true;
+        void prepare(view.current)
+            // The tap tries again, and says what is wrong.
+            .catch(() => null)
+            .then(
+                (sticker) => isCurrent && setPrepared({ of: drawn, sticker })
+            );
+        return () => void (isCurrent = false);
+    }, [drawn, prepare]);
+    const preparing = prepared?.of !== drawn;
     const { submit, busy, error } = useSubmit(
-        (action: Props['actions'][number]) =>
-            sticker.current && action.run(sticker.current)
+        async (action: Props['actions'][number]) =>
+            action.run(prepared?.sticker ?? (await prepare(view.current!)))
     );
     if (!facts) {
         return (
@@ -41,7 +68,7 @@ export function ShareStickerScreen({ facts, load, hint, actions }: Props) {
             key={action.title}
             kind={index === 0 ? 'primary' : 'secondary'}
             title={action.title}
-            busy={busy && index === 0}
+            busy={preparing || (busy && index === 0)}
             onPress={() => submit(action)}
         />
     ));
@@ -49,7 +76,9 @@ export function ShareStickerScreen({ facts, load, hint, actions }: Props) {
         <Page footer={buttons}>
             <View style={[layout.middle, styles.preview]}>
                 <View style={styles.lightHalf} />
-                <Sticker {...facts} ref={sticker} />
+                <View ref={view} collapsable={false}>
+                    {children}
+                </View>
             </View>
             <Text size="secondary" tone="quiet" centred>
                 {hint}

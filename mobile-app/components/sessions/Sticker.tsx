@@ -1,5 +1,4 @@
 import { formatMinutes } from '@study-timer-friends/rules';
-import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/kit/Text';
@@ -17,15 +16,11 @@ export interface StickerFacts {
 }
 
 /** Has no background of its own: it is captured as a transparent PNG. */
-export function Sticker({
-    ref,
-    week,
-    ...facts
-}: StickerFacts & { ref: Ref<View> }) {
+export function Sticker({ week, ...facts }: StickerFacts) {
     const most = Math.max(1, ...week.map(({ minutes }) => minutes));
     const words = { centred: true, allowFontScaling: false };
     return (
-        <View ref={ref} collapsable={false} style={styles.sticker}>
+        <View style={styles.sticker}>
             <View style={styles.label}>
                 <Text {...words} size="footnote" style={styles.ink}>
                     Focus time

@@ -33,19 +33,22 @@ export const stickerExport: StickerExport = {
         return hasInstagram ? 'share' : 'photos';
     },
 
-    async share(view) {
-        await shareAsync(await captureFile(view), {
-            mimeType: 'image/png',
-            UTI: 'public.png',
-            dialogTitle: 'Share your sticker',
-        });
-    },
+    // A phone's share sheet can wait for the capture.
+    prepare: async (view) => ({
+        async share() {
+            await shareAsync(await captureFile(view), {
+                mimeType: 'image/png',
+                UTI: 'public.png',
+                dialogTitle: 'Share your sticker',
+            });
+        },
 
-    async save(view) {
-        const writeOnly = true;
-        const { granted } = await requestPermissionsAsync(writeOnly);
-        if (!granted) return 'denied';
-        await Asset.create(await captureFile(view));
-        return 'saved';
-    },
+        async save() {
+            const writeOnly = true;
+            const { granted } = await requestPermissionsAsync(writeOnly);
+            if (!granted) return 'denied';
+            await Asset.create(await captureFile(view));
+            return 'saved';
+        },
+    }),
 };
