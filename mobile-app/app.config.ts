@@ -43,6 +43,8 @@ const config: ExpoConfig = {
         },
         // A restored backup would bring back an old timer and write queue.
         allowBackup: false,
+        // No linked package declares it.
+        permissions: ['android.permission.USE_EXACT_ALARM'],
         blockedPermissions: BLOCKED_PERMISSIONS,
     },
     web: { output: 'single', favicon: './assets/favicon.png' },
@@ -53,6 +55,7 @@ const config: ExpoConfig = {
         './plugins/withInstagramQuery.ts',
         './plugins/withDebugOnlyLocalHttp.ts',
         './plugins/withApiUrl.ts',
+        './plugins/withWidgetScheme.ts',
         // Built with Xcode 27, an app with no scene manifest crashes at launch.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         'expo-live-activity',

@@ -1,6 +1,6 @@
 import { hasLapsed, isLive, liveUntil } from '@study-timer-friends/rules';
 
-import { faceOf, type LockScreenFace } from './lockScreen/face';
+import { actSoonFrom, faceOf, type LockScreenFace } from './lockScreen/face';
 import {
     NO_REMINDERS,
     planReminders,
@@ -66,10 +66,15 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
     };
 }
 
-/** When a countdown next changes the display by itself: each phase ends in a signal. */
-export function nextSignalAt(facts: DeviceFacts, deviceNow: number) {
-    if (facts.timezone === null) return undefined;
-    return signalDrafts(facts.timer, facts.timezone)
-        .map(({ at }) => at - offsetOf(facts))
+/** When the display next changes by itself: each phase ends in a signal. */
+export function nextChangeAt(facts: DeviceFacts, deviceNow: number) {
+    const { timer, timezone } = facts;
+    if (!timer || timezone === null) return undefined;
+    return [
+        actSoonFrom(timer),
+        ...signalDrafts(timer, timezone).map(({ at }) => at),
+    ]
+        .map((at) => at - offsetOf(facts))
+        .sort((a, b) => a - b)
         .find((at) => at > deviceNow);
 }

@@ -8,7 +8,6 @@ import {
     type Display,
     type LockScreenStatus,
 } from './display';
-import { exactAlarms } from './exactAlarms';
 import { lockScreen } from './lockScreen';
 import { pushGateway } from './pushGateway';
 
@@ -18,10 +17,10 @@ export type Occasion = 'launch' | 'foreground' | 'woken' | 'change';
 interface Part<Wanted, Outcome> {
     /** For the log. */
     doing: string;
-    /** Adds what only the system knows. */
-    learn?(): Promise<Partial<DeviceFacts>>;
+
     pick(display: Display): Wanted;
-    apply(wanted: Wanted): Promise<Outcome>;
+    /** While the app was away, the student or the system may have undone it. */
+    apply(wanted: Wanted, mayBeUndone: boolean): Promise<Outcome>;
     /** An outcome that is not settled is tried again at the next call. */
     isSettled(outcome: Outcome): boolean;
 }
@@ -35,15 +34,13 @@ function keepInStep<Wanted, Outcome>(part: Part<Wanted, Outcome>) {
     let settled: { key: string; outcome: Outcome } | null = null;
 
     async function step(facts: DeviceFacts, occasion: Occasion) {
-        const known = { ...facts, ...(await part.learn?.()) };
-        const wanted = part.pick(deriveDisplay(known, Date.now()));
+        const wanted = part.pick(deriveDisplay(facts, Date.now()));
         const key = JSON.stringify(wanted);
-        // While the app was away, the student or the system may have undone it.
-        if (occasion === 'change' && settled?.key === key)
-            return settled.outcome;
+        const mayBeUndone = occasion !== 'change';
+        if (!mayBeUndone && settled?.key === key) return settled.outcome;
 
         settled = null;
-        const outcome = await part.apply(wanted);
+        const outcome = await part.apply(wanted, mayBeUndone);
         if (part.isSettled(outcome)) settled = { key, outcome };
         return outcome;
     }
@@ -62,15 +59,12 @@ function keepInStep<Wanted, Outcome>(part: Part<Wanted, Outcome>) {
 const stepLockScreen = keepInStep({
     doing: 'Showing the timer on the Lock Screen',
     pick: (display) => display.lockScreen,
-    apply: (face) => lockScreen.show(face),
+    apply: (face, mayBeGone) => lockScreen.show(face, mayBeGone),
     isSettled: (status) => status === 'showing' || status === 'idle',
 });
 
 const stepReminders = keepInStep({
     doing: 'Scheduling reminders',
-    learn: async () => ({
-        remindersRunLate: !(await exactAlarms.areAllowed()),
-    }),
     pick: (display) => display.reminders,
     apply: (plan) => pushGateway.follow(plan),
     isSettled: (followed) => followed,

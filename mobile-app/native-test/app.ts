@@ -5,6 +5,7 @@ import {
     focusMs,
     hasLapsed,
     type Length,
+    lengthEndMs,
     pauseStopwatch,
     readLength,
     resumeTimer,
@@ -102,7 +103,7 @@ export async function openApp(
         } as DeviceFacts,
 
         /** The app's own running screen, before it rounds to a second. */
-        reading(): { stage: string; shownMs: number } {
+        reading(): { stage: string; shownMs: number; toEndMs?: number } {
             const { timer } = app.facts;
             const doneMs = timer ? focusMs(timer, serverNow()) : 0;
             const reading = readLength(timer?.length ?? null, doneMs);
@@ -110,6 +111,7 @@ export async function openApp(
                 ? {
                       stage: reading.phase,
                       shownMs: reading.endsAtFocusMs - doneMs,
+                      toEndMs: lengthEndMs(timer!.length!) - doneMs,
                   }
                 : { stage: reading.state, shownMs: reading.shownMs };
         },

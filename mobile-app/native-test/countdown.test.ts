@@ -2,16 +2,16 @@ import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
 import {
     focusLength,
     HOUR_MS,
+    type Length,
     MINUTE_MS,
     paperLength,
     SECOND_MS,
 } from '@study-timer-friends/rules';
 import { Platform } from 'react-native';
 
-import { drawnFaces } from './drawnFaces';
+import { drawnFaces, shownTitles } from './drawnFaces';
 import { setAppState } from './fakes/appState';
 import { centre } from './fakes/notificationCentre';
-import { deliverShadeEvents, shade } from './fakes/notificationShade';
 import { speaker } from './fakes/speaker';
 import { at, clock, wait, waitUntil } from './phone';
 import {
@@ -20,16 +20,12 @@ import {
     openOnScreen,
     runFor,
     settle,
-    startProcess,
     storeAccount,
 } from './storedAccount';
 
 const onIphone = Platform.OS === 'ios';
 const faceText = () => drawnFaces()[0]?.text;
-const titles = () =>
-    [...centre.delivered.values()].map(({ content }) => content.title);
-
-async function start(length = focusLength(1)) {
+async function start(length: Length | null = focusLength(1)) {
     const account = await openOnScreen();
     account.timer.start({ ...CHEMISTRY, length });
     await settle();
@@ -40,42 +36,38 @@ beforeEach(storeAccount);
 afterEach(kill);
 
 it('plays a Chemistry practice paper at night, through a kill and offline', async () => {
-    /** Only Android starts the app again, when it moves to the next face. */
     async function lockedUntil(time: string) {
         waitUntil(time);
-        await settle();
         wait(SECOND_MS);
-        if (shade.events.length === 0) return;
-        await startProcess();
-        await deliverShadeEvents();
-        kill();
+        await settle();
     }
+    const deadline = onIphone ? '' : ' · finish by 02:30';
     clock.trueNow = at('20:30');
     await start(paperLength(5, 180));
     kill();
+
     waitUntil('20:32');
-    const reading =
-        'Chemistry\nReading until 20:35, writing until 23:35 · finish by 02:30';
+    const reading = `Chemistry\nReading to 20:35 · pens down 23:35${deadline}`;
     expect(drawnFaces()).toEqual([
-        { text: reading, ticking: true, shownMs: 3 * MINUTE_MS },
+        {
+            text: reading,
+            ticking: true,
+            shownMs: (onIphone ? 183 : 3) * MINUTE_MS,
+        },
     ]);
 
     await lockedUntil('20:35');
-    expect(titles()).toEqual(['Start writing']);
+    expect(shownTitles()).toEqual(['Start writing']);
     const writing = {
-        text: 'Chemistry\nWriting until 23:35 · finish by 02:30',
+        text: onIphone ? reading : `Chemistry\nPens down 23:35${deadline}`,
         shownMs: 3 * HOUR_MS - SECOND_MS,
     };
-    const stuckAtZero = { text: reading, shownMs: 0 };
-    expect(drawnFaces()).toMatchObject([onIphone ? stuckAtZero : writing]);
-
-    await openOnScreen();
     expect(drawnFaces()).toMatchObject([writing]);
-    kill();
+
     await lockedUntil('23:25');
-    expect(titles()).toContain('10 minutes left');
+    expect(shownTitles()).toContain('10 minutes left');
     await lockedUntil('23:35');
-    expect(titles()).toContain('Pens down');
+    expect(shownTitles()).toContain('Pens down');
     expect(drawnFaces()).toMatchObject([
         onIphone
             ? { ...writing, shownMs: 0 }
@@ -84,16 +76,16 @@ it('plays a Chemistry practice paper at night, through a kill and offline', asyn
                   shownMs: SECOND_MS,
               },
     ]);
-    expect(titles()).not.toContain('3 hours of Chemistry');
+    expect(shownTitles()).not.toContain('3 hours of Chemistry');
     waitUntil('23:40');
-    expect(titles()).toContain('3 hours of Chemistry');
+    expect(shownTitles()).toContain('3 hours of Chemistry');
     expect(speaker.heard).toEqual(['start-writing', 'nearly-over', 'time-up']);
 
     const account = await openOnScreen();
     expect(drawnFaces()).toMatchObject([{ shownMs: 5 * MINUTE_MS }]);
     account.timer.finish();
     await settle();
-    expect([...drawnFaces(), ...centre.delivered]).toEqual([]);
+    expect([...drawnFaces(), ...shownTitles()]).toEqual([]);
     expect(speaker.heard).toHaveLength(3);
 });
 
@@ -101,12 +93,12 @@ describe('with the app open', () => {
     it('follows each phase’s end by itself, with one chime for each', async () => {
         await start(paperLength(1, 2));
         await runFor(MINUTE_MS);
-        expect(faceText()).toContain('Writing until 16:03');
+        expect(faceText()).toContain('Pens down 16:03');
         await runFor(2 * MINUTE_MS + 5 * SECOND_MS);
         expect(faceText()).toContain('Overtime');
         expect(drawnFaces()).toMatchObject([{ shownMs: 5 * SECOND_MS }]);
-        expect(titles()).toEqual(['Pens down']);
-        expect(speaker.heard).toEqual(['app', 'app']);
+        expect(shownTitles()).toEqual(['Pens down']);
+        expect(speaker.heard).toEqual(['start-writing', 'time-up']);
     });
 
     it('chimes though notifications are not allowed', async () => {
@@ -116,11 +108,36 @@ describe('with the app open', () => {
         expect(speaker.heard).toEqual(['app']);
     });
 
+    it('chimes though its notifications are muted', async () => {
+        centre.muted = true;
+        await start();
+        await runFor(MINUTE_MS);
+        expect(speaker.heard).toEqual(['app']);
+    });
+
+    it('is heard with the media volume at zero, though the alarm trails the app', async () => {
+        speaker.mediaVolume = 0;
+        centre.alarmDelayMs = 500;
+        await start();
+        await runFor(MINUTE_MS + SECOND_MS);
+        expect(speaker.heard).toEqual(['time-up']);
+    });
+
+    it('names the time to finish by once it is an hour away', async () => {
+        await start(null);
+        kill();
+        waitUntil('20:59');
+        await openOnScreen();
+        if (onIphone) expect(faceText()).toBe('Chemistry\nFocusing');
+        await runFor(MINUTE_MS);
+        expect(faceText()).toBe('Chemistry\nFocusing · finish by 22:00');
+    });
+
     it('respects the silent switch', async () => {
         speaker.silentSwitch = true;
         await start();
         await runFor(MINUTE_MS);
-        expect([titles(), speaker.heard]).toEqual([['Time’s up'], []]);
+        expect([shownTitles(), speaker.heard]).toEqual([['Time’s up'], []]);
     });
 });
 
@@ -135,7 +152,7 @@ it('moves the signal with a pause, and shows the time left meanwhile', async () 
     await runFor(39 * SECOND_MS);
     expect(speaker.heard).toEqual([]);
     await runFor(2 * SECOND_MS);
-    expect(speaker.heard).toEqual(['app']);
+    expect(speaker.heard).toEqual(['time-up']);
 });
 
 it('does not chime again when the user opens the app at the notification', async () => {
@@ -168,19 +185,19 @@ it('shows a break and the next round on one face, and chimes when the break is o
     waitUntil('16:28');
     expect(drawnFaces()).toEqual([
         {
-            text: 'Chemistry\nBreak until 16:31 · start round 2 by 16:56',
+            text: 'Chemistry\nBreak until 16:31 · resume by 16:56',
             ticking: true,
             shownMs: 3 * MINUTE_MS,
         },
     ]);
 
-    waitUntil('16:35');
-    expect(titles()).toEqual(['Break’s over']);
+    waitUntil('16:31');
+    expect(shownTitles()).toEqual(['Break’s over']);
     (await openOnScreen()).timer.resume();
     await settle();
     expect(drawnFaces()).toMatchObject([
         {
-            text: 'Chemistry · Round 2\nFocusing until 17:00 · finish by 22:35',
+            text: `Chemistry · Round 2\nFocusing until 16:56${onIphone ? '' : ' · finish by 22:31'}`,
             shownMs: 25 * MINUTE_MS,
         },
     ]);

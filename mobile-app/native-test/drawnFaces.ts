@@ -3,7 +3,8 @@ import { SECOND_MS } from '@study-timer-friends/rules';
 import { Platform } from 'react-native';
 
 import { activityKit } from './fakes/activityKit';
-import { shade } from './fakes/notificationShade';
+import { centre } from './fakes/notificationCentre';
+import { facesInShade, shade } from './fakes/notificationShade';
 
 export interface DrawnFace {
     text: string;
@@ -24,7 +25,10 @@ function drawn(lines: (string | undefined)[], tickingMs?: number): DrawnFace {
 }
 
 function iosFaces(): DrawnFace[] {
-    return [...activityKit.activities.values()].map(({ state }) => {
+    const showing = [...activityKit.activities.values()].filter(
+        ({ swipedAway }) => !swipedAway
+    );
+    return showing.map(({ state }) => {
         const { date: to, elapsedTimer } = state.progressBar ?? {};
         const from = elapsedTimer?.startDate;
         const ms = from ? Date.now() - from : to && to - Date.now();
@@ -42,7 +46,7 @@ function fromHtml(html = ''): string {
 }
 
 function androidFaces(): DrawnFace[] {
-    return [...shade.notifications.values()].map(({ title, body, android }) => {
+    return facesInShade().map(({ title, body, android }) => {
         const zeroAt = android?.showChronometer ? android.timestamp : undefined;
         // Counting down, it runs on below zero.
         const down = android?.chronometerDirection === 'down';
@@ -58,6 +62,15 @@ function androidFaces(): DrawnFace[] {
 export const drawnFaces = Platform.OS === 'ios' ? iosFaces : androidFaces;
 
 export function swipeFacesAway() {
-    activityKit.activities.clear();
+    for (const activity of activityKit.activities.values())
+        activity.swipedAway = true;
     shade.notifications.clear();
 }
+
+/** The titles of the notifications that are showing, whichever library posted them. */
+export const shownTitles = () => [
+    ...[...centre.delivered.values()].map(({ content }) => content.title),
+    ...[...shade.notifications.values()]
+        .filter((shown) => !facesInShade().includes(shown))
+        .map(({ title }) => fromHtml(title)),
+];

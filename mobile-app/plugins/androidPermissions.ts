@@ -10,8 +10,9 @@ export const USED_PERMISSIONS = [
     'POST_NOTIFICATIONS',
     // Scheduled reminders survive a restart.
     'RECEIVE_BOOT_COMPLETED',
-    // Where Android grants it, the last call before six hours comes on time.
+    // Signals come on time: by the first on Android 12, and the second after it.
     'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
     'VIBRATE',
     // WorkManager, which the notification library runs on, takes wake locks.
     'WAKE_LOCK',

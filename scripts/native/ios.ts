@@ -13,11 +13,15 @@ const SCREEN_TIME_EXTENSIONS = [
 const FAMILY_CONTROLS = 'com.apple.developer.family-controls';
 const TIME_SENSITIVE = 'com.apple.developer.usernotifications.time-sensitive';
 const WIDGET_IMAGES = { mark: 90, island: 36 };
+const SCHEME = 'studytimerfriends';
 const SAMPLE_TEAM_ID = 'ABCDE12345';
 
 function plistSays(plist: string, key: string, value: boolean): boolean {
     return new RegExp(`<key>${key}</key>\\s*<${value}/>`).test(plist);
 }
+
+const firstSchemeOf = (plist: string) =>
+    matches(plist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>([^<]+)/g)[0];
 
 /** Each target's build settings: a block for Debug, and one for Release. */
 function buildSettings(ios: string, target: string): string[] {
@@ -41,9 +45,12 @@ function checkLiveActivity(ios: string) {
         2,
         'No live activity target'
     );
-    assert.match(
-        read(ios, 'LiveActivity', 'Info.plist'),
-        /com\.apple\.widgetkit-extension/
+    const widgetPlist = read(ios, 'LiveActivity', 'Info.plist');
+    assert.match(widgetPlist, /com\.apple\.widgetkit-extension/);
+    assert.equal(
+        firstSchemeOf(widgetPlist),
+        SCHEME,
+        'A tap on the live activity has no URL'
     );
     assert.match(
         read(ios, 'LiveActivity', 'LiveActivityWidget.swift'),
@@ -84,14 +91,7 @@ function checkIosApp(ios: string) {
     );
     for (const plist of [release, debug]) {
         assert.match(plist, /UIApplicationSceneManifest/, 'No scene manifest');
-        // A tap on the live activity opens the first scheme.
-        assert.equal(
-            matches(
-                plist,
-                /CFBundleURLSchemes<\/key>\s*<array>\s*<string>([^<]+)/g
-            )[0],
-            'studytimerfriends'
-        );
+        assert.equal(firstSchemeOf(plist), SCHEME);
     }
     assert.match(
         read(ios, IOS_APP, 'AppDelegate.swift'),

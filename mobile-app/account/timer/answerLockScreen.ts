@@ -10,7 +10,6 @@ export async function answerLockScreen(
     event: LockScreenEvent
 ) {
     if (event.kind === 'tap') return account.timer.show();
-    if (event.kind === 'next-stage') return reconcileAccount(account, 'woken');
 
     const at = account.clock.now() - (Date.now() - event.pressedAt);
     pressButton(account, { ...event, at });

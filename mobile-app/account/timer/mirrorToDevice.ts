@@ -1,5 +1,5 @@
 import type { Account } from '@/account/account';
-import { nextSignalAt } from '@/device/display';
+import { nextChangeAt } from '@/device/display';
 import { type Occasion, reconcileDevice } from '@/device/reconciler';
 
 import { deviceFactsOf } from './deviceFacts';
@@ -22,7 +22,7 @@ export function mirrorToDevice(account: Account) {
         const facts = deviceFactsOf(account);
         // A countdown moves on with no change to any store.
         clearTimeout(phaseEnd);
-        const at = nextSignalAt(facts, Date.now());
+        const at = nextChangeAt(facts, Date.now());
         if (at !== undefined) phaseEnd = setTimeout(onChange, at - Date.now());
         await reconcileAccount(account, occasion, facts);
     }

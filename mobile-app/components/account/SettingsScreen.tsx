@@ -46,7 +46,6 @@ interface Props {
         footnote: string;
         onChange(on: boolean): void;
         onAllow: (() => void) | null;
-        onAllowAlarms: (() => void) | null;
     };
     blocking: {
         unavailableReason: string | null;
@@ -173,14 +172,6 @@ export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
                         icon="cog-outline"
                         title="Allow notifications"
                         onPress={notifications.onAllow}
-                    />
-                )}
-                {notifications.onAllowAlarms && (
-                    <Row
-                        icon="alarm"
-                        title="Allow alarms"
-                        detail="Or Android may send chimes and reminders up to an hour late."
-                        onPress={notifications.onAllowAlarms}
                     />
                 )}
             </Group>

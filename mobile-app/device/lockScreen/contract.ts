@@ -4,5 +4,8 @@ import type { LockScreenFace } from './face';
 
 export interface LockScreen {
     /** Shows that face and no other, or nothing. Safe to repeat. */
-    show(face: LockScreenFace | null): Promise<LockScreenStatus>;
+    show(
+        face: LockScreenFace | null,
+        mayBeGone?: boolean
+    ): Promise<LockScreenStatus>;
 }

@@ -2,6 +2,7 @@ import {
     breakEndsAt,
     focusMs,
     hasRounds,
+    HOUR_MS,
     instantOfFocus,
     lengthEndMs,
     type LengthReading,
@@ -42,12 +43,16 @@ export type LockScreenFace = {
     actBy: string;
     /** That same moment. */
     liveUntil: number;
+    /** Whether that moment is near enough to earn room on a small card. */
+    mustActSoon: boolean;
 } & (
     | { state: 'running' | 'break'; stages: Stages }
     | { state: 'paused'; focusMs: number; reading: LengthReading }
 );
 
 export type TickingFace = Extract<LockScreenFace, { stages: Stages }>;
+
+export const actSoonFrom = (timer: ShownTimer) => liveUntil(timer) - HOUR_MS;
 
 /** `now` is the server's time, which is `offsetMs` ahead of the device's. */
 export function faceOf(
@@ -86,6 +91,7 @@ export function faceOf(
         round: hasRounds(length) ? timer.round : null,
         actBy: timeText(liveUntil(timer), zone),
         liveUntil: liveUntil(timer) - offsetMs,
+        mustActSoon: now >= actSoonFrom(timer),
     };
     const breakEnd = breakEndsAt(timer);
     if (breakEnd !== null) {

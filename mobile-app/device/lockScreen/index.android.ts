@@ -2,26 +2,25 @@
 // foreground service, and outlives the app's process.
 import { SECOND_MS } from '@study-timer-friends/rules';
 import notifications, {
-    AlarmType,
     type AndroidAction,
     AndroidCategory,
     AndroidImportance,
     AndroidStyle,
     AndroidVisibility,
     type Notification,
-    TriggerType,
 } from 'react-native-notify-kit';
 
+import { APP_MARK, escapeHtml, exactlyAt } from '@/device/androidNotifications';
 import { type Button, BUTTONS } from '@/device/lockScreenEvents/contract';
 import { pushGateway } from '@/device/pushGateway';
-import { brand } from '@/theme';
 import { startRoundText } from '@/wording';
 
 import type { LockScreen } from './contract';
 import type { LockScreenFace, Stage } from './face';
 import { pausedLabel, savingLabel, subjectLabel, tickingLabel } from './words';
 
-const NOTIFICATION_ID = 'running-timer';
+// Android holds one waiting face for each id, and a paper has three stages.
+const FACE_IDS = ['running-timer', 'running-timer-next', 'running-timer-last'];
 
 // Soundless, but of default importance: lock screens hide the lower ones.
 const CHANNEL = {
@@ -36,11 +35,6 @@ const CHANNEL = {
 
 // An open app replaces the face at zero. Waiting keeps the two from racing.
 const NEXT_STAGE_DELAY_MS = SECOND_MS;
-
-/** The library reads titles as HTML. */
-function escapeHtml(text: string): string {
-    return text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
-}
 
 const actionOf = (id: Button, title: string = BUTTONS[id]): AndroidAction => ({
     title,
@@ -67,67 +61,70 @@ function chronometerOf({ counts, zeroAt }: Stage, shownAt: number) {
     };
 }
 
-function notificationOf(face: LockScreenFace, shownAt: number): Notification {
+/** When the next stage's face takes its place, or the timer stops being live. */
+function shownUntil(face: LockScreenFace): number {
+    if (face.state === 'paused' || face.stages.length === 1)
+        return face.liveUntil;
+    const endsAt = Math.max(face.stages[0].zeroAt, Date.now());
+    return Math.min(endsAt + NEXT_STAGE_DELAY_MS, face.liveUntil);
+}
+
+function notificationOf(
+    face: LockScreenFace,
+    place: number,
+    shownAt: number
+): Notification {
     const ticking = face.state !== 'paused';
     const body = ticking
-        ? tickingLabel(face)
+        ? // There is room here, and no way to add the deadline later.
+          tickingLabel({ ...face, mustActSoon: true })
         : `${pausedLabel(face.reading)} · ${savingLabel(face.actBy)}`;
     return {
-        id: NOTIFICATION_ID,
+        id: FACE_IDS[place],
         title: escapeHtml(subjectLabel(face)),
         body,
         data: { timerId: face.sittingId },
         android: {
             channelId: CHANNEL.id,
+            // Or Android folds it, and its buttons, into a bundle with a reminder.
+            groupId: CHANNEL.id,
             category: AndroidCategory.STATUS,
             visibility: AndroidVisibility.PUBLIC,
-            // The drawable that expo-notifications' plugin makes.
-            smallIcon: 'notification_icon',
-            color: brand.primary,
+            ...APP_MARK,
             style: { type: AndroidStyle.BIGTEXT, text: body },
             ongoing: true,
             autoCancel: false,
             onlyAlertOnce: true,
             actions: [mainActionOf(face), actionOf('finish')],
             // A duration, whatever the library's validator calls it.
-            timeoutAfter: Math.max(1, face.liveUntil - shownAt),
+            timeoutAfter: Math.max(1, shownUntil(face) - shownAt),
             ...(ticking && chronometerOf(face.stages[0], shownAt)),
         },
     };
 }
 
-/** One face can wait with Android. Showing it wakes the app, to leave the next. */
-async function leaveNextStage(face: LockScreenFace) {
+/** All at once, since Android may not let the app run as each is shown. */
+async function leaveLaterStages(face: LockScreenFace, place = 1) {
     if (face.state === 'paused') return;
-    const [present, next, ...later] = face.stages;
-    const timestamp =
-        Math.max(present.zeroAt, Date.now()) + NEXT_STAGE_DELAY_MS;
-    if (!next || timestamp >= face.liveUntil) return;
-    const notification = notificationOf(
-        { ...face, stages: [next, ...later] },
-        timestamp
-    );
+    const [, next, ...later] = face.stages;
+    const at = shownUntil(face);
+    if (!next || at >= face.liveUntil) return;
+    const nextFace: LockScreenFace = { ...face, stages: [next, ...later] };
     await notifications.createTriggerNotification(
-        {
-            ...notification,
-            data: { ...notification.data, wasScheduled: 'yes' },
-        },
-        {
-            type: TriggerType.TIMESTAMP,
-            timestamp,
-            // The library falls back to an inexact one where this is denied.
-            alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-        }
+        notificationOf(nextFace, place, at),
+        exactlyAt(at)
     );
+    await leaveLaterStages(nextFace, place + 1);
 }
 
 export const lockScreen: LockScreen = {
     async show(face) {
         if (!face || face.liveUntil <= Date.now()) {
-            await notifications.cancelNotification(NOTIFICATION_ID);
+            await notifications.cancelAllNotifications(FACE_IDS);
             return 'idle';
         }
-        await notifications.cancelTriggerNotification(NOTIFICATION_ID);
+        await notifications.cancelAllNotifications(FACE_IDS.slice(1));
+
         const permission = await pushGateway.permission();
         if (permission === 'undetermined') return 'needs-permission';
         if (permission !== 'granted') return 'disabled';
@@ -135,9 +132,9 @@ export const lockScreen: LockScreen = {
         await notifications.createChannel(CHANNEL);
         if (await notifications.isChannelBlocked(CHANNEL.id)) return 'disabled';
         await notifications.displayNotification(
-            notificationOf(face, Date.now())
+            notificationOf(face, 0, Date.now())
         );
-        await leaveNextStage(face);
+        await leaveLaterStages(face);
         return 'showing';
     },
 };

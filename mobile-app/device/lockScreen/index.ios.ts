@@ -7,7 +7,7 @@ import {
     updateActivity,
 } from 'expo-live-activity';
 
-import type { LockScreenStatus } from '@/device/display';
+import { isAway } from '@/device/lifecycle';
 import { TIMER_LINK } from '@/device/lockScreenEvents/contract';
 import { brand } from '@/theme';
 
@@ -55,11 +55,15 @@ function stateOf(face: LockScreenFace): LiveActivityState {
         return {
             ...IMAGES,
             title: pausedLabel(reading),
-            subtitle: `${subjectLabel(face)} · ${savingLabel(face.actBy)}`,
+            // If the card cuts it short, only the subject is lost.
+            subtitle: `${savingLabel(face.actBy)} · ${subjectLabel(face)}`,
             progressBar: { progress },
         };
     }
-    const [{ counts, zeroAt }] = face.stages;
+    // It cannot move from reading to writing by itself, so one countdown spans both.
+    const { counts, zeroAt } =
+        face.stages.filter((stage) => stage.counts === 'down').at(-1) ??
+        face.stages[0];
     return {
         ...IMAGES,
         title: subjectLabel(face),
@@ -72,7 +76,7 @@ function stateOf(face: LockScreenFace): LiveActivityState {
     };
 }
 
-/** False when the activity is gone: swiped away, or removed by the system. */
+/** False when iOS no longer lists the activity. */
 function reach(call: () => void): boolean {
     try {
         call();
@@ -91,32 +95,34 @@ function update(record: LiveActivityRecord, face: LockScreenFace): boolean {
     );
 }
 
-async function stop({ activityId }: LiveActivityRecord) {
+const stop = ({ activityId }: LiveActivityRecord) =>
     reach(() => stopActivity(activityId, { title: 'Finished' }));
-    await rememberActivity(null);
-}
 
-async function start(face: LockScreenFace): Promise<LockScreenStatus> {
+/** Null where the user has turned activities off. Throws with the app off screen. */
+function start(face: LockScreenFace): LiveActivityRecord | null {
     try {
         const activityId = startActivity(stateOf(face), LOOK);
-        if (!activityId) return 'disabled';
-        await rememberActivity({
-            activityId,
-            timerId: face.sittingId,
-            startedAt: Date.now(),
-        });
-        return 'showing';
+        if (!activityId) return null;
+        return { activityId, timerId: face.sittingId, startedAt: Date.now() };
     } catch (error) {
-        if (DISABLED.test(String(error))) return 'disabled';
+        if (DISABLED.test(String(error))) return null;
         throw error;
     }
 }
 
 export const lockScreen: LockScreen = {
-    async show(face) {
-        const record = await recallActivity();
-        if (record && face && update(record, face)) return 'showing';
-        if (record) await stop(record);
-        return face ? start(face) : 'idle';
+    async show(face, mayBeGone) {
+        const old = await recallActivity();
+        const isUpdated = old && face && update(old, face);
+        // One that was swiped away takes updates and shows none, so it is replaced.
+        if (isUpdated && (!mayBeGone || isAway())) return 'showing';
+
+        // One that may still be right goes only once its replacement has started.
+        if (old && !isUpdated) stop(old);
+        const started = face && start(face);
+        if (isUpdated) stop(old);
+        if (old || started) await rememberActivity(started);
+        if (!face) return 'idle';
+        return started ? 'showing' : 'disabled';
     },
 };

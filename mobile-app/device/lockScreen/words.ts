@@ -5,7 +5,7 @@ import {
     type LengthReading,
 } from '@study-timer-friends/rules';
 
-import type { LockScreenFace, Stage, TickingFace } from './face';
+import type { LockScreenFace, Stage, Stages, TickingFace } from './face';
 
 const STAGE_NAMES: Record<Stage['kind'], string> = {
     open: 'Focusing',
@@ -28,21 +28,21 @@ export function subjectLabel({
         : subjectName;
 }
 
-/** `Reading until 9:30 am, writing until 12:30 pm · finish by 3:25 pm`. */
-export function tickingLabel({
-    state,
-    stages,
-    round,
-    actBy,
-}: TickingFace): string {
-    const phases = stages.flatMap((stage, index) => {
-        if (stage.counts === 'up') return [];
-        const name = STAGE_NAMES[stage.kind];
-        return `${index === 0 ? name : name.toLowerCase()} until ${stage.until}`;
-    });
-    const doing = phases.join(', ') || STAGE_NAMES[stages[0].kind];
-    const next = state === 'break' ? `start round ${round! + 1}` : 'finish';
-    return `${doing} · ${next} by ${actBy}`;
+function doingLabel([present, next]: Stages): string {
+    if (present.counts === 'up') return STAGE_NAMES[present.kind];
+    if (next?.counts === 'down') {
+        return `Reading to ${present.until} · pens down ${next.until}`;
+    }
+    return present.kind === 'writing'
+        ? `Pens down ${present.until}`
+        : `${STAGE_NAMES[present.kind]} until ${present.until}`;
+}
+
+/** `Focusing until 4:25 pm`, and `· finish by 5 pm` once that is near. */
+export function tickingLabel(face: TickingFace): string {
+    const doing = doingLabel(face.stages);
+    if (!face.mustActSoon) return doing;
+    return `${doing} · ${face.state === 'break' ? 'resume' : 'finish'} by ${face.actBy}`;
 }
 
 /** No system clock can be frozen, so a paused timer is drawn as still text. */
@@ -59,5 +59,5 @@ export function pausedLabel(reading: LengthReading): string {
 }
 
 export function savingLabel(time: string): string {
-    return `saved at ${time} unless resumed`;
+    return `Saved at ${time} unless resumed`;
 }

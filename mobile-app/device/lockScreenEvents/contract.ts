@@ -12,9 +12,7 @@ export const TIMER_LINK = 'timer';
 export type LockScreenEvent =
     /** `pressedAt` is on the device's own clock. */
     | { kind: 'button'; button: Button; sittingId: string; pressedAt: number }
-    | { kind: 'tap' }
-    /** The system has moved on to a face that was left with it earlier. */
-    | { kind: 'next-stage' };
+    | { kind: 'tap' };
 
 /**
  * Call once, as the process starts. The system may have started it for the

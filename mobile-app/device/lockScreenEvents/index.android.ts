@@ -11,7 +11,7 @@ const isButton = (id: unknown): id is Button =>
     typeof id === 'string' && id in BUTTONS;
 
 function eventOf({ type, detail }: Event): LockScreenEvent | null {
-    const { timerId, wasScheduled } = detail.notification?.data ?? {};
+    const { timerId } = detail.notification?.data ?? {};
     const button = detail.pressAction?.id;
     if (type === EventType.ACTION_PRESS && isButton(button)) {
         // The event carries no time, so it is stamped before anything is awaited.
@@ -23,10 +23,7 @@ function eventOf({ type, detail }: Event): LockScreenEvent | null {
             pressedAt,
         };
     }
-    if (type === EventType.PRESS) return { kind: 'tap' };
-    return type === EventType.DELIVERED && wasScheduled
-        ? { kind: 'next-stage' }
-        : null;
+    return type === EventType.PRESS ? { kind: 'tap' } : null;
 }
 
 export const onLockScreenEvent: OnLockScreenEvent = (handler) => {

@@ -6,31 +6,36 @@ import { isAway, onBackground } from '@/device/lifecycle';
 import { logFault } from '@/log';
 
 import { createAlarms } from './alarms';
-import type { PushGateway, PushMessage } from './contract';
+import type { PushGateway } from './contract';
 import {
     MIN_LEAD_MS,
     NO_REMINDERS,
     type Reminder,
     REMINDER_KINDS,
 } from './reminders';
+import { CHANNEL, ensureChannels, post, scheduler } from './scheduler';
 import { isSignal } from './signals';
+import { signalScheduler } from './signalScheduler';
 
-const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
-
-const CHANNEL = {
-    audible: 'reminders',
-    quiet: 'overnight-reminders',
-    signals: 'countdown-signals',
-};
-// app.config.ts has the plugin copy it into each project.
-const CHIME = 'chime.wav';
+// Android's INTERRUPTION_FILTER_ALL. Those above it are Do Not Disturb.
+const UNDISTURBED = 1;
 
 let withdrawnKinds: string[] = [];
+let plannedSignals: Reminder[] = [];
 
-// With the app open it sounds a signal itself, which needs no permission and is
-// never late. Otherwise the notification does.
+/** The app's own chime follows the media volume, which may be at zero. */
+async function chimeUnlessNotified() {
+    const { granted, android, ios } = await Notifications.getPermissionsAsync();
+    const isMuted =
+        ios?.allowsSound === false ||
+        (android?.interruptionFilter ?? 0) > UNDISTURBED;
+    if (!granted || isMuted) await playChime();
+}
+
 const setChimes = createAlarms(() => {
-    playChime().catch((error) => logFault('Playing the chime', error));
+    chimeUnlessNotified().catch((error) =>
+        logFault('Playing the chime', error)
+    );
 });
 onBackground(() => setChimes(NO_REMINDERS));
 
@@ -41,58 +46,17 @@ Notifications.setNotificationHandler({
         shouldShowList: true,
         // Android shows no banner for a notification that may not sound.
         shouldPlaySound:
-            Platform.OS === 'android' && !isSignal(request.identifier),
+            Platform.OS === 'android' || isSignal(request.identifier),
         shouldSetBadge: false,
     }),
 });
 
-async function ensureChannels() {
-    if (Platform.OS !== 'android') return;
-    await Notifications.setNotificationChannelAsync(CHANNEL.audible, {
-        name: 'Reminders and cheers',
-        importance: AndroidImportance.HIGH,
-    });
-    await Notifications.setNotificationChannelAsync(CHANNEL.quiet, {
-        name: 'Overnight reminders',
-        importance: AndroidImportance.DEFAULT,
-        sound: null,
-        enableVibrate: false,
-    });
-    await Notifications.setNotificationChannelAsync(CHANNEL.signals, {
-        name: 'Countdown signals',
-        importance: AndroidImportance.HIGH,
-        sound: CHIME,
-    });
-}
-
-function post(
-    { kind, title, body }: PushMessage,
-    trigger: Notifications.NotificationTriggerInput,
-    manner: Notifications.NotificationContentInput = { sound: true }
-) {
-    return Notifications.scheduleNotificationAsync({
-        identifier: kind,
-        content: { title, body, ...manner },
-        trigger,
-    });
-}
+const schedulerOf = (kind: string) =>
+    isSignal(kind) ? signalScheduler : scheduler;
 
 function schedule(reminder: Reminder) {
-    const through = (channelId: string) =>
-        ({
-            type: SchedulableTriggerInputTypes.DATE,
-            date: Math.max(reminder.at, Date.now() + MIN_LEAD_MS),
-            channelId,
-        }) as const;
-    if (isSignal(reminder.kind)) {
-        return post(reminder, through(CHANNEL.signals), {
-            sound: CHIME,
-            interruptionLevel: 'timeSensitive',
-        });
-    }
-    return reminder.quiet
-        ? post(reminder, through(CHANNEL.quiet), { sound: false })
-        : post(reminder, through(CHANNEL.audible));
+    const at = Math.max(reminder.at, Date.now() + MIN_LEAD_MS);
+    return schedulerOf(reminder.kind).schedule({ ...reminder, at });
 }
 
 export const pushGateway: PushGateway = {
@@ -141,21 +105,23 @@ export const pushGateway: PushGateway = {
 
     async follow({ scheduled, withdrawn }) {
         withdrawnKinds = withdrawn;
-        const away = isAway();
         const signals = scheduled.filter(({ kind }) => isSignal(kind));
-        setChimes({ scheduled: away ? [] : signals, withdrawn });
-        // One that is overdue stays on its way, unless the user is here to see it.
-        const unplanned = (away ? withdrawn : REMINDER_KINDS).filter(
-            (kind) => !scheduled.some((reminder) => reminder.kind === kind)
-        );
+        setChimes({ scheduled: isAway() ? [] : signals, withdrawn });
+
+        // A phase's end brings a new plan, a moment before the system has sounded it.
+        plannedSignals = [
+            ...plannedSignals.filter(
+                ({ kind, at }) => at <= Date.now() && !withdrawn.includes(kind)
+            ),
+            ...signals,
+        ];
+        const kept = [...scheduled, ...plannedSignals].map(({ kind }) => kind);
+        const unplanned = REMINDER_KINDS.filter((kind) => !kept.includes(kind));
         await Promise.all([
-            ...unplanned.map((kind) =>
-                Notifications.cancelScheduledNotificationAsync(kind)
-            ),
-            ...withdrawn.map((kind) =>
-                Notifications.dismissNotificationAsync(kind)
-            ),
+            ...unplanned.map((kind) => schedulerOf(kind).cancel(kind)),
+            ...withdrawn.map((kind) => schedulerOf(kind).dismiss(kind)),
         ]);
+
         if (scheduled.length === 0) return true;
         if ((await pushGateway.permission()) !== 'granted') return false;
 

@@ -68,8 +68,6 @@ export interface ReminderFacts {
     hasWaitingPoints: boolean;
     /** Silences the week and cheers, never what protects a timer or points. */
     notificationsOn: boolean;
-    /** The system may deliver a reminder up to an hour late. */
-    remindersRunLate?: boolean;
 }
 
 type Draft = Omit<Reminder, 'quiet'>;
@@ -122,15 +120,11 @@ function lastCallDraft(
 
 function runningDrafts(
     timer: ShownTimer,
-    { remindersRunLate, weekMinutes = 0 }: ReminderFacts,
+    weekMinutes: number,
     zone: string
 ): Draft[] {
     const lastCallAt = countsUntil(timer) - LIMITS.lastCallLeadMs;
-    // The usual time serves again if the user opens the app in between.
-    const lastCalls = [
-        ...(remindersRunLate ? [lastCallAt - HOUR_MS] : []),
-        lastCallAt,
-    ].map((at) => lastCallDraft(timer, weekMinutes, at, zone));
+    const lastCall = lastCallDraft(timer, weekMinutes, lastCallAt, zone);
     const hours = Math.floor(
         (carriedSinceBreakMs(timer) + breakWarningMs(timer)) / HOUR_MS
     );
@@ -140,7 +134,7 @@ function runningDrafts(
         title: `${counted(hours, 'hour')} of ${timer.carriedMs > 0 ? 'study' : timer.subjectName}`,
         body: 'Still studying? Take a break, or open the app to finish.',
     };
-    return warning.at < expiresAt(timer) ? [warning, ...lastCalls] : lastCalls;
+    return warning.at < expiresAt(timer) ? [warning, lastCall] : [lastCall];
 }
 
 function pausedDrafts(
@@ -168,10 +162,10 @@ function pausedDrafts(
 }
 
 function timerDrafts(facts: ReminderFacts, zone: string): Draft[] {
-    const { timer } = facts;
+    const { timer, weekMinutes = 0 } = facts;
     if (!timer) return [];
     return timer.pausedAt === null
-        ? runningDrafts(timer, facts, zone)
+        ? runningDrafts(timer, weekMinutes, zone)
         : pausedDrafts(timer, timer.pausedAt, zone);
 }
 

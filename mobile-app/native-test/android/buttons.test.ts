@@ -9,9 +9,10 @@ import {
     toIso,
 } from '@study-timer-friends/rules';
 
-import { drawnFaces } from '@/native-test/drawnFaces';
+import { drawnFaces, shownTitles } from '@/native-test/drawnFaces';
 import {
     deliverShadeEvents,
+    isFaceFolded,
     pressInShade,
     shade,
 } from '@/native-test/fakes/notificationShade';
@@ -50,12 +51,11 @@ async function pressWhileKilled(title: string) {
     return account;
 }
 
-/** Android wakes the app on the way, as it shows a face that was left with it. */
-async function sleepUntil(time: string) {
+function sleepUntil(time: string) {
     kill();
     waitUntil(time);
-    await startProcess();
-    await deliverShadeEvents();
+    // The app may never get to hear of a face that was shown meanwhile.
+    shade.events.length = 0;
 }
 
 beforeEach(storeAccount);
@@ -157,14 +157,14 @@ it('a tap on the notification opens the timer', async () => {
 
 it('the buttons follow a round and its break, with the app killed', async () => {
     await start(focusLength(25));
-    await sleepUntil('16:27');
+    sleepUntil('16:27');
     await pressWhileKilled('Take a break');
     expect((await storedLedger()).timer).toMatchObject({
         pausedAt: at('16:27'),
         breakMs: 5 * MINUTE_MS,
     });
 
-    await sleepUntil('16:40');
+    sleepUntil('16:40');
     await pressWhileKilled('Start round 2');
     waitUntil('16:45');
     expect(drawnFaces()).toMatchObject([
@@ -184,4 +184,15 @@ it('Pause after hours untouched stops the timer at once, and leaves the question
         pausedAt: at('20:30'),
         mayHaveRunOn: true,
     });
+});
+
+it('a signal folds the buttons away for half a minute at most, and only on Android 16', async () => {
+    await start(focusLength(25));
+    sleepUntil('16:25');
+    wait(SECOND_MS);
+    expect(shownTitles()).toEqual(['Time’s up']);
+    expect([15, 16].map(isFaceFolded)).toEqual([false, true]);
+
+    wait(29 * SECOND_MS);
+    expect([shownTitles(), isFaceFolded(16)]).toEqual([[], false]);
 });

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusLength, HOUR_MS, MINUTE_MS } from '@study-timer-friends/rules';
 
 import { openApp } from '@/native-test/app';
-import { drawnFaces } from '@/native-test/drawnFaces';
+import { drawnFaces, swipeFacesAway } from '@/native-test/drawnFaces';
 import { activityKit } from '@/native-test/fakes/activityKit';
 import { centre } from '@/native-test/fakes/notificationCentre';
 import { wait } from '@/native-test/phone';
@@ -63,8 +63,9 @@ it('starts no second activity while the stored id cannot be read', async () => {
         new Error('Locked')
     );
     await app.killAndRelaunch();
-    expect(await app.foreground()).toBe('showing');
     expect(activityKit.started).toBe(1);
+    expect(await app.foreground()).toBe('showing');
+    expect(drawnFaces()).toHaveLength(1);
 });
 
 it('gives the Dynamic Island digits while counting down, and a ring while paused', async () => {
@@ -82,4 +83,21 @@ it('gives the Dynamic Island digits while counting down, and a ring while paused
             },
         },
     ]);
+});
+
+it('brings back an activity that was swiped away, though updating it succeeds', async () => {
+    const app = await openApp();
+    await app.start();
+    swipeFacesAway();
+    await app.foreground();
+    expect(drawnFaces()).toHaveLength(1);
+    expect(activityKit.activities.size).toBe(1);
+});
+
+it('keeps its activity when iOS refuses to start the replacement', async () => {
+    const app = await openApp();
+    await app.start();
+    activityKit.foreground = false;
+    await app.killAndRelaunch();
+    expect(drawnFaces()).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, it } from '@jest/globals';
+import { readFileSync } from 'node:fs';
 
-import { activityKit } from '@/native-test/fakes/activityKit';
+import { tapUrl } from '@/native-test/fakes/activityKit';
 import { openLink } from '@/native-test/fakes/links';
 import {
     CHEMISTRY,
@@ -9,23 +10,29 @@ import {
     settle,
     storeAccount,
 } from '@/native-test/storedAccount';
+import { addScheme } from '@/plugins/withWidgetScheme';
+
+const SCHEME = 'studytimerfriends';
 
 beforeEach(storeAccount);
 afterEach(kill);
 
 it('a tap on the live activity opens the timer, and another link does not', async () => {
     const { timer, status } = await openOnScreen();
-    async function open(path?: string) {
-        // As the package's View+applyWidgetURL.swift builds it.
-        openLink(`studytimerfriends://${path}`);
+    async function open(url: string) {
+        openLink(url);
         await settle();
     }
     timer.start(CHEMISTRY);
     timer.hide();
-    await open('join/ABCD2345');
+    await open(`${SCHEME}://join/ABCD2345`);
     expect(status.getState().minimisedSittingId).not.toBeNull();
 
-    const [activity] = activityKit.activities.values();
-    await open(activity?.config.deepLinkUrl);
+    const packaged = readFileSync(
+        require.resolve('expo-live-activity/ios-files/Info.plist'),
+        'utf8'
+    );
+    expect(tapUrl(packaged)).toBeNull();
+    await open(tapUrl(addScheme(packaged, SCHEME))!);
     expect(status.getState().minimisedSittingId).toBeNull();
 });

@@ -4,7 +4,6 @@ import { Linking, Platform } from 'react-native';
 import { useAccount } from '@/account/AccountContext';
 import { reconcileAccount } from '@/account/timer/mirrorToDevice';
 import { keys } from '@/api/resources/keys';
-import { exactAlarms } from '@/device/exactAlarms';
 import { pushGateway } from '@/device/pushGateway';
 
 export function useNotificationAccess() {
@@ -14,15 +13,8 @@ export function useNotificationAccess() {
         queryKey: [...keys.lookup, 'notification-permission'],
         queryFn: () => pushGateway.permission(),
     });
-    const { data: onTime } = useQuery({
-        queryKey: [...keys.lookup, 'exact-alarms'],
-        queryFn: exactAlarms.areAllowed,
-    });
-    const runsLate = permission === 'granted' && onTime === false;
     return {
         permission,
-        /** Null unless Android may deliver the user's reminders late. */
-        allowExactAlarms: runsLate ? exactAlarms.openSetting : null,
         async ask() {
             await pushGateway.register();
             await Promise.all([

@@ -44,7 +44,6 @@ function useNotificationSettings() {
         permission = 'granted',
         ask,
         openSystemSettings,
-        allowExactAlarms,
     } = useNotificationAccess();
     const remedies = {
         undetermined: () => void ask(),
@@ -58,7 +57,7 @@ function useNotificationSettings() {
             ? PERMISSION_NOTES[permission]
             : `${PERMISSION_NOTES[permission]} ${BROWSER_REMINDERS}`,
         onAllow: remedies[permission],
-        onAllowAlarms: allowExactAlarms,
+
         onChange(notificationsOn: boolean) {
             preferences.setState({ notificationsOn });
             if (notificationsOn && permission === 'undetermined') void ask();

@@ -13,8 +13,7 @@ export function useSignalTip({ length }: Timer) {
         preferences,
         (state) => state.signalTipDismissed
     );
-    const { permission, openSystemSettings, allowExactAlarms } =
-        useNotificationAccess();
+    const { permission, openSystemSettings } = useNotificationAccess();
     if (!length || dismissed) return null;
     const onDismiss = () => preferences.setState({ signalTipDismissed: true });
 
@@ -33,12 +32,5 @@ export function useSignalTip({ length }: Timer) {
             onDismiss,
         };
     }
-    return (
-        allowExactAlarms && {
-            title: 'A locked phone may chime late',
-            detail: 'Android can hold it back by up to an hour, unless you allow alarms for this app.',
-            action: { title: 'Allow alarms', onPress: allowExactAlarms },
-            onDismiss,
-        }
-    );
+    return null;
 }

@@ -1,0 +1,1 @@
+export { scheduler as signalScheduler } from './scheduler';
