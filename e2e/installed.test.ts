@@ -197,7 +197,7 @@ test('a phone’s browser reminds the user through the worker, and a tap opens t
     // Only the page's clock runs on, and a reply from the server would undo that.
     await phone.cutApi();
     await phone.tap('Start');
-    await phone.see('A locked phone won’t chime');
+    await phone.see('Show on Lock Screen');
     await phone.tap('Hide timer');
     await page.clock.fastForward('25:00');
     await expect.poll(() => shown).toEqual([['Time’s up', 'time-up']]);

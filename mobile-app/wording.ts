@@ -82,7 +82,7 @@ export const placeText = (rank: number, size: number) =>
     `${ordinal(rank)} of ${size}`;
 
 export const BROWSER_REMINDERS =
-    'A browser can’t remind you once it’s closed or your phone is locked.';
+    'A browser can’t notify you once it’s closed or your phone is locked.';
 
 /** So that a line never ends in the middle of them. */
 export const unbroken = (words: string) => words.replaceAll(' ', '\u00A0');

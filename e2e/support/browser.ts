@@ -1,5 +1,11 @@
 import { execSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
+
+/** Where a test that fails leaves its last screens. */
+export const FAILURES = fileURLToPath(
+    new URL('../screenshots/failed', import.meta.url)
+);
 
 export const PHONE = { width: 390, height: 844 };
 
@@ -14,16 +20,22 @@ export const SHORT_VISITS = [
     '--js-flags=--max-lazy --max-opt=1 --single-threaded-gc --min-semi-space-size=16',
 ];
 
-/** Chromium from the PATH, unless CHROMIUM_PATH names another. */
-export function launchChromium(flags: string[] = []) {
+/** Chromium from the PATH, unless CHROMIUM_PATH names another. With a desktop, it has a window. */
+export function launchChromium(
+    flags: string[] = [],
+    desktop?: NodeJS.ProcessEnv
+) {
+    const names = desktop ? BROWSERS.slice(1) : BROWSERS;
     const executablePath =
         process.env.CHROMIUM_PATH ??
-        execSync(BROWSERS.map((name) => `command -v ${name}`).join(' || '))
+        execSync(names.map((name) => `command -v ${name}`).join(' || '))
             .toString()
             .trim();
     return chromium.launch({
         executablePath,
         args: ['--disable-quic', ...flags],
+        headless: !desktop,
+        env: desktop,
     });
 }
 

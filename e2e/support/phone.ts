@@ -13,6 +13,8 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 export interface PhoneOptions extends BrowserContextOptions {
     /** Playwright's clock replaces the page's timers, which a benchmark cannot have. */
     ownClock?: boolean;
+    /** In place of the one that tests share. */
+    browser?: Browser;
     /** What its local storage holds when the app first opens. */
     stored?: Record<string, string>;
 }
@@ -21,7 +23,7 @@ export interface PhoneOptions extends BrowserContextOptions {
 export async function openPhone(
     browser: Browser,
     server: TestServer,
-    { ownClock, stored = {}, ...options }: PhoneOptions = {}
+    { ownClock, stored = {}, browser: _, ...options }: PhoneOptions = {}
 ) {
     const context = await browser.newContext({
         viewport: PHONE,

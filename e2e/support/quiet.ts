@@ -7,7 +7,10 @@ const NEXT_FRAMES = `new Promise((resolve) =>
 /** Returns a wait that ends once a page has no call under way, and has drawn. */
 export function watchCalls(context: BrowserContext) {
     const underWay = new Set<Request>();
-    context.on('request', (request) => underWay.add(request));
+    context.on('request', (request) => {
+        // The Lock Screen's track loads for as long as it plays.
+        if (request.resourceType() !== 'media') underWay.add(request);
+    });
     context.on('requestfinished', (request) => underWay.delete(request));
     context.on('requestfailed', (request) => underWay.delete(request));
 

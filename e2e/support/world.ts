@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import type { Browser } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 
@@ -11,13 +10,9 @@ import {
     PHYSICS,
     timedSession,
 } from '../../testing/students';
-import { launchChromium, SHORT_VISITS } from './browser';
+import { FAILURES, launchChromium, SHORT_VISITS } from './browser';
 import { openPhone, type Phone, type PhoneOptions } from './phone';
 import { startServer, type TestServer } from './server';
-
-const FAILURES = fileURLToPath(
-    new URL('../screenshots/failed', import.meta.url)
-);
 
 // The clocks agree only to a second, and 29:59 is not half an hour.
 const SLACK_MS = 2000;
@@ -51,7 +46,11 @@ export function setUpWorld() {
             world.setNow(world.server.now() + minutes * MINUTE_MS + SLACK_MS),
 
         async phone(options?: PhoneOptions) {
-            const phone = await openPhone(browser, world.server, options);
+            const phone = await openPhone(
+                options?.browser ?? browser,
+                world.server,
+                options
+            );
             phones.push(phone);
             return phone;
         },

@@ -1,6 +1,7 @@
 import { appUpdates } from '@/device/appUpdates';
 import { watchBack } from '@/device/backButton';
 import { watchInstallOffer } from '@/device/homeScreen';
+import { keepClearOfKeyboard } from '@/device/keyboard';
 import { onLockScreenEvent } from '@/device/lockScreenEvents';
 import { onStorageChange, storage } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
@@ -25,6 +26,7 @@ export function startUp(): Promise<void> {
         if (key === SIGN_IN_SIGNAL_KEY) void launch();
     });
     watchBack();
+    keepClearOfKeyboard();
     takeInvites();
     const launched = launch();
     onLockScreenEvent(async (event) => {

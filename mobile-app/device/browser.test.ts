@@ -16,6 +16,7 @@ import { pushGateway } from './pushGateway/index.web';
 import type { Reminder } from './pushGateway/reminders';
 
 vi.mock('./chime/browserChime');
+vi.mock('./touches', () => ({}));
 
 const timerOf = (length: Length | null, start = Date.now()): ShownTimer => ({
     ...startSitting('timer', start, length),

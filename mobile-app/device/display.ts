@@ -1,6 +1,11 @@
 import { hasLapsed, isLive, liveUntil } from '@study-timer-friends/rules';
 
-import { actSoonFrom, faceOf, type LockScreenFace } from './lockScreen/face';
+import {
+    actSoonFrom,
+    type CardSound,
+    faceOf,
+    type LockScreenFace,
+} from './lockScreen/face';
 import {
     NO_REMINDERS,
     planReminders,
@@ -15,6 +20,8 @@ export interface DeviceFacts extends ReminderFacts {
     /** Null when signed out: everything is cleared. */
     timezone: string | null;
     appBlockingOn: boolean;
+    /** Only a phone's browser has one, once the user has turned it on. */
+    cardSound?: CardSound | null;
 }
 
 /**
@@ -53,7 +60,11 @@ export function deriveDisplay(facts: DeviceFacts, deviceNow: number): Display {
     return {
         lockScreen:
             timer && !hasLapsed(timer, now)
-                ? faceOf(timer, { now, offsetMs, zone: timezone })
+                ? faceOf(
+                      timer,
+                      { now, offsetMs, zone: timezone },
+                      facts.cardSound
+                  )
                 : null,
         reminders: {
             scheduled: scheduled.map((reminder) => ({

@@ -11,8 +11,11 @@ export const storage = {
 
 /** Or a browser that is short of room may clear the user's timer and queue. */
 export function askToKeepStorage(): void {
+    // Only Firefox asks the user, and it would not say why.
+    if (Platform.OS !== 'web' || navigator.userAgent.includes('Firefox/'))
+        return;
     // Plain http has no storage manager, and a refusal leaves nothing to do.
-    if (Platform.OS === 'web') navigator.storage?.persist?.().catch(() => {});
+    navigator.storage?.persist?.().catch(() => {});
 }
 
 /** Calls back with a key that another browser tab wrote. Never on a phone. */

@@ -2,24 +2,30 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 
 import { onForeground } from './lifecycle';
-
-// A browser may have no wake lock, or refuse one. The screen then just dims.
-const ignore = () => {};
+import { onTouch } from './touches';
 
 /** Keeps the screen on while the calling component is mounted. */
 export function useScreenAwake(): void {
     const tag = useId();
 
     useEffect(() => {
-        const hold = () => activateKeepAwakeAsync(tag).catch(ignore);
-        let held = hold();
-        // A browser drops the lock whenever its tab is hidden.
-        const unsubscribe = onForeground(() => {
-            held = hold();
-        });
+        let isRefused = false;
+        let held: Promise<unknown>;
+        function hold() {
+            isRefused = false;
+            held = activateKeepAwakeAsync(tag).catch(() => (isRefused = true));
+        }
+        hold();
+        const subscriptions = [
+            // A browser drops the lock whenever its tab is hidden.
+            onForeground(hold),
+            // Safari refuses one until the page has been touched.
+            onTouch(() => isRefused && hold()),
+        ];
         return () => {
-            unsubscribe();
-            held.then(() => deactivateKeepAwake(tag)).catch(ignore);
+            subscriptions.forEach((unsubscribe) => unsubscribe());
+            // It rejects if the lock was never given.
+            held.then(() => deactivateKeepAwake(tag)).catch(() => {});
         };
     }, [tag]);
 }

@@ -1,2 +1,4 @@
+import { chunkLoader } from '@/device/loadChunk';
+
 /** In a file of their own, which Welcome does not wait for. */
-export const loadSignedIn = () => import('./SignedIn');
+export const loadSignedIn = chunkLoader(() => import('./SignedIn'));

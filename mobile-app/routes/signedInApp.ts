@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
 import { Unreachable } from '@/api/errors';
-import { appUpdates } from '@/device/appUpdates';
 import { logFault } from '@/log';
 import type { Load } from '@/viewModels';
 
@@ -27,7 +26,5 @@ export async function fetchSignedInApp() {
         logFault('Fetching the screens', error);
         const { message } = new Unreachable();
         useSignedInApp.setState({ failure: { offline: true, message } });
-        // The server may have replaced them with a newer build's.
-        appUpdates.takeNow();
     }
 }

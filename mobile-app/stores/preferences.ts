@@ -1,3 +1,5 @@
+import type { CardSound } from '@/device/lockScreen/face';
+
 import { type KeyValueStorage, openPersisted } from './persisted';
 
 /** Choices that stay on this device. */
@@ -8,11 +10,14 @@ export interface Preferences {
     /** Version 1's choices, until they are queued for the account. */
     forAccount: { lengthMin?: number; dailyGoalMin?: number } | null;
     notificationsOn: boolean;
+    /** Null until the user asks for the timer on a browser's Lock Screen. */
+    cardSound: CardSound | null;
     /** The latest week whose result the user has been shown. */
     seenResultOf: string | null;
     examOfferDismissed: boolean;
     lockScreenTipDismissed: boolean;
     signalTipDismissed: boolean;
+    cardOfferDismissed: boolean;
     installHintDismissed: boolean;
 }
 
@@ -21,10 +26,12 @@ const initial: Preferences = {
     ownLengthMin: null,
     forAccount: null,
     notificationsOn: true,
+    cardSound: null,
     seenResultOf: null,
     examOfferDismissed: false,
     lockScreenTipDismissed: false,
     signalTipDismissed: false,
+    cardOfferDismissed: false,
     installHintDismissed: false,
 };
 

@@ -19,13 +19,15 @@ function inlineScriptsOf(page: string): string[] {
 
 const contentPolicyFor = (page: string) =>
     [
-        // Calls, sockets, sounds and the manifest.
+        // Calls, sockets and the manifest.
         "default-src 'self'",
         ["script-src 'self'", ...inlineScriptsOf(page)].join(' '),
         // React Native Web and the icon fonts write their styles at run time.
         "style-src 'self' 'unsafe-inline'",
         // The sticker is drawn through these.
         "img-src 'self' data: blob:",
+        // The Lock Screen's track is made on the device.
+        "media-src 'self' blob:",
         "object-src 'none'",
         "base-uri 'none'",
         "form-action 'none'",

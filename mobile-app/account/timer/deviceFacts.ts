@@ -51,6 +51,7 @@ export function deviceFactsOf(account: Account): DeviceFacts {
         timezone: me.timezone,
         hasWaitingPoints: unsent.some(({ counted }) => counted),
         notificationsOn: preferences.getState().notificationsOn,
+        cardSound: preferences.getState().cardSound,
         appBlockingOn: withWaitingSettings(me, queue).appBlockingOn,
     };
 }

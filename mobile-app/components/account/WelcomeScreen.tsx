@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '@/components/kit/Appearance';
 import { Button } from '@/components/kit/Button';
 import { Field } from '@/components/kit/Field';
-import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Notice } from '@/components/kit/Notice';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
+import { type Invitation, Invited } from '@/components/squads/Invited';
 import { useSubmit } from '@/hooks/useSubmit';
 import appIcon from '@/public/icons/192.png';
 import { metrics } from '@/theme';
@@ -22,35 +21,26 @@ const KEYBOARD_CROWDS_BELOW = 480;
 
 interface Props {
     notice: string | null;
-    invited: boolean;
+    invited: Invitation | null;
+    /** In the browser that Instagram or the like has inside it. */
+    isInAnotherApp: boolean;
     /** Where this server puts the code. */
     deliveryHint: string;
     onSendCode(email: string): Promise<void>;
     onOpenPrivacy(): void;
 }
 
-function Invited() {
-    const backgroundColor = usePalette().ownRow;
-    return (
-        <View style={[layout.line, styles.invited, { backgroundColor }]}>
-            <Icon name="account-group" tone="link" size={20} />
-            <Text size="secondary" style={layout.shrink}>
-                You’re invited to a squad.
-            </Text>
-        </View>
-    );
-}
-
 export function WelcomeScreen({
     notice,
     invited,
+    isInAnotherApp,
     deliveryHint,
     onSendCode,
     onOpenPrivacy,
 }: Props) {
     const { top, bottom } = useSafeAreaInsets();
     const height = useWindowDimensions().height - top - bottom;
-    const roomy = height >= ROOMY_FROM;
+    const roomy = height >= ROOMY_FROM && !invited?.handOn;
     const [typing, setTyping] = useState(false);
     const crowded = typing && height < KEYBOARD_CROWDS_BELOW;
     const [email, setEmail] = useState('');
@@ -102,11 +92,18 @@ export function WelcomeScreen({
                             Study Timer Friends
                         </Text>
                     </View>
-                    {invited && !crowded && <Invited />}
+                    {invited && !crowded && <Invited {...invited} />}
+                    {isInAnotherApp && !crowded && (
+                        <Notice
+                            icon="export-variant"
+                            title="Open this in Safari or Chrome"
+                            detail="Tap this app’s ⋯ or Share button, then Open in browser. Here you may be signed out, and it won’t open offline."
+                        />
+                    )}
                     {notice && (
                         <Notice icon="information-outline" title={notice} />
                     )}
-                    {!crowded && <Glance roomy={roomy} />}
+                    {!crowded && !isInAnotherApp && <Glance roomy={roomy} />}
                     <Field
                         label="E-mail"
                         placeholder="name@example.com"
@@ -137,10 +134,5 @@ const styles = StyleSheet.create({
     name: { justifyContent: 'center' },
     icon: { width: 64, height: 64, borderRadius: 15 },
     smallIcon: { width: 32, height: 32, borderRadius: 8 },
-    invited: {
-        padding: 10,
-        borderRadius: metrics.radius,
-        justifyContent: 'center',
-    },
     privacy: { paddingHorizontal: metrics.gutter },
 });

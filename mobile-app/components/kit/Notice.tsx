@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from './Appearance';
@@ -7,11 +7,11 @@ import { layout } from './layout';
 import { Row } from './Row';
 import { IconTap } from './Tap';
 
-interface Props {
+interface Props extends Pick<
+    ComponentProps<typeof Row>,
+    'title' | 'detail' | 'label' | 'tone' | 'onPress'
+> {
     icon: IconName;
-    title: string;
-    detail?: string;
-    onPress?(): void;
     onDismiss?(): void;
 }
 

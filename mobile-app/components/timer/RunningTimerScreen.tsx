@@ -22,6 +22,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { metrics, subjectColour } from '@/theme';
 import type { SubjectTag, TimerFace } from '@/viewModels';
 
+import { CardSoundButton, type CardSoundChoice } from './CardSound';
 import { Digits } from './Digits';
 import { LengthMeter } from './LengthMeter';
 import { STATE_LOOKS } from './stateLooks';
@@ -45,6 +46,8 @@ interface Props extends TimerFace, TimerControlsData {
         readHint(): string;
         onChoose(subject: SubjectTag): void;
     } | null;
+    /** Null but in a phone's browser. */
+    cardSound: CardSoundChoice | null;
     asides(wide: boolean): ReactNode;
     /** Whatever the user needs to be told meanwhile. */
     children: ReactNode;
@@ -158,6 +161,7 @@ export function RunningTimerScreen(props: Props) {
                         onPress={props.onDiscard}
                     />
                 )}
+                {props.cardSound && <CardSoundButton {...props.cardSound} />}
                 <SubjectSwitch {...props} />
                 {wide && <TimerControls {...props} compact />}
             </View>

@@ -6,6 +6,7 @@ import { layout } from '@/components/kit/layout';
 import { Notice } from '@/components/kit/Notice';
 import type { TakenOverNews } from '@/viewModels';
 
+import { type CardSoundChoice, CardSoundOffer } from './CardSound';
 import { TakenOverNotice } from './TakenOverNotice';
 
 interface Words {
@@ -19,6 +20,9 @@ interface Props {
     longSession: Words | null;
     unblocked: (Words & { onDismiss(): void }) | null;
     clash: { detail: string; onTakeOver(): void; onStopHere(): void } | null;
+    /** A signal would pass in silence. */
+    silenced: { detail: string; onPress(): void } | null;
+    cardOffer: (CardSoundChoice & { onDismiss(): void }) | null;
     lockScreenTip:
         | (Words & {
               action?: { title: string; onPress(): void };
@@ -28,10 +32,24 @@ interface Props {
 }
 
 export function TimerNotices(props: Props) {
-    const { storageFailing, longSession, clash, lockScreenTip: tip } = props;
+    const {
+        storageFailing,
+        longSession,
+        clash,
+        cardOffer,
+        lockScreenTip: tip,
+    } = props;
     return (
         <View style={[layout.column, layout.stack]}>
             {storageFailing && <StorageNotice />}
+            {props.silenced && (
+                <Notice
+                    icon="bell-outline"
+                    title="Tap for sound"
+                    tone="link"
+                    {...props.silenced}
+                />
+            )}
             {longSession && (
                 <Notice icon="timer-alert-outline" {...longSession} />
             )}
@@ -53,7 +71,8 @@ export function TimerNotices(props: Props) {
                     />
                 </Notice>
             )}
-            {tip && !clash && (
+            {cardOffer && !clash && <CardSoundOffer {...cardOffer} />}
+            {tip && !clash && !cardOffer && (
                 <Notice
                     icon="bell-outline"
                     title={tip.title}

@@ -1,15 +1,39 @@
 // Web Audio needs no download, and obeys an iPhone's silent switch.
+import { onTouch } from '@/device/touches';
+
+import { browserSound, SOUND_LOCK } from './browserSound';
 import { chimeSamples, SAMPLE_RATE } from './samples';
 
 let context: AudioContext | undefined;
+let isNeeded = false;
 
-/** A page may sound only after a tap, so call this well before the chime. */
-export function prepareChime(): void {
-    if (context || typeof AudioContext === 'undefined') return;
-    const made = (context = new AudioContext());
-    for (const gesture of ['pointerup', 'keydown']) {
-        window.addEventListener(gesture, () => void made.resume());
+const isBlocked = () => isNeeded && context?.state !== 'running';
+const report = () => browserSound.setState({ isChimeBlocked: isBlocked() });
+
+function makeContext() {
+    context = new AudioContext();
+    context.onstatechange = report;
+}
+
+/** After a lock or a call, an iPhone's old context may never run again. */
+function renewIfBlocked() {
+    if (!isBlocked()) return;
+    void context?.close();
+    makeContext();
+    context?.resume().catch(report);
+}
+
+/** A page may sound only after a tap, so say so well before the chime. */
+export function keepChimeReady(needed: boolean): void {
+    if (typeof AudioContext === 'undefined') return;
+    isNeeded = needed;
+    if (needed && !context) {
+        makeContext();
+        onTouch(renewIfBlocked);
     }
+    // With no tap this may wait for ever. It is enough on a return to the app.
+    if (isBlocked()) context?.resume().catch(report);
+    report();
 }
 
 function play(output: AudioContext): Promise<unknown> {
@@ -24,16 +48,20 @@ function play(output: AudioContext): Promise<unknown> {
 
 /** False when the browser will not let this page sound. */
 export function playChime(): boolean {
+    if (browserSound.getState().isTrackPlaying) return true;
     const output = context;
     if (output?.state !== 'running') return false;
-    // Of several open tabs, the first sounds. Plain http has no locks.
+    // Of several open tabs, the first sounds.
     if (!navigator.locks) void play(output);
     else {
-        void navigator.locks.request(
-            'chime',
-            { ifAvailable: true },
-            (lock) => lock && play(output)
-        );
+        navigator.locks
+            .request(
+                SOUND_LOCK,
+                { ifAvailable: true },
+                (lock) => lock && play(output)
+            )
+            // A track that starts meanwhile takes the lock.
+            .catch(() => {});
     }
     return true;
 }

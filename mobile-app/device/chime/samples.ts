@@ -16,19 +16,13 @@ function bell(hertz: number, seconds: number): number {
 }
 
 /** Mono, from -1 to 1. */
-export function chimeSamples(): Float32Array {
-    return Float32Array.from(
-        { length: SAMPLE_RATE * CHIME_SECONDS },
-        (_, index) =>
-            NOTES_HZ.reduce(
-                (sum, hertz, note) =>
-                    sum +
-                    LOUDNESS *
-                        bell(
-                            hertz,
-                            index / SAMPLE_RATE - note * NOTE_GAP_SECONDS
-                        ),
-                0
-            )
+export function chimeSamples(rate = SAMPLE_RATE): Float32Array {
+    return Float32Array.from({ length: rate * CHIME_SECONDS }, (_, index) =>
+        NOTES_HZ.reduce(
+            (sum, hertz, note) =>
+                sum +
+                LOUDNESS * bell(hertz, index / rate - note * NOTE_GAP_SECONDS),
+            0
+        )
     );
 }

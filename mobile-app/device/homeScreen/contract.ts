@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+/** Where this copy runs: `another-app` is a browser inside one, such as Instagram. */
+export type AppHome = 'installed' | 'browser' | 'another-app';
+
 /** How this browser puts the app on the home screen. */
 export type InstallOffer =
     | { by: 'prompt'; prompt(): void }

@@ -1,4 +1,6 @@
-import { createInstallOffer } from './contract';
+import { type AppHome, createInstallOffer } from './contract';
+
+export const appHome = 'installed' as AppHome;
 
 export const installOffer = createInstallOffer(null);
 

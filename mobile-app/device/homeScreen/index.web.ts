@@ -2,7 +2,7 @@ import { isHandheld } from '@/device/handheld';
 import { askToKeepStorage } from '@/device/storage';
 import { logFault } from '@/log';
 
-import { createInstallOffer } from './contract';
+import { type AppHome, createInstallOffer } from './contract';
 
 declare global {
     interface Navigator {
@@ -14,9 +14,26 @@ declare global {
     }
 }
 
+// Their storage is their own, and they cannot install anything.
+const IN_APP_BROWSERS =
+    /Instagram|Snapchat|FBAN|FBAV|musical_ly|BytedanceWebview|; wv\)/;
+
+function findHome(): AppHome {
+    if (IN_APP_BROWSERS.test(navigator.userAgent)) return 'another-app';
+    const isInstalled =
+        navigator.standalone ||
+        matchMedia('(display-mode: standalone)').matches;
+    return isInstalled ? 'installed' : 'browser';
+}
+
+export const appHome = findHome();
+
 // Over plain http the icon would be only a bookmark, of no use offline.
 const hasShareMenu =
-    navigator.standalone === false && isHandheld() && isSecureContext;
+    navigator.standalone === false &&
+    appHome === 'browser' &&
+    isHandheld() &&
+    isSecureContext;
 
 export const installOffer = createInstallOffer(
     hasShareMenu ? { by: 'share-menu' } : null

@@ -9,6 +9,7 @@ import {
     liveUntil,
     type Phase,
     readLength,
+    signalsOf,
     sittingFocusMs,
     type SittingTimer,
 } from '@study-timer-friends/rules';
@@ -33,6 +34,9 @@ export type Stage =
 /** The present stage, then those to come. */
 export type Stages = [Stage, ...Stage[]];
 
+/** What a browser plays, to be given a card on the Lock Screen. */
+export type CardSound = 'quiet' | 'noise';
+
 /** Its instants are on the device's own clock. */
 export type LockScreenFace = {
     sittingId: string;
@@ -45,9 +49,17 @@ export type LockScreenFace = {
     liveUntil: number;
     /** Whether that moment is near enough to earn room on a small card. */
     mustActSoon: boolean;
+    /** From the start of the length or the break, whose end is the last. */
+    signalsMs: number[];
+    sound: CardSound | null;
 } & (
     | { state: 'running' | 'break'; stages: Stages }
-    | { state: 'paused'; focusMs: number; reading: LengthReading }
+    | {
+          state: 'paused';
+          /** Since the start of the length, or else of the sitting. */
+          elapsedMs: number;
+          reading: LengthReading;
+      }
 );
 
 export type TickingFace = Extract<LockScreenFace, { stages: Stages }>;
@@ -57,7 +69,8 @@ export const actSoonFrom = (timer: ShownTimer) => liveUntil(timer) - HOUR_MS;
 /** `now` is the server's time, which is `offsetMs` ahead of the device's. */
 export function faceOf(
     timer: ShownTimer,
-    { now, offsetMs, zone }: { now: number; offsetMs: number; zone: string }
+    { now, offsetMs, zone }: { now: number; offsetMs: number; zone: string },
+    sound: CardSound | null = null
 ): LockScreenFace {
     const { length } = timer;
     const countdownTo = (end: number) =>
@@ -92,6 +105,10 @@ export function faceOf(
         actBy: timeText(liveUntil(timer), zone),
         liveUntil: liveUntil(timer) - offsetMs,
         mustActSoon: now >= actSoonFrom(timer),
+        signalsMs: signalsOf(length && { ...length, carriedMs: 0 }).map(
+            ({ atFocusMs }) => atFocusMs
+        ),
+        sound,
     };
     const breakEnd = breakEndsAt(timer);
     if (breakEnd !== null) {
@@ -104,7 +121,12 @@ export function faceOf(
             now < breakEnd
                 ? [{ ...countdownTo(breakEnd), kind: 'break' }, rested]
                 : [rested];
-        return { ...names, state: 'break', stages };
+        return {
+            ...names,
+            signalsMs: [timer.breakMs!],
+            state: 'break',
+            stages,
+        };
     }
     if (timer.pausedAt === null) {
         return {
@@ -113,7 +135,11 @@ export function faceOf(
             stages: stagesFrom(focusMs(timer, now)),
         };
     }
-    const doneMs = sittingFocusMs(timer, now);
-    const reading = readLength(length, length ? focusMs(timer, now) : doneMs);
-    return { ...names, state: 'paused', focusMs: doneMs, reading };
+    const doneMs = (length ? focusMs : sittingFocusMs)(timer, now);
+    return {
+        ...names,
+        state: 'paused',
+        elapsedMs: doneMs + (length?.carriedMs ?? 0),
+        reading: readLength(length, doneMs),
+    };
 }

@@ -51,7 +51,7 @@ function stateOf(face: LockScreenFace): LiveActivityState {
         const progress =
             reading.state === 'counting'
                 ? 1 - reading.fraction
-                : Math.min(1, face.focusMs / LIMITS.timerLifeMs);
+                : Math.min(1, face.elapsedMs / LIMITS.timerLifeMs);
         return {
             ...IMAGES,
             title: pausedLabel(reading),

@@ -1,54 +1,12 @@
-// A browser has no Lock Screen, so the tab's title shows the time.
-import { formatStopwatch, SECOND_MS } from '@study-timer-friends/rules';
-
+// A browser has the tab's title and, if the user asks, the phone's media card.
 import type { LockScreen } from './contract';
-import type { LockScreenFace, Stage } from './face';
-import { pausedLabel, subjectLabel } from './words';
-
-let idleTitle: string | null = null;
-let nextTick: ReturnType<typeof setTimeout> | undefined;
-
-const SUFFIXES: Record<Stage['kind'], string> = {
-    open: '',
-    focus: ' left',
-    reading: ' of reading left',
-    writing: ' of writing left',
-    overtime: ' over',
-    break: ' of break left',
-    rested: ' since your break ended',
-};
-
-function draw(face: LockScreenFace) {
-    if (face.state === 'paused') {
-        document.title = `${pausedLabel(face.reading)} · ${subjectLabel(face)}`;
-        return;
-    }
-    const now = Date.now();
-    const { kind, counts, zeroAt } =
-        face.stages.find(
-            (stage) => stage.counts === 'up' || now < stage.zeroAt
-        ) ?? face.stages[0];
-    // Rounding down before zero rounds the time left up, as the app does.
-    const seconds = Math.floor((now - zeroAt) / SECOND_MS);
-    const shownMs =
-        Math.max(0, counts === 'up' ? seconds : -seconds) * SECOND_MS;
-    document.title = `${formatStopwatch(shownMs)}${SUFFIXES[kind]} · ${subjectLabel(face)}`;
-    nextTick = setTimeout(
-        () => draw(face),
-        zeroAt + (seconds + 1) * SECOND_MS - now
-    );
-}
+import { showMediaCard } from './mediaCard';
+import { showInTabTitle } from './tabTitle';
 
 export const lockScreen: LockScreen = {
     async show(face) {
-        clearTimeout(nextTick);
-        if (face) {
-            idleTitle ??= document.title;
-            draw(face);
-            return 'showing';
-        }
-        if (idleTitle !== null) document.title = idleTitle;
-        idleTitle = null;
-        return 'idle';
+        showInTabTitle(face);
+        showMediaCard(face?.sound ? face : null);
+        return face ? 'showing' : 'idle';
     },
 };

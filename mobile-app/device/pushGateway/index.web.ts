@@ -1,5 +1,5 @@
 // A browser cannot schedule a notification, so the page's own timeouts do it.
-import { playChime, prepareChime } from '@/device/chime/browserChime';
+import { keepChimeReady, playChime } from '@/device/chime/browserChime';
 import { logFault } from '@/log';
 
 import { createAlarms } from './alarms';
@@ -58,7 +58,7 @@ export const pushGateway: PushGateway = {
 
     async follow(plan) {
         withdrawnKinds = plan.withdrawn;
-        if (plan.scheduled.some(({ kind }) => isSignal(kind))) prepareChime();
+        keepChimeReady(plan.scheduled.some(({ kind }) => isSignal(kind)));
         setAlarms(plan);
         if (permission() === 'granted')
             await closeNotifications(plan.withdrawn);

@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-import { appUpdates } from '@/device/appUpdates';
+import { chunkLoader } from '@/device/loadChunk';
 import { shareFile, sharesFilesOf } from '@/device/shareFile';
 
 import { STICKER_SCALE, type StickerExport } from './contract';
@@ -8,14 +8,14 @@ import { STICKER_SCALE, type StickerExport } from './contract';
 const PNG = 'image/png';
 
 // view-shot paints a white ground in a browser, so this calls its engine.
+const loadEngine = chunkLoader(() => import('html2canvas'));
+
 async function render(view: View) {
-    const { default: html2canvas } = await import('html2canvas').catch(
-        (error) => {
-            // The server may have replaced it with a newer build's.
-            appUpdates.takeNow();
-            throw error;
-        }
-    );
+    const { default: html2canvas } = await loadEngine().catch(() => {
+        throw new Error(
+            'The sticker needs a connection the first time. Get online, then try again.'
+        );
+    });
     // In a browser, a view's ref is its element.
     const canvas = await html2canvas(view as unknown as HTMLElement, {
         backgroundColor: null,

@@ -1,4 +1,4 @@
-import { LIMITS } from '@study-timer-friends/rules';
+import { displayInviteCode, LIMITS } from '@study-timer-friends/rules';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,6 +7,8 @@ import { logAppFault, Refusal } from '@/api/errors';
 import { isCodeLimit, type SignInCalls } from '@/api/resources/account/signIn';
 import type { SignInCodeScreen } from '@/components/account/SignInCodeScreen';
 import type { WelcomeScreen } from '@/components/account/WelcomeScreen';
+import { appHome } from '@/device/homeScreen';
+import { copyAndSay } from '@/screenData/copyAndSay';
 import type { ScreenData } from '@/screenData/ScreenData';
 import {
     type AwaitedCode,
@@ -26,6 +28,20 @@ const DELIVERY_HINTS: Record<CodeDelivery, string> = {
     fixed: 'This is a practice server that stores nothing. The code is 000000.',
 };
 
+function useInvitation() {
+    const { code } = useStore(inviteStore);
+    if (code === null) return null;
+    if (appHome === 'installed') return { handOn: null };
+    const shown = displayInviteCode(code);
+    const onCopy = () =>
+        void copyAndSay(
+            shown,
+            'Code copied.',
+            'That didn’t copy. Type the code instead.'
+        );
+    return { handOn: { code: shown, onCopy } };
+}
+
 export function useWelcomeData(
     calls: SignInCalls,
     onAsked: (request: CodeRequest) => void
@@ -39,7 +55,8 @@ export function useWelcomeData(
         );
     }, [calls]);
     return {
-        invited: useStore(inviteStore, ({ code }) => code !== null),
+        invited: useInvitation(),
+        isInAnotherApp: appHome === 'another-app',
         deliveryHint: DELIVERY_HINTS[delivery],
         async onSendCode(email: string) {
             try {

@@ -31,6 +31,7 @@ import { isFirstPart } from '@/timer/records';
 import type { MainButton, TimerFace } from '@/viewModels';
 import { listNames } from '@/wording';
 
+import { useCardSound } from './browserSound';
 import { useDayTotal, useSittingSoFar } from './dayTotals';
 import {
     dayLine,
@@ -90,6 +91,7 @@ export function useRunningTimerData(
                       commands.switchSubject(choiceOf(subject)),
               }
             : null,
+        cardSound: useCardSound(),
         readFinishWarning: () => finishWarning(timer, clock.now()),
         onFinish: () => commands.finish() && haptic('success'),
         onPause: withTap(commands.pause),

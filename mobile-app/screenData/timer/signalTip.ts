@@ -1,8 +1,6 @@
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import { isHandheld } from '@/device/handheld';
-import { pushGateway } from '@/device/pushGateway';
 import { useNotificationAccess } from '@/screenData/account/notificationAccess';
 import type { Timer } from '@/stores/ledger';
 
@@ -14,23 +12,12 @@ export function useSignalTip({ length }: Timer) {
         (state) => state.signalTipDismissed
     );
     const { permission, openSystemSettings } = useNotificationAccess();
-    if (!length || dismissed) return null;
-    const onDismiss = () => preferences.setState({ signalTipDismissed: true });
-
-    if (!pushGateway.reachesLockedPhone && isHandheld()) {
-        return {
-            title: 'A locked phone won’t chime',
-            detail: 'It still counts. Keep this screen open, or set an alarm.',
-            onDismiss,
-        };
-    }
-    if (permission === 'denied' && openSystemSettings) {
-        return {
-            title: 'A locked phone won’t chime',
-            detail: 'Keep this screen open, or turn on notifications for this app.',
-            action: { title: 'Open Settings', onPress: openSystemSettings },
-            onDismiss,
-        };
-    }
-    return null;
+    if (!length || dismissed || permission !== 'denied' || !openSystemSettings)
+        return null;
+    return {
+        title: 'A locked phone won’t chime',
+        detail: 'Keep this screen open, or turn on notifications for this app.',
+        action: { title: 'Open Settings', onPress: openSystemSettings },
+        onDismiss: () => preferences.setState({ signalTipDismissed: true }),
+    };
 }

@@ -12,6 +12,7 @@ import type { Timer } from '@/stores/ledger';
 import { BROWSER_REMINDERS, LONG_SESSION, TIMER_LIFE } from '@/wording';
 
 import { useUnblockedNotice } from './appBlocking';
+import { useCardOffer, useSilenced } from './browserSound';
 import { useElsewhere } from './elsewhere';
 import { useSignalTip } from './signalTip';
 import { useTakenOverNotice } from './takenOver';
@@ -84,6 +85,8 @@ export function useTimerNotices(timer: Timer): ScreenData<typeof TimerNotices> {
         longSession: useLongSession(timer),
         unblocked: useUnblockedNotice(),
         takenOver: useTakenOverNotice(),
+        silenced: useSilenced(),
+        cardOffer: useCardOffer(),
         lockScreenTip: useLockScreenTip() ?? signalTip,
         clash: elsewhere && {
             detail: `${otherTimerText(elsewhere.timer, zone)}. Taking over saves that session and carries on here.`,
