@@ -86,7 +86,7 @@ test('so do an exam date and an earlier end', async () => {
 
     await phone.tap(/^Add your exam dates/);
     await phone.tap(/^Physics, Written exam/);
-    await phone.type('Date', world.date('Mon'));
+    await phone.type('Date', '2017-10-20');
     await phone.see(/^That’s too early\. Choose .+ or later\.$/);
     expect(await canTap(phone, 'Save')).toBe(false);
     await halfType(phone, 'Date');

@@ -44,6 +44,8 @@ export interface SessionLine extends SessionLink {
     pausedText: string | null;
     durationMin: number;
     note: string;
+    /** Set in history for a practice paper: its name and mark. */
+    paperText?: string;
     added: boolean;
     waiting: boolean;
     refused: boolean;
@@ -152,3 +154,14 @@ export interface TakenOverNews {
 /** The same for a break that the user takes out of a session. */
 export type BreakOutcome =
     { pause: Interval; minutes: number; problem: null } | { problem: string };
+
+/** What a calendar year added up to. It holds no mark, since it can be shared. */
+export interface YearFacts {
+    year: number;
+    minutes: number;
+    days: number;
+    bestWeek: { monday: string; minutes: number } | null;
+    /** Practice papers, timed or not. */
+    papers: number;
+    subjects: SubjectTotal[];
+}

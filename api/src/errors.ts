@@ -35,6 +35,7 @@ export const REFUSALS = {
     not_found: [404, 'That could not be found.'],
     session_not_found: [404, 'That session could not be found.'],
     exam_not_found: [404, 'That exam could not be found.'],
+    paper_not_found: [404, 'That paper could not be found.'],
     task_not_found: [404, 'That task could not be found.'],
     user_not_found: [404, 'That person could not be found.'],
     member_not_found: [404, 'That person is not in this squad.'],
@@ -53,6 +54,10 @@ export const REFUSALS = {
     too_many_exams: [
         409,
         `You can keep at most ${LIMITS.examsPerUser} exams. Delete an old one first.`,
+    ],
+    too_many_papers: [
+        409,
+        `You can add at most ${LIMITS.loggedPapersPerUser} papers. Delete an old one first.`,
     ],
     too_many_tasks: [409, `A day holds at most ${LIMITS.tasksPerDay} tasks.`],
     too_many_squads: [

@@ -27,10 +27,23 @@ export async function furnishedStudent(api: Api) {
         startTime: '09:50',
         readingMin: 10,
         workingMin: 90,
+        kind: 'trial',
+        sat: false,
+        mark: { score: 78.25, outOf: 80 },
     };
     await student.call('createExam', exam);
     const practice = { id: session.id, mark: { score: 78.25, outOf: 100 } };
     await student.call('savePracticePaper', practice);
+    const logged = {
+        id: randomUUID(),
+        subjectId,
+        name: 'Private mock',
+        paper: 'Private part',
+        date,
+        minutes: 90,
+        mark: practice.mark,
+    };
+    await student.call('logPracticePaper', logged);
     const timer = await student.start();
     await mate.start();
     const schools = await student.call('searchSchools', { q: 'sydney' });
@@ -110,7 +123,19 @@ export async function furnishedStudent(api: Api) {
         updateExam: { ...exam, name: 'Private trial' },
         deleteExam: { id: exam.id },
         listPracticePapers: {},
-        savePracticePaper: practice,
+        savePracticePaper: {
+            ...practice,
+            name: 'Private name',
+            paper: 'Private part',
+        },
+        logPracticePaper: { ...logged, id: randomUUID() },
+        updateLoggedPaper: logged,
+        deleteLoggedPaper: { id: logged.id },
+        getStudyYear: { year: new Date(api.now).getUTCFullYear() },
+        exportSessions: {},
+        exportMarks: {},
+        exportAccount: {},
+        exportExams: {},
         getDivision: {},
         getSubjectBoard: { subjectId },
         getUniversityBoard: {},

@@ -140,18 +140,31 @@ test('a TAFE student’s answers outlast a closed app and a nickname taken meanw
 
     await phone.kill();
     await phone.open();
-    await phone.see('That one is free.');
+    await phone.see('Wiring');
     await world.student('Sparky');
-    async function finish() {
-        await phone.tap('Continue');
-        await phone.tap(/^Box Hill TAFE/);
-        await phone.tap('Save units');
-    }
-    await finish();
+    await phone.tap('Save units');
     await phone.see('That nickname is taken. Try another.');
     await phone.type('Nickname', 'Sparks');
-    await finish();
+    await phone.tap('Continue');
+    await phone.tap(/^Box Hill TAFE/);
+    await phone.tap('Save units');
     expect(await chips(phone)).toEqual(['Wiring']);
+});
+
+test('an app that was closed on Your subjects opens there, with a way back and on', async () => {
+    const phone = await introduce('Closer', /^High school/);
+    await phone.type('Find your school', 'james ruse');
+    await phone.tap(/^James Ruse/);
+    await phone.tap('Year 12', 'radio');
+    await phone.tap('Chemistry', 'checkbox');
+    await phone.kill();
+    await phone.open();
+    await phone.role('button', 'Save 1 subject').waitFor();
+    await phone.back();
+    await phone.role('heading', 'Your school').waitFor();
+    await phone.tap('Continue');
+    await phone.tap('Save 1 subject');
+    expect(await chips(phone)).toEqual(['Chemistry']);
 });
 
 test('Year 11 moves the user’s English, with its hours', async () => {
@@ -207,6 +220,7 @@ test('changing subjects and segment later keeps the user’s history', async () 
     await phone.tap(/^Subjects/);
     await phone.tap('Chemistry', 'checkbox');
     await phone.tap('Save 2 subjects');
+    await phone.tap('Don’t move them');
     await phone.tap(/^Studies/);
     await phone.tap(/^Studying with friends/, 'radio');
     await phone.tap('Continue');

@@ -132,6 +132,36 @@ async function tourRounds(phone: Phone, server: TestServer, visit: Visit) {
     await visit('taken-over');
 }
 
+/** From the timetable to a subject's page. */
+async function tourExams(phone: Phone, visit: Visit) {
+    async function sheet(
+        control: string | RegExp,
+        screen: string,
+        close = 'Cancel'
+    ) {
+        await phone.tap(control);
+        await visit(screen);
+        await phone.tap(close);
+    }
+    await visit('exams');
+    await sheet('Add to calendar', 'calendar', 'Close');
+    await sheet(/Multimodal presentation/, 'result');
+    await phone.tap('Add papers');
+    await visit('add-papers');
+    await sheet(/, Trial$/, 'paper');
+    await sheet(/, Assessment task$/, 'assessment');
+    await phone.back();
+    await phone.tab('Subjects');
+    await visit('exam-subjects');
+    await phone.tap(/days English Advanced/);
+    await phone.see('Past papers');
+    await visit('subject');
+    await phone.text('Only you see your marks.').scrollIntoViewIfNeeded();
+    await visit('subject-papers');
+    await sheet('Add a paper I sat', 'practice-paper');
+    await phone.back();
+}
+
 /** Every other screen, as the demo's sample account sees it. */
 export async function tourSampleAccount(
     phone: Phone,
@@ -156,13 +186,8 @@ export async function tourSampleAccount(
     await visit('focus');
     await open(/^Length: /, 'length', cancel);
     await phone.tap(/Next exam/);
-    await visit('exams');
-    await phone.tap('Add papers');
-    await visit('add-papers');
-    await open(/, Trial or assessment$/, 'paper', cancel);
-    await phone.back();
-    await phone.tab('On track');
-    await visit('on-track');
+
+    await tourExams(phone, visit);
     await phone.back();
 
     await phone.tab('Squads');
@@ -201,6 +226,11 @@ export async function tourSampleAccount(
     await visit('progress');
     await open(/^\d+ \w+, \d/, 'day');
     await open('Add past study', 'add-past-study');
+    await phone.tap('Your year');
+    await phone.see('days studied');
+    await visit('year');
+    await open('Share sticker', 'year-sticker');
+    await phone.back();
     await phone.text('History').scrollIntoViewIfNeeded();
     await visit('history');
 
@@ -215,6 +245,7 @@ export async function tourSampleAccount(
         await phone.back();
     }
     await open('Data credits', 'credits');
+    await open('Export your data', 'export', () => phone.tap('Close'));
     await open('Delete account', 'delete-account', cancel);
     await phone.back();
 

@@ -2,6 +2,7 @@ import {
     localDate,
     monthAround,
     sitsFinalExams,
+    yearOf,
 } from '@study-timer-friends/rules';
 
 import {
@@ -9,8 +10,10 @@ import {
     practiceQuery,
 } from '@/api/resources/exams/queries';
 import { tasksQuery } from '@/api/resources/plan/queries';
+import { studyYearQuery } from '@/api/resources/progress/queries';
 import {
     historyQuery,
+    recentRange,
     sessionRangeQuery,
 } from '@/api/resources/sessions/queries';
 
@@ -22,7 +25,8 @@ export async function prefetchForOffline(account: Account) {
     if (!me?.segment) return;
     const { queryClient } = account.cache;
     const today = localDate(account.clock.now(), me.timezone);
-    const examined = sitsFinalExams(me.yearGroup) ? me.subjects : [];
+    const isSenior = sitsFinalExams(me.yearGroup);
+    const examined = isSenior ? me.subjects : [];
     await Promise.all([
         queryClient.prefetchQuery(tasksQuery(account, today)),
         queryClient.prefetchQuery(practiceQuery(account)),
@@ -30,6 +34,12 @@ export async function prefetchForOffline(account: Account) {
         ...examined.map(({ id }) =>
             queryClient.ensureQueryData(cataloguePapersQuery(account, id))
         ),
+        isSenior &&
+            queryClient.prefetchQuery(studyYearQuery(account, yearOf(today))),
+        isSenior &&
+            queryClient.prefetchQuery(
+                sessionRangeQuery(account, recentRange(today))
+            ),
         queryClient.prefetchInfiniteQuery(historyQuery(account)),
         queryClient.prefetchQuery(
             sessionRangeQuery(account, monthAround(today))

@@ -185,3 +185,59 @@ describe('what release 0.2.0 held of an offline evening', () => {
         ]);
     });
 });
+
+test('cached and unsent papers gain their kinds, and old marks stay', async () => {
+    const student = await server.student();
+    const key = (name: string) => `account.${student.userId}.${name}`;
+    const { id, ...fields } = paperFromDate('hsc-chemistry', '2027-10-20');
+    const mark = { score: 71, outOf: 100 };
+    const query = (queryKey: readonly string[], data: object[]) => ({
+        queryKey,
+        queryHash: JSON.stringify(queryKey),
+        state: { data, dataUpdatedAt: server.now, status: 'success' },
+    });
+    const queries = [
+        query(keys.exams, [{ ...fields, id: 'cached', name: 'Trial' }]),
+        query(keys.practice, [
+            {
+                sessionId: 'timed',
+                subjectId: 'hsc-chemistry',
+                startedAt: '2027-01-06T04:00:00.000Z',
+                mark,
+            },
+        ]),
+    ];
+    const queue = [
+        { kind: 'exam.delete', id },
+        { kind: 'exam.create', id, fields: { ...fields, name: 'SAC 1' } },
+    ].map((write) => ({ key: write.kind, write, refusal: null }));
+    const disk = memoryStorage(
+        new Map([
+            [
+                key('profile'),
+                JSON.stringify({ version: 3, state: { me: student.me } }),
+            ],
+            [key('ledger'), JSON.stringify({ version: 3, state: { queue } })],
+            [
+                key('cache'),
+                JSON.stringify({
+                    buster: '2',
+                    timestamp: server.now,
+                    clientState: { queries, mutations: [] },
+                }),
+            ],
+        ])
+    );
+    const phone = await simulatePhone(server, student, disk, 'offline');
+    const { queryClient } = phone.account.cache;
+    expect(queryClient.getQueryData(keys.exams)).toMatchObject([
+        { kind: 'trial', mark: null },
+    ]);
+    expect(queryClient.getQueryData(keys.practice)).toMatchObject([
+        { id: 'timed', name: null, mark },
+    ]);
+    await phone.reconnect();
+    expect((await student.ask('/exams')).items).toMatchObject([
+        { id, kind: 'assessment' },
+    ]);
+});

@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import { openAccountStorage } from '@/stores/account/accountStorage';
 import type { Credentials } from '@/stores/account/credentials';
 import type { Clock } from '@/stores/clock';
+import { withKind } from '@/stores/exams/examKinds';
 import { openLedger } from '@/stores/ledger';
 import type { KeyValueStorage } from '@/stores/persisted';
 import { openPreferences } from '@/stores/preferences';
@@ -47,7 +48,7 @@ export async function openAccountData(options: AccountOptions) {
         ]);
     const { examsToCache } = profile.getState();
     if (examsToCache) {
-        cache.queryClient.setQueryData(keys.exams, examsToCache, {
+        cache.queryClient.setQueryData(keys.exams, examsToCache.map(withKind), {
             updatedAt: UPDATED_AT.unconfirmed,
         });
         await cache.save();

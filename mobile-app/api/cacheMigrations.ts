@@ -1,6 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
+import { withKind } from '@/stores/exams/examKinds';
+
 /** Turns one query's data into the next version's. It declares what it reads. */
 type CacheMigration = (key: QueryKey, data: never) => unknown;
 
@@ -42,8 +44,20 @@ function toVersion2(
     }
 }
 
+const UNNAMED = { name: null, paper: null, date: null, minutes: null };
+
+/** Exams gain their kinds, and practice papers their names. */
+function toVersion3(
+    [resource, part]: QueryKey,
+    data: { name: string; sessionId: string }[]
+) {
+    if (resource === 'exams') return data.map(withKind);
+    if (part !== 'practice') return data;
+    return data.map((paper) => ({ ...UNNAMED, id: paper.sessionId, ...paper }));
+}
+
 /** In order, from version 1. Add one when a reply gains a field that screens need. */
-const MIGRATIONS: CacheMigration[] = [toVersion2];
+const MIGRATIONS: CacheMigration[] = [toVersion2, toVersion3];
 
 export const CACHE_VERSION = String(MIGRATIONS.length + 1);
 

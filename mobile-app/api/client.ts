@@ -29,6 +29,12 @@ function isJson({ data }: AxiosResponse): boolean {
     return typeof data === 'object' && data !== null;
 }
 
+/** A call that asked for a file has its refusal as bytes too. */
+function errorOf({ data, config }: AxiosResponse) {
+    const isBytes = config.responseType === 'arraybuffer';
+    return (isBytes ? JSON.parse(new TextDecoder().decode(data)) : data).error;
+}
+
 /** The API's own, or a proxy's page in its place. Either way the user is online. */
 function isServerFailure({ status }: AxiosResponse): boolean {
     return status >= 500 && status !== WIFI_SIGN_IN_STATUS;
@@ -69,7 +75,7 @@ export function createClient(options: ClientOptions): Client {
         const { status } = reply;
         if (status !== 204 && !isJson(reply)) throw new Unreachable();
         if (status < 300) return reply;
-        const { code, message } = reply.data.error;
+        const { code, message } = errorOf(reply);
         if (isServerFailure(reply) || BUSY_STATUSES.includes(status)) {
             throw new Busy(message, status);
         }

@@ -10,7 +10,11 @@ export type OnboardingAnswers = Paths.CompleteOnboarding.RequestBody;
 export type ProfileChanges = Paths.UpdateMe.RequestBody;
 export type ServerTimer = Components.Schemas.ActiveTimer;
 export type Exam = Components.Schemas.Exam;
-export type PracticePaper = Components.Schemas.PracticePaper;
+/** A timed one has no date until the server has listed it. */
+export type PracticePaper = Omit<Components.Schemas.PracticePaper, 'date'> & {
+    date: string | null;
+};
+export type StudyYear = Components.Schemas.StudyYear;
 
 export type ServerTakeOver = NonNullable<
     Paths.GetTimer.Responses.$200['takeOvers']

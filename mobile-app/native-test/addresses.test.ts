@@ -43,6 +43,8 @@ it.each([
     ['/app', 'Focus'],
     ['/app/plan', 'Plan'],
     ['/app/exams/add', 'Focus Exams AddPapers'],
+    ['/app/subjects/hsc-chemistry', 'Focus Exams Subject'],
+    ['/app/years/2027/sticker', 'Progress Year YearSticker'],
     ['/app/add-study', 'Progress AddPastStudy'],
     ['/app/days/2028-02-29', 'Progress DayDetail'],
     [
@@ -63,6 +65,7 @@ it.each([
 it.each([
     '/',
     '/app/exam',
+    '/app/years/27',
     '/app/days/2027-02-29',
     '/app/days/2027-13-45',
     '/app/days/%E0%A4%A',

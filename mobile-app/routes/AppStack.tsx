@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentProps } from 'react';
 
 import {
     BlockedRoute,
@@ -8,11 +9,16 @@ import {
     SettingsRoute,
     SyncRoute,
 } from './account';
-import { AddPapersRoute, ExamsRoute } from './exams';
+import { AddPapersRoute, ExamsRoute, SubjectRoute } from './exams';
 import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
 import { STACK_HEADER } from './NavigationRoot';
 import type { AppParams } from './params';
-import { AddPastStudyRoute, DayDetailRoute } from './progress';
+import {
+    AddPastStudyRoute,
+    DayDetailRoute,
+    YearRoute,
+    YearStickerRoute,
+} from './progress';
 import { SessionSummaryRoute, ShareStickerRoute } from './sessions';
 import { SquadDetailRoute } from './squads';
 import {
@@ -22,9 +28,14 @@ import {
     NameUnitsRoute,
     PickSubjectsRoute,
 } from './studies';
+import { StudiesStepRoute } from './StudiesStepRoute';
 import { Tabs } from './Tabs';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<AppParams>();
+
+const studiesStep: ComponentProps<typeof Group>['screenLayout'] = (props) => (
+    <StudiesStepRoute {...(props as ComponentProps<typeof StudiesStepRoute>)} />
+);
 
 export function AppStack({ onboarded }: { onboarded: boolean }) {
     return (
@@ -51,6 +62,17 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                         name="AddPapers"
                         component={AddPapersRoute}
                         options={{ title: 'Add papers' }}
+                    />
+                    <Screen name="Subject" component={SubjectRoute} />
+                    <Screen
+                        name="Year"
+                        component={YearRoute}
+                        options={{ title: 'Your year' }}
+                    />
+                    <Screen
+                        name="YearSticker"
+                        component={YearStickerRoute}
+                        options={{ title: 'Sticker' }}
                     />
                     <Screen
                         name="WeekPoints"
@@ -94,7 +116,7 @@ export function AppStack({ onboarded }: { onboarded: boolean }) {
                     />
                 </Group>
             )}
-            <Group>
+            <Group screenLayout={studiesStep}>
                 <Screen
                     name="AboutYou"
                     component={AboutYouRoute}

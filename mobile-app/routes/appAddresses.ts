@@ -4,7 +4,7 @@ import {
     weekKeyOf,
 } from '@study-timer-friends/rules';
 
-import type { StudiesDraft } from '@/stores/studies/studiesDraft';
+import type { StoredDraft, StudiesDraft } from '@/stores/studies/studiesDraft';
 
 import { type Destination, linkingFor, type Routes } from './linking';
 import type { AppParams, TabParams } from './params';
@@ -23,7 +23,10 @@ const TABS: Record<Tab, string> = {
 /** `over` is where the back arrow leads when the user opens the address directly. */
 const SCREENS: Record<Screen, { path: string; over: Screen | Tab }> = {
     Exams: { path: 'exams', over: 'Focus' },
-    AddPapers: { path: 'exams/add', over: 'Exams' },
+    AddPapers: { path: 'exams/add/:subjectId?', over: 'Exams' },
+    Subject: { path: 'subjects/:subjectId', over: 'Exams' },
+    Year: { path: 'years/:year', over: 'Progress' },
+    YearSticker: { path: 'years/:year/sticker', over: 'Year' },
     DayDetail: { path: 'days/:date', over: 'Progress' },
     AddPastStudy: { path: 'add-study/:date?', over: 'Progress' },
     SessionSummary: { path: 'sessions/:localDate/:id', over: 'Progress' },
@@ -56,6 +59,8 @@ const isDate = (text: string) =>
 const PARAM_CHECKS: Record<string, (text: string) => boolean> = {
     date: isDate,
     localDate: isDate,
+    year: (text) => /^20\d\d$/.test(text),
+    subjectId: (text) => /^[\w-]{1,200}$/.test(text),
     id: (text) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(text),
     weekKey: (text) =>
         /^20\d\d-W\d\d$/.test(text) &&
@@ -74,9 +79,11 @@ const STEP_CHECKS: Partial<Record<string, (draft: StudiesDraft) => boolean>> = {
 
 const isScreen = (name: string): name is Screen => name in SCREENS;
 
-type Draft = StudiesDraft & { openedWith: StudiesDraft };
-
-function canOpen(destination: Destination, onboarded: boolean, draft: Draft) {
+function canOpen(
+    destination: Destination,
+    onboarded: boolean,
+    draft: StoredDraft
+) {
     const isAnswered = STEP_CHECKS[destination.name];
     if (isAnswered) {
         // Once the user is onboarded, only Settings fills the draft in.
@@ -104,6 +111,10 @@ function stackTo({
     ];
 }
 
+/** Onboarding's steps, up to the one where it was left. */
+export const stackToResume = (draft: StoredDraft) =>
+    stackTo({ name: draft.step }).filter((one) => canOpen(one, false, draft));
+
 const screens = {
     Tabs: { screens: TABS },
     ...Object.fromEntries(
@@ -111,7 +122,7 @@ const screens = {
     ),
 };
 
-export function appLinking(onboarded: boolean, readDraft: () => Draft) {
+export function appLinking(onboarded: boolean, readDraft: () => StoredDraft) {
     const home = { name: onboarded ? 'Focus' : 'AboutYou' };
     return linkingFor<AppParams>(screens, (destination) => {
         const opens = (one: Destination) =>

@@ -31,7 +31,10 @@ export type AppParams = {
     SessionSummary: SessionLink;
     ShareSticker: SessionLink;
     Exams: undefined;
-    AddPapers: undefined;
+    AddPapers: { subjectId?: string };
+    Subject: { subjectId: string };
+    Year: { year: string };
+    YearSticker: { year: string };
     WeekPoints: { weekKey?: string };
     PastWeeks: undefined;
     WeekRecap: { weekKey: string };
@@ -51,6 +54,8 @@ export const sessionParams = ({ id, localDate }: SessionLink) => ({
     id,
     localDate,
 });
+
+export const yearParams = (year: number) => ({ year: String(year) });
 
 export type AppRoute<Name extends keyof AppParams> = NativeStackScreenProps<
     AppParams,

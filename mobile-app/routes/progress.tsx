@@ -1,13 +1,23 @@
 import { AddPastStudyScreen } from '@/components/progress/AddPastStudyScreen';
 import { DayDetailScreen } from '@/components/progress/DayDetailScreen';
 import { ProgressScreen } from '@/components/progress/ProgressScreen';
+import { YearScreen } from '@/components/progress/YearScreen';
+import { YearSticker } from '@/components/progress/YearSticker';
+import { ShareStickerScreen } from '@/components/sessions/ShareStickerScreen';
 import { useAddPastStudyData } from '@/screenData/progress/addPastStudy';
 import {
     useDayDetailData,
     useProgressData,
 } from '@/screenData/progress/progress';
+import { useYearData, useYearStickerData } from '@/screenData/progress/year';
+import { useStickerSharing } from '@/screenData/sessions/stickerSharing';
 
-import { type AppRoute, sessionParams, type TabRoute } from './params';
+import {
+    type AppRoute,
+    sessionParams,
+    type TabRoute,
+    yearParams,
+} from './params';
 
 export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
     return (
@@ -19,6 +29,10 @@ export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
             }
             onAddPastStudy={() => navigation.navigate('AddPastStudy', {})}
             onOpenExams={() => navigation.navigate('Exams')}
+            onOpenSubject={(subjectId) =>
+                navigation.navigate('Subject', { subjectId })
+            }
+            onOpenYear={(year) => navigation.navigate('Year', yearParams(year))}
             onOpenFocus={() => navigation.navigate('Focus')}
         />
     );
@@ -46,5 +60,27 @@ export function AddPastStudyRoute({
         <AddPastStudyScreen
             {...useAddPastStudyData(route.params.date, navigation.goBack)}
         />
+    );
+}
+
+export function YearRoute({ navigation, route }: AppRoute<'Year'>) {
+    return (
+        <YearScreen
+            {...useYearData(Number(route.params.year))}
+            onYear={(year) => navigation.setParams(yearParams(year))}
+            onOpenSubject={(subjectId) =>
+                navigation.navigate('Subject', { subjectId })
+            }
+            onShare={() => navigation.navigate('YearSticker', route.params)}
+        />
+    );
+}
+
+export function YearStickerRoute({ route }: AppRoute<'YearSticker'>) {
+    const data = useYearStickerData(Number(route.params.year));
+    return (
+        <ShareStickerScreen {...data} {...useStickerSharing()}>
+            {data.facts && <YearSticker {...data.facts} />}
+        </ShareStickerScreen>
     );
 }

@@ -21,7 +21,7 @@ import {
 } from '@/screenData/timer/whenStopped';
 import type { Timer } from '@/stores/ledger';
 
-import { sessionParams, type TabRoute } from './params';
+import { sessionParams, type TabRoute, yearParams } from './params';
 
 interface Props {
     timer: Timer;
@@ -77,7 +77,8 @@ export function FocusRoute({ navigation }: TabRoute<'Focus'>) {
                 navigation.navigate('SessionSummary', sessionParams(session))
             }
             onOpenExams={() => navigation.navigate('Exams')}
-            onAddPapers={() => navigation.navigate('AddPapers')}
+            onAddPapers={() => navigation.navigate('AddPapers', {})}
+            onOpenYear={(year) => navigation.navigate('Year', yearParams(year))}
             onOpenLeague={() => navigation.navigate('League')}
             onOpenSync={() => navigation.navigate('Sync')}
         />

@@ -4,7 +4,9 @@ export function changedFields<Fields extends object>(
     after: Fields
 ): Partial<Fields> {
     const changed = Object.entries(after).filter(
-        ([key, value]) => value !== before[key as keyof Fields]
+        ([key, value]) =>
+            JSON.stringify(value) !==
+            JSON.stringify(before[key as keyof Fields])
     );
     return Object.fromEntries(changed) as Partial<Fields>;
 }

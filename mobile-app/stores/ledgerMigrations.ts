@@ -1,5 +1,6 @@
 // Each step names the shape that it reads, since today's types have moved on.
 import { paperFromDate } from './exams/examDatesOfVersion1';
+import { withKind } from './exams/examKinds';
 import type { Migration } from './persisted';
 
 interface Version1Entry {
@@ -109,4 +110,32 @@ function toVersion3({ lapsed, ...ledger }: Version2) {
     };
 }
 
-export const LEDGER_MIGRATIONS: Migration[] = [toVersion2, toVersion3];
+interface Version3 {
+    queue: { write: { kind: string; id?: string; fields: { name: string } } }[];
+}
+
+/** An unsent paper gains its kind. */
+function toVersion4(ledger: Version3) {
+    const isMadeAfter = (index: number, id?: string) =>
+        ledger.queue
+            .slice(index)
+            .some(
+                ({ write }) => write.kind === 'exam.create' && write.id === id
+            );
+    const queue = ledger.queue.flatMap((entry, index) => {
+        const { write } = entry;
+        // Version 1 could clear a date and set it again, but a deleted id now stays deleted.
+        if (write.kind === 'exam.delete' && isMadeAfter(index, write.id))
+            return [];
+        return write.kind === 'exam.create'
+            ? { ...entry, write: { ...write, fields: withKind(write.fields) } }
+            : entry;
+    });
+    return { ...ledger, queue };
+}
+
+export const LEDGER_MIGRATIONS: Migration[] = [
+    toVersion2,
+    toVersion3,
+    toVersion4,
+];

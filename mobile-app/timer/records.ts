@@ -1,4 +1,10 @@
-import { isPaper, lastResumedAt, type Span } from '@study-timer-friends/rules';
+import {
+    isPaper,
+    lastResumedAt,
+    type Span,
+    spanFocusMs,
+    wholeMinutes,
+} from '@study-timer-friends/rules';
 
 import type { Write } from '@/api/queue/writes';
 import type { SessionPost } from '@/api/resources/sessions/writes';
@@ -49,12 +55,18 @@ export function writesToSave(
         ...{ ...named, taskId, span, seenFocusMs, sitting, round },
         ...details,
     };
-    return isPaper(timer.length) && isFirstPart(timer)
-        ? [
-              session,
-              { kind: 'practice.save', ...named, startedAt: timer.startedAt },
-          ]
-        : [session];
+    if (!isPaper(timer.length) || !isFirstPart(timer)) return [session];
+    const paper = timer.length?.paper;
+    return [
+        session,
+        {
+            kind: 'practice.save',
+            ...named,
+            ...(paper && { paper }),
+            startedAt: timer.startedAt,
+            minutes: wholeMinutes(spanFocusMs(span)),
+        },
+    ];
 }
 
 /** The server takes a new subject, or gives up a timer, only this way. */

@@ -119,6 +119,8 @@ export function addDays(date: string, days: number): string {
     return toIso(Date.parse(date) + days * DAY_MS).slice(0, DATE_FORMAT.length);
 }
 
+export const yearOf = (date: string) => Number(date.slice(0, 4));
+
 export function daysBetween(from: string, to: string): number {
     return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

@@ -26,6 +26,7 @@ export const LIMITS = {
     unitsPerStudent: 12,
     examsPerUser: 200,
     practicePapersListed: 500,
+    loggedPapersPerUser: 500,
     tasksPerDay: 200,
     squadsPerUser: 50,
     pendingAddsPerUser: 5,

@@ -59,6 +59,7 @@ it("lets nobody change another student's records", async () => {
         updateSession: '404 session_not_found',
         updateTask: '404 task_not_found',
         updateExam: '404 exam_not_found',
+        updateLoggedPaper: '404 paper_not_found',
         savePracticePaper: '404 session_not_found',
         renameSquad: '403 not_a_member',
         sendCheer: '403 not_a_member',
@@ -223,7 +224,8 @@ describe('everything that a squad mate can receive', () => {
             ({ student, mate }) =>
                 mate.call('blockUser', { userId: student.id })
         );
-        expect(everything.split(student.id)).toHaveLength(2);
+        // That list is in the mate's export too.
+        expect(everything.split(student.id)).toHaveLength(3);
         expect(toldOfTotal).toBe(false);
     });
 });

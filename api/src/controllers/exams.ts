@@ -1,8 +1,8 @@
-import { LIMITS } from '@study-timer-friends/rules';
+import { EXAM_KINDS, LIMITS } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
 import * as exams from '@/services/exams/exams';
-import { listPractice, savePractice } from '@/services/exams/practice';
+import * as practice from '@/services/exams/practice';
 
 import {
     calendarDate,
@@ -15,20 +15,26 @@ import {
 import { serializeWithoutCodecs } from './replies';
 import type { Routes } from './routes';
 
+const mark = z.object({ score: z.number(), outOf: z.int() });
+
 const exam = z
     .object({
         id: z.string(),
         subjectId: z.string(),
+        kind: z.enum(EXAM_KINDS),
         name: z.string(),
         date: z.string(),
         startTime: z.string().nullable(),
         readingMin: z.int().nullable(),
         workingMin: z.int().nullable(),
+        sat: z.boolean(),
+        mark: mark.nullable(),
     })
     .meta({ id: 'Exam' });
 
 const details = z.object({
     subjectId: textId,
+    kind: z.enum(EXAM_KINDS).optional(),
     name: typedText('paperName'),
     date: calendarDate,
     startTime: z
@@ -37,18 +43,36 @@ const details = z.object({
         .nullish(),
     readingMin: z.int().min(0).max(LIMITS.maxReadingMin).nullish(),
     workingMin: z.int().min(1).max(LIMITS.maxWorkingMin).nullish(),
+    sat: z.boolean().optional(),
+    mark: mark.nullish(),
 });
-
-const mark = z.object({ score: z.number(), outOf: z.int() });
 
 const practicePaper = z
     .object({
-        sessionId: z.string(),
+        id: z.string(),
+        sessionId: z.string().nullable(),
         subjectId: z.string(),
+        name: z.string().nullable(),
+        paper: z.string().nullable(),
+        date: z.string(),
         startedAt: z.string().meta({ format: 'date-time' }),
+        minutes: z.int().nullable(),
         mark: mark.nullable(),
     })
     .meta({ id: 'PracticePaper' });
+
+const paperDetails = z.object({
+    name: typedText('paperName').nullish(),
+    paper: typedText('paperName').nullish(),
+    mark: mark.nullish(),
+});
+
+const loggedDetails = paperDetails.extend({
+    subjectId: textId,
+    name: typedText('paperName'),
+    date: calendarDate,
+    minutes: z.int().min(1).max(LIMITS.maxAddedMin).nullish(),
+});
 
 export const examRoutes: Routes = async (app, { context }) => {
     app.setSerializerCompiler(serializeWithoutCodecs);
@@ -104,7 +128,40 @@ export const examRoutes: Routes = async (app, { context }) => {
                 response: { 200: itemsOf(practicePaper) },
             },
         },
-        ({ caller }) => listPractice(context, caller.id)
+        ({ caller }) => practice.list(context, caller.id)
+    );
+
+    app.post(
+        '/practice-papers',
+        {
+            schema: {
+                operationId: 'logPracticePaper',
+                body: loggedDetails.extend({ id: uuid }),
+                response: { 200: practicePaper },
+            },
+        },
+        ({ caller, body }) => practice.log(context, caller.id, body)
+    );
+
+    app.patch(
+        '/practice-papers/:id',
+        {
+            schema: {
+                operationId: 'updateLoggedPaper',
+                params: idParams,
+                body: loggedDetails.partial(),
+                response: { 200: practicePaper },
+            },
+        },
+        ({ caller, params, body }) =>
+            practice.updateLogged(context, caller.id, params.id, body)
+    );
+
+    app.delete(
+        '/practice-papers/:id',
+        { schema: { operationId: 'deleteLoggedPaper', params: idParams } },
+        ({ caller, params }) =>
+            practice.removeLogged(context, caller.id, params.id)
     );
 
     app.post(
@@ -113,10 +170,10 @@ export const examRoutes: Routes = async (app, { context }) => {
             schema: {
                 operationId: 'savePracticePaper',
                 params: idParams,
-                body: z.object({ mark: mark.nullish() }),
+                body: paperDetails,
             },
         },
         ({ caller, params, body }) =>
-            savePractice(context, caller.id, params.id, body)
+            practice.saveTimed(context, caller.id, params.id, body)
     );
 };

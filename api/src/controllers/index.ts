@@ -7,11 +7,13 @@ import { authenticate } from '@/services/account/tokens';
 import { recountMarkedWeeks } from '@/services/league/scores';
 import { saveLongPause } from '@/services/timer/interimSaves';
 
+import { exportRoutes } from './account/export';
 import { accountRoutes, settingsRoutes } from './account/profile';
 import { signInRoutes } from './account/signIn';
 import { examRoutes } from './exams';
 import { leagueRoutes } from './league';
 import { taskRoutes } from './plan';
+import { progressRoutes } from './progress';
 import type { Routes } from './routes';
 import { sessionRoutes } from './sessions';
 import { safetyRoutes } from './squads/safety';
@@ -30,6 +32,7 @@ const profileRoutes: Routes = async (app, options) => {
     app.register(timerRoutes, options);
     app.register(taskRoutes, options);
     app.register(examRoutes, options);
+    app.register(progressRoutes, options);
     app.register(leagueRoutes, options);
     app.register(squadRoutes, options);
     app.register(safetyRoutes, options);
@@ -61,6 +64,7 @@ const signedInRoutes: Routes = async (app, options) => {
             await saveLongPause(options.context, caller.id);
     });
     app.register(accountRoutes, options);
+    app.register(exportRoutes, options);
     app.register(catalogueRoutes, options);
     app.register(profileRoutes, options);
 };

@@ -34,6 +34,7 @@ const length = z.object({
         .refine((phases) => phases.length > 0, 'A length needs a phase.'),
     carriedMs: z.number(),
     breakMin: z.int().min(1).max(LIMITS.maxBreakMin).optional(),
+    paper: typedText('paperName').optional(),
 });
 
 const progress = z.object({
@@ -55,7 +56,7 @@ const takeOver = z.object({
     endsOnly: z.string().nullable(),
 });
 
-const activeTimer = z
+export const activeTimer = z
     .object({
         id: z.string(),
         deviceId: z.string(),

@@ -1,5 +1,10 @@
 import { PGlite } from '@electric-sql/pglite';
-import { DAY_MS, MINUTE_MS, toIso } from '@study-timer-friends/rules';
+import {
+    DAY_MS,
+    kindFromName,
+    MINUTE_MS,
+    toIso,
+} from '@study-timer-friends/rules';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -78,14 +83,9 @@ async function openRelease(release: string, changes = '') {
 
     async function ask(token: string, url: string, payload?: object) {
         const headers = { authorization: `Bearer ${token}` };
-        return (
-            await app.inject({
-                method: payload ? 'POST' : 'GET',
-                url,
-                headers,
-                payload,
-            })
-        ).json();
+        const method = payload ? 'POST' : 'GET';
+        const { body } = await app.inject({ method, url, headers, payload });
+        return body && JSON.parse(body);
     }
     return { expected, clock, ask };
 }
@@ -203,3 +203,43 @@ it.each([
         });
     }
 );
+
+it('gives each paper of release 0.2.0 the kind that its device does, and serves its requests', async () => {
+    const kinds = {
+        'Written exam': 'final',
+        Exam: 'final',
+        'Paper 2': 'final',
+        'Calculator-free': 'final',
+        'Oral exam': 'final',
+        HSC: 'final',
+        Trial: 'trial',
+        'Mock exam': 'trial',
+        'Half-yearly': 'trial',
+        'SAC 1': 'assessment',
+        'Unit 3 SAC paper': 'assessment',
+        IA2: 'assessment',
+        Essay: 'assessment',
+        中文: 'assessment',
+    };
+    const names = Object.keys(kinds);
+    const { expected, ask } = await openRelease(
+        '0.2.0',
+        `insert into exams (user_id, id, subject_id, name, date)
+        select user_id, gen_random_uuid(), subject_id, unnest(array['${names.join("','")}']), date from exams`
+    );
+    const { token } = expected.replies[0]!;
+    const stored: { name: string; kind: string }[] = (
+        await ask(token, '/exams')
+    ).items;
+    expect(
+        Object.fromEntries(stored.map(({ name, kind }) => [name, kind]))
+    ).toEqual(kinds);
+    expect(names.map(kindFromName)).toEqual(Object.values(kinds));
+
+    const [{ sessionId }] = (await ask(token, '/practice-papers')).items;
+    const mark = { score: 80, outOf: 100 };
+    await ask(token, `/sessions/${sessionId}/practice-paper`, { mark });
+    expect((await ask(token, '/practice-papers')).items).toMatchObject([
+        { sessionId, mark, name: null, date: '2027-01-06', minutes: 45 },
+    ]);
+});

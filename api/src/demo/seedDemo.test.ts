@@ -38,7 +38,7 @@ it.each([
         expect(nickname).toMatch(/^Demo$| \(sample\)$/);
     const exams = (await call('listExams')).items;
     for (const { id } of (await call('getMe')).subjects) {
-        const exam = exams.find(({ subjectId }) => subjectId === id);
+        const exam = exams.findLast(({ subjectId }) => subjectId === id);
         expect(Date.parse(exam!.date)).toBeGreaterThan(now);
         const board = await call('getSubjectBoard', { subjectId: id });
         expect(board.open).toBe(true);

@@ -3,8 +3,9 @@ export const keys = {
     sessions: ['sessions'],
     sessionRanges: ['sessions', 'range'],
     history: ['sessions', 'history'],
-    /** Among the sessions, since a change to one of them changes this too. */
+    /** Among the sessions, since a change to one of them changes these too. */
     practice: ['sessions', 'practice'],
+    years: ['sessions', 'year'],
     exams: ['exams'],
     cataloguePapers: ['catalogue-papers'],
     cheers: ['cheers'],
@@ -17,4 +18,5 @@ export const keys = {
     lookup: ['lookup'],
     nicknames: ['lookup', 'nickname'],
     profileRefresh: ['lookup', 'profile'],
+    files: ['lookup', 'file'],
 } as const;

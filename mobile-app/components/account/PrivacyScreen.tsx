@@ -13,7 +13,7 @@ const SECTIONS: Record<string, [title: string, detail: string][]> = {
         ],
         [
             'Your study',
-            'Your sessions, notes, tasks, exams and points, and your squads, cheers, blocks and reports.',
+            'Your sessions, notes, tasks, exams, marks and points, and your squads, cheers, blocks and reports. You can export it all in Settings.',
         ],
     ],
     'Who sees it': [
@@ -31,7 +31,7 @@ const SECTIONS: Record<string, [title: string, detail: string][]> = {
         ],
         [
             'Nobody else',
-            'Other students never see your e-mail, school, plans, notes or single sessions. There are no ads or trackers.',
+            'Other students never see your e-mail, school, plans, marks, notes or single sessions. There are no ads or trackers.',
         ],
     ],
     'When you delete your account': [

@@ -1,5 +1,5 @@
 import { type ThemeChoice, THEMES } from '@study-timer-friends/rules';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { DestructiveRow } from '@/components/kit/DestructiveRow';
@@ -61,6 +61,7 @@ interface Props {
     hasUnsynced: boolean;
     hasFaults: boolean;
     signOutWarning: string;
+    exportSheet(onClose: () => void): ReactNode;
     onNickname(nickname: string): Promise<void>;
     onSharing(key: SharingKey, on: boolean): void;
     onTheme(theme: ThemeChoice): void;
@@ -98,6 +99,7 @@ function AppBlocking({ blocking }: Pick<Props, 'blocking'>) {
 
 export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
     const [renaming, setRenaming] = useState(false);
+    const [exporting, setExporting] = useState(false);
     return (
         <Page>
             <Group footnote={`Signed in as ${props.email}`}>
@@ -191,6 +193,11 @@ export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
                     />
                 )}
                 <Row
+                    icon="export-variant"
+                    title="Export your data"
+                    onPress={() => setExporting(true)}
+                />
+                <Row
                     icon="information-outline"
                     title="Data credits"
                     onPress={() => onOpen('Credits')}
@@ -218,8 +225,12 @@ export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
                         action: props.onSignOutOthers,
                     }}
                 />
-                <DeleteAccountRow onDelete={props.onDeleteAccount} />
+                <DeleteAccountRow
+                    exportSheet={props.exportSheet}
+                    onDelete={props.onDeleteAccount}
+                />
             </Group>
+            {exporting && props.exportSheet(() => setExporting(false))}
             {renaming && (
                 <TextSheet
                     title="Change nickname"

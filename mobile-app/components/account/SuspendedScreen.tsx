@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { OverlayPage } from '@/components/kit/OverlayPage';
@@ -10,12 +12,14 @@ import { DeleteAccountRow } from './DeleteAccountRow';
 
 interface Props {
     contact: Contact;
+    exportSheet(onClose: () => void): ReactNode;
     onSignOut(): void;
     onDeleteAccount(): Promise<void>;
 }
 
 export function SuspendedScreen({
     contact,
+    exportSheet,
     onSignOut,
     onDeleteAccount,
 }: Props) {
@@ -37,7 +41,10 @@ export function SuspendedScreen({
                         tone="link"
                         onPress={onSignOut}
                     />
-                    <DeleteAccountRow onDelete={onDeleteAccount} />
+                    <DeleteAccountRow
+                        exportSheet={exportSheet}
+                        onDelete={onDeleteAccount}
+                    />
                 </Group>
             </Page>
         </OverlayPage>

@@ -16,7 +16,7 @@ interface PaperChoice {
     title: string;
     detail?: string;
     dated: boolean;
-    form: PaperForm;
+    openForm(): PaperForm;
 }
 
 interface Props {
@@ -30,7 +30,7 @@ export function AddPapersScreen({ subjects, load, catalogue, onDone }: Props) {
     const [form, setForm] = useState<PaperForm | null>(null);
     const groups = subjects.map(({ subject, rows }) => (
         <Group key={subject.id} title={subject.name}>
-            {rows.map(({ key, title, detail, dated, form: own }) => (
+            {rows.map(({ key, title, detail, dated, openForm }) => (
                 <Row
                     key={key}
                     label={[subject.name, title, detail]
@@ -40,7 +40,7 @@ export function AddPapersScreen({ subjects, load, catalogue, onDone }: Props) {
                     detail={detail}
                     endIcon={dated ? 'calendar-check' : 'plus'}
                     endTone={dated ? 'positive' : 'link'}
-                    onPress={() => setForm(own)}
+                    onPress={() => setForm(openForm())}
                 />
             ))}
         </Group>
@@ -48,7 +48,7 @@ export function AddPapersScreen({ subjects, load, catalogue, onDone }: Props) {
     return (
         <Page footer={<Button title="Done" onPress={onDone} />}>
             <Text size="secondary" tone="quiet" centred>
-                Give each paper its date and time. Check the lengths against
+                Add each date once you know it, and check the lengths against
                 your own timetable. Only you see these.
             </Text>
             {catalogue.hasFailed ? (

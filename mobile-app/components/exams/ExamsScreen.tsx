@@ -1,69 +1,54 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
-import { Group } from '@/components/kit/Group';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Row';
 import { Segments } from '@/components/kit/Segments';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import type { Load } from '@/viewModels';
 
-import { type PaperLine, PaperRow } from './PaperRow';
-import { type PaperForm, PaperSheet } from './PaperSheet';
-import { type Suggestion, SuggestionRow } from './SuggestionRow';
-import { type Track, TrackRow } from './TrackRow';
+import { PaperLists, type PaperListsData } from './PaperLists';
 
 const VIEWS = [
     { value: 'timetable', title: 'Timetable' },
-    { value: 'track', title: 'On track' },
+    { value: 'subjects', title: 'Subjects' },
 ] as const;
 
-type Paper = PaperLine & { form: PaperForm };
-
 interface Props {
-    ahead: Paper[];
-    /** Latest first. */
-    done: Paper[];
+    papers: PaperListsData;
+    /** Set once the last final is over. */
+    endedYear: number | null;
     load: Load;
-    suggestion: Suggestion | null;
-    tracks: Track[];
-    tracksLoad: Load;
+    subjects: ReactNode;
+    calendar(onClose: () => void): ReactNode;
     onAddPapers(): void;
+    onOpenYear(year: number): void;
 }
 
-function OnTrack({ suggestion, tracks, tracksLoad }: Props) {
-    return (
-        <Loaded load={tracksLoad}>
-            {suggestion && (
-                <Group>
-                    <SuggestionRow {...suggestion} />
-                </Group>
-            )}
-            <Group
-                title="By next paper"
-                footnote="Practice marks are drawn oldest first. Only you see them."
-            >
-                {tracks.map((track) => (
-                    <TrackRow key={track.subject.id} {...track} />
-                ))}
-            </Group>
-        </Loaded>
+function NothingAhead({ endedYear, onOpenYear }: Props) {
+    return endedYear ? (
+        <EmptyState icon="party-popper" title="Your exams are done">
+            <Button
+                title="See your year"
+                onPress={() => onOpenYear(endedYear)}
+            />
+        </EmptyState>
+    ) : (
+        <EmptyState
+            icon="calendar-clock-outline"
+            title="Nothing coming up"
+            description="Add your next dates to count down to them."
+        />
     );
 }
 
-function Timetable({ ahead, done, load }: Props) {
-    const [form, setForm] = useState<PaperForm | null>(null);
-    const rowsOf = (papers: Paper[], sat: boolean) =>
-        papers.map((paper) => (
-            <PaperRow
-                key={paper.id}
-                paper={paper}
-                done={sat}
-                onPress={() => setForm(paper.form)}
-            />
-        ));
-    if (ahead.length + done.length === 0) {
+function Timetable(props: Props) {
+    const { papers, load } = props;
+    const [exporting, setExporting] = useState(false);
+    const hasAhead = papers.ahead.length > 0;
+    if (!hasAhead && papers.results.length === 0) {
         return (
             <Loaded load={load}>
                 <EmptyState
@@ -77,20 +62,19 @@ function Timetable({ ahead, done, load }: Props) {
     return (
         <>
             <UnloadedNotice what="Your timetable" load={load} />
-            {ahead.length > 0 ? (
-                <Group
-                    title="Coming up"
-                    footnote="The button beside a paper times a practice run of it."
-                >
-                    {rowsOf(ahead, false)}
-                </Group>
-            ) : (
-                <EmptyState icon="party-popper" title="Your exams are done" />
-            )}
-            {done.length > 0 && (
-                <Group title="Done">{rowsOf(done, true)}</Group>
-            )}
-            {form && <PaperSheet {...form} onClose={() => setForm(null)} />}
+            {!hasAhead && <NothingAhead {...props} />}
+            <PaperLists {...papers}>
+                {hasAhead && (
+                    <Row
+                        wideLead
+                        icon="calendar-export"
+                        tone="link"
+                        title="Add to calendar"
+                        onPress={() => setExporting(true)}
+                    />
+                )}
+            </PaperLists>
+            {exporting && props.calendar(() => setExporting(false))}
         </>
     );
 }
@@ -98,14 +82,13 @@ function Timetable({ ahead, done, load }: Props) {
 export function ExamsScreen(props: Props) {
     const [view, setView] =
         useState<(typeof VIEWS)[number]['value']>('timetable');
-    const hasPapers = props.ahead.length + props.done.length > 0;
-    const tracking = view === 'track' && props.ahead.length > 0;
+    const isSettled = props.papers.ahead.length > 0 || props.endedYear !== null;
     return (
         <Page
             footer={
-                !tracking && (
+                view === 'timetable' && (
                     <Button
-                        kind={hasPapers ? 'secondary' : 'primary'}
+                        kind={isSettled ? 'secondary' : 'primary'}
                         title="Add papers"
                         icon="plus"
                         onPress={props.onAddPapers}
@@ -113,16 +96,14 @@ export function ExamsScreen(props: Props) {
                 )
             }
         >
-            {props.ahead.length > 0 && (
-                <Segments
-                    tabs
-                    label="View"
-                    options={VIEWS}
-                    value={view}
-                    onChange={setView}
-                />
-            )}
-            {tracking ? <OnTrack {...props} /> : <Timetable {...props} />}
+            <Segments
+                tabs
+                label="View"
+                options={VIEWS}
+                value={view}
+                onChange={setView}
+            />
+            {view === 'subjects' ? props.subjects : <Timetable {...props} />}
         </Page>
     );
 }

@@ -1,81 +1,19 @@
 import type { Mark } from '@study-timer-friends/rules';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/kit/Button';
-import { Field, Problem } from '@/components/kit/Field';
-import { layout } from '@/components/kit/layout';
 import { Row } from '@/components/kit/Row';
-import { Sheet } from '@/components/kit/Sheet';
-import { useSubmit } from '@/hooks/useSubmit';
+
+import { type PracticeForm, PracticeSheet } from './PracticeSheet';
 
 export interface MarkData {
+    title: string;
     mark: Mark | null;
-    /** Throws with the reason when it is no mark. */
-    onSave(score: string, outOf: string): void;
-    onClear(): void;
+    openForm(): PracticeForm;
 }
 
-function MarkSheet({
-    mark,
-    onSave,
-    onClear,
-    onClose,
-}: MarkData & { onClose(): void }) {
-    const [initial] = useState({
-        score: String(mark?.score ?? ''),
-        outOf: String(mark?.outOf ?? 100),
-    });
-    const [typed, setTyped] = useState(initial);
-    const { submit, error, setError } = useSubmit(() => {
-        onSave(typed.score, typed.outOf);
-        onClose();
-    });
-    const field = (label: string, key: keyof typeof typed) => (
-        <View style={layout.fill}>
-            <Field
-                label={label}
-                autoFocus={key === 'score'}
-                inputMode="decimal"
-                value={typed[key]}
-                onChangeText={(text) => {
-                    setTyped({ ...typed, [key]: text });
-                    setError(null);
-                }}
-                onSubmitEditing={() => submit()}
-            />
-        </View>
-    );
-    return (
-        <Sheet
-            title="Practice mark"
-            description="Only you see it."
-            holdsTyping={typed !== initial}
-            onClose={onClose}
-        >
-            <View style={layout.line}>
-                {field('Mark', 'score')}
-                {field('Out of', 'outOf')}
-            </View>
-            <Problem message={error} />
-            <Button title="Save" onPress={submit} />
-            {mark && (
-                <Button
-                    kind="destructive"
-                    title="Remove mark"
-                    onPress={() => {
-                        onClear();
-                        onClose();
-                    }}
-                />
-            )}
-        </Sheet>
-    );
-}
-
-export function MarkRow(props: MarkData) {
-    const [editing, setEditing] = useState(false);
-    const { mark } = props;
+/** A practice paper's name and mark, on its summary. */
+export function MarkRow({ title, mark, openForm }: MarkData) {
+    const [form, setForm] = useState<PracticeForm | null>(null);
     return (
         <>
             <Row
@@ -86,12 +24,10 @@ export function MarkRow(props: MarkData) {
                         ? `${mark.score} out of ${mark.outOf}`
                         : 'Add your mark'
                 }
-                detail={mark ? 'Practice mark' : 'Now, or once it’s marked'}
-                onPress={() => setEditing(true)}
+                detail={mark ? title : `${title} · now, or once it’s marked`}
+                onPress={() => setForm(openForm())}
             />
-            {editing && (
-                <MarkSheet {...props} onClose={() => setEditing(false)} />
-            )}
+            {form && <PracticeSheet {...form} onClose={() => setForm(null)} />}
         </>
     );
 }

@@ -16,16 +16,16 @@ interface Props {
     paper: PaperLine;
     /** Goes before its date. */
     caption?: string;
-    done?: boolean;
+
     onPress(): void;
 }
 
-export function PaperRow({ paper, caption, done, onPress }: Props) {
+export function PaperRow({ paper, caption, onPress }: Props) {
     const { title, when, onPractise } = paper;
     return (
         <Row
             wideLead
-            icon={done ? 'check-circle-outline' : undefined}
+
             lead={<Countdown days={paper.days} />}
             title={title}
             detail={caption ? `${caption} · ${when}` : when}

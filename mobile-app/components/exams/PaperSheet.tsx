@@ -1,71 +1,54 @@
+import type { ExamKind } from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/kit/Button';
-import { ConfirmAction } from '@/components/kit/ConfirmSheet';
-import { Field, Problem } from '@/components/kit/Field';
+import { Field } from '@/components/kit/Field';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Row } from '@/components/kit/Row';
-import { Sheet } from '@/components/kit/Sheet';
+import { Segments } from '@/components/kit/Segments';
+import { SwitchRow } from '@/components/kit/SwitchRow';
 import { WhenRow } from '@/components/kit/WhenRow';
 import { useSubmit } from '@/hooks/useSubmit';
+
+import { DraftSheet } from './DraftSheet';
+import { MarkFields, type TypedMark } from './MarkFields';
 
 const USUAL_START = '09:00';
 
 export interface PaperDraft {
+    kind: ExamKind;
     name: string;
     date: string;
     startTime: string | null;
     reading: string;
     working: string;
+    sat: boolean;
+    mark: TypedMark;
 }
 
 export interface PaperForm {
     title: string;
+    description?: string;
     initial: PaperDraft;
-    earliest: string | undefined;
+    /** Empty for a new paper, whose kind the user has just chosen. */
+    kinds: { value: ExamKind; title: string }[];
+    today: string;
+    earliest: string;
+    /** By the clock, as it was stored. */
+    hasEnded: boolean;
     /** Throws with the reason when the draft cannot be saved. */
     onSave(draft: PaperDraft): void;
     onDelete?(): void;
 }
 
-export function PaperSheet({
-    title,
-    initial,
-    onDelete,
-    onClose,
-    ...form
-}: PaperForm & { onClose(): void }) {
-    const [draft, setDraft] = useState(initial);
-    const [valid, setValid] = useState({ date: true, time: true });
-    const [deleting, setDeleting] = useState(false);
-    const { submit, error, setError } = useSubmit(() => {
-        form.onSave(draft);
-        onClose();
-    });
-    function change(part: Partial<PaperDraft>) {
-        setDraft({ ...draft, ...part });
-        setError(null);
-    }
-    // One sheet for both steps, since iOS shows one modal at a time.
-    if (deleting && onDelete) {
-        const words = {
-            title: `Delete ${initial.name}?`,
-            description: 'Your practice marks and study stay.',
-        };
-        return (
-            <Sheet {...words} onClose={() => setDeleting(false)}>
-                <ConfirmAction
-                    {...words}
-                    actionTitle="Delete"
-                    action={onDelete}
-                    onDone={onClose}
-                />
-            </Sheet>
-        );
-    }
-    const minutesField = (label: string, key: 'reading' | 'working') => (
+interface FieldsProps {
+    draft: PaperDraft;
+    change(part: Partial<PaperDraft>): void;
+}
+
+function Lengths({ draft, change }: FieldsProps) {
+    const field = (label: string, key: 'reading' | 'working') => (
         <View style={layout.fill}>
             <Field
                 label={label}
@@ -77,12 +60,80 @@ export function PaperSheet({
         </View>
     );
     return (
-        <Sheet title={title} onClose={onClose} holdsTyping={draft !== initial}>
+        <View style={layout.line}>
+            {field('Reading, min', 'reading')}
+            {field('Working, min', 'working')}
+        </View>
+    );
+}
+
+export function PaperSheet({
+    initial,
+    today,
+    hasEnded,
+    onDelete,
+    ...form
+}: PaperForm & { onClose(): void }) {
+    const [draft, setDraft] = useState(initial);
+    const [valid, setValid] = useState({ date: true, time: true });
+    const { submit, error } = useSubmit(() => {
+        form.onSave(draft);
+        form.onClose();
+    }, draft);
+    const change = (part: Partial<PaperDraft>) =>
+        setDraft({ ...draft, ...part });
+    const wasSat = hasEnded || initial.sat || initial.mark.score !== '';
+    const canBeSat = draft.date === today && !hasEnded;
+    const isSat =
+        draft.date < today ||
+        (canBeSat && draft.sat) ||
+        draft.mark.score !== '';
+    const isAssessment = draft.kind === 'assessment';
+    const hasLengths =
+        !isAssessment ||
+        Boolean(
+            draft.startTime || initial.working || draft.working || draft.reading
+        );
+    const result = (
+        <MarkFields
+            typed={draft.mark}
+            onChange={(mark) => change({ mark })}
+            onSubmit={submit}
+        />
+    );
+    return (
+        <DraftSheet
+            title={form.title}
+            description={form.description}
+            isChanged={draft !== initial}
+            canSave={valid.date && valid.time}
+            error={error}
+            onSave={submit}
+            deletion={
+                onDelete && {
+                    title: `Delete ${initial.name}?`,
+                    description: initial.mark.score
+                        ? 'Its result goes too. Your practice marks and study stay.'
+                        : 'Your practice marks and study stay.',
+                    action: onDelete,
+                }
+            }
+            onClose={form.onClose}
+        >
+            {wasSat && result}
             <Field
-                label="Paper"
+                label={isAssessment ? 'Name' : 'Paper'}
                 value={draft.name}
                 onChangeText={(name) => change({ name })}
             />
+            {form.kinds.length > 0 && (
+                <Segments
+                    label="Kind"
+                    options={form.kinds}
+                    value={draft.kind}
+                    onChange={(kind) => change({ kind })}
+                />
+            )}
             <Group>
                 <WhenRow
                     title="Date"
@@ -116,24 +167,16 @@ export function PaperSheet({
                         setValid({ ...valid, time: true });
                     }}
                 />
+                {canBeSat && (
+                    <SwitchRow
+                        title="I’ve sat this"
+                        on={draft.sat}
+                        onChange={(sat) => change({ sat })}
+                    />
+                )}
             </Group>
-            <View style={layout.line}>
-                {minutesField('Reading, min', 'reading')}
-                {minutesField('Working, min', 'working')}
-            </View>
-            <Problem message={error} />
-            <Button
-                title="Save"
-                disabled={!valid.date || !valid.time}
-                onPress={submit}
-            />
-            {onDelete && (
-                <Button
-                    kind="destructive"
-                    title="Delete paper"
-                    onPress={() => setDeleting(true)}
-                />
-            )}
-        </Sheet>
+            {hasLengths && <Lengths draft={draft} change={change} />}
+            {!wasSat && isSat && result}
+        </DraftSheet>
     );
 }

@@ -23,6 +23,8 @@ interface Props {
     lead?: ReactNode;
     /** Shown under the title, inside the pressable part. */
     children?: ReactNode;
+    /** Shown in place of a value. */
+    end?: ReactNode;
     /** Controls of its own, beside the pressable part. */
     tail?: ReactNode;
     tone?: Tone;
@@ -69,7 +71,9 @@ export function Row(props: Props) {
                 >
                     {value}
                 </Text>
-            ) : null}
+            ) : (
+                props.end
+            )}
             {choice && (
                 <Icon
                     name={MARKS[choice.role][choice.checked ? 'on' : 'off']}

@@ -15,6 +15,8 @@ import { MonthCalendar, type MonthData } from './MonthCalendar';
 import { SubjectTotals, type TotalsData } from './SubjectTotals';
 
 interface Props {
+    /** Null for someone who sits no exams and has added none. */
+    examYear: number | null;
     calendar: MonthData;
     monthLoad: Load;
     totals: TotalsData;
@@ -28,10 +30,12 @@ interface Props {
     onOpenSession(session: SessionLink): void;
     onAddPastStudy(): void;
     onOpenExams(): void;
+    onOpenSubject(id: string): void;
+    onOpenYear(year: number): void;
     onOpenFocus(): void;
 }
 
-export function ProgressScreen({ history, ...props }: Props) {
+export function ProgressScreen({ history, examYear, ...props }: Props) {
     const hasSessions = history.days.length > 0;
     const header = (
         <View style={styles.header}>
@@ -48,10 +52,27 @@ export function ProgressScreen({ history, ...props }: Props) {
                     title="Add past study"
                     onPress={props.onAddPastStudy}
                 />
+                {examYear && (
+                    <Row
+                        icon="calendar-clock-outline"
+                        title="Exams and marks"
+                        onPress={props.onOpenExams}
+                    />
+                )}
+                {examYear && hasSessions && (
+                    <Row
+                        icon="star-four-points"
+                        title="Your year"
+                        onPress={() => props.onOpenYear(examYear)}
+                    />
+                )}
             </Group>
             {hasSessions && (
                 <>
-                    <SubjectTotals {...props.totals} />
+                    <SubjectTotals
+                        {...props.totals}
+                        onOpenSubject={props.onOpenSubject}
+                    />
                     <Text
                         role="heading"
                         aria-level={2}

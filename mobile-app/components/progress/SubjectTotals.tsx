@@ -24,6 +24,8 @@ export interface TotalsData {
     monthName: string;
     totals: SubjectTotal[];
     load: Load;
+    /** The subjects whose rows lead to their pages. */
+    pageIds: string[];
     onPeriod(period: Period): void;
 }
 
@@ -73,7 +75,11 @@ function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     );
 }
 
-export function SubjectTotals({ totals, load, ...props }: TotalsData) {
+export function SubjectTotals({
+    totals,
+    load,
+    ...props
+}: TotalsData & { onOpenSubject(id: string): void }) {
     const minutes = totals.reduce((sum, total) => sum + total.minutes, 0);
     const cardHeight =
         totals.length && CHART.height + totals.length * metrics.rowHeight;
@@ -117,6 +123,12 @@ export function SubjectTotals({ totals, load, ...props }: TotalsData) {
                                     lead={<SubjectDot colour={total.colour} />}
                                     title={total.name}
                                     value={formatMinutes(total.minutes)}
+                                    onPress={
+                                        props.pageIds.includes(total.id)
+                                            ? () =>
+                                                  props.onOpenSubject(total.id)
+                                            : undefined
+                                    }
                                 />
                             ))}
                         </Group>

@@ -36,6 +36,7 @@ export function DayCard({ day, onOpen }: Props) {
                     key={session.id}
                     lead={<SubjectDot colour={session.subject.colour} />}
                     title={session.subject.name}
+                    detail={session.paperText}
                     value={formatMinutes(session.durationMin)}
                     endIcon={null}
                     onPress={() =>

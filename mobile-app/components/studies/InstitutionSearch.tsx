@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { Button } from '@/components/kit/Button';
 import { Field } from '@/components/kit/Field';
 import { Group } from '@/components/kit/Group';
 import { Loaded } from '@/components/kit/Loaded';
@@ -22,6 +23,8 @@ export interface InstitutionSearchData {
     institutions: Institution[];
     /** Null while there is nothing to look for. */
     load: Load | null;
+    /** Given while an earlier choice stands. */
+    onContinue?(): void;
 }
 
 interface Props extends InstitutionSearchData {
@@ -32,6 +35,7 @@ interface Props extends InstitutionSearchData {
 export function InstitutionSearch({
     institutions,
     load,
+    onContinue,
     ...props
 }: PropsWithChildren<Props>) {
     const rows = institutions.length > 0 && (
@@ -48,9 +52,18 @@ export function InstitutionSearch({
         </Group>
     );
     return (
-        <Page footer={props.children}>
+        <Page
+            footer={
+                <>
+                    {props.children}
+                    {onContinue && (
+                        <Button title="Continue" onPress={onContinue} />
+                    )}
+                </>
+            }
+        >
             <Field
-                autoFocus
+                autoFocus={!onContinue}
                 label={props.label}
                 placeholder={props.placeholder}
                 autoCorrect={false}

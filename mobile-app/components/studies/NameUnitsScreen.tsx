@@ -5,11 +5,13 @@ import { Field, Problem } from '@/components/kit/Field';
 import { Page } from '@/components/kit/Page';
 import { useSubmit } from '@/hooks/useSubmit';
 
+import { DroppedSubjects, type DroppedSubjectsData } from './DroppedSubjects';
 import { OwnSubjects, type OwnSubjectsData } from './OwnSubjects';
 
 interface Props extends OwnSubjectsData {
     noun: 'unit' | 'subject';
     limit: number;
+    dropped: DroppedSubjectsData;
     /** Throws with the reason when the name cannot be added. */
     onAdd(name: string): void;
     onSave(): Promise<void>;
@@ -66,6 +68,7 @@ export function NameUnitsScreen({ noun, names, ...props }: Props) {
                 onRename={props.onRename}
                 onRemove={props.onRemove}
             />
+            <DroppedSubjects {...props.dropped} />
         </Page>
     );
 }

@@ -18,6 +18,7 @@ import type { Load } from '@/viewModels';
 import { counted } from '@/wording';
 
 import { CourseArea, type CourseAreaData } from './CourseArea';
+import { DroppedSubjects, type DroppedSubjectsData } from './DroppedSubjects';
 import { type MoveOfferData, MoveOffers } from './MoveOffers';
 import { OwnSubjects, type OwnSubjectsData } from './OwnSubjects';
 
@@ -42,6 +43,7 @@ interface Props {
     load: Load;
     moveOffers: MoveOfferData[];
     own: OwnSubjectsData;
+    dropped: DroppedSubjectsData;
     areas: CourseAreaData[];
     chosenNames: string[];
     ib: Toggle;
@@ -97,6 +99,7 @@ export function PickSubjectsScreen({
             ) : (
                 <>
                     <MoveOffers offers={props.moveOffers} />
+                    <DroppedSubjects {...props.dropped} />
                     <Field
                         label="Search subjects"
                         placeholder={props.searchHint}
@@ -112,6 +115,7 @@ export function PickSubjectsScreen({
                             <CourseArea key={area.title} {...area} />
                         ))}
                     </Loaded>
+
                     <Group title="Can’t find one?">
                         <SwitchRow title="Show IB subjects" {...props.ib} />
                         {props.senior && (

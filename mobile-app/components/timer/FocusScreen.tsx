@@ -37,8 +37,12 @@ export interface FocusExams {
     /** Every paper still to end on the next day that has one. */
     next: PaperLine[];
     suggestion: Suggestion | null;
-    allDone: boolean;
-    offered: boolean;
+    /** Such as "Next SAC". */
+    nextCaption: string;
+    /** Set for a while after the last final. */
+    endedYear: number | null;
+    /** The title of an offer to add dates. */
+    offer: string | null;
     onDismissOffer(): void;
 }
 
@@ -58,6 +62,7 @@ interface Props {
     onOpenSession(session: SessionLink): void;
     onOpenExams(): void;
     onAddPapers(): void;
+    onOpenYear(year: number): void;
     onOpenLeague(): void;
     onOpenSync(): void;
 }
@@ -71,13 +76,14 @@ function footerHeight({ starter, otherTimer }: Props, screenHeight: number) {
 
 export function FocusScreen(props: Props) {
     const { starter, otherTimer, week, weekLoad, exams, installHint } = props;
+    const { endedYear } = exams;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
     const suggestion = starter && !otherTimer && exams.suggestion;
     const rows =
         1 +
         exams.next.length +
-        [suggestion, exams.allDone, exams.offered, installHint].filter(Boolean)
+        [suggestion, endedYear, exams.offer, installHint].filter(Boolean)
             .length;
     const room =
         height -
@@ -108,23 +114,24 @@ export function FocusScreen(props: Props) {
                         <PaperRow
                             key={paper.id}
                             paper={paper}
-                            caption={index === 0 ? 'Next exam' : 'Then'}
+                            caption={index === 0 ? exams.nextCaption : 'Then'}
                             onPress={props.onOpenExams}
                         />
                     ))}
                     {suggestion && <SuggestionRow {...suggestion} />}
-                    {exams.allDone && (
+                    {endedYear && (
                         <Row
                             wideLead
                             icon="party-popper"
                             title="Your exams are done"
-                            onPress={props.onOpenExams}
+                            detail="See what your year added up to."
+                            onPress={() => props.onOpenYear(endedYear)}
                         />
                     )}
-                    {exams.offered && (
+                    {exams.offer && (
                         <OfferRow
                             icon="calendar-clock-outline"
-                            title="Add your exam dates"
+                            title={exams.offer}
                             detail="Count down, and see what to study next."
                             onPress={props.onAddPapers}
                             onDismiss={exams.onDismissOffer}

@@ -27,8 +27,6 @@ export interface StarterData {
     length: MinutesChoice;
     /** The break after each round. Null for an open timer, which has none. */
     rest: (MinutesChoice & { text: string }) | null;
-    /** Practice papers in the chosen subject, each started by one tap. */
-    papers: { name: string; detail?: string; onStart(): void }[];
 
     onChoose(subject: SubjectTag): void;
     onStart(): void;
@@ -132,23 +130,6 @@ export function Starter({
                                 value={rest.text}
                                 onPress={() => setChoosing('break')}
                             />
-                        </Group>
-                    )}
-                    {props.papers.length > 0 && (
-                        <Group title={`Practise ${chosen?.name}`}>
-                            {props.papers.map(({ name, detail, onStart }) => (
-                                <Row
-                                    key={name}
-                                    title={name}
-                                    detail={detail}
-                                    endIcon="play-circle"
-                                    endTone="link"
-                                    onPress={() => {
-                                        setChoosing(null);
-                                        onStart();
-                                    }}
-                                />
-                            ))}
                         </Group>
                     )}
                 </MinutesSheet>

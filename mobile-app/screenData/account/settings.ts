@@ -73,7 +73,7 @@ function studiesTextOf(me: Me): string {
 
 export function useSettingsData(
     openStep: (step: 'AboutYou' | 'PickSubjects' | 'NameUnits') => void
-): ScreenData<typeof SettingsScreen, 'onOpen'> {
+): ScreenData<typeof SettingsScreen, 'onOpen' | 'exportSheet'> {
     const account = useAccount();
     const me = useProfile();
     const mutations = useProfileMutations();

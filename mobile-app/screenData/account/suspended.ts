@@ -5,7 +5,10 @@ import type { ScreenData } from '@/screenData/ScreenData';
 
 import { useAccountContact } from './contact';
 
-export function useSuspendedData(): ScreenData<typeof SuspendedScreen> {
+export function useSuspendedData(): ScreenData<
+    typeof SuspendedScreen,
+    'exportSheet'
+> {
     const account = useAccount();
     return {
         contact: useAccountContact(),

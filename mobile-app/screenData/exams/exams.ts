@@ -1,118 +1,56 @@
-import { addDays, daysBetween } from '@study-timer-friends/rules';
+import { finalThatEndsYear, yearOf } from '@study-timer-friends/rules';
 
-import { useAccount } from '@/account/AccountContext';
 import { useProfile } from '@/api/resources/account/queries';
-import {
-    useCataloguePapers,
-    usePracticePapers,
-} from '@/api/resources/exams/queries';
-import type { AddPapersScreen } from '@/components/exams/AddPapersScreen';
+import { useStudyYear } from '@/api/resources/progress/queries';
 import type { ExamsScreen } from '@/components/exams/ExamsScreen';
+import type { SubjectList } from '@/components/exams/SubjectList';
 import type { ScreenData } from '@/screenData/ScreenData';
-import { startTimerOn } from '@/screenData/timer/startTimer';
 
-import { lastStudiedText, lengthText, recentText } from './examWords';
-import { usePaperForms } from './paperEditing';
-import { useRecentStudy } from './recentStudy';
-import { type TimetableEntry, useTimetable } from './timetable';
+import { studyText } from './examWords';
+import { usePaperLists } from './paperLists';
+import { useRecentMinutes, useSuggestion } from './recentStudy';
+import { useTimetable } from './timetable';
 
-const FIRST_SUGGESTION_DAYS = 14;
-const NO_LENGTH = { readingMin: null, workingMin: null };
-
-export function useExamsData(): ScreenData<typeof ExamsScreen, 'onAddPapers'> {
-    const account = useAccount();
-    const { ahead, done, today, load } = useTimetable();
-    const recent = useRecentStudy(ahead);
-    const practice = usePracticePapers();
-    const forms = usePaperForms();
-    const withForm = (exam: TimetableEntry) => ({
-        ...exam.line,
-        form: forms.edit(exam),
-    });
-    const nextOfEach = ahead.filter(
-        (exam) =>
-            exam === ahead.find(({ subjectId }) => subjectId === exam.subjectId)
-    );
+export function useExamsData(): ScreenData<
+    typeof ExamsScreen,
+    'subjects' | 'calendar' | 'onAddPapers' | 'onOpenYear'
+> {
+    const timetable = useTimetable();
+    const lastFinal = finalThatEndsYear(timetable);
     return {
-        ahead: ahead.map(withForm),
-        done: done.map(withForm).reverse(),
-        load,
-        suggestion: recent.suggestion,
-        tracksLoad: recent.load,
-        tracks: nextOfEach.map(({ subject, date }) => ({
-            subject,
-            days: daysBetween(today, date),
-            lines: [
-                recentText(recent.minutes.get(subject.id) ?? 0),
-                lastStudiedText(recent.lastDates.get(subject.id), today),
-            ].filter((line) => line !== null),
-            marks: practice.flatMap(
-                ({ subjectId, mark }) =>
-                    (subjectId === subject.id && mark) || []
-            ),
-            onStart: () => startTimerOn(account, subject),
-        })),
+        papers: usePaperLists(timetable, ({ line }) => line.title),
+        endedYear: lastFinal ? yearOf(lastFinal.date) : null,
+        load: timetable.load,
     };
 }
 
-export function useAddPapersData(): ScreenData<
-    typeof AddPapersScreen,
-    'onDone'
+/** Those with a date ahead come first, soonest first. */
+export function useSubjectListData(): ScreenData<
+    typeof SubjectList,
+    'onOpenSubject'
 > {
     const { subjects } = useProfile();
-    const { ahead, today, load } = useTimetable();
-    const { papers, ...catalogue } = useCataloguePapers(
-        subjects.map(({ id }) => id)
-    );
-    const forms = usePaperForms();
-    // Exams come in a block, so the last one is a good place to start.
-    const when = {
-        date: ahead.at(-1)?.date ?? addDays(today, FIRST_SUGGESTION_DAYS),
-        startTime: null,
-    };
+    const { ahead, today } = useTimetable();
+    const { minutes, load } = useRecentMinutes();
+    const { lastDates } = useStudyYear(yearOf(today));
+    const inOrder = new Set([
+        ...ahead.map(({ subject }) => subject),
+        ...subjects,
+    ]);
     return {
         load,
-        catalogue,
-        subjects: subjects.map((subject, index) => {
-            const listed = papers[index] ?? [];
-            const dated = ahead.filter(
-                ({ subjectId }) => subjectId === subject.id
-            );
-            const undated = listed.filter(
-                ({ name }) => !dated.some((exam) => exam.name === name)
-            );
-            const isFirst = listed.length + dated.length === 0;
-            return {
-                subject,
-                rows: [
-                    ...dated.map((exam) => ({
-                        key: exam.id,
-                        title: exam.name,
-                        detail: exam.line.when,
-                        dated: true,
-                        form: forms.edit(exam),
-                    })),
-                    ...undated.map((paper) => ({
-                        key: paper.name,
-                        title: paper.name,
-                        detail: lengthText(paper),
-                        dated: false,
-                        form: forms.add(subject, { ...paper, ...when }),
-                    })),
-                    {
-                        key: 'other',
-                        title: isFirst
-                            ? 'Exam or assessment'
-                            : 'Trial or assessment',
-                        dated: false,
-                        form: forms.add(subject, {
-                            ...(listed[0] ?? NO_LENGTH),
-                            ...when,
-                            name: isFirst ? 'Exam' : 'Trial',
-                        }),
-                    },
-                ],
-            };
-        }),
+        suggestion: useSuggestion(ahead),
+        subjects: [...inOrder].map((subject) => ({
+            subject,
+            days: ahead.find(({ subjectId }) => subjectId === subject.id)?.line
+                .days,
+            detail: load.hasData
+                ? studyText(
+                      minutes.get(subject.id) ?? 0,
+                      lastDates[subject.id],
+                      today
+                  )
+                : undefined,
+        })),
     };
 }

@@ -1,8 +1,15 @@
 import { expect, test } from 'vitest';
 
-import { readDraft, readMark } from './paperForm';
+import type { PaperDraft } from '@/components/exams/PaperSheet';
 
-const DRAFT = {
+import { readDraft } from './paperForm';
+import { readMark } from './typedMark';
+
+const TODAY = '2026-08-03';
+const DRAFT: PaperDraft = {
+    kind: 'trial',
+    sat: true,
+    mark: { score: '', outOf: '100' },
     name: ' Trial ',
     date: '2026-08-03',
     startTime: null,
@@ -11,15 +18,21 @@ const DRAFT = {
 };
 
 test('a paper’s lengths are optional, and a wrong one is named', () => {
-    expect(readDraft(DRAFT)).toMatchObject({
+    expect(readDraft(DRAFT, TODAY)).toMatchObject({
         name: 'Trial',
         readingMin: null,
         workingMin: 90,
+        mark: null,
+        sat: true,
     });
-    expect(() => readDraft({ ...DRAFT, working: '3 hours' })).toThrow(
+    expect(() => readDraft({ ...DRAFT, working: '3 hours' }, TODAY)).toThrow(
         /working time in whole minutes/
     );
-    expect(() => readDraft({ ...DRAFT, name: '' })).toThrow(/name/);
+    expect(() => readDraft({ ...DRAFT, name: '' }, TODAY)).toThrow(/name/);
+});
+
+test('a paper that is moved to a later day is no longer sat', () => {
+    expect(readDraft({ ...DRAFT, date: '2026-08-04' }, TODAY).sat).toBe(false);
 });
 
 test.each([

@@ -1,16 +1,18 @@
-import {
-    LIMITS,
-    type Mark,
-    markProblem,
-    textProblem,
-    tidyText,
-} from '@study-timer-friends/rules';
+import { LIMITS, textProblem, tidyText } from '@study-timer-friends/rules';
 
 import type { ExamFields } from '@/api/resources/exams/writes';
 import type { PaperDraft } from '@/components/exams/PaperSheet';
 import { requireMinutes } from '@/screenData/typedMinutes';
 
-export const draftOf = (paper: Omit<ExamFields, 'subjectId'>): PaperDraft => ({
+import { readOptionalMark, typedMarkOf } from './typedMark';
+
+export const draftOf = (
+    paper: Omit<ExamFields, 'subjectId'>,
+    usualOutOf?: number
+): PaperDraft => ({
+    kind: paper.kind,
+    sat: paper.sat,
+    mark: typedMarkOf(paper.mark, usualOutOf),
     name: paper.name,
     date: paper.date,
     startTime: paper.startTime,
@@ -18,7 +20,14 @@ export const draftOf = (paper: Omit<ExamFields, 'subjectId'>): PaperDraft => ({
     working: String(paper.workingMin ?? ''),
 });
 
-function optionalMinutes(
+/** Throws with the reason when it cannot name a paper. */
+export function requirePaperName(typed: string): string {
+    const problem = textProblem('paperName', typed);
+    if (problem) throw new Error(problem);
+    return tidyText('paperName', typed);
+}
+
+export function optionalMinutes(
     what: string,
     text: string,
     least: number,
@@ -28,17 +37,16 @@ function optionalMinutes(
 }
 
 /** Throws with the reason when the draft cannot be saved. */
-export function readDraft({
-    name,
-    date,
-    startTime,
-    reading,
-    working,
-}: PaperDraft) {
-    const problem = textProblem('paperName', name);
-    if (problem) throw new Error(problem);
+export function readDraft(
+    { kind, name, date, startTime, reading, working, sat, mark }: PaperDraft,
+    today: string
+) {
     return {
-        name: tidyText('paperName', name),
+        kind,
+        name: requirePaperName(name),
+        // A paper that has been put off is to come again.
+        sat: sat && date <= today,
+        mark: readOptionalMark(mark),
         date,
         startTime,
         readingMin: optionalMinutes(
@@ -54,20 +62,4 @@ export function readDraft({
             LIMITS.maxWorkingMin
         ),
     };
-}
-
-const TYPED_MARK = /^(\d+(?:[.,]\d{1,2})?)\s*(?:(%)|(?:\/|out of)\s*(\d+))?$/i;
-
-/** Takes `78`, `78.5`, `78/80` or `78%`. Throws with the reason otherwise. */
-export function readMark(typedScore: string, typedOutOf: string): Mark {
-    const [, score, percent, total] =
-        TYPED_MARK.exec(typedScore.normalize('NFKC').trim()) ?? [];
-    if (!score) throw new Error('Enter your mark as a number, such as 78.');
-    const mark = {
-        score: Number(score.replace(',', '.')),
-        outOf: percent ? 100 : Number((total ?? typedOutOf).normalize('NFKC')),
-    };
-    const problem = markProblem(mark);
-    if (problem) throw new Error(problem);
-    return mark;
 }

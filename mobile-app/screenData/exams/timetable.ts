@@ -1,6 +1,7 @@
 import {
     daysBetween,
     examEndsAt,
+    examTitle,
     splitExams,
 } from '@study-timer-friends/rules';
 import { useMemo } from 'react';
@@ -12,7 +13,7 @@ import type { PaperLine } from '@/components/exams/PaperRow';
 import { useTicking } from '@/hooks/useTicking';
 import { startTimerOn } from '@/screenData/timer/startTimer';
 
-import { paperTitle, practiceOf, whenText } from './examWords';
+import { practiceOf, whenText } from './examWords';
 
 export type TimetableEntry = ReturnType<typeof useTimetable>['ahead'][number];
 
@@ -32,7 +33,7 @@ export function useTimetable() {
                 const practice = practiceOf(exam);
                 const line: PaperLine = {
                     id: exam.id,
-                    title: paperTitle(subject.name, exam.name),
+                    title: examTitle(subject.name, exam),
                     when: whenText(exam, today),
                     days: daysBetween(today, exam.date),
                     onPractise:

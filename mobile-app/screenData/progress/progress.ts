@@ -1,7 +1,18 @@
-import { addDays, formatDate, monthAround } from '@study-timer-friends/rules';
+import {
+    addDays,
+    formatDate,
+    monthAround,
+    sitsFinalExams,
+    yearOf,
+} from '@study-timer-friends/rules';
 import { useMemo, useState } from 'react';
 
-import { useSubjectLookup, useToday } from '@/api/resources/account/queries';
+import {
+    useProfile,
+    useSubjectLookup,
+    useToday,
+} from '@/api/resources/account/queries';
+import { usePracticePapers } from '@/api/resources/exams/queries';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import {
     useHistory,
@@ -24,6 +35,8 @@ export function useProgressData(): ScreenData<
     | 'onOpenSession'
     | 'onAddPastStudy'
     | 'onOpenExams'
+    | 'onOpenSubject'
+    | 'onOpenYear'
     | 'onOpenFocus'
 > {
     const today = useToday();
@@ -34,13 +47,20 @@ export function useProgressData(): ScreenData<
     const month = useSessionsIn(range);
     const week = useWeekOf(today);
     const { sessions, ...history } = useHistory();
+    const { papers } = usePracticePapers();
     const days = useMemo(
-        () => studyDaysOf(sessions, today, find),
-        [sessions, today, find]
+        () => studyDaysOf(sessions, today, find, papers),
+        [sessions, today, find, papers]
     );
     const { ahead, done } = useTimetable();
     const shown = { week, month }[period];
+    const { segment, yearGroup, subjects } = useProfile();
+    const hasExams =
+        sitsFinalExams(yearGroup) ||
+        segment === 'university' ||
+        ahead.length + done.length > 0;
     return {
+        examYear: hasExams ? yearOf(today) : null,
         calendar: {
             month: range.from,
             today,
@@ -61,6 +81,7 @@ export function useProgressData(): ScreenData<
             monthName: formatDate(range.from, 'MMMM'),
             totals: subjectTotalsOf(shown.sessions, find),
             load: shown.load,
+            pageIds: hasExams ? subjects.map(({ id }) => id) : [],
         },
         history: { ...history, days },
     };
@@ -74,5 +95,6 @@ export function useDayDetailData(
     // The calendar has the month already, so this opens at once and offline.
     const { sessions, load } = useSessionsIn(monthAround(date));
     const ofDay = sessions.filter(({ localDate }) => localDate === date);
-    return { day: studyDaysOf(ofDay, today, find)[0], load };
+    const { papers } = usePracticePapers();
+    return { day: studyDaysOf(ofDay, today, find, papers)[0], load };
 }

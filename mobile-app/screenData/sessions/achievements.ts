@@ -1,19 +1,53 @@
-import { type Mark, weekKeyOf } from '@study-timer-friends/rules';
+import { weekKeyOf } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
-import { useProfile, useToday } from '@/api/resources/account/queries';
-import { usePracticePapers } from '@/api/resources/exams/queries';
+import {
+    useProfile,
+    useSubjectLookup,
+    useToday,
+} from '@/api/resources/account/queries';
+import {
+    useCataloguePapers,
+    usePracticePapers,
+} from '@/api/resources/exams/queries';
 import { useTask } from '@/api/resources/plan/queries';
 import { findSitting } from '@/api/resources/sessions/joined';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import { useCheersFor, useWeekOf } from '@/api/resources/sessions/queries';
+import type { MarkData } from '@/components/exams/MarkRow';
 import type { Achievements } from '@/components/sessions/Achievements';
 import { haptic } from '@/device/haptics';
-import { readMark } from '@/screenData/exams/paperForm';
+import { practiceTitle } from '@/screenData/exams/examWords';
+import { usePracticeForms } from '@/screenData/exams/practiceEditing';
 import { useRankChange } from '@/screenData/league/rankChange';
 import type { ScreenData } from '@/screenData/ScreenData';
 import type { SessionLink } from '@/viewModels';
 import { dayTitle } from '@/wording';
+
+/** Null unless that sitting was a practice paper. */
+function usePracticeLine(sittingId: string): MarkData | null {
+    const { papers } = usePracticePapers();
+    const paper = papers.find(({ sessionId }) => sessionId === sittingId);
+    const subject = useSubjectLookup()(paper?.subjectId ?? null);
+    const listed = useCataloguePapers(
+        subject ? [subject.id] : []
+    ).papers.flat();
+    const forms = usePracticeForms(
+        papers,
+        listed.map(({ name }) => name)
+    );
+    if (!paper) return null;
+    const { subjectId: id } = paper;
+    return {
+        title: practiceTitle(paper),
+        mark: paper.mark,
+        openForm: () =>
+            forms.edit(
+                subject ?? { id, name: 'Practice paper', colour: null },
+                paper
+            ),
+    };
+}
 
 export function useAchievementsData({
     id,
@@ -26,30 +60,11 @@ export function useAchievementsData({
     const session = findSitting(sessions, id);
     const sittingId = session?.sitting.id ?? id;
     const task = useTask(session?.taskId ?? null);
-    const paper = usePracticePapers().find(
-        ({ sessionId }) => sessionId === sittingId
-    );
+    const practice = usePracticeLine(sittingId);
     const ofDay = sessions.filter((one) => one.localDate === localDate);
-    function saveMark(mark: Mark | null) {
-        if (!session) return;
-        const { subjectId, subjectName, startedAt } = session;
-        writes.add({
-            kind: 'practice.save',
-            id: sittingId,
-            subjectId,
-            subjectName,
-            startedAt,
-            mark,
-        });
-    }
+
     return {
-        practice: paper
-            ? {
-                  mark: paper.mark,
-                  onSave: (score, outOf) => saveMark(readMark(score, outOf)),
-                  onClear: () => saveMark(null),
-              }
-            : null,
+        practice,
         standing: load.hasData
             ? {
                   dayTitle: dayTitle(localDate, today),

@@ -11,7 +11,9 @@ import {
     type KnownSession,
     totalMinutes,
 } from '@/api/resources/sessions/known';
+import type { PracticePaper } from '@/api/types';
 import { timesText } from '@/device/clockText';
+import { markText, practiceTitle } from '@/screenData/exams/examWords';
 import type {
     SessionLine,
     StudyDay,
@@ -88,19 +90,27 @@ export function groupSessions(
     return [...groups];
 }
 
+function paperTextOf(paper: PracticePaper | undefined) {
+    if (!paper) return undefined;
+    return `${practiceTitle(paper)} · ${paper.mark ? markText(paper.mark) : 'no mark yet'}`;
+}
+
 export function studyDaysOf(
     sessions: KnownSession[],
     today: string,
-    find: FindSubject
+    find: FindSubject,
+    papers: PracticePaper[]
 ): StudyDay[] {
+    const bySession = new Map(papers.map((paper) => [paper.sessionId, paper]));
     return groupSessions(sessions, 'localDate')
         .map(([date, ofDay]) => ({
             date,
             title: dayTitle(date, today),
             minutes: totalMinutes(ofDay),
-            sessions: joinBySubject(ofDay).map((session) =>
-                sessionLineOf(session, find)
-            ),
+            sessions: joinBySubject(ofDay).map((session) => ({
+                ...sessionLineOf(session, find),
+                paperText: paperTextOf(bySession.get(session.id)),
+            })),
         }))
         .filter((day) => day.sessions.length > 0);
 }

@@ -104,6 +104,11 @@ function subjectChangesOf(opened: StudiesDraft, draft: StudiesDraft) {
         : undefined;
 }
 
+export const hasChanges = (opened: StudiesDraft, draft: StudiesDraft) =>
+    Object.values(changesOf(opened, draft)).some(
+        (change) => change !== undefined
+    );
+
 /** What the user would lose by leaving their path, or null if they stay on it. */
 export function switchWarningOf(opened: StudiesDraft, draft: StudiesDraft) {
     if (!opened.segment || opened.segment === draft.segment) return null;

@@ -11,7 +11,7 @@ import { curriculumName } from '@/wording';
 import { ownOf } from './answers';
 import { removeOwn } from './ownSubjects';
 
-const MATCHES_OFFERED = 8;
+const MATCHES_OFFERED = 6;
 
 export interface MoveOffer {
     from: Course | OwnSubject;

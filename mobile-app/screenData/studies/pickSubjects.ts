@@ -8,6 +8,7 @@ import { useMemo, useState } from 'react';
 import { useLoad } from '@/api/resources/load';
 import { useCourses } from '@/api/resources/studies/lookups';
 import type { CatalogueSubject } from '@/api/types';
+import type { MoveOfferData } from '@/components/studies/MoveOffers';
 import type { PickSubjectsScreen } from '@/components/studies/PickSubjectsScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
 import type { Course, StudiesDraft } from '@/stores/studies/studiesDraft';
@@ -15,7 +16,13 @@ import { toast } from '@/toast';
 import { isJuniorCurriculum, listNames } from '@/wording';
 
 import { ownOf } from './answers';
-import { moveCourse, moveOffersOf, toggleCourse } from './courseMoves';
+import {
+    moveCourse,
+    type MoveOffer,
+    moveOffersOf,
+    toggleCourse,
+} from './courseMoves';
+import { useSubjectSaving } from './droppedSubjects';
 import { areasOf, FOLDED_AREA } from './learningAreas';
 import { addOwn, removeOwn, renameOwn } from './ownSubjects';
 import { searchHintOf } from './searchHint';
@@ -64,7 +71,8 @@ function useOffered({ school, yearGroup, courses }: StudiesDraft) {
 export function usePickSubjectsData(
     exits: Exits
 ): ScreenData<typeof PickSubjectsScreen> {
-    const { draft, change, edit, save } = useStudiesDraft();
+    const { draft, change, edit } = useStudiesDraft();
+    const saving = useSubjectSaving(exits);
     const { courses: chosen, yearGroup, school } = draft;
     const ownNames = ownOf(draft).map(({ name }) => name);
     const [query, onQuery] = useState('');
@@ -110,6 +118,21 @@ export function usePickSubjectsData(
         toggle: () => toggle(course),
     });
 
+    function offerDataOf(offer: MoveOffer): MoveOfferData {
+        const matchOf = (course: Course) => ({
+            key: course.id,
+            name: course.name,
+            detail: mixed ? kindOf(course) : undefined,
+            choose: () => edit((now) => moveCourse(now, offer, course)),
+        });
+        return {
+            title: offer.title,
+            reason: offer.reason,
+            matches: offer.matches.map(matchOf),
+            search: (typed) => search(typed, MATCHES_SHOWN).map(matchOf),
+        };
+    }
+
     const listed =
         query.trim() === ''
             ? areasOf(offered).map((title) => ({
@@ -133,16 +156,7 @@ export function usePickSubjectsData(
         query,
         onQuery,
         searchHint,
-        moveOffers: moveOffersOf(draft, offered, allowed).map((offer) => ({
-            title: offer.title,
-            reason: offer.reason,
-            matches: offer.matches.map((course) => ({
-                key: course.id,
-                name: course.name,
-                detail: mixed ? kindOf(course) : undefined,
-                choose: () => edit((now) => moveCourse(now, offer, course)),
-            })),
-        })),
+        moveOffers: moveOffersOf(draft, offered, allowed).map(offerDataOf),
         areas: [
             { title: 'Also chosen', courses: others.map(optionOf) },
             ...listed,
@@ -166,6 +180,6 @@ export function usePickSubjectsData(
             else throw new Error(`You already have ${course.name}.`);
             onQuery('');
         },
-        onSave: () => save(exits),
+        ...saving,
     };
 }

@@ -22,6 +22,7 @@ import type { ScreenData } from '@/screenData/ScreenData';
 import type { StudiesDraft } from '@/stores/studies/studiesDraft';
 
 import { ownOf, switchWarningOf } from './answers';
+import { useSubjectSaving } from './droppedSubjects';
 import { addOwn, removeOwn, renameOwn } from './ownSubjects';
 import { type Exits, useStudiesDraft } from './studiesDraft';
 
@@ -64,6 +65,7 @@ export function useFindSchoolData(
         query,
         onQuery,
         load: searching ? load : null,
+        onContinue: draft.school && !searching ? onChosen : undefined,
         institutions: schools.map(({ id, name, suburb, state }) => ({
             key: id ?? name,
             name,
@@ -96,6 +98,7 @@ export function useFindUniversityData(
         query,
         onQuery,
         load: useLoad(search),
+        onContinue: university && query.trim() === '' ? onChosen : undefined,
         institutions: [...unlisted, ...(search.data ?? [])].map(
             ({ id, name, shortName }) => ({
                 key: id ?? name,
@@ -113,7 +116,8 @@ export function useNameUnitsData(
     exits: Exits
 ): ScreenData<typeof NameUnitsScreen> {
     const { studiesDraft } = useAccount();
-    const { draft, edit, save } = useStudiesDraft();
+    const { draft, edit } = useStudiesDraft();
+    const { onSave, dropped } = useSubjectSaving(exits);
     const [noun, limit] =
         draft.segment === 'university'
             ? (['unit', LIMITS.unitsPerStudent] as const)
@@ -121,6 +125,7 @@ export function useNameUnitsData(
     return {
         noun,
         limit,
+        dropped,
         names: ownOf(draft).map(({ name }) => name),
         onAdd: (name: string) => edit((now) => addOwn(now, name, limit)),
         onRename: (was: string, name: string) =>
@@ -131,7 +136,7 @@ export function useNameUnitsData(
             if (ownOf(studiesDraft.getState()).length === 0) {
                 throw new Error(`Add at least one ${noun}.`);
             }
-            await save(exits);
+            await onSave();
         },
     };
 }

@@ -18,6 +18,7 @@ export function useFocusData(): ScreenData<
     | 'onOpenSession'
     | 'onOpenExams'
     | 'onAddPapers'
+    | 'onOpenYear'
     | 'onOpenLeague'
     | 'onOpenSync'
 > {

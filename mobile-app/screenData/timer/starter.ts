@@ -3,17 +3,14 @@ import {
     focusLength,
     formatMinutes,
     LIMITS,
-    sitsFinalExams,
 } from '@study-timer-friends/rules';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile } from '@/api/resources/account/queries';
-import { useCataloguePapers, useExams } from '@/api/resources/exams/queries';
 import type { MinutesChoice } from '@/components/kit/MinutesSheet';
 import type { StarterData } from '@/components/timer/Starter';
 import { haptic } from '@/device/haptics';
-import { lengthText, practiceOf } from '@/screenData/exams/examWords';
 import { withShortNames } from '@/screenData/studies/shortNames';
 import { requireMinutes } from '@/screenData/typedMinutes';
 
@@ -97,31 +94,10 @@ function useBreak(): StarterData['rest'] {
 export function useStarterData(): StarterData {
     const account = useAccount();
     const { preferences } = account;
-    const { subjects, yearGroup } = useProfile();
+    const { subjects } = useProfile();
     const subjectId = useStore(preferences, (state) => state.subjectId);
     const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
-    const { exams } = useExams();
-    const { papers: listed } = useCataloguePapers(
-        chosen && sitsFinalExams(yearGroup) ? [chosen.id] : []
-    );
-    // The user's own lengths come last, and so replace the catalogue's.
-    const papers = new Map(
-        [
-            ...listed.flat(),
-            ...exams.filter(
-                ({ subjectId: id, workingMin }) =>
-                    id === chosen?.id && workingMin
-            ),
-        ].map((paper) => [paper.name, paper])
-    );
     return {
-        papers: [...papers.values()].map((paper) => ({
-            name: paper.name,
-            detail: lengthText(paper),
-            onStart: () =>
-                chosen &&
-                startTimerOn(account, chosen, { ...practiceOf(paper) }),
-        })),
         subjects: withShortNames(subjects),
         chosenId: chosen?.id ?? null,
         length: useLength(),

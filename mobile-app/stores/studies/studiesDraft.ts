@@ -41,12 +41,21 @@ export const BLANK_DRAFT: StudiesDraft = {
     moves: [],
 };
 
-/** `openedWith` tells what the user has changed from what was only shown. */
+export type StudiesStep =
+    'AboutYou' | 'FindSchool' | 'PickSubjects' | 'FindUniversity' | 'NameUnits';
+
+export interface StoredDraft extends StudiesDraft {
+    /** Tells what the user has changed from what was only shown. */
+    openedWith: StudiesDraft;
+    /** Where onboarding had got to. */
+    step: StudiesStep;
+}
+
 export function openStudiesDraft(storage: KeyValueStorage) {
-    return openPersisted<StudiesDraft & { openedWith: StudiesDraft }>({
+    return openPersisted<StoredDraft>({
         storage,
         key: 'studiesDraft',
-        initial: { ...BLANK_DRAFT, openedWith: BLANK_DRAFT },
+        initial: { ...BLANK_DRAFT, openedWith: BLANK_DRAFT, step: 'AboutYou' },
         migrations: [],
     });
 }

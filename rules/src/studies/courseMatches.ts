@@ -14,6 +14,12 @@ const VAGUE_WORDS = new Set([
     ...['foundation', 'beginners', 'continuers', '1', '2'],
 ]);
 
+// What most students go on to, where nothing else tells two courses apart.
+const USUAL_COURSES = [
+    ...['Biology', 'Chemistry', 'Physics', 'Psychology', 'Human Biology'],
+    ...['Modern History', 'Economics', 'Legal Studies', 'Business Studies'],
+];
+
 function topicsOf(name: string): string[] {
     return wordsOf(name)
         .filter((word) => !isFiller(word) && !VAGUE_WORDS.has(word))
@@ -35,12 +41,18 @@ export function coursesLike<T extends Course>(name: string, offered: T[]) {
     const topics = topicsOf(name);
     const shared = (text: string) =>
         topicsOf(text).filter((topic) => topics.includes(topic)).length;
+    function scoreOf(course: Course) {
+        if (course.learningArea !== name) return shared(course.name);
+        // Junior Science leads to Chemistry, which shares no word with it.
+        return (
+            1 +
+            (USUAL_COURSES.includes(course.name)
+                ? topics.length + 1
+                : shared(course.name))
+        );
+    }
     const related = offered
-        .map((course) => ({
-            course,
-            // Junior Science leads to Chemistry, which shares no word with it.
-            score: shared(course.name) + Number(course.learningArea === name),
-        }))
+        .map((course) => ({ course, score: scoreOf(course) }))
         .filter(({ score }) => score > 0)
         .sort((a, b) => b.score - a.score)
         .map(({ course }) => course);

@@ -14,6 +14,8 @@ export interface Length {
     carriedMs: number;
     /** The user's own choice of break, in place of a fifth of the length. */
     breakMin?: number;
+    /** Which of its subject's papers a practice paper is, such as "Exam 1". */
+    paper?: string;
 }
 
 export type LengthReading =

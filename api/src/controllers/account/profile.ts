@@ -37,7 +37,7 @@ const preferences = z.object({
     breakMin: minutesUpTo(LIMITS.maxBreakMin),
 });
 
-const me = z
+export const me = z
     .object({
         id: z.string(),
         email: z.string(),

@@ -1,4 +1,6 @@
+import type { ExamKind } from '@study-timer-friends/rules';
 import {
+    boolean,
     date,
     doublePrecision,
     foreignKey,
@@ -12,6 +14,12 @@ import {
 import { userColumn } from './account/users';
 import { sessions } from './sessions';
 
+/** Both are null until there is a mark. */
+const markColumns = () => ({
+    score: doublePrecision('score'),
+    outOf: integer('out_of'),
+});
+
 export const exams = pgTable(
     'exams',
     {
@@ -24,6 +32,10 @@ export const exams = pgTable(
         startTime: text('start_time'),
         readingMin: integer('reading_min'),
         workingMin: integer('working_min'),
+        kind: text('kind').$type<ExamKind>().notNull().default('final'),
+        /** The user has said that it is over, whatever the clock says. */
+        sat: boolean('sat').notNull().default(false),
+        ...markColumns(),
     },
     (table) => [primaryKey({ columns: [table.userId, table.id] })]
 );
@@ -34,8 +46,11 @@ export const practicePapers = pgTable(
     {
         userId: uuid('user_id').notNull(),
         sessionId: uuid('session_id').notNull(),
-        score: doublePrecision('score'),
-        outOf: integer('out_of'),
+        /** Such as "2023 VCAA". */
+        name: text('name'),
+        /** Which of its subject's papers it is, such as "Exam 1". */
+        paper: text('paper'),
+        ...markColumns(),
     },
     (table) => [
         primaryKey({ columns: [table.userId, table.sessionId] }),
@@ -45,4 +60,20 @@ export const practicePapers = pgTable(
             foreignColumns: [sessions.userId, sessions.id],
         }).onDelete('cascade'),
     ]
+);
+
+/** Practice papers that were sat without the timer, and so have no session. */
+export const loggedPapers = pgTable(
+    'logged_papers',
+    {
+        userId: userColumn(),
+        id: uuid('id').notNull(),
+        subjectId: text('subject_id').notNull(),
+        name: text('name').notNull(),
+        paper: text('paper'),
+        date: date('date').notNull(),
+        minutes: integer('minutes'),
+        ...markColumns(),
+    },
+    (table) => [primaryKey({ columns: [table.userId, table.id] })]
 );

@@ -1,4 +1,5 @@
 export * from './account/signIn';
+export * from './account/tombstones';
 export * from './account/users';
 export * from './exams';
 export * from './league';

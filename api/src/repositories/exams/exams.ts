@@ -1,10 +1,9 @@
-import { LIMITS } from '@study-timer-friends/rules';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { exams, practicePapers, sessions } from '@/db/schema';
+import { exams } from '@/db/schema';
 import { prepared } from '@/repositories/prepared';
-import { epochMs, named } from '@/repositories/sqlParts';
+import { named } from '@/repositories/sqlParts';
 
 export type ExamRow = typeof exams.$inferSelect;
 
@@ -31,6 +30,10 @@ export const list = prepared<{ userId: string }, Omit<ExamRow, 'userId'>>(
             startTime: exams.startTime,
             readingMin: exams.readingMin,
             workingMin: exams.workingMin,
+            kind: exams.kind,
+            sat: exams.sat,
+            score: exams.score,
+            outOf: exams.outOf,
         })}
         from ${exams} where ${exams.userId} = ${userId}
         order by ${exams.date}, ${exams.startTime}, ${exams.id}`
@@ -48,63 +51,4 @@ export async function save(database: Database, exam: ExamRow) {
 
 export async function remove(database: Database, userId: string, id: string) {
     await database.sql.delete(exams).where(isExam(userId, id));
-}
-
-interface ListedPractice {
-    sessionId: string;
-    subjectId: string;
-    startedAt: number;
-    score: number | null;
-    outOf: number | null;
-}
-
-/** Newest first. */
-export const listPractice = prepared<{ userId: string }, ListedPractice>(
-    'list_practice_papers',
-    ({ userId }) => sql`
-        select ${named({
-            sessionId: sessions.id,
-            subjectId: sessions.subjectId,
-            startedAt: epochMs(sessions.startedAt),
-            score: practicePapers.score,
-            outOf: practicePapers.outOf,
-        })}
-        from ${practicePapers}, lateral (
-            -- The limit keeps this to one look-up a paper, however many sessions the user has.
-            select * from ${sessions}
-            where ${sessions.userId} = ${practicePapers.userId}
-                and ${sessions.id} = ${practicePapers.sessionId}
-            limit 1) ${sessions}
-        where ${practicePapers.userId} = ${userId}
-        order by ${sessions.startedAt} desc
-        limit ${sql.raw(String(LIMITS.practicePapersListed))}`
-);
-
-export async function removePractice(
-    database: Database,
-    userId: string,
-    sessionId: string
-) {
-    await database.sql
-        .delete(practicePapers)
-        .where(
-            and(
-                eq(practicePapers.userId, userId),
-                eq(practicePapers.sessionId, sessionId)
-            )
-        );
-}
-
-/** Fields that are left out keep what is stored. */
-export async function savePractice(
-    database: Database,
-    row: typeof practicePapers.$inferInsert
-) {
-    await database.sql
-        .insert(practicePapers)
-        .values(row)
-        .onConflictDoUpdate({
-            target: [practicePapers.userId, practicePapers.sessionId],
-            set: row,
-        });
 }

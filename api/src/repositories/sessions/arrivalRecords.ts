@@ -17,7 +17,7 @@ import {
 } from '@/repositories/league/weekRecords';
 import { type Params, prepared } from '@/repositories/prepared';
 import { epochMs, jsonObject, named } from '@/repositories/sqlParts';
-import { usableSubject } from '@/repositories/studies/subjects';
+import { subjectToFile } from '@/repositories/studies/subjects';
 import { tapsSince } from '@/repositories/timer/takeOvers';
 
 /** A session that is about to be saved, as its records are asked for. */
@@ -30,8 +30,8 @@ export interface Arrival extends UserWeek {
 }
 
 export interface ArrivalRecords extends WeekRecords {
-    /** Null unless the user may use it. */
-    subject: { name: string; own: boolean } | null;
+    /** Where it is filed. Null unless the user may use it. */
+    subject: { id: string; name: string; own: boolean } | null;
     voidedTime: Interval[] | null;
     /** Its id is a session's, or a deleted one's. */
     isKnown: boolean;
@@ -102,7 +102,7 @@ const holdsId = (
 const recordsOf = (row: Asked) => sql`
     select ${weekRecords(row)}, ${named({
         subject: sql`(select to_json(subject)
-            from (${usableSubject(row.userId, row.subjectId)}) subject)`,
+            from (${subjectToFile(row.userId, row.subjectId)}) subject)`,
         voidedTime: voidedDuring(row),
         isKnown: sql`${holdsId(deletedSessions, row)} or ${holdsId(sessions, row)}`,
         sessionsInWeek: sql`(select count(*) from ${sessions}

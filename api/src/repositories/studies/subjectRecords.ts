@@ -2,10 +2,11 @@ import { and, eq, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { activeTimers, exams, sessions, tasks } from '@/db/schema';
+import { loggedPapers } from '@/db/schema/exams';
 import { bare } from '@/repositories/sqlParts';
 
 /** Every table whose rows name one of a student's subjects. */
-const RECORDS = [sessions, tasks, exams, activeTimers];
+const RECORDS = [sessions, tasks, exams, loggedPapers, activeTimers];
 
 export interface Move {
     fromId: string;

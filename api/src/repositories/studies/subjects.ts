@@ -4,6 +4,7 @@ import {
     inArray,
     isNull,
     max,
+    or,
     sql,
     type SQLWrapper,
 } from 'drizzle-orm';
@@ -13,7 +14,7 @@ import { subjects, userSubjects } from '@/db/schema';
 import { prepared } from '@/repositories/prepared';
 import { excluded, named } from '@/repositories/sqlParts';
 
-import { usedSubjectIds } from './subjectRecords';
+import { type Move, usedSubjectIds } from './subjectRecords';
 
 export type HeldSubject = Awaited<ReturnType<typeof listHeld>>[number];
 
@@ -26,10 +27,20 @@ export const usableSubject = (userId: SQLWrapper, id: SQLWrapper) => sql`
     where ${subjects.id} = ${id} and (${subjects.ownerUserId} is null
         or ${subjects.ownerUserId} = ${userId})`;
 
-export const findUsable = prepared<
+/** The same for a record that arrives, which follows any move of its subject. */
+export const subjectToFile = (userId: SQLWrapper, id: SQLWrapper) =>
+    usableSubject(
+        userId,
+        sql`coalesce((
+        select ${userSubjects.movedTo} from ${userSubjects}
+        where ${userSubjects.userId} = ${userId}
+            and ${userSubjects.subjectId} = ${id}), ${id})`
+    );
+
+export const findToFile = prepared<
     { userId: string; id: string },
     { id: string; name: string; own: boolean }
->('find_usable_subject', ({ userId, id }) => usableSubject(userId, id));
+>('find_subject_to_file', ({ userId, id }) => subjectToFile(userId, id));
 
 /** The user's subjects in their order, and the dropped ones in the order dropped. */
 export function listHeld(database: Database, userId: string) {
@@ -80,6 +91,15 @@ export async function removeOwn(
 ) {
     if (ids.length === 0) return;
     await database.sql
+        .update(userSubjects)
+        .set({ movedTo: null })
+        .where(
+            and(
+                eq(userSubjects.userId, ownerUserId),
+                inArray(userSubjects.movedTo, ids)
+            )
+        );
+    await database.sql
         .delete(subjects)
         .where(
             and(
@@ -118,8 +138,30 @@ export async function replaceHeld(
             target: [userSubjects.userId, userSubjects.subjectId],
             set: {
                 dropped: false,
+                movedTo: null,
                 colour: excluded(userSubjects.colour),
                 position: excluded(userSubjects.position),
             },
         });
+}
+
+/** Points the subject, and any that had moved to it, at where its records went. */
+export async function recordMove(
+    database: Database,
+    userId: string,
+    { fromId, toId }: Move
+) {
+    await database.sql
+        .update(userSubjects)
+        .set({ movedTo: toId })
+        .where(
+            and(
+                eq(userSubjects.userId, userId),
+                eq(userSubjects.dropped, true),
+                or(
+                    eq(userSubjects.subjectId, fromId),
+                    eq(userSubjects.movedTo, fromId)
+                )
+            )
+        );
 }

@@ -23,6 +23,7 @@ it('leaves no trace of the account in any table', async () => {
     await student.call('reportUser', inputs.reportUser);
     await stranger.call('blockUser', { userId });
     await stranger.call('reportUser', { userId, reason: 'other' });
+    await student.call('deleteTask', { id: inputs.createTask.id });
     await student.call('postSession', inputs.postSession);
     await student.call('deleteSession', { id: inputs.postSession.id });
     const { id } = await student.call('takeOverTimer', student.timer());
@@ -38,7 +39,7 @@ it('leaves no trace of the account in any table', async () => {
         Object.entries(await dumpTables(api.database))
             .filter(([, rows]) => traces.some((trace) => rows.includes(trace)))
             .map(([table]) => table);
-    expect(await tablesWithTraces()).toHaveLength(25);
+    expect(await tablesWithTraces()).toHaveLength(27);
 
     await student.call('deleteMe');
     expect(await tablesWithTraces()).toEqual([]);

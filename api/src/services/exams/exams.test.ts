@@ -1,4 +1,4 @@
-import { LIMITS } from '@study-timer-friends/rules';
+import { addDays, LIMITS, paperLength } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
@@ -127,4 +127,120 @@ it('keeps a mark when the device that was taken over sends its own record', asyn
     expect((await mia.call('listPracticePapers')).items).toMatchObject([
         { sessionId: id, mark },
     ]);
+});
+
+it('is a final unless told, and takes a result that can be changed or cleared', async () => {
+    const mia = await api.student();
+    expect(
+        await mia.call('createExam', paper('Paper 1', '2026-10-13'))
+    ).toMatchObject({ kind: 'final', sat: false, mark: null });
+    const { id } = await mia.call('createExam', {
+        ...paper('SAC 1', '2026-02-20'),
+        kind: 'assessment',
+    });
+    const mark = { score: 42.5, outOf: 50 };
+    await mia.call('updateExam', { id, mark, sat: true });
+    expect(await mia.call('updateExam', { id, name: 'SAC 2' })).toMatchObject({
+        kind: 'assessment',
+        sat: true,
+        mark,
+    });
+    expect(
+        await mia.outcome('updateExam', { id, mark: { score: 51, outOf: 50 } })
+    ).toBe('400 invalid_input');
+    expect((await mia.call('listExams')).items[0]).toMatchObject({ mark });
+    expect((await mia.call('updateExam', { id, mark: null })).mark).toBeNull();
+});
+
+it.each([
+    ['createExam', 'deleteExam', 'listExams', 'exam_not_found'],
+    ['createTask', 'deleteTask', 'listTasks', 'task_not_found'],
+    [
+        'logPracticePaper',
+        'deleteLoggedPaper',
+        'listPracticePapers',
+        'paper_not_found',
+    ],
+] as const)(
+    'a late %s revives nothing, even if the deletion overtook it',
+    async (create, remove, list, code) => {
+        const mia = await api.student();
+        const date = '2026-08-03';
+        const record = () => ({ ...paper('Trial', date), title: 'Essay' });
+        const [retried, overtaken] = [record(), record()];
+        await mia.call(create, retried);
+        for (const late of [retried, overtaken]) {
+            await mia.call(remove, { id: late.id });
+            expect(await mia.outcome(create, late)).toBe(`404 ${code}`);
+        }
+        expect((await mia.call(list, { date })).items).toEqual([]);
+    }
+);
+
+it('names a timed paper, and counts its whole sitting as the time taken', async () => {
+    const mia = await api.student();
+    const { id, sitting, localDate } = await mia.study('Tue 16:00', 50);
+    await mia.study('Tue 18:00', 25, { sitting });
+    await mia.call('savePracticePaper', { id, paper: 'Exam 1' });
+    await mia.call('savePracticePaper', { id, name: '2023 VCAA' });
+    expect((await mia.call('listPracticePapers')).items).toMatchObject([
+        {
+            id,
+            sessionId: id,
+            name: '2023 VCAA',
+            paper: 'Exam 1',
+            date: localDate,
+            minutes: 75,
+        },
+    ]);
+});
+
+it('knows which paper a timer was when it saves that timer itself', async () => {
+    const mia = await api.student();
+    const length = { ...paperLength(15, 60), paper: 'Exam 1' };
+    const progress = {
+        length,
+        carriedMs: 0,
+        round: 1,
+        breakMs: null,
+        taskId: null,
+        taskTitle: null,
+    };
+    await mia.start({ startedAt: api.iso('Wed 11:00'), progress });
+    await mia.call('takeOverTimer', mia.timer());
+    expect((await mia.call('listPracticePapers')).items).toMatchObject([
+        { paper: 'Exam 1' },
+    ]);
+});
+
+it('logs a paper that was not timed once, among the rest, and for no points', async () => {
+    const mia = await api.student();
+    const timed = await mia.study('Tue 16:00', 30);
+    await mia.call('savePracticePaper', { id: timed.id });
+    const logged = {
+        id: randomUUID(),
+        subjectId: ENGLISH,
+        name: '2023 HSC',
+        date: addDays(timed.localDate, 1),
+        mark: { score: 31, outOf: 40 },
+    };
+    await mia.call('logPracticePaper', logged);
+    await mia.call('updateLoggedPaper', {
+        id: logged.id,
+        paper: 'Paper 1',
+        minutes: 100,
+    });
+    await mia.call('logPracticePaper', logged);
+    expect((await mia.call('listPracticePapers')).items).toMatchObject([
+        {
+            ...logged,
+            sessionId: null,
+            paper: 'Paper 1',
+            minutes: 100,
+            startedAt: expect.stringContaining(logged.date),
+        },
+        { sessionId: timed.id, name: null, paper: null },
+    ]);
+    expect((await mia.division()).points).toBe(5);
+    expect((await mia.call('listSessions')).items).toHaveLength(1);
 });

@@ -3,22 +3,58 @@ import { LIMITS } from '@study-timer-friends/rules';
 import { Refusal } from '@/errors';
 import * as examRows from '@/repositories/exams/exams';
 import { changeOwn } from '@/services/account/ownChanges';
+import { createOwn, removeOwn } from '@/services/account/ownRecords';
 import type { ServiceContext } from '@/services/context';
 import { requireSubject } from '@/services/studies/subjects';
 
-type Exam = examRows.ExamRow;
-type ExamChanges = Partial<Omit<Exam, 'userId' | 'id'>>;
+import { inColumns, markOf, UNMARKED, type WithMark } from './marks';
 
-const UNTIMED = { startTime: null, readingMin: null, workingMin: null };
+type Row = examRows.ExamRow;
+type Exam = WithMark<Omit<Row, 'userId'>>;
+type ExamChanges = Partial<Omit<Exam, 'id'>>;
+
+const BLANK = {
+    kind: 'final',
+    startTime: null,
+    readingMin: null,
+    workingMin: null,
+    sat: false,
+    ...UNMARKED,
+} as const;
+
+const toReply = ({
+    id,
+    subjectId,
+    kind,
+    name,
+    date,
+    startTime,
+    readingMin,
+    workingMin,
+    sat,
+    ...columns
+}: Omit<Row, 'userId'>): Exam => ({
+    id,
+    subjectId,
+    kind,
+    name,
+    date,
+    startTime,
+    readingMin,
+    workingMin,
+    sat,
+    mark: markOf(columns),
+});
 
 export async function list({ database }: ServiceContext, userId: string) {
-    return { items: await examRows.list(database, { userId }) };
+    return { items: (await examRows.list(database, { userId })).map(toReply) };
 }
 
-async function save(context: ServiceContext, exam: Exam) {
-    await requireSubject(context, exam.userId, exam.subjectId);
-    await examRows.save(context.database, exam);
-    return exam;
+async function save(context: ServiceContext, exam: Row) {
+    const subject = await requireSubject(context, exam.userId, exam.subjectId);
+    const filed = { ...exam, subjectId: subject.id };
+    await examRows.save(context.database, filed);
+    return filed;
 }
 
 export function create(
@@ -27,14 +63,18 @@ export function create(
     draft: ExamChanges & Pick<Exam, 'id' | 'subjectId' | 'name' | 'date'>
 ) {
     const { database } = context;
-    return changeOwn(context, userId, 'exams:changed', async () => {
-        const stored = await examRows.find(database, userId, draft.id);
-        if (stored) return stored;
-        if ((await examRows.count(database, userId)) >= LIMITS.examsPerUser) {
-            throw new Refusal('too_many_exams');
-        }
-        return save(context, { ...UNTIMED, ...draft, userId });
-    });
+    const key = { userId, kind: 'exam', id: draft.id } as const;
+    return createOwn(context, key, {
+        find: () => examRows.find(database, userId, draft.id),
+        async create() {
+            if (
+                (await examRows.count(database, userId)) >= LIMITS.examsPerUser
+            ) {
+                throw new Refusal('too_many_exams');
+            }
+            return save(context, { ...BLANK, ...inColumns(draft), userId });
+        },
+    }).then(toReply);
 }
 
 export function update(
@@ -46,12 +86,14 @@ export function update(
     return changeOwn(context, userId, 'exams:changed', async () => {
         const stored = await examRows.find(context.database, userId, id);
         if (!stored) throw new Refusal('exam_not_found');
-        return save(context, { ...stored, ...changes });
+        return toReply(
+            await save(context, { ...stored, ...inColumns(changes) })
+        );
     });
 }
 
 export function remove(context: ServiceContext, userId: string, id: string) {
-    return changeOwn(context, userId, 'exams:changed', () =>
+    return removeOwn(context, { userId, kind: 'exam', id }, () =>
         examRows.remove(context.database, userId, id)
     );
 }

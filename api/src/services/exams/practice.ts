@@ -1,46 +1,129 @@
-import { type Mark, markProblem, toIso } from '@study-timer-friends/rules';
+import { LIMITS, type Mark, toIso } from '@study-timer-friends/rules';
 
-import { Refusal, refuseProblem } from '@/errors';
-import * as examRows from '@/repositories/exams/exams';
+import { Refusal } from '@/errors';
+import * as practiceRows from '@/repositories/exams/practice';
 import * as sessionRows from '@/repositories/sessions/sessions';
 import { changeOwn } from '@/services/account/ownChanges';
+import { createOwn, removeOwn } from '@/services/account/ownRecords';
 import type { ServiceContext } from '@/services/context';
+import { requireSubject } from '@/services/studies/subjects';
 
-const UNMARKED = { score: null, outOf: null };
+import { inColumns, markOf, UNMARKED, type WithMark } from './marks';
 
-export async function listPractice(
-    { database }: ServiceContext,
-    userId: string
-) {
-    const rows = await examRows.listPractice(database, { userId });
-    const items = rows.map(
-        ({ sessionId, subjectId, startedAt, score, outOf }) => ({
-            sessionId,
-            subjectId,
-            startedAt: toIso(startedAt),
-            mark: score === null || outOf === null ? null : { score, outOf },
-        })
-    );
-    return { items };
+type LoggedRow = practiceRows.LoggedPaperRow;
+type LoggedPaper = WithMark<Omit<LoggedRow, 'userId'>>;
+type PaperChanges = Partial<Omit<LoggedPaper, 'id'>>;
+
+const BLANK = { paper: null, minutes: null, ...UNMARKED };
+
+function toReply(row: practiceRows.ListedPaper) {
+    const { id, subjectId, name, paper, date, startedAt, minutes } = row;
+    return {
+        id,
+        sessionId: startedAt === null ? null : id,
+        subjectId,
+        name,
+        paper,
+        date,
+        // Apps from before papers could be logged sort every one by this.
+        startedAt: toIso(startedAt ?? Date.parse(date)),
+        minutes,
+        mark: markOf(row),
+    };
 }
 
-/** Records a session as a practice paper. With no `mark`, any that it has stays. */
-export function savePractice(
+const loggedReply = (row: LoggedRow) => toReply({ ...row, startedAt: null });
+
+/** Newest first. A null limit lists them all. */
+export async function list(
+    { database }: ServiceContext,
+    userId: string,
+    limit: number | null = LIMITS.practicePapersListed
+) {
+    return {
+        items: (await practiceRows.list(database, { userId, limit })).map(
+            toReply
+        ),
+    };
+}
+
+/** Records a session as a practice paper. What is left out stays as it is. */
+export function saveTimed(
     context: ServiceContext,
     userId: string,
     sessionId: string,
-    { mark }: { mark?: Mark | null }
+    details: { name?: string | null; paper?: string | null; mark?: Mark | null }
 ) {
     const { database } = context;
-    if (mark) refuseProblem(markProblem(mark));
+    const row = { ...inColumns(details), userId, sessionId };
     return changeOwn(context, userId, 'exams:changed', async () => {
         if (!(await sessionRows.find(database, { userId, id: sessionId }))) {
             throw new Refusal('session_not_found');
         }
-        await examRows.savePractice(database, {
-            userId,
-            sessionId,
-            ...(mark === null ? UNMARKED : mark),
-        });
+        await practiceRows.saveTimed(database, row);
     });
+}
+
+async function saveLogged(context: ServiceContext, paper: LoggedRow) {
+    const subject = await requireSubject(
+        context,
+        paper.userId,
+        paper.subjectId
+    );
+    const filed = { ...paper, subjectId: subject.id };
+    await practiceRows.saveLogged(context.database, filed);
+    return filed;
+}
+
+/** A paper that was sat without the timer. It is no session, and earns nothing. */
+export function log(
+    context: ServiceContext,
+    userId: string,
+    draft: PaperChanges &
+        Pick<LoggedPaper, 'id' | 'subjectId' | 'name' | 'date'>
+) {
+    const { database } = context;
+    const key = { userId, kind: 'paper', id: draft.id } as const;
+    return createOwn(context, key, {
+        find: () => practiceRows.findLogged(database, userId, draft.id),
+        async create() {
+            const count = await practiceRows.countLogged(database, userId);
+            if (count >= LIMITS.loggedPapersPerUser)
+                throw new Refusal('too_many_papers');
+            return saveLogged(context, {
+                ...BLANK,
+                ...inColumns(draft),
+                userId,
+            });
+        },
+    }).then(loggedReply);
+}
+
+export function updateLogged(
+    context: ServiceContext,
+    userId: string,
+    id: string,
+    changes: PaperChanges
+) {
+    return changeOwn(context, userId, 'exams:changed', async () => {
+        const stored = await practiceRows.findLogged(
+            context.database,
+            userId,
+            id
+        );
+        if (!stored) throw new Refusal('paper_not_found');
+        return loggedReply(
+            await saveLogged(context, { ...stored, ...inColumns(changes) })
+        );
+    });
+}
+
+export function removeLogged(
+    context: ServiceContext,
+    userId: string,
+    id: string
+) {
+    return removeOwn(context, { userId, kind: 'paper', id }, () =>
+        practiceRows.removeLogged(context.database, userId, id)
+    );
 }

@@ -4,6 +4,7 @@ import { Refusal } from '@/errors';
 import * as taskRows from '@/repositories/plan/tasks';
 import { unlinkTask } from '@/repositories/sessions/sessions';
 import { changeOwn } from '@/services/account/ownChanges';
+import { createOwn, removeOwn } from '@/services/account/ownRecords';
 import type { ServiceContext } from '@/services/context';
 import { requireSubject } from '@/services/studies/subjects';
 
@@ -39,11 +40,13 @@ async function nextOrderOn(
 }
 
 async function save(context: ServiceContext, task: Task) {
-    if (task.subjectId) {
-        await requireSubject(context, task.userId, task.subjectId);
-    }
-    await taskRows.save(context.database, task);
-    return task;
+    const { userId, subjectId } = task;
+    const subject = subjectId
+        ? await requireSubject(context, userId, subjectId)
+        : null;
+    const filed = { ...task, subjectId: subject?.id ?? null };
+    await taskRows.save(context.database, filed);
+    return filed;
 }
 
 export function create(
@@ -51,12 +54,14 @@ export function create(
     userId: string,
     draft: TaskChanges & Pick<Task, 'id' | 'title' | 'date'>
 ) {
-    return changeOwn(context, userId, 'tasks:changed', async () => {
-        const stored = await taskRows.find(context.database, userId, draft.id);
-        if (stored) return stored;
-        const order = await nextOrderOn(context, userId, draft.date);
-        const blank = { subjectId: null, done: false };
-        return save(context, { ...blank, ...draft, userId, order });
+    const key = { userId, kind: 'task', id: draft.id } as const;
+    return createOwn(context, key, {
+        find: () => taskRows.find(context.database, userId, draft.id),
+        async create() {
+            const order = await nextOrderOn(context, userId, draft.date);
+            const blank = { subjectId: null, done: false };
+            return save(context, { ...blank, ...draft, userId, order });
+        },
     });
 }
 
@@ -92,7 +97,7 @@ export function reorder(
 }
 
 export function remove(context: ServiceContext, userId: string, id: string) {
-    return changeOwn(context, userId, 'tasks:changed', async () => {
+    return removeOwn(context, { userId, kind: 'task', id }, async () => {
         await taskRows.remove(context.database, userId, id);
         await unlinkTask(context.database, userId, id);
     });

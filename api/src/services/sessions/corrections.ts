@@ -17,7 +17,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { Refusal, refuseProblem } from '@/errors';
 import type { Account } from '@/repositories/account/users';
-import * as examRows from '@/repositories/exams/exams';
+import * as practiceRows from '@/repositories/exams/practice';
 import * as sessionRows from '@/repositories/sessions/sessions';
 import * as cheerRows from '@/repositories/squads/cheers';
 import * as takeOverRows from '@/repositories/timer/takeOvers';
@@ -144,12 +144,11 @@ export async function correct(
         const stored = await findLiving(context, userId, id);
         if (!stored) throw new Refusal('session_not_found');
         refuseProblem(correctionProblem(stored, correction));
-        await requireSubject(
-            context,
-            userId,
-            correction.subjectId ?? stored.subjectId
-        );
-        await store(context, account, stored, changesFor(stored, correction));
+        const subjectId =
+            correction.subjectId &&
+            (await requireSubject(context, userId, correction.subjectId)).id;
+        const changes = changesFor(stored, { ...correction, subjectId });
+        await store(context, account, stored, changes);
         return (await sessionRows.find(context.database, { userId, id }))!;
     });
     context.publisher.publish([userId], 'sessions:changed', {});
@@ -222,7 +221,7 @@ export async function remove(
                 note: null,
             });
             await store(context, account, stored, emptied);
-            await examRows.removePractice(database, userId, id);
+            await practiceRows.removeTimed(database, userId, id);
             return true;
         }
         const endedAt = stored.takenOverAt ?? stored.endedAt;

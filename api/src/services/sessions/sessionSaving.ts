@@ -59,6 +59,7 @@ async function decide(
         records,
         replaced,
     });
+    row.subjectId = subject.id;
     const restated = restatedParts([...others, row]);
     Object.assign(row, restated.find(({ part }) => part === row)?.standing);
     const changesOthers = restated.some(({ part }) => part !== row);

@@ -89,6 +89,75 @@ describe('moving to the matching course', () => {
         expect((await mia.division()).points).toBe(15);
     });
 
+    it('is followed by a timer’s session, its mark and all else that comes late, through a second move', async () => {
+        const mia = await api.student();
+        const { id } = await mia.start({ startedAt: api.iso('Wed 11:00') });
+        await change(mia, { moves: [{ fromId: CHEMISTRY, toId: ENGLISH }] });
+        await change(mia, { moves: [{ fromId: ENGLISH, toId: BIOLOGY }] });
+        const moved = { subjectId: BIOLOGY };
+
+        expect(await mia.study('Wed 11:00', 60, { id })).toMatchObject({
+            ...moved,
+            subjectName: 'Biology',
+        });
+        await mia.call('savePracticePaper', {
+            id,
+            mark: { score: 7, outOf: 10 },
+        });
+        expect((await mia.call('listPracticePapers')).items).toMatchObject([
+            moved,
+        ]);
+        expect((await mia.board(BIOLOGY)).own).toMatchObject({ minutes: 60 });
+        // With a seat in the week, this one takes the usual path.
+        expect(await mia.study('Wed 09:00', 30)).toMatchObject(moved);
+        const late = { ...paperIn(CHEMISTRY), title: 'Essay' };
+        for (const name of [
+            'createExam',
+            'createTask',
+            'logPracticePaper',
+        ] as const) {
+            expect(await mia.call(name, late)).toMatchObject(moved);
+        }
+        expect(
+            await mia.call('updateSession', { id, subjectId: CHEMISTRY })
+        ).toMatchObject(moved);
+        expect(await mia.start()).toMatchObject(moved);
+        expect((await mia.call('getMe')).droppedSubjects).toEqual([]);
+    });
+
+    it('is not followed once the user has taken the old course again', async () => {
+        const mia = await api.student();
+        await change(mia, { moves: [{ fromId: CHEMISTRY, toId: BIOLOGY }] });
+        await change(mia, { addIds: [CHEMISTRY] });
+        expect(await mia.study('Tue 16:00', 30)).toMatchObject({
+            subjectId: CHEMISTRY,
+        });
+        await change(mia, { removeIds: [CHEMISTRY] });
+        expect(await mia.study('Tue 17:00', 30)).toMatchObject({
+            subjectId: CHEMISTRY,
+        });
+    });
+
+    it('takes the records of a subject dropped long ago, to one of the user’s own', async () => {
+        const mia = await api.student({ units: ['Debating'] });
+        const own = { subjectId: mia.me.subjects[2]!.id };
+        await mia.study('Tue 16:00', 30);
+        await mia.call('logPracticePaper', paperIn(CHEMISTRY));
+        const { subjects, droppedSubjects } = await change(mia, {
+            removeIds: [CHEMISTRY],
+        });
+        expect(droppedSubjects).toMatchObject([{ id: CHEMISTRY }]);
+        expect(
+            await change(mia, {
+                moves: [{ fromId: CHEMISTRY, toId: own.subjectId }],
+            })
+        ).toMatchObject({ subjects, droppedSubjects: [] });
+        expect(await historyOf(mia)).toMatchObject([own]);
+        expect((await mia.call('listPracticePapers')).items).toMatchObject([
+            own,
+        ]);
+    });
+
     it.each([
         [[{ fromId: CHEMISTRY, toId: 'nothing' }], 'unknown_subject'],
         [

@@ -28,18 +28,21 @@ export interface SubjectChoice {
         addNames?: string[];
         removeIds?: string[];
         renames?: { id: string; name: string }[];
-        /** Each swaps a subject for a catalogue course, which takes its records. */
+        /** Each hands a subject's records to a course, or to a subject that the user has. */
         moves?: recordRows.Move[];
     };
 }
 
-/** A catalogue subject or one of the user's own, dropped or not. */
+/**
+ * A catalogue subject or one of the user's own, dropped or not. For one whose
+ * records have moved, it is the subject that took them.
+ */
 export async function requireSubject(
     { database }: ServiceContext,
     userId: string,
     id: string
 ) {
-    const [subject] = await subjectRows.findUsable(database, { userId, id });
+    const [subject] = await subjectRows.findToFile(database, { userId, id });
     if (!subject) throw new Refusal('unknown_subject');
     return subject;
 }
@@ -111,13 +114,14 @@ function applyChoice(choice: SubjectChoice, held: Held[]) {
         kept
             .filter(({ id, own }) => own && !heirs.has(id))
             .map(({ name }) => name);
+    const isOwn = (id: string) => kept.some((one) => one.own && one.id === id);
+    const heirsAndRest = [
+        ...courseIds.map((id) => heirs.get(id) ?? id),
+        ...heirs.values(),
+    ];
     return {
         courseIds: [
-            ...new Set([
-                ...courseIds.map((id) => heirs.get(id) ?? id),
-                ...heirs.values(),
-                ...addIds,
-            ]),
+            ...new Set([...heirsAndRest.filter((id) => !isOwn(id)), ...addIds]),
         ],
         names: [...names, ...addNames],
     };
@@ -178,6 +182,7 @@ export async function chooseSubjects(
     );
     for (const move of [...merges, ...moves]) {
         await recordRows.move(database, userId, move);
+        await subjectRows.recordMove(database, userId, move);
     }
     await forgetUnused(context, userId);
 }

@@ -11,7 +11,7 @@ import {
 } from '@study-timer-friends/rules';
 
 import type { Account } from '@/repositories/account/users';
-import * as examRows from '@/repositories/exams/exams';
+import * as practiceRows from '@/repositories/exams/practice';
 import * as sessionRows from '@/repositories/sessions/sessions';
 import { isStorageFull } from '@/repositories/sqlState';
 import * as timerRows from '@/repositories/timer/timers';
@@ -67,7 +67,11 @@ export async function saveInterim(
         id === sitting.id &&
         isPaper(progress?.length ?? null)
     ) {
-        await examRows.savePractice(database, { userId, sessionId: id });
+        await practiceRows.saveTimed(database, {
+            userId,
+            sessionId: id,
+            paper: progress?.length?.paper,
+        });
     }
     database.afterCommit(() =>
         context.publisher.publish([userId], 'sessions:changed', {})

@@ -128,18 +128,19 @@ export async function begin(
     start: Start
 ) {
     const { database, clock } = context;
-    const { id, deviceId, subjectId, progress = null } = start;
+    const { id, deviceId, progress = null } = start;
     const userId = account.id;
     refuseProblem(sittingProblem(start));
-    const subject = await requireSubject(context, userId, subjectId);
+    const subject = await requireSubject(context, userId, start.subjectId);
     await saveIfDue(context, account);
     await startRows.insert(database, { userId, timerId: id, seenAt: clock() });
 
     const watch = watchOf(start, clock());
     const sitting = start.sitting ?? { id, startedAt: watch.startedAt };
     const timer = withSitting({
-        ...{ userId, id, deviceId, subjectId, progress, ...watch },
+        ...{ userId, id, deviceId, progress, ...watch },
         ...sittingColumnsOf({ id, ...watch, sitting }),
+        subjectId: subject.id,
         subjectName: subject.name,
         saveAt: null,
     });

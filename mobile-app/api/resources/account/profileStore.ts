@@ -1,11 +1,11 @@
-import type { Exam, Me } from '@/api/types';
+import type { Me } from '@/api/types';
 import { paperFromDate } from '@/stores/exams/examDatesOfVersion1';
 import { type KeyValueStorage, openPersisted } from '@/stores/persisted';
 
 interface StoredProfile {
     me: Me | null;
     /** Papers made from version 1's exam dates, until the cache has them. */
-    examsToCache: Exam[] | null;
+    examsToCache: ReturnType<typeof paperFromDate>[] | null;
 }
 
 interface Version1 {

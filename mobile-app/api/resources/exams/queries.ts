@@ -1,4 +1,4 @@
-import { DAY_MS } from '@study-timer-friends/rules';
+import { DAY_MS, localDate } from '@study-timer-friends/rules';
 import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -6,9 +6,11 @@ import type { AccountData } from '@/api/accountData';
 import { useAccountData } from '@/api/AccountDataContext';
 import { useQueued, useQueuedLater } from '@/api/queue/useQueued';
 import { waitingWrites } from '@/api/queue/waiting';
+import { useZone } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
 import { isSessionWrite } from '@/api/resources/sessions/writes';
+import type { PracticePaper } from '@/api/types';
 
 import { followSession } from './followSession';
 import { applyPracticeWrite, isPracticeWrite } from './practiceWrites';
@@ -32,16 +34,23 @@ export function useExams() {
 export function practiceQuery({ client }: AccountData) {
     return queryOptions({
         queryKey: keys.practice,
-        queryFn: async () => (await client.listPracticePapers()).data.items,
+        queryFn: async (): Promise<PracticePaper[]> =>
+            (await client.listPracticePapers()).data.items,
     });
 }
 
-/** Oldest first. */
+export type DatedPaper = PracticePaper & { date: string };
+
+const orderOf = ({ date, startedAt, id }: DatedPaper) => date + startedAt + id;
+
+/** Newest first. */
 export function usePracticePapers() {
-    const { data } = useQuery(practiceQuery(useAccountData()));
+    const query = useQuery(practiceQuery(useAccountData()));
+    const { data } = query;
+    const zone = useZone();
     const saves = useQueued(isPracticeWrite);
     const sessionWrites = useQueuedLater(isSessionWrite);
-    return useMemo(() => {
+    const dated = useMemo(() => {
         let papers = waitingWrites(saves).reduce(
             applyPracticeWrite,
             data ?? []
@@ -53,10 +62,15 @@ export function usePracticePapers() {
                 papers = followSession(papers, write.id, write.changes.subject);
             }
         }
-        return [...papers].sort((a, b) =>
-            a.startedAt.localeCompare(b.startedAt)
-        );
-    }, [data, saves, sessionWrites]);
+        return papers
+            .map((paper) => ({
+                ...paper,
+                date:
+                    paper.date ?? localDate(Date.parse(paper.startedAt), zone),
+            }))
+            .sort((a, b) => (orderOf(a) < orderOf(b) ? 1 : -1));
+    }, [data, saves, sessionWrites, zone]);
+    return { papers: dated, load: useLoad(query) };
 }
 
 export function cataloguePapersQuery({ client }: AccountData, id: string) {

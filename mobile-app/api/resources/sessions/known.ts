@@ -215,5 +215,5 @@ export function withRunningTimer(
     );
 }
 
-export const totalMinutes = (sessions: KnownSession[]) =>
+export const totalMinutes = (sessions: { minutes: number }[]) =>
     sessions.reduce((sum, { minutes }) => sum + minutes, 0);

@@ -2,6 +2,7 @@ import {
     addDays,
     type DateRange,
     MINUTE_MS,
+    RECENT_DAYS,
     scoreWeek,
     weekAround,
     weekKeyOf,
@@ -35,12 +36,12 @@ import { isSessionWrite } from './writes';
 const RANGE_PAGE_SIZE = 500;
 const HISTORY_PAGE_SIZE = 30;
 // The socket says when sessions change, so they rarely need asking for.
-const STALE_AFTER_MS = 5 * MINUTE_MS;
+export const SESSIONS_STALE_AFTER_MS = 5 * MINUTE_MS;
 
 export function sessionRangeQuery({ client }: AccountData, range: DateRange) {
     return queryOptions({
         queryKey: [...keys.sessionRanges, range],
-        staleTime: STALE_AFTER_MS,
+        staleTime: SESSIONS_STALE_AFTER_MS,
         async queryFn() {
             const sessions: Session[] = [];
             let cursor: string | undefined;
@@ -63,6 +64,12 @@ export function sessionRangeQuery({ client }: AccountData, range: DateRange) {
 export function scoringRange(date: string): DateRange {
     const { from, to } = weekAround(date);
     return { from: addDays(from, -1), to };
+}
+
+/** Holds the recent days in whole weeks, so that the same list serves from Monday to Sunday. */
+export function recentRange(today: string): DateRange {
+    const { from, to } = weekAround(today);
+    return { from: addDays(from, -RECENT_DAYS), to };
 }
 
 function useKnown(saved: Session[] | undefined): KnownSession[] {
@@ -135,7 +142,7 @@ export function useWeekOf(date: string, openedId?: string) {
 export function historyQuery({ client }: AccountData) {
     return infiniteQueryOptions({
         queryKey: keys.history,
-        staleTime: STALE_AFTER_MS,
+        staleTime: SESSIONS_STALE_AFTER_MS,
         initialPageParam: null as string | null,
         async queryFn({ pageParam }) {
             const cursor = pageParam ?? undefined;

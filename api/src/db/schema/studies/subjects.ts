@@ -38,6 +38,8 @@ export const userSubjects = pgTable(
         position: integer('position').notNull(),
         colour: integer('colour').notNull(),
         dropped: boolean('dropped').notNull().default(false),
+        /** Where its records went, which late ones follow while it stays dropped. */
+        movedTo: text('moved_to'),
     },
     (table) => [
         primaryKey({ columns: [table.userId, table.subjectId] }),

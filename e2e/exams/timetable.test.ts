@@ -1,9 +1,10 @@
+import { formatDate } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
-import { at } from '../testing/clock';
-import { CHEMISTRY, PHYSICS } from '../testing/students';
-import { setUpWorld } from './support/world';
+import { at } from '../../testing/clock';
+import { CHEMISTRY, PHYSICS, type Student } from '../../testing/students';
+import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
@@ -66,7 +67,7 @@ test('the user enters the 2026 HSC in 5 taps a paper, and the countdown follows 
             /Mathematics Extension 1 Next exam · Today 1:50 pm$/,
         ],
         ['2026-10-23 16:00', /^7 days Chemistry Next exam/],
-        ['2026-10-30 12:30', 'Your exams are done'],
+        ['2026-10-30 12:30', /^Your exams are done/],
     ] as const) {
         await world.setNow(at(now));
         await phone.role('button', next).waitFor();
@@ -123,9 +124,11 @@ test('a practice paper runs 5 minutes and 3 hours through a kill with no network
         .toMatchObject([{ mark: { score: 78, outOf: 100 } }]);
     await phone.tap('Done');
     await phone.tap(/Next exam/);
-    await phone.tab('On track');
+    await phone.tab('Subjects');
+    await phone.tap(
+        /Chemistry 3 h 5 min in the last 14 days Last studied today$/
+    );
     await phone.role('img', 'Practice marks, oldest first: 78%').waitFor();
-    await phone.see(/^3 h 5 min in the last 14 days\sLast studied today$/);
 });
 
 test('Focus shows both papers of a double day, and suggests by 14 days and not by the week', async () => {
@@ -151,4 +154,126 @@ test('Focus shows both papers of a double day, and suggests by 14 days and not b
     await phone.role('button', /^7 days Physics Trial Then/).waitFor();
     await phone.tap('Study Physics next Exam in 7 days · 20 min in 14 days');
     await phone.role('heading', 'Physics').waitFor();
+});
+
+const addExam = ({ ask }: Student, details: object) =>
+    ask('POST /exams', {
+        id: randomUUID(),
+        subjectId: CHEMISTRY,
+        name: 'Test',
+        kind: 'assessment',
+        date: world.date('Wed'),
+        ...details,
+    });
+
+test.each([
+    ['no start time', {}, 'Wed 19:00'],
+    ['no working time', { startTime: '09:00' }, 'Wed 20:00'],
+])(
+    'today’s test with %s is done by the evening, and tomorrow’s trial comes next',
+    async (_, details, evening) => {
+        await world.goTo('Wed 07:00');
+        const student = await world.student(`Evening ${evening.slice(4, 6)}`);
+        await addExam(student, details);
+        await addExam(student, {
+            subjectId: PHYSICS,
+            kind: 'trial',
+            name: 'Written exam',
+            date: world.date('Thu'),
+            startTime: '09:00',
+        });
+        const phone = await student.phone();
+        await phone
+            .role('button', 'Study Chemistry next Its assessment is today')
+            .waitFor();
+        await world.goTo(evening);
+        await phone
+            .role('button', 'Study Physics next Its exam is tomorrow')
+            .waitFor();
+        await phone
+            .role('button', /Physics Trial Next exam · Tomorrow 09:00$/)
+            .waitFor();
+        expect(
+            await phone.text(/Today/).filter({ hasText: 'Next' }).count()
+        ).toBe(0);
+    }
+);
+
+test('a paper that is marked as sat takes its result at once, on the laptop too', async () => {
+    await world.goTo('Wed 11:00');
+    const student = await world.student('Early');
+    await addExam(student, {});
+    const [phone, laptop] = [await student.phone(), await student.phone()];
+    await laptop.see(/^Next assessment/);
+    await phone.tap(/Next assessment/);
+    await phone.tap(/Chemistry Test Today$/);
+    await phone.tap('I’ve sat this', 'switch');
+    await phone.type('Mark', '21');
+    await phone.type('Out of', '20');
+    await phone.tap('Save');
+    await phone.see('The mark must be from 0 to 20.');
+    await phone.type('Mark', '18');
+    await phone.tap('Save');
+    await phone.role('button', /^Chemistry Test .* 90% 18\/20$/).waitFor();
+    await laptop.see('Add your next dates');
+    await laptop.tap('Dismiss: Add your next dates');
+    await laptop.notSee('Add your next dates');
+});
+
+test('sat papers are known as sat and make a short list, and old study keeps its date', async () => {
+    const student = await world.student('Veteran');
+    await student.study('Mon-2 09:00', 30);
+    for (let number = 1; number <= 35; number += 1) {
+        await addExam(student, {
+            name: `Task ${number}`,
+            date: world.date('Mon'),
+            workingMin: 50,
+        });
+    }
+    await addExam(student, {
+        kind: 'final',
+        name: 'Written exam',
+        date: world.date('Tue'),
+        workingMin: 180,
+    });
+    const phone = await student.phone();
+    await phone.tap('Length: Open');
+    expect(await phone.text(/^(Task|Practise|Written)/).count()).toBe(0);
+    await phone.tap('Cancel');
+
+    await phone.tab('Progress');
+    await phone.tap('Exams and marks');
+    await phone.role('button', 'Show earlier results 32').waitFor();
+    expect(
+        await phone.page.getByRole('button', { name: 'Add mark' }).count()
+    ).toBe(4);
+    expect(await phone.role('button', /^Practise/).count()).toBe(0);
+    await phone.tap('Add papers');
+    await phone.role('button', /^Physics, Written exam, Final/).waitFor();
+    await phone
+        .role('button', /^Chemistry, Written exam, Sat on Tue/)
+        .waitFor();
+    expect(
+        await phone.role('button', /^Chemistry, Written exam, Final/).count()
+    ).toBe(0);
+    await phone.back();
+
+    await phone.tab('Subjects');
+    const last = `Last studied ${formatDate(world.date('Mon-2'), 'ddd D MMM')}`;
+    await phone.tap(`Chemistry No study in the last 14 days ${last}`);
+    await phone.see(last);
+});
+
+test.each([
+    ['Junior', { yearGroup: 8, subjectIds: ['ac-science'] }],
+    ['Friendly', { segment: 'friends' }],
+])('%s meets none of it unasked', async (nickname, answers) => {
+    const student = await world.student(nickname, answers);
+    await student.study('Wed 09:00', 30);
+    const phone = await student.phone();
+    await phone.see('5 points this week');
+    expect(await phone.text(/exam|dates/i).count()).toBe(0);
+    await phone.tab('Progress');
+    await phone.see('By subject');
+    expect(await phone.text(/exam|Your year/i).count()).toBe(0);
 });

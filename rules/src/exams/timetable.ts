@@ -1,5 +1,6 @@
-import { addDays, daysBetween, instantAt, localDate } from './calendar';
-import { MINUTE_MS } from './duration';
+import { addDays, daysBetween, instantAt, localDate } from '../calendar';
+import { MINUTE_MS } from '../duration';
+import type { ExamKind } from './kinds';
 
 /** One paper of one subject, on the user's own wall clock. */
 export interface ExamSitting {
@@ -8,6 +9,8 @@ export interface ExamSitting {
     startTime: string | null;
     readingMin: number | null;
     workingMin: number | null;
+    /** The user has said that it is over, whatever the clock says. */
+    sat?: boolean;
 }
 
 /** How far back "recent" study goes, today included. */
@@ -17,17 +20,22 @@ const IMMINENT_DAYS = 1;
 // Added to both, so that neither no study nor a near paper decides alone.
 const FLOOR = { days: 2, minutes: 60 };
 
-export const examStartsAt = ({ date, startTime }: ExamSitting, zone: string) =>
-    startTime === null ? null : instantAt(date, startTime, zone);
+// For what the user has left out: the last lesson of the day, and a long paper.
+const ASSUMED = { startTime: '15:00', workingMin: 180 };
+const EVENING = '18:00';
 
-/** Midnight, unless both its start and its length are known. */
+export const examStartsAt = ({ date, startTime }: ExamSitting, zone: string) =>
+    instantAt(date, startTime ?? ASSUMED.startTime, zone);
+
 export function examEndsAt(exam: ExamSitting, zone: string): number {
-    const startsAt = examStartsAt(exam, zone);
-    if (startsAt === null || exam.workingMin === null) {
-        return instantAt(addDays(exam.date, 1), '00:00', zone);
-    }
-    return startsAt + ((exam.readingMin ?? 0) + exam.workingMin) * MINUTE_MS;
+    const minutes =
+        (exam.readingMin ?? 0) + (exam.workingMin ?? ASSUMED.workingMin);
+    return examStartsAt(exam, zone) + minutes * MINUTE_MS;
 }
+
+/** When to remind the user of it: the evening before. */
+export const examEveAt = ({ date }: ExamSitting, zone: string) =>
+    instantAt(addDays(date, -1), EVENING, zone);
 
 const orderOf = ({ date, startTime }: ExamSitting) =>
     `${date} ${startTime ?? '24:00'}`;
@@ -41,7 +49,7 @@ export function splitExams<T extends ExamSitting>(
     const inOrder = [...exams].sort((a, b) =>
         orderOf(a).localeCompare(orderOf(b))
     );
-    const isDone = (exam: T) => examEndsAt(exam, zone) <= now;
+    const isDone = (exam: T) => exam.sat || examEndsAt(exam, zone) <= now;
     return {
         ahead: inOrder.filter((exam) => !isDone(exam)),
         done: inOrder.filter(isDone),
@@ -61,7 +69,7 @@ export function suggestNext<T extends ExamSitting>(
     const today = localDate(now, zone);
     const candidates = splitExams(exams, now, zone)
         // There is no studying for a paper that has begun.
-        .ahead.filter((exam) => (examStartsAt(exam, zone) ?? Infinity) > now)
+        .ahead.filter((exam) => examStartsAt(exam, zone) > now)
         .map((exam) => ({
             exam,
             days: daysBetween(today, exam.date),
@@ -79,19 +87,17 @@ export function suggestNext<T extends ExamSitting>(
     return { ...neediest, imminent: false };
 }
 
-export interface Mark {
-    score: number;
-    outOf: number;
-}
+// A folio or a speech can fall due just after the last final.
+const STRAGGLER_DAYS = 14;
 
-const MOST_MARKS = 1000;
-
-/** Why this cannot be a mark, or null. */
-export function markProblem({ score, outOf }: Mark): string | null {
-    if (!Number.isInteger(outOf) || outOf < 1 || outOf > MOST_MARKS) {
-        return `A paper is out of a whole number, from 1 to ${MOST_MARKS}.`;
-    }
-    return score >= 0 && score <= outOf
-        ? null
-        : `The mark must be from 0 to ${outOf}.`;
+/** The last final, once nothing is to come and no new run of dates has followed it. */
+export function finalThatEndsYear<T extends { date: string; kind: ExamKind }>({
+    ahead,
+    done,
+}: Record<'ahead' | 'done', T[]>) {
+    const final = done.filter(({ kind }) => kind === 'final').at(-1);
+    if (!final || ahead.length > 0) return undefined;
+    return daysBetween(final.date, done.at(-1)!.date) <= STRAGGLER_DAYS
+        ? final
+        : undefined;
 }

@@ -1,0 +1,62 @@
+import { yearOf } from '@study-timer-friends/rules';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { AccountData } from '@/api/accountData';
+import { useAccountData } from '@/api/AccountDataContext';
+import { useQueuedLater } from '@/api/queue/useQueued';
+import { useToday } from '@/api/resources/account/queries';
+import { keys } from '@/api/resources/keys';
+import { useLoad } from '@/api/resources/load';
+import {
+    recentRange,
+    SESSIONS_STALE_AFTER_MS,
+    useSessionsIn,
+} from '@/api/resources/sessions/queries';
+import { isSessionWrite } from '@/api/resources/sessions/writes';
+
+import { studiedDays } from './studiedDays';
+
+export function studyYearQuery({ client }: AccountData, year: number) {
+    return queryOptions({
+        queryKey: [...keys.years, year],
+        staleTime: SESSIONS_STALE_AFTER_MS,
+        queryFn: async () => (await client.getStudyYear({ year })).data,
+    });
+}
+
+/** A calendar year's study, with what this device has yet to send. */
+export function useStudyYear(year: number) {
+    const query = useQuery(studyYearQuery(useAccountData(), year));
+    const { data } = query;
+    const today = useToday();
+    const range = useMemo(() => recentRange(today), [today]);
+    const { nearby, load } = useSessionsIn(range);
+    const queue = useQueuedLater(isSessionWrite);
+    const known = useMemo(() => {
+        const posts = queue.filter(
+            ({ write }) => write.kind === 'session.post'
+        );
+        const studied = studiedDays(data?.minutes ?? {}, {
+            sessions: nearby,
+            whole: load.hasData ? range : null,
+            unsentIds: new Set(posts.map(({ write }) => write.id)),
+        });
+        const lastDates = { ...data?.lastDates };
+        for (const { subjectId, localDate } of studied) {
+            if (localDate > (lastDates[subjectId] ?? ''))
+                lastDates[subjectId] = localDate;
+        }
+        return {
+            studied: studied.filter(
+                ({ localDate }) => yearOf(localDate) === year
+            ),
+            lastDates,
+        };
+    }, [data, nearby, load.hasData, range, queue, year]);
+    return {
+        ...known,
+        firstDate: data?.firstDate ?? null,
+        load: useLoad(query),
+    };
+}

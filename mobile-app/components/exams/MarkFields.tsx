@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { Field } from '@/components/kit/Field';
+import { layout } from '@/components/kit/layout';
+
+export interface TypedMark {
+    score: string;
+    outOf: string;
+}
+
+interface Props {
+    typed: TypedMark;
+
+    onChange(typed: TypedMark): void;
+    onSubmit(): void;
+}
+
+export function MarkFields({ typed, onChange, onSubmit }: Props) {
+    const field = (label: string, key: keyof TypedMark) => (
+        <View style={layout.fill}>
+            <Field
+                label={label}
+
+                inputMode="decimal"
+                value={typed[key]}
+                onChangeText={(text) => onChange({ ...typed, [key]: text })}
+                onSubmitEditing={() => onSubmit()}
+            />
+        </View>
+    );
+    return (
+        <View style={layout.line}>
+            {field('Mark', 'score')}
+            {field('Out of', 'outOf')}
+        </View>
+    );
+}
