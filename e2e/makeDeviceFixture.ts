@@ -3,6 +3,7 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 import { mkdirSync, writeFileSync } from 'node:fs';
 
+import { version } from '../package.json';
 import { launchChromium } from './support/browser';
 import { openPhone } from './support/phone';
 import { startServer } from './support/server';
@@ -43,7 +44,7 @@ try {
     await phone.type('Note', '中文 notes');
     await phone.tap('Done');
     await phone.tap(/^Add your exam dates/);
-    await phone.tap(/^Physics, Written exam/);
+    await phone.tap(/^Physics, /);
     await phone.tap('Save');
     await phone.back();
     await phone.tap('Length: Open');
