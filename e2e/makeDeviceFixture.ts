@@ -44,7 +44,7 @@ try {
     await phone.type('Note', '中文 notes');
     await phone.tap('Done');
     await phone.tap(/^Add your exam dates/);
-    await phone.tap(/^Physics, /);
+    await phone.tap(/^Physics, Written exam/);
     await phone.tap('Save');
     await phone.back();
     await phone.tap('Length: Open');

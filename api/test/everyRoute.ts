@@ -130,7 +130,7 @@ export async function furnishedStudent(api: Api) {
         },
         logPracticePaper: { ...logged, id: randomUUID() },
         updateLoggedPaper: logged,
-        deleteLoggedPaper: { id: logged.id },
+        deletePracticePaper: { id: logged.id },
         getStudyYear: { year: new Date(api.now).getUTCFullYear() },
         exportSessions: {},
         exportMarks: {},

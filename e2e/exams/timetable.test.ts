@@ -129,6 +129,14 @@ test('a practice paper runs 5 minutes and 3 hours through a kill with no network
         /Chemistry 3 h 5 min in the last 14 days Last studied today$/
     );
     await phone.role('img', 'Practice marks, oldest first: 78%').waitFor();
+    await phone.tap(/^Practice paper .* 3 h 5 min 78% 78\/100$/);
+    await phone.tap('Delete paper');
+    await phone.tap('Delete');
+    await phone.notSee('1 done');
+    await expect
+        .poll(() => student.ask('GET /practice-papers'))
+        .toEqual({ items: [] });
+    expect(await student.points()).toBe(30);
 });
 
 test('Focus shows both papers of a double day, and suggests by 14 days and not by the week', async () => {

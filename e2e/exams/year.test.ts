@@ -111,14 +111,15 @@ async function openMethods(phone: Phone) {
 async function sitPastPapers(phone: Phone) {
     for (const { paper, outOf, minutes, scores } of PAPERS) {
         await openMethods(phone);
-        await phone.tap(new RegExp(`^Time ${paper}`));
+        await phone.tap(new RegExp(`^Practise ${paper} 15 min reading`));
         await world.pass(minutes);
         await phone.see('Pens down');
         await phone.tap('Finish');
         await phone.tap(new RegExp(`^Add your mark ${paper}`));
         await phone.type('Name', '2018 VCAA');
         await phone.type('Mark', String(scores[0]));
-        await phone.type('Out of', outOf);
+        // As the trial was.
+        expect(await phone.field('Out of').inputValue()).toBe(outOf);
         await phone.tap('Save');
         await phone.see(`2018 VCAA · ${paper}`);
         await phone.tap('Done');

@@ -159,9 +159,8 @@ export const examRoutes: Routes = async (app, { context }) => {
 
     app.delete(
         '/practice-papers/:id',
-        { schema: { operationId: 'deleteLoggedPaper', params: idParams } },
-        ({ caller, params }) =>
-            practice.removeLogged(context, caller.id, params.id)
+        { schema: { operationId: 'deletePracticePaper', params: idParams } },
+        ({ caller, params }) => practice.remove(context, caller.id, params.id)
     );
 
     app.post(

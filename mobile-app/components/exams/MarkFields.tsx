@@ -10,17 +10,18 @@ export interface TypedMark {
 
 interface Props {
     typed: TypedMark;
-
+    autoFocus: boolean;
     onChange(typed: TypedMark): void;
     onSubmit(): void;
 }
 
-export function MarkFields({ typed, onChange, onSubmit }: Props) {
+export function MarkFields({ typed, autoFocus, onChange, onSubmit }: Props) {
     const field = (label: string, key: keyof TypedMark) => (
         <View style={layout.fill}>
             <Field
                 label={label}
 
+                autoFocus={autoFocus && key === 'score'}
                 inputMode="decimal"
                 value={typed[key]}
                 onChangeText={(text) => onChange({ ...typed, [key]: text })}

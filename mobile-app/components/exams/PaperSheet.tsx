@@ -96,6 +96,7 @@ export function PaperSheet({
         );
     const result = (
         <MarkFields
+            autoFocus={wasSat && initial.mark.score === ''}
             typed={draft.mark}
             onChange={(mark) => change({ mark })}
             onSubmit={submit}

@@ -72,14 +72,17 @@ export function PracticeSheet({
             onSave={submit}
             deletion={
                 onDelete && {
-                    title: `Delete ${initial.name}?`,
-                    description: 'Its mark goes too.',
+                    title: `Delete ${initial.name || 'this paper'}?`,
+                    description: dates
+                        ? 'Its mark goes too.'
+                        : 'Its mark goes too. Its session and points stay.',
                     action: onDelete,
                 }
             }
             onClose={form.onClose}
         >
             <Field
+                autoFocus={initial.name === ''}
                 label="Name"
                 placeholder={`Such as ${form.example}`}
                 autoCorrect={false}
@@ -103,6 +106,7 @@ export function PracticeSheet({
                 />
             )}
             <MarkFields
+                autoFocus={initial.name !== '' && initial.mark.score === ''}
                 typed={draft.mark}
                 onChange={(mark) => change({ mark })}
                 onSubmit={submit}

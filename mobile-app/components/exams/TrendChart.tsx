@@ -8,7 +8,7 @@ import { Text } from '@/components/kit/Text';
 import { metrics, subjectColour } from '@/theme';
 import { counted } from '@/wording';
 
-const HEIGHT = 56;
+const HEIGHT = 68;
 const DOT = 4;
 // Or a rise of one mark would look like a leap.
 const LEAST_RANGE = 30;

@@ -8,7 +8,8 @@ import type { ScreenData } from '@/screenData/ScreenData';
 
 import { studyText } from './examWords';
 import { usePaperLists } from './paperLists';
-import { useRecentMinutes, useSuggestion } from './recentStudy';
+import { recentMinutes } from './recentMinutes';
+import { useSuggestion } from './suggestion';
 import { useTimetable } from './timetable';
 
 export function useExamsData(): ScreenData<
@@ -31,8 +32,8 @@ export function useSubjectListData(): ScreenData<
 > {
     const { subjects } = useProfile();
     const { ahead, today } = useTimetable();
-    const { minutes, load } = useRecentMinutes();
-    const { lastDates } = useStudyYear(yearOf(today));
+    const { studied, lastDates, load } = useStudyYear(yearOf(today));
+    const minutes = recentMinutes(studied, today);
     const inOrder = new Set([
         ...ahead.map(({ subject }) => subject),
         ...subjects,
@@ -44,13 +45,14 @@ export function useSubjectListData(): ScreenData<
             subject,
             days: ahead.find(({ subjectId }) => subjectId === subject.id)?.line
                 .days,
-            detail: load.hasData
-                ? studyText(
-                      minutes.get(subject.id) ?? 0,
-                      lastDates[subject.id],
-                      today
-                  )
-                : undefined,
+            detail:
+                load.hasData || load.failure
+                    ? studyText(
+                          minutes.get(subject.id) ?? 0,
+                          lastDates[subject.id],
+                          today
+                      )
+                    : undefined,
         })),
     };
 }

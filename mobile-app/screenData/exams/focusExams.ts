@@ -11,7 +11,7 @@ import { useProfile } from '@/api/resources/account/queries';
 import type { FocusExams } from '@/components/timer/FocusScreen';
 
 import { nounOf } from './examWords';
-import { useSuggestion } from './recentStudy';
+import { useSuggestion } from './suggestion';
 import { useTimetable } from './timetable';
 
 const DONE_SHOWN_DAYS = 14;

@@ -36,12 +36,24 @@ export const kindsFor = ({ yearGroup }: Schooling, current?: ExamKind) =>
             kind !== 'trial' || kind === current || sitsFinalExams(yearGroup)
     );
 
+/** What a subject's paper was last out of, in practice or in earnest. */
+export function useLastOutOf() {
+    const { exams } = useExams();
+    const { papers } = usePracticePapers();
+    return (subjectId: string, paper: string) => {
+        const sat = exams
+            .filter(({ kind }) => kind !== 'assessment')
+            .map((exam) => ({ ...exam, paper: exam.name }));
+        return lastOutOf([...papers, ...sat.reverse()], subjectId, paper);
+    };
+}
+
 /** The forms for a new paper and for one that the user has. */
 export function usePaperForms() {
     const { writes, newId, preferences, clock } = useAccount();
     const me = useProfile();
     const { exams } = useExams();
-    const { papers } = usePracticePapers();
+    const outOfOf = useLastOutOf();
     const today = useToday();
     return {
         add: (subject: SubjectTag, paper: NewPaper): PaperForm => ({
@@ -69,10 +81,7 @@ export function usePaperForms() {
         }),
         edit: (exam: TimetableEntry): PaperForm => ({
             title: exam.subject.name,
-            initial: draftOf(
-                exam,
-                lastOutOf(papers, exam.subjectId, exam.name)
-            ),
+            initial: draftOf(exam, outOfOf(exam.subjectId, exam.name)),
             kinds: kindsFor(me, exam.kind).map((value) => ({
                 value,
                 title: kindName(value, me),

@@ -9,6 +9,7 @@ import type { Exam } from '@/api/types';
 
 import { capitalised, lengthText, nounOf } from './examWords';
 import { kindsFor, type NewPaper } from './paperEditing';
+import { paperKey } from './practiceLog';
 
 const FIRST_SUGGESTION_DAYS = { assessment: 7, trial: 14, final: 14 };
 const NO_LENGTH = { readingMin: null, workingMin: null };
@@ -40,7 +41,9 @@ export function paperOffers({
     const undated = (kind: ExamKind) =>
         listed.filter(
             ({ name }) =>
-                !ofKind(dated, kind).some((exam) => exam.name === name)
+                !ofKind(dated, kind).some(
+                    (exam) => paperKey(exam.name) === paperKey(name)
+                )
         );
 
     function offer(

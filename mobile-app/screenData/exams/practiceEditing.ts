@@ -19,9 +19,8 @@ import { changedFields } from '@/screenData/changedFields';
 import { choiceOf } from '@/screenData/sessions/sessionLines';
 import type { SubjectTag } from '@/viewModels';
 
-import { earliestDate } from './paperEditing';
+import { earliestDate, useLastOutOf } from './paperEditing';
 import { optionalMinutes, requirePaperName } from './paperForm';
-import { lastOutOf } from './practiceLog';
 import { readOptionalMark, typedMarkOf } from './typedMark';
 
 const USUAL_OUT_OF = 100;
@@ -65,13 +64,14 @@ export function usePracticeForms(papers: DatedPaper[], listed: string[]) {
     const { writes, newId } = useAccount();
     const { schoolState } = useProfile();
     const today = useToday();
+    const outOfOf = useLastOutOf();
 
     function formOf(
         subject: SubjectTag,
         one: Pick<DatedPaper, keyof PaperDetails | 'date' | 'minutes'>
     ) {
-        const outOfFor = (paper: string | null) =>
-            lastOutOf(papers, subject.id, paper || null) ?? USUAL_OUT_OF;
+        const outOfFor = (paper: string) =>
+            outOfOf(subject.id, paper) ?? USUAL_OUT_OF;
         const paper = one.paper ?? (listed.length === 1 ? listed[0]! : '');
         return {
             title: subject.name,
@@ -86,7 +86,7 @@ export function usePracticeForms(papers: DatedPaper[], listed: string[]) {
                 listed.length > 0
                     ? [...new Set([...listed, paper])].filter(Boolean)
                     : [],
-            example: `${yearOf(today) - 1} ${SETTERS[schoolState ?? 'ACT']}`,
+            example: `${yearOf(today) - 1} ${schoolState ? SETTERS[schoolState] : 'paper'}`,
             outOfFor,
         };
     }
@@ -124,12 +124,13 @@ export function usePracticeForms(papers: DatedPaper[], listed: string[]) {
             if (Object.keys(changes).length > 0)
                 writes.add({ kind: 'paper.edit', id: one.id, changes });
         },
-        onDelete: () => writes.add({ kind: 'paper.delete', id: one.id }),
     });
 
     return {
-        edit: (subject: SubjectTag, one: DatedPaper) =>
-            (one.sessionId ? editTimed : editLogged)(subject, one),
+        edit: (subject: SubjectTag, one: DatedPaper): PracticeForm => ({
+            ...(one.sessionId ? editTimed : editLogged)(subject, one),
+            onDelete: () => writes.add({ kind: 'paper.delete', id: one.id }),
+        }),
         add(subject: SubjectTag): PracticeForm {
             const last = papers.find(
                 ({ subjectId }) => subjectId === subject.id

@@ -7,15 +7,24 @@ import type { Trend } from '@/components/exams/TrendChart';
 
 const MARKS_DRAWN = 8;
 
+/** The same for every name of a subject's only paper, and for none. */
+export const paperKey = (paper: string | null) =>
+    !paper || isPlainPaper(paper) ? '' : paper;
+
 /** What that paper of that subject was last out of. */
-export const lastOutOf = (
-    papers: PracticePaper[],
+export function lastOutOf(
+    papers: Pick<PracticePaper, 'subjectId' | 'paper' | 'mark'>[],
     subjectId: string,
-    paper: string | null
-) =>
-    papers.find(
-        (one) => one.subjectId === subjectId && one.paper === paper && one.mark
-    )?.mark?.outOf;
+    paper: string
+) {
+    const last = papers.find(
+        (one) =>
+            one.mark &&
+            one.subjectId === subjectId &&
+            paperKey(one.paper) === paperKey(paper)
+    );
+    return last?.mark?.outOf;
+}
 
 export const unmarkedFirst = <Paper extends PracticePaper>(papers: Paper[]) => [
     ...papers.filter(({ mark }) => !mark),
@@ -32,7 +41,7 @@ export function trendsOf(papers: PracticePaper[], listed: string[]): Trend[] {
         if (!mark) continue;
         const kind =
             paper ?? (listed.length > 1 ? `Out of ${mark.outOf}` : listed[0]);
-        const title = !kind || isPlainPaper(kind) ? 'Practice marks' : kind;
+        const title = paperKey(kind ?? null) || 'Practice marks';
         if (!series.has(title)) series.set(title, []);
         series.get(title)!.push(mark);
     }

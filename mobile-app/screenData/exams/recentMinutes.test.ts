@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 
-import type { KnownSession } from '@/api/resources/sessions/known';
-
 import { recentMinutes } from './recentMinutes';
 
-const chemistry = (localDate: string, minutes: number) =>
-    ({ subjectId: 'chemistry', localDate, minutes }) as KnownSession;
+const chemistry = (localDate: string, minutes: number) => ({
+    subjectId: 'chemistry',
+    localDate,
+    minutes,
+});
 
 test('recent study is 14 days, today included', () => {
     const sessions = [chemistry('2027-01-07', 30), chemistry('2027-01-06', 45)];

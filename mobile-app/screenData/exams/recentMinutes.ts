@@ -1,19 +1,14 @@
 import { addDays, RECENT_DAYS } from '@study-timer-friends/rules';
 
-import {
-    type KnownSession,
-    totalMinutes,
-} from '@/api/resources/sessions/known';
-import { groupSessions } from '@/screenData/sessions/sessionLines';
+import type { Studied } from '@/api/resources/progress/studiedDays';
 
 /** The user's minutes in the recent days, by subject id. */
-export function recentMinutes(sessions: KnownSession[], today: string) {
+export function recentMinutes(studied: Studied[], today: string) {
     const since = addDays(today, 1 - RECENT_DAYS);
-    const recent = sessions.filter(({ localDate }) => localDate >= since);
-    return new Map(
-        groupSessions(recent, 'subjectId').map(([id, all]) => [
-            id,
-            totalMinutes(all),
-        ])
-    );
+    const totals = new Map<string, number>();
+    for (const { subjectId, localDate, minutes } of studied) {
+        if (localDate >= since)
+            totals.set(subjectId, (totals.get(subjectId) ?? 0) + minutes);
+    }
+    return totals;
 }

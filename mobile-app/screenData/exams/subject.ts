@@ -1,9 +1,4 @@
-import {
-    examName,
-    formatMinutes,
-    isPlainPaper,
-    yearOf,
-} from '@study-timer-friends/rules';
+import { examName, formatMinutes, yearOf } from '@study-timer-friends/rules';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/account/queries';
@@ -29,23 +24,22 @@ import {
 } from './examWords';
 import { markValue, usePaperLists } from './paperLists';
 import { usePracticeForms } from './practiceEditing';
-import { trendsOf, unmarkedFirst } from './practiceLog';
-import { useRecentMinutes } from './recentStudy';
+import { paperKey, trendsOf, unmarkedFirst } from './practiceLog';
+import { recentMinutes } from './recentMinutes';
 import { type TimetableEntry, useTimetable } from './timetable';
 
 const PAPERS_SHOWN = 6;
 
 function useHours(subjectId: string) {
     const today = useToday();
-    const { studied, lastDates, load } = useStudyYear(yearOf(today));
-    const recent = useRecentMinutes();
+    const { studied, inYear, lastDates, load } = useStudyYear(yearOf(today));
     const lastDate = lastDates[subjectId];
     return {
         load,
         yearMin: totalMinutes(
-            studied.filter((one) => one.subjectId === subjectId)
+            inYear.filter((one) => one.subjectId === subjectId)
         ),
-        recentMin: recent.minutes.get(subjectId) ?? 0,
+        recentMin: recentMinutes(studied, today).get(subjectId) ?? 0,
         lastStudied: lastDate ? lastStudiedText(lastDate, today) : null,
     };
 }
@@ -67,15 +61,13 @@ function usePractice(
         ({ kind, workingMin }) => kind === 'final' && workingMin
     );
     const timeable = new Map(
-        [...listed, ...finals].map((paper) => [paper.name, paper])
+        [...listed, ...finals].map((paper) => [paperKey(paper.name), paper])
     );
     return {
         load,
         colour: subject.colour,
         runs: [...timeable.values()].map((paper) => ({
-            title: isPlainPaper(paper.name)
-                ? 'Time a paper'
-                : `Time ${paper.name}`,
+            title: `Practise ${paperKey(paper.name) || 'a paper'}`,
             detail: lengthText(paper),
             onStart: () =>
                 startTimerOn(account, subject, { ...practiceOf(paper) }),

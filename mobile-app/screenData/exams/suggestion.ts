@@ -12,22 +12,18 @@ import { nounOf, reasonText } from './examWords';
 import { recentMinutes } from './recentMinutes';
 import type { TimetableEntry } from './timetable';
 
-/** Each subject's minutes in the recent days. */
-export function useRecentMinutes(enabled = true) {
-    const today = useToday();
-    const { sessions, load } = useSessionsIn(recentRange(today), { enabled });
-    const minutes = useMemo(
-        () => recentMinutes(sessions, today),
-        [sessions, today]
-    );
-    return { minutes, load };
-}
-
 /** The one to study next, of the subjects with a paper ahead. */
 export function useSuggestion(ahead: TimetableEntry[]): Suggestion | null {
     const account = useAccount();
     const me = useProfile();
-    const { minutes, load } = useRecentMinutes(ahead.length > 0);
+    const today = useToday();
+    const { sessions, load } = useSessionsIn(recentRange(today), {
+        enabled: ahead.length > 0,
+    });
+    const minutes = useMemo(
+        () => recentMinutes(sessions, today),
+        [sessions, today]
+    );
     const suggest = () =>
         suggestNext(ahead, minutes, account.clock.now(), me.timezone);
     // Changes by itself only as a paper begins.

@@ -7,6 +7,7 @@ import { useStudyYear } from '@/api/resources/progress/queries';
 import type { YearScreen } from '@/components/progress/YearScreen';
 import { useTimetable } from '@/screenData/exams/timetable';
 import type { ScreenData } from '@/screenData/ScreenData';
+import { withShortNames } from '@/screenData/studies/shortNames';
 
 import { yearFacts } from './yearFacts';
 
@@ -15,10 +16,10 @@ export function useYearData(
 ): ScreenData<typeof YearScreen, 'onYear' | 'onOpenSubject' | 'onShare'> {
     const find = useSubjectLookup();
     const { subjects } = useProfile();
-    const { studied, firstDate, load } = useStudyYear(year);
+    const { inYear, firstDate, load } = useStudyYear(year);
     const { papers } = usePracticePapers();
     const { done, today } = useTimetable();
-    const facts = useMemo(() => yearFacts(studied, find), [studied, find]);
+    const facts = useMemo(() => yearFacts(inYear, find), [inYear, find]);
     const countIn = (dated: { date: string }[]) =>
         dated.filter(({ date }) => yearOf(date) === year).length;
     return {
@@ -33,6 +34,10 @@ export function useYearData(
 
 export function useYearStickerData(year: number) {
     const { facts, load } = useYearData(year);
+    const subjects = withShortNames(facts.subjects).map((subject) => ({
+        ...subject,
+        name: subject.shortName,
+    }));
     // Totals that have not loaded would be wrong, and the user posts them.
-    return { facts: load.hasData ? facts : null, load };
+    return { facts: load.hasData ? { ...facts, subjects } : null, load };
 }

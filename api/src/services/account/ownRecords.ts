@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/context';
 
 import { changeOwn } from './ownChanges';
 
-// Tasks, exams and logged papers: private records whose ids a device makes.
+// Tasks, exams and practice papers: private records whose ids a device makes.
 
 const KINDS = {
     task: { event: 'tasks:changed', gone: 'task_not_found' },
@@ -18,6 +18,9 @@ interface Key {
     id: string;
 }
 
+export const wasRemoved = ({ database }: ServiceContext, key: Key) =>
+    tombstoneRows.exists(database, key);
+
 /** Creates it once, however often it is posted, and never after its deletion. */
 export function createOwn<Row>(
     context: ServiceContext,
@@ -28,8 +31,7 @@ export function createOwn<Row>(
     return changeOwn(context, key.userId, event, async () => {
         const stored = await steps.find();
         if (stored) return stored;
-        if (await tombstoneRows.exists(context.database, key))
-            throw new Refusal(gone);
+        if (await wasRemoved(context, key)) throw new Refusal(gone);
         return steps.create();
     });
 }

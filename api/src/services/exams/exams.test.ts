@@ -157,7 +157,7 @@ it.each([
     ['createTask', 'deleteTask', 'listTasks', 'task_not_found'],
     [
         'logPracticePaper',
-        'deleteLoggedPaper',
+        'deletePracticePaper',
         'listPracticePapers',
         'paper_not_found',
     ],
@@ -243,4 +243,14 @@ it('logs a paper that was not timed once, among the rest, and for no points', as
     ]);
     expect((await mia.division()).points).toBe(5);
     expect((await mia.call('listSessions')).items).toHaveLength(1);
+});
+
+it('takes a timed paper off the log for good, and keeps its session', async () => {
+    const mia = await api.student();
+    const { id } = await mia.study('Tue 16:00', 30);
+    await mia.call('savePracticePaper', { id });
+    await mia.call('deletePracticePaper', { id });
+    await mia.call('savePracticePaper', { id });
+    expect((await mia.call('listPracticePapers')).items).toEqual([]);
+    expect((await mia.division()).points).toBe(5);
 });

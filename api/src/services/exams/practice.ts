@@ -4,7 +4,11 @@ import { Refusal } from '@/errors';
 import * as practiceRows from '@/repositories/exams/practice';
 import * as sessionRows from '@/repositories/sessions/sessions';
 import { changeOwn } from '@/services/account/ownChanges';
-import { createOwn, removeOwn } from '@/services/account/ownRecords';
+import {
+    createOwn,
+    removeOwn,
+    wasRemoved,
+} from '@/services/account/ownRecords';
 import type { ServiceContext } from '@/services/context';
 import { requireSubject } from '@/services/studies/subjects';
 
@@ -60,7 +64,9 @@ export function saveTimed(
         if (!(await sessionRows.find(database, { userId, id: sessionId }))) {
             throw new Refusal('session_not_found');
         }
-        await practiceRows.saveTimed(database, row);
+        const key = { userId, kind: 'paper', id: sessionId } as const;
+        if (!(await wasRemoved(context, key)))
+            await practiceRows.saveTimed(database, row);
     });
 }
 
@@ -118,12 +124,10 @@ export function updateLogged(
     });
 }
 
-export function removeLogged(
-    context: ServiceContext,
-    userId: string,
-    id: string
-) {
-    return removeOwn(context, { userId, kind: 'paper', id }, () =>
-        practiceRows.removeLogged(context.database, userId, id)
-    );
+/** A timed one leaves the log, and its session stays. */
+export function remove(context: ServiceContext, userId: string, id: string) {
+    return removeOwn(context, { userId, kind: 'paper', id }, async () => {
+        await practiceRows.removeLogged(context.database, userId, id);
+        await practiceRows.removeTimed(context.database, userId, id);
+    });
 }

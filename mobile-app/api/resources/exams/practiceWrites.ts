@@ -117,9 +117,9 @@ export const PRACTICE_WRITES: Handlers<PracticeWrite> = {
         ...logged,
         effect: 'deletes',
         deliver: sendThenStore((client, { id }) =>
-            client.deleteLoggedPaper({ id })
+            client.deletePracticePaper({ id })
         ),
-        describe: () => 'Deleting a paper that you sat',
+        describe: () => 'Deleting a practice paper',
     },
 };
 

@@ -25,7 +25,7 @@ export function studyYearQuery({ client }: AccountData, year: number) {
     });
 }
 
-/** A calendar year's study, with what this device has yet to send. */
+/** A calendar year's study, with what this device has yet to send. `studied` holds the recent days too. */
 export function useStudyYear(year: number) {
     const query = useQuery(studyYearQuery(useAccountData(), year));
     const { data } = query;
@@ -48,7 +48,8 @@ export function useStudyYear(year: number) {
                 lastDates[subjectId] = localDate;
         }
         return {
-            studied: studied.filter(
+            studied,
+            inYear: studied.filter(
                 ({ localDate }) => yearOf(localDate) === year
             ),
             lastDates,
