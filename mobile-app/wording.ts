@@ -94,9 +94,9 @@ export const UNATTENDED = inHours(LIMITS.unattendedMs);
 
 export const CAP_IS_NEAR = `At most ${MOST_COUNTED} count in one go. Pause then, and what follows counts afresh.`;
 
-const WHOLE_HOURS_FROM_MIN = 100 * 60;
+const WHOLE_HOURS_FROM_MIN = 10 * 60;
 
-/** A long total, whose minutes stop mattering once it has three digits of hours. */
+/** A long total, whose minutes stop mattering once it has two digits of hours. */
 export const hoursText = (minutes: number) =>
     minutes < WHOLE_HOURS_FROM_MIN
         ? formatMinutes(minutes)

@@ -209,7 +209,7 @@ test('a VCE student lives February to November offline, syncing now and then, an
         await phone.tap('Done');
         await goTo('2028-11-06 19:00');
         await phone.tap(/^Your exams are done/);
-        for (const words of ['8 h 45 min', 'best week, from 30 Oct'])
+        for (const words of ['8 h 45 min', /^best week, from 30\sOct$/])
             await phone.see(words);
         expect(
             await phone.text('days studied').locator('../..').innerText()

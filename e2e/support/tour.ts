@@ -245,6 +245,14 @@ export async function tourSampleAccount(
         await phone.back();
     }
     await open('Data credits', 'credits');
+    await phone.tap(/^Subjects/);
+    await phone.tap('Biology', 'checkbox');
+    await phone.back();
+    await visit('unsaved');
+    await phone.tap('Keep editing');
+    await open('Save 4 subjects', 'move-records', () =>
+        phone.tap('Don’t move them')
+    );
     await open('Export your data', 'export', () => phone.tap('Close'));
     await open('Delete account', 'delete-account', cancel);
     await phone.back();

@@ -9,6 +9,7 @@ import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import type { Load } from '@/viewModels';
+import { hoursText } from '@/wording';
 
 import { PaperLists, type PaperListsData } from './PaperLists';
 import { Practice, type PracticeData } from './Practice';
@@ -28,15 +29,14 @@ interface Props {
 }
 
 function Hours({ load, yearMin, recentMin, lastStudied }: Props['hours']) {
-    const known = (minutes: number) =>
-        load.hasData || load.failure ? formatMinutes(minutes) : '…';
+    const known = (text: string) => (load.hasData || load.failure ? text : '…');
     return (
         <Group footnote={lastStudied ?? undefined}>
             <Figures
                 figures={[
-                    { value: known(yearMin), caption: 'this year' },
+                    { value: known(hoursText(yearMin)), caption: 'this year' },
                     {
-                        value: known(recentMin),
+                        value: known(formatMinutes(recentMin)),
                         caption: `in the last ${RECENT_DAYS} days`,
                     },
                 ]}

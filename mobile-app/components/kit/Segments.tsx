@@ -40,6 +40,7 @@ export function Segments<T>({ label, options, tabs, ...props }: Props<T>) {
                         ]}
                     >
                         <Text
+                            centred
                             size="secondary"
                             tone={chosen ? 'text' : 'quiet'}
                             maxFontSizeMultiplier={1.3}
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: metrics.radius },
     segment: {
         flexGrow: 1,
+        flexShrink: 1,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: metrics.radius,

@@ -16,7 +16,7 @@ import { Text } from '@/components/kit/Text';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { subjectColour } from '@/theme';
 import type { Load, YearFacts } from '@/viewModels';
-import { hoursText } from '@/wording';
+import { hoursText, unbroken } from '@/wording';
 
 interface Props {
     facts: YearFacts;
@@ -44,7 +44,7 @@ function figuresOf({
         bestWeek
             ? {
                   value: formatMinutes(bestWeek.minutes),
-                  caption: `best week, from ${formatDate(bestWeek.monday, 'D MMM')}`,
+                  caption: `best week, from ${unbroken(formatDate(bestWeek.monday, 'D MMM'))}`,
               }
             : [],
         count(papers, 'practice paper', 'practice papers'),
@@ -112,7 +112,7 @@ function Totals(props: Props) {
                         key={id}
                         lead={<SubjectDot colour={colour} />}
                         title={name}
-                        value={formatMinutes(own)}
+                        detail={formatMinutes(own)}
                         onPress={
                             props.pageIds.includes(id)
                                 ? () => props.onOpenSubject(id)

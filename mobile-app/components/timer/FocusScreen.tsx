@@ -124,7 +124,7 @@ export function FocusScreen(props: Props) {
                             wideLead
                             icon="party-popper"
                             title="Your exams are done"
-                            detail="See what your year added up to."
+                            detail="See your year"
                             onPress={() => props.onOpenYear(endedYear)}
                         />
                     )}

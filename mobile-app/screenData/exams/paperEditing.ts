@@ -53,7 +53,7 @@ export function usePaperForms() {
     const { writes, newId, preferences, clock } = useAccount();
     const me = useProfile();
     const { exams } = useExams();
-    const outOfOf = useLastOutOf();
+    const usualOutOf = useLastOutOf();
     const today = useToday();
     return {
         add: (subject: SubjectTag, paper: NewPaper): PaperForm => ({
@@ -81,7 +81,7 @@ export function usePaperForms() {
         }),
         edit: (exam: TimetableEntry): PaperForm => ({
             title: exam.subject.name,
-            initial: draftOf(exam, outOfOf(exam.subjectId, exam.name)),
+            initial: draftOf(exam, usualOutOf(exam.subjectId, exam.name)),
             kinds: kindsFor(me, exam.kind).map((value) => ({
                 value,
                 title: kindName(value, me),

@@ -64,14 +64,14 @@ export function usePracticeForms(papers: DatedPaper[], listed: string[]) {
     const { writes, newId } = useAccount();
     const { schoolState } = useProfile();
     const today = useToday();
-    const outOfOf = useLastOutOf();
+    const usualOutOf = useLastOutOf();
 
     function formOf(
         subject: SubjectTag,
         one: Pick<DatedPaper, keyof PaperDetails | 'date' | 'minutes'>
     ) {
         const outOfFor = (paper: string) =>
-            outOfOf(subject.id, paper) ?? USUAL_OUT_OF;
+            usualOutOf(subject.id, paper) ?? USUAL_OUT_OF;
         const paper = one.paper ?? (listed.length === 1 ? listed[0]! : '');
         return {
             title: subject.name,
