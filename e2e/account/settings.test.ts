@@ -65,3 +65,18 @@ test('a refused session is kept, explained, and can be tried again', async () =>
     await phone.see('Everything is synced');
     expect(await student.points()).toBe(5);
 });
+
+test('an export that the server refuses says why, and another file still comes', async () => {
+    const student = await world.student('Hoarder');
+    for (let count = 0; count < 30; count += 1)
+        await student.ask('GET /export/account.json');
+    const phone = await student.phone();
+    await phone.tap('Settings');
+    await phone.tap('Export your data');
+    await phone.tap(/^Everything/, 'radio');
+    await phone.see(/^Too many requests/);
+    await phone.tap(/^Marks/, 'radio');
+    const download = phone.page.waitForEvent('download');
+    await phone.tap('Save file');
+    expect((await download).suggestedFilename()).toBe('marks.csv');
+});

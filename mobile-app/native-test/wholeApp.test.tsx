@@ -178,6 +178,22 @@ it('says nothing of how far the user’s goal is while today has not loaded', as
     expect(screen.getByText('Goal of 2 h')).toBeTruthy();
 });
 
+it('draws a subject’s page and the year, and logs a paper, offline', async () => {
+    await launch();
+    await tap('Hide timer');
+    await openTab('Progress');
+    await tap(/Your year/);
+    expect(screen.getByText('day studied')).toBeTruthy();
+    await tap(/Chemistry/);
+    await tap(/Add a paper I sat/);
+    fireEvent.changeText(screen.getByLabelText('Name'), '2023 HSC');
+    fireEvent.changeText(screen.getByLabelText('Mark'), '30/40');
+    await tap('Save');
+    expect(
+        screen.getByLabelText('Practice marks, oldest first: 75%')
+    ).toBeTruthy();
+});
+
 it('Add past study names a clash with the timer that is under way', async () => {
     await launch();
     await tap('Hide timer');

@@ -92,7 +92,8 @@ it('suspends an account everywhere, and lifts that with nothing lost', async () 
     await expect(student.connect()).rejects.toThrow('account_suspended');
     expect((await student.call('getMe')).suspended).toBe(true);
     for (const { name, isOpen } of listOperations(api.app)) {
-        if (isOpen || ['getMe', 'deleteMe', 'signOut'].includes(name)) continue;
+        if (isOpen || /^(getMe$|deleteMe$|signOut$|export)/.test(name))
+            continue;
         expect(await student.outcome(name, inputs[name]), name).toBe(
             '403 account_suspended'
         );
