@@ -78,6 +78,10 @@ export interface WeekStanding {
     tier: Tier;
 }
 
+export interface Climb extends WeekStanding {
+    climbText: string;
+}
+
 /** Why a call had no answer: the user's connection, or the server's own trouble. */
 export type Outage = 'offline' | 'server';
 
@@ -89,6 +93,8 @@ export interface SyncState {
 }
 
 export interface BoardLine {
+    /** It takes no medal. */
+    scoreless?: boolean;
     id: string;
     name: string;
     rank: number | null;
@@ -106,6 +112,10 @@ export interface WeekResult extends WeekStanding {
     size: number;
     offBoards: OffBoardsReason | null;
     personalBest: boolean;
+    final: boolean;
+    closesAt: string;
+    /** The user was not on the others' boards. */
+    hidden: boolean;
 }
 
 export interface Person {

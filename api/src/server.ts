@@ -111,7 +111,7 @@ export async function buildServer({
         codeSender: createCodeSender(codeDelivery, app.log),
         publisher,
         histograms: createHistogramCache(database, clock),
-        totalsNews: createTotalsNews(database, publisher, onFailure),
+        totalsNews: createTotalsNews(database, publisher, clock, onFailure),
         addressKey: addressKey ?? (await storedAddressKey(database)),
         contactEmail: contactEmail ?? null,
     };

@@ -92,6 +92,7 @@ export async function furnishedStudent(api: Api) {
             to: '2090-01-01',
             cursor: `${api.now}_${session.id}`,
         },
+        markRecapSeen: { weekKey: session.weekKey },
         updateSession: {
             id: session.id,
             subjectId,

@@ -59,8 +59,8 @@ export function setUpApi() {
             withClient(await signIn(api.app, { email })),
 
         /** A Year 12 student in Sydney, unless `answers` says otherwise. */
-        async student(answers?: Input) {
-            const account = withClient(await signUp(api.app, answers));
+        async student(answers?: Input, login?: { email: string }) {
+            const account = withClient(await signUp(api.app, answers, login));
             const { subjectId } = account;
             const session = (start: string, minutes: number, rest?: Input) => ({
                 ...timedSession(subjectId, api.at(start), minutes),

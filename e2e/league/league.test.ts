@@ -23,8 +23,9 @@ test.each(['online', 'offline'])(
             await phone.see('3 h to Silver');
         }
         await phone.notSee('40 pts');
+        await world.goTo('Mon+1 12:00');
         await phone.context.setOffline(false);
-        await phone.see('You finished in Silver');
+        await phone.text('You finished in Silver').waitFor({ timeout: 45_000 });
         await phone.see('1st of 1 · 40 points · 4 h');
         await phone.role('img', 'Wednesday: 4 h').waitFor();
         await phone.see('Top subject');

@@ -56,8 +56,33 @@ function toVersion3(
     return data.map((paper) => ({ ...UNNAMED, id: paper.sessionId, ...paper }));
 }
 
+// Marked as seen, so that no recap comes before the server has been asked.
+const asFinal = (result: object) => ({
+    final: true,
+    closesAt: '',
+    seen: true,
+    hidden: false,
+    ...result,
+});
+
+/** A week's result says whether it is final. */
+function toVersion4(
+    [resource, week, board]: QueryKey,
+    data: { result: object | null; pages: { items: object[] }[] }
+) {
+    if (resource !== 'league') return data;
+    if (board === 'last-week')
+        return { result: data.result && asFinal(data.result) };
+    if (week !== 'weeks') return data;
+    const pages = data.pages.map((page) => ({
+        ...page,
+        items: page.items.map(asFinal),
+    }));
+    return { ...data, pages };
+}
+
 /** In order, from version 1. Add one when a reply gains a field that screens need. */
-const MIGRATIONS: CacheMigration[] = [toVersion2, toVersion3];
+const MIGRATIONS: CacheMigration[] = [toVersion2, toVersion3, toVersion4];
 
 export const CACHE_VERSION = String(MIGRATIONS.length + 1);
 

@@ -6,6 +6,7 @@ export * from './events';
 export * from './exams/kinds';
 export * from './exams/marks';
 export * from './exams/timetable';
+export * from './league/bands';
 export * from './league/league';
 export * from './league/ranks';
 export * from './league/scoring';

@@ -65,14 +65,18 @@ const weekResult = z
         minutes,
         rank,
         size: z.int(),
+        final: z.boolean(),
+        closesAt: z.iso.datetime(),
+        seen: z.boolean(),
+        hidden: z.boolean(),
         offBoards,
         personalBest: z.boolean(),
     })
     .meta({ id: 'WeekResult' });
 
-const cursor = z
+const askedWeek = z
     .string()
-    .regex(/^\d{4}-W\d\d$/, 'Expected the nextCursor of an earlier page');
+    .regex(/^\d{4}-W\d\d$/, 'Expected a week, such as 2027-W05');
 
 export const leagueRoutes: Routes = async (app, { context }) => {
     app.setSerializerCompiler(serializeWithoutCodecs);
@@ -123,7 +127,7 @@ export const leagueRoutes: Routes = async (app, { context }) => {
         {
             schema: {
                 operationId: 'listWeeks',
-                querystring: z.object({ cursor: cursor.optional() }),
+                querystring: z.object({ cursor: askedWeek.optional() }),
                 response: {
                     200: itemsOf(weekResult).extend({
                         nextCursor: z.string().nullable(),
@@ -132,5 +136,20 @@ export const leagueRoutes: Routes = async (app, { context }) => {
             },
         },
         ({ caller, query }) => results.listWeeks(context, caller, query.cursor)
+    );
+
+    app.post(
+        '/league/weeks/:weekKey/seen',
+        {
+            schema: {
+                operationId: 'markRecapSeen',
+                params: z.object({ weekKey: askedWeek }),
+            },
+        },
+        ({ caller, params }) =>
+            results.markRecapSeen(context, {
+                userId: caller.id,
+                weekKey: params.weekKey,
+            })
     );
 };

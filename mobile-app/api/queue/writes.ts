@@ -7,6 +7,7 @@ import {
     type PracticeWrite,
 } from '@/api/resources/exams/practiceWrites';
 import { EXAM_WRITES, type ExamWrite } from '@/api/resources/exams/writes';
+import { LEAGUE_WRITES, type LeagueWrite } from '@/api/resources/league/writes';
 import { TASK_WRITES, type TaskWrite } from '@/api/resources/plan/writes';
 import {
     SESSION_WRITES,
@@ -24,6 +25,7 @@ export type Write =
     | TaskWrite
     | ExamWrite
     | PracticeWrite
+    | LeagueWrite
     | SettingsWrite;
 
 export type QueuedWrite = QueueEntry<Write>;
@@ -35,6 +37,7 @@ const HANDLERS: Handlers<Write> = {
     ...TASK_WRITES,
     ...EXAM_WRITES,
     ...PRACTICE_WRITES,
+    ...LEAGUE_WRITES,
     ...SETTINGS_WRITES,
 };
 

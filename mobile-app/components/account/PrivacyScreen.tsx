@@ -37,7 +37,7 @@ const SECTIONS: Record<string, [title: string, detail: string][]> = {
     'When you delete your account': [
         [
             'Your records go at once',
-            'Only blocks, reports and a suspension against you stay, for 30 days, under a scrambled form of your e-mail. They apply again if you sign up in that time.',
+            'Only blocks, reports and a moderator’s rulings against you stay, for 30 days, under a scrambled form of your e-mail. They apply again if you sign up in that time.',
         ],
     ],
 };

@@ -22,7 +22,9 @@ interface Props extends Pick<LineProps, 'onMenu'> {
  */
 export function Board({ lines, onMenu }: Props) {
     const [unfolded, setUnfolded] = useState(false);
-    const ranked = lines.filter(({ rank }) => rank !== null);
+    const ranked = lines.filter(
+        ({ rank, scoreless }) => rank !== null && !scoreless
+    );
     const top = ranked.length >= TOP ? lines.slice(0, TOP) : [];
     const rows = lines.slice(top.length);
     const between = rows.findIndex(({ own }) => own) - 1;

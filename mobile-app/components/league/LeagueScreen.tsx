@@ -39,6 +39,9 @@ interface BoardData {
 interface Props {
     standing: StandingData | null;
     lastWeekText: string | undefined;
+    /** Null once its result is final. */
+    lastWeekCloses: string | null;
+    segmentChange: { title: string; detail: string } | null;
     offBoards: OffBoardsReason | null;
     hidden: boolean;
     tab: Tab;
@@ -79,8 +82,14 @@ export function LeagueScreen({ standing, tab, board, ...props }: Props) {
                     <Notice
                         icon="eye-off-outline"
                         title="You’re hidden from boards"
-                        detail="You still earn your tier. Change this in Settings."
+                        detail="Only you see your place. You still earn your tier."
                         onPress={props.onOpenSettings}
+                    />
+                )}
+                {props.segmentChange && (
+                    <Notice
+                        icon="calendar-refresh-outline"
+                        {...props.segmentChange}
                     />
                 )}
                 <Segments
@@ -131,7 +140,13 @@ export function LeagueScreen({ standing, tab, board, ...props }: Props) {
                     title="Past weeks"
                     detail={props.lastWeekText}
                     onPress={props.onOpenPastWeeks}
-                />
+                >
+                    {props.lastWeekCloses && (
+                        <Text size="footnote" tone="quiet">
+                            {props.lastWeekCloses}
+                        </Text>
+                    )}
+                </Row>
                 <Row
                     icon="help-circle-outline"
                     title="How points work"

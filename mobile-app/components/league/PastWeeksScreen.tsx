@@ -10,7 +10,12 @@ import type { Load, WeekResult } from '@/viewModels';
 import { TierBadge } from './TierBadge';
 
 interface Props {
-    weeks: { result: WeekResult; title: string; summary: string }[];
+    weeks: {
+        result: WeekResult;
+        title: string;
+        summary: string;
+        closing: string | null;
+    }[];
     load: Load;
     hasMore: boolean;
     onLoadMore(): void;
@@ -29,7 +34,7 @@ export function PastWeeksScreen({ weeks, load, ...props }: Props) {
                     />
                 ) : (
                     <Group>
-                        {weeks.map(({ result, title, summary }) => (
+                        {weeks.map(({ result, title, summary, closing }) => (
                             <Row
                                 key={result.weekKey}
                                 lead={
@@ -39,6 +44,11 @@ export function PastWeeksScreen({ weeks, load, ...props }: Props) {
                                 detail={summary}
                                 onPress={() => props.onOpen(result)}
                             >
+                                {closing && (
+                                    <Text size="footnote" tone="quiet">
+                                        {closing}
+                                    </Text>
+                                )}
                                 {result.personalBest && (
                                     <Text size="footnote" tone="positive">
                                         Personal best

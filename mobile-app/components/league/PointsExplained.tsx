@@ -32,7 +32,7 @@ const FACTS: [IconName, string, string][] = [
     [
         'account-group-outline',
         `Up to ${LIMITS.divisionSeats} in a division`,
-        'Your first counted session of the week gets you a place.',
+        'Your first counted session seats you with people near your tier of last week.',
     ],
     [
         'scale-balance',

@@ -8,14 +8,13 @@ import { Meter } from '@/components/kit/Meter';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics, tierColours } from '@/theme';
-import type { WeekStanding } from '@/viewModels';
+import type { Climb } from '@/viewModels';
 import { counted } from '@/wording';
 
 import { TierBadge } from './TierBadge';
-import { climbWords } from './TierProgress';
 
 export interface StandingData {
-    week: WeekStanding;
+    week: Climb;
     rankText: string | null;
     race: { text: string; leading: boolean } | null;
     timeLeft: string;
@@ -66,7 +65,7 @@ export function StandingCard({
                     style={[layout.wrappingLine, layout.spread, styles.notes]}
                 >
                     <Text size="footnote" tone="quiet">
-                        {climbWords(week.minutes)}
+                        {week.climbText}
                     </Text>
                     <Text size="footnote" tone="quiet">
                         Resets in {props.timeLeft}

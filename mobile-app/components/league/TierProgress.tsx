@@ -1,4 +1,4 @@
-import { climbFrom, formatMinutes } from '@study-timer-friends/rules';
+import { climbFrom } from '@study-timer-friends/rules';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
@@ -6,19 +6,13 @@ import { layout } from '@/components/kit/layout';
 import { Meter } from '@/components/kit/Meter';
 import { Row } from '@/components/kit/Row';
 import { tierColours } from '@/theme';
-import type { WeekStanding } from '@/viewModels';
+import type { Climb } from '@/viewModels';
 import { counted } from '@/wording';
 
 import { TierBadge } from './TierBadge';
 
-export function climbWords(minutes: number): string {
-    const climb = climbFrom(minutes);
-    if (!climb) return 'The top tier';
-    return `${formatMinutes(climb.minutesLeft)} to ${climb.next}`;
-}
-
 interface Props {
-    week: WeekStanding;
+    week: Climb;
     /** Leaves out the climb of a week that is over. */
     past?: boolean;
     onPress?(): void;
@@ -36,9 +30,7 @@ export function TierProgress({
         <Row
             lead={<TierBadge tier={week.tier} size={40} />}
             title={`${points} ${past ? 'that' : 'this'} week`}
-            detail={
-                past ? week.tier : `${week.tier} · ${climbWords(week.minutes)}`
-            }
+            detail={past ? week.tier : `${week.tier} · ${week.climbText}`}
             onPress={onPress}
         >
             {!past && (

@@ -11,8 +11,9 @@ export interface DayTotal {
     minutes: number;
 }
 
-const shortLength = (minutes: number) =>
-    minutes < 60 ? `${minutes}m` : `${Math.floor(minutes / 6) / 10}h`;
+/** Hours over minutes, to fit a bar. */
+const stacked = (minutes: number) =>
+    formatMinutes(minutes).replace(' h ', ' h\n');
 
 /** Monday to Sunday. */
 export function WeekBars({
@@ -40,7 +41,9 @@ export function WeekBars({
                     style={styles.day}
                 >
                     {minutes > 0 && (
-                        <Text {...words}>{shortLength(minutes)}</Text>
+                        <Text {...words} centred style={styles.length}>
+                            {stacked(minutes)}
+                        </Text>
                     )}
                     <View
                         style={[
@@ -64,5 +67,6 @@ export function WeekBars({
 const styles = StyleSheet.create({
     bars: { flexDirection: 'row', alignItems: 'flex-end', padding: 12 },
     day: { flex: 1, alignItems: 'center', gap: 3 },
+    length: { fontSize: 11, lineHeight: 13, marginHorizontal: -4 },
     bar: { width: 24, borderRadius: 5 },
 });

@@ -22,6 +22,8 @@ interface Props {
     weekText: string;
     headline: string;
     placeText: string;
+    /** When it will be final, and why the user has no place. */
+    notes: string[];
     /** Of the user's sessions, which the bars and the subject come from. */
     load: Load;
     days: DayTotal[];
@@ -60,6 +62,11 @@ export function WeekRecapScreen({
                         formatMinutes(minutes),
                     ].join(' · ')}
                 </Text>
+                {props.notes.map((note) => (
+                    <Text key={note} size="footnote" tone="quiet" centred>
+                        {note}
+                    </Text>
+                ))}
                 {result.personalBest && (
                     <View style={layout.line}>
                         <Icon

@@ -9,14 +9,14 @@ import { Meter } from '@/components/kit/Meter';
 import { Row } from '@/components/kit/Row';
 import { RankChange } from '@/components/league/RankChange';
 import { TierProgress } from '@/components/league/TierProgress';
-import type { WeekStanding } from '@/viewModels';
+import type { Climb } from '@/viewModels';
 import { goalWords } from '@/wording';
 
 interface Standing {
     dayTitle: string;
     dayMinutes: number;
     goalMin: number | null;
-    week: WeekStanding;
+    week: Climb;
     weekIsOver: boolean;
 }
 

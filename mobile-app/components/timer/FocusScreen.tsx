@@ -17,11 +17,11 @@ import { Row } from '@/components/kit/Row';
 import { UnloadedRow } from '@/components/kit/UnloadedNotice';
 import { TierProgress } from '@/components/league/TierProgress';
 import type {
+    Climb,
     Load,
     SessionLink,
     SyncState,
     TakenOverNews,
-    WeekStanding,
 } from '@/viewModels';
 
 import { OTHER_TIMER_HEIGHT } from './OtherTimer';
@@ -51,7 +51,7 @@ interface Props {
     /** Null while a timer runs, and the user has put it aside. */
     starter: StarterData | null;
     /** Null until this week's sessions have loaded. */
-    week: WeekStanding | null;
+    week: Climb | null;
     weekLoad: Load;
     exams: FocusExams;
     installHint: Offer | null;

@@ -16,12 +16,13 @@ import {
 import type { SubjectTag } from '@/viewModels';
 import { timeLeft } from '@/wording';
 
+import { useClimb } from './climb';
 import {
     useDivisionBoard,
     useSubjectLeaders,
     useUniversityLeaders,
 } from './leagueBoards';
-import { resultSummary } from './leagueWords';
+import { closingWords, resultSummary } from './leagueWords';
 
 function useIsCovered() {
     const face = useTimerPresentation()?.face ?? 'bar';
@@ -44,9 +45,9 @@ export function useLeagueData(
     const [subjectId, setSubjectId] = useState<string | null>(null);
     const subject = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
     const watched = !useIsCovered() && focused;
-    const lastWeek = useLastWeek().data?.result;
+    const lastWeek = useLastWeek(watched).data?.result;
     const boards = {
-        division: useDivisionBoard(watched),
+        division: useDivisionBoard(watched, lastWeek?.minutes),
         subjects: useSubjectLeaders(subject, {
             shown: tab === 'subjects',
             watched,
@@ -59,10 +60,11 @@ export function useLeagueData(
     const left = useTicking(() =>
         timeLeft(Math.max(0, weekEndsAt(today, timezone) - account.clock.now()))
     );
-    const { rankText, race, offBoards } = boards.division;
+    const { rankText, race, offBoards, segmentChange } = boards.division;
+    const week = useClimb(standing);
     return {
-        standing: standing && {
-            week: standing,
+        standing: week && {
+            week,
             rankText,
             race,
             timeLeft: left,
@@ -74,6 +76,8 @@ export function useLeagueData(
         lastWeekText: lastWeek
             ? `Last week: ${resultSummary(lastWeek)}`
             : undefined,
+        lastWeekCloses: lastWeek ? closingWords(lastWeek, timezone) : null,
+        segmentChange,
         offBoards,
         onRefresh: useLeagueRefresh(),
         hidden: !shareLeaderboards,

@@ -1,6 +1,7 @@
 import {
     formatMinutes,
     LIMITS,
+    type Segment,
     type Tier,
     withRanks,
 } from '@study-timer-friends/rules';
@@ -13,9 +14,11 @@ import {
     useUniversityBoard,
 } from '@/api/resources/league/queries';
 import { useLoad } from '@/api/resources/load';
+import type { Me } from '@/api/types';
 import type { BoardLine, SubjectTag } from '@/viewModels';
 import { counted, placeText, SEGMENT_NAMES } from '@/wording';
 
+import { useIsTiming } from './climb';
 import { raceWords } from './leagueWords';
 
 function personLine(
@@ -27,8 +30,23 @@ function personLine(
     return { id, name, rank, score, tier, own: id === ownId };
 }
 
-export function useDivisionBoard(watched: boolean) {
+/** A seat keeps its segment, and its university, until the week ends. */
+function segmentChangeWords(
+    seated: Segment,
+    { segment, universityId, universityName }: Me
+) {
+    if (!segment || segment === seated) return null;
+    return {
+        title: `This week you stay in the ${SEGMENT_NAMES[seated]} league`,
+        detail: universityId
+            ? `From Monday, your hours count for ${universityName}.`
+            : `From Monday, you’re in the ${SEGMENT_NAMES[segment]} league.`,
+    };
+}
+
+export function useDivisionBoard(watched: boolean, lastWeekMinutes?: number) {
     const me = useProfile();
+    const isTiming = useIsTiming();
     const query = useDivision({ shown: true, watched });
     const division = query.data;
     const { items = [], rank, minutes = 0, offBoards = null } = division ?? {};
@@ -45,14 +63,19 @@ export function useDivisionBoard(watched: boolean) {
                   .map((row) => ({ ...row, rank: null })),
           ]
         : items;
-    const lines = rows.map((row) =>
-        personLine(row, me.id, `${row.points} pts`)
-    );
+    const lines = rows.map((row) => ({
+        ...personLine(row, me.id, `${row.points} pts`),
+        scoreless: row.points === 0,
+    }));
     const segment = division?.segment ?? me.segment ?? 'friends';
     return {
         offBoards,
+        segmentChange: segmentChangeWords(segment, me),
         rankText: rank && !offBoards ? placeText(rank, lines.length) : null,
-        race: rank && !offBoards ? raceWords(minutes, rivals) : null,
+        race:
+            rank && !offBoards
+                ? raceWords({ minutes, isTiming, lastWeekMinutes }, rivals)
+                : null,
         load: useLoad(query),
         lines,
         empty: {
@@ -66,6 +89,29 @@ export function useDivisionBoard(watched: boolean) {
     };
 }
 
+interface Entrant {
+    userId: string;
+    nickname: string;
+    minutes: number;
+    rank: number | null;
+}
+
+/** The leaders, and a viewer who is further down, or hidden from everyone else. */
+function withViewer(leaders: Entrant[], viewer?: Entrant | null): Entrant[] {
+    if (
+        !viewer ||
+        leaders.length === 0 ||
+        leaders.some(({ userId }) => userId === viewer.userId)
+    )
+        return leaders;
+    if (viewer.rank === null || viewer.rank > leaders.length)
+        return [...leaders, viewer];
+    return withRanks(
+        [...leaders, viewer].map(({ rank, ...row }) => row),
+        ({ minutes }) => minutes
+    );
+}
+
 export function useSubjectLeaders(
     subject: SubjectTag | undefined,
     { shown, watched }: Interest
@@ -76,17 +122,11 @@ export function useSubjectLeaders(
         watched,
     });
     const { items = [], own, participants = 0 } = query.data ?? {};
-    const lines = items.map((row) =>
-        personLine(row, me.id, formatMinutes(row.minutes))
-    );
-    if (own && lines.length > 0 && !lines.some((line) => line.own)) {
-        const self = {
-            userId: me.id,
-            nickname: me.nickname ?? '',
-            rank: own.rank,
-        };
-        lines.push(personLine(self, me.id, formatMinutes(own.minutes)));
-    }
+    const lines = withViewer(
+        items,
+        own && { ...own, userId: me.id, nickname: me.nickname ?? '' }
+    ).map((row) => personLine(row, me.id, formatMinutes(row.minutes)));
+
     const sofar =
         participants === 0 ? 'Nobody has yet.' : `${participants} so far.`;
     const ownTime = own ? ` You’re on ${formatMinutes(own.minutes)}.` : '';

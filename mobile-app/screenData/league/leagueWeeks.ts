@@ -11,7 +11,11 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
-import { useSubjectLookup, useToday } from '@/api/resources/account/queries';
+import {
+    useSubjectLookup,
+    useToday,
+    useZone,
+} from '@/api/resources/account/queries';
 import { useLastWeek, usePastWeeks } from '@/api/resources/league/queries';
 import { useLoad } from '@/api/resources/load';
 import { creditOf, joinBySubject } from '@/api/resources/sessions/joined';
@@ -29,6 +33,8 @@ import {
 import type { WeekResult } from '@/viewModels';
 
 import {
+    closingWords,
+    placeCaveat,
     resultHeadline,
     resultPlace,
     resultSummary,
@@ -36,15 +42,20 @@ import {
     weekDates,
 } from './leagueWords';
 
-/** Last week's result, until the user has been shown it on this device. */
+/** Last week's result once it is final, until the user has been shown it on any device. */
 export function useUnseenResult() {
-    const { preferences } = useAccount();
+    const { preferences, writes } = useAccount();
     const result = useLastWeek().data?.result;
-    const seen = useStore(preferences, (state) => state.seenResultOf);
-    if (!result || result.weekKey === seen) return null;
+    const seenHere = useStore(preferences, (state) => state.seenResultOf);
+    if (!result?.final || result.seen || result.weekKey === seenHere)
+        return null;
+    const { weekKey } = result;
     return {
         result,
-        markSeen: () => preferences.setState({ seenResultOf: result.weekKey }),
+        markSeen() {
+            preferences.setState({ seenResultOf: weekKey });
+            writes.add({ kind: 'recap.seen', weekKey });
+        },
     };
 }
 
@@ -67,6 +78,9 @@ export function useWeekRecapData(
         weekText: wasLastWeek ? `Last week, ${dates}` : dates,
         headline: resultHeadline(result),
         placeText: resultPlace(result),
+        notes: [closingWords(result, useZone()), placeCaveat(result)].filter(
+            (note) => note !== null
+        ),
         load,
         days: datesOfWeek(monday).map((date) => ({
             date,
@@ -81,6 +95,7 @@ export function usePastWeeksData(): ScreenData<
     'onOpen'
 > {
     const today = useToday();
+    const zone = useZone();
     const query = usePastWeeks();
     const results = query.data?.pages.flatMap(({ items }) => items) ?? [];
     return {
@@ -88,6 +103,7 @@ export function usePastWeeksData(): ScreenData<
             result,
             title: weekDates(result.weekKey, today),
             summary: resultSummary(result),
+            closing: closingWords(result, zone),
         })),
         load: useLoad(query),
         hasMore: query.hasNextPage,
@@ -123,11 +139,16 @@ export function useWeekPointsData(
     const week = useWeekOf(weekKey ? mondayOfWeekKey(weekKey) : today);
     const { sessions, score, load } = week;
     const byDate = countedByDay(sessions, score);
+    const lastWeek = useLastWeek().data?.result;
+    // Once a week is final, a correction would only cost points.
+    const isOpen =
+        week.weekKey === weekKeyOf(today) ||
+        (week.weekKey === lastWeek?.weekKey && !lastWeek.final);
     const days = groupSessions(sessions, 'localDate').map(([date, ofDay]) => ({
         date,
         title: date === today ? 'Today' : formatDate(date, 'dddd'),
         countedMin: byDate.get(date) ?? 0,
-        impossible: isImpossibleDay(byDate.get(date) ?? 0),
+        impossible: isOpen && isImpossibleDay(byDate.get(date) ?? 0),
         sessions: joinBySubject(ofDay).map((session) => {
             const credit = creditOf(session, score);
             return {

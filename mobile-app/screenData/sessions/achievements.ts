@@ -19,6 +19,7 @@ import type { Achievements } from '@/components/sessions/Achievements';
 import { haptic } from '@/device/haptics';
 import { practiceTitle } from '@/screenData/exams/examWords';
 import { usePracticeForms } from '@/screenData/exams/practiceEditing';
+import { useClimb } from '@/screenData/league/climb';
 import { useRankChange } from '@/screenData/league/rankChange';
 import type { ScreenData } from '@/screenData/ScreenData';
 import type { SessionLink } from '@/viewModels';
@@ -61,6 +62,7 @@ export function useAchievementsData({
     const sittingId = session?.sitting.id ?? id;
     const task = useTask(session?.taskId ?? null);
     const practice = usePracticeLine(sittingId);
+    const week = useClimb(score);
     const ofDay = sessions.filter((one) => one.localDate === localDate);
 
     return {
@@ -70,7 +72,7 @@ export function useAchievementsData({
                   dayTitle: dayTitle(localDate, today),
                   dayMinutes: totalMinutes(ofDay),
                   goalMin,
-                  week: score,
+                  week,
                   weekIsOver: weekKey !== weekKeyOf(today),
               }
             : null,

@@ -4,6 +4,7 @@ import type { FocusScreen } from '@/components/timer/FocusScreen';
 import { useInstallHint } from '@/screenData/account/installHint';
 import { useSyncState } from '@/screenData/account/syncState';
 import { useFocusExams } from '@/screenData/exams/focusExams';
+import { useClimb } from '@/screenData/league/climb';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { useStudyingLine } from '@/screenData/squads/studyingLine';
 
@@ -34,7 +35,7 @@ export function useFocusData(): ScreenData<
             studyingLine: useStudyingLine(),
         },
         starter: timer ? null : starter,
-        week: standing,
+        week: useClimb(standing),
         weekLoad: load,
         exams: useFocusExams(),
         installHint: useInstallHint(),

@@ -70,3 +70,7 @@ export function raceAgainst<Rival extends { points: number }>(
         minutes: (rival.points + 1) * MINUTES_PER_POINT - countedMinutes,
     };
 }
+
+/** Less than this would earn nothing, unless it lengthens a sitting that is under way. */
+export const countableTarget = (minutes: number, isTiming: boolean) =>
+    isTiming ? minutes : Math.max(minutes, LIMITS.minCountedMin);

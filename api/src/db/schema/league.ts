@@ -35,10 +35,11 @@ export const weeklyScores = pgTable(
         offBoards: text('off_boards').$type<OffBoardsReason>(),
         /** Whether its owner shares it, which is fixed once the week ends. */
         listed: boolean('listed').notNull().default(true),
-        /** What it is ranked by, once its owner has corrected a settled week. */
+        /** What it is ranked by, once it has changed since its division closed. */
         settledMinutes: integer('settled_minutes'),
         /** The minutes of rivals whose accounts went after the week ended. */
         departedMinutes: integer('departed_minutes').array(),
+        recapSeen: boolean('recap_seen').notNull().default(false),
     },
     (table) => [
         primaryKey({ columns: [table.userId, table.weekKey] }),
@@ -82,14 +83,34 @@ export const voidedTime = pgTable(
     ]
 );
 
+/** Whoever is taking a seat holds this row. */
 export const seatCounters = pgTable(
     'seat_counters',
     {
         weekKey: text('week_key').notNull(),
         segment: text('segment').$type<Segment>().notNull(),
         taken: integer('taken').notNull(),
+        /** Each band's lowest tier, fixed at the first seating. */
+        bands: integer('bands').array().notNull().default([0]),
     },
     (table) => [primaryKey({ columns: [table.weekKey, table.segment] })]
+);
+
+export const divisions = pgTable(
+    'divisions',
+    {
+        weekKey: text('week_key').notNull(),
+        segment: text('segment').$type<Segment>().notNull(),
+        division: integer('division').notNull(),
+        /** Its band's lowest tier. */
+        band: integer('band').notNull().default(0),
+        taken: integer('taken').notNull().default(0),
+        /** Monday 12:00 in its latest member's zone. Null while it is empty. */
+        closesAt: instant('closes_at'),
+    },
+    (table) => [
+        primaryKey({ columns: [table.weekKey, table.segment, table.division] }),
+    ]
 );
 
 export const subjectMinutes = pgTable(

@@ -5,12 +5,12 @@ import { type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { blocks, pastRivals, weeklyScores } from '@/db/schema';
-import { prepared } from '@/repositories/prepared';
+import { type Params, prepared } from '@/repositories/prepared';
 import { insertSelect, named, setting } from '@/repositories/sqlParts';
 import { isBlockBetween } from '@/repositories/squads/safety';
 
 import { hiddenFrom, rival, RIVAL_IS_SHOWN, SHARE_A_DIVISION } from './boards';
-import type { UserWeek } from './seats';
+import { CLOSES_AT, type UserWeek } from './seats';
 
 const earlier = alias(weeklyScores, 'earlier');
 
@@ -36,6 +36,9 @@ export interface FinishedWeek {
     weekKey: string;
     minutes: number;
     offBoards: OffBoardsReason | null;
+    listed: boolean;
+    seen: boolean;
+    closesAt: number;
     rankedMinutes: number;
     rivalMinutes: number[];
     /** The most in any of the user's weeks before it that was on the boards. */
@@ -52,6 +55,9 @@ export const weeksBefore = (limit: number) =>
                     weekKey: weeklyScores.weekKey,
                     minutes: weeklyScores.minutes,
                     offBoards: weeklyScores.offBoards,
+                    listed: weeklyScores.listed,
+                    seen: weeklyScores.recapSeen,
+                    closesAt: CLOSES_AT,
                     rankedMinutes: rankedMinutes(weeklyScores),
                     rivalMinutes: sql`to_json(array(
                         select ${rankedMinutes(rival)}
@@ -74,14 +80,22 @@ export const weeksBefore = (limit: number) =>
             from page order by "weekKey" desc`
     );
 
-/** Records, both ways, whether two people saw each other in weeks before that one. */
-export const recordRivalry = prepared<{
-    userId: string;
-    otherId: string;
+/** The user's own week, and the time. */
+interface Present {
     weekKey: string;
-}>(
+    now: number;
+}
+
+// This week's division has closed if the user has since moved far to the west.
+const isOver = ({ weekKey, now }: Params<Present>) =>
+    sql`(${weeklyScores.weekKey} < ${weekKey} or ${CLOSES_AT} <= ${now})`;
+
+/** Records, both ways, whether two people saw each other in the weeks that are over. */
+export const recordRivalry = prepared<
+    Present & { userId: string; otherId: string }
+>(
     'record_rivalry',
-    ({ userId, otherId, weekKey }) => sql`
+    ({ userId, otherId, weekKey, now }) => sql`
         ${insertSelect(pastRivals, {
             userId: weeklyScores.userId,
             weekKey: weeklyScores.weekKey,
@@ -89,21 +103,21 @@ export const recordRivalry = prepared<{
             seen: NO_BLOCK_BETWEEN,
         })}
         from ${weeklyScores} join ${weeklyScores} ${rival} on ${SHARE_A_DIVISION}
-        where ${weeklyScores.weekKey} < ${weekKey}
+        where ${isOver({ weekKey, now })}
             and (${weeklyScores.userId}, ${rival.userId}) in (
                 (${userId}::uuid, ${otherId}::uuid),
                 (${otherId}::uuid, ${userId}::uuid))
         on conflict do nothing`
 );
 
-/** Leaves the user's minutes, with no name, to those who saw them in weeks before that one. */
-export const recordDeparture = prepared<{ userId: string; weekKey: string }>(
+/** Leaves the user's minutes, with no name, to those who saw them in the weeks that are over. */
+export const recordDeparture = prepared<Present & { userId: string }>(
     'record_departure',
-    ({ userId, weekKey }) => sql`
+    ({ userId, weekKey, now }) => sql`
         update ${weeklyScores} ${setting(weeklyScores, {
             departedMinutes: sql`${weeklyScores.departedMinutes} || ${rankedMinutes(rival)}`,
         })}
         from ${weeklyScores} ${rival}
-        where ${rival.userId} = ${userId} and ${rival.weekKey} < ${weekKey}
+        where ${rival.userId} = ${userId} and ${isOver({ weekKey, now })}
             and ${SAW_RIVAL}`
 );

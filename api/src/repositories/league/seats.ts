@@ -1,19 +1,14 @@
-import {
-    LIMITS,
-    type OffBoardsReason,
-    type Ruling,
-    type Segment,
+import type {
+    OffBoardsReason,
+    Ruling,
+    Segment,
 } from '@study-timer-friends/rules';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import { seatCounters, subjectMinutes, weeklyScores } from '@/db/schema';
-import { type Params, prepared } from '@/repositories/prepared';
-import {
-    bare,
-    insertSelect,
-    jsonObject,
-    setting,
-} from '@/repositories/sqlParts';
+import type { Database } from '@/db/database';
+import { divisions, subjectMinutes, weeklyScores } from '@/db/schema';
+import type { Params } from '@/repositories/prepared';
+import { epochMs, jsonObject } from '@/repositories/sqlParts';
 
 export interface UserWeek {
     userId: string;
@@ -38,6 +33,8 @@ export interface SeatTotals {
 
 export interface HeldSeat extends Seat, SeatTotals {
     ruling: Ruling | null;
+    /** When its division's result is final. */
+    closesAt: number;
 }
 
 type WeekParams = Params<UserWeek>;
@@ -46,6 +43,12 @@ export const isUserWeek = (
     table: typeof weeklyScores | typeof subjectMinutes,
     { userId, weekKey }: WeekParams
 ) => sql`${table.userId} = ${userId} and ${table.weekKey} = ${weekKey}`;
+
+export const CLOSES_AT = sql`(
+    select ${epochMs(divisions.closesAt)} from ${divisions}
+    where ${divisions.weekKey} = ${weeklyScores.weekKey}
+        and ${divisions.segment} = ${weeklyScores.segment}
+        and ${divisions.division} = ${weeklyScores.division})`;
 
 export const seatJson = (week: WeekParams) => sql`(
     select ${jsonObject({
@@ -58,26 +61,18 @@ export const seatJson = (week: WeekParams) => sql`(
         listed: weeklyScores.listed,
         settledMinutes: weeklyScores.settledMinutes,
         ruling: weeklyScores.ruling,
+        closesAt: CLOSES_AT,
     })}
     from ${weeklyScores} where ${isUserWeek(weeklyScores, week)})`;
 
-/** One counter hands out the seats, so that racing posts cannot overfill. */
-export const takeSeat = prepared<UserWeek & Seat>(
-    'take_seat',
-    ({ userId, weekKey, segment, universityId }) => sql`
-        with counter as (
-            ${insertSelect(seatCounters, { weekKey, segment, taken: sql`1` })}
-            on conflict (${bare(seatCounters.weekKey, seatCounters.segment)})
-            do update ${setting(seatCounters, {
-                taken: sql`${seatCounters.taken} + 1`,
-            })}
-            returning ${seatCounters.taken} as taken)
-        ${insertSelect(weeklyScores, {
-            userId,
-            weekKey,
-            segment,
-            universityId,
-            division: sql`(counter.taken - 1) / ${LIMITS.divisionSeats}`,
-        })}
-        from counter`
-);
+export async function markRecapSeen(database: Database, week: UserWeek) {
+    await database.sql
+        .update(weeklyScores)
+        .set({ recapSeen: true })
+        .where(
+            and(
+                eq(weeklyScores.userId, week.userId),
+                eq(weeklyScores.weekKey, week.weekKey)
+            )
+        );
+}

@@ -136,12 +136,18 @@ export const readPresence = prepared<
         from ${users} where ${users.id} = ${userId}`
 );
 
+const viewer = alias(users, 'viewer');
+
 /** Everyone who has one of these students' weekly totals in a squad, their own included. */
-export const listTotalViewers = prepared<{ userIds: string[] }, { id: string }>(
+export const listTotalViewers = prepared<
+    { userIds: string[] },
+    { id: string; timezone: string }
+>(
     'list_total_viewers',
     ({ userIds }) => sql`
-        select distinct ${mate.userId} as id
+        select distinct ${mate.userId} as id, ${viewer.timezone} as timezone
         from ${PAIRS} join ${users} on ${users.id} = ${own.userId}
+            join ${users} ${viewer} on ${viewer.id} = ${mate.userId}
         where ${own.userId} = any (${userIds}::uuid[])
             and (${mate.userId} = ${own.userId}
                 or ${SHARES_TOTALS} and not ${own.pending}

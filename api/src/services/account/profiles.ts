@@ -48,6 +48,7 @@ export type ProfileChanges = SubjectChoice &
             | 'nicknameLooks'
             | 'resetNickname'
             | 'suspended'
+            | 'weeksOffBoards'
             | 'version'
         >
     >;

@@ -30,6 +30,10 @@ describe('divisions', () => {
         });
         expect((await tied.call('getLastWeek')).result).toEqual({
             weekKey,
+            final: false,
+            closesAt: api.iso('Mon+1 12:00'),
+            seen: false,
+            hidden: false,
             points: 10,
             tier: 'Bronze',
             minutes: 60,

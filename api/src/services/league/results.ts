@@ -2,11 +2,13 @@ import {
     pointsFor,
     rankAmong,
     shiftWeekKey,
+    toIso,
     weekKeyAt,
 } from '@study-timer-friends/rules';
 
 import * as userRows from '@/repositories/account/users';
 import * as resultRows from '@/repositories/league/results';
+import * as seatRows from '@/repositories/league/seats';
 import {
     lockLeagueTotals,
     withdrawFromUniversities,
@@ -22,7 +24,7 @@ const readLatest = resultRows.weeksBefore(1);
 // One more than a page tells whether another page follows.
 const readPage = resultRows.weeksBefore(WEEKS_A_PAGE + 1);
 
-function resultOf(week: resultRows.FinishedWeek) {
+function resultOf(week: resultRows.FinishedWeek, now: number) {
     const { weekKey, minutes, offBoards, rivalMinutes, earlierBest } = week;
     return {
         weekKey,
@@ -32,6 +34,10 @@ function resultOf(week: resultRows.FinishedWeek) {
             rivalMinutes.map(pointsFor)
         ),
         size: rivalMinutes.length + 1,
+        final: now >= week.closesAt,
+        closesAt: toIso(week.closesAt),
+        seen: week.seen,
+        hidden: !week.listed,
         offBoards,
         personalBest: !offBoards && minutes > (earlierBest ?? Infinity),
     };
@@ -41,10 +47,12 @@ export async function readLastWeek(
     { database, clock }: ServiceContext,
     viewer: Account
 ) {
-    const weekKey = weekKeyAt(clock(), viewer.timezone);
+    // Read first, so that no result is called final from rows of before it closed.
+    const now = clock();
+    const weekKey = weekKeyAt(now, viewer.timezone);
     const [latest] = await readLatest(database, { userId: viewer.id, weekKey });
     const wasLastWeek = latest?.weekKey === shiftWeekKey(weekKey, -1);
-    return { result: latest && wasLastWeek ? resultOf(latest) : null };
+    return { result: latest && wasLastWeek ? resultOf(latest, now) : null };
 }
 
 /** One page of finished weeks, newest first. The cursor is a week's key. */
@@ -53,14 +61,26 @@ export async function listWeeks(
     viewer: Account,
     cursor?: string
 ) {
-    const thisWeek = weekKeyAt(clock(), viewer.timezone);
+    const now = clock();
+    const thisWeek = weekKeyAt(now, viewer.timezone);
     const weeks = await readPage(database, {
         userId: viewer.id,
         weekKey: cursor && cursor < thisWeek ? cursor : thisWeek,
     });
-    const items = weeks.slice(0, WEEKS_A_PAGE).map(resultOf);
+    const items = weeks
+        .slice(0, WEEKS_A_PAGE)
+        .map((week) => resultOf(week, now));
     const hasMore = weeks.length > WEEKS_A_PAGE;
     return { items, nextCursor: hasMore ? items.at(-1)!.weekKey : null };
+}
+
+/** So that the recap comes once, whichever device the user opens. */
+export async function markRecapSeen(
+    { database, publisher }: ServiceContext,
+    week: seatRows.UserWeek
+) {
+    await seatRows.markRecapSeen(database, week);
+    publisher.publish([week.userId], 'profile:changed', {});
 }
 
 /** Call it before a block is made or lifted, so that no finished week changes. */
@@ -72,7 +92,12 @@ export async function keepResultsBetween(
     const user = await userRows.find(database, userId);
     if (!user) return;
     const weekKey = weekKeyAt(clock(), user.timezone);
-    await resultRows.recordRivalry(database, { userId, otherId, weekKey });
+    await resultRows.recordRivalry(database, {
+        userId,
+        otherId,
+        weekKey,
+        now: clock(),
+    });
 }
 
 /** Call it while an account that is being deleted still has its blocks. */
@@ -83,5 +108,9 @@ export async function leaveLeague(
     const weekKey = weekKeyAt(clock(), timezone);
     await lockLeagueTotals(database, {});
     await withdrawFromUniversities(database, userId);
-    await resultRows.recordDeparture(database, { userId, weekKey });
+    await resultRows.recordDeparture(database, {
+        userId,
+        weekKey,
+        now: clock(),
+    });
 }

@@ -2,7 +2,7 @@ import { shiftWeekKey, type Span, weekKeyAt } from '@study-timer-friends/rules';
 
 import * as userRows from '@/repositories/account/users';
 import * as markRows from '@/repositories/league/markedWeeks';
-import * as seatRows from '@/repositories/league/seats';
+import type * as seatRows from '@/repositories/league/seats';
 import * as universityRows from '@/repositories/league/universityTotals';
 import * as weekRows from '@/repositories/league/weekRecords';
 import * as totalRows from '@/repositories/league/weekTotals';
@@ -11,7 +11,7 @@ import type { Account } from '@/services/account/accounts';
 import type { ServiceContext } from '@/services/context';
 import { noteTotal } from '@/services/squads/noteTotal';
 
-import { seatFor } from './boardKeys';
+import { joinDivision } from './seating';
 import {
     type Cause,
     countWeek,
@@ -20,29 +20,6 @@ import {
 } from './weekTotals';
 
 type SpanInWeek = Span & { weekKey: string };
-
-async function joinDivision(
-    { database }: ServiceContext,
-    account: Account,
-    weekKey: string
-): Promise<seatRows.HeldSeat> {
-    const seat = seatFor(account);
-    await seatRows.takeSeat(database, {
-        userId: account.id,
-        weekKey,
-        ...seat,
-    });
-    return {
-        minutes: 0,
-        sharedMinutes: 0,
-        longestDayMin: 0,
-        offBoards: null,
-        listed: showsOnBoards(account),
-        settledMinutes: null,
-        ruling: null,
-        ...seat,
-    };
-}
 
 /** Counts and stores a week, under the user's lock. Returns what it read. */
 async function recountWeek(
@@ -140,7 +117,10 @@ export async function reshareCurrentWeeks(
         const [totals] = await totalRows.readTotals(context.database, week);
         if (!totals?.seat) continue;
         const { seat, boards } = totals;
-        if (weekKey >= thisWeek) seat.listed = showsOnBoards(account);
+        // A move to a zone further west can leave this week's division closed.
+        if (weekKey >= thisWeek && context.clock() < seat.closesAt) {
+            seat.listed = showsOnBoards(account);
+        }
         await totalRows.writeWeek(
             context.database,
             totalsToStore(account, weekKey, seat, boards ?? {})

@@ -74,7 +74,8 @@ export async function readSubjectBoard(
 
     // Blocking someone does not close a board that has opened.
     const open = top.length + blockedMinutes.length >= LIMITS.boardOpensAt;
-    const ranked = open && viewer.shareLeaderboards && !board.seat?.offBoards;
+    // As in a division, someone who is hidden still sees their own place.
+    const ranked = open && !board.seat?.offBoards;
     const own =
         ownMinutes === null
             ? null

@@ -1,4 +1,8 @@
-import { toIso } from '@study-timer-friends/rules';
+import {
+    mondayOfWeekKey,
+    toIso,
+    weekSettlesAt,
+} from '@study-timer-friends/rules';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
@@ -106,3 +110,29 @@ it('removes the adds that a block made in 0.1.0 left waiting', async () => {
     const { items } = await mia.call('listSquads');
     expect(items.map(({ id }) => id)).toEqual([stayed.id, friends.id]);
 });
+
+it.each([
+    ['australia/perth', 'Australia/Perth'],
+    ['Nowhere/Known', 'Etc/GMT+12'],
+])(
+    'keeps a division from before bands, which closes by a member in %s',
+    async (zone, takenAs) => {
+        const [mia, far] = [await api.student(), await api.student()];
+        const { weekKey } = await mia.study('Tue 08:00', 60);
+        await far.study('Tue 08:00', 30);
+        await runSql(
+            api.database,
+            `truncate divisions; update users set timezone = '${zone}' where id = '${far.id}'`
+        );
+        await replay('_fair_divisions.sql', /INSERT INTO divisions/);
+
+        await (await api.student()).study('Tue 08:00', 90);
+        api.goTo('Mon+1 09:00');
+        expect((await mia.call('getLastWeek')).result).toMatchObject({
+            weekKey,
+            rank: 2,
+            size: 3,
+            closesAt: toIso(weekSettlesAt(mondayOfWeekKey(weekKey), takenAs)),
+        });
+    }
+);

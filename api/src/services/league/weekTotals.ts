@@ -1,9 +1,7 @@
 import {
     countedByDay,
-    mondayOfWeekKey,
     offBoardsReason,
     scoreWeek,
-    weekSettlesAt,
 } from '@study-timer-friends/rules';
 
 import { merged } from '@/merged';
@@ -53,13 +51,10 @@ export function totalsToStore(
 /** How the user's division is to see the seat, now that its longest day is known. */
 function standingInDivision(
     { clock }: ServiceContext,
-    account: Account,
-    weekKey: string,
     held: seatRows.HeldSeat,
     { longestDayMin, cause }: { longestDayMin: number; cause: Cause }
 ): Pick<seatRows.SeatTotals, 'offBoards' | 'settledMinutes'> {
-    const settlesAt = weekSettlesAt(mondayOfWeekKey(weekKey), account.timezone);
-    if (cause === 'student' && clock() >= settlesAt) {
+    if (cause === 'student' && clock() >= held.closesAt) {
         const { offBoards, settledMinutes, minutes } = held;
         return { offBoards, settledMinutes: settledMinutes ?? minutes };
     }
@@ -92,7 +87,7 @@ export function countWeek(
     );
     const counted = merged(
         merged(seat, { minutes: score.minutes, longestDayMin }),
-        standingInDivision(context, account, weekKey, seat, {
+        standingInDivision(context, seat, {
             longestDayMin,
             cause,
         })

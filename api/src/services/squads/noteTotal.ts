@@ -1,16 +1,13 @@
-import { weekKeyAt } from '@study-timer-friends/rules';
-
 import type { Account } from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 
-/** Anything but a change to the total on show would give away a private session. */
+/** Anything but a change to a total would give away a private session. */
 export function noteTotal(
-    { database, clock, totalsNews }: ServiceContext,
+    { database, totalsNews }: ServiceContext,
     account: Account,
     weekKey: string,
     minutesGained: number
 ) {
-    if (minutesGained === 0 || weekKey !== weekKeyAt(clock(), account.timezone))
-        return;
-    database.afterCommit(() => totalsNews.add(account.id));
+    if (minutesGained === 0) return;
+    database.afterCommit(() => totalsNews.add(account.id, weekKey));
 }

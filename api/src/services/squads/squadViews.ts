@@ -44,11 +44,12 @@ export async function readMates(
 function memberAsSeenBy(
     viewerId: string,
     mate: mateRows.DetailedMate,
+    weekKey: string,
     now: number
 ) {
     const { userId, nickname, role, pending, minutesByWeek } = mate;
     const since = visibleRunningSince(viewerId, mate, now);
-    const minutes = minutesByWeek?.[weekKeyAt(now, mate.timezone)] ?? 0;
+    const minutes = minutesByWeek?.[weekKey] ?? 0;
     return {
         userId,
         nickname,
@@ -80,17 +81,19 @@ export async function readSquad(
     if (!squad) throw new Refusal('not_a_member');
     const { mates, own } = await readMates(context, viewerId, squadId);
     const now = context.clock();
+    // The viewer's, for mates in every zone, so that ranks compare one week.
+    const weekKey = weekKeyAt(now, own.timezone);
     return {
         ...squad,
         role: own.role,
         pending: own.pending,
         addedBy: await findAdder(context, own),
-        weekKey: weekKeyAt(now, own.timezone),
+        weekKey,
         blockedCount: mates.filter((mate) => mate.blockedByViewer).length,
         lastMember: mates.every((mate) => mate === own || mate.pending),
         members: mates
             .filter(({ blockedByViewer }) => !blockedByViewer)
-            .map((mate) => memberAsSeenBy(viewerId, mate, now)),
+            .map((mate) => memberAsSeenBy(viewerId, mate, weekKey, now)),
     };
 }
 

@@ -243,15 +243,15 @@ describe('presence', () => {
         expect(await studyingCount()).toBe(0);
     });
 
-    it("shows a mate's total for the user’s own week", async () => {
+    it("shows a mate's total for the viewer’s week", async () => {
         const ada = await api.student();
         const ben = await api.student({ timezone: 'America/Los_Angeles' });
         const { row } = await squadOf(ada, ben);
         await ada.study('Wed 09:00', 20);
         await ben.study('Wed 09:00', 30);
         api.goTo('Mon+1 15:00');
-        expect((await row(ada, ben))?.weekMinutes).toBe(30);
-        expect((await row(ben, ada))?.weekMinutes).toBe(0);
+        expect((await row(ada, ben))?.weekMinutes).toBe(0);
+        expect((await row(ben, ben))?.weekMinutes).toBe(30);
     });
 });
 

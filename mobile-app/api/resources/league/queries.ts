@@ -58,11 +58,15 @@ export function useUniversityBoard(interest: Interest) {
     );
 }
 
-export function useLastWeek() {
+export function useLastWeek(watched = false) {
     const { client } = useAccountData();
     const weekKey = weekKeyOf(useToday());
     return useQuery({
         queryKey: [...keys.league, weekKey, 'last-week'],
+        refetchInterval: ({ state }) =>
+            watched &&
+            state.data?.result?.final === false &&
+            LIMITS.boardRefreshMs,
         async queryFn() {
             const { data } = await client.getLastWeek();
             if (data.result)
@@ -74,6 +78,7 @@ export function useLastWeek() {
 
 export function usePastWeeks(refetchOnMount: 'always' | false = 'always') {
     const { client } = useAccountData();
+    const lastWeek = shiftWeekKey(weekKeyOf(useToday()), -1);
     return useInfiniteQuery({
         queryKey: [...keys.league, 'weeks'],
         refetchOnMount,
@@ -83,6 +88,14 @@ export function usePastWeeks(refetchOnMount: 'always' | false = 'always') {
             return (await client.listWeeks({ cursor })).data;
         },
         getNextPageParam: ({ nextCursor }) => nextCursor,
+        // Last week can arrive at midnight, or with a late session, and then moves until it is final.
+        refetchInterval({ state }) {
+            const latest = state.data?.pages[0]?.items[0];
+            return (
+                !(latest?.weekKey === lastWeek && latest.final) &&
+                LIMITS.boardRefreshMs
+            );
+        },
     });
 }
 

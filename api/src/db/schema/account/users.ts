@@ -29,6 +29,8 @@ export const users = pgTable(
         /** The last nickname that a moderator took away. */
         resetNickname: text('reset_nickname'),
         suspended: boolean('suspended').notNull().default(false),
+        /** Weeks that a moderator took off the boards, under an earlier account. */
+        weeksOffBoards: text('weeks_off_boards').array(),
         /** Null until onboarding is finished. */
         segment: text('segment').$type<Segment>(),
         schoolId: text('school_id').references(() => schools.id),

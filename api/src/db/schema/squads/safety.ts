@@ -3,6 +3,7 @@ import {
     boolean,
     index,
     integer,
+    jsonb,
     pgTable,
     primaryKey,
     text,
@@ -11,6 +12,7 @@ import {
 
 import { userColumn, users } from '@/db/schema/account/users';
 import { instant } from '@/db/schema/columns';
+import type { voidedTime } from '@/db/schema/league';
 
 import { squads } from './squads';
 
@@ -29,11 +31,19 @@ export const blocks = pgTable(
     ]
 );
 
+type VoidedStretch = Omit<typeof voidedTime.$inferSelect, 'userId'>;
+
 /** What stands against a deleted account, in case its owner signs up again. */
 export const deletedAccounts = pgTable('deleted_accounts', {
     id: uuid('id').primaryKey().defaultRandom(),
     addressHash: text('address_hash').notNull().unique(),
     suspended: boolean('suspended').notNull(),
+    /** What a moderator ruled on the weeks that could still be posted to. */
+    voidedTime: jsonb('voided_time')
+        .$type<VoidedStretch[]>()
+        .notNull()
+        .default([]),
+    weeksOffBoards: text('weeks_off_boards').array().notNull().default([]),
     expiresAt: instant('expires_at').notNull(),
 });
 
