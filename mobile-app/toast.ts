@@ -4,8 +4,8 @@ import { haptic } from '@/device/haptics';
 import { metrics, palettes, typeScale } from '@/theme';
 
 const SHOWN_MS = 3000;
-// Clear of the tallest status bar.
-const FROM_TOP = 64;
+// From the safe area, so that it lies over the header and no row.
+const FROM_TOP = 6;
 
 export function toast(message: string, tone: 'success' | 'error' = 'success') {
     haptic(tone);

@@ -129,8 +129,22 @@ export type Contact = { onPress?(): void } & (
     | { state: 'loading' | 'failed' | 'unset' }
 );
 
+/** One of the user's squads, of which someone is an admin. */
+export interface SquadRun {
+    id: string;
+    name: string;
+    /** The user was an admin first. */
+    removable: boolean;
+}
+
+export type AfterBlock = {
+    step: 'leave' | 'demote' | 'remove';
+    squads: SquadRun[];
+};
+
 export interface SafetyActions {
-    block(person: Person): Promise<void>;
+    listRunBy(person: Person): Promise<SquadRun[]>;
+    block(person: Person, then?: AfterBlock): Promise<void>;
     report(person: Person, reason: ReportReason, text: string): Promise<void>;
 }
 

@@ -25,8 +25,13 @@ export const REFUSALS = {
     account_deleted: [401, 'This account was deleted.'],
     onboarding_required: [403, 'Finish setting up your account first.'],
     account_suspended: [403, 'A moderator has suspended this account.'],
+    address_not_allowed: [403, 'Use the address that your school has listed.'],
     not_a_member: [403, 'You are not in this squad.'],
     not_an_admin: [403, 'Only a squad admin can do that.'],
+    earlier_admin: [
+        403,
+        'They were an admin before you, so you cannot do that.',
+    ],
     blocked: [403, 'You cannot do that with this person.'],
     left_squad: [
         403,
@@ -86,7 +91,7 @@ export const REFUSALS = {
     not_json: [415, 'Send the request as JSON.'],
     too_many_codes: [
         429,
-        `Too many codes went to that address. Enter one that you asked for, or try again in ${LIMITS.codeWindowMin} minutes.`,
+        `Too many codes went to that address. Enter one that you asked for, or the long code in any of those e-mails.`,
     ],
     too_many_requests: [429, 'Too many requests. Try again in a few minutes.'],
     internal: [500, 'Something went wrong on our side. Try again.'],

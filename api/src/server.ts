@@ -45,7 +45,9 @@ export interface ServerOptions {
     logger?: boolean | Pick<FastifyLoggerOptions, 'level' | 'stream'>;
     /** Seeds sample accounts. Only for a database that is thrown away. */
     demo?: boolean;
-    /** The operator's address, for the Privacy page. */
+    /** Domains and whole addresses, in lower case. Without it, anyone may sign up. */
+    allowedAddresses?: string[];
+    /** The operator's address, for the Privacy page and for news of reports. */
     contactEmail?: string;
     /** In place of the key that the server makes and keeps in the database. */
     addressKey?: string;
@@ -72,6 +74,7 @@ export async function buildServer({
     trustProxy = false,
     logger = false,
     demo = false,
+    allowedAddresses,
     contactEmail,
     addressKey,
 }: ServerOptions): Promise<FastifyInstance> {
@@ -113,6 +116,7 @@ export async function buildServer({
         histograms: createHistogramCache(database, clock),
         totalsNews: createTotalsNews(database, publisher, clock, onFailure),
         addressKey: addressKey ?? (await storedAddressKey(database)),
+        allowedAddresses: allowedAddresses ? new Set(allowedAddresses) : null,
         contactEmail: contactEmail ?? null,
     };
     app.addHook('onClose', async () => context.codeSender.close());

@@ -13,11 +13,14 @@ export async function startMailServer(options: SMTPServerOptions = {}) {
             for (const connection of server.connections) connection.close();
         },
         inbox: [] as { to: string[]; text: string }[],
-        codesFor: (email: string) =>
-            mail.inbox
-                .filter(({ to }) => to.includes(email))
-                .map(({ text }) => /code is (\d{6})/.exec(text)![1]!),
+        codesFor: (email: string) => find(email, /code is (\d{6})/),
+        longCodesFor: (email: string) =>
+            find(email, /^((?:[A-Z]{4}-){3}[A-Z]{4})\r?$/m),
     };
+    const find = (email: string, pattern: RegExp): string[] =>
+        mail.inbox
+            .filter(({ to }) => to.includes(email))
+            .map(({ text }) => pattern.exec(text)![1]!);
     const server = new SMTPServer({
         authOptional: true,
         disabledCommands: ['STARTTLS'],

@@ -54,9 +54,8 @@ test('create a squad, copy its invite, and join with it as pasted', async () => 
     await joiner.type('Invite code', invite);
     await joiner.role('heading', '12 <Chem> 🧪').waitFor();
     await founder.see('Joiner');
-    await founder.tap('Leave squad');
-    await founder.tap('Leave');
-    await founder.see('Make someone else an admin before you leave.');
+    await founder.see(/^You’re its only admin/);
+    expect(await founder.role('button', /^Leave/).count()).toBe(0);
 });
 
 test('the live dot comes, outlasts a locked phone, and goes with sharing', async () => {
@@ -151,6 +150,7 @@ test('a blocked person vanishes from squad and boards, and cannot cheer', async 
     await adminPhone.tap('Settings');
     await adminPhone.tap('Blocked people');
     await adminPhone.tap('Unblock');
+    await adminPhone.tap('Unblock');
     await dot(memberPhone, 'Blocker').waitFor();
 });
 
@@ -171,7 +171,8 @@ test('someone added by nickname shares nothing until the user taps Stay', async 
     await phone.see('Remove');
     expect(await phone.role('button', 'Make admin').count()).toBe(0);
     await phone.tap('Cancel');
-    await openSquad(added);
+    await added.tab('Squads, 1 waiting');
+    await added.tap('View');
     await added.tap('Stay');
     await dot(phone, 'Newcomer').waitFor();
 
@@ -258,8 +259,8 @@ test('a student sees who added them, blocks and reports in one go, and clears th
         nickname: 'Target',
     });
     const phone = await student.phone();
-    await phone.tab('Squads');
-    await phone.tap(/^Taunt/);
+    await phone.tab('Squads, 1 waiting');
+    await phone.tap('View');
     await phone.see('Stranger added you');
     await phone.tap('Block or report');
     await phone.tap('Block');

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import type { BrowserContext } from 'playwright-core';
 
 import { serveBrowserApp } from '@/cli/browserApp';
-import { buildServer } from '@/server';
+import { buildServer, type ServerOptions } from '@/server';
 
 import { at } from '../../testing/clock';
 import { openTestDatabase } from '../../testing/database';
@@ -30,7 +30,11 @@ export async function startServer(options: {
     const codes = new Map<string, string>();
     const { database, discard } = await openTestDatabase();
     let moving = Promise.resolve();
-    async function listen(folder: string, port: number) {
+    async function listen(
+        folder: string,
+        port: number,
+        changes?: Partial<ServerOptions>
+    ) {
         const app = await buildServer({
             database,
             clock: now,
@@ -45,6 +49,7 @@ export async function startServer(options: {
                           codes.set(email, code);
                       },
                   },
+            ...changes,
         });
         app.addHook('onRequest', () => moving);
         await serveBrowserApp(app, folder);
@@ -80,9 +85,9 @@ export async function startServer(options: {
         signUp: (answers: Answers) => signUp(url, answers, { codeFor }),
         stop,
         /** At the same address and on the same data, with any build of the app. */
-        async restart(folder = WEB_EXPORT) {
+        async restart(folder = WEB_EXPORT, changes?: Partial<ServerOptions>) {
             await stop();
-            app = await listen(folder, port);
+            app = await listen(folder, port, changes);
         },
         async close() {
             await app.close();

@@ -66,10 +66,12 @@ async function leave(account: Account, erasing: string[], notice?: string) {
     if (state.phase !== 'signedIn' || state.account !== account) return;
     state.stop();
     become({ phase: 'launching' });
+    // The token first: another tab would fetch again what it saw erased.
     await Promise.allSettled([
-        account.storage.close(erasing),
+        account.storage.close([]),
         storeCredentials(null),
     ]);
+    await Promise.allSettled([account.storage.close(erasing)]);
     await showWelcome(account, notice ?? null);
 }
 
@@ -125,6 +127,9 @@ export function launch(): Promise<void> {
                 state.stop();
                 become({ phase: 'launching' });
                 await state.account.storage.close([]);
+                // Another tab may have signed out, and this one stored more meanwhile.
+                if ((await readCredentials())?.userId !== state.account.userId)
+                    await state.account.storage.close(ERASED_AT_SIGN_OUT);
             }
             await openStoredAccount();
         })

@@ -83,6 +83,7 @@ export async function openAccountData(options: AccountOptions) {
         client: createClient({
             ...options,
             onOutcome: (outage) => status.setState({ outage }),
+            onShutOut: (shutOut) => status.setState({ shutOut }),
         }),
     };
 }

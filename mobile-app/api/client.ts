@@ -23,6 +23,8 @@ interface ClientOptions {
     transport?: AxiosAdapter;
     onOutcome?: (outage: Outage | null) => void;
     onUnauthorised?: (code: string) => void;
+    /** With the server's words on which address to use. */
+    onShutOut?: (message: string) => void;
 }
 
 function isJson({ data }: AxiosResponse): boolean {
@@ -80,6 +82,7 @@ export function createClient(options: ClientOptions): Client {
             throw new Busy(message, status);
         }
         if (status === 401) onUnauthorised?.(code);
+        if (code === 'address_not_allowed') options.onShutOut?.(message);
         throw new Refusal(status, code, message);
     });
     return client;

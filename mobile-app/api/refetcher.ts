@@ -11,7 +11,7 @@ const STALE_AFTER = {
     league: [keys.league],
     squads: [keys.squads],
     /** Everything that shows a name, or hides one. */
-    people: [keys.squads, keys.league, keys.blocks],
+    people: [keys.squads, keys.league, keys.blocks, keys.adders],
 };
 
 export type Topic = keyof typeof STALE_AFTER;

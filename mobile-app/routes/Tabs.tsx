@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type IconName, usePalette } from '@/components/kit/Appearance';
 import { Icon } from '@/components/kit/Icon';
 import { BareTap, IconTap } from '@/components/kit/Tap';
+import { useWaitingAdds } from '@/screenData/squads/squads';
 import { metrics } from '@/theme';
 
 import { LeagueRoute } from './league';
@@ -50,6 +51,7 @@ function TabButton(props: BottomTabBarButtonProps) {
 
 export function Tabs({ navigation }: AppRoute<'Tabs'>) {
     const palette = usePalette();
+    const adds = useWaitingAdds();
     const { bottom } = useSafeAreaInsets();
     return (
         <Tab.Navigator
@@ -88,7 +90,23 @@ export function Tabs({ navigation }: AppRoute<'Tabs'>) {
             <Tab.Screen name="Focus" component={FocusRoute} />
             <Tab.Screen name="Plan" component={PlanRoute} />
             <Tab.Screen name="Progress" component={ProgressRoute} />
-            <Tab.Screen name="Squads" component={SquadsRoute} />
+            <Tab.Screen
+                name="Squads"
+                component={SquadsRoute}
+                options={
+                    adds > 0
+                        ? {
+                              tabBarBadge: adds,
+                              tabBarBadgeStyle: {
+                                  backgroundColor: palette.primary,
+                                  color: palette.onPrimary,
+                                  fontFamily: metrics.font,
+                              },
+                              tabBarAccessibilityLabel: `Squads, ${adds} waiting`,
+                          }
+                        : undefined
+                }
+            />
             <Tab.Screen name="League" component={LeagueRoute} />
         </Tab.Navigator>
     );

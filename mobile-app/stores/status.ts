@@ -15,6 +15,8 @@ export interface Status {
     /** Null when the API answered the latest call. */
     outage: Outage | null;
     socketConnected: boolean;
+    /** Why the server no longer takes this account's address, until a socket is let in. */
+    shutOut: string | null;
     storageFailing: boolean;
     /** The last launch or return to the foreground. */
     reopenedAt: number;
@@ -34,6 +36,7 @@ export function createStatusStore(now: number) {
     return createStore<Status>(() => ({
         outage: null,
         socketConnected: false,
+        shutOut: null,
         storageFailing: false,
         reopenedAt: now,
 

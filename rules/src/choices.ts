@@ -8,3 +8,6 @@ export const REPORT_REASONS = [
     'other',
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** In place of a name that someone blocked wrote, or that a stranger's add would show. */
+export const NEUTRAL_SQUAD_NAME = 'Study squad';

@@ -1,3 +1,4 @@
+export * from './account/longCode';
 export * from './browserFiles';
 export * from './calendar';
 export * from './choices';

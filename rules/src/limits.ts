@@ -30,6 +30,7 @@ export const LIMITS = {
     tasksPerDay: 200,
     squadsPerUser: 50,
     pendingAddsPerUser: 5,
+    addsPerPairWeek: 3,
     squadMembers: 50,
     divisionSeats: 30,
     boardRows: 50,

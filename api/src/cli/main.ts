@@ -55,6 +55,12 @@ async function main(): Promise<void> {
             allowLargeRemoval: flags['allow-large-removal'],
         });
     }
+    if (command === 'backup' || command === 'restore') {
+        const [file] = files;
+        if (!file || files.length > 1)
+            throw usageError(`${command} takes one file.`);
+        return (await import('./backups'))[command](settings, file);
+    }
     if (command === 'console' && files.length === 0) {
         return (await import('./sqlConsole')).runSqlConsole(settings);
     }

@@ -7,6 +7,7 @@ import { buildServer } from '@/server';
 
 import { serveBrowserApp } from './browserApp';
 import { refuseUnsafeExposure } from './exposure';
+import { openOperatorDoor } from './operatorDoor';
 import type { Settings } from './settings';
 import { drain, stopSignal } from './shutdown';
 import { describeStorage, openStorage } from './storage';
@@ -64,7 +65,12 @@ export async function serve(settings: Settings, options: ServeOptions) {
     const database = inMemory
         ? await openDatabase({ kind: 'memory' })
         : await openStorage(settings);
+    // The samples' addresses are at example.com.
+    const allowedAddresses = options.demo
+        ? undefined
+        : settings.ALLOWED_EMAIL_DOMAINS;
     let app: FastifyInstance | undefined;
+    let closeDoor: (() => Promise<void>) | undefined;
     try {
         app = await buildServer({
             database,
@@ -73,10 +79,13 @@ export async function serve(settings: Settings, options: ServeOptions) {
             trustProxy: settings.TRUST_PROXY?.join(','),
             logger: { level: settings.LOG_LEVEL },
             demo: options.demo,
+            allowedAddresses,
             contactEmail: settings.CONTACT_EMAIL,
             addressKey: settings.ADDRESS_HASH_KEY,
         });
         if (!options.apiOnly) await serveBrowserApp(app, BROWSER_APP);
+        if (!inMemory && !settings.DATABASE_URL)
+            closeDoor = await openOperatorDoor(database, settings.DATA_DIR);
         const stopped = stopSignal();
         const url = await listen(app, settings);
         print(`Study Timer Friends is running at ${url}`);
@@ -86,6 +95,10 @@ export async function serve(settings: Settings, options: ServeOptions) {
                 : `Data is kept in ${describeStorage(settings)}.`
         );
         print(SIGN_IN_NOTES[codeDelivery.kind]);
+        if (!allowedAddresses)
+            print(
+                'ALLOWED_EMAIL_DOMAINS is not set, so anyone who can reach this server can sign up.'
+            );
         if (options.demo) {
             print(
                 'demo@example.com with code 000000 is a sample account, and its classmates are samples too.'
@@ -93,6 +106,7 @@ export async function serve(settings: Settings, options: ServeOptions) {
         }
         await stopped;
     } finally {
+        await closeDoor?.();
         if (app) await drain(app);
         await database.close();
     }

@@ -1,3 +1,4 @@
+import { emailProblem, tidyEmail } from '@study-timer-friends/rules';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
@@ -12,6 +13,10 @@ function isAddressOrRange(text: string): boolean {
         Number(bits) <= mostBits
     );
 }
+
+const isDomainOrAddress = (entry: string) =>
+    !entry.includes('*') &&
+    !emailProblem(entry.includes('@') ? entry : `name@${entry}`);
 
 const urlStarting = (scheme: RegExp, example: string) =>
     z
@@ -48,6 +53,19 @@ const settingsSchema = z.object({
         .string()
         .regex(/^.+@.+$/, 'must hold an e-mail address')
         .default('Study Timer Friends <no-reply@localhost>'),
+    ALLOWED_EMAIL_DOMAINS: z
+        .string()
+        .transform((list) =>
+            list
+                .split(',')
+                .map((entry) => tidyEmail(entry).replace(/^@/, ''))
+                .filter(Boolean)
+        )
+        .refine(
+            (entries) => entries.length > 0 && entries.every(isDomainOrAddress),
+            'must list exact domains or whole addresses, like school.edu.au,tutor@example.com'
+        )
+        .optional(),
     CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
     ADDRESS_HASH_KEY: z
         .string()

@@ -1,22 +1,15 @@
 import { Console } from 'node:console';
-import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-import type { Database } from '@/db/database';
-
+import { type Results, UnsafeWhileServedError } from './operatorDoor';
+import { reachStorage } from './reachStorage';
 import type { Settings } from './settings';
-import { openStorage } from './storage';
 import { print, printFailure } from './terminal';
 
-async function runStatement(database: Database, statement: string) {
-    try {
-        // A line with several statements has a result for each.
-        for (const { rows } of [await database.sql.execute(statement)].flat()) {
-            if (rows.length > 0) new Console(process.stdout).table(rows);
-            else print('Done. No rows to show.');
-        }
-    } catch (error) {
-        printFailure(error);
+function printResults(results: Results) {
+    for (const rows of results) {
+        if (rows.length > 0) new Console(process.stdout).table(rows);
+        else print('Done. No rows to show.');
     }
 }
 
@@ -25,12 +18,7 @@ export async function runSqlConsole(settings: Settings) {
     if (settings.DATABASE_URL) {
         throw new Error('On PostgreSQL, use psql "$DATABASE_URL" instead.');
     }
-    if (!existsSync(settings.DATA_DIR)) {
-        throw new Error(
-            `There is no database in ${settings.DATA_DIR}. Set DATA_DIR to the server's.`
-        );
-    }
-    const database = await openStorage(settings);
+    const storage = await reachStorage(settings);
     const interactive = process.stdin.isTTY;
     const lines = createInterface({
         input: process.stdin,
@@ -45,16 +33,24 @@ export async function runSqlConsole(settings: Settings) {
     for await (const line of lines) {
         statement += `${line}\n`;
         if (line.trimEnd().endsWith(';')) {
-            await runStatement(database, statement);
+            const sql = statement;
             statement = '';
+            try {
+                printResults(await storage.run({ sql }));
+            } catch (error) {
+                printFailure(error);
+                // What follows was meant to be undone by a ROLLBACK.
+                if (error instanceof UnsafeWhileServedError) break;
+            }
         }
         if (open) lines.prompt();
     }
+    lines.close();
     // Half a statement may be a DELETE without its WHERE.
     if (statement.trim()) {
         printFailure(
             'The last statement did not end with ";" and was not run.'
         );
     }
-    await database.close();
+    await storage.close();
 }

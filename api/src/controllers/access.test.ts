@@ -5,6 +5,7 @@ import {
     listOperations,
     type Operation,
 } from '../../test/client';
+import { runSql } from '../../test/database';
 import { furnishedStudent } from '../../test/everyRoute';
 import { setUpApi, type Student, totalsNewsSent } from '../../test/harness';
 
@@ -128,6 +129,7 @@ describe('everything that a squad mate can receive', () => {
         const who = { userId: student.id, nickname: student.nickname };
         expect(seen.inSquad).toEqual({
             ...who,
+            removable: false,
             role: 'admin',
             pending: false,
             studying: true,
@@ -135,7 +137,7 @@ describe('everything that a squad mate can receive', () => {
             weekMinutes: 58,
             cheered: false,
         });
-        expect(seen.inSquadList).toEqual(who);
+        expect(seen.inSquadList).toEqual({ ...who, cheered: false });
         expect(seen.toldOfTotal).toBe(true);
         expect(seen.inDivision).toEqual({
             ...who,
@@ -210,7 +212,8 @@ describe('everything that a squad mate can receive', () => {
         const seen = await observe(async ({ student, mate, inputs }) => {
             const { id } = inputs.getSquad;
             await student.call('makeSquadAdmin', inputs.makeSquadAdmin);
-            await mate.call('removeSquadMember', { id, userId: student.id });
+            await student.call('removeSquadMember', { id, userId: student.id });
+            await runSql(api.database, 'truncate departures');
             await mate.call('addSquadMember', {
                 id,
                 nickname: student.nickname,

@@ -1,9 +1,11 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@study-timer-friends/rules';
+import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '@/errors';
 import { requireProfile } from '@/services/account/accounts';
 import { authenticate } from '@/services/account/tokens';
+import type { ServiceContext } from '@/services/context';
 import { recountMarkedWeeks } from '@/services/league/scores';
 import { saveLongPause } from '@/services/timer/interimSaves';
 
@@ -20,8 +22,11 @@ import { safetyRoutes } from './squads/safety';
 import { squadRoutes } from './squads/squads';
 import { catalogueRoutes } from './studies';
 import { timerRoutes } from './timer';
+import { createTurns } from './turns';
 
 const CALLS_PER_MINUTE = 1200;
+// The app sends its writes one at a time.
+const WAITING_WRITES = 60;
 
 const profileRoutes: Routes = async (app, options) => {
     app.addHook('onRequest', async ({ caller }) => {
@@ -38,31 +43,50 @@ const profileRoutes: Routes = async (app, options) => {
     app.register(safetyRoutes, options);
 };
 
+async function identify(context: ServiceContext, request: FastifyRequest) {
+    const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '');
+    request.caller = await authenticate(
+        context,
+        bearer?.[1],
+        request.routeOptions.config
+    );
+}
+
+async function catchUp(context: ServiceContext, { caller }: FastifyRequest) {
+    // The console cannot call the API, so any request follows up a voiding.
+    if (caller.weeksAreMarked) await recountMarkedWeeks(context);
+    // So that the caller's own read never misses a long pause.
+    if ((caller.timerSaveAt ?? Infinity) <= context.clock())
+        await saveLongPause(context, caller.id);
+}
+
 const signedInRoutes: Routes = async (app, options) => {
+    const { context } = options;
     app.decorateRequest('caller');
-    app.addHook('onRequest', async (request) => {
-        const bearer = /^Bearer (\S+)$/i.exec(
-            request.headers.authorization ?? ''
-        );
-        request.caller = await authenticate(
-            options.context,
-            bearer?.[1],
-            request.routeOptions.config
-        );
-    });
+    app.addHook('onRequest', (request) => identify(context, request));
     await app.register(rateLimit, {
         max: CALLS_PER_MINUTE,
         timeWindow: MINUTE_MS,
         keyGenerator: ({ caller }) => caller.id,
         errorResponseBuilder: () => new Refusal('too_many_requests'),
     });
-    // The console cannot call the API, so any request follows up a voiding.
-    app.addHook('preHandler', async ({ caller }) => {
-        if (caller.weeksAreMarked) await recountMarkedWeeks(options.context);
-        // So that the caller's own read never misses a long pause.
-        if ((caller.timerSaveAt ?? Infinity) <= options.context.clock())
-            await saveLongPause(options.context, caller.id);
+    const reading = createTurns({ atOnce: 2, longestLine: CALLS_PER_MINUTE });
+    const writing = createTurns({ atOnce: 1, longestLine: WAITING_WRITES });
+    app.addHook('onRoute', (route) => {
+        const { handler } = route;
+        const inTurn = ['GET', 'HEAD'].includes(String(route.method))
+            ? reading
+            : writing;
+        route.handler = (request, reply) =>
+            inTurn(request.caller.id, async (waited) => {
+                // What went before may have changed the account, or ended it.
+                if (waited && inTurn === writing)
+                    await identify(context, request);
+                await catchUp(context, request);
+                return handler.call(app, request, reply);
+            });
     });
+
     app.register(accountRoutes, options);
     app.register(exportRoutes, options);
     app.register(catalogueRoutes, options);

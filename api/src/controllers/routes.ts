@@ -11,6 +11,8 @@ declare module 'fastify' {
     interface FastifyContextConfig {
         /** A suspended account may still call this route. */
         allowSuspended?: boolean;
+        /** The same for an account whose address is no longer allowed. */
+        allowShutOut?: boolean;
     }
 }
 

@@ -13,6 +13,9 @@ interface RowsResult extends PgQueryResultHKT {
 
 export type SqlHandle = PgDatabase<RowsResult>;
 
+/** Runs on one connection, before any migration. */
+export type Preparation = (sql: SqlHandle) => Promise<void>;
+
 /** One database engine, open and migrated. */
 export interface Driver {
     sql: SqlHandle;

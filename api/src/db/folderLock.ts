@@ -7,6 +7,14 @@ const { tryLock } = createRequire(import.meta.url)('fs-native-extensions') as {
     tryLock(descriptor: number): boolean;
 };
 
+export class FolderInUseError extends Error {
+    constructor(folder: string) {
+        super(
+            `The embedded database in ${folder} is in use. Stop the server that has it open, then try again.`
+        );
+    }
+}
+
 /**
  * Claims a data folder and returns the function that gives it back. The lock
  * is the operating system's, so it ends with the process, however that ends.
@@ -15,7 +23,5 @@ export function lockFolder(folder: string): () => void {
     const descriptor = openSync(join(folder, 'lock'), 'a');
     if (tryLock(descriptor)) return () => closeSync(descriptor);
     closeSync(descriptor);
-    throw new Error(
-        `The embedded database in ${folder} is in use. Stop the server that has it open, then try again.`
-    );
+    throw new FolderInUseError(folder);
 }

@@ -2,7 +2,12 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
-import { type Driver, MIGRATIONS, type SqlHandle } from './driver';
+import {
+    type Driver,
+    MIGRATIONS,
+    type Preparation,
+    type SqlHandle,
+} from './driver';
 import { refuseNewerSchema } from './schemaVersion';
 
 const MIGRATION_LOCK = 7_001;
@@ -13,13 +18,17 @@ const QUERY_TIMEOUT_MS = 30_000;
 // is reported. Without a listener the event would end the process.
 function ignoreLostConnection() {}
 
-async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
+async function migrateAlone(
+    connection: pg.ClientConfig,
+    prepare?: Preparation
+): Promise<void> {
     const client = new pg.Client(connection);
     client.on('error', ignoreLostConnection);
     await client.connect();
     try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
         const sql = drizzle(client);
+        await prepare?.(sql as SqlHandle);
         await migrate(sql, MIGRATIONS);
         const name = `The PostgreSQL database "${client.database}"`;
         await refuseNewerSchema(sql as SqlHandle, name);
@@ -30,13 +39,14 @@ async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
 
 export async function openPostgres(
     url: string,
-    connectTimeoutMs = CONNECT_TIMEOUT_MS
+    connectTimeoutMs = CONNECT_TIMEOUT_MS,
+    prepare?: Preparation
 ): Promise<Driver> {
     const connection = {
         connectionString: url,
         connectionTimeoutMillis: connectTimeoutMs,
     };
-    await migrateAlone(connection);
+    await migrateAlone(connection, prepare);
 
     const pool = new pg.Pool({
         ...connection,

@@ -28,8 +28,17 @@ const WITHOUT_BLOCKER = [
     { nickname: 'member', rank: 2 },
 ];
 
+/** Someone who was added now gets neither the name nor anyone's dot. */
+const BEFORE_STAY = {
+    items: [
+        { name: 'Study squad', pending: true, memberCount: 3, studying: [] },
+    ],
+};
+
 /** Where a later rule changes a reply on purpose, by release, reader and path. */
 const CHANGED_SINCE: Record<string, object> = {
+    '0.1.0 friend /squads': BEFORE_STAY,
+    '0.2.0 friend /squads': BEFORE_STAY,
     // A block now takes each of the pair off the other's boards.
     '0.1.0 blocked /league/division': { rank: 1, items: WITHOUT_BLOCKER },
     '0.1.0 blocked /league/subjects/hsc-chemistry': {

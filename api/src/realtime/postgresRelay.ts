@@ -31,6 +31,9 @@ export async function relayThroughPostgres(
         connectionString: url,
         max: 2,
         connectionTimeoutMillis: 5 * SECOND_MS,
+        // The listener sends nothing, so a firewall would drop it unnoticed.
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 30 * SECOND_MS,
     });
     // Unheard, the error from a lost connection would end the process.
     pool.on('error', onFailure);

@@ -16,7 +16,6 @@ export async function attachSocketServer(
     onFailure: OnFailure
 ) {
     const io = new Server(app.server, {
-        transports: ['websocket'],
         serveClient: false,
         maxHttpBufferSize: MAX_MESSAGE_BYTES,
     });

@@ -17,6 +17,8 @@ export interface ServiceContext {
     totalsNews: TotalsNews;
     /** Keys the hash under which a deleted account's record is held. */
     addressKey: string;
-    /** The operator's address, for the Privacy page. */
+    /** Domains and whole addresses, in lower case. Null admits everyone. */
+    allowedAddresses: Set<string> | null;
+    /** The operator's address, for the Privacy page and for news of reports. */
     contactEmail: string | null;
 }

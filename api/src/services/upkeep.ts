@@ -3,6 +3,8 @@ import { SECOND_MS } from '@study-timer-friends/rules';
 import { forgetDeletedAccounts } from '@/services/account/deletedAccounts';
 import { forgetExpiredCodes } from '@/services/account/signIn';
 import { forgetOrphanedTokens } from '@/services/account/tokens';
+import { forgetOldAdds } from '@/services/squads/adds';
+import { alertOperator } from '@/services/squads/reports';
 
 import { followModerator } from './account/moderation';
 import type { ServiceContext } from './context';
@@ -15,26 +17,38 @@ export async function forgetExpired(context: ServiceContext) {
     await forgetOrphanedTokens(context);
     await forgetOldSightings(context);
     await forgetDeletedAccounts(context);
+    await forgetOldAdds(context);
 }
 
 const LOOK_EVERY_MS = 2 * SECOND_MS;
+
+/** Runs `work` every so often, one run at a time. */
+function repeat(work: () => Promise<unknown>) {
+    let running: Promise<unknown> | null = null;
+    const run = () => (running ??= work().finally(() => (running = null)));
+    const timer = setInterval(run, LOOK_EVERY_MS).unref();
+    return {
+        run,
+        async stop() {
+            clearInterval(timer);
+            await running;
+        },
+    };
+}
 
 /** Does the work that no request brings. Returns what stops it. */
 export async function watchForDueWork(
     context: ServiceContext,
     onFailure: (error: unknown) => void
 ) {
-    let looking: Promise<void> | null = null;
-    const look = () =>
-        (looking ??= followModerator(context)
+    const due = repeat(() =>
+        followModerator(context)
             .catch(onFailure)
             .then(() => saveLongPauses(context, onFailure))
             .catch(onFailure)
-            .finally(() => (looking = null)));
-    await look();
-    const timer = setInterval(look, LOOK_EVERY_MS).unref();
-    return async () => {
-        clearInterval(timer);
-        await looking;
-    };
+    );
+    // Apart, since a slow relay must hold up no timer.
+    const alerts = repeat(() => alertOperator(context).catch(onFailure));
+    await due.run();
+    return async () => void (await Promise.all([due.stop(), alerts.stop()]));
 }

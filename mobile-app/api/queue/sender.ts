@@ -20,11 +20,11 @@ function backoffMs(failedRounds: number): number {
     return Math.min(ceiling, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 }
 
-/** A write waits out a lost sign-in or a suspension. */
+/** A write waits out a lost sign-in, a suspension, or an address that is shut out. */
 const isFinal = (error: unknown): error is Refusal =>
     error instanceof Refusal &&
     error.status !== 401 &&
-    error.code !== 'account_suspended';
+    !['account_suspended', 'address_not_allowed'].includes(error.code);
 
 interface SenderOptions {
     /** Takes an announcement that could not be made out of the queue. */

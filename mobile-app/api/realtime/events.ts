@@ -22,7 +22,7 @@ export function listenForEvents(
     reactions: Reactions
 ) {
     source.on('connect', () => {
-        status.setState({ socketConnected: true });
+        status.setState({ socketConnected: true, shutOut: null });
         reactions.onConnect();
     });
     source.on('disconnect', () => status.setState({ socketConnected: false }));

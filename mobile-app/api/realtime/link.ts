@@ -15,7 +15,8 @@ export function openLink(
 ) {
     const socket = io(API_URL || '/', {
         auth: { token: account.token },
-        transports: ['websocket'],
+        transports: ['websocket', 'polling'],
+        tryAllTransports: true,
         reconnectionDelayMax: LONGEST_BACKOFF_MS,
         timeout: CONNECT_TIMEOUT_MS,
         forceNew: true,
@@ -36,6 +37,11 @@ export function openLink(
     }
     socket.on('disconnect', retryIfSentAway);
     socket.on('connect_error', retryIfSentAway);
+
+    // A filter may also hold a WebSocket open in silence, which only times out.
+    socket.on('connect_error', ({ message }) => {
+        if (message === 'timeout') socket.io.opts.transports?.reverse();
+    });
 
     // Some school networks pass ordinary calls and no sockets.
     let outcomeAwaited = true;

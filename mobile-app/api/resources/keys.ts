@@ -14,6 +14,7 @@ export const keys = {
     squads: ['squads'],
     squadDetails: ['squads', 'detail'],
     blocks: ['blocks'],
+    adders: ['adders'],
     /** Searches and the like, which are never stored on the device. */
     lookup: ['lookup'],
     nicknames: ['lookup', 'nickname'],

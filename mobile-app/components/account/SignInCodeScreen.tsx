@@ -10,10 +10,14 @@ import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
 import { useSubmit } from '@/hooks/useSubmit';
 
+import { LongCodeSheet } from './LongCodeSheet';
+
 interface Props {
     instruction: string;
     /** Why no new code was sent on the user's way here. */
     initialProblem: string | null;
+    /** Only an e-mail has one. */
+    hasLongCode: boolean;
     onVerify(code: string): Promise<void>;
     /** Whether that failure means that the code is no good. */
     isSpent(error: unknown): boolean;
@@ -27,12 +31,14 @@ function digitsOf(typed: string): string {
 export function SignInCodeScreen({
     instruction,
     initialProblem,
+    hasLongCode,
     onVerify,
     isSpent,
     onResend,
 }: Props) {
     const [code, setCode] = useState('');
     const [problem, setProblem] = useState(initialProblem);
+    const [usingLong, setUsingLong] = useState(false);
     const verify = useSubmit((complete: string) =>
         onVerify(complete).catch((error) => {
             if (isSpent(error)) setCode('');
@@ -76,7 +82,20 @@ export function SignInCodeScreen({
                     busy={verify.busy || resend.busy}
                     onPress={resend.submit}
                 />
+                {hasLongCode && (
+                    <Button
+                        kind="plain"
+                        title="Use the long code"
+                        onPress={() => setUsingLong(true)}
+                    />
+                )}
             </View>
+            {usingLong && (
+                <LongCodeSheet
+                    onVerify={onVerify}
+                    onClose={() => setUsingLong(false)}
+                />
+            )}
         </Page>
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
@@ -11,6 +11,8 @@ import { ContactRow } from './ContactRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
 
 interface Props {
+    title: string;
+    description: string;
     contact: Contact;
     exportSheet(onClose: () => void): ReactNode;
     onSignOut(): void;
@@ -22,19 +24,22 @@ export function SuspendedScreen({
     exportSheet,
     onSignOut,
     onDeleteAccount,
+    ...words
 }: Props) {
+    const [exporting, setExporting] = useState(false);
     return (
         <OverlayPage>
             <Page>
-                <EmptyState
-                    icon="account-lock-outline"
-                    title="This account is suspended"
-                    description="A moderator has suspended it. Your sessions and points are kept. If this seems wrong, get in touch."
-                />
+                <EmptyState icon="account-lock-outline" {...words} />
                 <Group>
                     <ContactRow contact={contact} />
                 </Group>
                 <Group>
+                    <Row
+                        icon="export-variant"
+                        title="Export your data"
+                        onPress={() => setExporting(true)}
+                    />
                     <Row
                         icon="logout"
                         title="Sign out"
@@ -46,6 +51,7 @@ export function SuspendedScreen({
                         onDelete={onDeleteAccount}
                     />
                 </Group>
+                {exporting && exportSheet(() => setExporting(false))}
             </Page>
         </OverlayPage>
     );

@@ -39,7 +39,13 @@ export function CodeCells(props: Props) {
             rootStyle={styles.cells}
             textInputStyle={styles.unseen}
             onChangeText={(typed) => {
-                const code = tidy(typed).slice(0, length);
+                // A whole code that is pasted lands after what is there, and replaces it.
+                const added = typed.startsWith(props.value)
+                    ? tidy(typed.slice(props.value.length))
+                    : '';
+                const code = (
+                    added.length >= length ? added : tidy(typed)
+                ).slice(0, length);
                 onChange(code);
                 if (code.length === length) onComplete(code);
             }}

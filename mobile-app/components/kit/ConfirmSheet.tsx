@@ -14,7 +14,9 @@ export interface Confirmation {
 }
 
 /** Stays open with the reason when the action fails. */
-export function ConfirmAction(props: Confirmation & { onDone(): void }) {
+export function ConfirmAction(
+    props: Omit<Confirmation, 'title' | 'description'> & { onDone(): void }
+) {
     const { submit, busy, error } = useSubmit(async () => {
         await props.action();
         props.onDone();

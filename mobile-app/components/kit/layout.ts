@@ -5,6 +5,7 @@ import { metrics } from '@/theme';
 export const layout = StyleSheet.create({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
+    grow: { flexGrow: 1 },
     /** On a wide browser the app is a centred column. */
     column: { width: '100%', maxWidth: metrics.column, alignSelf: 'center' },
     pageContent: { flexGrow: 1, padding: metrics.gutter, gap: 20 },

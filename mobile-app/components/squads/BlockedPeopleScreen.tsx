@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/kit/Avatar';
 import { Button } from '@/components/kit/Button';
+import { ConfirmSheet } from '@/components/kit/ConfirmSheet';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
@@ -17,7 +18,7 @@ interface Props {
     people: Person[];
     load: Load;
     safety: SafetyActions;
-    onUnblock(person: Person): void;
+    onUnblock(person: Person): Promise<unknown>;
 }
 
 export function BlockedPeopleScreen({
@@ -26,6 +27,7 @@ export function BlockedPeopleScreen({
     safety,
     onUnblock,
 }: Props) {
+    const [unblocking, setUnblocking] = useState<Person | null>(null);
     const [reporting, setReporting] = useState<Person | null>(null);
     return (
         <Page>
@@ -54,7 +56,7 @@ export function BlockedPeopleScreen({
                                     <Button
                                         kind="plain"
                                         title="Unblock"
-                                        onPress={() => onUnblock(person)}
+                                        onPress={() => setUnblocking(person)}
                                         style={layout.fill}
                                     />
                                 </View>
@@ -63,9 +65,19 @@ export function BlockedPeopleScreen({
                     </Group>
                 )}
             </Loaded>
+            {unblocking && (
+                <ConfirmSheet
+                    harmless
+                    title={`Unblock ${unblocking.nickname}?`}
+                    description="You’ll see each other on boards and in squads again, and they can add you."
+                    actionTitle="Unblock"
+                    action={() => onUnblock(unblocking)}
+                    onClose={() => setUnblocking(null)}
+                />
+            )}
             {reporting && (
                 <PersonMenu
-                    onlyReport
+                    firstStep="report"
                     person={reporting}
                     safety={safety}
                     onClose={() => setReporting(null)}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { Problem } from '@/components/kit/Field';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
+import { Notice } from '@/components/kit/Notice';
 import { OverlayPage } from '@/components/kit/OverlayPage';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
@@ -15,7 +16,7 @@ import type { Load } from '@/viewModels';
 
 interface Props {
     load: Load;
-    squad: { name: string; joined: boolean } | null;
+    squad: { name: string; joined: boolean; runByBlocked: boolean } | null;
     refusal: { title: string; description: string } | null;
     hasTimer: boolean;
     onAccept(): Promise<void>;
@@ -86,6 +87,13 @@ export function InviteScreen({
             <Page footer={footer}>
                 <Loaded load={load}>
                     {squad && <Question {...squad} />}
+                    {squad?.runByBlocked && (
+                        <Notice
+                            icon="account-cancel-outline"
+                            title="Someone you blocked runs this squad"
+                            detail="They would see your nickname, but not your timer or totals."
+                        />
+                    )}
                     {refusal && (
                         <EmptyState icon="account-off-outline" {...refusal} />
                     )}

@@ -2,18 +2,20 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/kit/Avatar';
 import { LiveDot } from '@/components/kit/Dots';
-import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Row } from '@/components/kit/Row';
-import { IconTap, Tap } from '@/components/kit/Tap';
-import { Text } from '@/components/kit/Text';
+import { IconTap } from '@/components/kit/Tap';
 import { SmallDigits } from '@/components/timer/Digits';
 import type { Person } from '@/viewModels';
+
+import { CheerButton } from './CheerButton';
 
 export interface MemberLine extends Person {
     own: boolean;
     admin: boolean;
     pending: boolean;
+    /** The viewer may remove or demote them. */
+    removable: boolean;
     detail: string;
     /** Set while the member's timer runs. */
     readMs: (() => number) | null;
@@ -28,26 +30,10 @@ interface Props {
 
 export function MemberRow({ member, onCheer, onMenu }: Props) {
     const { nickname, own, readMs, cheered } = member;
-    const tone = cheered ? 'positive' : 'link';
+
     const controls = (
         <>
-            {readMs && (
-                <Tap
-                    aria-label={`${cheered ? 'Cheered' : 'Cheer'} ${nickname}`}
-                    disabled={cheered}
-                    onPress={onCheer}
-                    style={layout.middle}
-                >
-                    <Icon
-                        name={cheered ? 'check' : 'hand-clap'}
-                        tone={tone}
-                        size={22}
-                    />
-                    <Text size="footnote" tone={tone}>
-                        {cheered ? 'Cheered' : 'Cheer'}
-                    </Text>
-                </Tap>
-            )}
+            {readMs && <CheerButton {...{ nickname, cheered, onCheer }} />}
             <IconTap
                 icon="dots-horizontal"
                 label={`Options for ${nickname}`}

@@ -1,16 +1,17 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { IconName } from '@/components/kit/Appearance';
-import { Button } from '@/components/kit/Button';
 import {
     ConfirmAction,
     type Confirmation,
 } from '@/components/kit/ConfirmSheet';
 import { Group } from '@/components/kit/Group';
+import { Spinner } from '@/components/kit/Loaded';
 import { Row } from '@/components/kit/Row';
 import { Sheet } from '@/components/kit/Sheet';
-import type { Person, SafetyActions } from '@/viewModels';
+import type { Person, SafetyActions, SquadRun } from '@/viewModels';
 
+import { BlockChoices } from './BlockChoices';
 import { ReportForm } from './ReportForm';
 
 export interface PersonAction extends Confirmation {
@@ -24,8 +25,8 @@ interface Props {
     safety: SafetyActions;
     /** What an admin may also do. */
     extraActions?: PersonAction[];
-    /** For someone who is blocked already. */
-    onlyReport?: boolean;
+    /** Skips the menu. */
+    firstStep?: 'block' | 'report';
     onClose(): void;
 }
 
@@ -33,18 +34,33 @@ interface Props {
 export function PersonMenu(props: Props) {
     const { person, safety, extraActions = [], onClose } = props;
     const [step, setStep] = useState<
-        PersonAction | 'report' | 'reportAndBlock' | null
-    >(props.onlyReport ? 'report' : null);
-    const block: PersonAction = {
-        icon: 'account-cancel-outline',
-        menuTitle: 'Block',
-        title: `Block ${person.nickname}?`,
-        description:
-            'They vanish from your squads and boards, and can’t cheer you, add you or join a squad that you run. You can undo this in Settings.',
-        actionTitle: 'Block',
-        action: () => safety.block(person),
-    };
+        PersonAction | 'block' | 'report' | 'reportAndBlock' | null
+    >(props.firstStep ?? null);
+    // Asked for as the menu opens. With no answer, blocking will say what is wrong.
+    const [asking] = useState(() => safety.listRunBy(person).catch(() => []));
+    const [squads, setSquads] = useState<SquadRun[] | null>(null);
+    useEffect(() => void asking.then(setSquads), [asking]);
 
+    if (step === 'block') {
+        return (
+            <Sheet
+                title={`Block ${person.nickname}?`}
+                description="They vanish from your squads and boards, and can’t cheer you, add you or join a squad that you run. You can undo this in Settings."
+                onClose={onClose}
+            >
+                {squads ? (
+                    <BlockChoices
+                        squads={squads}
+                        onBlock={(then) => safety.block(person, then)}
+                        onReport={() => setStep('reportAndBlock')}
+                        onDone={onClose}
+                    />
+                ) : (
+                    <Spinner />
+                )}
+            </Sheet>
+        );
+    }
     if (typeof step === 'string') {
         return (
             <Sheet
@@ -65,22 +81,13 @@ export function PersonMenu(props: Props) {
                 onClose={onClose}
             >
                 <ConfirmAction {...step} onDone={onClose} />
-                {step.menuTitle === block.menuTitle && (
-                    <Group>
-                        <Button
-                            kind="destructive"
-                            title="Block and report"
-                            onPress={() => setStep('reportAndBlock')}
-                        />
-                    </Group>
-                )}
             </Sheet>
         );
     }
     return (
         <Sheet title={person.nickname} onClose={onClose}>
             <Group>
-                {[...extraActions, block].map((action) => (
+                {extraActions.map((action) => (
                     <Row
                         key={action.menuTitle}
                         icon={action.icon}
@@ -89,6 +96,12 @@ export function PersonMenu(props: Props) {
                         onPress={() => setStep(action)}
                     />
                 ))}
+                <Row
+                    icon="account-cancel-outline"
+                    title="Block"
+                    tone="negative"
+                    onPress={() => setStep('block')}
+                />
                 <Row
                     icon="flag-outline"
                     title="Report"

@@ -33,7 +33,7 @@ export function ReportForm({ person, safety, alsoBlock, onClose }: Props) {
     const { submit, busy, error } = useSubmit(async () => {
         if (!reason) throw new Error('Choose a reason first.');
         await safety.report(person, reason, text);
-        // Last, since a block can take away the screen that holds this form.
+
         if (alsoBlock) await safety.block(person);
         onClose();
     }, [reason, text]);

@@ -22,6 +22,9 @@ interface SquadData {
     pending: boolean;
     addedBy: Person | null;
     blockedCount: number;
+    runByBlocked: boolean;
+    blockedRemovable: boolean;
+    mustNameAdmin: boolean;
     lastMember: boolean;
     members: MemberLine[];
 }
@@ -35,6 +38,7 @@ interface Actions {
     onRename(name: string): Promise<unknown>;
     onAddMember(nickname: string): Promise<unknown>;
     onMakeAdmin(person: Person): Promise<unknown>;
+    onDemote(person: Person): Promise<unknown>;
     onRemove(person: Person): Promise<unknown>;
     onRemoveBlocked(): Promise<unknown>;
     onLeave(): Promise<unknown>;
@@ -46,7 +50,8 @@ function adminActions(member: MemberLine, actions: Actions): PersonAction[] {
         harmless: true,
         menuTitle: 'Make admin',
         title: `Make ${member.nickname} an admin?`,
-        description: 'Admins can rename the squad, and add or remove anyone.',
+        description:
+            'Admins can rename the squad, add people, and remove anyone but an earlier admin.',
         actionTitle: 'Make admin',
         action: () => actions.onMakeAdmin(member),
     };
@@ -58,49 +63,69 @@ function adminActions(member: MemberLine, actions: Actions): PersonAction[] {
         actionTitle: 'Remove',
         action: () => actions.onRemove(member),
     };
-    return member.admin || member.pending ? [remove] : [promote, remove];
+    const demote: PersonAction = {
+        icon: 'shield-off-outline',
+        menuTitle: 'End admin rights',
+        title: `End ${member.nickname}’s admin rights?`,
+        description: 'They stay in the squad.',
+        actionTitle: 'End admin rights',
+        action: () => actions.onDemote(member),
+    };
+    if (!member.removable) return [];
+    return member.pending
+        ? [remove]
+        : [member.admin ? demote : promote, remove];
 }
 
-function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
-    const [sheet, setSheet] = useState<MemberLine | 'add' | 'rename' | null>(
-        null
-    );
+function Members({
+    squad,
+    onMenu,
+    ...actions
+}: Actions & { squad: SquadData; onMenu(person: Person): void }) {
+    const [sheet, setSheet] = useState<'add' | 'rename' | null>(null);
     const close = () => setSheet(null);
     return (
         <>
             {squad.pending && (
                 <AddedNotice
                     addedBy={squad.addedBy}
-                    safety={actions.safety}
                     onStay={actions.onStay}
+                    onMenu={onMenu}
                 />
             )}
             {squad.blockedCount > 0 && (
                 <BlockedNotice
                     count={squad.blockedCount}
-                    onRemove={squad.admin ? actions.onRemoveBlocked : undefined}
+                    runs={squad.runByBlocked}
+                    onRemove={
+                        squad.blockedRemovable
+                            ? actions.onRemoveBlocked
+                            : undefined
+                    }
                 />
             )}
-            <Group footnote="Anyone with the link or the code can join.">
-                <Row
-                    icon="link-variant"
-                    title="Invite"
-                    value={displayInviteCode(squad.inviteCode)}
-                    endIcon="export-variant"
-                    onPress={actions.onInvite}
-                />
-                {squad.admin && (
+            {!squad.pending && (
+                <Group footnote="Anyone with the link or the code can join.">
                     <Row
-                        icon="account-plus-outline"
-                        title="Add member"
-                        onPress={() => setSheet('add')}
+                        icon="link-variant"
+                        title="Invite"
+                        value={displayInviteCode(squad.inviteCode)}
+                        endIcon="export-variant"
+                        onPress={actions.onInvite}
                     />
-                )}
-            </Group>
+                    {squad.admin && (
+                        <Row
+                            icon="account-plus-outline"
+                            title="Add member"
+                            onPress={() => setSheet('add')}
+                        />
+                    )}
+                </Group>
+            )}
             <Group
                 title="Members"
                 footnote={
-                    actions.live
+                    actions.live || squad.pending
                         ? undefined
                         : 'Reconnecting. Until then, who’s studying can’t be shown.'
                 }
@@ -110,7 +135,7 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                         key={member.userId}
                         member={member}
                         onCheer={() => actions.onCheer(member)}
-                        onMenu={() => setSheet(member)}
+                        onMenu={() => onMenu(member)}
                     />
                 ))}
             </Group>
@@ -124,18 +149,27 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                 </Group>
             )}
             <Group>
-                <DestructiveRow
-                    icon="exit-to-app"
-                    title="Leave squad"
-                    confirmation={{
-                        title: `Leave ${squad.name}?`,
-                        description: squad.lastMember
-                            ? 'You’re its last member, so the squad will be deleted for good.'
-                            : 'You can come back only with an invite.',
-                        actionTitle: 'Leave',
-                        action: actions.onLeave,
-                    }}
-                />
+                {squad.mustNameAdmin ? (
+                    <Row
+                        icon="exit-to-app"
+                        title="Leave squad"
+                        tone="quiet"
+                        detail="You’re its only admin. First tap ⋯ beside someone, then Make admin."
+                    />
+                ) : (
+                    <DestructiveRow
+                        icon="exit-to-app"
+                        title="Leave squad"
+                        confirmation={{
+                            title: `Leave ${squad.name}?`,
+                            description: squad.lastMember
+                                ? 'You’re its last member, so the squad will be deleted for good.'
+                                : 'You can come back only with an invite.',
+                            actionTitle: 'Leave',
+                            action: actions.onLeave,
+                        }}
+                    />
+                )}
             </Group>
             {sheet === 'add' && (
                 <TextSheet
@@ -167,16 +201,6 @@ function Members({ squad, ...actions }: Actions & { squad: SquadData }) {
                     onClose={close}
                 />
             )}
-            {sheet !== null && typeof sheet === 'object' && (
-                <PersonMenu
-                    person={sheet}
-                    safety={actions.safety}
-                    extraActions={
-                        squad.admin ? adminActions(sheet, actions) : []
-                    }
-                    onClose={close}
-                />
-            )}
         </>
     );
 }
@@ -188,11 +212,16 @@ interface Props extends Actions {
 }
 
 export function SquadDetailScreen({ squad, load, onBack, ...actions }: Props) {
+    // Kept here, so that a report that is being written outlasts a removal.
+    const [menuFor, setMenuFor] = useState<Person | null>(null);
+    const member = squad?.members.find(
+        ({ userId }) => userId === menuFor?.userId
+    );
     return (
         <Page>
             <Loaded load={load}>
                 {squad ? (
-                    <Members squad={squad} {...actions} />
+                    <Members squad={squad} onMenu={setMenuFor} {...actions} />
                 ) : (
                     <EmptyState
                         icon="account-off-outline"
@@ -202,6 +231,14 @@ export function SquadDetailScreen({ squad, load, onBack, ...actions }: Props) {
                     </EmptyState>
                 )}
             </Loaded>
+            {menuFor && (
+                <PersonMenu
+                    person={menuFor}
+                    safety={actions.safety}
+                    extraActions={member && adminActions(member, actions)}
+                    onClose={() => setMenuFor(null)}
+                />
+            )}
         </Page>
     );
 }

@@ -3,53 +3,43 @@ import { useState } from 'react';
 import { Button } from '@/components/kit/Button';
 import { ConfirmSheet } from '@/components/kit/ConfirmSheet';
 import { Notice } from '@/components/kit/Notice';
-import type { Person, SafetyActions } from '@/viewModels';
-
-import { PersonMenu } from './PersonMenu';
+import type { Person } from '@/viewModels';
 
 interface AddedProps {
     /** Null if that admin is not known. */
     addedBy: Person | null;
-    safety: SafetyActions;
     onStay(): void;
+    onMenu(person: Person): void;
 }
 
-export function AddedNotice({ addedBy, safety, onStay }: AddedProps) {
-    const [menuOpen, setMenuOpen] = useState(false);
+export function AddedNotice({ addedBy, onStay, onMenu }: AddedProps) {
     return (
-        <>
-            <Notice
-                icon="account-plus-outline"
-                title={`${addedBy?.nickname ?? 'An admin'} added you`}
-                detail="This squad can’t see your timer or totals unless you stay."
-            >
-                <Button title="Stay" onPress={onStay} />
-                {addedBy && (
-                    <Button
-                        kind="destructive"
-                        title="Block or report"
-                        onPress={() => setMenuOpen(true)}
-                    />
-                )}
-            </Notice>
-            {menuOpen && addedBy && (
-                <PersonMenu
-                    person={addedBy}
-                    safety={safety}
-                    onClose={() => setMenuOpen(false)}
+        <Notice
+            icon="account-plus-outline"
+            title={`${addedBy?.nickname ?? 'An admin'} added you`}
+            detail="You and this squad can’t see each other’s timers or totals unless you stay."
+        >
+            <Button title="Stay" onPress={onStay} />
+            {addedBy && (
+                <Button
+                    kind="destructive"
+                    title="Block or report"
+                    onPress={() => onMenu(addedBy)}
                 />
             )}
-        </>
+        </Notice>
     );
 }
 
 interface BlockedProps {
     count: number;
-    /** Only for an admin. */
+    /** One of them is an admin. */
+    runs: boolean;
+    /** Only for an admin who may. */
     onRemove?(): Promise<unknown>;
 }
 
-export function BlockedNotice({ count, onRemove }: BlockedProps) {
+export function BlockedNotice({ count, runs, onRemove }: BlockedProps) {
     const [asking, setAsking] = useState(false);
     const who =
         count === 1
@@ -59,7 +49,11 @@ export function BlockedNotice({ count, onRemove }: BlockedProps) {
         <>
             <Notice
                 icon="account-cancel-outline"
-                title={`${who} in this squad`}
+                title={
+                    runs && count === 1
+                        ? 'Someone you blocked runs this squad'
+                        : `${who} in this squad`
+                }
                 detail="They can see your nickname, but not your timer or totals."
             >
                 {onRemove && (

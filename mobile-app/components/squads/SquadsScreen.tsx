@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/kit/Avatar';
-import { Badge } from '@/components/kit/Badge';
 import { Button } from '@/components/kit/Button';
 import { LiveDot } from '@/components/kit/Dots';
 import { EmptyState } from '@/components/kit/EmptyState';
@@ -11,12 +10,15 @@ import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
+import { IconTap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { TextSheet } from '@/components/kit/TextSheet';
-import type { Load } from '@/viewModels';
+import type { Load, Person, SafetyActions } from '@/viewModels';
 import { counted } from '@/wording';
 
 import { JoinSheet } from './JoinSheet';
+import { PersonMenu } from './PersonMenu';
+import { WaitingAdd } from './WaitingAdd';
 
 interface SquadLine {
     id: string;
@@ -24,17 +26,28 @@ interface SquadLine {
     memberCount: number;
     studyingCount: number;
     pending: boolean;
+    addedBy: Person | null;
 }
 
 interface Props {
     squads: SquadLine[];
+    /** Added the user this week, to squads that they are no longer in. */
+    adders: Person[];
     load: Load;
+    safety: SafetyActions;
+    onDecline(id: string): void;
     onCreate(name: string): Promise<void>;
     onJoin(inviteCode: string): Promise<void>;
     onOpen(id: string): void;
 }
 
-export function SquadsScreen({ squads, load, ...props }: Props) {
+export function SquadsScreen({ load, adders, ...props }: Props) {
+    const squads = props.squads.filter(({ pending }) => !pending);
+    const adds = props.squads.filter(({ pending }) => pending);
+    const [menu, setMenu] = useState<{
+        person: Person;
+        firstStep?: 'block';
+    } | null>(null);
     const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
     const close = () => setSheet(null);
     const footer = (
@@ -55,6 +68,17 @@ export function SquadsScreen({ squads, load, ...props }: Props) {
     return (
         <Page inTab footer={footer}>
             <Loaded load={load}>
+                {adds.map(({ id, addedBy }) => (
+                    <WaitingAdd
+                        key={id}
+                        addedBy={addedBy}
+                        onView={() => props.onOpen(id)}
+                        onDecline={() => props.onDecline(id)}
+                        onBlock={(person) =>
+                            setMenu({ person, firstStep: 'block' })
+                        }
+                    />
+                ))}
                 {squads.length === 0 ? (
                     <EmptyState
                         icon="account-group-outline"
@@ -86,18 +110,37 @@ export function SquadsScreen({ squads, load, ...props }: Props) {
                                             </Text>
                                         </View>
                                     )}
-                                    {squad.pending && (
-                                        <Badge
-                                            title="You were added"
-                                            tone="caution"
-                                        />
-                                    )}
                                 </View>
                             </Row>
                         ))}
                     </Group>
                 )}
+                {adders.length > 0 && (
+                    <Group title="Added you this week">
+                        {adders.map((person) => (
+                            <Row
+                                key={person.userId}
+                                lead={<Avatar name={person.nickname} />}
+                                title={person.nickname}
+                                tail={
+                                    <IconTap
+                                        icon="dots-horizontal"
+                                        label={`Options for ${person.nickname}`}
+                                        onPress={() => setMenu({ person })}
+                                    />
+                                }
+                            />
+                        ))}
+                    </Group>
+                )}
             </Loaded>
+            {menu && (
+                <PersonMenu
+                    {...menu}
+                    safety={props.safety}
+                    onClose={() => setMenu(null)}
+                />
+            )}
             {sheet === 'create' && (
                 <TextSheet
                     title="New squad"

@@ -3,13 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/components/kit/layout';
 import { QuietLine } from '@/components/kit/QuietLine';
 import { Text } from '@/components/kit/Text';
+import {
+    type StudyingData,
+    StudyingFriends,
+} from '@/components/squads/StudyingFriends';
 import { useTicking } from '@/hooks/useTicking';
 
 interface Props {
     /** Follows the clock: what the time is worth, or how the break stands. */
     readProgress(): string;
     todayText: string | null;
-    studyingLine: string | null;
+    studying: StudyingData | null;
     cheerLine: string | null;
     /** In landscape they share a line. */
     wide: boolean;
@@ -18,7 +22,7 @@ interface Props {
 /** The quiet lines under the digits. */
 export function TimerAsides({
     todayText,
-    studyingLine,
+    studying,
     cheerLine,
     wide,
     ...props
@@ -38,7 +42,7 @@ export function TimerAsides({
                         </Text>
                     )
             )}
-            {studyingLine && <QuietLine live text={studyingLine} />}
+            {studying && <StudyingFriends {...studying} />}
             {cheerLine && <QuietLine icon="hand-clap" text={cheerLine} />}
         </View>
     );

@@ -7,9 +7,12 @@ import {
     type MinutesChoice,
     MinutesSheet,
 } from '@/components/kit/MinutesSheet';
-import { QuietLine } from '@/components/kit/QuietLine';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
+import {
+    type StudyingData,
+    StudyingFriends,
+} from '@/components/squads/StudyingFriends';
 import type { DayTotal } from '@/viewModels';
 import { goalWords, unbroken } from '@/wording';
 
@@ -23,7 +26,7 @@ const WORDS_HEIGHT = 76;
 interface Props {
     day: DayTotal | null;
     goal: MinutesChoice;
-    studyingLine: string | null;
+    studying: StudyingData | null;
     /** The height that the rest of Focus leaves. */
     room: number;
 }
@@ -35,7 +38,7 @@ function goalLine(day: DayTotal | null, goalMin: number | null) {
         : `Goal of ${formatMinutes(goalMin)}`;
 }
 
-export function Today({ day, goal, studyingLine, room }: Props) {
+export function Today({ day, goal, studying, room }: Props) {
     const [settingGoal, setSettingGoal] = useState(false);
     const tall = room >= TALL;
     const fits = tall ? room - WORDS_HEIGHT : Math.min(room, 140);
@@ -54,7 +57,7 @@ export function Today({ day, goal, studyingLine, room }: Props) {
                         {goalLine(day, goal.chosen)}
                     </Text>
                 </Tap>
-                {studyingLine && <QuietLine live text={studyingLine} />}
+                {studying && <StudyingFriends {...studying} />}
             </View>
             {settingGoal && (
                 <MinutesSheet

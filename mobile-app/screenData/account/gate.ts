@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { signOutOf } from '@/account/signIn';
@@ -8,9 +9,9 @@ import { useLoad } from '@/api/resources/load';
 import type { Me } from '@/api/types';
 import { deviceTimeZone } from '@/device/lifecycle';
 
-function stageOf(me: Me | null) {
+function stageOf(me: Me | null, isShutOut: boolean) {
+    if (isShutOut || me?.suspended) return 'suspended';
     if (me === null) return 'waiting';
-    if (me.suspended) return 'suspended';
     return me.segment ? 'ready' : 'onboarding';
 }
 
@@ -24,7 +25,10 @@ export function useGateData() {
     });
     const load = useLoad(firstFetch);
     return {
-        stage: stageOf(me),
+        stage: stageOf(
+            me,
+            useStore(account.status, ({ shutOut }) => shutOut !== null)
+        ),
         theme: me?.theme ?? 'system',
         load: { ...load, hasData: false },
         onSignOut: () => void signOutOf(account),

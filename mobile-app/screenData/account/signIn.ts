@@ -80,6 +80,7 @@ export function useSignInCodeData(
                 ? `Enter the code that we sent to ${email}. It lasts ${LIMITS.codeLifeMin} minutes.`
                 : `Enter the code for ${email}. ${DELIVERY_HINTS[delivery]}`,
         initialProblem: problem ?? null,
+        hasLongCode: delivery === 'email',
         async onVerify(code: string) {
             await signInWith(await calls.verifyCode(email, code));
         },

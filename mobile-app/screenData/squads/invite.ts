@@ -44,7 +44,11 @@ export function useInviteData(
     return {
         load: useLoad(query),
         squad: squad
-            ? { name: squad.name, joined: squad.joinedId !== null }
+            ? {
+                  name: squad.name,
+                  joined: squad.joinedId !== null,
+                  runByBlocked: squad.runByBlocked,
+              }
             : null,
         refusal: refusal ? refusalWords(refusal) : null,
         hasTimer: useStore(ledger, (state) => state.timer !== null),

@@ -5,14 +5,15 @@ import {
 } from '@/api/resources/squads/safety';
 import type { BlockedPeopleScreen } from '@/components/squads/BlockedPeopleScreen';
 import type { ScreenData } from '@/screenData/ScreenData';
-import { toast, toastFailure } from '@/toast';
+import { toast } from '@/toast';
 import type { SafetyActions } from '@/viewModels';
 
 export function useSafetyActions(): SafetyActions {
-    const { block, report } = useSafetyMutations();
+    const { listRunBy, block, report } = useSafetyMutations();
     return {
-        async block({ userId, nickname }) {
-            await block(userId);
+        listRunBy: ({ userId }) => listRunBy(userId),
+        async block({ userId, nickname }, then) {
+            await block(userId, then);
             toast(`${nickname} is blocked.`);
         },
         async report({ userId }, reason, text) {
@@ -29,6 +30,6 @@ export function useBlockedPeopleData(): ScreenData<typeof BlockedPeopleScreen> {
         people: blocked.data ?? [],
         load: useLoad(blocked),
         safety: useSafetyActions(),
-        onUnblock: ({ userId }) => void unblock(userId).catch(toastFailure),
+        onUnblock: ({ userId }) => unblock(userId),
     };
 }

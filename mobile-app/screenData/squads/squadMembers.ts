@@ -5,8 +5,13 @@ import { ordinal } from '@/wording';
 
 type Member = Squad['members'][number];
 
-function totalText({ pending, weekMinutes }: Member, own: boolean) {
+function totalText(
+    { pending, weekMinutes }: Member,
+    own: boolean,
+    isViewerPending: boolean
+) {
     if (pending) return `${own ? 'You haven’t' : 'Hasn’t'} chosen to stay yet`;
+    if (isViewerPending) return null;
     return weekMinutes === null
         ? 'Total not shared'
         : `${formatMinutes(weekMinutes)} this week`;
@@ -23,6 +28,9 @@ export function presentMembers(
     squad: Pick<Squad, 'members' | 'weekKey'>,
     viewer: Viewer
 ) {
+    const isViewerPending = squad.members.some(
+        ({ userId, pending }) => pending && userId === viewer.userId
+    );
     const weekHasEnded = squad.weekKey < viewer.weekKey;
     const members = squad.members.map((member) => ({
         ...member,
@@ -36,7 +44,7 @@ export function presentMembers(
             const admin = member.role === 'admin';
             const parts = [
                 member.weekMinutes && ordinal(member.rank),
-                totalText(member, own),
+                totalText(member, own, isViewerPending),
                 admin && 'Admin',
             ];
             return {

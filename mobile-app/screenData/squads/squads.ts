@@ -5,8 +5,10 @@ import { useAccount } from '@/account/AccountContext';
 import { API_URL } from '@/api/client';
 import { useToday } from '@/api/resources/account/queries';
 import { useLoad } from '@/api/resources/load';
+import { useAdders } from '@/api/resources/squads/safety';
 import {
     useSquad,
+    useSquadActions,
     useSquadEntry,
     useSquadList,
     useSquadMutations,
@@ -17,8 +19,10 @@ import type { SquadsScreen } from '@/components/squads/SquadsScreen';
 import { offerToShare } from '@/device/shareSheet';
 import { copyAndSay } from '@/screenData/copyAndSay';
 import type { ScreenData } from '@/screenData/ScreenData';
-import { toast, toastFailure } from '@/toast';
+import { holdInvite } from '@/stores/squads/invite';
+import { toastFailure } from '@/toast';
 
+import { useCheer } from './cheer';
 import { useSafetyActions } from './safety';
 import { presentMembers } from './squadMembers';
 
@@ -29,7 +33,8 @@ const useLive = () =>
 export function useSquadsData(
     onOpen: (id: string) => void
 ): ScreenData<typeof SquadsScreen> {
-    const { create, join } = useSquadEntry();
+    const { create, join, isRunByBlocked } = useSquadEntry();
+    const { leave } = useSquadActions();
     const list = useSquadList();
     const live = useLive();
     return {
@@ -39,9 +44,19 @@ export function useSquadsData(
         load: useLoad(list),
         onOpen,
         onCreate: (name) => create(name).then(onOpen),
-        onJoin: (inviteCode) => join(inviteCode).then(onOpen),
+        async onJoin(inviteCode) {
+            // The invite's own screen warns, and asks.
+            if (await isRunByBlocked(inviteCode)) return holdInvite(inviteCode);
+            onOpen(await join(inviteCode));
+        },
+        adders: useAdders().data ?? [],
+        safety: useSafetyActions(),
+        onDecline: (id) => void leave(id).catch(toastFailure),
     };
 }
+
+export const useWaitingAdds = () =>
+    useSquadList().data?.filter(({ pending }) => pending).length ?? 0;
 
 function useMemberLines(squad: Squad | null, live: boolean) {
     const { clock, userId } = useAccount();
@@ -80,6 +95,8 @@ export function useSquadDetailData(
     onLeft: () => void
 ): ScreenData<typeof SquadDetailScreen, 'onBack'> {
     const mutations = useSquadMutations(id);
+    const cheer = useCheer();
+    const { leave } = useSquadActions();
     const query = useSquad(id);
     const live = useLive();
     const squad = query.data ?? null;
@@ -93,10 +110,7 @@ export function useSquadDetailData(
         load: useLoad(query),
         live,
         safety: useSafetyActions(),
-        onCheer: ({ userId, nickname }) =>
-            void mutations
-                .cheer(userId)
-                .then(() => toast(`You cheered ${nickname}.`), toastFailure),
+        onCheer: (person) => cheer(id, person),
         onStay: () => void mutations.stay().catch(toastFailure),
         async onInvite() {
             if (squad) await shareInvite(squad);
@@ -104,8 +118,9 @@ export function useSquadDetailData(
         onRename: mutations.rename,
         onAddMember: mutations.addMember,
         onMakeAdmin: ({ userId }) => mutations.makeAdmin(userId),
+        onDemote: ({ userId }) => mutations.demoteAdmin(userId),
         onRemove: ({ userId }) => mutations.removeMember(userId),
         onRemoveBlocked: mutations.removeBlocked,
-        onLeave: () => mutations.leave().then(onLeft),
+        onLeave: () => leave(id).then(onLeft),
     };
 }

@@ -6,7 +6,7 @@ import { useSyncState } from '@/screenData/account/syncState';
 import { useFocusExams } from '@/screenData/exams/focusExams';
 import { useClimb } from '@/screenData/league/climb';
 import type { ScreenData } from '@/screenData/ScreenData';
-import { useStudyingLine } from '@/screenData/squads/studyingLine';
+import { useStudyingFriends } from '@/screenData/squads/studyingFriends';
 
 import { useDayTotal } from './dayTotals';
 import { useDailyGoal, useStarterData } from './starter';
@@ -32,7 +32,7 @@ export function useFocusData(): ScreenData<
         today: {
             day: useDayTotal(timer),
             goal: useDailyGoal(),
-            studyingLine: useStudyingLine(),
+            studying: useStudyingFriends(),
         },
         starter: timer ? null : starter,
         week: useClimb(standing),

@@ -24,7 +24,7 @@ import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { choiceOf, subjectTagOf } from '@/screenData/sessions/sessionLines';
-import { useStudyingLine } from '@/screenData/squads/studyingLine';
+import { useStudyingFriends } from '@/screenData/squads/studyingFriends';
 import type { Timer } from '@/stores/ledger';
 import { movesWhole } from '@/timer/joins';
 import { isFirstPart } from '@/timer/records';
@@ -116,7 +116,7 @@ export function useTimerAsidesData(
     return {
         readProgress: () => progressLine(timer, clock.now(), zone, soFar),
         todayText: day && !unattended ? dayLine(day) : null,
-        studyingLine: useStudyingLine(),
+        studying: useStudyingFriends(),
         cheerLine:
             cheers.length > 0 ? `Cheered on by ${listNames(cheers)}` : null,
     };

@@ -49,6 +49,7 @@ const FILES = [
 export const exportRoutes: Routes = async (app, { context }) => {
     const config = {
         allowSuspended: true,
+        allowShutOut: true,
         rateLimit: { max: EXPORTS_PER_MINUTE },
     };
     for (const [name, operationId, type, contentOf] of FILES) {

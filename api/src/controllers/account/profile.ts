@@ -95,7 +95,7 @@ const changes = answers
 
 /** What an account may do before it has a profile. */
 export const accountRoutes: Routes = async (app, { context }) => {
-    const config = { allowSuspended: true };
+    const config = { allowSuspended: true, allowShutOut: true };
 
     app.post(
         '/auth/sign-out',
@@ -111,7 +111,10 @@ export const accountRoutes: Routes = async (app, { context }) => {
 
     app.get(
         '/me',
-        { config, schema: { operationId: 'getMe', response: { 200: me } } },
+        {
+            config: { allowSuspended: true },
+            schema: { operationId: 'getMe', response: { 200: me } },
+        },
         ({ caller }) => profiles.read(context, caller.id)
     );
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@study-timer-friends/rules';
+import { isLongCode, LIMITS, tidySignInCode } from '@study-timer-friends/rules';
 import { z } from 'zod';
 
 import { email, textId } from '@/controllers/fields';
@@ -13,10 +13,11 @@ const applicant = z.object({ email, deviceId: textId.optional() });
 
 const code = z
     .string()
-    .overwrite((typed) => typed.normalize('NFKC').replace(/\s/g, ''))
+    .overwrite(tidySignInCode)
     .refine(
         (digits) =>
-            digits.length === LIMITS.signInCodeLength && /^\d+$/.test(digits),
+            isLongCode(digits) ||
+            (digits.length === LIMITS.signInCodeLength && /^\d+$/.test(digits)),
         `Enter the ${LIMITS.signInCodeLength}-digit code.`
     );
 

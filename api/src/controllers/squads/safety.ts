@@ -3,9 +3,18 @@ import { z } from 'zod';
 
 import { itemsOf, person, typedText, uuid } from '@/controllers/fields';
 import type { Routes } from '@/controllers/routes';
+import { listAdders } from '@/services/squads/adds';
+import { report } from '@/services/squads/reports';
 import * as safety from '@/services/squads/safety';
+import { listRunBy } from '@/services/squads/squadViews';
 
 const other = z.object({ userId: uuid });
+
+const squadRunBy = z.object({
+    id: z.string(),
+    name: z.string(),
+    removable: z.boolean(),
+});
 
 export const safetyRoutes: Routes = async (app, { context }) => {
     app.get(
@@ -32,6 +41,29 @@ export const safetyRoutes: Routes = async (app, { context }) => {
             safety.unblock(context, caller.id, params.userId)
     );
 
+    app.get(
+        '/people/:userId/squads',
+        {
+            schema: {
+                operationId: 'listSquadsRunBy',
+                params: other,
+                response: { 200: itemsOf(squadRunBy) },
+            },
+        },
+        ({ caller, params }) => listRunBy(context, caller.id, params.userId)
+    );
+
+    app.get(
+        '/adders',
+        {
+            schema: {
+                operationId: 'listAdders',
+                response: { 200: itemsOf(person) },
+            },
+        },
+        ({ caller }) => listAdders(context, caller.id)
+    );
+
     app.post(
         '/reports',
         {
@@ -43,6 +75,6 @@ export const safetyRoutes: Routes = async (app, { context }) => {
                 }),
             },
         },
-        ({ caller, body }) => safety.report(context, caller.id, body)
+        ({ caller, body }) => report(context, caller.id, body)
     );
 };

@@ -19,6 +19,7 @@ const standing = { role: z.enum(['admin', 'member']), pending: z.boolean() };
 const squadMember = person
     .extend({
         ...standing,
+        removable: z.boolean(),
         studying: z.boolean(),
         runningSince: instant.nullable(),
         weekMinutes: z.int().nullable(),
@@ -35,6 +36,9 @@ const squad = z
         addedBy: person.nullable(),
         weekKey: z.string(),
         blockedCount: z.int(),
+        runByBlocked: z.boolean(),
+        blockedRemovable: z.boolean(),
+        mustNameAdmin: z.boolean(),
         lastMember: z.boolean(),
         members: z.array(squadMember),
     })
@@ -46,14 +50,16 @@ const squadSummary = z
         name: z.string(),
         memberCount: z.int(),
         studyingCount: z.int(),
-        studying: z.array(person),
+        studying: z.array(person.extend({ cheered: z.boolean() })),
         pending: z.boolean(),
+        addedBy: person.nullable(),
     })
     .meta({ id: 'SquadSummary' });
 
 const invitePreview = z.object({
     name: z.string(),
     joinedId: z.string().nullable(),
+    runByBlocked: z.boolean(),
 });
 
 const named = z.object({ name: typedText('squadName') });
@@ -186,6 +192,19 @@ export const squadRoutes: Routes = async (app, { context }) => {
         },
         ({ caller, params, body }) =>
             squads.makeAdmin(context, caller.id, params.id, body.userId)
+    );
+
+    app.delete(
+        '/squads/:id/admins/:userId',
+        {
+            schema: {
+                operationId: 'demoteSquadAdmin',
+                params: params.extend({ userId: uuid }),
+                response,
+            },
+        },
+        ({ caller, params }) =>
+            squads.demoteAdmin(context, caller.id, params.id, params.userId)
     );
 
     app.post(

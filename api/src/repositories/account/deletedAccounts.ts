@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
@@ -63,21 +63,21 @@ export async function hold(
         .where(eq(reports.reportedId, userId));
 }
 
-export async function lockUnexpired(
+export function lockUnexpired(
     database: Database,
-    { addressHash, now }: { addressHash: string; now: number }
+    addressHashes: string[],
+    now: number
 ) {
-    const [held] = await database.sql
+    return database.sql
         .select()
         .from(deletedAccounts)
         .where(
             and(
-                eq(deletedAccounts.addressHash, addressHash),
+                inArray(deletedAccounts.addressHash, addressHashes),
                 gt(deletedAccounts.expiresAt, now)
             )
         )
         .for('update');
-    return held;
 }
 
 /** Moves what was held onto a new account. */

@@ -9,6 +9,7 @@ import {
     tasks,
     weeklyScores,
 } from '@/db/schema';
+import { shownName } from '@/repositories/squads/squadMates';
 
 // What the export needs, and no screen lists whole.
 
@@ -33,7 +34,7 @@ export function listWeeks(database: Database, userId: string) {
 export function listSquads(database: Database, userId: string) {
     const { role, pending, joinedAt } = memberships;
     return database.sql
-        .select({ name: squads.name, role, pending, joinedAt })
+        .select({ name: shownName(memberships), role, pending, joinedAt })
         .from(memberships)
         .innerJoin(squads, eq(squads.id, memberships.squadId))
         .where(eq(memberships.userId, userId))

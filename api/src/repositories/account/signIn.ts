@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { signInCodes, signInWindows } from '@/db/schema';
@@ -94,14 +94,56 @@ export async function deleteUntried(
     return deleted.length > 0;
 }
 
+/** Whether that long code is live. `expiringAfter` is of its short code. */
+export async function hasLongCode(
+    database: Database,
+    email: string,
+    hash: string,
+    expiringAfter: number
+) {
+    const found = await database.sql.$count(
+        signInCodes,
+        and(
+            eq(signInCodes.email, email),
+            eq(signInCodes.longCodeHash, hash),
+            gt(signInCodes.expiresAt, expiringAfter)
+        )
+    );
+    return found > 0;
+}
+
+/** Ends the mail that held that code, and every short code. Other long ones may serve another device. */
+export async function useUp(database: Database, email: string, hash: string) {
+    const isForAddress = eq(signInCodes.email, email);
+    await database.sql
+        .delete(signInCodes)
+        .where(
+            and(
+                isForAddress,
+                or(
+                    eq(signInCodes.codeHash, hash),
+                    eq(signInCodes.longCodeHash, hash)
+                )
+            )
+        );
+    await database.sql
+        .update(signInCodes)
+        .set({ triesLeft: 0 })
+        .where(isForAddress);
+}
+
 export async function deleteCodes(database: Database, email: string) {
     await database.sql.delete(signInCodes).where(eq(signInCodes.email, email));
 }
 
-export async function deleteExpired(database: Database, now: number) {
+export async function deleteExpired(
+    database: Database,
+    now: number,
+    codesExpiredBy: number
+) {
     await database.sql
         .delete(signInCodes)
-        .where(lte(signInCodes.expiresAt, now));
+        .where(lte(signInCodes.expiresAt, codesExpiredBy));
     await database.sql
         .delete(signInWindows)
         .where(lte(signInWindows.endsAt, now));

@@ -21,6 +21,7 @@ import { epochMs } from '@/repositories/sqlParts';
 import { type Account, ACCOUNT_COLUMNS } from './users';
 
 interface TokenHolder extends Account {
+    email: string;
     tokenHash: string;
     lastUsedAt: number;
     /** These ride on the query that every call makes, to spare a round trip. */
@@ -29,7 +30,7 @@ interface TokenHolder extends Account {
 }
 
 const holderOf = (hash: SQLWrapper) => sql`
-    select ${ACCOUNT_COLUMNS}, ${tokens.hash} as "tokenHash",
+    select ${ACCOUNT_COLUMNS}, ${users.email}, ${tokens.hash} as "tokenHash",
         ${epochMs(tokens.lastUsedAt)} as "lastUsedAt",
         exists (select from ${markedWeeks}) as "weeksAreMarked",
         (select ${epochMs(activeTimers.saveAt)} from ${activeTimers}

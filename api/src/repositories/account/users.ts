@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { universities, users } from '@/db/schema';
+import { mailboxOf, universities, users } from '@/db/schema';
 import { prepared } from '@/repositories/prepared';
 import { named, setting } from '@/repositories/sqlParts';
 
@@ -53,6 +53,15 @@ export async function find(database: Database, userId: string) {
         .from(users)
         .where(eq(users.id, userId));
     return user;
+}
+
+/** The accounts at an address's `+` forms, its own included. */
+export function listAtMailbox(database: Database, email: string) {
+    return database.sql
+        .select()
+        .from(users)
+        .where(eq(mailboxOf(users.email), mailboxOf(sql`${email}`)))
+        .orderBy(users.id);
 }
 
 /** A suspended account is not to be found. */

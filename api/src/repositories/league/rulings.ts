@@ -1,5 +1,5 @@
 // What a moderator has ruled on an account's weeks, to outlast the account.
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
@@ -58,10 +58,15 @@ export async function restore(
     held: Rulings
 ) {
     for (const stretch of held.voidedTime) {
-        await database.sql.insert(voidedTime).values({ userId, ...stretch });
+        await database.sql
+            .insert(voidedTime)
+            .values({ userId, ...stretch })
+            .onConflictDoNothing();
     }
     await database.sql
         .update(users)
-        .set({ weeksOffBoards: held.weeksOffBoards })
+        .set({
+            weeksOffBoards: sql`array(select distinct unnest(${users.weeksOffBoards} || ${sql.param(held.weeksOffBoards)}::text[]))`,
+        })
         .where(eq(users.id, userId));
 }

@@ -9,6 +9,7 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { sessions, subjects } from '@/db/schema';
 import { type Params, prepared } from '@/repositories/prepared';
+import { BUDGETED_PAUSES } from '@/repositories/sessions/budgetedPauses';
 import { epochMs, named } from '@/repositories/sqlParts';
 
 import { type HeldSeat, seatJson, type UserWeek } from './seats';
@@ -46,7 +47,7 @@ const ownNameOf = (subjectId: SQLWrapper) => sql`(
 
 const COUNTED_SESSION = named({
     id: sessions.id,
-    pauses: sessions.pauses,
+    pauses: BUDGETED_PAUSES,
     counted: sql`true`,
     countableMin: sessions.countableMin,
     voidedTime: sessions.voidedTime,

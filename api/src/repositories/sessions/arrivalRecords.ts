@@ -16,6 +16,7 @@ import {
     weekRecords,
 } from '@/repositories/league/weekRecords';
 import { type Params, prepared } from '@/repositories/prepared';
+import { BUDGETED_PAUSES } from '@/repositories/sessions/budgetedPauses';
 import { epochMs, jsonObject, named } from '@/repositories/sqlParts';
 import { subjectToFile } from '@/repositories/studies/subjects';
 import { tapsSince } from '@/repositories/timer/takeOvers';
@@ -71,7 +72,7 @@ const PART = named({
     id: sessions.id,
     startedAt: epochMs(sessions.startedAt),
     endedAt: epochMs(sessions.endedAt),
-    pauses: sessions.pauses,
+    pauses: BUDGETED_PAUSES,
     durationMin: sessions.durationMin,
     uncountedReason: sessions.uncountedReason,
     countableMin: sessions.countableMin,

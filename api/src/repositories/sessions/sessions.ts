@@ -16,11 +16,13 @@ import {
     lte,
     not,
     sql,
+    type SQLWrapper,
 } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { deletedSessions, sessions, subjects } from '@/db/schema';
 
+import { BUDGETED_PAUSES } from './budgetedPauses';
 import { isInSitting, withSitting } from './sittings';
 
 export type SessionRow = typeof sessions.$inferSelect;
@@ -46,10 +48,14 @@ const isSession = ({ userId, id }: Key) =>
 const SUBJECT_NAME = sql`select ${subjects.name} from ${subjects}
     where ${subjects.id} = ${sessions.subjectId}`;
 
-const selectStored = (database: Database) =>
+const selectStored = (
+    database: Database,
+    pauses: SQLWrapper = sessions.pauses
+) =>
     database.sql
         .select({
             ...getTableColumns(sessions),
+            pauses: sql<Interval[]>`${pauses}`,
             subjectName: sql<string>`(${SUBJECT_NAME})`,
         })
         .from(sessions);
@@ -59,12 +65,13 @@ export async function find(database: Database, key: Key) {
     return session && withSitting(session);
 }
 
+/** For their lengths, since their pauses may be merged. */
 export async function listInSitting(
     database: Database,
     userId: string,
     sittingId: string
 ) {
-    const rows = await selectStored(database).where(
+    const rows = await selectStored(database, BUDGETED_PAUSES).where(
         isInSitting(userId, sittingId)
     );
     return rows.map(withSitting);

@@ -1,8 +1,18 @@
-import { and, desc, eq, inArray, or, type SQLWrapper } from 'drizzle-orm';
+import {
+    and,
+    desc,
+    eq,
+    inArray,
+    not,
+    notInArray,
+    or,
+    sql,
+    type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { blocks, reports, users } from '@/db/schema';
-import { NICKNAME } from '@/repositories/account/users';
+import { blocks, mailboxOf, reports, users } from '@/db/schema';
+import { insertSelect } from '@/repositories/sqlParts';
 
 type Person = string | SQLWrapper;
 
@@ -35,14 +45,32 @@ export function listBetween(
 export function listBlocked(database: Database, blockerId: string) {
     return database.sql
         .select({
-            userId: users.id,
-            nickname: NICKNAME,
-            carriedOver: blocks.carriedOver,
+            userId: blocks.blockedId,
+            nickname: blocks.nickname,
+            mailbox: mailboxOf(users.email),
         })
         .from(blocks)
         .innerJoin(users, eq(users.id, blocks.blockedId))
         .where(eq(blocks.blockerId, blockerId))
-        .orderBy(blocks.at);
+        .orderBy(blocks.carriedOver, blocks.at);
+}
+
+/** Whoever has blocked one of those accounts, from outside them, has blocked this one. */
+export async function carryBlocks(
+    database: Database,
+    fromIds: string[],
+    toId: string
+) {
+    await database.sql.execute(sql`
+        ${insertSelect(blocks, {
+            blockerId: blocks.blockerId,
+            blockedId: sql`${toId}::uuid`,
+            at: blocks.at,
+            carriedOver: sql`true`,
+        })}
+        from ${blocks}
+        where ${inArray(blocks.blockedId, fromIds)} and ${notInArray(blocks.blockerId, [...fromIds, toId])}
+        on conflict do nothing`);
 }
 
 export async function insertBlock(
@@ -85,10 +113,38 @@ export async function findOpenReport(
     return report;
 }
 
-export async function setReportText(
+export async function amendReport(
     database: Database,
     id: number,
-    text: string
+    changes: Pick<NewReport, 'text' | 'nicknames' | 'squadNames'>
 ) {
-    await database.sql.update(reports).set({ text }).where(eq(reports.id, id));
+    await database.sql
+        .update(reports)
+        .set({ ...changes, alerted: false })
+        .where(eq(reports.id, id));
+}
+
+const IS_NEWS = and(not(reports.alerted), eq(reports.status, 'open'));
+
+export const hasUnalerted = async (database: Database) =>
+    (await database.sql.$count(reports, IS_NEWS)) > 0;
+
+export const countOpen = (database: Database) =>
+    database.sql.$count(reports, eq(reports.status, 'open'));
+
+/** Returns their ids. */
+export async function markAlerted(database: Database) {
+    const marked = await database.sql
+        .update(reports)
+        .set({ alerted: true })
+        .where(not(reports.alerted))
+        .returning({ id: reports.id });
+    return marked.map(({ id }) => id);
+}
+
+export async function unmarkAlerted(database: Database, ids: number[]) {
+    await database.sql
+        .update(reports)
+        .set({ alerted: false })
+        .where(inArray(reports.id, ids));
 }

@@ -1,4 +1,4 @@
-import type { Stopwatch } from '@study-timer-friends/rules';
+import { NEUTRAL_SQUAD_NAME, type Stopwatch } from '@study-timer-friends/rules';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -32,20 +32,22 @@ const timerJson = sql`(
 /** A member of one of the viewer's squads, before any privacy is applied. */
 export interface Mate extends Pick<
     Membership,
-    'squadId' | 'userId' | 'role' | 'pending' | 'addedBy'
+    'squadId' | 'userId' | 'role' | 'adminOrder' | 'pending' | 'addedBy'
 > {
+    squadName: string;
     nickname: string;
     sharePresence: boolean;
     timer: MateTimer | null;
     blockedByViewer: boolean;
     blocksViewer: boolean;
+    suspended: boolean;
+    cheered: boolean;
 }
 
 export interface DetailedMate extends Mate {
     timezone: string;
     shareTotals: boolean;
     minutesByWeek: Record<string, number> | null;
-    cheered: boolean;
 }
 
 // The viewer's membership of a squad, and each membership of that squad.
@@ -53,7 +55,8 @@ const own = alias(memberships, 'own');
 const mate = alias(memberships, 'mate');
 const PAIRS = sql`${memberships} ${own}
     join ${memberships} ${mate} on ${mate.squadId} = ${own.squadId}`;
-const MATES = sql`${PAIRS} join ${users} on ${users.id} = ${mate.userId}`;
+const MATES = sql`${PAIRS} join ${users} on ${users.id} = ${mate.userId}
+    join ${squads} on ${squads.id} = ${own.squadId}`;
 
 const hasBlocked = (blockerId: SQLWrapper, blockedId: SQLWrapper) => sql`
     exists (select from ${blocks} where ${blocks.blockerId} = ${blockerId}
@@ -63,8 +66,16 @@ const hasBlocked = (blockerId: SQLWrapper, blockedId: SQLWrapper) => sql`
 const SHARES_PRESENCE = sql`(${users.sharePresence} and not ${users.suspended})`;
 const SHARES_TOTALS = sql`(${users.shareTotals} and not ${users.suspended})`;
 
+/** A squad's name as that membership's holder is shown it. */
+export const shownName = (
+    held: typeof memberships | typeof own
+) => sql<string>`case
+    when ${held.hidesName} or ${hasBlocked(held.userId, squads.namedBy)}
+    then ${NEUTRAL_SQUAD_NAME} else ${squads.name} end`;
+
 const MATE_COLUMNS = named({
     squadId: mate.squadId,
+    squadName: shownName(own),
     userId: mate.userId,
     role: mate.role,
     pending: mate.pending,
@@ -74,16 +85,20 @@ const MATE_COLUMNS = named({
     timer: timerJson,
     blockedByViewer: hasBlocked(own.userId, mate.userId),
     blocksViewer: hasBlocked(mate.userId, own.userId),
+    adminOrder: mate.adminOrder,
+    suspended: users.suspended,
+    cheered: sql`exists (select from ${cheers}
+        where ${cheers.toUserId} = ${mate.userId}
+            and ${cheers.fromUserId} = ${own.userId}
+            and ${cheers.timerId} = (
+                select ${sittingIdOf(activeTimers)} from ${activeTimers}
+                where ${activeTimers.userId} = ${mate.userId}))`,
 });
 
-export const listInAllSquads = prepared<
-    { viewerId: string },
-    Mate & { squadName: string }
->(
+export const listInAllSquads = prepared<{ viewerId: string }, Mate>(
     'list_mates_in_all_squads',
     ({ viewerId }) => sql`
-        select ${MATE_COLUMNS}, ${squads.name} as "squadName"
-        from ${MATES} join ${squads} on ${squads.id} = ${own.squadId}
+        select ${MATE_COLUMNS} from ${MATES}
         where ${own.userId} = ${viewerId}
         order by ${own.joinOrder}`
 );
@@ -104,12 +119,6 @@ export const listInSquad = prepared<
                 from ${weeklyScores}
                 where ${weeklyScores.userId} = ${mate.userId}
                     and ${weeklyScores.weekKey} >= ${sinceWeek})`,
-            cheered: sql`exists (select from ${cheers}
-                where ${cheers.toUserId} = ${mate.userId}
-                    and ${cheers.fromUserId} = ${own.userId}
-                    and ${cheers.timerId} = (
-                        select ${sittingIdOf(activeTimers)} from ${activeTimers}
-                        where ${activeTimers.userId} = ${mate.userId}))`,
         })}
         from ${MATES}
         where ${own.userId} = ${viewerId} and ${own.squadId} = ${squadId}
@@ -126,7 +135,8 @@ export const readPresence = prepared<
         select ${SHARES_PRESENCE} as "sharePresence", ${timerJson} as timer,
             to_json(array(
                 select ${mate.userId} from ${PAIRS}
-                where ${own.userId} = ${users.id} and not ${own.pending}
+                where ${own.userId} = ${users.id}
+                    and not ${own.pending} and not ${mate.pending}
                 except select ${users.id}
                 except select ${blocks.blockedId} from ${blocks}
                     where ${blocks.blockerId} = ${users.id}
@@ -150,7 +160,7 @@ export const listTotalViewers = prepared<
             join ${users} ${viewer} on ${viewer.id} = ${mate.userId}
         where ${own.userId} = any (${userIds}::uuid[])
             and (${mate.userId} = ${own.userId}
-                or ${SHARES_TOTALS} and not ${own.pending}
+                or ${SHARES_TOTALS} and not ${own.pending} and not ${mate.pending}
                 and not ${hasBlocked(own.userId, mate.userId)}
                 and not ${hasBlocked(mate.userId, own.userId)})`
 );

@@ -1,11 +1,13 @@
-import { and, eq, exists, or } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, inArray, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '@/db/database';
-import { departures, memberships, squads } from '@/db/schema';
+import { blocks, departures, memberships, squads, users } from '@/db/schema';
 
 export type SquadRow = typeof squads.$inferSelect;
 export type Membership = typeof memberships.$inferSelect;
+/** With what it takes to say who can run the squad. */
+export type Member = Membership & { suspended: boolean };
 
 const isMembership = (squadId: string, userId: string) =>
     and(eq(memberships.squadId, squadId), eq(memberships.userId, userId));
@@ -56,9 +58,71 @@ export async function lockBy(
 export async function update(
     database: Database,
     id: string,
-    changes: Partial<Pick<SquadRow, 'name' | 'inviteCode'>>
+    changes: Partial<Pick<SquadRow, 'inviteCode'>>
 ) {
     await database.sql.update(squads).set(changes).where(eq(squads.id, id));
+}
+
+export async function rename(
+    database: Database,
+    id: string,
+    name: string,
+    namedBy: string
+) {
+    await database.sql
+        .update(squads)
+        .set({ name, namedBy })
+        .where(eq(squads.id, id));
+    await database.sql
+        .update(memberships)
+        .set({ hidesName: false })
+        .where(and(eq(memberships.squadId, id), memberships.hidesName));
+}
+
+/** Call it before an account goes, and with it the blocks that hid the names which it wrote. */
+export async function keepNamesHidden(database: Database, authorId: string) {
+    const written = database.sql
+        .select({ id: squads.id })
+        .from(squads)
+        .where(eq(squads.namedBy, authorId));
+    const blockers = database.sql
+        .select({ id: blocks.blockerId })
+        .from(blocks)
+        .where(eq(blocks.blockedId, authorId));
+    await database.sql
+        .update(memberships)
+        .set({ hidesName: true })
+        .where(
+            and(
+                inArray(memberships.squadId, written),
+                inArray(memberships.userId, blockers)
+            )
+        );
+}
+
+const other = alias(memberships, 'other');
+
+/** The user's squads that the other person is in, or has named. */
+export function listInCommon(
+    database: Database,
+    userId: string,
+    otherId: string
+) {
+    const isIn = database.sql
+        .select()
+        .from(other)
+        .where(and(eq(other.squadId, squads.id), eq(other.userId, otherId)));
+    return database.sql
+        .select({ id: squads.id, name: squads.name })
+        .from(memberships)
+        .innerJoin(squads, eq(squads.id, memberships.squadId))
+        .where(
+            and(
+                eq(memberships.userId, userId),
+                or(eq(squads.namedBy, otherId), exists(isIn))
+            )
+        )
+        .orderBy(memberships.joinOrder);
 }
 
 export async function remove(database: Database, id: string) {
@@ -68,8 +132,9 @@ export async function remove(database: Database, id: string) {
 /** Longest-standing first. */
 export function listMemberships(database: Database, squadId: string) {
     return database.sql
-        .select()
+        .select({ ...getTableColumns(memberships), suspended: users.suspended })
         .from(memberships)
+        .innerJoin(users, eq(users.id, memberships.userId))
         .where(eq(memberships.squadId, squadId))
         .orderBy(memberships.joinOrder);
 }
@@ -123,7 +188,9 @@ export async function insertMembership(
 export async function updateMembership(
     database: Database,
     { squadId, userId }: Membership,
-    changes: Partial<Pick<Membership, 'role' | 'pending' | 'addedBy'>>
+    changes: Partial<
+        Pick<Membership, 'role' | 'adminOrder' | 'pending' | 'addedBy'>
+    >
 ) {
     await database.sql
         .update(memberships)

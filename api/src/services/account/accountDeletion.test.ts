@@ -10,7 +10,7 @@ import { setUpApi, squadOf } from '../../../test/harness';
 
 const api = setUpApi();
 
-it('leaves no trace of the account in any table', async () => {
+it('leaves no trace of the account but a report’s evidence, for 30 days', async () => {
     const { student, mate, stranger, session, inputs } =
         await furnishedStudent(api);
     const { id: userId, email, nickname } = student;
@@ -42,8 +42,11 @@ it('leaves no trace of the account in any table', async () => {
     expect(await tablesWithTraces()).toHaveLength(27);
 
     await student.call('deleteMe');
-    expect(await tablesWithTraces()).toEqual([]);
+    expect(await tablesWithTraces()).toEqual(['reports']);
     expect(await student.outcome('getMe')).toBe('401 account_deleted');
+    api.now += 30 * DAY_MS;
+    await api.secondServer();
+    expect(await tablesWithTraces()).toEqual([]);
     expect((await api.signIn(email)).isNew).toBe(true);
 });
 

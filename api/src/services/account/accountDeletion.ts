@@ -1,4 +1,5 @@
 import * as userRows from '@/repositories/account/users';
+import { keepNamesHidden } from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 import { leaveLeague } from '@/services/league/results';
 import { vacateAllSquads } from '@/services/squads/memberships';
@@ -16,6 +17,7 @@ export async function deleteAccount(context: ServiceContext, userId: string) {
         const user = (await userRows.find(database, userId))!;
         const mateIds = await listMateIds(context, userId);
         await vacateAllSquads(context, userId);
+        await keepNamesHidden(database, userId);
         await forgetEmail(context, user.email);
         await holdRecord(context, user);
         await orphanTokens(context, userId);

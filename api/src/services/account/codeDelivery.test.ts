@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@study-timer-friends/rules';
+import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import type { SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -14,6 +16,7 @@ async function mailingServer(relay?: SMTPServerOptions) {
     const logs: string[] = [];
     const client = createClient(
         await api.secondServer({
+            contactEmail: 'teacher@example.com',
             logger: { stream: { write: (line) => logs.push(line) } },
             codeDelivery: {
                 kind: 'smtp',
@@ -48,7 +51,13 @@ describe('e-mail', () => {
         const { mail, logs, ask, enter } = await mailingServer();
         const email = 'unlucky@example.com';
         await ask(email);
-        for (const refusal of ['451 Try later', '550 5.7.1 Relaying denied']) {
+        for (const refusal of [
+            '451 Try later',
+            '550 5.7.1 Relaying denied',
+            '550 relay not permitted',
+            '550 Sender verify failed',
+            '553 5.1.8 Sender address rejected',
+        ]) {
             mail.refusal = refusal;
             expect(await ask(email)).toBe('503 mail_unavailable');
         }
@@ -58,13 +67,18 @@ describe('e-mail', () => {
         }
         expect(await enter(email)).toBe('200');
         expect(logs.join()).toContain('mail_unavailable');
+        expect(logs.join()).toContain('550 Sender verify failed');
         expect(logs.join()).not.toContain('unlucky');
     });
 
-    it('tells the user to check an address that the relay rejects', async () => {
+    it.each([
+        '550 5.1.1 No such user',
+        '550 Requested action not taken: mailbox unavailable',
+        '550 5.1.1 User unknown in relay recipient table',
+    ])('tells the user to check an address that gets %s', async (refusal) => {
         const { mail, logs, ask, enter } = await mailingServer();
         const email = 'mistyped@example.com';
-        mail.refusal = '550 5.1.1 No such user';
+        mail.refusal = refusal;
         expect(await ask(email)).toBe('400 address_rejected');
         expect(await enter(email, '111111')).toBe('400 code_expired');
         expect(logs.join()).toContain('"responseCode":550');
@@ -113,6 +127,90 @@ describe('e-mail', () => {
         expect(await ask(email)).toBe('429 too_many_codes');
         expect(await enter(email)).toBe('200');
     });
+});
+
+describe('when a classmate has used up the user’s codes', () => {
+    async function lockedOut(email: string) {
+        const server = await mailingServer();
+        for (let attempt = 0; attempt < 10; attempt += 1) {
+            await server.client.call('requestCode', {
+                email,
+                deviceId: 'classmate',
+            });
+        }
+        expect(await server.ask(email)).toBe('429 too_many_codes');
+        return { ...server, codes: server.mail.longCodesFor(email) };
+    }
+
+    it('each mail’s long code works once, on any device, for the hour', async () => {
+        const email = 'locked@example.com';
+        const { enter, codes } = await lockedOut(email);
+        api.now += 59 * MINUTE_MS;
+        await api.secondServer();
+        expect(await enter(email, ` ${codes[0]!.toLowerCase()} `)).toBe('200');
+        expect(await enter(email, codes[0])).toBe('400 wrong_code');
+        expect(await enter('other@example.com', codes[1])).toBe(
+            '400 wrong_code'
+        );
+        expect(await enter(email, codes[1])).toBe('200');
+
+        api.now += MINUTE_MS;
+        expect(await enter(email, codes[2])).toBe('400 wrong_code');
+    });
+
+    it('their guesses spoil no long code, and the user’s sign-in earns them no more', async () => {
+        const email = 'guessed@example.com';
+        const { ask, client, enter, codes } = await lockedOut(email);
+        const guess = (code: string) =>
+            client.outcome('verifyCode', {
+                email,
+                deviceId: 'classmate',
+                code,
+            });
+        await times(20, () => guess('AAAA-AAAA-AAAA-AAAA'));
+        expect(await enter(email, codes[0])).toBe('200');
+        expect([await ask(email), await guess('123456')]).toEqual([
+            '429 too_many_codes',
+            '400 code_expired',
+        ]);
+    });
+});
+
+it('tells the operator of reports once in ten minutes, from any process, with no student’s words', async () => {
+    const { mail } = await mailingServer();
+    await api.secondServer({
+        contactEmail: 'teacher@example.com',
+        codeDelivery: {
+            kind: 'smtp',
+            url: mail.url,
+            from: 'codes@example.com',
+        },
+    });
+    const pest = await api.student({ nickname: 'Secret pest' });
+    const report = async () =>
+        (await api.student()).call('reportUser', {
+            userId: pest.id,
+            reason: 'harassment',
+            text: 'Secret words',
+        });
+    const untilMails = (count: number) =>
+        expect.poll(() => mail.inbox, { timeout: 20_000 }).toHaveLength(count);
+
+    await report();
+    await untilMails(1);
+    await report();
+    api.now += 9 * MINUTE_MS;
+    // Longer than each process takes to look again.
+    await setTimeout(2500);
+    expect(mail.inbox).toHaveLength(1);
+
+    api.now += MINUTE_MS;
+    await untilMails(2);
+    expect(mail.inbox[1]).toEqual({
+        to: ['teacher@example.com'],
+        text: expect.stringContaining('moderator: 2.'),
+    });
+    expect(JSON.stringify(mail.inbox)).not.toMatch(/Secret|harassment|Student/);
 });
 
 describe('a relay with no TLS', () => {

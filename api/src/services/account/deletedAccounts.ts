@@ -8,7 +8,7 @@ import { createHmac, randomBytes } from 'node:crypto';
 
 import type { Database } from '@/db/database';
 import * as deletedRows from '@/repositories/account/deletedAccounts';
-import * as userRows from '@/repositories/account/users';
+import type * as userRows from '@/repositories/account/users';
 import * as rulingRows from '@/repositories/league/rulings';
 import type { ServiceContext } from '@/services/context';
 
@@ -24,17 +24,26 @@ export function storedAddressKey(database: Database) {
 const addressHashOf = ({ addressKey }: ServiceContext, email: string) =>
     createHmac('sha256', addressKey).update(email).digest('base64url');
 
+const withoutPlus = (email: string) => email.replace(/\+[^@]*@/, '@');
+
 export function forgetDeletedAccounts({ database, clock }: ServiceContext) {
     return deletedRows.removeExpired(database, clock());
+}
+
+export function recentRulings(
+    { database, clock }: ServiceContext,
+    user: userRows.User
+) {
+    // No session can now earn points in an earlier week.
+    const lastWeek = shiftWeekKey(weekKeyAt(clock(), user.timezone), -1);
+    return rulingRows.listSince(database, user, lastWeek);
 }
 
 /** Keeps what stands against an account that is being deleted, if anything does. */
 export async function holdRecord(context: ServiceContext, user: userRows.User) {
     const { database, clock } = context;
     const { id, email, suspended } = user;
-    // No session can now earn points in an earlier week.
-    const lastWeek = shiftWeekKey(weekKeyAt(clock(), user.timezone), -1);
-    const rulings = await rulingRows.listSince(database, user, lastWeek);
+    const rulings = await recentRulings(context, user);
     const isRuledOn = Object.values(rulings).some(({ length }) => length > 0);
     if (
         !suspended &&
@@ -43,29 +52,26 @@ export async function holdRecord(context: ServiceContext, user: userRows.User) {
     )
         return;
 
-    // An expired record of this address may still be waiting for upkeep.
-    await forgetDeletedAccounts(context);
     await deletedRows.hold(database, id, {
-        addressHash: addressHashOf(context, email),
+        addressHash: addressHashOf(context, withoutPlus(email)),
         suspended,
         ...rulings,
         expiresAt: clock() + HELD_FOR_MS,
     });
 }
 
-/** Deleting an account and signing up again undoes no block, report or moderator's act. */
-export async function restoreRecord(
+/** Moves what was held against the address onto a new account, and returns those records. */
+export async function takeHeldRecords(
     context: ServiceContext,
     { id, email }: userRows.User
 ) {
     const { database, clock } = context;
-    const hash = addressHashOf(context, email);
-    const record = await deletedRows.lockUnexpired(database, {
-        addressHash: hash,
-        now: clock(),
-    });
-    if (!record) return;
-    await deletedRows.handOver(database, record.id, id);
-    await rulingRows.restore(database, id, record);
-    if (record.suspended) await userRows.suspend(database, id);
+    // Release 0.2.0 hashed an address with its `+` part.
+    const hashes = [email, withoutPlus(email)].map((form) =>
+        addressHashOf(context, form)
+    );
+    const records = await deletedRows.lockUnexpired(database, hashes, clock());
+    for (const record of records)
+        await deletedRows.handOver(database, record.id, id);
+    return records;
 }

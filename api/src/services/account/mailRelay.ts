@@ -31,8 +31,25 @@ export function relayOptions(url: string) {
 export type MailFailure = 'addressRejected' | 'notSent' | 'cutOff';
 
 const BAD_MAILBOX_REPLIES = [501, 550, 551, 553];
-// Such as "relaying denied", which is the operator's to put right.
-const POLICY_STATUS = /\b5\.7\.\d/;
+// A relay gives the same numbers for its own settings and for the sender, so
+// only a reply that plainly blames the mailbox is put to the student.
+const MAILBOX_STATUS = /\b5\.(1\.(1|2|3|6|10)|2\.1)\b/;
+const MAILBOX_WORDS =
+    /no such|unknown (user|recipient)|(user|recipient) unknown|mailbox|does not exist|unroute?able|invalid (recipient|address)/i;
+const OPERATOR_WORDS = /\b5\.(7\.\d+|1\.[78])\b|sender/i;
+
+/** A reply quotes the address, which is not for the log, and may hold any word. */
+export const withoutAddresses = (reply = '') =>
+    reply.replace(/\S+@\S+/g, 'ADDRESS');
+
+function blamesMailbox(response: string): boolean {
+    const reply = withoutAddresses(response);
+    if (OPERATOR_WORDS.test(reply)) return false;
+    return (
+        MAILBOX_STATUS.test(reply) ||
+        (MAILBOX_WORDS.test(reply) && !/relay/i.test(reply))
+    );
+}
 
 export function mailFailureOf(error: NodemailerError): MailFailure {
     const { code, command, response = '', responseCode } = error;
@@ -40,7 +57,7 @@ export function mailFailureOf(error: NodemailerError): MailFailure {
         const isBadMailbox =
             command === 'RCPT TO' &&
             BAD_MAILBOX_REPLIES.includes(responseCode) &&
-            !POLICY_STATUS.test(response);
+            blamesMailbox(response);
         return isBadMailbox ? 'addressRejected' : 'notSent';
     }
     const wasCutOff =

@@ -3,7 +3,11 @@ import * as userRows from '@/repositories/account/users';
 import * as squadRows from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 import { reshareCurrentWeeks } from '@/services/league/scores';
-import { tellMembers, withdrawAdds } from '@/services/squads/memberships';
+import {
+    keepSquadsRun,
+    tellMembers,
+    withdrawAdds,
+} from '@/services/squads/memberships';
 import { listMateIds } from '@/services/squads/presence';
 
 import { fillMissingLooks } from './names/names';
@@ -20,6 +24,7 @@ async function followAccount(context: ServiceContext, userId: string) {
                 await squadRows.listAddsFrom(database, userId)
             );
         }
+        await keepSquadsRun(context, userId);
         return account;
     });
     await fillMissingLooks(context);

@@ -1,16 +1,28 @@
-import { LIMITS, MINUTE_MS, SECOND_MS } from '@study-timer-friends/rules';
+import {
+    isLongCode,
+    LIMITS,
+    LONG_CODE_ALPHABET,
+    LONG_CODE_LENGTH,
+    MINUTE_MS,
+    SECOND_MS,
+} from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
 import * as signInRows from '@/repositories/account/signIn';
 import * as userRows from '@/repositories/account/users';
 import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
+import { randomText } from '@/services/randomText';
 
-import { restoreRecord } from './deletedAccounts';
+import { requireAllowed } from './admission';
 import { countAgainst, forgetCodeCount } from './signInLimits';
+import { inheritStanding } from './standing';
 import { issueToken } from './tokens';
 
 const TRIES_PER_CODE = 5;
+// A long code lasts as long as the limit that its request counted against.
+const LONG_CODE_EXTRA_MS =
+    (LIMITS.codeWindowMin - LIMITS.codeLifeMin) * MINUTE_MS;
 // The app gives up on a call after 10 seconds.
 const MAIL_PATIENCE_MS = 8 * SECOND_MS;
 
@@ -27,7 +39,7 @@ const codeHash = (email: string, code: string) => digest(`${email} ${code}`);
 async function issueCode(
     context: ServiceContext,
     applicant: Applicant,
-    code: string,
+    { code, longCode }: { code: string; longCode: string },
     ip: string
 ) {
     const { database, clock } = context;
@@ -41,6 +53,7 @@ async function issueCode(
     const stored = await signInRows.insertCode(database, {
         ...holderOf(applicant),
         codeHash: codeHash(applicant.email, code),
+        longCodeHash: codeHash(applicant.email, longCode),
         triesLeft: TRIES_PER_CODE,
         expiresAt: clock() + LIMITS.codeLifeMin * MINUTE_MS,
     });
@@ -68,11 +81,15 @@ export async function requestCode(
     ip: string
 ) {
     const { codeSender } = context;
-    const code = codeSender.newCode();
+    requireAllowed(context, applicant.email);
+    const codes = {
+        code: codeSender.newCode(),
+        longCode: randomText(LONG_CODE_ALPHABET, LONG_CODE_LENGTH),
+    };
     // Stored first, so that a mail works and counts however late it arrives.
-    const withdraw = await issueCode(context, applicant, code, ip);
+    const withdraw = await issueCode(context, applicant, codes, ip);
     const sending = codeSender
-        .send(applicant.email, code)
+        .send(applicant.email, codes)
         .then(async (failure) => {
             if (failure && failure !== 'cutOff') await withdraw();
             return failure;
@@ -86,6 +103,31 @@ export async function requestCode(
     return { codeDelivery: codeSender.channel };
 }
 
+/** A short code spends a try of each that the device holds. */
+async function judgeCode(
+    { database, clock }: ServiceContext,
+    applicant: Applicant,
+    code: string
+) {
+    const { email } = applicant;
+    const entered = codeHash(email, code);
+    if (isLongCode(code)) {
+        const isLive = await signInRows.hasLongCode(
+            database,
+            email,
+            entered,
+            clock() - LONG_CODE_EXTRA_MS
+        );
+        return isLive ? 'right' : 'wrong';
+    }
+    const live = await signInRows.spendTries(database, {
+        ...holderOf(applicant),
+        now: clock(),
+    });
+    if (live.length === 0) return 'expired';
+    return live.some(({ hash }) => hash === entered) ? 'right' : 'wrong';
+}
+
 export async function verifyCode(
     context: ServiceContext,
     { code, ...applicant }: Applicant & { code: string },
@@ -93,26 +135,25 @@ export async function verifyCode(
 ) {
     const { database, clock } = context;
     const { email, deviceId } = applicant;
+    requireAllowed(context, email);
 
     // A device guesses only at its own codes, which were counted. A shared
     // limit would let a classmate stop the user from entering theirs.
-    const forIp = deviceId ? null : await countAgainst(context, 'tries', ip);
+    const forIp =
+        deviceId || isLongCode(code)
+            ? null
+            : await countAgainst(context, 'tries', ip);
 
     // A refusal is returned and not thrown, so that the spent try commits.
     const outcome = await database.transaction(async () => {
         await signInRows.lockEmail(database, { email });
-        const live = await signInRows.spendTries(database, {
-            ...holderOf(applicant),
-            now: clock(),
-        });
-        if (live.length === 0) return null;
-        const entered = codeHash(email, code);
-        if (!live.some(({ hash }) => hash === entered)) {
-            return new Refusal('wrong_code');
-        }
-        await signInRows.deleteCodes(database, email);
+        const verdict = await judgeCode(context, applicant, code);
+        if (verdict === 'expired') return null;
+        if (verdict === 'wrong') return new Refusal('wrong_code');
+
+        await signInRows.useUp(database, email, codeHash(email, code));
         const user = await userRows.findOrCreate(database, email, clock());
-        if (user.segment === null) await restoreRecord(context, user);
+        if (user.segment === null) await inheritStanding(context, user);
         const token = await issueToken(context, user.id);
         return { token, isNew: user.segment === null, userId: user.id };
     });
@@ -130,5 +171,9 @@ export async function forgetEmail(context: ServiceContext, email: string) {
 }
 
 export function forgetExpiredCodes({ database, clock }: ServiceContext) {
-    return signInRows.deleteExpired(database, clock());
+    return signInRows.deleteExpired(
+        database,
+        clock(),
+        clock() - LONG_CODE_EXTRA_MS
+    );
 }

@@ -8,6 +8,7 @@ import type { ServiceContext } from '@/services/context';
 import { digest } from '@/services/digest';
 
 import type { Account } from './accounts';
+import { requireAllowed } from './admission';
 
 export interface Caller extends Account {
     tokenHash: string;
@@ -42,10 +43,11 @@ export async function issueToken(
 }
 
 export async function authenticate(
-    { database, clock }: ServiceContext,
+    context: ServiceContext,
     token: unknown,
-    { allowSuspended = false } = {}
+    { allowSuspended = false, allowShutOut = false } = {}
 ): Promise<Caller> {
+    const { database, clock } = context;
     if (typeof token !== 'string') throw new Refusal('unauthorized');
     const hash = digest(token);
     const holder = await tokenRows.findHolder(database, { hash });
@@ -57,6 +59,7 @@ export async function authenticate(
 
     const idleMs = clock() - holder.lastUsedAt;
     if (idleMs >= TOKEN_LIFE_MS) throw new Refusal('unauthorized');
+    if (!allowShutOut) requireAllowed(context, holder.email);
     if (holder.suspended && !allowSuspended) {
         throw new Refusal('account_suspended');
     }

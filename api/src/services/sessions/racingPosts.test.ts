@@ -1,11 +1,13 @@
 // A usual post reads its week and then writes, with no lock between. These
-// tests land each other kind of change in that gap.
+// tests land each other kind of change in that gap, from another process.
+import { MINUTE_MS, spanToIso } from '@study-timer-friends/rules';
 import { afterEach, expect, it, vi } from 'vitest';
 
 import * as userRows from '@/repositories/account/users';
+import { readWeek } from '@/repositories/league/weekRecords';
 import * as newSessionRows from '@/repositories/sessions/newSessions';
 
-import { tally, times } from '../../../test/client';
+import { createClient, tally, times } from '../../../test/client';
 import { onPostgres, runSql } from '../../../test/database';
 import {
     BIOLOGY,
@@ -31,11 +33,15 @@ function beforeNextWrite(change: () => Promise<unknown>) {
         });
 }
 
+/** In one process, an account's writes take turns. */
+const elsewhere = async ({ token }: Student) =>
+    createClient(await api.secondServer(), token);
+
 /** Posts an hour from 09:00 on Tuesday, with `change` in its gap. */
 async function postAcross(student: Student, change: () => Promise<unknown>) {
     const posted = student.session('Tue 09:00', 60);
     const write = beforeNextWrite(change);
-    const reply = await student.send('postSession', posted);
+    const reply = await (await elsewhere(student)).send('postSession', posted);
     expect(write).toHaveBeenCalled();
     return reply.json();
 }
@@ -71,7 +77,7 @@ it('saves once when its own retry lands in the gap', async () => {
     const { mia } = await seated(universityStudent(api, 'monash'));
     const posted = mia.session('Tue 09:00', 60);
     beforeNextWrite(() => mia.call('postSession', posted));
-    await mia.call('postSession', posted);
+    await (await elsewhere(mia)).call('postSession', posted);
     expect((await mia.call('listSessions')).items).toHaveLength(2);
     expect(await universityLines(mia)).toEqual(['1 Monash University 90/1']);
 });
@@ -124,7 +130,9 @@ it('is cut short if its own timer was taken over in the gap', async () => {
     const { id } = await mia.start({ startedAt: api.iso('Wed 11:00') });
     const tablet = { deviceId: 'tablet', startedAt: api.iso('Wed 11:20') };
     beforeNextWrite(() => mia.call('takeOverTimer', mia.timer(tablet)));
-    const saved = await mia.study('Wed 11:00', 60, { id });
+    const saved = await (
+        await elsewhere(mia)
+    ).call('postSession', mia.session('Wed 11:00', 60, { id }));
     expect(saved.durationMin).toBe(20);
     expect(await minutesOf(mia)).toEqual([80, 80]);
 });
@@ -199,15 +207,23 @@ it.runIf(onPostgres)(
     }
 );
 
-it('accepts every post of a burst from one student', async () => {
+it('refuses the end of a long line from one student, and takes it when it is sent again', async () => {
     const { mia } = await seated(universityStudent(api, 'monash'));
-    const outcomes = await times(120, (index) => {
+    const posts = Array.from({ length: 120 }, (_, index) => {
         const hour = String(Math.floor(index / 12)).padStart(2, '0');
         const minute = String((index % 12) * 5).padStart(2, '0');
-        const posted = mia.session(`Mon ${hour}:${minute}`, 5);
-        return mia.outcome('postSession', posted);
+        return mia.session(`Mon ${hour}:${minute}`, 5);
     });
-    expect(tally(outcomes)).toEqual({ 200: 120 });
+    const outcomes = await times(120, (index) =>
+        mia.outcome('postSession', posts[index])
+    );
+    expect(Object.keys(tally(outcomes))).toEqual([
+        '200',
+        '429 too_many_requests',
+    ]);
+    expect(tally(outcomes)[200]).toBeGreaterThan(60);
+
+    for (const posted of posts) await mia.call('postSession', posted);
     expect(await minutesOf(mia)).toEqual([660, 660]);
     expect(await universityLines(mia)).toEqual(['1 Monash University 660/1']);
 });
@@ -223,4 +239,49 @@ it('gives each of several students who post at once the user’s own week', asyn
     expect(divisions.map(({ minutes }) => minutes)).toEqual([
         15, 25, 35, 45, 55, 65,
     ]);
+});
+
+it('saves a classmate’s post while one student’s writes wait their turns', async () => {
+    const [{ mia }, classmate] = [await seated(), await api.student()];
+    let release = () => {};
+    const write = beforeNextWrite(
+        () => new Promise<void>((done) => (release = done))
+    );
+    const burst = times(30, () => mia.study('Tue 09:00', 60));
+    await vi.waitFor(() => expect(write).toHaveBeenCalled());
+
+    await classmate.study('Tue 09:00', 30);
+    expect((await mia.call('listSessions')).items).toHaveLength(1);
+    release();
+    expect(await burst).toHaveLength(30);
+});
+
+it('scores a week of thousands of pauses to the minute, and keeps each pause', async () => {
+    const mia = await api.student();
+    const chopped = (index: number) => {
+        const startedAt = api.at('Mon 08:00') + index * 10 * MINUTE_MS;
+        const pauses = Array.from({ length: 200 }, (_, at) => {
+            const from = startedAt + (at + 1) * 2000;
+            return { from, to: from + 600 };
+        });
+        return {
+            ...mia.session('Mon 08:00', 8),
+            ...spanToIso({
+                startedAt,
+                endedAt: startedAt + 8 * MINUTE_MS,
+                pauses,
+            }),
+        };
+    };
+    for (let index = 0; index < 40; index += 1)
+        await mia.call('postSession', chopped(index));
+
+    const week = { userId: mia.id, weekKey: (await mia.division()).weekKey };
+    const { sessions } = await readWeek(api.database, week);
+    expect(sessions.flatMap(({ pauses }) => pauses).length).toBeLessThan(4000);
+    expect(await minutesOf(mia)).toEqual([240, 240]);
+    const { items } = await mia.call('listSessions');
+    expect(new Set(items.map(({ pauses }) => pauses.length))).toEqual(
+        new Set([200])
+    );
 });

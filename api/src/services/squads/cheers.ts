@@ -17,10 +17,12 @@ export async function sendCheer(
     if (mate === own) {
         throw new Refusal('invalid_input', 'You cannot cheer yourself.');
     }
+    if (own.pending)
+        throw new Refusal('not_stayed', 'Stay in this squad first.');
     if (mate.blockedByViewer || mate.blocksViewer) throw new Refusal('blocked');
 
     const at = context.clock();
-    if (!mate.timer || visibleRunningSince(fromUserId, mate, at) === null) {
+    if (!mate.timer || visibleRunningSince(own, mate, at) === null) {
         throw new Refusal('not_studying');
     }
     const cheer = { toUserId, timerId: mate.timer.sittingId, fromUserId, at };

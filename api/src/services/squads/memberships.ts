@@ -5,9 +5,12 @@ import * as safetyRows from '@/repositories/squads/safety';
 import * as squadRows from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 
-type Membership = squadRows.Membership;
+import { canRun, successorsTo } from './admins';
 
-export const memberIn = (members: Membership[], userId: string) =>
+type Membership = squadRows.Membership;
+type Member = squadRows.Member;
+
+export const memberIn = (members: Member[], userId: string) =>
     members.find((member) => member.userId === userId);
 
 export function tellMembers(
@@ -43,9 +46,9 @@ export function blocksWithAdmins(
     );
 }
 
-export async function membersBlockedBy(
+export async function membersBlockedBy<One extends Membership>(
     { database }: ServiceContext,
-    members: Membership[],
+    members: One[],
     blockerId: string
 ) {
     const blocked = await safetyRows.listBlocked(database, blockerId);
@@ -94,7 +97,12 @@ export async function promote(
     admin: Membership
 ) {
     const { database } = context;
-    await squadRows.updateMembership(database, admin, { role: 'admin' });
+    if (admin.role === 'admin') return;
+    const adminOrder = 1 + Math.max(...members.map((one) => one.adminOrder));
+    await squadRows.updateMembership(database, admin, {
+        role: 'admin',
+        adminOrder,
+    });
     for (const added of members.filter(({ pending }) => pending)) {
         const blocked = await membersBlockedBy(context, [admin], added.userId);
         if (blocked.length > 0)
@@ -102,24 +110,48 @@ export async function promote(
     }
 }
 
-/** Takes a member out. Someone who has stayed is always an admin, or the squad ends. */
+/** If nobody else can run it, the longest-standing member does, and one whom that admin blocked only if need be. */
+async function handOver(
+    context: ServiceContext,
+    members: Member[],
+    admin: Member
+) {
+    const successors = successorsTo(members, admin);
+    if (successors.length === 0 || successors.some(canRun)) return;
+    const blocked = await membersBlockedBy(context, successors, admin.userId);
+    await promote(
+        context,
+        members,
+        successors.find((one) => !blocked.includes(one)) ?? successors[0]!
+    );
+}
+
+/** Takes a member out. The squad ends with the last who has stayed. */
 export async function vacate(
     context: ServiceContext,
-    members: Membership[],
-    leaver: Membership
+    members: Member[],
+    leaver: Member
 ) {
     const { database } = context;
-    const stayers = members.filter(
-        (member) => member !== leaver && !member.pending
-    );
-    if (stayers.length === 0) return squadRows.remove(database, leaver.squadId);
+    if (members.every((member) => member === leaver || member.pending))
+        return squadRows.remove(database, leaver.squadId);
     await squadRows.removeMembership(database, leaver);
-    if (stayers.some(({ role }) => role === 'admin')) return;
+    await handOver(context, members, leaver);
+}
 
-    const blocked = await membersBlockedBy(context, stayers, leaver.userId);
-    const successor =
-        stayers.find((member) => !blocked.includes(member)) ?? stayers[0]!;
-    await promote(context, members, successor);
+/** After a suspension, or the end of one, each of the user's squads has an admin if it can. */
+export async function keepSquadsRun(context: ServiceContext, userId: string) {
+    for (const { squadId } of await squadRows.listMembershipsOf(
+        context.database,
+        userId
+    )) {
+        const members = await lockMembers(context, squadId);
+        const own = memberIn(members, userId);
+        if (!own || members.some(canRun)) continue;
+        if (own.suspended) await handOver(context, members, own);
+        else if (!own.pending) await promote(context, members, own);
+        tellMembers(context, members);
+    }
 }
 
 export async function vacateAllSquads(context: ServiceContext, userId: string) {

@@ -35,10 +35,11 @@ const openReportsBy = ({ id }: Student) =>
 
 describe('pending adds', () => {
     it('have a small limit of their own, which Stay does not get around', async () => {
-        const { student, pest } = await cast();
-        const squads = await times(8, () => squadOf(pest));
+        const { student } = await cast();
+        const pests = await times(8, () => api.student());
+        const squads = await Promise.all(pests.map((pest) => squadOf(pest)));
         const adds = await Promise.all(
-            squads.map(({ id }) => add(pest, id, student))
+            squads.map(({ id }, index) => add(pests[index]!, id, student))
         );
         expect(tally(adds)).toEqual({ 200: 5, '409 too_many_adds': 3 });
 

@@ -9,15 +9,12 @@ import { keepResultsBetween } from '@/services/league/results';
 import { withdrawAdds } from './memberships';
 import { announcePresence, listMateIds, publishPresence } from './presence';
 
-/** Room for several reports' worth of text. */
-const LONGEST_REPORT = 4000;
-
 /** Holds both people's rows, so that no add, join or deletion slips between. */
-async function withPair(
+export async function withPair<T>(
     context: ServiceContext,
     userId: string,
     otherId: string,
-    work: () => Promise<void>
+    work: () => Promise<T>
 ) {
     if (otherId === userId) {
         throw new Refusal(
@@ -26,12 +23,12 @@ async function withPair(
         );
     }
     const { database } = context;
-    await database.transaction(async () => {
+    return database.transaction(async () => {
         for (const id of [userId, otherId].sort()) {
             const [account] = await userRows.lock(database, { userId: id });
             if (!account?.segment) throw new Refusal('user_not_found');
         }
-        await work();
+        return work();
     });
 }
 
@@ -47,14 +44,35 @@ async function tellPair(
     return areMates;
 }
 
+/** One line for each person, under the nickname that they had, so that a new one reaches nobody. */
 export async function listBlocks({ database }: ServiceContext, userId: string) {
     const blocked = await safetyRows.listBlocked(database, userId);
-    // Or blocking someone would be a way to follow them to a new account.
-    const items = blocked.map(({ userId, nickname, carriedOver }) => ({
-        userId,
-        nickname: carriedOver ? DELETED_ACCOUNT : nickname,
-    }));
+    // Or blocking someone would be a way to follow them to another account.
+    const items = blocked
+        .filter(
+            (one, index) =>
+                one.nickname !== null ||
+                blocked.findIndex(({ mailbox }) => mailbox === one.mailbox) ===
+                    index
+        )
+        .map(({ userId, nickname }) => ({
+            userId,
+            nickname: nickname ?? DELETED_ACCOUNT,
+        }));
     return { items };
+}
+
+/** That account, then those at `+` forms of its address, unless the blocker's is one. */
+async function accountsOf(
+    { database }: ServiceContext,
+    blockerId: string,
+    userId: string
+) {
+    const user = await userRows.find(database, userId);
+    if (!user) return [];
+    const sharers = await userRows.listAtMailbox(database, user.email);
+    if (sharers.some(({ id }) => id === blockerId)) return [user];
+    return [user, ...sharers.filter(({ id }) => id !== userId)];
 }
 
 export async function block(
@@ -63,21 +81,29 @@ export async function block(
     blockedId: string
 ) {
     const { database, clock } = context;
-    await withPair(context, blockerId, blockedId, async () => {
-        await keepResultsBetween(context, blockerId, blockedId);
-        await safetyRows.insertBlock(database, {
-            blockerId,
-            blockedId,
-            at: clock(),
-        });
-        await withdrawAdds(context, [
-            ...(await squadRows.listAddsFrom(database, blockedId, blockerId)),
-            ...(await squadRows.listAddsFrom(database, blockerId, blockedId)),
-        ]);
+    const accounts = await withPair(context, blockerId, blockedId, async () => {
+        const accounts = await accountsOf(context, blockerId, blockedId);
+        const adds = [];
+        for (const { id, nickname } of accounts) {
+            await keepResultsBetween(context, blockerId, id);
+            await safetyRows.insertBlock(database, {
+                blockerId,
+                blockedId: id,
+                at: clock(),
+                ...(id === blockedId ? { nickname } : { carriedOver: true }),
+            });
+            adds.push(
+                ...(await squadRows.listAddsFrom(database, id, blockerId)),
+                ...(await squadRows.listAddsFrom(database, blockerId, id))
+            );
+        }
+        await withdrawAdds(context, adds);
+        return accounts;
     });
-    if (await tellPair(context, blockerId, blockedId)) {
-        publishPresence(context, [blockerId], blockedId, null);
-        publishPresence(context, [blockedId], blockerId, null);
+    for (const { id } of accounts) {
+        if (!(await tellPair(context, blockerId, id))) continue;
+        publishPresence(context, [blockerId], id, null);
+        publishPresence(context, [id], blockerId, null);
     }
 }
 
@@ -86,46 +112,11 @@ export async function unblock(
     blockerId: string,
     blockedId: string
 ) {
-    await keepResultsBetween(context, blockerId, blockedId);
-    await safetyRows.removeBlock(context.database, blockerId, blockedId);
-    if (await tellPair(context, blockerId, blockedId)) {
+    for (const { id } of await accountsOf(context, blockerId, blockedId)) {
+        await keepResultsBetween(context, blockerId, id);
+        await safetyRows.removeBlock(context.database, blockerId, id);
+        if (!(await tellPair(context, blockerId, id))) continue;
         await announcePresence(context, blockerId);
-        await announcePresence(context, blockedId);
+        await announcePresence(context, id);
     }
-}
-
-/** A pair has one open report. A further one adds its words to that. */
-export function report(
-    context: ServiceContext,
-    reporterId: string,
-    {
-        userId: reportedId,
-        reason,
-        text,
-    }: { userId: string } & Pick<safetyRows.NewReport, 'reason' | 'text'>
-) {
-    const { database, clock } = context;
-    return withPair(context, reporterId, reportedId, async () => {
-        const open = await safetyRows.findOpenReport(
-            database,
-            reporterId,
-            reportedId
-        );
-        if (!open) {
-            return safetyRows.insertReport(database, {
-                reporterId,
-                reportedId,
-                reason,
-                text: text || null,
-                at: clock(),
-            });
-        }
-        const entry = `[${reason}] ${text ?? ''}`.trim();
-        const isRepeat = `[${open.reason}] ${open.text ?? ''}`.includes(entry);
-        if (isRepeat) return;
-        const whole = open.text ? `${open.text}\n${entry}` : entry;
-        if (whole.length > LONGEST_REPORT)
-            throw new Refusal('already_reported');
-        await safetyRows.setReportText(database, open.id, whole);
-    });
 }

@@ -1,4 +1,8 @@
-import { DAY_MS, weekKeyAt } from '@study-timer-friends/rules';
+import {
+    DAY_MS,
+    NEUTRAL_SQUAD_NAME,
+    weekKeyAt,
+} from '@study-timer-friends/rules';
 
 import { Refusal } from '@/errors';
 import * as userRows from '@/repositories/account/users';
@@ -6,21 +10,23 @@ import * as mateRows from '@/repositories/squads/squadMates';
 import * as squadRows from '@/repositories/squads/squads';
 import type { ServiceContext } from '@/services/context';
 
+import { canRun, mustNameAdmin, outranks } from './admins';
 import { runningSince } from './presence';
 
-/** The viewer's own row is always whole. Others need Stay, no block, and the toggle. */
-function maySee(viewerId: string, mate: mateRows.Mate, toggle: boolean) {
-    if (mate.userId === viewerId) return true;
-    return toggle && !mate.pending && !mate.blocksViewer;
+/** The viewer's own row is always whole. Others need Stay on both sides, no block, and the toggle. */
+function maySee(own: mateRows.Mate, mate: mateRows.Mate, toggle: boolean) {
+    if (mate === own) return true;
+    return toggle && !own.pending && !mate.pending && !mate.blocksViewer;
 }
 
 export function visibleRunningSince(
-    viewerId: string,
+    own: mateRows.Mate,
     mate: mateRows.Mate,
     now: number
 ) {
-    const visible = maySee(viewerId, mate, mate.sharePresence);
-    return visible ? runningSince(mate.timer, now) : null;
+    return maySee(own, mate, mate.sharePresence)
+        ? runningSince(mate.timer, now)
+        : null;
 }
 
 /** Everyone in a squad, for one of its members. Not yet fit to send. */
@@ -42,22 +48,23 @@ export async function readMates(
 }
 
 function memberAsSeenBy(
-    viewerId: string,
+    own: mateRows.Mate,
     mate: mateRows.DetailedMate,
     weekKey: string,
     now: number
 ) {
     const { userId, nickname, role, pending, minutesByWeek } = mate;
-    const since = visibleRunningSince(viewerId, mate, now);
+    const since = visibleRunningSince(own, mate, now);
     const minutes = minutesByWeek?.[weekKey] ?? 0;
     return {
         userId,
         nickname,
         role,
         pending,
+        removable: outranks(own, mate),
         studying: since !== null,
         runningSince: since,
-        weekMinutes: maySee(viewerId, mate, mate.shareTotals) ? minutes : null,
+        weekMinutes: maySee(own, mate, mate.shareTotals) ? minutes : null,
         cheered: since !== null && mate.cheered,
     };
 }
@@ -83,45 +90,81 @@ export async function readSquad(
     const now = context.clock();
     // The viewer's, for mates in every zone, so that ranks compare one week.
     const weekKey = weekKeyAt(now, own.timezone);
+    const blocked = mates.filter((mate) => mate.blockedByViewer);
     return {
-        ...squad,
+        id: squad.id,
+        name: own.squadName,
+        inviteCode: own.pending ? '' : squad.inviteCode,
         role: own.role,
         pending: own.pending,
         addedBy: await findAdder(context, own),
         weekKey,
-        blockedCount: mates.filter((mate) => mate.blockedByViewer).length,
+        blockedCount: blocked.length,
+        runByBlocked: blocked.some(canRun),
+        blockedRemovable: blocked.some((mate) => outranks(own, mate)),
+        mustNameAdmin: mustNameAdmin(
+            mates,
+            own,
+            (mate) => mate.blockedByViewer
+        ),
         lastMember: mates.every((mate) => mate === own || mate.pending),
         members: mates
             .filter(({ blockedByViewer }) => !blockedByViewer)
-            .map((mate) => memberAsSeenBy(viewerId, mate, weekKey, now)),
+            .map((mate) => memberAsSeenBy(own, mate, weekKey, now)),
     };
 }
 
-export async function listSquads(
-    { database, clock }: ServiceContext,
-    viewerId: string
-) {
-    const now = clock();
-    const mates = await mateRows.listInAllSquads(database, { viewerId });
+export async function listSquads(context: ServiceContext, viewerId: string) {
+    const now = context.clock();
+    const mates = await mateRows.listInAllSquads(context.database, {
+        viewerId,
+    });
     const shown = mates.filter(({ blockedByViewer }) => !blockedByViewer);
-    const items = shown
-        .filter(({ userId }) => userId === viewerId)
-        .map(({ squadId, squadName, pending }) => {
-            const members = shown.filter((mate) => mate.squadId === squadId);
-            const studying = members.filter(
-                (mate) => visibleRunningSince(viewerId, mate, now) !== null
-            );
-            return {
-                id: squadId,
-                name: squadName,
-                memberCount: members.length,
-                studyingCount: studying.length,
-                studying: studying.map(({ userId, nickname }) => ({
-                    userId,
-                    nickname,
-                })),
-                pending,
-            };
+    const items = [];
+    for (const own of shown.filter(({ userId }) => userId === viewerId)) {
+        const members = shown.filter((mate) => mate.squadId === own.squadId);
+        const studying = members.filter(
+            (mate) => visibleRunningSince(own, mate, now) !== null
+        );
+        items.push({
+            id: own.squadId,
+            // A stranger's words wait until the user asks to see them.
+            name: own.pending ? NEUTRAL_SQUAD_NAME : own.squadName,
+            memberCount: members.length,
+            studyingCount: studying.length,
+            studying: studying.map(({ userId, nickname, cheered }) => ({
+                userId,
+                nickname,
+                cheered,
+            })),
+            pending: own.pending,
+            addedBy: await findAdder(context, own),
+        });
+    }
+    return { items };
+}
+
+/** The user's squads of which that person is an admin, for whoever is about to block them. */
+export async function listRunBy(
+    { database }: ServiceContext,
+    viewerId: string,
+    adminId: string
+) {
+    const mates = await mateRows.listInAllSquads(database, { viewerId });
+    const items = mates
+        .filter((mate) => mate.userId === adminId && canRun(mate))
+        .flatMap((admin) => {
+            const own = mates.find(
+                ({ userId, squadId }) =>
+                    userId === viewerId && squadId === admin.squadId
+            )!;
+            return own.pending
+                ? []
+                : {
+                      id: own.squadId,
+                      name: own.squadName,
+                      removable: outranks(own, admin),
+                  };
         });
     return { items };
 }

@@ -55,9 +55,10 @@ describe('membership', () => {
         const preview = { inviteCode };
         expect(await ben.call('previewInvite', preview)).toEqual({
             name,
+            runByBlocked: false,
             joinedId: id,
         });
-        const outside = { name, joinedId: null };
+        const outside = { name, joinedId: null, runByBlocked: false };
         expect(await cai.call('previewInvite', preview)).toEqual(outside);
         expect((await cai.call('listSquads')).items).toEqual([]);
         await ada.call('addSquadMember', { id, nickname: cai.nickname });

@@ -1,17 +1,22 @@
 import {
     INVITE_CODE_ALPHABET,
     INVITE_CODE_LENGTH,
+    NEUTRAL_SQUAD_NAME,
     nicknameKey,
 } from '@study-timer-friends/rules';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { Refusal } from '@/errors';
 import * as userRows from '@/repositories/account/users';
+import * as safetyRows from '@/repositories/squads/safety';
 import * as squadRows from '@/repositories/squads/squads';
 import { withAccount } from '@/services/account/accounts';
 import { requireSquadName } from '@/services/account/names/names';
 import type { ServiceContext } from '@/services/context';
+import { randomText } from '@/services/randomText';
 
+import { recordAdd } from './adds';
+import { canRun, mustNameAdmin, outranks } from './admins';
 import {
     admit,
     blocksWithAdmins,
@@ -27,14 +32,10 @@ import {
 import { announcePresence } from './presence';
 import { readSquad } from './squadViews';
 
-type Membership = squadRows.Membership;
+type Membership = squadRows.Member;
 
-function newInviteCode(): string {
-    return Array.from(
-        { length: INVITE_CODE_LENGTH },
-        () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)]
-    ).join('');
-}
+const newInviteCode = () =>
+    randomText(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 
 function requireMember(members: Membership[], userId: string) {
     const member = memberIn(members, userId);
@@ -46,14 +47,21 @@ function requireAdmin({ role }: Membership) {
     if (role !== 'admin') throw new Refusal('not_an_admin');
 }
 
-/** Nobody comes into a squad whose admin has blocked them. */
+function requireOutranks(own: Membership, other: Membership) {
+    if (!outranks(own, other)) throw new Refusal('earlier_admin');
+}
+
+/** Nobody comes into a squad that nobody can run, or whose admin has blocked them. */
 async function requireWelcome(
     context: ServiceContext,
     members: Membership[],
     userId: string
 ) {
     const blocks = await blocksWithAdmins(context, members, userId);
-    if (blocks.some(({ blockedId }) => blockedId === userId)) {
+    if (
+        !members.some(canRun) ||
+        blocks.some(({ blockedId }) => blockedId === userId)
+    ) {
         throw new Refusal('blocked', 'You cannot join this squad.');
     }
 }
@@ -94,6 +102,7 @@ export async function create(
             name,
             inviteCode: newInviteCode(),
             createdBy: userId,
+            namedBy: userId,
             createdAt: clock(),
         });
         if (!made) {
@@ -120,12 +129,24 @@ export async function previewInvite(
     if (!squad) throw new Refusal('invite_not_found');
     const members = await squadRows.listMemberships(database, squad.id);
     const own = memberIn(members, userId);
-    if (own && !own.pending) return { name: squad.name, joinedId: squad.id };
+    const blocked = await safetyRows.listBlocked(database, userId);
+    const hasBlocked = (id: string | null) =>
+        blocked.some((one) => one.userId === id);
+    const shown = {
+        name:
+            own?.hidesName || hasBlocked(squad.namedBy)
+                ? NEUTRAL_SQUAD_NAME
+                : squad.name,
+        runByBlocked: members.some(
+            (one) => one.role === 'admin' && hasBlocked(one.userId)
+        ),
+    };
+    if (own && !own.pending) return { ...shown, joinedId: squad.id };
 
     await requireWelcome(context, members, userId);
     if (!own) requireVacancy(members);
     await requireRoom(context, { userId, pending: false });
-    return { name: squad.name, joinedId: null };
+    return { ...shown, joinedId: null };
 }
 
 /** For someone who is already in the squad, this only counts as Stay. */
@@ -181,8 +202,11 @@ export async function rename(
 ) {
     await changeSquad(context, userId, squadId, async (own) => {
         requireAdmin(own);
-        requireSquadName(name, await squadRows.find(context.database, squadId));
-        await squadRows.update(context.database, squadId, { name });
+        const squad = await squadRows.find(context.database, squadId);
+        requireSquadName(name, squad);
+        // The same words are still their author's.
+        if (name !== squad?.name)
+            await squadRows.rename(context.database, squadId, name, userId);
     });
     return readSquad(context, userId, squadId);
 }
@@ -209,6 +233,8 @@ export async function addMember(
         }
         const newcomer = { squadId, userId, addedBy: adminId };
         await admit(context, members, { ...newcomer, role: 'member' });
+        const { name } = (await squadRows.find(database, squadId))!;
+        await recordAdd(context, { userId, adderId: adminId, squadName: name });
     };
     await changeSquad(context, adminId, squadId, add, userId);
     return readSquad(context, adminId, squadId);
@@ -225,6 +251,28 @@ export async function makeAdmin(
         const member = requireMember(members, userId);
         if (member.pending) throw new Refusal('not_stayed');
         await promote(context, members, member);
+    });
+    return readSquad(context, adminId, squadId);
+}
+
+export async function demoteAdmin(
+    context: ServiceContext,
+    adminId: string,
+    squadId: string,
+    userId: string
+) {
+    await changeSquad(context, adminId, squadId, async (own, members) => {
+        requireAdmin(own);
+        const member = requireMember(members, userId);
+        if (member === own)
+            throw new Refusal(
+                'invalid_input',
+                'Choose someone other than yourself.'
+            );
+        requireOutranks(own, member);
+        await squadRows.updateMembership(context.database, member, {
+            role: 'member',
+        });
     });
     return readSquad(context, adminId, squadId);
 }
@@ -249,7 +297,9 @@ export function expel(
 ) {
     return changeSquad(context, adminId, squadId, async (own, members) => {
         requireAdmin(own);
-        await removeMembers(context, squadId, [requireMember(members, userId)]);
+        const member = requireMember(members, userId);
+        requireOutranks(own, member);
+        await removeMembers(context, squadId, [member]);
     });
 }
 
@@ -262,7 +312,10 @@ export function expelBlocked(
     return changeSquad(context, adminId, squadId, async (own, members) => {
         requireAdmin(own);
         const blocked = await membersBlockedBy(context, members, adminId);
-        await removeMembers(context, squadId, blocked);
+        const removable = blocked.filter((member) => outranks(own, member));
+        if (blocked.length > 0 && removable.length === 0)
+            throw new Refusal('earlier_admin');
+        await removeMembers(context, squadId, removable);
     });
 }
 
@@ -272,18 +325,9 @@ export function leave(
     squadId: string
 ) {
     return changeSquad(context, userId, squadId, async (own, members) => {
-        const stayers = members.filter(
-            (member) => member !== own && !member.pending
-        );
-        if (
-            own.role === 'admin' &&
-            stayers.every(({ role }) => role !== 'admin')
-        ) {
-            // An admin cannot name a blocked member, and must not be trapped.
-            const blocked = await membersBlockedBy(context, stayers, userId);
-            if (blocked.length < stayers.length)
-                throw new Refusal('last_admin');
-        }
+        const blocked = await membersBlockedBy(context, members, userId);
+        if (mustNameAdmin(members, own, (other) => blocked.includes(other)))
+            throw new Refusal('last_admin');
         await squadRows.recordDeparture(context.database, own);
         await vacate(context, members, own);
     });

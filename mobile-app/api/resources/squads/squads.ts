@@ -11,7 +11,7 @@ import { Refusal } from '@/api/errors';
 import { keys } from '@/api/resources/keys';
 import type { Squad } from '@/api/types';
 
-// No event tells of a timer that expires, or of Monday in a mate's own zone.
+// No event tells of a timer that expires.
 const RECHECK_LIST_MS = MINUTE_MS;
 const RECHECK_OPEN_SQUAD_MS = 30 * SECOND_MS;
 
@@ -75,7 +75,9 @@ export function cachePresence(
                 ...squad,
                 members: squad.members.map((member) =>
                     // A mate may share with one of our squads and not another.
-                    member.userId === userId && !member.pending
+                    member.userId === userId &&
+                    !member.pending &&
+                    !squad.pending
                         ? { ...member, studying, runningSince }
                         : member
                 ),
@@ -103,19 +105,33 @@ export function useSquadEntry() {
                     throw error;
                 });
         },
+        isRunByBlocked: async (inviteCode: string) =>
+            (await client.previewInvite(null, { inviteCode })).data
+                .runByBlocked,
         join: (inviteCode: string) =>
             client.joinSquad(null, { inviteCode }).then(arrive),
     };
 }
 
+/** What can be done to any squad, from outside its page too. */
+export function useSquadActions() {
+    const { client, cache, userId } = useAccountData();
+    return {
+        cheer: (squadId: string, toUserId: string) =>
+            client
+                .sendCheer(null, { squadId, toUserId })
+                .finally(() => void cache.refetch('squads')),
+        async leave(id: string) {
+            await client.removeSquadMember({ id, userId });
+            void cache.refetch('people');
+        },
+    };
+}
+
 export function useSquadMutations(id: string) {
-    const { client, cache, userId: ownId } = useAccountData();
+    const { client, cache } = useAccountData();
     const refetch = () => cache.refetch('people');
     return {
-        cheer: (toUserId: string) =>
-            client
-                .sendCheer(null, { squadId: id, toUserId })
-                .finally(() => void cache.refetch('squads')),
         stay: () => client.stayInSquad({ id }).then(refetch),
         rename: (name: string) =>
             client.renameSquad({ id }, { name }).then(refetch),
@@ -126,9 +142,7 @@ export function useSquadMutations(id: string) {
         removeMember: (userId: string) =>
             client.removeSquadMember({ id, userId }).then(refetch),
         removeBlocked: () => client.removeBlockedMembers({ id }).then(refetch),
-        async leave() {
-            await client.removeSquadMember({ id, userId: ownId });
-            void refetch();
-        },
+        demoteAdmin: (userId: string) =>
+            client.demoteSquadAdmin({ id, userId }).then(refetch),
     };
 }

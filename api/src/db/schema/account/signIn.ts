@@ -14,6 +14,8 @@ export const signInCodes = pgTable(
         codeHash: text('code_hash').notNull(),
         triesLeft: integer('tries_left').notNull(),
         expiresAt: instant('expires_at').notNull(),
+        /** Works on any device, and for longer. */
+        longCodeHash: text('long_code_hash'),
     },
     (table) => [
         index('sign_in_codes_email').on(table.email),

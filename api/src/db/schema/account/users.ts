@@ -3,6 +3,7 @@ import {
     type Segment,
     THEMES,
 } from '@study-timer-friends/rules';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
     type AnyPgColumn,
     bigint,
@@ -16,6 +17,10 @@ import {
 
 import { instant } from '@/db/schema/columns';
 import { schools, universities } from '@/db/schema/studies/catalogue';
+
+/** An address without its `+` part. Mail to any such form reaches one person. */
+export const mailboxOf = (email: SQLWrapper) =>
+    sql<string>`regexp_replace(${email}, '[+][^@]*@', '@')`;
 
 export const users = pgTable(
     'users',
@@ -57,7 +62,10 @@ export const users = pgTable(
         /** Rises whenever a write takes this row, as all that touch the user's study do. */
         version: bigint('version', { mode: 'number' }).notNull().default(0),
     },
-    (table) => [index('users_nickname_looks').using('gin', table.nicknameLooks)]
+    (table) => [
+        index('users_nickname_looks').using('gin', table.nicknameLooks),
+        index('users_mailbox').on(mailboxOf(table.email)),
+    ]
 );
 
 /** A column whose row goes when that account is deleted. */

@@ -1,4 +1,5 @@
 import { REPORT_REASONS } from '@study-timer-friends/rules';
+import { sql } from 'drizzle-orm';
 import {
     boolean,
     index,
@@ -22,7 +23,9 @@ export const blocks = pgTable(
         blockerId: userColumn('blocker_id'),
         blockedId: userColumn('blocked_id'),
         at: instant('at').notNull(),
-        /** Made against an earlier account with the same e-mail address. */
+        /** As it was at the block. Null if the block was carried over. */
+        nickname: text('nickname'),
+        /** Made against another account with the same e-mail address, or a `+` form of it. */
         carriedOver: boolean('carried_over').notNull().default(false),
     },
     (table) => [
@@ -34,18 +37,22 @@ export const blocks = pgTable(
 type VoidedStretch = Omit<typeof voidedTime.$inferSelect, 'userId'>;
 
 /** What stands against a deleted account, in case its owner signs up again. */
-export const deletedAccounts = pgTable('deleted_accounts', {
-    id: uuid('id').primaryKey().defaultRandom(),
-    addressHash: text('address_hash').notNull().unique(),
-    suspended: boolean('suspended').notNull(),
-    /** What a moderator ruled on the weeks that could still be posted to. */
-    voidedTime: jsonb('voided_time')
-        .$type<VoidedStretch[]>()
-        .notNull()
-        .default([]),
-    weeksOffBoards: text('weeks_off_boards').array().notNull().default([]),
-    expiresAt: instant('expires_at').notNull(),
-});
+export const deletedAccounts = pgTable(
+    'deleted_accounts',
+    {
+        id: uuid('id').primaryKey().defaultRandom(),
+        addressHash: text('address_hash').notNull(),
+        suspended: boolean('suspended').notNull(),
+        /** What a moderator ruled on the weeks that could still be posted to. */
+        voidedTime: jsonb('voided_time')
+            .$type<VoidedStretch[]>()
+            .notNull()
+            .default([]),
+        weeksOffBoards: text('weeks_off_boards').array().notNull().default([]),
+        expiresAt: instant('expires_at').notNull(),
+    },
+    (table) => [index('deleted_accounts_address').on(table.addressHash)]
+);
 
 const deletedAccountColumn = () =>
     uuid('deleted_account_id').references(() => deletedAccounts.id, {
@@ -89,8 +96,16 @@ export const reports = pgTable(
             .notNull()
             .default('open'),
         at: instant('at').notNull(),
+        /** The reported person's, and those of the squads that the two had to do with, as they were. */
+        nicknames: text('nicknames').array().notNull().default([]),
+        squadNames: text('squad_names').array().notNull().default([]),
+        /** Whether the operator has been told of it as it now stands. */
+        alerted: boolean('alerted').notNull().default(false),
     },
     (table) => [
+        index('reports_unalerted')
+            .on(table.id)
+            .where(sql`not ${table.alerted}`),
         index('reports_reporter').on(table.reporterId),
         index('reports_reported').on(table.reportedId),
         index('reports_deleted_account').on(table.deletedAccountId),

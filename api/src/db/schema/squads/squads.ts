@@ -2,6 +2,7 @@ import {
     bigserial,
     boolean,
     index,
+    integer,
     pgTable,
     primaryKey,
     text,
@@ -16,6 +17,10 @@ export const squads = pgTable(
     {
         id: uuid('id').primaryKey().defaultRandom(),
         name: text('name').notNull(),
+        /** Who wrote the name, which those who block them are not shown. */
+        namedBy: uuid('named_by').references(() => users.id, {
+            onDelete: 'set null',
+        }),
         /** The last name that a moderator took away. */
         resetName: text('reset_name'),
         inviteCode: text('invite_code').notNull().unique(),
@@ -24,7 +29,10 @@ export const squads = pgTable(
         }),
         createdAt: instant('created_at').notNull(),
     },
-    (table) => [index('squads_creator').on(table.createdBy)]
+    (table) => [
+        index('squads_creator').on(table.createdBy),
+        index('squads_namer').on(table.namedBy),
+    ]
 );
 
 const squadColumn = () =>
@@ -38,6 +46,10 @@ export const memberships = pgTable(
         squadId: squadColumn(),
         userId: userColumn(),
         role: text('role', { enum: ['admin', 'member'] }).notNull(),
+        /** Lower for an earlier admin, whom no later one may remove or demote. */
+        adminOrder: integer('admin_order').notNull().default(0),
+        /** Someone whom this member had blocked wrote the name, and has since gone. */
+        hidesName: boolean('hides_name').notNull().default(false),
         /** Added by an admin, and sharing nothing before Stay. */
         pending: boolean('pending').notNull(),
         /** That admin, while the add is pending and the admin is known. */
@@ -51,6 +63,22 @@ export const memberships = pgTable(
         primaryKey({ columns: [table.squadId, table.userId] }),
         index('memberships_user').on(table.userId),
         index('memberships_adder').on(table.addedBy),
+    ]
+);
+
+/** The past week's adds, with the names that they showed. */
+export const squadAdds = pgTable(
+    'squad_adds',
+    {
+        userId: userColumn(),
+        adderId: userColumn('adder_id'),
+        nickname: text('nickname').notNull(),
+        squadName: text('squad_name').notNull(),
+        at: instant('at').notNull(),
+    },
+    (table) => [
+        index('squad_adds_user').on(table.userId),
+        index('squad_adds_adder').on(table.adderId),
     ]
 );
 

@@ -20,6 +20,13 @@ it('refuses abuse, however it is spelt', () => {
         'Mia is a retard',
         'n1gger',
         'kill yourself',
+        'Paki',
+        'Jap',
+        'dirty japs',
+        'Nazi crew',
+        'Moby is a dick',
+        'Sex with Ed',
+        'Nazi Germany fuck yeah',
     ];
     expect(abuse.filter((name) => !isAbusive(name))).toEqual([]);
 });
@@ -47,6 +54,14 @@ it('passes real names and plain words', () => {
         'Assessment crew',
         'Magna Cum Laude',
         'Room A55',
+        'Nazi Germany essay group',
+        'Moby Dick readers',
+        'Sex Ed',
+        'Hitler’s rise',
+        'Sex-linked traits',
+        'Pakistan Studies',
+        'Japanese',
+        'Japneet',
         '中文',
         '✨Mia✨',
     ];

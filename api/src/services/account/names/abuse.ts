@@ -20,11 +20,19 @@ const REFUSED_ANYWHERE =
 
 /** Abuse that the libraries leave out. */
 const REFUSED_PHRASES =
-    /\b(hitler|nazis?|kkk|kys|kill ?(your|ur) ?self|jerk ?off|dumb ?ass|big ?dick|pornhub)\b/;
+    /\b(hitler|nazis?|kkk|kys|kill ?(your|ur) ?self|jerk ?off|dumb ?ass|big ?dick|pornhub|pakis?|japs?|gooks?|wogs?|spics?|(rag|towel) ?heads?|curry ?munchers?)\b/;
 
-/** Real names and innocent phrases that would be refused. */
-const ALLOWED =
-    /(?<![a-z])(abbos|bich|dildora|fu|van ?dyke|cum laude)(?![a-z*])/g;
+/** Real names and innocent phrases that would be refused, school topics among them. */
+const ALLOWED = new RegExp(
+    `(?<![a-z])(${[
+        'abbos|bich|dildora|fu|van ?dyke|cum laude|spic and span',
+        'moby[ -]?dick|philip k\\.? dick',
+        'nazi[ -]?(germany|regime|era|europe|propaganda)|rise of (the nazis|hitler)',
+        "hitler[’']?s (germany|rise)",
+        'sex[ -]?(ed|education|linked|linkage|cells|chromosomes|determination)',
+    ].join('|')})(?![a-z*])`,
+    'g'
+);
 
 /** Only a whole word counts, since Akshit, Anushka and Dickson each hold a match. */
 function isObscene(word: string): boolean {
