@@ -28,6 +28,7 @@ services:
       DATABASE_URL: postgres://study:${POSTGRES_PASSWORD}@database/study
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL in .env}
       MAIL_FROM: ${MAIL_FROM:?Set MAIL_FROM in .env}
+      ALLOWED_EMAIL_DOMAINS: ${ALLOWED_EMAIL_DOMAINS:-}
       CONTACT_EMAIL: ${CONTACT_EMAIL:-}
       ADDRESS_HASH_KEY: ${ADDRESS_HASH_KEY:-}
       TRUST_PROXY: ${TRUST_PROXY:-}

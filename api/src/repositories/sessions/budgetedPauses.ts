@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { sessions } from '@/db/schema';
 import { epochMs, jsonObject } from '@/repositories/sqlParts';
 
-// As stored, which is known without reading them: 400 pauses or more.
-const BUDGET_BYTES = sql.raw('24000');
+// As stored, which is known without reading them: 250 pauses or more.
+const BUDGET_BYTES = sql.raw('16000');
 const SIZE = sql`pg_column_size(${sessions.pauses})`;
 
 /**
