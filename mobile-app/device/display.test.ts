@@ -12,6 +12,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { deriveDisplay, type DeviceFacts } from './display';
+import { EVE_KINDS } from './pushGateway/examEves';
 import type { ReminderKind } from './pushGateway/reminders';
 import { SIGNAL_KINDS } from './pushGateway/signals';
 
@@ -104,6 +105,7 @@ describe('a running timer', () => {
             'break',
             'new-week',
             'cheer',
+            ...EVE_KINDS,
         ]);
     });
 });

@@ -1,17 +1,22 @@
 import {
     datedAt,
+    examTitle,
     localDate,
     scoreWeek,
     weekKeyOf,
 } from '@study-timer-friends/rules';
 
 import type { Account } from '@/account/account';
+import { waitingWrites } from '@/api/queue/waiting';
 import { withWaitingSettings } from '@/api/resources/account/writes';
+import { applyExamWrite, isExamWrite } from '@/api/resources/exams/writes';
+import { keys } from '@/api/resources/keys';
 import { knownSessions } from '@/api/resources/sessions/known';
 import {
     scoringRange,
     sessionRangeQuery,
 } from '@/api/resources/sessions/queries';
+import type { Exam, Me } from '@/api/types';
 import type { DeviceFacts } from '@/device/display';
 
 export const SIGNED_OUT: DeviceFacts = {
@@ -35,6 +40,20 @@ function countedInWeekOf(account: Account, at: number, zone: string): number {
     return scoreWeek(sessions, weekKeyOf(date)).minutes;
 }
 
+function examsOf({ cache, ledger }: Account, { subjects }: Me) {
+    const exams = waitingWrites(ledger.getState().queue)
+        .filter(isExamWrite)
+        .reduce(
+            applyExamWrite,
+            cache.queryClient.getQueryData<Exam[]>(keys.exams) ?? []
+        );
+    return subjects.flatMap(({ id, name }) =>
+        exams
+            .filter(({ subjectId }) => subjectId === id)
+            .map((exam) => ({ ...exam, title: examTitle(name, exam) }))
+    );
+}
+
 /** What the Lock Screen, notifications and shields are derived from. */
 export function deviceFactsOf(account: Account): DeviceFacts {
     const { clock, preferences, profile } = account;
@@ -49,6 +68,7 @@ export function deviceFactsOf(account: Account): DeviceFacts {
             : 0,
         clockOffsetMs: clock.store.getState().offsetMs,
         timezone: me.timezone,
+        exams: examsOf(account, me),
         hasWaitingPoints: unsent.some(({ counted }) => counted),
         notificationsOn: preferences.getState().notificationsOn,
         cardSound: preferences.getState().cardSound,

@@ -1,4 +1,5 @@
 import type { Account } from '@/account/account';
+import { keys } from '@/api/resources/keys';
 import { nextChangeAt } from '@/device/display';
 import { type Occasion, reconcileDevice } from '@/device/reconciler';
 
@@ -32,6 +33,12 @@ export function mirrorToDevice(account: Account) {
         ledger.subscribe(onChange),
         profile.subscribe(onChange),
         preferences.subscribe(onChange),
+        account.cache.queryClient.getQueryCache().subscribe((event) => {
+            const hasNewData =
+                event.type === 'updated' && event.action.type === 'success';
+            if (hasNewData && event.query.queryKey[0] === keys.exams[0])
+                onChange();
+        }),
         clock.store.subscribe((state, before) => {
             if (state.offsetMs !== before.offsetMs) onChange();
         }),

@@ -42,6 +42,7 @@ interface Props {
     sharingWaits: boolean;
     theme: ThemeChoice;
     notifications: {
+        title: string;
         on: boolean;
         footnote: string;
         onChange(on: boolean): void;
@@ -165,7 +166,7 @@ export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
             <Group title="Notifications" footnote={notifications.footnote}>
                 <SwitchRow
                     icon="bell-outline"
-                    title="Cheers and new weeks"
+                    title={notifications.title}
                     on={notifications.on}
                     onChange={notifications.onChange}
                 />

@@ -9,6 +9,7 @@ import {
     showNotification,
 } from './browserNotifications';
 import type { PushGateway, PushMessage, PushPermission } from './contract';
+import { isExamEve } from './examEves';
 import { isSignal } from './signals';
 
 let withdrawnKinds: string[] = [];
@@ -59,7 +60,11 @@ export const pushGateway: PushGateway = {
     async follow(plan) {
         withdrawnKinds = plan.withdrawn;
         keepChimeReady(plan.scheduled.some(({ kind }) => isSignal(kind)));
-        setAlarms(plan);
+        // Exams go to the calendar, and may be further off than a timeout can wait.
+        setAlarms({
+            ...plan,
+            scheduled: plan.scheduled.filter(({ kind }) => !isExamEve(kind)),
+        });
         if (permission() === 'granted')
             await closeNotifications(plan.withdrawn);
         return true;

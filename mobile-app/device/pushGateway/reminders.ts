@@ -25,13 +25,14 @@ import { timeText } from '@/device/clockText';
 import type { ShownTimer } from '@/device/lockScreen/face';
 import { CAP_IS_NEAR, counted, TIMER_LIFE } from '@/wording';
 
+import { EVE_KINDS, examDrafts, type TitledExam } from './examEves';
 import { isSignal, SIGNAL_KINDS, signalDrafts } from './signals';
 
 const RUNNING_KINDS = ['long-session', 'last-call'] as const;
 const PAUSED_KINDS = ['break'] as const;
 const TIMER_KINDS = [...SIGNAL_KINDS, ...RUNNING_KINDS, ...PAUSED_KINDS];
 const SYNC_KINDS = ['sunday-sync', 'monday-sync'] as const;
-const OPTIONAL_KINDS = ['new-week', 'cheer'] as const;
+const OPTIONAL_KINDS = ['new-week', 'cheer', ...EVE_KINDS] as const;
 
 /** A kind is also its notification's id, so a kind never shows twice. */
 export const REMINDER_KINDS = [
@@ -66,7 +67,9 @@ export interface ReminderFacts {
     weekMinutes?: number;
     /** A session that could count is waiting to sync. */
     hasWaitingPoints: boolean;
-    /** Silences the week and cheers, never what protects a timer or points. */
+    /** Of the subjects that the user takes. */
+    exams?: TitledExam[];
+    /** Silences the week, cheers and exams, never what protects a timer or points. */
     notificationsOn: boolean;
 }
 
@@ -218,7 +221,12 @@ export function planReminders(
     const reminders = [
         ...(hasWaitingPoints ? syncDrafts(today, zone) : []),
         ...timerDrafts(facts, zone),
-        ...(notificationsOn ? newWeekDrafts(today, zone) : []),
+        ...(notificationsOn
+            ? [
+                  ...newWeekDrafts(today, zone),
+                  ...examDrafts(facts.exams ?? [], zone, now),
+              ]
+            : []),
     ].filter(({ at }) => at >= now + MIN_LEAD_MS);
     const upcoming = [...signals.filter(({ at }) => at > now), ...reminders];
     const next = REMINDER_KINDS.flatMap(

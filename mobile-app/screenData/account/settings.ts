@@ -52,6 +52,9 @@ function useNotificationSettings() {
         unsupported: null,
     };
     return {
+        title: pushGateway.reachesLockedPhone
+            ? 'Cheers, exams and new weeks'
+            : 'Cheers and new weeks',
         on: useStore(preferences, (state) => state.notificationsOn),
         footnote: pushGateway.reachesLockedPhone
             ? PERMISSION_NOTES[permission]

@@ -40,15 +40,17 @@ export const examEveAt = ({ date }: ExamSitting, zone: string) =>
 const orderOf = ({ date, startTime }: ExamSitting) =>
     `${date} ${startTime ?? '24:00'}`;
 
-/** Soonest first. On one day, a paper with no time comes last. */
+/** On one day, a paper with no time comes last. */
+export const byExamTime = (a: ExamSitting, b: ExamSitting) =>
+    orderOf(a).localeCompare(orderOf(b));
+
+/** Soonest first. */
 export function splitExams<T extends ExamSitting>(
     exams: T[],
     now: number,
     zone: string
 ) {
-    const inOrder = [...exams].sort((a, b) =>
-        orderOf(a).localeCompare(orderOf(b))
-    );
+    const inOrder = [...exams].sort(byExamTime);
     const isDone = (exam: T) => exam.sat || examEndsAt(exam, zone) <= now;
     return {
         ahead: inOrder.filter((exam) => !isDone(exam)),
