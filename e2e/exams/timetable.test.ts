@@ -272,6 +272,16 @@ test('sat papers are known as sat and make a short list, and old study keeps its
     await phone.see(last);
 });
 
+test('last November’s final does not end this year', async () => {
+    const student = await world.student('Returning');
+    await addExam(student, { kind: 'final', name: 'Exam', date: '2026-11-10' });
+    const phone = await student.phone();
+    await phone.see('Add your next dates');
+    await phone.tab('Progress');
+    await phone.tap('Exams and marks');
+    await phone.see('Nothing coming up');
+});
+
 test.each([
     ['Junior', { yearGroup: 8, subjectIds: ['ac-science'] }],
     ['Friendly', { segment: 'friends' }],

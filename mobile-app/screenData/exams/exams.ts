@@ -17,7 +17,7 @@ export function useExamsData(): ScreenData<
     'subjects' | 'calendar' | 'onAddPapers' | 'onOpenYear'
 > {
     const timetable = useTimetable();
-    const lastFinal = finalThatEndsYear(timetable);
+    const lastFinal = finalThatEndsYear(timetable, timetable.today);
     return {
         papers: usePaperLists(timetable, ({ line }) => line.title),
         endedYear: lastFinal ? yearOf(lastFinal.date) : null,

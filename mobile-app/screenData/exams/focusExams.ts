@@ -26,7 +26,7 @@ export function useFocusExams(): FocusExams {
     );
     const { ahead, done, today, load } = useTimetable();
     const [first] = ahead;
-    const lastFinal = finalThatEndsYear({ ahead, done });
+    const lastFinal = finalThatEndsYear({ ahead, done }, today);
     const isAsked = load.hasData && !first && !lastFinal && !dismissed;
     const firstOffer = sitsFinalExams(me.yearGroup)
         ? 'Add your exam dates'

@@ -90,14 +90,18 @@ test('only the last final ends the year', () => {
     const sac = { date: '2027-02-20', kind: 'assessment' as ExamKind };
     const trial = { date: '2027-09-20', kind: 'trial' as ExamKind };
     const final = { date: '2027-11-03', kind: 'final' as ExamKind };
-    const ending = (done: (typeof sac)[], ahead: (typeof sac)[] = []) =>
-        finalThatEndsYear({ done, ahead });
+    const ending = (
+        done: (typeof sac)[],
+        ahead: (typeof sac)[] = [],
+        today = '2027-12-31'
+    ) => finalThatEndsYear({ done, ahead }, today);
     expect(ending([sac])).toBeUndefined();
     expect(ending([sac, trial])).toBeUndefined();
     expect(ending([sac, final], [final])).toBeUndefined();
     expect(ending([sac, trial, final])).toBe(final);
     expect(ending([final, { ...sac, date: '2027-11-05' }])).toBe(final);
-    expect(ending([final, { ...sac, date: '2028-02-20' }])).toBeUndefined();
+    expect(ending([final, { ...sac, date: '2027-12-01' }])).toBeUndefined();
+    expect(ending([final], [], '2028-01-01')).toBeUndefined();
 });
 
 test('last week’s hours still count on Monday', () => {

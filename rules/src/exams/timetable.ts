@@ -1,4 +1,10 @@
-import { addDays, daysBetween, instantAt, localDate } from '../calendar';
+import {
+    addDays,
+    daysBetween,
+    instantAt,
+    localDate,
+    yearOf,
+} from '../calendar';
 import { MINUTE_MS } from '../duration';
 import type { ExamKind } from './kinds';
 
@@ -92,13 +98,14 @@ export function suggestNext<T extends ExamSitting>(
 // A folio or a speech can fall due just after the last final.
 const STRAGGLER_DAYS = 14;
 
-/** The last final, once nothing is to come and no new run of dates has followed it. */
-export function finalThatEndsYear<T extends { date: string; kind: ExamKind }>({
-    ahead,
-    done,
-}: Record<'ahead' | 'done', T[]>) {
+/** This year's last final, once nothing is to come and no new run of dates has followed it. */
+export function finalThatEndsYear<T extends { date: string; kind: ExamKind }>(
+    { ahead, done }: Record<'ahead' | 'done', T[]>,
+    today: string
+) {
     const final = done.filter(({ kind }) => kind === 'final').at(-1);
-    if (!final || ahead.length > 0) return undefined;
+    if (!final || ahead.length > 0 || yearOf(final.date) < yearOf(today))
+        return undefined;
     return daysBetween(final.date, done.at(-1)!.date) <= STRAGGLER_DAYS
         ? final
         : undefined;
