@@ -77,8 +77,10 @@ export function applyPracticeWrite(
 
 const sendThenStore = storingIn(keys.practice, applyPracticeWrite);
 
+const paperRecord = (id: string) => `paper:${id}`;
+
 const logged = {
-    recordsOf: ({ id }: PracticeWrite) => [`paper:${id}`],
+    recordsOf: ({ id }: PracticeWrite) => [paperRecord(id)],
     makesStale: ['exams'],
     retryableCodes: ['too_many_papers'],
     goneCode: 'paper_not_found',
@@ -86,8 +88,8 @@ const logged = {
 
 export const PRACTICE_WRITES: Handlers<PracticeWrite> = {
     'practice.save': {
-        // It follows its session, and goes if that is deleted.
-        recordsOf: ({ id }) => [sessionRecord(id)],
+        // It follows its session, and goes if that or the paper is deleted.
+        recordsOf: ({ id }) => [sessionRecord(id), paperRecord(id)],
         effect: 'changes',
         deliver: sendThenStore((client, { id, name, paper, mark }) =>
             client.savePracticePaper({ id }, { name, paper, mark })
