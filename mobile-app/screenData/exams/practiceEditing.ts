@@ -3,6 +3,7 @@ import {
     LIMITS,
     yearOf,
 } from '@study-timer-friends/rules';
+import { parse, v7 } from 'uuid';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/account/queries';
@@ -61,7 +62,7 @@ const readLogged = (draft: PracticeDraft) => ({
 
 /** The forms for a subject's practice papers. `listed` are the catalogue's papers. */
 export function usePracticeForms(papers: DatedPaper[], listed: string[]) {
-    const { writes, newId } = useAccount();
+    const { writes, newId, clock } = useAccount();
     const { schoolState } = useProfile();
     const today = useToday();
     const usualOutOf = useLastOutOf();
@@ -150,7 +151,12 @@ export function usePracticeForms(papers: DatedPaper[], listed: string[]) {
                         ...readLogged(draft),
                         subjectId: subject.id,
                     };
-                    writes.add({ kind: 'paper.log', id: newId(), fields });
+                    // Papers of one date are listed by id, so it rises with time.
+                    const id = v7({
+                        msecs: clock.now(),
+                        random: parse(newId()),
+                    });
+                    writes.add({ kind: 'paper.log', id, fields });
                 },
             };
         },

@@ -52,7 +52,7 @@ export const list = prepared<
             ${loggedPapers.paper}, ${loggedPapers.date}, null,
             ${loggedPapers.minutes}, ${loggedPapers.score}, ${loggedPapers.outOf}
         from ${loggedPapers} where ${loggedPapers.userId} = ${userId}
-        order by date desc, "startedAt" desc nulls last, id
+        order by date desc, "startedAt" desc nulls last, id desc
         limit ${limit}`
 );
 

@@ -41,7 +41,9 @@ export function practiceQuery({ client }: AccountData) {
 
 export type DatedPaper = PracticePaper & { date: string };
 
-const orderOf = ({ date, startedAt, id }: DatedPaper) => date + startedAt + id;
+// As on the server. One that was not timed has only its id, which rises with time.
+const orderOf = ({ date, sessionId, startedAt, id }: DatedPaper) =>
+    `${date} ${sessionId ? startedAt : ''} ${id}`;
 
 /** Newest first. */
 export function usePracticePapers() {

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+
+import type { Phone } from '../support/phone';
+import { setUpWorld } from '../support/world';
+
+const world = setUpWorld();
+
+async function logPaper(phone: Phone, name: string, score: number) {
+    await phone.tap('Add a paper I sat');
+    await phone.type('Name', name);
+    await phone.type('Mark', String(score));
+    await phone.tap('Save');
+}
+
+async function openChemistry(phone: Phone) {
+    await phone.tab('Progress');
+    await phone.tap('Exams and marks');
+    await phone.tab('Subjects');
+    await phone.tap(/^Chemistry/);
+}
+
+test('papers of one date are drawn in the order that they were added, on any device', async () => {
+    const student = await world.student('Backlog');
+    const [phone, laptop] = [await student.phone(), await student.phone()];
+    await openChemistry(phone);
+    for (const [index, score] of [50, 55, 60, 65, 70].entries())
+        await logPaper(phone, `${2024 - index} HSC`, score);
+    await openChemistry(laptop);
+    for (const device of [phone, laptop]) {
+        await device.see('5 marks');
+        expect(
+            await device
+                .role('img', /^Practice marks/)
+                .getAttribute('aria-label')
+        ).toBe('Practice marks, oldest first: 50%, 55%, 60%, 65%, 70%');
+    }
+});
