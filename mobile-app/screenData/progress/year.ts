@@ -8,6 +8,7 @@ import type { YearScreen } from '@/components/progress/YearScreen';
 import { useTimetable } from '@/screenData/exams/timetable';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { withShortNames } from '@/screenData/studies/shortNames';
+import type { Load } from '@/viewModels';
 
 import { yearFacts } from './yearFacts';
 
@@ -17,14 +18,19 @@ export function useYearData(
     const find = useSubjectLookup();
     const { subjects } = useProfile();
     const { inYear, firstDate, load } = useStudyYear(year);
-    const { papers } = usePracticePapers();
-    const { done, today } = useTimetable();
+    const practice = usePracticePapers();
+    const { today, ...timetable } = useTimetable();
     const facts = useMemo(() => yearFacts(inYear, find), [inYear, find]);
-    const countIn = (dated: { date: string }[]) =>
-        dated.filter(({ date }) => yearOf(date) === year).length;
+    // A count of 0 is not shown, which is better than a part of the true one.
+    const countIn = (dated: { date: string }[], { hasData }: Load) =>
+        hasData ? dated.filter(({ date }) => yearOf(date) === year).length : 0;
     return {
-        facts: { ...facts, year, papers: countIn(papers) },
-        examsSat: countIn(done),
+        facts: {
+            ...facts,
+            year,
+            papers: countIn(practice.papers, practice.load),
+        },
+        examsSat: countIn(timetable.done, timetable.load),
         pageIds: subjects.map(({ id }) => id),
         hasEarlier: year > yearOf(firstDate ?? today),
         hasLater: year < yearOf(today),
