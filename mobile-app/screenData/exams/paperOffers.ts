@@ -28,6 +28,15 @@ interface Circumstances {
     ahead: Dated[];
 }
 
+/** Such as `SAC 4`, which follows `SAC 3` even if the first two were never added. */
+function nextNumbered(noun: string, dated: Dated[]): string {
+    const numbered = new RegExp(`^${noun} (\\d\\d?)\\b`, 'i');
+    const numbers = dated.map(({ name }) =>
+        Number(numbered.exec(name)?.[1] ?? 0)
+    );
+    return `${noun} ${Math.max(dated.length, ...numbers) + 1}`;
+}
+
 /** The dates that a subject may still need, each as its form begins. */
 export function paperOffers({
     schooling,
@@ -63,8 +72,10 @@ export function paperOffers({
         };
     }
 
-    const number = ofKind(dated, 'assessment').length + 1;
-    const name = `${capitalised(nounOf('assessment', schooling))} ${number}`;
+    const name = nextNumbered(
+        capitalised(nounOf('assessment', schooling)),
+        ofKind(dated, 'assessment')
+    );
     const finals = undated('final').map((paper) =>
         offer('final', paper, paper.name, `Final · ${lengthText(paper)}`)
     );
