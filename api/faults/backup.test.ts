@@ -135,12 +135,14 @@ it('lets the console reach a running embedded database, with the folder’s secr
     ).toContain('suspended');
     expect((await student.ask('GET /me')).suspended).toBe(true);
 
-    expect(
-        await inConsole('begin;\ndelete from users;\nrollback;')
-    ).toMatchObject({
-        code: 1,
-        output: expect.stringMatching(/commits alone/),
-    });
+    for (const comment of ['', '-- A dry run\n', '/* A dry\nrun */ ']) {
+        expect(
+            await inConsole(`${comment}begin;\ndelete from users;\nrollback;`)
+        ).toMatchObject({
+            code: 1,
+            output: expect.stringMatching(/commits alone/),
+        });
+    }
     expect(
         (await inConsole('select nonsense;\nselect nickname from users;'))
             .output

@@ -22,7 +22,7 @@ const doorFile = (dataDir: string) => join(dataDir, 'operator.json');
 
 // The server's own requests share the one connection.
 const OUTLASTS_ITS_STATEMENT =
-    /(^|;)\s*(begin|start|commit|rollback|end|abort|set|reset|discard|deallocate)\b/i;
+    /(^|;)(\s|--.*\n|\/\*((?!\*\/)[^])*\*\/)*(begin|start|commit|rollback|end|abort|set|reset|discard|deallocate)\b/i;
 
 export async function runErrand(
     database: Database,
