@@ -126,6 +126,31 @@ describe('a backup is private, and restores the user’s sign-in and points', ()
     });
 });
 
+it.each(ENGINES)(
+    'keeps the last backup when the %s database is not the server’s, and migrates nothing',
+    async (engine) => {
+        const site = await installation(
+            engine === 'postgres'
+                ? { DATABASE_URL: await postgres().createDatabase() }
+                : { DATA_DIR: '.' }
+        );
+        const file = join(site.cwd, 'backup.sql');
+        writeFileSync(file, 'An earlier backup');
+        // A second try would find any tables that the first had made.
+        for (let attempt = 0; attempt < 2; attempt += 1) {
+            expect(
+                await runCommand({ ...site, args: ['backup', file] })
+            ).toMatchObject({
+                code: 1,
+                output: expect.stringMatching(
+                    /empty, or from an older version/
+                ),
+            });
+        }
+        expect(readFileSync(file, 'utf8')).toBe('An earlier backup');
+    }
+);
+
 it('lets the console reach a running embedded database, with the folder’s secret alone', async () => {
     const { server, student, cwd } = await serverWithStudent();
     const inConsole = (input: string) =>

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { restoreBackup } from '@/db/backup';
+import { refuseOlderSchema } from '@/db/schemaVersion';
 
 import { reachStorage } from './reachStorage';
 import type { Settings } from './settings';
@@ -9,7 +10,7 @@ import { describeStorage, openStorage } from './storage';
 import { print } from './terminal';
 
 export async function backup(settings: Settings, file: string) {
-    const storage = await reachStorage(settings);
+    const storage = await reachStorage(settings, refuseOlderSchema);
     await storage.run({ backupTo: resolve(file) }).finally(storage.close);
     print(`Saved ${describeStorage(settings)} to ${resolve(file)}.`);
 }

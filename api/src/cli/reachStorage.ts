@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import type { Preparation } from '@/db/driver';
 import { FolderInUseError } from '@/db/folderLock';
 
 import { findOperatorDoor, runErrand } from './operatorDoor';
@@ -7,7 +8,7 @@ import type { Settings } from './settings';
 import { openStorage } from './storage';
 
 /** The database itself or, if a server has the embedded one open, that server. */
-export async function reachStorage(settings: Settings) {
+export async function reachStorage(settings: Settings, prepare?: Preparation) {
     const { DATABASE_URL, DATA_DIR } = settings;
     if (!DATABASE_URL && !existsSync(DATA_DIR)) {
         throw new Error(
@@ -15,7 +16,7 @@ export async function reachStorage(settings: Settings) {
         );
     }
     try {
-        const database = await openStorage(settings);
+        const database = await openStorage(settings, prepare);
         return { run: runErrand.bind(null, database), close: database.close };
     } catch (error) {
         const run =

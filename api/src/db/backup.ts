@@ -11,6 +11,7 @@ import { escapeLiteral } from 'pg';
 import type { Database } from './database';
 import { MIGRATIONS, type SqlHandle } from './driver';
 import * as schema from './schema';
+import { hasBeenMigrated, MIGRATIONS_TABLE } from './schemaVersion';
 
 const OPENING = '-- A Study Timer Friends backup.\nBEGIN;';
 const CLOSING = 'COMMIT;';
@@ -18,7 +19,6 @@ const CLOSING = 'COMMIT;';
 const BREAK = '\n--> statement-breakpoint\n';
 const ROWS_A_STATEMENT = 500;
 
-const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
 const MAKE_MIGRATIONS_TABLE = `CREATE SCHEMA drizzle;
 CREATE TABLE ${MIGRATIONS_TABLE} (id serial PRIMARY KEY, hash text NOT NULL, created_at bigint);`;
 
@@ -110,10 +110,7 @@ export async function restoreBackup(
     handle: SqlHandle,
     file: string
 ): Promise<void> {
-    const { rows } = await handle.execute(
-        `select to_regclass('${MIGRATIONS_TABLE}') as used`
-    );
-    if (rows[0]!.used)
+    if (await hasBeenMigrated(handle))
         throw new Error(
             'That database is already in use. Restore into a new folder, or an empty database.'
         );
