@@ -74,3 +74,30 @@ BEGIN
     END IF;
     RETURN CASE WHEN wanted THEN 'suspended' ELSE 'lifted' END;
 END $$;
+--> statement-breakpoint
+CREATE OR REPLACE FUNCTION reset_nickname(account_id uuid) RETURNS text
+LANGUAGE plpgsql AS $$
+DECLARE
+    plain_name text;
+    taken_away text;
+BEGIN
+    LOOP
+        plain_name := 'Student ' || (1000000 + floor(random() * 9000000))::integer;
+        EXIT WHEN NOT EXISTS (SELECT FROM users WHERE nickname_key = lower(plain_name));
+    END LOOP;
+    -- A second reset must not free the name that the first took away.
+    UPDATE users SET nickname = plain_name,
+        reset_nickname = CASE WHEN nickname ~ '^Student \d{7}$'
+            THEN coalesce(reset_nickname, nickname) ELSE nickname END,
+        nickname_key = lower(plain_name), nickname_looks = NULL
+    WHERE id = account_id AND nickname IS NOT NULL
+    RETURNING users.reset_nickname INTO taken_away;
+    IF NOT FOUND THEN
+        RAISE EXCEPTION 'There is no account % with a nickname.', account_id;
+    END IF;
+    -- Students are still shown these copies of it.
+    UPDATE blocks SET nickname = plain_name WHERE blocked_id = account_id AND nickname = taken_away;
+    UPDATE squad_adds SET nickname = plain_name WHERE adder_id = account_id AND nickname = taken_away;
+    INSERT INTO moderator_changes (user_id) VALUES (account_id);
+    RETURN plain_name;
+END $$;

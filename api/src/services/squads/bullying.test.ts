@@ -55,6 +55,29 @@ describe('after a block', () => {
         expect(await names()).toEqual(Array(4).fill('Maths'));
     });
 
+    it('a nickname that a moderator takes away is not kept, and an earlier one is', async () => {
+        const [mia, pest] = await pair();
+        const [ben, added] = await pair();
+        await block(ben, pest);
+        await pest.call('updateMe', { nickname: 'Mia is thick' });
+        await block(mia, pest);
+        const { id } = await squadOf(pest);
+        await pest.call('addSquadMember', { id, nickname: added.nickname });
+        await pest.call('removeSquadMember', { id, userId: added.id });
+
+        await inConsole('reset_nickname', pest);
+        const { nickname } = await pest.call('getMe');
+        expect([
+            ...(await mia.call('listBlocks')).items,
+            ...(await added.call('listAdders')).items,
+            ...(await ben.call('listBlocks')).items,
+        ]).toMatchObject([
+            { nickname },
+            { nickname },
+            { nickname: pest.nickname },
+        ]);
+    });
+
     it('the blocker is told which squads they run, and warned of an invite', async () => {
         const [mia, pest] = await pair();
         const [theirs, own, other] = [
