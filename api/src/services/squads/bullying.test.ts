@@ -145,6 +145,7 @@ describe('admins', () => {
             await squadOf(admin, first, second),
             await squadOf(admin),
         ];
+        await block(admin, first);
         await inConsole('suspend_account', admin);
         await expect
             .poll(() => rolesIn(first, id), { timeout: 20_000 })

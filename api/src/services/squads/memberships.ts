@@ -146,10 +146,10 @@ export async function keepSquadsRun(context: ServiceContext, userId: string) {
         userId
     )) {
         const members = await lockMembers(context, squadId);
-        const own = memberIn(members, userId);
-        if (!own || members.some(canRun)) continue;
-        if (own.suspended) await handOver(context, members, own);
-        else if (!own.pending) await promote(context, members, own);
+        if (members.some(canRun)) continue;
+        // Whom a suspended admin has blocked is beside the point.
+        const [successor] = successorsTo(members);
+        if (successor) await promote(context, members, successor);
         tellMembers(context, members);
     }
 }
