@@ -102,27 +102,22 @@ export async function keepNamesHidden(database: Database, authorId: string) {
 
 const other = alias(memberships, 'other');
 
-/** The user's squads that the other person is in, or has named. */
-export function listInCommon(
+/** The squads that both are in, and any that the other has named, which the user may have left. */
+export function listSharedOrNamed(
     database: Database,
     userId: string,
     otherId: string
 ) {
-    const isIn = database.sql
-        .select()
-        .from(other)
-        .where(and(eq(other.squadId, squads.id), eq(other.userId, otherId)));
-    return database.sql
-        .select({ id: squads.id, name: squads.name })
+    const shared = database.sql
+        .select({ id: memberships.squadId })
         .from(memberships)
-        .innerJoin(squads, eq(squads.id, memberships.squadId))
-        .where(
-            and(
-                eq(memberships.userId, userId),
-                or(eq(squads.namedBy, otherId), exists(isIn))
-            )
-        )
-        .orderBy(memberships.joinOrder);
+        .innerJoin(other, eq(other.squadId, memberships.squadId))
+        .where(and(eq(memberships.userId, userId), eq(other.userId, otherId)));
+    return database.sql
+        .select({ name: squads.name })
+        .from(squads)
+        .where(or(eq(squads.namedBy, otherId), inArray(squads.id, shared)))
+        .orderBy(squads.createdAt, squads.name);
 }
 
 export async function remove(database: Database, id: string) {

@@ -248,6 +248,29 @@ it('keeps a report’s evidence through a rename and a deletion', async () => {
     ]);
 });
 
+it('keeps the name of a squad that the reporter has just left, or been removed from', async () => {
+    const [mia, pest] = await pair();
+    const [left, removed] = [
+        await squadOf(pest, mia),
+        await squadOf(pest, mia),
+    ];
+    await pest.call('renameSquad', { id: left.id, name: 'Mia is thick' });
+    await pest.call('renameSquad', {
+        id: removed.id,
+        name: 'Nobody likes Mia',
+    });
+    await mia.call('removeSquadMember', { id: left.id, userId: mia.id });
+    await pest.call('removeSquadMember', { id: removed.id, userId: mia.id });
+    await mia.call('reportUser', { userId: pest.id, reason: 'harassment' });
+
+    expect(
+        await runSql(
+            api.database,
+            `select squad_names from open_reports where reporter_id = '${mia.id}'`
+        )
+    ).toEqual([{ squad_names: ['Mia is thick', 'Nobody likes Mia'] }]);
+});
+
 describe('a + form of an address', () => {
     const at = (email: string) => api.student({}, { email });
     const mayJoin = async (

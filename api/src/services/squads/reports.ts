@@ -28,7 +28,7 @@ async function evidenceAgainst(
     const user = await userRows.find(database, reportedId);
     const blocked = await safetyRows.listBlocked(database, reporterId);
     const adds = await addRows.listBetween(database, reportedId, reporterId);
-    const squads = await squadRows.listInCommon(
+    const squads = await squadRows.listSharedOrNamed(
         database,
         reporterId,
         reportedId
