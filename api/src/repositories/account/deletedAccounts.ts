@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import {
@@ -37,6 +37,20 @@ export async function isBlockedOrReported(database: Database, userId: string) {
         eq(reports.reportedId, userId)
     );
     return blocked + reported > 0;
+}
+
+/** Moves the reports against one account onto another, unless that one made them. */
+export async function passReports(
+    database: Database,
+    fromId: string,
+    toId: string
+) {
+    await database.sql
+        .update(reports)
+        .set({ reportedId: toId })
+        .where(
+            and(eq(reports.reportedId, fromId), ne(reports.reporterId, toId))
+        );
 }
 
 /** Moves the blocks and reports against an account to where they outlive it. */

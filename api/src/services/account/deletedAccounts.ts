@@ -8,7 +8,7 @@ import { createHmac, randomBytes } from 'node:crypto';
 
 import type { Database } from '@/db/database';
 import * as deletedRows from '@/repositories/account/deletedAccounts';
-import type * as userRows from '@/repositories/account/users';
+import * as userRows from '@/repositories/account/users';
 import * as rulingRows from '@/repositories/league/rulings';
 import type { ServiceContext } from '@/services/context';
 
@@ -42,7 +42,12 @@ export function recentRulings(
 /** Keeps what stands against an account that is being deleted, if anything does. */
 export async function holdRecord(context: ServiceContext, user: userRows.User) {
     const { database, clock } = context;
-    const { id, email, suspended } = user;
+    const { id, email } = user;
+    // The console cannot get from a held record to an account at a `+` form.
+    const sharers = await userRows.listAtMailbox(database, email);
+    const heir = sharers.find((sharer) => sharer.id !== id);
+    if (heir) await deletedRows.passReports(database, id, heir.id);
+    const suspended = user.suspended && !heir?.suspended;
     const rulings = await recentRulings(context, user);
     const isRuledOn = Object.values(rulings).some(({ length }) => length > 0);
     if (

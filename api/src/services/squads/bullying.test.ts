@@ -299,6 +299,27 @@ describe('a + form of an address', () => {
         expect(await mayJoin(later, squad)).toBe(true);
     });
 
+    it('answers for the reports on one that is deleted, and shares its suspension’s end', async () => {
+        const mia = await api.student();
+        const [spare, pest, third] = [
+            await at('two+1@example.com'),
+            await at('two@example.com'),
+            await at('two+2@example.com'),
+        ];
+        await mia.call('reportUser', { userId: pest.id, reason: 'harassment' });
+        await pest.call('deleteMe');
+        await runSql(
+            api.database,
+            `select suspend_account(reported_id) from open_reports where reporter_id = '${mia.id}'`
+        );
+        expect((await spare.call('getMe')).suspended).toBe(true);
+
+        await third.call('deleteMe');
+        await inConsole('lift_suspension', spare);
+        const returned = await api.signIn(third.email);
+        expect((await returned.call('getMe')).suspended).toBe(false);
+    });
+
     it('is suspended with it, also once both have been deleted', async () => {
         const [earlier, pest] = [
             await at('someone+1@example.com'),
