@@ -81,10 +81,13 @@ export async function rename(
 
 /** Call it before an account goes, and with it the blocks that hid the names which it wrote. */
 export async function keepNamesHidden(database: Database, authorId: string) {
-    const written = database.sql
+    // The author may have left them, and a squad's row is taken before its members'.
+    const written = await database.sql
         .select({ id: squads.id })
         .from(squads)
-        .where(eq(squads.namedBy, authorId));
+        .where(eq(squads.namedBy, authorId))
+        .orderBy(squads.id)
+        .for('update');
     const blockers = database.sql
         .select({ id: blocks.blockerId })
         .from(blocks)
@@ -94,7 +97,10 @@ export async function keepNamesHidden(database: Database, authorId: string) {
         .set({ hidesName: true })
         .where(
             and(
-                inArray(memberships.squadId, written),
+                inArray(
+                    memberships.squadId,
+                    written.map(({ id }) => id)
+                ),
                 inArray(memberships.userId, blockers)
             )
         );

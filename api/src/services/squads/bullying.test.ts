@@ -1,7 +1,7 @@
 import { DAY_MS } from '@study-timer-friends/rules';
 import { describe, expect, it } from 'vitest';
 
-import { runSql } from '../../../test/database';
+import { onPostgres, runSql } from '../../../test/database';
 import {
     setUpApi,
     squadOf,
@@ -103,6 +103,37 @@ describe('after a block', () => {
         ).toBe(true);
     });
 });
+
+// The embedded database runs one transaction at a time.
+it.runIf(onPostgres)(
+    'lets a blocker leave a squad while its name’s author is deleted',
+    async () => {
+        const [mia, pest] = await pair();
+        const friend = await api.student();
+        const { id } = await squadOf(pest, mia, friend);
+        await pest.call('makeSquadAdmin', { id, userId: friend.id });
+        await pest.call('removeSquadMember', { id, userId: pest.id });
+        await block(mia, pest);
+
+        const sql = (text: string) => runSql(api.database, text);
+        const waiting = `select from pg_locks where not granted
+        and pg_backend_pid() = any (pg_blocking_pids(pid))`;
+        let isHeld = () => {};
+        const held = new Promise<void>((resolve) => (isHeld = resolve));
+        const [deletion] = await Promise.all([
+            held.then(() => pest.outcome('deleteMe')),
+            api.database.transaction(async () => {
+                await sql(`select from squads where id = '${id}' for update`);
+                isHeld();
+                while ((await sql(waiting)).length === 0);
+                await sql(
+                    `delete from memberships where user_id = '${mia.id}'`
+                );
+            }),
+        ]);
+        expect(deletion).toBe('204');
+    }
+);
 
 describe('admins', () => {
     it('cannot remove or demote an earlier one, by any route', async () => {
