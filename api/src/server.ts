@@ -27,7 +27,11 @@ import { storedAddressKey } from '@/services/account/deletedAccounts';
 import type { ServiceContext } from '@/services/context';
 import { createHistogramCache } from '@/services/league/histogramCache';
 import { createTotalsNews } from '@/services/squads/totalsNews';
-import { forgetExpired, watchForDueWork } from '@/services/upkeep';
+import {
+    forgetExpired,
+    watchForDueWork,
+    watchForReports,
+} from '@/services/upkeep';
 
 import { fillMissingLooks } from './services/account/names/names';
 import type { Clock } from './services/ports';
@@ -119,7 +123,12 @@ export async function buildServer({
         allowedAddresses: allowedAddresses ? new Set(allowedAddresses) : null,
         contactEmail: contactEmail ?? null,
     };
-    app.addHook('onClose', async () => context.codeSender.close());
+    const stopAlerts = watchForReports(context, onFailure);
+    app.addHook('onClose', async () => {
+        // First, so that no alert is left waiting for a silent relay.
+        context.codeSender.close();
+        await stopAlerts();
+    });
     await fillMissingLooks(context);
     app.addHook('onClose', context.totalsNews.stop);
     app.addHook('preClose', await watchForDueWork(context, onFailure));

@@ -47,8 +47,12 @@ export async function watchForDueWork(
             .then(() => saveLongPauses(context, onFailure))
             .catch(onFailure)
     );
-    // Apart, since a slow relay must hold up no timer.
-    const alerts = repeat(() => alertOperator(context).catch(onFailure));
     await due.run();
-    return async () => void (await Promise.all([due.stop(), alerts.stop()]));
+    return due.stop;
 }
+
+/** Apart, since a slow relay must hold up no timer. Returns what stops it. */
+export const watchForReports = (
+    context: ServiceContext,
+    onFailure: (error: unknown) => void
+) => repeat(() => alertOperator(context).catch(onFailure)).stop;

@@ -213,6 +213,35 @@ it('tells the operator of reports once in ten minutes, from any process, with no
     expect(JSON.stringify(mail.inbox)).not.toMatch(/Secret|harassment|Student/);
 });
 
+it('stops at once during an alert that the relay sits on, and sends it again later', async () => {
+    const mail = await startMailServer();
+    mail.beforeReply = () => new Promise(() => {});
+    const options = {
+        contactEmail: 'teacher@example.com',
+        codeDelivery: {
+            kind: 'smtp',
+            url: mail.url,
+            from: 'codes@example.com',
+        },
+    } as const;
+    const untilMails = (count: number) =>
+        expect.poll(() => mail.inbox, { timeout: 20_000 }).toHaveLength(count);
+    const app = await api.secondServer(options);
+    const [mia, pest] = [await api.student(), await api.student()];
+    await mia.call('reportUser', { userId: pest.id, reason: 'spam' });
+    await untilMails(1);
+
+    const stopped = app.close().then(() => 'stopped');
+    expect(await Promise.race([stopped, setTimeout(9000, 'held up')])).toBe(
+        'stopped'
+    );
+
+    mail.beforeReply = () => {};
+    api.now += 10 * MINUTE_MS;
+    await api.secondServer(options);
+    await untilMails(2);
+});
+
 describe('a relay with no TLS', () => {
     it.each([
         ['smtp://me:secret@127.0.0.1', ['secret'], 'sent'],
