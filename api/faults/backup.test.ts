@@ -143,7 +143,7 @@ it.each(ENGINES)(
             ).toMatchObject({
                 code: 1,
                 output: expect.stringMatching(
-                    /empty, or from an older version/
+                    /empty, or from an older version.+up\.$/m
                 ),
             });
         }

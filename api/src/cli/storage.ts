@@ -14,7 +14,7 @@ export async function openStorage(
     return openDatabase({ kind: 'postgres', url, prepare }).catch((error) => {
         if (error instanceof NewerDatabaseError) throw error;
         throw new Error(
-            `Cannot use the database at DATABASE_URL: ${reasonOf(error)}.`
+            `Cannot use the database at DATABASE_URL: ${reasonOf(error).replace(/\.$/, '')}.`
         );
     });
 }
