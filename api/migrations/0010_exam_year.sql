@@ -29,7 +29,7 @@ ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN
 ALTER TABLE "logged_papers" ADD CONSTRAINT "logged_papers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 -- Each stored paper takes the kind that its name suggests, as it does on a device.
 UPDATE "exams" SET "kind" = CASE
-	WHEN "name" ~* 'trial|mock|prelim|practice|half.?yearly|mid.?year' THEN 'trial'
+	WHEN "name" ~* '\mtrial|mock|prelim|practice|half.?yearly|mid.?year' THEN 'trial'
 	WHEN "name" ~* 'exam|paper|final|external|calculator|\y(hsc|vce|qce|wace|sace|tce)\y'
 		AND "name" !~* '\y(sac|test|quiz|task|internal|assignment)' THEN 'final'
 	ELSE 'assessment' END;

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Missing } from '@/components/kit/Missing';
 import { LeagueScreen } from '@/components/league/LeagueScreen';
@@ -45,10 +45,14 @@ function MondayRecap({
     );
 }
 
-function ThisWeek({ navigation }: Props) {
+function ThisWeek({
+    navigation,
+    onMenuOpen,
+}: Props & { onMenuOpen(isOpen: boolean): void }) {
     return (
         <LeagueScreen
             {...useLeagueData(useIsFocused())}
+            onMenuOpen={onMenuOpen}
             onOpenPoints={() => navigation.navigate('WeekPoints', {})}
             onOpenPastWeeks={() => navigation.navigate('PastWeeks')}
             onOpenFocus={() => navigation.navigate('Focus')}
@@ -59,10 +63,12 @@ function ThisWeek({ navigation }: Props) {
 
 export function LeagueRoute({ navigation }: TabRoute<'League'>) {
     const unseen = useUnseenResult();
-    return unseen ? (
+    // The recap waits for a report that is being written.
+    const [isMenuOpen, setMenuOpen] = useState(false);
+    return unseen && !isMenuOpen ? (
         <MondayRecap navigation={navigation} {...unseen} />
     ) : (
-        <ThisWeek navigation={navigation} />
+        <ThisWeek navigation={navigation} onMenuOpen={setMenuOpen} />
     );
 }
 

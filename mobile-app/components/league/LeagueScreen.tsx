@@ -51,6 +51,7 @@ interface Props {
     safety: SafetyActions;
     onTab(tab: Tab): void;
     onSubject(subject: SubjectTag): void;
+    onMenuOpen(isOpen: boolean): void;
     onRefresh(): Promise<unknown>;
     onOpenPoints(): void;
     onOpenPastWeeks(): void;
@@ -61,6 +62,10 @@ interface Props {
 export function LeagueScreen({ standing, tab, board, ...props }: Props) {
     const [explaining, setExplaining] = useState(false);
     const [menuFor, setMenuFor] = useState<BoardLine | null>(null);
+    function showMenu(line: BoardLine | null) {
+        setMenuFor(line);
+        props.onMenuOpen(line !== null);
+    }
     return (
         <Page inTab onRefresh={props.onRefresh}>
             <View style={styles.race}>
@@ -123,7 +128,7 @@ export function LeagueScreen({ standing, tab, board, ...props }: Props) {
                             <Board
                                 key={`${tab} ${props.subjectId}`}
                                 lines={board.lines}
-                                onMenu={setMenuFor}
+                                onMenu={showMenu}
                             />
                             {board.footnote && (
                                 <Text size="footnote" tone="quiet" centred>
@@ -163,7 +168,7 @@ export function LeagueScreen({ standing, tab, board, ...props }: Props) {
                 <PersonMenu
                     person={{ userId: menuFor.id, nickname: menuFor.name }}
                     safety={props.safety}
-                    onClose={() => setMenuFor(null)}
+                    onClose={() => showMenu(null)}
                 />
             )}
         </Page>

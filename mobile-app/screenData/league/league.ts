@@ -33,7 +33,11 @@ export function useLeagueData(
     focused: boolean
 ): ScreenData<
     typeof LeagueScreen,
-    'onOpenFocus' | 'onOpenSettings' | 'onOpenPoints' | 'onOpenPastWeeks'
+    | 'onOpenFocus'
+    | 'onOpenSettings'
+    | 'onOpenPoints'
+    | 'onOpenPastWeeks'
+    | 'onMenuOpen'
 > {
     const account = useAccount();
     const { subjects, timezone, shareLeaderboards } = useProfile();

@@ -23,3 +23,7 @@ test.each([
 ] as const)('%s, as a %s, is %s', (name, kind, title) => {
     expect(examTitle('Physics', { name, kind })).toBe(title);
 });
+
+test('takes no trial from the middle of a word', () => {
+    expect(kindFromName('Industrial Technology exam')).toBe('final');
+});

@@ -32,7 +32,7 @@ export function kindName(
 }
 
 // The database's migration to kinds uses the same three patterns.
-const TRIAL_WORDS = /trial|mock|prelim|practice|half.?yearly|mid.?year/i;
+const TRIAL_WORDS = /\btrial|mock|prelim|practice|half.?yearly|mid.?year/i;
 const ASSESSMENT_WORDS = /\b(sac|test|quiz|task|internal|assignment)/i;
 const FINAL_WORDS =
     /exam|paper|final|external|calculator|\b(hsc|vce|qce|wace|sace|tce)\b/i;

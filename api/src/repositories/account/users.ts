@@ -55,6 +55,9 @@ export async function find(database: Database, userId: string) {
     return user;
 }
 
+export const hasAccount = async (database: Database, email: string) =>
+    (await database.sql.$count(users, eq(users.email, email))) > 0;
+
 /** The accounts at an address's `+` forms, its own included. */
 export function listAtMailbox(database: Database, email: string) {
     return database.sql

@@ -5,6 +5,7 @@ import type { SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createClient, tally, times } from '../../../test/client';
+import { runSql } from '../../../test/database';
 import { setUpApi } from '../../../test/harness';
 import { startMailServer } from '../../../test/mailServer';
 import { relayOptions } from './mailRelay';
@@ -174,6 +175,31 @@ describe('when a classmate has used up the user’s codes', () => {
             '400 code_expired',
         ]);
     });
+});
+
+it('mails an account’s long code when a classmate has used up the school’s limit, and does not say so', async () => {
+    const { mail, client, ask, enter } = await mailingServer();
+    const { email } = await api.student();
+    await runSql(
+        api.database,
+        `update sign_in_windows set calls = 3000 where key like 'requests:%'`
+    );
+    const stranger = 'nobody@example.com';
+    const replies = await Promise.all(
+        [email, stranger].map(
+            async (email) => (await client.send('requestCode', { email })).body
+        )
+    );
+    expect(replies[0]).toBe(replies[1]);
+    expect(await ask(stranger)).toBe('429 too_many_requests');
+
+    await expect
+        .poll(() => mail.inbox, { timeout: 20_000 })
+        .toMatchObject([{ to: [email] }]);
+    expect([await enter(email), await enter(stranger, '123456')]).toEqual(
+        Array(2).fill('400 code_expired')
+    );
+    expect(await enter(email, mail.longCodesFor(email)[0])).toBe('200');
 });
 
 it('tells the operator of reports once in ten minutes, from any process, with no student’s words', async () => {

@@ -19,7 +19,7 @@ export type CodeDelivery =
     | { kind: 'terminal'; print: (line: string) => unknown }
     | { kind: 'smtp'; url: string; from: string };
 
-interface Codes {
+export interface Codes {
     code: string;
     longCode: string;
 }

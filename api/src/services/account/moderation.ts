@@ -18,13 +18,15 @@ async function followAccount(context: ServiceContext, userId: string) {
         const [account] = await userRows.lock(database, { userId });
         if (!account) return null;
         await reshareCurrentWeeks(context, account);
+        // First, since it takes all of the user's squads in their lock order.
+        await keepSquadsRun(context, userId);
         if (account.suspended) {
             await withdrawAdds(
                 context,
                 await squadRows.listAddsFrom(database, userId)
             );
         }
-        await keepSquadsRun(context, userId);
+
         return account;
     });
     await fillMissingLooks(context);

@@ -15,6 +15,7 @@ import { digest } from '@/services/digest';
 import { randomText } from '@/services/randomText';
 
 import { requireAllowed } from './admission';
+import type { Codes } from './codeDelivery';
 import { countAgainst, forgetCodeCount } from './signInLimits';
 import { inheritStanding } from './standing';
 import { issueToken } from './tokens';
@@ -39,33 +40,42 @@ const codeHash = (email: string, code: string) => digest(`${email} ${code}`);
 async function issueCode(
     context: ServiceContext,
     applicant: Applicant,
-    { code, longCode }: { code: string; longCode: string },
-    ip: string
+    { code, longCode }: Codes,
+    tries: number
 ) {
     const { database, clock } = context;
     const forEmail = await countAgainst(context, 'email', applicant.email);
-    const forIp = await countAgainst(context, 'requests', ip).catch(
-        async (error: unknown) => {
-            await forEmail.undo();
-            throw error;
-        }
-    );
     const stored = await signInRows.insertCode(database, {
         ...holderOf(applicant),
         codeHash: codeHash(applicant.email, code),
         longCodeHash: codeHash(applicant.email, longCode),
-        triesLeft: TRIES_PER_CODE,
+        triesLeft: tries,
         expiresAt: clock() + LIMITS.codeLifeMin * MINUTE_MS,
     });
     return async function withdraw() {
         // One that was guessed at stays counted, or guesses would be free.
-        if (
-            await signInRows.deleteUntried(database, stored!.id, TRIES_PER_CODE)
-        ) {
-            await forEmail.undo();
-            await forIp.undo();
-        }
+        const isUntried = await signInRows.deleteUntried(
+            database,
+            stored!.id,
+            tries
+        );
+        if (isUntried) await forEmail.undo();
+        return isUntried;
     };
+}
+
+/**
+ * A classmate can use up the school's limit, so an address with an account is
+ * mailed all the same. Only its long code works, and the caller cannot tell.
+ */
+async function mailIfKnown(
+    context: ServiceContext,
+    applicant: Applicant,
+    codes: Codes
+) {
+    if (!(await userRows.hasAccount(context.database, applicant.email))) return;
+    await issueCode(context, applicant, codes, 0);
+    await context.codeSender.send(applicant.email, codes);
 }
 
 function unlessSlow<T>(work: Promise<T>): Promise<T | 'slow'> {
@@ -86,12 +96,29 @@ export async function requestCode(
         code: codeSender.newCode(),
         longCode: randomText(LONG_CODE_ALPHABET, LONG_CODE_LENGTH),
     };
+    const forIp = await countAgainst(context, 'requests', ip).catch(
+        (error: unknown) => {
+            // Not awaited, and never reported: either would say that the account exists.
+            if (error instanceof Refusal)
+                mailIfKnown(context, applicant, codes).catch(() => {});
+            throw error;
+        }
+    );
     // Stored first, so that a mail works and counts however late it arrives.
-    const withdraw = await issueCode(context, applicant, codes, ip);
+    const withdraw = await issueCode(
+        context,
+        applicant,
+        codes,
+        TRIES_PER_CODE
+    ).catch(async (error: unknown) => {
+        await forIp.undo();
+        throw error;
+    });
     const sending = codeSender
         .send(applicant.email, codes)
         .then(async (failure) => {
-            if (failure && failure !== 'cutOff') await withdraw();
+            if (failure && failure !== 'cutOff' && (await withdraw()))
+                await forIp.undo();
             return failure;
         });
 

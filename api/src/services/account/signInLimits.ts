@@ -26,6 +26,9 @@ export const SIGN_IN_LIMITS = {
     string,
     { calls: number; windowMs: number; refusal: RefusalCode }
 >;
+const BUSY_NETWORK =
+    'This network has asked for too many codes. If you have an account, use the long code in the e-mail that is on its way.';
+
 type LimitName = keyof typeof SIGN_IN_LIMITS;
 
 const windowKey = (limit: LimitName, who: string) => `${limit}:${digest(who)}`;
@@ -47,7 +50,11 @@ export async function countAgainst(
         endsAt: now + windowMs,
         limit: calls,
     });
-    if (!window) throw new Refusal(refusal);
+    if (!window)
+        throw new Refusal(
+            refusal,
+            limit === 'requests' ? BUSY_NETWORK : undefined
+        );
     return { undo: () => signInRows.uncountCall(database, window) };
 }
 
