@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { examTitle, kindName } from './kinds';
+import { examTitle, kindFromName, kindName } from './kinds';
 
 test.each([
     ['VIC', 12, 'SAC'],
