@@ -58,10 +58,13 @@ it('lists unfinished earlier tasks, and brings one to today', async () => {
 
 it('holds 200 tasks a day', async () => {
     const mia = await api.student();
-    const outcomes = await times(202, () =>
-        mia.outcome('createTask', draft('x'))
-    );
-    expect(tally(outcomes)).toEqual({ 200: 200, '409 too_many_tasks': 2 });
+    const addAtOnce = (count: number) =>
+        times(count, () => mia.outcome('createTask', draft('x')));
+    for (let round = 0; round < 3; round += 1) await addAtOnce(50);
+    expect(tally(await addAtOnce(52))).toEqual({
+        200: 50,
+        '409 too_many_tasks': 2,
+    });
     const { id } = await mia.call('createTask', draft('y', YESTERDAY));
     expect(await mia.outcome('updateTask', { id, date: TODAY })).toBe(
         '409 too_many_tasks'
