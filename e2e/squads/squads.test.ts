@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { runSql } from '../../api/test/database';
 import { newTimer } from '../../testing/students';
+import { tapDeliberately } from '../support/deliberateTap';
 import type { Phone } from '../support/phone';
 import { setUpWorld } from '../support/world';
 
@@ -79,7 +80,7 @@ test('the live dot comes, outlasts a locked phone, and goes with sharing', async
     await studier.open();
     await studier.tap('Hide timer');
     await studier.tap('Settings');
-    await studier.tap('Share when I’m studying', 'switch');
+    await tapDeliberately(studier.text('Share when I’m studying'));
     await dot(watcher, 'Studier').waitFor({ state: 'detached' });
     expect(await watcher.role('button', /^Cheer/).count()).toBe(0);
     await studier.back();

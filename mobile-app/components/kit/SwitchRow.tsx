@@ -28,25 +28,23 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
         touched.current = undefined;
     }
     return (
-        <Row
-            {...row}
-            tail={
-                // The switch is under 44 points high, so its margin counts too.
-                <Tap
-                    role="none"
-                    accessible={false}
-                    tabIndex={-1}
-                    onPress={() => onChange(!on)}
-                    onTouchStart={({ nativeEvent }) => {
-                        touched.current = nativeEvent;
-                    }}
-                    style={styles.margin}
-                >
+        <Tap
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onChange(!on)}
+            onTouchStart={({ nativeEvent }) => {
+                touched.current = nativeEvent;
+            }}
+        >
+            <Row
+                {...row}
+                tail={
                     <Switch
                         {...webThumb}
                         aria-label={row.title}
                         value={on}
-                        // In a browser its click goes on to the margin.
+                        // In a browser its click goes on to the row.
                         onValueChange={
                             Platform.OS === 'web' ? undefined : onNativeSwitch
                         }
@@ -55,13 +53,14 @@ export function SwitchRow({ on, onChange, ...row }: Props) {
                             true: palette.primary,
                             false: palette.faint,
                         }}
+                        style={styles.switch}
                     />
-                </Tap>
-            }
-        />
+                }
+            />
+        </Tap>
     );
 }
 
 const styles = StyleSheet.create({
-    margin: { justifyContent: 'center', paddingHorizontal: 10 },
+    switch: { marginHorizontal: 10 },
 });
