@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 
-import type { Student } from '../testing/students';
-import type { Phone } from './support/phone';
+import { CHEMISTRY, type Student } from '../testing/students';
+import type { Phone, PhoneOptions } from './support/phone';
 import { setUpWorld } from './support/world';
 
 const world = setUpWorld();
@@ -123,6 +124,8 @@ test('Play links the session, asks for a missing subject, and leftovers carry ov
     await world.pass(20);
     await phone.tap('Finish');
     await phone.tap('Done');
+    await phone.role('button', 'Edit Titrations').waitFor();
+
     const items = await todaysTasks(student);
     await expect
         .poll(student.sessions)
@@ -152,4 +155,139 @@ test('Delete task asks first, and leftovers can be dismissed', async () => {
     await phone.tap('Delete');
     await phone.notSee('2 unfinished tasks from earlier');
     await expect.poll(() => todaysTasks(student)).toEqual([]);
+});
+
+test('a task waits for its own day, beside that week’s assessments', async () => {
+    const student = await world.student('Ahead');
+    for (const [name, day] of [
+        ['Prac report', 'Fri'],
+        ['Far off', 'Fri+1'],
+    ] as const) {
+        await student.ask('POST /exams', {
+            id: randomUUID(),
+            subjectId: CHEMISTRY,
+            kind: 'assessment',
+            name,
+            date: world.date(day),
+        });
+    }
+    const phone = await student.phone();
+    await phone.tab('Plan');
+    await phone.role('button', /Prac report/).waitFor();
+    expect(await phone.role('button', /Far off/).count()).toBe(0);
+    await phone.tap('Add task');
+    await phone.type('Task', 'Homework');
+    await phone.type('Day', world.date('Tue'));
+    await phone.tap('Save');
+    await phone.see('Choose today or a later day.');
+    await phone.type('Day', world.date('Thu'));
+    await phone.tap('Save');
+    await phone.role('heading', 'Tomorrow').waitFor();
+    await phone.untilQuiet();
+    await phone.page.reload();
+    await phone.role('heading', 'Tomorrow').waitFor();
+    await phone.see('No tasks for today.');
+
+    await world.goTo('Thu 08:00');
+    await phone.role('button', 'Reorder Homework').waitFor();
+    expect(await phone.text(/unfinished/).count()).toBe(0);
+});
+
+async function withLongPlan(nickname: string, options?: PhoneOptions) {
+    const student = await world.student(nickname);
+    const titles = Array.from({ length: 24 }, (_, index) => `Task ${index}`);
+    const post = (title: string, day: string) =>
+        student.ask('POST /tasks', {
+            id: randomUUID(),
+            title,
+            date: world.date(day),
+        });
+    for (const title of titles) await post(title, 'Wed');
+    await post('Old', 'Tue');
+    const phone = await student.phone(options);
+    await phone.tab('Plan');
+    await phone.see('1 unfinished task from earlier');
+    await phone.untilQuiet();
+    const savedTitles = async () =>
+        (await todaysTasks(student)).map(
+            ({ title }: { title: string }) => title
+        );
+    return { phone, titles, savedTitles };
+}
+
+/** Whether a finger would land on the task, with nothing over it. */
+const isInView = (phone: Phone, title: string) =>
+    phone.role('button', `Edit ${title}`).evaluate((row) => {
+        const { x, y, width, height } = row.getBoundingClientRect();
+        return row.contains(
+            document.elementFromPoint(x + width / 2, y + height / 2)
+        );
+    });
+
+test('a task that is added to a long plan is shown', async () => {
+    const { phone } = await withLongPlan('Busy');
+    await addTask(phone, 'Newest');
+    await expect.poll(() => isInView(phone, 'Newest')).toBe(true);
+});
+
+test('on its side, the notice scrolls away with the tasks', async () => {
+    const { phone } = await withLongPlan('Sideways', {
+        viewport: { width: 844, height: 390 },
+    });
+    await phone.text('1 unfinished task from earlier').hover();
+    await phone.page.mouse.wheel(0, 180);
+    await expect.poll(() => isInView(phone, 'Task 1')).toBe(true);
+});
+
+test.each([0, 30, 60])(
+    'after a tap of %i ms on a handle, a swipe moves no task',
+    async (heldMs) => {
+        const { phone, titles, savedTitles } = await withLongPlan(
+            `Brief${heldMs}`,
+            { hasTouch: true }
+        );
+        const screen = await phone.context.newCDPSession(phone.page);
+        const touch = (
+            type: 'touchStart' | 'touchMove' | 'touchEnd',
+            ...touchPoints: { x: number; y: number }[]
+        ) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+        const { x, y } = (await phone
+            .role('button', 'Reorder Task 3')
+            .boundingBox())!;
+        await Promise.all([
+            touch('touchStart', { x: x + 20, y: y + 20 }),
+            sleep(heldMs).then(() => touch('touchEnd')),
+        ]);
+        await sleep(300);
+
+        await touch('touchStart', { x: 150, y: y + 20 });
+        for (let moved = 10; moved <= 200; moved += 10)
+            await touch('touchMove', { x: 150, y: y + 20 - moved });
+        await touch('touchEnd');
+        await expect
+            .poll(
+                async () =>
+                    (await phone
+                        .role('button', 'Reorder Task 5')
+                        .boundingBox())!.y
+            )
+            .toBeLessThan(y);
+        await phone.untilQuiet();
+        expect(await savedTitles()).toEqual([...titles, 'Old']);
+    }
+);
+
+test('a scrolled plan can be dragged twice', async () => {
+    const { phone, savedTitles } = await withLongPlan('Twice');
+    await phone
+        .role('button', 'Edit Task 12')
+        .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await dragAbove(phone, 'Task 12', 'Task 11');
+    await expect
+        .poll(async () => (await savedTitles()).slice(10, 14))
+        .toEqual(['Task 10', 'Task 12', 'Task 11', 'Task 13']);
+    await dragAbove(phone, 'Task 13', 'Task 11');
+    await expect
+        .poll(async () => (await savedTitles()).slice(10, 14))
+        .toEqual(['Task 10', 'Task 12', 'Task 13', 'Task 11']);
 });

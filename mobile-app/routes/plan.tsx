@@ -1,6 +1,13 @@
 import { PlanScreen } from '@/components/plan/PlanScreen';
 import { usePlanData } from '@/screenData/plan/plan';
 
-export function PlanRoute() {
-    return <PlanScreen {...usePlanData()} />;
+import type { TabRoute } from './params';
+
+export function PlanRoute({ navigation }: TabRoute<'Plan'>) {
+    return (
+        <PlanScreen
+            {...usePlanData()}
+            onOpenExams={() => navigation.navigate('Exams')}
+        />
+    );
 }

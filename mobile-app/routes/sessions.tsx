@@ -72,11 +72,13 @@ export function JustFinishedRoute({
     dismiss,
     carryOn,
     unsentFinish,
+    wasForTask,
 }: { navigation: NavigationContainerRef<AppParams> } & NonNullable<
     ReturnType<typeof useJustFinished>
 >) {
     function onDone() {
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Focus' }));
+        const screen = wasForTask ? 'Plan' : 'Focus';
+        navigation.dispatch(StackActions.popTo('Tabs', { screen }));
         dismiss();
     }
     function onShareSticker() {

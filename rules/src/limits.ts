@@ -28,6 +28,8 @@ export const LIMITS = {
     practicePapersListed: 500,
     loggedPapersPerUser: 500,
     tasksPerDay: 200,
+    laterTasksListed: 1000,
+
     squadsPerUser: 50,
     pendingAddsPerUser: 5,
     addsPerPairWeek: 3,

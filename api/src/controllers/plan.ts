@@ -35,11 +35,14 @@ export const taskRoutes: Routes = async (app, { context }) => {
         {
             schema: {
                 operationId: 'listTasks',
-                querystring: z.object({ date: calendarDate }),
+                querystring: z.object({
+                    date: calendarDate,
+                    include: z.literal('later').optional(),
+                }),
                 response: { 200: itemsOf(task) },
             },
         },
-        ({ caller, query }) => tasks.list(context, caller.id, query.date)
+        ({ caller, query }) => tasks.list(context, caller.id, query)
     );
 
     app.post(

@@ -1,47 +1,43 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
-import { GroupHeading } from '@/components/kit/Group';
-import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
+import { Text } from '@/components/kit/Text';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { SubjectSheet } from '@/components/studies/SubjectSheet';
-import { metrics } from '@/theme';
 import type { Load, SubjectTag } from '@/viewModels';
 
 import { Leftovers } from './Leftovers';
-import { type TaskLine, TaskRow } from './TaskRow';
-import { TaskSheet } from './TaskSheet';
-
-// Leaves a plain swipe to the list, so that it still scrolls.
-const DRAG_AFTER_POINTS = 8;
+import { PlanDay, type PlannedDay } from './PlanDay';
+import { TaskList } from './TaskList';
+import { type TaskActions, type TaskLine, TaskRow } from './TaskRow';
+import { type TaskAnswers, TaskSheet } from './TaskSheet';
 
 interface Props {
-    dateText: string;
-    tasks: TaskLine[];
+    todayDate: string;
+    today: PlannedDay;
+    /** Only those that hold something. */
+    laterDays: PlannedDay[];
     earlierTitles: string[];
     subjects: SubjectTag[];
     load: Load;
-    onSave(
-        task: TaskLine | null,
-        title: string,
-        subjectId: string | null
-    ): void;
+    /** Gives the task's id. */
+    onSave(task: TaskLine | null, answers: TaskAnswers): string;
     onDelete(task: TaskLine): void;
     onTick(task: TaskLine): void;
     onReorder(tasks: TaskLine[]): void;
     onBringForward(): void;
     onDeleteEarlier(): void;
     onStart(task: TaskLine, subject: SubjectTag): void;
+    onOpenExams(): void;
 }
 
 export function PlanScreen({
-    tasks,
+    today,
+    laterDays,
     earlierTitles,
     subjects,
     load,
@@ -51,19 +47,27 @@ export function PlanScreen({
         null
     );
     const [needsSubject, setNeedsSubject] = useState<TaskLine | null>(null);
+    const [addedId, setAddedId] = useState<string | null>(null);
 
-    function nudge(task: TaskLine, by: number) {
-        const moved = tasks.filter((other) => other !== task);
-        moved.splice(Math.max(0, tasks.indexOf(task) + by), 0, task);
-        props.onReorder(moved);
+    const actions: TaskActions = {
+        onTick: props.onTick,
+        onEdit: (task) => setEditing({ task }),
+        onPlay: (task) =>
+            task.subject
+                ? props.onStart(task, task.subject)
+                : setNeedsSubject(task),
+    };
+
+    function save(task: TaskLine | null, answers: TaskAnswers) {
+        const id = props.onSave(task, answers);
+        if (task?.date !== answers.date) setAddedId(id);
     }
 
-    const done = tasks.filter((task) => task.done).length;
+    const isBlank =
+        laterDays.length + today.tasks.length + today.exams.length === 0;
     const header = (
         <View style={styles.header}>
-            {tasks.length > 0 && (
-                <UnloadedNotice what="Your plan" load={load} />
-            )}
+            {!isBlank && <UnloadedNotice what="Your plan" load={load} />}
             {earlierTitles.length > 0 && (
                 <Leftovers
                     titles={earlierTitles}
@@ -71,17 +75,10 @@ export function PlanScreen({
                     onDelete={props.onDeleteEarlier}
                 />
             )}
-            <GroupHeading
-                title={props.dateText}
-                aside={
-                    tasks.length > 0
-                        ? `${done} of ${tasks.length} done`
-                        : undefined
-                }
-            />
+            <PlanDay day={today} onOpenExams={props.onOpenExams} />
         </View>
     );
-    const empty = (
+    const footer = isBlank ? (
         <Loaded load={load}>
             <EmptyState
                 icon="checkbox-marked-circle-outline"
@@ -89,7 +86,24 @@ export function PlanScreen({
                 description="Add a task, then start its timer with one tap."
             />
         </Loaded>
+    ) : (
+        <>
+            {today.tasks.length === 0 && load.hasData && (
+                <Text size="secondary" tone="quiet" style={styles.none}>
+                    No tasks for today.
+                </Text>
+            )}
+            {laterDays.map((day) => (
+                <View key={day.title} style={styles.laterDay}>
+                    <PlanDay day={day} onOpenExams={props.onOpenExams} />
+                    {day.tasks.map((task) => (
+                        <TaskRow key={task.id} task={task} {...actions} />
+                    ))}
+                </View>
+            ))}
+        </>
     );
+
     return (
         <Page
             inTab
@@ -102,44 +116,17 @@ export function PlanScreen({
                 />
             }
         >
-            {/* Not in the list: a browser would not measure the rows again when it grows. */}
-            {header}
-            <GestureHandlerRootView>
-                <DraggableFlatList
-                    data={tasks}
-                    keyExtractor={({ id }) => id}
-                    activationDistance={DRAG_AFTER_POINTS}
-                    containerStyle={layout.fill}
-                    style={layout.fill}
-                    contentContainerStyle={styles.list}
-                    ListEmptyComponent={empty}
-                    onDragEnd={({ data, from, to }) =>
-                        from !== to && props.onReorder(data)
-                    }
-                    renderItem={({ item: task, drag, isActive }) => (
-                        <TaskRow
-                            task={task}
-                            lifted={isActive}
-                            onDrag={drag}
-                            onNudge={(by) => nudge(task, by)}
-                            onTick={() => props.onTick(task)}
-                            onEdit={() => setEditing({ task })}
-                            onPlay={() =>
-                                task.subject
-                                    ? props.onStart(task, task.subject)
-                                    : setNeedsSubject(task)
-                            }
-                        />
-                    )}
-                />
-            </GestureHandlerRootView>
+            <TaskList
+                tasks={today.tasks}
+                onReorder={props.onReorder}
+                {...{ addedId, header, footer, actions }}
+            />
             {editing && (
                 <TaskSheet
                     task={editing.task}
+                    today={props.todayDate}
                     subjects={subjects}
-                    onSave={(title, subjectId) =>
-                        props.onSave(editing.task, title, subjectId)
-                    }
+                    onSave={(answers) => save(editing.task, answers)}
                     onDelete={props.onDelete}
                     onClose={() => setEditing(null)}
                 />
@@ -158,6 +145,7 @@ export function PlanScreen({
 }
 
 const styles = StyleSheet.create({
-    list: { flexGrow: 1, padding: metrics.gutter, paddingTop: 0 },
-    header: { gap: 20, padding: metrics.gutter, paddingBottom: 8 },
+    header: { gap: 20 },
+    none: { paddingHorizontal: 8, paddingBottom: 8 },
+    laterDay: { paddingTop: 12 },
 });

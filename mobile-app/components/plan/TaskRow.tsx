@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
 import { SubjectDot } from '@/components/kit/Dots';
@@ -13,34 +13,26 @@ export interface TaskLine {
     id: string;
     title: string;
     subject: SubjectTag | null;
+    date: string;
     done: boolean;
 }
 
-interface Props {
-    task: TaskLine;
-    lifted: boolean;
-    onTick(): void;
-    onEdit(): void;
-    onPlay(): void;
-    onDrag(): void;
-    /** For screen readers, which cannot drag. */
-    onNudge(by: 1 | -1): void;
+export interface TaskActions {
+    onTick(task: TaskLine): void;
+    onEdit(task: TaskLine): void;
+    onPlay(task: TaskLine): void;
 }
 
-const NUDGES = [
-    { name: 'up', label: 'Move up' },
-    { name: 'down', label: 'Move down' },
-];
+interface Props extends TaskActions {
+    task: TaskLine;
+    lifted?: boolean;
+    /** Goes at the end of the row. */
+    children?: ReactNode;
+}
 
-export function TaskRow({ task, lifted, ...props }: Props) {
+export function TaskRow({ task, lifted, children, ...props }: Props) {
     const palette = usePalette();
     const { title, subject, done } = task;
-    const [isHeld, setHeld] = useState(false);
-    const lift = useEffectEvent(() => props.onDrag());
-    // Again if need be: the list drops its row a moment after its tasks change.
-    useEffect(() => {
-        if (isHeld && !lifted) lift();
-    }, [isHeld, lifted]);
     const backgroundColor = lifted ? palette.inset : palette.card;
     return (
         <View style={[styles.row, { backgroundColor }]}>
@@ -50,11 +42,11 @@ export function TaskRow({ task, lifted, ...props }: Props) {
                 icon={done ? 'check-circle' : 'circle-outline'}
                 tone={done ? 'positive' : 'faint'}
                 label={`Done: ${title}`}
-                onPress={props.onTick}
+                onPress={() => props.onTick(task)}
             />
             <Tap
                 aria-label={`Edit ${title}`}
-                onPress={props.onEdit}
+                onPress={() => props.onEdit(task)}
                 style={styles.words}
             >
                 <Text
@@ -82,21 +74,10 @@ export function TaskRow({ task, lifted, ...props }: Props) {
                     size={32}
                     tone="link"
                     label={`Start ${title}`}
-                    onPress={props.onPlay}
+                    onPress={() => props.onPlay(task)}
                 />
             )}
-            <IconTap
-                icon="drag-horizontal-variant"
-                tone="faint"
-                label={`Reorder ${title}`}
-                onPressIn={() => setHeld(true)}
-                onPressOut={() => setHeld(false)}
-                accessibilityActions={NUDGES}
-                onAccessibilityAction={({ nativeEvent }) =>
-                    props.onNudge(nativeEvent.actionName === 'up' ? -1 : 1)
-                }
-                style={styles.handle}
-            />
+            {children}
         </View>
     );
 }
@@ -112,6 +93,4 @@ const styles = StyleSheet.create({
     },
     words: { flex: 1, justifyContent: 'center', paddingVertical: 8 },
     done: { textDecorationLine: 'line-through' },
-    // Or a browser takes the touch for a scroll.
-    handle: { touchAction: 'none' } as ViewStyle,
 });

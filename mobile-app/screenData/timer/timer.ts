@@ -68,6 +68,7 @@ export function useJustFinished() {
                 : { id: timer.sitting.id, localDate: localDate(dated, zone) },
         unsentFinish:
             by === 'elsewhere' && isUnsent ? timeText(at, zone) : null,
+        wasForTask: timer.taskId !== null,
         dismiss: commands.dismissSummary,
         carryOn: {
             ...carryOnWords(by === 'pause', carriesOn),

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { tasks } from '@/db/schema';
@@ -42,6 +42,21 @@ export function listUnfinishedBefore(
             )
         )
         .orderBy(desc(tasks.date), tasks.order)
+        .limit(limit);
+}
+
+/** Soonest day first. */
+export function listAfter(
+    database: Database,
+    userId: string,
+    date: string,
+    limit: number
+) {
+    return database.sql
+        .select()
+        .from(tasks)
+        .where(and(eq(tasks.userId, userId), gt(tasks.date, date)))
+        .orderBy(tasks.date, tasks.order)
         .limit(limit);
 }
 

@@ -56,6 +56,19 @@ it('lists unfinished earlier tasks, and brings one to today', async () => {
     ).toMatchObject({ date: TODAY, order: 1 });
 });
 
+it('lists later days only when asked, soonest first', async () => {
+    const mia = await api.student();
+    const dates = { c: '2030-04-01', b: '2030-03-06', a: TODAY };
+    for (const [title, date] of Object.entries(dates))
+        await mia.call('createTask', draft(title, date));
+    const { items } = await mia.call('listTasks', {
+        date: TODAY,
+        include: 'later',
+    });
+    expect(items.map(({ title }) => title)).toEqual(['a', 'b', 'c']);
+    expect(await titles(mia)).toBe('a');
+});
+
 it('holds 200 tasks a day', async () => {
     const mia = await api.student();
     const addAtOnce = (count: number) =>

@@ -11,11 +11,11 @@ import { requireSubject } from '@/services/studies/subjects';
 type Task = taskRows.TaskRow;
 type TaskChanges = Partial<Pick<Task, 'title' | 'subjectId' | 'date' | 'done'>>;
 
-/** The day's tasks in order, then the unfinished ones from before it. */
+/** The day's tasks in order, then the unfinished ones from before it, then any later ones asked for. */
 export async function list(
     { database }: ServiceContext,
     userId: string,
-    date: string
+    { date, include }: { date: string; include?: 'later' }
 ) {
     const planned = await taskRows.listOn(database, userId, date);
     const unfinished = await taskRows.listUnfinishedBefore(
@@ -24,7 +24,15 @@ export async function list(
         date,
         LIMITS.tasksPerDay
     );
-    return { items: [...planned, ...unfinished] };
+    const later = include
+        ? await taskRows.listAfter(
+              database,
+              userId,
+              date,
+              LIMITS.laterTasksListed
+          )
+        : [];
+    return { items: [...planned, ...unfinished, ...later] };
 }
 
 async function nextOrderOn(

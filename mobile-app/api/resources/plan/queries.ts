@@ -15,7 +15,8 @@ export function tasksQuery({ client }: AccountData, date: string) {
     return queryOptions({
         // No date in the key: offline at midnight, yesterday's tasks must stay.
         queryKey: keys.tasks,
-        queryFn: async () => (await client.listTasks({ date })).data.items,
+        queryFn: async () =>
+            (await client.listTasks({ date, include: 'later' })).data.items,
     });
 }
 
