@@ -2,6 +2,7 @@ import {
     addDays,
     formatDate,
     instantAt,
+    MINUTE_MS,
     toIso,
 } from '@study-timer-friends/rules';
 import { randomUUID } from 'node:crypto';
@@ -98,4 +99,77 @@ test('in October, 15:00 on 28 September is shown at 15:00', async () => {
     await expect
         .poll(student.sessions)
         .toMatchObject([{ startedAt: '2027-09-28T05:00:00.000Z' }]);
+});
+
+async function withOldStudy(nickname: string) {
+    await world.setNow(instantAt('2027-11-17', '16:00', SYDNEY));
+    const student = await world.student(nickname);
+    const add = (date: string, minutes: number) => {
+        const startedAt = instantAt(date, '09:00', SYDNEY);
+        return student.call('POST', '/sessions', {
+            id: randomUUID(),
+            subjectId: 'hsc-physics',
+            source: 'added',
+            startedAt: toIso(startedAt),
+            endedAt: toIso(startedAt + minutes * MINUTE_MS),
+        });
+    };
+    // More than the first page of history, which then ends in October.
+    for (let daysAgo = 0; daysAgo < 40; daysAgo += 1) {
+        if (daysAgo !== 5)
+            await add(
+                addDays('2027-11-17', -daysAgo),
+                daysAgo === 1 ? 240 : 70
+            );
+    }
+    await add('2027-08-10', 60);
+    const phone = await student.phone();
+    await phone.tab('Progress');
+    await phone.see('Studied on 27 of the last 28 days');
+    return phone;
+}
+
+test('the calendar shows how much, and keeps its month', async () => {
+    const phone = await withOldStudy('Steady');
+    await phone.role('img', 'Week of 15 November: 6 h 20 min').waitFor();
+    const dotOf = async (day: string) =>
+        (await phone
+            .role('button', day)
+            .locator('div > div')
+            .last()
+            .boundingBox())!.width;
+    expect(await dotOf('16 November, 4 h')).toBeGreaterThan(
+        await dotOf('15 November, 1 h 10 min')
+    );
+
+    await phone.tap('Previous month');
+    await phone.page.waitForURL(/progress\/2027-10$/);
+    await phone.page.reload();
+    await phone.tap('20 October, 1 h 10 min');
+    await phone.page.goBack();
+    await phone.tap('21 October, 1 h 10 min');
+    await phone.page.reload();
+    await phone.back();
+    await phone.role('heading', 'October 2027').waitFor();
+});
+
+test('offline, a day in the history opens, and added study is checked later', async () => {
+    const phone = await withOldStudy('Unsure');
+    await phone.untilQuiet();
+    await phone.context.setOffline(true);
+    await phone.tap('Previous month');
+    await phone.tap('25 October, not loaded');
+    await phone.see('09:00–10:10');
+
+    await phone.tap('Add past study');
+    await phone.type('Date', '2027-08-10');
+    await phone.type('Start time', '09:00');
+    await phone.type('Minutes', '45');
+    await phone.see('This day couldn’t be checked');
+    await phone.tap('Add to history');
+    await phone.see('Added. That day couldn’t be checked for overlaps yet.');
+    await phone.context.setOffline(false);
+    await phone.see(
+        /^You added study on 10 August. This overlaps Physics, 09:00–10:00/
+    );
 });

@@ -3,14 +3,17 @@ import Toast from 'react-native-root-toast';
 import { haptic } from '@/device/haptics';
 import { metrics, palettes, typeScale } from '@/theme';
 
-const SHOWN_MS = 3000;
+const SHOWN_MS = { least: 3000, perCharacter: 50 };
 // From the safe area, so that it lies over the header and no row.
 const FROM_TOP = 6;
 
 export function toast(message: string, tone: 'success' | 'error' = 'success') {
     haptic(tone);
     Toast.show(message, {
-        duration: SHOWN_MS,
+        duration: Math.max(
+            SHOWN_MS.least,
+            SHOWN_MS.perCharacter * message.length
+        ),
         position: FROM_TOP,
         opacity: 1,
         shadow: false,

@@ -1,6 +1,7 @@
 import {
     addDays,
     mondayOfWeekKey,
+    monthOf,
     weekKeyOf,
 } from '@study-timer-friends/rules';
 
@@ -15,7 +16,7 @@ type Screen = Exclude<keyof AppParams, 'Tabs'>;
 const TABS: Record<Tab, string> = {
     Focus: '',
     Plan: 'plan',
-    Progress: 'progress',
+    Progress: 'progress/:month?',
     Squads: 'squads',
     League: 'league',
 };
@@ -59,6 +60,7 @@ const isDate = (text: string) =>
 const PARAM_CHECKS: Record<string, (text: string) => boolean> = {
     date: isDate,
     localDate: isDate,
+    month: (text) => isDate(`${text}-01`),
     year: (text) => /^20\d\d$/.test(text),
     subjectId: (text) => /^[\w-]{1,200}$/.test(text),
     id: (text) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(text),
@@ -98,12 +100,22 @@ function canOpen(
     );
 }
 
+/** Progress shows the month that the address names, or that of the day over it. */
+function tabFor({ name, params }: Destination) {
+    const date = params?.month ?? params?.date ?? params?.localDate;
+    return name === 'Progress' && date
+        ? { name, params: { month: monthOf(date) } }
+        : { name };
+}
+
 function stackTo({
     name,
     params,
 }: Destination): (Destination & Routes[number])[] {
     if (!isScreen(name))
-        return [{ name: 'Tabs', state: { routes: [{ name }] } }];
+        return [
+            { name: 'Tabs', state: { routes: [tabFor({ name, params })] } },
+        ];
     const { path, over } = SCREENS[name];
     return [
         ...stackTo({ name: over, params }),

@@ -16,7 +16,7 @@ export type SignInParams = {
 export type TabParams = {
     Focus: undefined;
     Plan: undefined;
-    Progress: undefined;
+    Progress: { month?: string } | undefined;
     Squads: undefined;
     League: undefined;
 };

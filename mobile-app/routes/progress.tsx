@@ -19,10 +19,12 @@ import {
     yearParams,
 } from './params';
 
-export function ProgressRoute({ navigation }: TabRoute<'Progress'>) {
+export function ProgressRoute({ navigation, route }: TabRoute<'Progress'>) {
     return (
         <ProgressScreen
-            {...useProgressData()}
+            {...useProgressData(route.params?.month, (month) =>
+                navigation.setParams({ month })
+            )}
             onOpenDay={(date) => navigation.navigate('DayDetail', { date })}
             onOpenSession={(session) =>
                 navigation.navigate('SessionSummary', sessionParams(session))

@@ -121,6 +121,9 @@ export function addDays(date: string, days: number): string {
 
 export const yearOf = (date: string) => Number(date.slice(0, 4));
 
+/** Such as 2027-03. */
+export const monthOf = (date: string) => date.slice(0, 7);
+
 export function daysBetween(from: string, to: string): number {
     return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

@@ -21,6 +21,8 @@ interface Props {
     entry: PastEntry;
     /** Names any study that the entry overlaps. */
     clash: string | null;
+    /** The day's other study has not loaded. */
+    isUnchecked: boolean;
     today: string;
     subjects: SubjectTag[];
     onChange(part: Partial<PastEntry>): void;
@@ -83,6 +85,13 @@ export function AddPastStudyScreen({
                     icon="layers-outline"
                     title="Already in your history"
                     detail={clash}
+                />
+            )}
+            {props.isUnchecked && (
+                <Notice
+                    icon="cloud-question-outline"
+                    title="This day couldn’t be checked"
+                    detail="Its study hasn’t loaded. If this overlaps any, that time counts once."
                 />
             )}
             <SubjectChips

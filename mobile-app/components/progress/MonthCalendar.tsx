@@ -1,4 +1,4 @@
-import { formatDate, formatMinutes } from '@study-timer-friends/rules';
+import { formatDate, formatMinutes, monthOf } from '@study-timer-friends/rules';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
@@ -14,6 +14,16 @@ import { metrics } from '@/theme';
 
 const MONDAY = 1;
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+// A day's dot grows at each of these.
+const DOT_STEPS_MIN = [60, 120, 240];
+const DOT = { least: 4, step: 3, most: 13 };
+
+function dotSize(minutes: number) {
+    const steps = DOT_STEPS_MIN.filter((step) => minutes >= step).length;
+    const size = DOT.least + DOT.step * steps;
+    return { width: size, height: size, borderRadius: size / 2 };
+}
 
 export interface MonthData {
     /** The first day of the month shown. */
@@ -63,15 +73,19 @@ function Day({ date }: { date?: DateData }) {
             <Text size="secondary" tone={ink} maxFontSizeMultiplier={1.3}>
                 {day}
             </Text>
-            <View
-                style={[
-                    styles.dot,
-                    minutes !== undefined && {
-                        backgroundColor:
-                            palette[isToday ? 'onPrimary' : 'positive'],
-                    },
-                ]}
-            />
+            <View style={styles.dotRoom}>
+                {minutes !== undefined && (
+                    <View
+                        style={[
+                            dotSize(minutes),
+                            {
+                                backgroundColor:
+                                    palette[isToday ? 'onPrimary' : 'positive'],
+                            },
+                        ]}
+                    />
+                )}
+            </View>
         </Tap>
     );
 }
@@ -84,7 +98,7 @@ const SEE_THROUGH = {
 
 export function MonthCalendar(props: Props) {
     const { month, today, examDates, onShiftMonth } = props;
-    const monthOf = (date: string) => date.slice(0, 7);
+
     const isLatest = [today, ...examDates].every(
         (date) => monthOf(date) <= monthOf(month)
     );
@@ -154,10 +168,10 @@ const styles = StyleSheet.create({
         width: metrics.touch,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 1,
-        paddingTop: 3,
+        paddingTop: 2,
+
         borderWidth: 2,
         borderRadius: metrics.touch / 2,
     },
-    dot: { width: 6, height: 6, borderRadius: 3 },
+    dotRoom: { height: DOT.most, justifyContent: 'center' },
 });

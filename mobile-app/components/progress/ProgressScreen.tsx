@@ -11,6 +11,7 @@ import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { DayCard } from '@/components/sessions/DayCard';
 import type { Load, SessionLink, StudyDay } from '@/viewModels';
 
+import { Habit, type HabitData } from './Habit';
 import { MonthCalendar, type MonthData } from './MonthCalendar';
 import { SubjectTotals, type TotalsData } from './SubjectTotals';
 
@@ -19,6 +20,7 @@ interface Props {
     examYear: number | null;
     calendar: MonthData;
     monthLoad: Load;
+    habit: HabitData | null;
     totals: TotalsData;
     history: {
         days: StudyDay[];
@@ -69,6 +71,7 @@ export function ProgressScreen({ history, examYear, ...props }: Props) {
             </Group>
             {hasSessions && (
                 <>
+                    <Habit habit={props.habit} />
                     <SubjectTotals
                         {...props.totals}
                         onOpenSubject={props.onOpenSubject}

@@ -1,11 +1,23 @@
-import { HOUR_MS, localDate, monthAround } from '@study-timer-friends/rules';
+import {
+    formatDate,
+    HOUR_MS,
+    localDate,
+    type Span,
+} from '@study-timer-friends/rules';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { Account } from '@/account/account';
 import { useAccount } from '@/account/AccountContext';
 import { useProfile, useToday } from '@/api/resources/account/queries';
-import { withRunningTimer } from '@/api/resources/sessions/known';
-import { useSessionsIn } from '@/api/resources/sessions/queries';
+import {
+    knownSessions,
+    withRunningTimer,
+} from '@/api/resources/sessions/known';
+import {
+    useSessionsAround,
+    whenMonthLoads,
+} from '@/api/resources/sessions/queries';
 import type {
     AddPastStudyScreen,
     PastEntry,
@@ -16,11 +28,32 @@ import { toast } from '@/toast';
 
 import { clashText, proposedStart, readEntry } from './pastStudy';
 
+/** Names what an entry overlaps, once its day can be checked. */
+async function checkLater(
+    account: Account,
+    id: string,
+    span: Span,
+    zone: string
+) {
+    const date = localDate(span.startedAt, zone);
+    const saved = await whenMonthLoads(account, date);
+    const others = knownSessions(
+        saved.filter((one) => one.id !== id),
+        [],
+        account.clock.now(),
+        zone
+    );
+    const clash = clashText(span, others, zone);
+    if (clash)
+        toast(`You added study on ${formatDate(date, 'D MMMM')}. ${clash}`);
+}
+
 export function useAddPastStudyData(
     date: string | undefined,
     onSaved: () => void
 ): ScreenData<typeof AddPastStudyScreen> {
-    const { clock, writes, newId, preferences, ledger } = useAccount();
+    const account = useAccount();
+    const { clock, writes, newId, preferences, ledger } = account;
     const { subjects, timezone } = useProfile();
     const [openedAt] = useState(clock.now);
     const [chosen, setChosen] = useState<Partial<PastEntry>>({});
@@ -32,7 +65,7 @@ export function useAddPastStudyData(
             subjects.find(({ id }) => id === lastUsed) ?? subjects[0] ?? null,
         ...chosen,
     };
-    const { nearby } = useSessionsIn(monthAround(given.date));
+    const { nearby, load } = useSessionsAround(given.date);
     const timer = useStore(ledger, (state) => state.timer);
     const busy = timer
         ? withRunningTimer(nearby, timer, openedAt, timezone)
@@ -43,6 +76,7 @@ export function useAddPastStudyData(
     return {
         entry,
         clash: shown && clashText(shown, busy, timezone),
+        isUnchecked: !load.hasData && load.failure !== null,
         today: useToday(),
         subjects,
         onChange: (part) => setChosen({ ...chosen, ...part }),
@@ -51,15 +85,20 @@ export function useAddPastStudyData(
             if (!subject) throw new Error('Choose a subject.');
             const { span, problem } = readEntry(entry, timezone, clock.now());
             if (!span) throw new Error(problem);
+            const id = newId();
             writes.add({
                 kind: 'session.post',
-                id: newId(),
+                id,
                 source: 'added',
                 taskId: null,
                 span,
                 ...choiceOf(subject),
             });
-            toast('Added to your history.');
+            if (load.hasData) toast('Added to your history.');
+            else {
+                toast('Added. That day couldn’t be checked for overlaps yet.');
+                void checkLater(account, id, span, timezone);
+            }
             onSaved();
         },
     };

@@ -2,6 +2,7 @@ import {
     addDays,
     formatDate,
     monthAround,
+    monthOf,
     sitsFinalExams,
     yearOf,
 } from '@study-timer-friends/rules';
@@ -16,6 +17,7 @@ import { usePracticePapers } from '@/api/resources/exams/queries';
 import { totalMinutes } from '@/api/resources/sessions/known';
 import {
     useHistory,
+    useSessionsAround,
     useSessionsIn,
     useWeekOf,
 } from '@/api/resources/sessions/queries';
@@ -29,7 +31,13 @@ import {
     subjectTotalsOf,
 } from '@/screenData/sessions/sessionLines';
 
-export function useProgressData(): ScreenData<
+import { useHabit } from './habit';
+
+/** `browsed` is a month such as 2027-03, and without one the calendar follows today. */
+export function useProgressData(
+    browsed: string | undefined,
+    onBrowse: (month: string | undefined) => void
+): ScreenData<
     typeof ProgressScreen,
     | 'onOpenDay'
     | 'onOpenSession'
@@ -41,9 +49,9 @@ export function useProgressData(): ScreenData<
 > {
     const today = useToday();
     const find = useSubjectLookup();
-    const [browsed, setBrowsed] = useState<string | null>(null);
+
     const [period, onPeriod] = useState<'week' | 'month'>('week');
-    const range = monthAround(browsed ?? today);
+    const range = monthAround(browsed ? `${browsed}-01` : today);
     const month = useSessionsIn(range);
     const week = useWeekOf(today);
     const { sessions, ...history } = useHistory();
@@ -71,9 +79,14 @@ export function useProgressData(): ScreenData<
                     ([date, ofDay]) => [date, totalMinutes(ofDay)]
                 )
             ),
-            onShiftMonth: (by: 1 | -1) =>
-                setBrowsed(addDays(by < 0 ? range.from : range.to, by)),
+            onShiftMonth(by: 1 | -1) {
+                const next = monthOf(
+                    addDays(by < 0 ? range.from : range.to, by)
+                );
+                onBrowse(next === monthOf(today) ? undefined : next);
+            },
         },
+        habit: useHabit(today),
         monthLoad: month.load,
         totals: {
             period,
@@ -92,8 +105,8 @@ export function useDayDetailData(
 ): ScreenData<typeof DayDetailScreen, 'onOpenSession' | 'onAddPastStudy'> {
     const today = useToday();
     const find = useSubjectLookup();
-    // The calendar has the month already, so this opens at once and offline.
-    const { sessions, load } = useSessionsIn(monthAround(date));
+
+    const { sessions, load } = useSessionsAround(date);
     const ofDay = sessions.filter(({ localDate }) => localDate === date);
     const { papers } = usePracticePapers();
     return { day: studyDaysOf(ofDay, today, find, papers)[0], load };

@@ -2,6 +2,7 @@ import {
     addDays,
     type DateRange,
     MINUTE_MS,
+    monthAround,
     RECENT_DAYS,
     scoreWeek,
     weekAround,
@@ -9,6 +10,7 @@ import {
 } from '@study-timer-friends/rules';
 import {
     infiniteQueryOptions,
+    QueryObserver,
     queryOptions,
     useInfiniteQuery,
     useQuery,
@@ -21,7 +23,7 @@ import { useQueuedLater } from '@/api/queue/useQueued';
 import { useToday, useZone } from '@/api/resources/account/queries';
 import { keys } from '@/api/resources/keys';
 import { useLoad } from '@/api/resources/load';
-import { UPDATED_AT } from '@/api/resources/loadState';
+import { isLoaded, UPDATED_AT } from '@/api/resources/loadState';
 import type { Session } from '@/api/types';
 
 import {
@@ -118,6 +120,32 @@ export function useSessionsIn(
         [known, from, to]
     );
     return { sessions, nearby: known, load: useLoad(query) };
+}
+
+/** The date's month, or its day alone where the device holds that and not the month. */
+export function useSessionsAround(date: string) {
+    const { queryClient } = useAccountData().cache;
+    const range = useMemo(() => {
+        const month = monthAround(date);
+        const isHeld = (one: DateRange) => findCoveredRange(queryClient, one);
+        return [month, { from: date, to: date }].find(isHeld) ?? month;
+    }, [queryClient, date]);
+    return useSessionsIn(range);
+}
+
+/** Keeps asking for the date's month, and answers once it has loaded. */
+export function whenMonthLoads(account: AccountData, date: string) {
+    const observer = new QueryObserver(
+        account.cache.queryClient,
+        sessionRangeQuery(account, monthAround(date))
+    );
+    return new Promise<Session[]>((resolve) => {
+        const stop = observer.subscribe((result) => {
+            if (!result.data || !isLoaded(result)) return;
+            resolve(result.data);
+            stop();
+        });
+    });
 }
 
 /** The week that holds the date, scored by the same recount as the server's. */
