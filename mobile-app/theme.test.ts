@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { palettes } from './theme';
+import { palettes, personColours } from './theme';
 
 function luminance(hex: string): number {
     const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
@@ -45,7 +45,7 @@ test.each(Object.entries(palettes))(
                 GROUNDS.map((ground) => [ink, ground] as const)
             ),
             ['onPrimary', 'primary'],
-            ['onAvatar', 'avatar'],
+
             ['text', 'track'],
             ['text', 'thumb'],
         ] as const;
@@ -61,3 +61,12 @@ test.each(Object.entries(palettes))(
         ).toEqual([]);
     }
 );
+
+test('an initial keeps 4.5:1 on every person’s colour', () => {
+    const inks = Object.values(palettes).map(({ onAvatar }) => onAvatar);
+    expect(
+        personColours.filter((colour) =>
+            inks.some((ink) => contrast(ink, colour) < 4.5)
+        )
+    ).toEqual([]);
+});

@@ -33,8 +33,8 @@ const dark = {
     caution: '#FFC24D',
     pausedPage: '#2A1E05',
     ownRow: '#16264A',
-    avatar: '#D2D2DC',
-    onAvatar: '#41415C',
+    onAvatar: '#1F1F33',
+
     subjects: [
         '#5B93FF',
         '#1BC097',
@@ -74,8 +74,8 @@ const light: Palette = {
     caution: '#855200',
     pausedPage: '#FFF0CC',
     ownRow: '#E1EAFF',
-    avatar: '#D2D2DC',
-    onAvatar: '#41415C',
+    onAvatar: '#1F1F33',
+
     subjects: [
         '#2C6BED',
         '#0A9675',
@@ -103,6 +103,29 @@ export const tierColours: Record<Tier, [string, string, string]> = {
     Diamond: ['#8CC4FF', '#3579E8', '#0B2E6B'],
     Legend: ['#FF7A8A', '#C42A5A', '#520A22'],
 };
+
+/** Grounds for an initial. The same in both themes. */
+export const personColours = [
+    '#A9C4FF',
+    '#8FE3C8',
+    '#FFC48F',
+    '#FFB0D2',
+    '#CDB6FF',
+    '#9BE0F2',
+    '#F2DE85',
+    '#FFABA1',
+    '#C3E394',
+    '#DDC1A6',
+];
+
+/** Follows the id, so that it is the same on every device and after a rename. */
+export function personColour(id: string): string {
+    const sum = [...id].reduce(
+        (total, letter) => total + letter.charCodeAt(0),
+        0
+    );
+    return personColours[sum % personColours.length]!;
+}
 
 /** Always white against near-black, to stay legible on any photo. */
 export const stickerColours = {

@@ -53,23 +53,6 @@ function Figure({ text }: { text: string }) {
     );
 }
 
-function Friend({ name, live }: { name: string; live?: boolean }) {
-    const { positive, card } = usePalette();
-    return (
-        <View>
-            <Avatar name={name} size={MARK} />
-            {live && (
-                <View
-                    style={[
-                        styles.dot,
-                        { backgroundColor: positive, borderColor: card },
-                    ]}
-                />
-            )}
-        </View>
-    );
-}
-
 /** The four things that the app is for. */
 export function Glance({ roomy }: { roomy: boolean }) {
     return (
@@ -86,9 +69,9 @@ export function Glance({ roomy }: { roomy: boolean }) {
                     title="Your friends"
                     detail={roomy && 'See who’s studying, and cheer them on'}
                 >
-                    <Friend name="Mia" live />
-                    <Friend name="Jay" live />
-                    <Friend name="Ava" />
+                    <Avatar size={MARK} name="Mia" live />
+                    <Avatar size={MARK} name="Jay" />
+                    <Avatar size={MARK} name="Ava" />
                 </Tile>
             </View>
             <View style={styles.pair}>
@@ -119,15 +102,6 @@ const styles = StyleSheet.create({
     roomy: { gap: 10, padding: 14 },
     sample: { height: MARK, gap: 6 },
     title: { fontWeight: '600' },
-    dot: {
-        position: 'absolute',
-        right: -2,
-        bottom: -2,
-        width: 14,
-        height: 14,
-        borderRadius: 7,
-        borderWidth: 2,
-    },
     medal: {
         width: 28,
         height: 28,

@@ -1,6 +1,8 @@
 import { initialOf } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
+import { personColour } from '@/theme';
+
 import { usePalette } from './Appearance';
 import { circle } from './Dots';
 import { Text } from './Text';
@@ -8,17 +10,31 @@ import { Text } from './Text';
 interface AvatarProps {
     name: string;
     size?: number;
-    own?: boolean;
+    /** Picks the colour. Without one, the name does. */
+    id?: string;
+    /** Rings it, while they are studying. */
+    live?: boolean;
 }
 
-export function Avatar({ name, size = 36, own }: AvatarProps) {
+export function Avatar({ name, id = name, size = 36, live }: AvatarProps) {
     const palette = usePalette();
-    const fill = own ? palette.primary : palette.avatar;
+
     return (
-        <View aria-hidden style={[styles.avatar, circle(size, fill)]}>
+        <View
+            aria-hidden
+            style={[styles.avatar, circle(size, personColour(id))]}
+        >
+            {live && (
+                <View
+                    style={[
+                        styles.ring,
+                        { borderColor: palette.positive, borderRadius: size },
+                    ]}
+                />
+            )}
             <Text
                 size="strong"
-                tone={own ? 'onPrimary' : 'onAvatar'}
+                tone="onAvatar"
                 allowFontScaling={false}
                 style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
             >
@@ -30,4 +46,12 @@ export function Avatar({ name, size = 36, own }: AvatarProps) {
 
 const styles = StyleSheet.create({
     avatar: { alignItems: 'center', justifyContent: 'center' },
+    ring: {
+        position: 'absolute',
+        top: -4,
+        right: -4,
+        bottom: -4,
+        left: -4,
+        borderWidth: 2,
+    },
 });

@@ -45,7 +45,7 @@ export function BoardRow({ line, onMenu }: LineProps) {
             <Text size="secondary" tone="quiet" centred style={styles.rank}>
                 {line.rank?.toLocaleString('en-AU') ?? '–'}
             </Text>
-            {!university && <Avatar name={line.name} own={line.own} />}
+            {!university && <Avatar name={line.name} id={line.id} />}
             <View style={[layout.fill, styles.words]}>
                 <Text
                     numberOfLines={university ? undefined : 2}

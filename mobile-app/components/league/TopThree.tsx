@@ -74,17 +74,6 @@ function Medal({ line, place }: { line: BoardLine; place: number }) {
                     {ordinal(rank)}
                 </Text>
             </View>
-            {hasMenu(line) && (
-                <View
-                    style={[
-                        styles.menu,
-                        place === 1 ? styles.left : styles.right,
-                        { backgroundColor: card, borderColor: page },
-                    ]}
-                >
-                    <Icon name="dots-horizontal" tone="text" size={18} />
-                </View>
-            )}
         </View>
     );
 }
@@ -106,14 +95,17 @@ function Place({ line, place, onMenu }: LineProps & { place: number }) {
                 >
                     {line.score}
                 </Text>
-                <Text
-                    size={university ? 'footnote' : 'secondary'}
-                    centred
-                    numberOfLines={university ? undefined : 2}
-                    style={styles.name}
-                >
-                    {nameOf(line)}
-                </Text>
+                <View style={styles.nameLine}>
+                    <Text
+                        size={university ? 'footnote' : 'secondary'}
+                        centred
+                        numberOfLines={university ? undefined : 2}
+                        style={layout.shrink}
+                    >
+                        {nameOf(line)}
+                    </Text>
+                    {hasMenu(line) && <Icon name="dots-horizontal" size={18} />}
+                </View>
                 {tier && <TierLabel tier={tier} />}
                 {university && (
                     <Text size="footnote" tone="quiet" centred>
@@ -168,15 +160,6 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderRadius: 16,
     },
-    menu: {
-        position: 'absolute',
-        top: 0,
-        padding: 3,
-        borderWidth: 2,
-        borderRadius: 16,
-    },
-    left: { left: -2 },
-    right: { right: -2 },
     bold: { fontWeight: '700' },
     words: {
         alignSelf: 'stretch',
@@ -184,5 +167,10 @@ const styles = StyleSheet.create({
         padding: 3,
         borderRadius: metrics.radius,
     },
-    name: { maxWidth: '100%' },
+    nameLine: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 2,
+    },
 });

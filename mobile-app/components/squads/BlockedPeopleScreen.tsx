@@ -43,7 +43,12 @@ export function BlockedPeopleScreen({
                         {people.map((person) => (
                             <View key={person.userId}>
                                 <Row
-                                    lead={<Avatar name={person.nickname} />}
+                                    lead={
+                                        <Avatar
+                                            name={person.nickname}
+                                            id={person.userId}
+                                        />
+                                    }
                                     title={person.nickname}
                                 />
                                 <View style={layout.line}>

@@ -43,7 +43,13 @@ export function MemberRow({ member, onCheer, onMenu }: Props) {
     );
     return (
         <Row
-            lead={<Avatar name={nickname} own={own} />}
+            lead={
+                <Avatar
+                    name={nickname}
+                    id={member.userId}
+                    live={readMs !== null}
+                />
+            }
             title={own ? `${nickname} (you)` : nickname}
             detail={member.detail}
             tail={!own && controls}

@@ -90,7 +90,12 @@ export function SquadsScreen({ load, adders, ...props }: Props) {
                         {squads.map((squad) => (
                             <Row
                                 key={squad.id}
-                                lead={<Avatar name={squad.name} />}
+                                lead={
+                                    <Avatar
+                                        name={squad.name}
+                                        live={squad.studyingCount > 0}
+                                    />
+                                }
                                 title={squad.name}
                                 onPress={() => props.onOpen(squad.id)}
                             >
@@ -120,7 +125,12 @@ export function SquadsScreen({ load, adders, ...props }: Props) {
                         {adders.map((person) => (
                             <Row
                                 key={person.userId}
-                                lead={<Avatar name={person.nickname} />}
+                                lead={
+                                    <Avatar
+                                        name={person.nickname}
+                                        id={person.userId}
+                                    />
+                                }
                                 title={person.nickname}
                                 tail={
                                     <IconTap

@@ -40,7 +40,13 @@ export function StudyingFriends({ line, friends, onCheer }: StudyingData) {
                         {friends.map((friend) => (
                             <Row
                                 key={friend.userId}
-                                lead={<Avatar name={friend.nickname} />}
+                                lead={
+                                    <Avatar
+                                        name={friend.nickname}
+                                        id={friend.userId}
+                                        live
+                                    />
+                                }
                                 title={friend.nickname}
                                 tail={
                                     <CheerButton
