@@ -5,11 +5,20 @@ import { SubjectDot } from '@/components/kit/Dots';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Text } from '@/components/kit/Text';
+import { TierBadge } from '@/components/league/TierBadge';
 import type { SessionLine, SubjectTotal } from '@/viewModels';
 import { counted, unbroken } from '@/wording';
 
+import { Celebration } from './Celebration';
 import { SessionBadges } from './DayCard';
-import { TierUp } from './TierUp';
+
+const OCCASIONS = {
+    bestDay: { icon: 'crown', title: 'Your best day this year' },
+    goal: { icon: 'flag-checkered', title: 'Daily goal reached' },
+    fullPaper: { icon: 'file-check-outline', title: 'A full paper' },
+} as const;
+
+export type Occasion = keyof typeof OCCASIONS;
 
 export interface OutcomeData {
     session: SessionLine;
@@ -23,30 +32,40 @@ export interface OutcomeData {
     /** When it must reach the server, if that is soon. */
     syncDeadline: string | null;
     tierReached: Tier | null;
+    /** Rarest first. */
+    occasions: Occasion[];
 }
 
-export function Outcome({
-    session,
-    bySubject,
-    roundsText,
-    syncDeadline,
-    counts,
-    pointsEarned,
-    tierReached,
-    explanation,
-}: OutcomeData) {
+function Emblem({ tierReached, occasions, counts }: OutcomeData) {
+    const marks = occasions.map((occasion) => OCCASIONS[occasion]);
+    const titles = marks.map(({ title }) => title);
+    if (tierReached) {
+        return (
+            <Celebration titles={[`You reached ${tierReached}`, ...titles]}>
+                <TierBadge tier={tierReached} size={104} />
+            </Celebration>
+        );
+    }
+    return marks[0] ? (
+        <Celebration titles={titles}>
+            <Icon name={marks[0].icon} tone="positive" size={72} />
+        </Celebration>
+    ) : (
+        <Icon
+            name={counts ? 'check-decagram' : 'check-circle-outline'}
+            tone={counts ? 'positive' : 'faint'}
+            size={64}
+        />
+    );
+}
+
+export function Outcome(props: OutcomeData) {
+    const { session, bySubject, roundsText, syncDeadline } = props;
+    const { counts, pointsEarned, explanation } = props;
     const unnumbered = counts ? 'Counts for points' : 'No points';
     return (
         <View style={layout.centredStack}>
-            {tierReached ? (
-                <TierUp tier={tierReached} />
-            ) : (
-                <Icon
-                    name={counts ? 'check-decagram' : 'check-circle-outline'}
-                    tone={counts ? 'positive' : 'faint'}
-                    size={64}
-                />
-            )}
+            <Emblem {...props} />
             <Text size="hero" centred>
                 {formatMinutes(session.durationMin)}
             </Text>

@@ -33,6 +33,7 @@ import { dayTitle } from '@/wording';
 import { correctionsOf } from './corrections';
 import { explainPoints } from './explainPoints';
 import { noteDataOf } from './note';
+import { useOccasions } from './occasions';
 import {
     type FindSubject,
     groupSessions,
@@ -90,6 +91,8 @@ export function useSessionSummaryData({
     const sitting = findSitting(sessions, id);
     const syncDeadline = useSyncDeadline(sitting);
     const takenOver = useTakenOverNotice();
+    const occasions = useOccasions(sitting, load.hasData ? sessions : null);
+
     if (!sitting) return { summary: null, load, takenOver };
 
     const credit = creditOf(sitting, score);
@@ -110,6 +113,8 @@ export function useSessionSummaryData({
         pointsEarned: known ? known.pointsAfter - known.pointsBefore : null,
         explanation: explainPoints(sitting, known),
         syncDeadline,
+        occasions,
+
         tierReached:
             tierAfter && tierAfter !== tierFor(known.pointsBefore)
                 ? tierAfter

@@ -25,6 +25,12 @@ export function studyYearQuery({ client }: AccountData, year: number) {
     });
 }
 
+/** The server's totals alone, which are asked for only when `enabled`. */
+export function useSavedYear(year: number, enabled: boolean) {
+    return useQuery({ ...studyYearQuery(useAccountData(), year), enabled })
+        .data;
+}
+
 /** A calendar year's study, with what this device has yet to send. `studied` holds the recent days too. */
 export function useStudyYear(year: number) {
     const query = useQuery(studyYearQuery(useAccountData(), year));

@@ -1,13 +1,15 @@
-import type { Tier } from '@study-timer-friends/rules';
-import { useEffect, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
 import { layout } from '@/components/kit/layout';
 import { Text } from '@/components/kit/Text';
-import { TierBadge } from '@/components/league/TierBadge';
 import { useReducedMotion } from '@/device/reducedMotion';
 
-export function TierUp({ tier }: { tier: Tier }) {
+/** An emblem that springs in, over what it is for. The first title leads. */
+export function Celebration({
+    titles,
+    children,
+}: PropsWithChildren<{ titles: string[] }>) {
     const from = useReducedMotion() ? 1 : 0.4;
     const [scale] = useState(() => new Animated.Value(from));
     useEffect(() => {
@@ -20,11 +22,17 @@ export function TierUp({ tier }: { tier: Tier }) {
     return (
         <View aria-live="polite" style={layout.centredStack}>
             <Animated.View style={{ transform: [{ scale }] }}>
-                <TierBadge tier={tier} size={104} />
+                {children}
             </Animated.View>
-            <Text size="heading" centred>
-                You reached {tier}
-            </Text>
+            {titles.map((title, index) => (
+                <Text
+                    key={title}
+                    size={index === 0 ? 'heading' : 'strong'}
+                    centred
+                >
+                    {title}
+                </Text>
+            ))}
         </View>
     );
 }
