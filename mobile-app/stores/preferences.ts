@@ -5,6 +5,9 @@ import { type KeyValueStorage, openPersisted } from './persisted';
 /** Choices that stay on this device. */
 export interface Preferences {
     subjectId: string | null;
+    /** The date on which the user last picked one on Focus. For that day, no suggestion replaces it. */
+    pickedOn: string | null;
+
     /** The length that the user last typed, which the Length sheet keeps on offer. */
     ownLengthMin: number | null;
     /** Version 1's choices, until they are queued for the account. */
@@ -23,6 +26,8 @@ export interface Preferences {
 
 const initial: Preferences = {
     subjectId: null,
+    pickedOn: null,
+
     ownLengthMin: null,
     forAccount: null,
     notificationsOn: true,

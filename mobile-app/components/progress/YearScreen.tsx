@@ -1,7 +1,6 @@
 import { formatDate, formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/components/kit/Appearance';
 import { Button } from '@/components/kit/Button';
 import { SubjectDot } from '@/components/kit/Dots';
 import { EmptyState } from '@/components/kit/EmptyState';
@@ -14,7 +13,7 @@ import { Row } from '@/components/kit/Row';
 import { IconTap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
-import { subjectColour } from '@/theme';
+import { SubjectShares } from '@/components/sessions/SubjectShares';
 import type { Load, YearFacts } from '@/viewModels';
 import { hoursText, unbroken } from '@/wording';
 
@@ -82,7 +81,6 @@ function Heading({ facts: { year }, hasEarlier, hasLater, onYear }: Props) {
 }
 
 function Totals(props: Props) {
-    const palette = usePalette();
     const { minutes, subjects } = props.facts;
     return (
         <>
@@ -91,17 +89,7 @@ function Totals(props: Props) {
                     {hoursText(minutes)}
                 </Text>
                 <Text tone="quiet">of study</Text>
-                <View style={styles.shares}>
-                    {subjects.map(({ id, colour, minutes: flex }) => (
-                        <View
-                            key={id}
-                            style={{
-                                flex,
-                                backgroundColor: subjectColour(palette, colour),
-                            }}
-                        />
-                    ))}
-                </View>
+                <SubjectShares subjects={subjects} style={styles.shares} />
             </View>
             <Group>
                 <Figures figures={figuresOf(props)} />
@@ -162,13 +150,5 @@ export function YearScreen(props: Props) {
 
 const styles = StyleSheet.create({
     total: { gap: 0, marginTop: -12 },
-    shares: {
-        alignSelf: 'stretch',
-        flexDirection: 'row',
-        gap: 2,
-        height: 14,
-        marginTop: 16,
-        borderRadius: 7,
-        overflow: 'hidden',
-    },
+    shares: { alignSelf: 'stretch', marginTop: 16 },
 });

@@ -20,7 +20,7 @@ function arcsOf({ minutes, bySubject, goalMin }: DayTotal) {
         .reverse();
 }
 
-/** Fills toward the user's goal, in their subjects' colours. With no goal it stays empty. */
+/** Fills toward the user's goal, in their subjects' colours.  */
 export function DayRing({ size, day }: { size: number; day: DayTotal | null }) {
     const palette = usePalette();
     const strokeWidth = Math.round(size / 14);

@@ -4,10 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/account/SyncNotice';
 import { type PaperLine, PaperRow } from '@/components/exams/PaperRow';
-import {
-    type Suggestion,
-    SuggestionRow,
-} from '@/components/exams/SuggestionRow';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Spinner } from '@/components/kit/Loaded';
@@ -25,18 +21,26 @@ import type {
 } from '@/viewModels';
 
 import { OTHER_TIMER_HEIGHT } from './OtherTimer';
-import { Starter, type StarterData, starterHeight } from './Starter';
+import {
+    pickerHeight,
+    START_BAR_HEIGHT,
+    StartBar,
+    type StarterData,
+    SubjectPicker,
+} from './Starter';
 import { TakenOverNotice } from './TakenOverNotice';
 import { Today } from './Today';
 
 // Roughly: the header, the tabs and the page's margins; and a row of the card.
 const FRAME_HEIGHT = 160;
 const ROW_HEIGHT = 68;
+// What the page must keep for the subjects to be pinned: today, and one row.
+const LEAST_PAGE_HEIGHT = 170;
 
 export interface FocusExams {
     /** Every paper still to end on the next day that has one. */
     next: PaperLine[];
-    suggestion: Suggestion | null;
+
     /** Such as "Next SAC". */
     nextCaption: string;
     /** Set for a while after the last final. */
@@ -67,11 +71,11 @@ interface Props {
     onOpenSync(): void;
 }
 
-function footerHeight({ starter, otherTimer }: Props, screenHeight: number) {
+function starterHeight({ starter, otherTimer }: Props) {
     if (!starter) return ROW_HEIGHT;
     return otherTimer
         ? OTHER_TIMER_HEIGHT
-        : starterHeight(starter.subjects.length, screenHeight);
+        : START_BAR_HEIGHT + pickerHeight(starter);
 }
 
 export function FocusScreen(props: Props) {
@@ -79,25 +83,27 @@ export function FocusScreen(props: Props) {
     const { endedYear } = exams;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
-    const suggestion = starter && !otherTimer && exams.suggestion;
+
     const rows =
         1 +
         exams.next.length +
-        [suggestion, endedYear, exams.offer, installHint].filter(Boolean)
-            .length;
-    const room =
-        height -
-        top -
-        bottom -
-        FRAME_HEIGHT -
-        rows * ROW_HEIGHT -
-        footerHeight(props, height);
+        [endedYear, exams.offer, installHint].filter(Boolean).length;
+    const pageHeight =
+        height - top - bottom - FRAME_HEIGHT - starterHeight(props);
+    const room = pageHeight - rows * ROW_HEIGHT;
+    const picker = starter && !otherTimer && <SubjectPicker {...starter} />;
+    const isPinned = pageHeight >= LEAST_PAGE_HEIGHT;
     return (
         <Page
             inTab
             footer={
                 starter &&
-                (otherTimer || <Starter {...starter} screenHeight={height} />)
+                (otherTimer || (
+                    <>
+                        {isPinned && picker}
+                        <StartBar {...starter} />
+                    </>
+                ))
             }
         >
             <View style={[layout.stack, styles.content]}>
@@ -109,6 +115,7 @@ export function FocusScreen(props: Props) {
                 )}
                 <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
                 <Today {...props.today} room={room} />
+                {!isPinned && picker}
                 <Group>
                     {exams.next.map((paper, index) => (
                         <PaperRow
@@ -118,7 +125,6 @@ export function FocusScreen(props: Props) {
                             onPress={props.onOpenExams}
                         />
                     ))}
-                    {suggestion && <SuggestionRow {...suggestion} />}
                     {endedYear && (
                         <Row
                             wideLead

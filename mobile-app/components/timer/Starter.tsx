@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
 import { Group } from '@/components/kit/Group';
@@ -18,12 +18,13 @@ import type { SubjectTag } from '@/viewModels';
 
 const BUTTON_HEIGHT = 60;
 const CHIP_ROW_HEIGHT = metrics.touch + 6;
-// Twelve subjects fit on a tall phone. More, or on a small one, scroll.
-const MOST_OF_SCREEN = 0.36;
+const REASON_HEIGHT = 44;
 
 export interface StarterData {
     subjects: (SubjectTag & { shortName: string })[];
     chosenId: string | null;
+    /** Names the subject to study next, and why. */
+    suggestion: string | null;
     length: MinutesChoice;
     /** The break after each round. Null for an open timer, which has none. */
     rest: (MinutesChoice & { text: string }) | null;
@@ -32,23 +33,32 @@ export interface StarterData {
     onStart(): void;
 }
 
-const chipsHeight = (subjects: number, screenHeight: number) =>
-    Math.min(
-        Math.ceil(subjects / 2) * CHIP_ROW_HEIGHT,
-        screenHeight * MOST_OF_SCREEN
-    );
+export const START_BAR_HEIGHT = BUTTON_HEIGHT + 2 * metrics.gutter;
 
-export const starterHeight = (subjects: number, screenHeight: number) =>
-    chipsHeight(subjects, screenHeight) + BUTTON_HEIGHT + 2 * metrics.gutter;
+export const pickerHeight = ({ subjects, suggestion }: StarterData) =>
+    Math.ceil(subjects.length / 2) * CHIP_ROW_HEIGHT +
+    (suggestion ? REASON_HEIGHT : 0);
 
-/** The user's subjects, the length and Start, which never scroll out of reach. */
-export function Starter({
+export function SubjectPicker({
     subjects,
-    length,
-    rest,
-    screenHeight,
-    ...props
-}: StarterData & { screenHeight: number }) {
+    chosenId,
+    suggestion,
+    onChoose,
+}: StarterData) {
+    return (
+        <View style={styles.picker}>
+            {suggestion && (
+                <Text size="footnote" tone="quiet" centred>
+                    {suggestion}
+                </Text>
+            )}
+            <SubjectChips inColumns {...{ subjects, chosenId, onChoose }} />
+        </View>
+    );
+}
+
+/** The length and Start, which never scroll out of reach. */
+export function StartBar({ subjects, length, rest, ...props }: StarterData) {
     const palette = usePalette();
     const [choosing, setChoosing] = useState<'length' | 'break' | null>(null);
 
@@ -56,19 +66,6 @@ export function Starter({
     const chosen = subjects.find(({ id }) => id === props.chosenId);
     return (
         <>
-            <ScrollView
-                style={[
-                    styles.chips,
-                    { maxHeight: screenHeight * MOST_OF_SCREEN },
-                ]}
-            >
-                <SubjectChips
-                    inColumns
-                    subjects={subjects}
-                    chosenId={props.chosenId}
-                    onChoose={props.onChoose}
-                />
-            </ScrollView>
             <View style={layout.line}>
                 <Tap
                     aria-label={`Length: ${lengthText}`}
@@ -139,7 +136,7 @@ export function Starter({
 }
 
 const styles = StyleSheet.create({
-    chips: { flexGrow: 0, marginBottom: 4 },
+    picker: { gap: 8, marginBottom: 4 },
     button: {
         minHeight: BUTTON_HEIGHT,
         alignItems: 'center',

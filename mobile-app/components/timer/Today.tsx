@@ -17,11 +17,14 @@ import type { DayTotal } from '@/viewModels';
 import { goalWords, unbroken } from '@/wording';
 
 import { DayRing } from './DayRing';
+import { DaySubjects } from './DaySubjects';
 
 const RING = { least: 104, most: 220 };
 // Below this the words go beside the ring, and above it underneath.
 const TALL = 250;
 const WORDS_HEIGHT = 76;
+const TOTAL_HEIGHT = 82;
+const SUBJECT_HEIGHT = 24;
 
 interface Props {
     day: DayTotal | null;
@@ -40,12 +43,19 @@ function goalLine(day: DayTotal | null, goalMin: number | null) {
 
 export function Today({ day, goal, studying, room }: Props) {
     const [settingGoal, setSettingGoal] = useState(false);
-    const tall = room >= TALL;
+    const tall = room >= TALL || !goal.chosen;
     const fits = tall ? room - WORDS_HEIGHT : Math.min(room, 140);
     const size = Math.max(RING.least, Math.min(RING.most, fits));
     return (
         <View style={[layout.middle, !tall && styles.beside]}>
-            <DayRing size={size} day={day} />
+            {goal.chosen ? (
+                <DayRing size={size} day={day} />
+            ) : (
+                <DaySubjects
+                    day={day}
+                    lines={Math.floor((fits - TOTAL_HEIGHT) / SUBJECT_HEIGHT)}
+                />
+            )}
             <View style={tall ? styles.under : layout.shrink}>
                 {day && day.lastNightMin > 0 && (
                     <Text size="strong">
@@ -63,7 +73,7 @@ export function Today({ day, goal, studying, room }: Props) {
                 <MinutesSheet
                     {...goal}
                     title="Daily goal"
-                    description="The ring fills toward it. Only you see it."
+                    description="A ring fills toward it. Only you see it."
                     onClose={() => setSettingGoal(false)}
                 />
             )}

@@ -11,20 +11,24 @@ import { useProfile } from '@/api/resources/account/queries';
 import type { FocusExams } from '@/components/timer/FocusScreen';
 
 import { nounOf } from './examWords';
-import { useSuggestion } from './suggestion';
-import { useTimetable } from './timetable';
+import type { Timetable } from './timetable';
 
 const DONE_SHOWN_DAYS = 14;
 
 /** What Focus says of the user's exams: the next day's papers, that they are over, or an offer. */
-export function useFocusExams(): FocusExams {
+export function useFocusExams({
+    ahead,
+    done,
+    today,
+    load,
+}: Timetable): FocusExams {
     const { preferences } = useAccount();
     const me = useProfile();
     const dismissed = useStore(
         preferences,
         (state) => state.examOfferDismissed
     );
-    const { ahead, done, today, load } = useTimetable();
+
     const [first] = ahead;
     const lastFinal = finalThatEndsYear({ ahead, done }, today);
     const isAsked = load.hasData && !first && !lastFinal && !dismissed;
@@ -34,9 +38,10 @@ export function useFocusExams(): FocusExams {
     return {
         next: ahead
             .filter(({ date }) => date === first?.date)
-            .map(({ line }) => line),
+            // Start is the one way to begin here.
+            .map(({ line }) => ({ ...line, onPractise: null })),
         nextCaption: `Next ${nounOf(first?.kind ?? 'final', me)}`,
-        suggestion: useSuggestion(ahead),
+
         endedYear:
             lastFinal && daysBetween(lastFinal.date, today) <= DONE_SHOWN_DAYS
                 ? yearOf(lastFinal.date)

@@ -15,7 +15,8 @@ import { startTimerOn } from '@/screenData/timer/startTimer';
 
 import { practiceOf, whenText } from './examWords';
 
-export type TimetableEntry = ReturnType<typeof useTimetable>['ahead'][number];
+export type Timetable = ReturnType<typeof useTimetable>;
+export type TimetableEntry = Timetable['ahead'][number];
 
 /** The papers of the subjects that the user takes, which move on as each one ends. */
 export function useTimetable() {

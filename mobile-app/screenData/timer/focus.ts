@@ -4,6 +4,7 @@ import type { FocusScreen } from '@/components/timer/FocusScreen';
 import { useInstallHint } from '@/screenData/account/installHint';
 import { useSyncState } from '@/screenData/account/syncState';
 import { useFocusExams } from '@/screenData/exams/focusExams';
+import { useTimetable } from '@/screenData/exams/timetable';
 import { useClimb } from '@/screenData/league/climb';
 import type { ScreenData } from '@/screenData/ScreenData';
 import { useStudyingFriends } from '@/screenData/squads/studyingFriends';
@@ -27,7 +28,8 @@ export function useFocusData(): ScreenData<
     const { standing, load } = useWeekOf(today);
     const timer = useTimerAside();
 
-    const starter = useStarterData();
+    const timetable = useTimetable();
+    const starter = useStarterData(timetable);
     return {
         today: {
             day: useDayTotal(timer),
@@ -37,7 +39,7 @@ export function useFocusData(): ScreenData<
         starter: timer ? null : starter,
         week: useClimb(standing),
         weekLoad: load,
-        exams: useFocusExams(),
+        exams: useFocusExams(timetable),
         installHint: useInstallHint(),
         sync: useSyncState(),
         takenOver: useTakenOverNotice(),

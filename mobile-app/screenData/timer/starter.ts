@@ -11,10 +11,13 @@ import { useProfile } from '@/api/resources/account/queries';
 import type { MinutesChoice } from '@/components/kit/MinutesSheet';
 import type { StarterData } from '@/components/timer/Starter';
 import { haptic } from '@/device/haptics';
+import { useSuggestion } from '@/screenData/exams/suggestion';
+import type { Timetable } from '@/screenData/exams/timetable';
 import { withShortNames } from '@/screenData/studies/shortNames';
 import { requireMinutes } from '@/screenData/typedMinutes';
 
 import { startTimerOn } from './startTimer';
+import { subjectToStart } from './subjectToStart';
 
 const USUAL_LENGTHS = [25, 50];
 const USUAL_BREAKS = [5, 10, 15];
@@ -91,20 +94,35 @@ function useBreak(): StarterData['rest'] {
     };
 }
 
-export function useStarterData(): StarterData {
+export function useStarterData(timetable: Timetable): StarterData {
     const account = useAccount();
     const { preferences } = account;
     const { subjects } = useProfile();
     const subjectId = useStore(preferences, (state) => state.subjectId);
-    const chosen = subjects.find(({ id }) => id === subjectId) ?? subjects[0];
+    const pickedOn = useStore(preferences, (state) => state.pickedOn);
+    const suggestion = useSuggestion(timetable.ahead);
+    const { ordered, chosen } = subjectToStart(
+        withShortNames(subjects),
+        timetable,
+        {
+            subjectId,
+            pickedOn,
+            suggestedId: suggestion?.subject.id,
+        }
+    );
+    const suggested = ordered.find(({ id }) => id === suggestion?.subject.id);
     return {
-        subjects: withShortNames(subjects),
+        subjects: ordered,
+        suggestion:
+            suggestion && suggested
+                ? `${suggested.shortName} next · ${suggestion.reason}`
+                : null,
         chosenId: chosen?.id ?? null,
         length: useLength(),
         rest: useBreak(),
         onChoose({ id }) {
             haptic('tap');
-            preferences.setState({ subjectId: id });
+            preferences.setState({ subjectId: id, pickedOn: timetable.today });
         },
         onStart: () => chosen && startTimerOn(account, chosen),
     };
