@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { palettes, personColours } from './theme';
+import { palettes, personColours, SUBJECT_WASH } from './theme';
 
 function luminance(hex: string): number {
     const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
@@ -70,3 +70,28 @@ test('an initial keeps 4.5:1 on every person’s colour', () => {
         )
     ).toEqual([]);
 });
+
+function washed(page: string, colour: string): string {
+    const channel = (hex: string, at: number) =>
+        parseInt(hex.slice(at, at + 2), 16);
+    const mixed = [1, 3, 5].map((at) =>
+        Math.round(
+            channel(page, at) * (1 - SUBJECT_WASH) +
+                channel(colour, at) * SUBJECT_WASH
+        )
+    );
+    return `#${Buffer.from(mixed).toString('hex')}`;
+}
+
+test.each(Object.entries(palettes))(
+    '%s: text keeps 4.5:1 on a running timer’s page',
+    (_, palette) => {
+        const faults = palette.subjects.flatMap((colour) =>
+            INKS.filter(
+                (ink) =>
+                    contrast(palette[ink], washed(palette.page, colour)) < 4.5
+            ).map((ink) => `${ink} on ${colour}`)
+        );
+        expect(faults).toEqual([]);
+    }
+);

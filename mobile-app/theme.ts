@@ -163,3 +163,6 @@ export function subjectColour(palette: Palette, colour: number | null): string {
     if (colour === null) return palette.faint;
     return palette.subjects[colour % palette.subjects.length] ?? palette.faint;
 }
+
+/** How strongly its subject's colour lies over a running timer's page. */
+export const SUBJECT_WASH = 0.12;

@@ -12,6 +12,7 @@ const KINDS = {
     primary: { fill: 'primary', ink: 'onPrimary' },
     secondary: { fill: 'track', ink: 'text' },
     plain: { fill: null, ink: 'link' },
+    quiet: { fill: null, ink: 'quiet' },
     destructive: { fill: null, ink: 'negative' },
 } satisfies Record<string, { fill: Tone | null; ink: Tone }>;
 

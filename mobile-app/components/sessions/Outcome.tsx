@@ -6,6 +6,7 @@ import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Text } from '@/components/kit/Text';
 import { TierBadge } from '@/components/league/TierBadge';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import type { SessionLine, SubjectTotal } from '@/viewModels';
 import { counted, unbroken } from '@/wording';
 
@@ -62,57 +63,72 @@ function Emblem({ tierReached, occasions, counts }: OutcomeData) {
 export function Outcome(props: OutcomeData) {
     const { session, bySubject, roundsText, syncDeadline } = props;
     const { counts, pointsEarned, explanation } = props;
+    const isSideways = useIsSideways();
     const unnumbered = counts ? 'Counts for points' : 'No points';
     return (
-        <View style={layout.centredStack}>
+        <View style={isSideways ? styles.beside : layout.centredStack}>
             <Emblem {...props} />
-            <Text size="hero" centred>
-                {formatMinutes(session.durationMin)}
-            </Text>
-            {bySubject.map(({ id, colour, name, minutes }) => (
-                <View key={id} style={layout.line}>
-                    <SubjectDot colour={colour} />
-                    <Text style={layout.shrink}>{name}</Text>
-                    {bySubject.length > 1 && (
-                        <Text tone="quiet">
-                            {unbroken(formatMinutes(minutes))}
-                        </Text>
-                    )}
+            <View
+                style={[
+                    layout.centredStack,
+                    isSideways ? layout.shrink : styles.under,
+                ]}
+            >
+                <Text size="hero" centred>
+                    {formatMinutes(session.durationMin)}
+                </Text>
+                {bySubject.map(({ id, colour, name, minutes }) => (
+                    <View key={id} style={layout.line}>
+                        <SubjectDot colour={colour} />
+                        <Text style={layout.shrink}>{name}</Text>
+                        {bySubject.length > 1 && (
+                            <Text tone="quiet">
+                                {unbroken(formatMinutes(minutes))}
+                            </Text>
+                        )}
+                    </View>
+                ))}
+                {roundsText && (
+                    <Text size="secondary" tone="quiet">
+                        {roundsText}
+                    </Text>
+                )}
+                <Text size="heading" tone={pointsEarned ? 'positive' : 'quiet'}>
+                    {pointsEarned === null
+                        ? unnumbered
+                        : `+${counted(pointsEarned, 'point')}`}
+                </Text>
+                {explanation && (
+                    <Text size="secondary" tone="quiet" centred>
+                        {explanation}
+                    </Text>
+                )}
+                <View style={styles.badges}>
+                    <SessionBadges {...session} />
                 </View>
-            ))}
-            {roundsText && (
-                <Text size="secondary" tone="quiet">
-                    {roundsText}
-                </Text>
-            )}
-            <Text size="heading" tone={pointsEarned ? 'positive' : 'quiet'}>
-                {pointsEarned === null
-                    ? unnumbered
-                    : `+${counted(pointsEarned, 'point')}`}
-            </Text>
-            {explanation && (
-                <Text size="secondary" tone="quiet" centred>
-                    {explanation}
-                </Text>
-            )}
-            <View style={styles.badges}>
-                <SessionBadges {...session} />
+                {syncDeadline && (
+                    <Text
+                        size="secondary"
+                        tone="caution"
+                        centred
+                        style={styles.deadline}
+                    >
+                        {syncDeadline}
+                    </Text>
+                )}
             </View>
-            {syncDeadline && (
-                <Text
-                    size="secondary"
-                    tone="caution"
-                    centred
-                    style={styles.deadline}
-                >
-                    {syncDeadline}
-                </Text>
-            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    beside: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 32,
+    },
+    under: { alignSelf: 'stretch' },
     deadline: { marginTop: 8 },
     // Keeps its height when empty, so that syncing moves nothing.
     badges: { flexDirection: 'row', gap: 6, minHeight: 20, marginBottom: -8 },

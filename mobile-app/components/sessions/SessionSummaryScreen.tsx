@@ -9,6 +9,7 @@ import { Missing } from '@/components/kit/Missing';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
 import { TakenOverNotice } from '@/components/timer/TakenOverNotice';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import type { Load, TakenOverNews } from '@/viewModels';
 
 import { Corrections, type CorrectionsData } from './Corrections';
@@ -37,6 +38,16 @@ interface Props {
 
 function Exits({ carryOn, ...props }: Props & { noteValid: boolean }) {
     const disabled = !props.noteValid;
+    const isSideways = useIsSideways();
+    const done = (
+        <Button
+            disabled={disabled}
+            title="Done"
+            onPress={props.onDone}
+            style={isSideways && layout.fill}
+        />
+    );
+
     const shared = { disabled, kind: 'secondary', style: layout.fill } as const;
     return (
         <>
@@ -53,8 +64,9 @@ function Exits({ carryOn, ...props }: Props & { noteValid: boolean }) {
                         onPress={carryOn.onPress}
                     />
                 )}
+                {isSideways && done}
             </View>
-            <Button disabled={disabled} title="Done" onPress={props.onDone} />
+            {!isSideways && done}
         </>
     );
 }

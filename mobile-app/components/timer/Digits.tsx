@@ -34,7 +34,7 @@ const spoken = ({ state, shownMs }: TimerReading) =>
     `${counted(wholeMinutes(shownMs), 'minute')} ${SPOKEN[state]}`;
 
 /** The only thing that renders on every tick. */
-export function Digits({ read, tone }: Props) {
+export function Digits({ read, tone, colour }: Props & { colour?: string }) {
     const digits = useTicking(() => digitsOf(read()), CHECK_EVERY_MS);
     const label = useTicking(() => spoken(read()), CHECK_EVERY_MS);
     const { width, height } = useWindowDimensions();
@@ -54,7 +54,10 @@ export function Digits({ read, tone }: Props) {
             centred
             tone={tone}
             allowFontScaling={false}
-            style={{ fontSize, lineHeight: fontSize * 1.1, fontWeight: '500' }}
+            style={[
+                { fontSize, lineHeight: fontSize * 1.1, fontWeight: '500' },
+                colour ? { color: colour } : null,
+            ]}
         >
             {digits}
         </Text>

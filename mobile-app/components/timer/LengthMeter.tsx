@@ -10,9 +10,10 @@ const STEPS = 400;
 interface Props {
     read(): TimerReading;
     colour: string;
+    height: number;
 }
 
-export function LengthMeter({ read, colour }: Props) {
+export function LengthMeter({ read, colour, height }: Props) {
     const step = useTicking(() => {
         const reading = read();
         return 'fraction' in reading
@@ -21,11 +22,16 @@ export function LengthMeter({ read, colour }: Props) {
     });
     return (
         <View style={styles.meter}>
-            <Meter fraction={step / STEPS} colour={colour} />
+            <Meter
+                fraction={step / STEPS}
+                colour={colour}
+                height={height}
+                trackTone="thumb"
+            />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    meter: { width: '86%', maxWidth: 480, paddingBottom: 10 },
+    meter: { width: '92%', maxWidth: 720, paddingBottom: 10 },
 });

@@ -1,17 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import {
-    AccessibilityInfo,
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-} from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
-import { usePalette } from '@/components/kit/Appearance';
+import { useIsDark, usePalette } from '@/components/kit/Appearance';
 import { Button } from '@/components/kit/Button';
 import { SubjectDot } from '@/components/kit/Dots';
+import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { IconTap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
@@ -19,21 +14,22 @@ import { SubjectSheet } from '@/components/studies/SubjectSheet';
 import { useAnyOrientation } from '@/device/orientation';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
-import { metrics, subjectColour } from '@/theme';
+import { useIsSideways } from '@/hooks/useIsSideways';
+import { useUntouched } from '@/hooks/useUntouched';
+import { metrics, SUBJECT_WASH, subjectColour } from '@/theme';
 import type { SubjectTag, TimerFace } from '@/viewModels';
 
 import { CardSoundButton, type CardSoundChoice } from './CardSound';
 import { Digits } from './Digits';
 import { LengthMeter } from './LengthMeter';
-import { STATE_LOOKS } from './stateLooks';
+import { STATE_LOOKS, stateIcon } from './stateLooks';
 import {
     CONTROLS_HEIGHT,
     TimerControls,
     type TimerControlsData,
 } from './TimerControls';
 
-// A phone on its side, and not a laptop.
-const LANDSCAPE_BELOW = 500;
+const RECEDE_AFTER_MS = 8000;
 
 interface Props extends TimerFace, TimerControlsData {
     taskTitle: string | null;
@@ -120,8 +116,14 @@ export function RunningTimerScreen(props: Props) {
     const look = STATE_LOOKS[state];
     const palette = usePalette();
     const insets = useSafeAreaInsets();
-    const { width, height } = useWindowDimensions();
-    const wide = width > height && height < LANDSCAPE_BELOW;
+    const wide = useIsSideways();
+    const isDark = useIsDark();
+    const colour = subjectColour(palette, subject.colour);
+    const isRunning = state === 'running';
+    const icon = stateIcon(props);
+    const { isUntouched, handlers } = useUntouched(RECEDE_AFTER_MS);
+    // Only while nothing is being asked of the user.
+    const receded = isUntouched && props.mainButton === 'pause' && !icon;
 
     useBackButton(props.onMinimise);
     useScreenAwake();
@@ -144,7 +146,16 @@ export function RunningTimerScreen(props: Props) {
         paddingRight: insets.right,
     };
     return (
-        <View style={[layout.fill, frame]}>
+        <View {...handlers} style={[layout.fill, frame]}>
+            {isRunning && (
+                <View
+                    style={[
+                        StyleSheet.absoluteFill,
+                        styles.wash,
+                        { backgroundColor: colour },
+                    ]}
+                />
+            )}
             <View style={[layout.line, styles.bar]}>
                 <IconTap
                     icon="chevron-down"
@@ -163,27 +174,42 @@ export function RunningTimerScreen(props: Props) {
                 )}
                 {props.cardSound && <CardSoundButton {...props.cardSound} />}
                 <SubjectSwitch {...props} />
-                {wide && <TimerControls {...props} compact />}
+                {wide && <TimerControls {...props} compact receded={receded} />}
             </View>
 
             <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
                 <View style={[layout.middle, styles.face]}>
                     {!wide && <Title {...props} />}
-                    <Digits read={read} tone={look.digits} />
+                    <Digits
+                        read={read}
+                        tone={look.digits}
+                        // On a light page, some subjects' colours are too faint to read.
+                        colour={isRunning && isDark ? colour : undefined}
+                    />
                     {props.hasLength && (
                         <LengthMeter
                             read={read}
-                            colour={subjectColour(palette, subject.colour)}
+                            colour={isRunning ? colour : palette[look.digits]}
+                            height={wide ? 12 : 20}
                         />
                     )}
                     {stateTitle && (
-                        <Text
-                            aria-live="polite"
-                            size="heading"
-                            tone={look.title}
-                        >
-                            {stateTitle}
-                        </Text>
+                        <View style={layout.line}>
+                            {icon && (
+                                <Icon
+                                    name={icon}
+                                    tone={look.title}
+                                    size={wide ? 28 : 40}
+                                />
+                            )}
+                            <Text
+                                aria-live="polite"
+                                size="heading"
+                                tone={look.title}
+                            >
+                                {stateTitle}
+                            </Text>
+                        </View>
                     )}
                     <View style={!wide && styles.asides}>
                         <AfterFirstFrame>{props.asides(wide)}</AfterFirstFrame>
@@ -194,7 +220,11 @@ export function RunningTimerScreen(props: Props) {
             </ScrollView>
             {!wide && (
                 <View style={[layout.column, layout.line, styles.controls]}>
-                    <TimerControls {...props} compact={false} />
+                    <TimerControls
+                        {...props}
+                        compact={false}
+                        receded={receded}
+                    />
                 </View>
             )}
         </View>
@@ -203,6 +233,7 @@ export function RunningTimerScreen(props: Props) {
 
 const styles = StyleSheet.create({
     bar: { minHeight: 56, paddingHorizontal: metrics.gutter / 2 },
+    wash: { opacity: SUBJECT_WASH, pointerEvents: 'none' },
     face: { gap: 4 },
     // Room for all four lines, so that the digits stay put as friends come and go.
     asides: { minHeight: 104, paddingTop: 4 },

@@ -38,7 +38,7 @@ export function TimerAsides({
                 (line, index) =>
                     line && (
                         <Text key={index} size="secondary" tone="quiet" centred>
-                            {line}
+                            {wide ? line.replace('\n', ' · ') : line}
                         </Text>
                     )
             )}

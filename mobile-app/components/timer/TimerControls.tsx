@@ -46,10 +46,15 @@ function mainButtonProps(props: TimerControlsData) {
 
 export function TimerControls({
     compact,
+    receded,
+
     ...props
-}: TimerControlsData & { compact: boolean }) {
+}: TimerControlsData & { compact: boolean; receded: boolean }) {
     const [warning, setWarning] = useState<string | null>(null);
     const style = compact ? styles.compact : [layout.fill, styles.tall];
+    // They lose their fill, and still answer the first tap.
+    const quiet = receded && ({ kind: 'quiet' } as const);
+
     function finish() {
         const reason = props.readFinishWarning();
         if (reason) setWarning(reason);
@@ -59,6 +64,8 @@ export function TimerControls({
         <>
             <Button
                 {...mainButtonProps(props)}
+                {...quiet}
+
                 style={[style, !compact && styles.main]}
             />
             <Button
@@ -66,6 +73,8 @@ export function TimerControls({
                 title="Finish"
                 icon="check"
                 onPress={finish}
+                {...quiet}
+
                 style={style}
             />
             {warning && (
