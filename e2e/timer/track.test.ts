@@ -109,6 +109,18 @@ test('once the sound is stopped, only a tap on its notice brings it back, and th
     await phone.notSee('Tap for sound');
 });
 
+test('a track that will not open says so, and the page chimes in its place', async () => {
+    const phone = await touchPhone('Unplayable');
+    await phone.page.evaluate(`
+        const addressOf = URL.createObjectURL;
+        URL.createObjectURL = () => addressOf(new Blob(['no sound']));
+    `);
+    await startRound(phone);
+    await phone.see('Tap for sound');
+    await phone.page.clock.fastForward('25:00');
+    await expect.poll(() => phone.page.evaluate('chimes')).toBe(1);
+});
+
 test('the choice is remembered, and Off, Discard and sign-out leave no card', async () => {
     const phone = await touchPhone('Remembered');
     const track = trackOf(phone);

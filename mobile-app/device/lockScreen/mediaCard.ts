@@ -13,6 +13,9 @@ const ARTWORK = [
     { src: '/icons/512.png', sizes: '512x512', type: 'image/png' },
 ];
 
+// WebKit now and then fails to open a track that opens at the next try.
+const RETRIES_PER_TRACK = 3;
+
 function wordsOf(face: LockScreenFace, isPlaying: boolean): string {
     if (face.state === 'paused')
         return `${pausedLabel(face.reading)} · ${savingLabel(face.actBy)}`;
@@ -45,6 +48,7 @@ function createCard() {
     // By a call, an earbud or the user's own music. Only the user undoes that:
     // a glance at the app must not stop a playlist, or fill a library with noise.
     let isStopped = false;
+    let failures = 0;
 
     const isTicking = () => face !== null && face.state !== 'paused';
 
@@ -67,6 +71,7 @@ function createCard() {
     function play() {
         isStopped = false;
         if (face && isTicking()) {
+            if (audio.error) audio.load();
             player.keepInStep(face);
             audio.play().catch((error: Error) => {
                 // It waits for a touch, or a newer call has overtaken it.
@@ -85,7 +90,10 @@ function createCard() {
             player.unload();
             session.metadata = null;
             session.playbackState = 'none';
-        } else if (player.load(face) || !isTicking()) isStopped = false;
+        } else if (player.load(face) || !isTicking()) {
+            isStopped = false;
+            failures = 0;
+        }
 
         if (!isTicking()) audio.pause();
         // A tab that is out of sight does not take over from the one in use.
@@ -102,6 +110,13 @@ function createCard() {
         isTicking() ? play() : audio.pause()
     );
     audio.addEventListener('ended', play);
+    // A track that has failed is not paused, and would seem to be playing.
+    audio.addEventListener('error', () => {
+        failures += 1;
+        if (failures <= RETRIES_PER_TRACK && !isStopped) play();
+        else audio.pause();
+    });
+
     audio.addEventListener(
         'loadedmetadata',
         () => face && player.keepInStep(face)
