@@ -2,7 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
+import { metrics } from '../mobile-app/theme';
 import { launchChromium } from './support/browser';
+import { unseenStops } from './support/keyboard';
 import { openPhone, type Phone } from './support/phone';
 import { startServer } from './support/server';
 import { tourOnboarding, tourSampleAccount } from './support/tour';
@@ -47,8 +49,9 @@ async function smallTargets(page: Page) {
 test.each([
     ['light', 320, 568],
     ['dark', 390, 844],
+    ['light', 1366, 768],
 ] as const)(
-    'no screen has a serious fault or a small target, in %s at %i wide',
+    'no screen has a serious fault, a small target or unseen focus, in %s at %i wide',
     async (colorScheme, width, height) => {
         const server = await startServer({
             date: '2027-09-23',
@@ -62,6 +65,7 @@ test.each([
             const found = [
                 ...(await axeFaults(phone.page)),
                 ...(await smallTargets(phone.page)),
+                ...(width >= metrics.wide ? await unseenStops(phone.page) : []),
                 ...phone.crashes,
             ];
             faults.push(...found.map((fault) => `${screen}: ${fault}`));

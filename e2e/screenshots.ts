@@ -1,4 +1,5 @@
 // Pictures every screen: npm run screenshots -- [light|dark] [WIDTHxHEIGHT]
+import { metrics } from '../mobile-app/theme';
 import { SYDNEY } from '../testing/clock';
 import { launchChromium } from './support/browser';
 import { openPhone, type Phone } from './support/phone';
@@ -12,6 +13,7 @@ const options = {
     viewport: { width, height },
     locale: 'en-AU',
     deviceScaleFactor: 2,
+    hasTouch: width < metrics.wide,
 } as const;
 
 const picture = (phone: Phone) => async (screen: string) => {

@@ -35,6 +35,7 @@ const GROUNDS = [
     'well',
     'ownRow',
     'pausedPage',
+    'breakPage',
 ] as const;
 
 test.each(Object.entries(palettes))(
@@ -48,6 +49,7 @@ test.each(Object.entries(palettes))(
 
             ['text', 'track'],
             ['text', 'thumb'],
+            ['breakDigits', 'breakPage'],
         ] as const;
         expect(
             pairs.filter(

@@ -32,9 +32,10 @@ const dark = {
     negative: '#FF8F98',
     caution: '#FFC24D',
     pausedPage: '#2A1E05',
+    breakPage: '#16264A',
     ownRow: '#16264A',
+    breakDigits: brand.onNight,
     onAvatar: '#1F1F33',
-
     subjects: [
         '#5B93FF',
         '#1BC097',
@@ -73,9 +74,11 @@ const light: Palette = {
     negative: '#BF1F30',
     caution: '#855200',
     pausedPage: '#FFF0CC',
+    // A blue one would pass for the wash of a blue subject.
+    breakPage: '#F2F2F7',
     ownRow: '#E1EAFF',
+    breakDigits: '#1F58D1',
     onAvatar: '#1F1F33',
-
     subjects: [
         '#2C6BED',
         '#0A9675',
@@ -155,6 +158,9 @@ export const metrics = {
     boardRowHeight: 60,
     touch: 44,
     column: 520,
+    /** From this width: a side rail, two columns and dialogs. */
+    wide: 900,
+    rail: 216,
     font: 'System',
 };
 

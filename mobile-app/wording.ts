@@ -6,6 +6,7 @@ import {
     LIMITS,
     MINUTE_MS,
     type Segment,
+    yearOf,
 } from '@study-timer-friends/rules';
 
 export const SEGMENT_NAMES: Record<Segment, string> = {
@@ -42,7 +43,7 @@ export function dayTitle(date: string, today: string): string {
     const daysAgo = daysBetween(date, today);
     if (daysAgo === 0) return 'Today';
     if (daysAgo === 1) return 'Yesterday';
-    const thisYear = date.slice(0, 4) === today.slice(0, 4);
+    const thisYear = yearOf(date) === yearOf(today);
     return formatDate(date, thisYear ? 'dddd D MMMM' : 'ddd D MMMM YYYY');
 }
 

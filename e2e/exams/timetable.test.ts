@@ -162,7 +162,7 @@ test('Focus shows both papers of a double day, and suggests by 14 days and not b
     const phone = await student.phone();
     await phone.role('button', /^7 days Chemistry Trial Next exam/).waitFor();
     await phone.role('button', /^7 days Physics Trial Then/).waitFor();
-    await phone.see('Physics next · Exam in 7 days · 20 min in 14 days');
+    await phone.see('Study Physics next Exam in 7 days · 20 min in 14 days');
     await phone.tap('Start');
     await phone.role('heading', 'Physics').waitFor();
     await phone.tap('Discard');
@@ -204,9 +204,9 @@ test.each([
             startTime: '09:00',
         });
         const phone = await student.phone();
-        await phone.see('Chemistry next · Its assessment is today');
+        await phone.see('Study Chemistry next Its assessment is today');
         await world.goTo(evening);
-        await phone.see('Physics next · Its exam is tomorrow');
+        await phone.see('Study Physics next Its exam is tomorrow');
         await phone
             .role('button', /Physics Trial Next exam · Tomorrow 09:00$/)
             .waitFor();

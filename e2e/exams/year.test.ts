@@ -67,7 +67,7 @@ async function sitSacs(phone: Phone) {
         await addDate(phone, `${subject}, SAC$`, date);
     await phone.tap('Done');
     await goTo('2028-02-22 17:00');
-    await phone.see('Chemistry next · Its SAC is tomorrow');
+    await phone.see('Study Chemistry next Its SAC is tomorrow');
     await phone.tap(/Chemistry SAC 1 Next SAC/);
     await goTo('2028-02-25 19:00');
     await phone.see('Nothing coming up');

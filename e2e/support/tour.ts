@@ -151,7 +151,9 @@ async function tourExams(phone: Phone, visit: Visit) {
     await sheet(/, Trial$/, 'paper');
     await sheet(/, Assessment task$/, 'assessment');
     await phone.back();
-    await phone.tab('Subjects');
+    // A laptop shows them beside the timetable.
+    if (await phone.role('tab', 'Subjects').isVisible())
+        await phone.tab('Subjects');
     await visit('exam-subjects');
     await phone.tap(/days English Advanced/);
     await phone.see('Past papers');

@@ -3,6 +3,7 @@ import { watchBack } from '@/device/backButton';
 import { watchInstallOffer } from '@/device/homeScreen';
 import { keepClearOfKeyboard } from '@/device/keyboard';
 import { onLockScreenEvent } from '@/device/lockScreenEvents';
+import { watchShortcuts } from '@/device/shortcuts';
 import { onStorageChange, storage } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
 import { logFault } from '@/log';
@@ -26,6 +27,7 @@ export function startUp(): Promise<void> {
         if (key === SIGN_IN_SIGNAL_KEY) void launch();
     });
     watchBack();
+    watchShortcuts();
     keepClearOfKeyboard();
     takeInvites();
     const launched = launch();

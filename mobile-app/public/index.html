@@ -21,6 +21,20 @@
             #root {
                 display: flex;
             }
+            /* Inside the control, since cards clip what lies outside. */
+            :where(:focus-visible) {
+                outline: 3px solid var(--ring);
+                outline-offset: -3px;
+                border-radius: 10px;
+            }
+            :where(button:focus-visible) {
+                box-shadow: inset 0 0 0 5px var(--ring-gap);
+            }
+            :where(:has(> [role='switch']:focus-visible)) {
+                outline: 3px solid var(--ring);
+                outline-offset: 3px;
+                border-radius: 10px;
+            }
         </style>
     </head>
     <body>

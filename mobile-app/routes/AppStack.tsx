@@ -9,6 +9,7 @@ import {
     SettingsRoute,
     SyncRoute,
 } from './account';
+import { BesideRail } from './BesideRail';
 import { AddPapersRoute, ExamsRoute, SubjectRoute } from './exams';
 import { PastWeeksRoute, WeekPointsRoute, WeekRecapRoute } from './league';
 import { STACK_HEADER } from './NavigationRoot';
@@ -39,7 +40,12 @@ const studiesStep: ComponentProps<typeof Group>['screenLayout'] = (props) => (
 
 export function AppStack({ onboarded }: { onboarded: boolean }) {
     return (
-        <Navigator screenOptions={STACK_HEADER}>
+        <Navigator
+            screenOptions={STACK_HEADER}
+            layout={
+                onboarded ? (stack) => <BesideRail {...stack} /> : undefined
+            }
+        >
             {onboarded && (
                 <Group>
                     <Screen

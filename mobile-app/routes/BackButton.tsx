@@ -12,6 +12,7 @@ export function BackButton() {
             size={Platform.OS === 'ios' ? 32 : 24}
             tone="text"
             label="Go back"
+            shortcut="Escape"
             onPress={() => navigation.goBack()}
         />
     );

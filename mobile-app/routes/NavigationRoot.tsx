@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { useIsDark, usePalette } from '@/components/kit/Appearance';
 import { layout } from '@/components/kit/layout';
+import { useIsWide } from '@/hooks/windowShape';
 import { metrics, typeScale } from '@/theme';
 
 import { BackButton } from './BackButton';
@@ -30,9 +31,11 @@ export const STACK_HEADER = {
 // The browser tab's title belongs to the running timer.
 const NO_TITLES = { enabled: false };
 
-export function NavigationRoot<Params extends object>(
-    props: ComponentProps<typeof NavigationContainer<Params>>
-) {
+export function NavigationRoot<Params extends object>({
+    hasRail,
+    ...props
+}: ComponentProps<typeof NavigationContainer<Params>> & { hasRail?: boolean }) {
+    const fillsWindow = useIsWide() && hasRail;
     const fresh = useFreshHistory();
     const palette = usePalette();
     const base = useIsDark() ? DarkTheme : DefaultTheme;
@@ -52,7 +55,7 @@ export function NavigationRoot<Params extends object>(
     );
     return (
         <View style={[layout.fill, { backgroundColor: palette.page }]}>
-            <View style={[layout.fill, layout.column]}>
+            <View style={[layout.fill, !fillsWindow && layout.column]}>
                 {fresh && (
                     <NavigationContainer
                         {...props}

@@ -52,6 +52,7 @@ function Gate() {
                         key={stage}
                         ref={navigation}
                         linking={linking}
+                        hasRail={onboarded}
                         onStateChange={refreshStale}
                     >
                         <AppStack onboarded={onboarded} />

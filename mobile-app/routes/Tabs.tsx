@@ -5,10 +5,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
-import { type IconName, usePalette } from '@/components/kit/Appearance';
+import { usePalette } from '@/components/kit/Appearance';
 import { Icon } from '@/components/kit/Icon';
 import { BareTap, IconTap } from '@/components/kit/Tap';
+import { useIsWide } from '@/hooks/windowShape';
 import { useWaitingAdds } from '@/screenData/squads/squads';
 import { metrics } from '@/theme';
 
@@ -18,20 +20,17 @@ import type { AppRoute, TabParams } from './params';
 import { PlanRoute } from './plan';
 import { ProgressRoute } from './progress';
 import { SquadsRoute } from './squads';
+import { tabIcon, tabLabel } from './tabLooks';
 import { FocusRoute, MinimisedTimer } from './timer';
+
+// As on a phone. A browser would leave the other tabs in the keyboard's way.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 56;
 // A browser's Back retraces the user's steps, and Android's leads to the first tab.
 const BACK_LEADS_TO = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
-const ICONS: Record<keyof TabParams, [idle: IconName, chosen: IconName]> = {
-    Focus: ['timer-outline', 'timer'],
-    Plan: ['checkbox-marked-circle-outline', 'checkbox-marked-circle'],
-    Progress: ['calendar-month-outline', 'calendar-month'],
-    Squads: ['account-group-outline', 'account-group'],
-    League: ['trophy-outline', 'trophy'],
-};
 
 function TabButton(props: BottomTabBarButtonProps) {
     const { role, style, onPress, children } = props;
@@ -52,16 +51,19 @@ function TabButton(props: BottomTabBarButtonProps) {
 export function Tabs({ navigation }: AppRoute<'Tabs'>) {
     const palette = usePalette();
     const adds = useWaitingAdds();
+    const isWide = useIsWide();
     const { bottom } = useSafeAreaInsets();
     return (
         <Tab.Navigator
             backBehavior={BACK_LEADS_TO}
-            tabBar={(bar) => (
-                <>
-                    <MinimisedTimer />
-                    <BottomTabBar {...bar} />
-                </>
-            )}
+            tabBar={(bar) =>
+                !isWide && (
+                    <>
+                        <MinimisedTimer />
+                        <BottomTabBar {...bar} />
+                    </>
+                )
+            }
             screenOptions={({ route }) => ({
                 ...HEADER,
                 headerRight: () => (
@@ -80,10 +82,7 @@ export function Tabs({ navigation }: AppRoute<'Tabs'>) {
                 tabBarLabelStyle: styles.label,
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
                 tabBarIcon: ({ focused, color }) => (
-                    <Icon
-                        name={ICONS[route.name][focused ? 1 : 0]}
-                        colour={color}
-                    />
+                    <Icon name={tabIcon(route.name, focused)} colour={color} />
                 ),
             })}
         >
@@ -102,7 +101,10 @@ export function Tabs({ navigation }: AppRoute<'Tabs'>) {
                                   color: palette.onPrimary,
                                   fontFamily: metrics.font,
                               },
-                              tabBarAccessibilityLabel: `Squads, ${adds} waiting`,
+                              tabBarAccessibilityLabel: tabLabel(
+                                  'Squads',
+                                  adds
+                              ),
                           }
                         : undefined
                 }

@@ -34,7 +34,7 @@ const MANIFEST = {
 type Scheme = keyof typeof palettes;
 
 const ground = (scheme: Scheme) =>
-    `{ color-scheme: ${scheme}; background: ${palettes[scheme].page} }`;
+    `{ color-scheme: ${scheme}; background: ${palettes[scheme].page}; --ring: ${palettes[scheme].link}; --ring-gap: ${palettes[scheme].page} }`;
 const barColour = (scheme: Scheme) =>
     `<meta name="theme-color" media="(prefers-color-scheme: ${scheme})" content="${palettes[scheme].page}" />`;
 

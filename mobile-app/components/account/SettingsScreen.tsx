@@ -2,6 +2,7 @@ import { type ThemeChoice, THEMES } from '@study-timer-friends/rules';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { Column, Columns } from '@/components/kit/Columns';
 import { DestructiveRow } from '@/components/kit/DestructiveRow';
 import { Group, GroupHeading } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
@@ -102,135 +103,149 @@ export function SettingsScreen({ notifications, onOpen, ...props }: Props) {
     const [renaming, setRenaming] = useState(false);
     const [exporting, setExporting] = useState(false);
     return (
-        <Page>
-            <Group footnote={`Signed in as ${props.email}`}>
-                <Row
-                    icon="account-outline"
-                    title="Nickname"
-                    value={props.nickname}
-                    onPress={() => setRenaming(true)}
-                />
-                <Row
-                    icon="school-outline"
-                    title="Studies"
-                    detail={props.studiesText}
-                    onPress={props.onEditStudies}
-                />
-                <Row
-                    icon="book-outline"
-                    title={props.subjectsTitle}
-                    value={String(props.subjectCount)}
-                    onPress={props.onEditSubjects}
-                />
-                <Row
-                    icon="calendar-clock-outline"
-                    title="Exams"
-                    onPress={() => onOpen('Exams')}
-                />
-            </Group>
-            <Group
-                title="Sharing"
-                footnote={
-                    props.sharingWaits
-                        ? 'Your change is waiting to sync, and takes effect once it has.'
-                        : 'Your e-mail, school, plans, notes and single sessions are always private.'
-                }
-            >
-                {SHARING_KEYS.map((key) => (
-                    <SwitchRow
-                        key={key}
-                        title={SHARING_NAMES[key]}
-                        detail={SHARING_DETAILS[key]}
-                        on={props.sharing[key]}
-                        onChange={(on) => props.onSharing(key, on)}
-                    />
-                ))}
-                {props.hasBlocked && (
-                    <Row
-                        title="Blocked people"
-                        onPress={() => onOpen('Blocked')}
-                    />
-                )}
-                <Row title="Privacy" onPress={() => onOpen('Privacy')} />
-            </Group>
-            <AppBlocking blocking={props.blocking} />
-            <View style={layout.stack}>
-                <GroupHeading title="Theme" />
-                <Segments
-                    label="Theme"
-                    options={THEME_OPTIONS}
-                    value={props.theme}
-                    onChange={props.onTheme}
-                />
-            </View>
-            <Group title="Notifications" footnote={notifications.footnote}>
-                <SwitchRow
-                    icon="bell-outline"
-                    title={notifications.title}
-                    on={notifications.on}
-                    onChange={notifications.onChange}
-                />
-                {notifications.onAllow && (
-                    <Row
-                        icon="cog-outline"
-                        title="Allow notifications"
-                        onPress={notifications.onAllow}
-                    />
-                )}
-            </Group>
-            <Group footnote={props.blocking.unavailableReason ?? undefined}>
-                {props.hasUnsynced && (
-                    <Row
-                        icon="cloud-sync-outline"
-                        title="Sync"
-                        onPress={() => onOpen('Sync')}
-                    />
-                )}
-                {props.hasFaults && (
-                    <Row
-                        icon="text-box-outline"
-                        title="Log"
-                        onPress={() => onOpen('Log')}
-                    />
-                )}
-                <Row
-                    icon="export-variant"
-                    title="Export your data"
-                    onPress={() => setExporting(true)}
-                />
-                <Row
-                    icon="information-outline"
-                    title="Data credits"
-                    onPress={() => onOpen('Credits')}
-                />
-            </Group>
-            <Group>
-                <DestructiveRow
-                    icon="logout"
-                    title="Sign out"
-                    confirmation={{
-                        title: 'Sign out?',
-                        description: props.signOutWarning,
-                        actionTitle: 'Sign out',
-                        action: props.onSignOut,
-                    }}
-                />
-                <DestructiveRow
-                    icon="devices"
-                    title="Sign out other devices"
-                    confirmation={{
-                        title: 'Sign out your other devices?',
-                        description:
-                            'You stay signed in here. Anything that they haven’t sent waits until you sign in there again.',
-                        actionTitle: 'Sign them out',
-                        action: props.onSignOutOthers,
-                    }}
-                />
-                <DeleteAccountRow
-                    exportSheet={props.exportSheet}
-                    onDelete={props.onDeleteAccount}
-                />
-            </Group>
+        <Page columns>
+            <Columns>
+                <Column>
+                    <Group footnote={`Signed in as ${props.email}`}>
+                        <Row
+                            icon="account-outline"
+                            title="Nickname"
+                            value={props.nickname}
+                            onPress={() => setRenaming(true)}
+                        />
+                        <Row
+                            icon="school-outline"
+                            title="Studies"
+                            detail={props.studiesText}
+                            onPress={props.onEditStudies}
+                        />
+                        <Row
+                            icon="book-outline"
+                            title={props.subjectsTitle}
+                            value={String(props.subjectCount)}
+                            onPress={props.onEditSubjects}
+                        />
+                        <Row
+                            icon="calendar-clock-outline"
+                            title="Exams"
+                            onPress={() => onOpen('Exams')}
+                        />
+                    </Group>
+                    <Group
+                        title="Sharing"
+                        footnote={
+                            props.sharingWaits
+                                ? 'Your change is waiting to sync, and takes effect once it has.'
+                                : 'Your e-mail, school, plans, notes and single sessions are always private.'
+                        }
+                    >
+                        {SHARING_KEYS.map((key) => (
+                            <SwitchRow
+                                key={key}
+                                title={SHARING_NAMES[key]}
+                                detail={SHARING_DETAILS[key]}
+                                on={props.sharing[key]}
+                                onChange={(on) => props.onSharing(key, on)}
+                            />
+                        ))}
+                        {props.hasBlocked && (
+                            <Row
+                                title="Blocked people"
+                                onPress={() => onOpen('Blocked')}
+                            />
+                        )}
+                        <Row
+                            title="Privacy"
+                            onPress={() => onOpen('Privacy')}
+                        />
+                    </Group>
+                </Column>
+                <Column>
+                    <AppBlocking blocking={props.blocking} />
+                    <View style={layout.stack}>
+                        <GroupHeading title="Theme" />
+                        <Segments
+                            label="Theme"
+                            options={THEME_OPTIONS}
+                            value={props.theme}
+                            onChange={props.onTheme}
+                        />
+                    </View>
+                    <Group
+                        title="Notifications"
+                        footnote={notifications.footnote}
+                    >
+                        <SwitchRow
+                            icon="bell-outline"
+                            title={notifications.title}
+                            on={notifications.on}
+                            onChange={notifications.onChange}
+                        />
+                        {notifications.onAllow && (
+                            <Row
+                                icon="cog-outline"
+                                title="Allow notifications"
+                                onPress={notifications.onAllow}
+                            />
+                        )}
+                    </Group>
+                    <Group
+                        footnote={props.blocking.unavailableReason ?? undefined}
+                    >
+                        {props.hasUnsynced && (
+                            <Row
+                                icon="cloud-sync-outline"
+                                title="Sync"
+                                onPress={() => onOpen('Sync')}
+                            />
+                        )}
+                        {props.hasFaults && (
+                            <Row
+                                icon="text-box-outline"
+                                title="Log"
+                                onPress={() => onOpen('Log')}
+                            />
+                        )}
+                        <Row
+                            icon="export-variant"
+                            title="Export your data"
+                            onPress={() => setExporting(true)}
+                        />
+                        <Row
+                            icon="information-outline"
+                            title="Data credits"
+                            onPress={() => onOpen('Credits')}
+                        />
+                    </Group>
+                    <Group>
+                        <DestructiveRow
+                            icon="logout"
+                            title="Sign out"
+                            confirmation={{
+                                title: 'Sign out?',
+                                description: props.signOutWarning,
+                                actionTitle: 'Sign out',
+                                action: props.onSignOut,
+                            }}
+                        />
+                        <DestructiveRow
+                            icon="devices"
+                            title="Sign out other devices"
+                            confirmation={{
+                                title: 'Sign out your other devices?',
+                                description:
+                                    'You stay signed in here. Anything that they haven’t sent waits until you sign in there again.',
+                                actionTitle: 'Sign them out',
+                                action: props.onSignOutOthers,
+                            }}
+                        />
+                        <DeleteAccountRow
+                            exportSheet={props.exportSheet}
+                            onDelete={props.onDeleteAccount}
+                        />
+                    </Group>
+                </Column>
+            </Columns>
             {exporting && props.exportSheet(() => setExporting(false))}
             {renaming && (
                 <TextSheet

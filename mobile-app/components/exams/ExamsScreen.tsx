@@ -1,12 +1,16 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
+import { Column, Columns } from '@/components/kit/Columns';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { GroupHeading } from '@/components/kit/Group';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { Segments } from '@/components/kit/Segments';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
+import { useIsWide } from '@/hooks/windowShape';
 import type { Load } from '@/viewModels';
 
 import { PaperLists, type PaperListsData } from './PaperLists';
@@ -82,11 +86,14 @@ function Timetable(props: Props) {
 export function ExamsScreen(props: Props) {
     const [view, setView] =
         useState<(typeof VIEWS)[number]['value']>('timetable');
+    const isWide = useIsWide();
+    const shows = (name: typeof view) => isWide || view === name;
     const isSettled = props.papers.ahead.length > 0 || props.endedYear !== null;
     return (
         <Page
+            columns
             footer={
-                view === 'timetable' && (
+                shows('timetable') && (
                     <Button
                         kind={isSettled ? 'secondary' : 'primary'}
                         title="Add papers"
@@ -96,14 +103,30 @@ export function ExamsScreen(props: Props) {
                 )
             }
         >
-            <Segments
-                tabs
-                label="View"
-                options={VIEWS}
-                value={view}
-                onChange={setView}
-            />
-            {view === 'subjects' ? props.subjects : <Timetable {...props} />}
+            {!isWide && (
+                <Segments
+                    tabs
+                    label="View"
+                    options={VIEWS}
+                    value={view}
+                    onChange={setView}
+                />
+            )}
+            <Columns>
+                <Column>
+                    {shows('timetable') && <Timetable {...props} />}
+                </Column>
+                <Column>
+                    {isWide && (
+                        <View style={styles.heading}>
+                            <GroupHeading title="Subjects" />
+                        </View>
+                    )}
+                    {shows('subjects') && props.subjects}
+                </Column>
+            </Columns>
         </Page>
     );
 }
+
+const styles = StyleSheet.create({ heading: { marginBottom: -12 } });

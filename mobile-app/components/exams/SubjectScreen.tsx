@@ -2,6 +2,7 @@ import { formatMinutes, RECENT_DAYS } from '@study-timer-friends/rules';
 
 import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
 import { Button } from '@/components/kit/Button';
+import { Column, Columns } from '@/components/kit/Columns';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Figures } from '@/components/kit/Figures';
 import { Group } from '@/components/kit/Group';
@@ -54,6 +55,7 @@ export function SubjectScreen({
 }: Props) {
     return (
         <Page
+            columns
             footer={
                 <Button
                     title="Start studying"
@@ -62,23 +64,32 @@ export function SubjectScreen({
                 />
             }
         >
-            <UnloadedNotice what="Your year" load={hours.load} />
-            <Hours {...hours} />
-            {!papersLoad.hasData && (
-                <UnloadedNotice what="Your timetable" load={papersLoad} />
-            )}
-            <PaperLists {...papers}>
-                <Row
-                    wideLead={papers.ahead.length > 0}
-                    icon="plus"
-                    tone="link"
-                    title="Add a date"
-                    onPress={props.onAddDate}
-                />
-            </PaperLists>
-            <AfterFirstFrame>
-                <Practice {...practice} />
-            </AfterFirstFrame>
+            <Columns>
+                <Column>
+                    <UnloadedNotice what="Your year" load={hours.load} />
+                    <Hours {...hours} />
+                    {!papersLoad.hasData && (
+                        <UnloadedNotice
+                            what="Your timetable"
+                            load={papersLoad}
+                        />
+                    )}
+                    <PaperLists {...papers}>
+                        <Row
+                            wideLead={papers.ahead.length > 0}
+                            icon="plus"
+                            tone="link"
+                            title="Add a date"
+                            onPress={props.onAddDate}
+                        />
+                    </PaperLists>
+                </Column>
+                <Column>
+                    <AfterFirstFrame>
+                        <Practice {...practice} />
+                    </AfterFirstFrame>
+                </Column>
+            </Columns>
         </Page>
     );
 }

@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import type { Shortcut } from '@/device/shortcuts/contract';
 import { metrics } from '@/theme';
 
 import { type IconName, usePalette } from './Appearance';
@@ -11,6 +12,8 @@ import { Text, type Tone } from './Text';
 const KINDS = {
     primary: { fill: 'primary', ink: 'onPrimary' },
     secondary: { fill: 'track', ink: 'text' },
+    /** For a tinted page, on which grey is lost. */
+    raised: { fill: 'thumb', ink: 'text' },
     plain: { fill: null, ink: 'link' },
     quiet: { fill: null, ink: 'quiet' },
     destructive: { fill: null, ink: 'negative' },
@@ -23,6 +26,7 @@ interface Props {
     icon?: IconName;
     busy?: boolean;
     disabled?: boolean;
+    shortcut?: Shortcut;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +37,7 @@ export function Button({ kind = 'primary', icon, busy, ...props }: Props) {
         <Tap
             onPress={() => props.onPress()}
             disabled={props.disabled || busy}
+            shortcut={props.shortcut}
             aria-busy={busy}
             aria-label={props.title}
             style={[

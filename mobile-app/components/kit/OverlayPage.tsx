@@ -26,7 +26,7 @@ export function OverlayPage({
                     {title}
                 </Text>
             )}
-            <View style={[layout.fill, layout.column]}>{children}</View>
+            {children}
         </View>
     );
 }

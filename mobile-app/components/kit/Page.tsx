@@ -14,8 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFocusedFieldInView } from '@/hooks/useFocusedFieldInView';
 import { useUpdateHold } from '@/hooks/useUpdateHold';
+import { useIsWide } from '@/hooks/windowShape';
 import { metrics } from '@/theme';
 
+import { usePalette } from './Appearance';
 import { layout } from './layout';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -26,8 +28,10 @@ interface Props {
     inTab?: boolean;
     /** Like a tab, it holds no unsaved choices, so a new version may reload it. */
     reloadable?: boolean;
-    /** For a child that scrolls by itself. */
+    /** For children that scroll by themselves. They lie side by side. */
     unscrolled?: boolean;
+    /** Takes the width of two columns, where the window has it. */
+    columns?: boolean;
     /** Lets the page be pulled down to refresh. */
     onRefresh?(): Promise<unknown>;
 }
@@ -39,6 +43,9 @@ export function Page(props: PropsWithChildren<Props>) {
     const fieldInView = useFocusedFieldInView();
     const frame = useRef<View>(null);
     const [top, setTop] = useState(0);
+    const { divider } = usePalette();
+    const isSplit = useIsWide() && props.columns;
+    const width = isSplit ? layout.twoColumns : layout.column;
     return (
         <View
             ref={frame}
@@ -51,7 +58,7 @@ export function Page(props: PropsWithChildren<Props>) {
                 style={layout.fill}
             >
                 {unscrolled ? (
-                    children
+                    <View style={[width, styles.panes]}>{children}</View>
                 ) : (
                     <ScrollView
                         {...fieldInView}
@@ -60,17 +67,37 @@ export function Page(props: PropsWithChildren<Props>) {
                             onRefresh && <PullToRefresh onRefresh={onRefresh} />
                         }
                         keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={layout.pageContent}
+                        contentContainerStyle={[width, layout.pageContent]}
                     >
                         {children}
                     </ScrollView>
                 )}
-                {footer && <View style={styles.footer}>{footer}</View>}
+                {footer && (
+                    <View
+                        style={[
+                            width,
+                            isSplit && [styles.ruled, { borderColor: divider }],
+                        ]}
+                    >
+                        <View
+                            style={[
+                                styles.footer,
+                                isSplit && styles.underFirstColumn,
+                            ]}
+                        >
+                            {footer}
+                        </View>
+                    </View>
+                )}
             </KeyboardAvoidingView>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row' },
     footer: { padding: metrics.gutter, paddingTop: 8, gap: 8 },
+    // Or the second column would seem to stop short for no reason.
+    ruled: { borderTopWidth: 1 },
+    underFirstColumn: { width: '50%', paddingTop: metrics.gutter },
 });

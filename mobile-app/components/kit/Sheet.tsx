@@ -13,15 +13,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/device/reducedMotion';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useUpdateHold } from '@/hooks/useUpdateHold';
+import { useIsWide } from '@/hooks/windowShape';
 import { metrics } from '@/theme';
 
 import { usePalette } from './Appearance';
 import { Button } from './Button';
+import { Problem } from './Field';
 import { layout } from './layout';
 import { BareTap } from './Tap';
 import { Text } from './Text';
 
 const SLIDE = { distance: 240, duration: 200 };
+
+// A browser's dialog focuses the first thing with any tab index, even -1.
+const NO_TAB_INDEX: object = { tabIndex: null };
 
 interface Props {
     title: string;
@@ -32,13 +37,15 @@ interface Props {
     holdsTyping?: boolean;
 }
 
-/** Shown for as long as it is mounted. */
+/** Shown for as long as it is mounted. On a wide window it is a dialog. */
 export function Sheet(props: PropsWithChildren<Props>) {
     const { title, description, onClose, closeTitle = 'Cancel' } = props;
     useUpdateHold();
     const palette = usePalette();
     const { top, bottom } = useSafeAreaInsets();
-    const from = useReducedMotion() ? 0 : SLIDE.distance;
+    const isDialog = useIsWide();
+    const [isWarned, setWarned] = useState(false);
+    const from = useReducedMotion() || isDialog ? 0 : SLIDE.distance;
     const [translateY] = useState(() => new Animated.Value(from));
     useEffect(() => {
         Animated.timing(translateY, {
@@ -52,6 +59,11 @@ export function Sheet(props: PropsWithChildren<Props>) {
     const onBack = () => props.holdsTyping || onClose();
     useBackButton(onBack);
 
+    function onEscape() {
+        if (props.holdsTyping && !isWarned) setWarned(true);
+        else onClose();
+    }
+
     return (
         <Modal
             transparent
@@ -60,18 +72,25 @@ export function Sheet(props: PropsWithChildren<Props>) {
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}
-            onRequestClose={onBack}
+            onRequestClose={Platform.OS === 'web' ? onEscape : onBack}
         >
             <KeyboardAvoidingView
                 behavior="padding"
-                style={[layout.fill, { backgroundColor: palette.backdrop }]}
+                style={[
+                    styles.frame,
+                    isDialog && styles.dialogFrame,
+                    {
+                        backgroundColor: palette.backdrop,
+                        paddingTop: top + metrics.gutter,
+                    },
+                ]}
             >
                 <BareTap
+                    {...NO_TAB_INDEX}
                     aria-hidden
                     disabled={props.holdsTyping}
-                    tabIndex={-1}
                     onPress={onClose}
-                    style={[layout.fill, { minHeight: top + metrics.gutter }]}
+                    style={StyleSheet.absoluteFill}
                 />
                 <Animated.View
                     style={[
@@ -82,13 +101,18 @@ export function Sheet(props: PropsWithChildren<Props>) {
                             paddingBottom: bottom,
                             transform: [{ translateY }],
                         },
+                        isDialog && styles.dialog,
                     ]}
                 >
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={layout.padded}
                     >
-                        <View style={[layout.centredStack, styles.head]}>
+                        {/* Takes the focus first, so that a held Enter confirms nothing. */}
+                        <View
+                            tabIndex={-1}
+                            style={[layout.centredStack, styles.head]}
+                        >
                             <Text
                                 role="heading"
                                 aria-level={2}
@@ -101,6 +125,9 @@ export function Sheet(props: PropsWithChildren<Props>) {
                                 <Text size="secondary" tone="quiet" centred>
                                     {description}
                                 </Text>
+                            )}
+                            {isWarned && props.holdsTyping && (
+                                <Problem message="Press Escape again to discard your changes." />
                             )}
                         </View>
                         {props.children}
@@ -117,6 +144,13 @@ export function Sheet(props: PropsWithChildren<Props>) {
 }
 
 const styles = StyleSheet.create({
+    frame: { flex: 1, justifyContent: 'flex-end' },
+    dialogFrame: { justifyContent: 'center' },
+    dialog: {
+        marginBottom: metrics.gutter,
+        paddingBottom: 0,
+        borderRadius: metrics.sheetRadius,
+    },
     sheet: {
         flexShrink: 1,
         borderTopLeftRadius: metrics.sheetRadius,

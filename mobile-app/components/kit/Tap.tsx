@@ -6,6 +6,7 @@ import {
     type ViewStyle,
 } from 'react-native';
 
+import type { Shortcut } from '@/device/shortcuts/contract';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { metrics } from '@/theme';
 
@@ -15,6 +16,7 @@ import type { Tone } from './Text';
 
 type TapProps = Omit<PressableProps, 'style'> & {
     style?: StyleProp<ViewStyle>;
+    shortcut?: Shortcut;
 };
 
 /** A Pressable that the second half of a double tap cannot fall on. */
@@ -30,10 +32,11 @@ export function BareTap({ onPress, ...props }: PressableProps) {
 }
 
 /** Anything that can be pressed: thumb-sized, and dimmed under the finger. */
-export function Tap({ style, ...props }: TapProps) {
+export function Tap({ style, shortcut, ...props }: TapProps) {
     return (
         <BareTap
             role="button"
+            aria-keyshortcuts={shortcut}
             {...props}
             style={({ pressed }) => [
                 styles.target,

@@ -6,8 +6,12 @@ export const layout = StyleSheet.create({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
     grow: { flexGrow: 1 },
-    /** On a wide browser the app is a centred column. */
     column: { width: '100%', maxWidth: metrics.column, alignSelf: 'center' },
+    twoColumns: {
+        width: '100%',
+        maxWidth: 2 * metrics.column,
+        alignSelf: 'center',
+    },
     pageContent: { flexGrow: 1, padding: metrics.gutter, gap: 20 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     wrappingLine: {

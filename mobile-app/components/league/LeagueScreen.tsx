@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
+import { Column, Columns } from '@/components/kit/Columns';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
@@ -14,6 +15,7 @@ import { Segments } from '@/components/kit/Segments';
 import { Text } from '@/components/kit/Text';
 import { PersonMenu } from '@/components/squads/PersonMenu';
 import { SubjectChips } from '@/components/studies/SubjectChips';
+import { useIsWide } from '@/hooks/windowShape';
 import type { BoardLine, Load, SafetyActions, SubjectTag } from '@/viewModels';
 
 import { Board } from './Board';
@@ -60,104 +62,120 @@ interface Props {
 }
 
 export function LeagueScreen({ standing, tab, board, ...props }: Props) {
+    const isWide = useIsWide();
     const [explaining, setExplaining] = useState(false);
     const [menuFor, setMenuFor] = useState<BoardLine | null>(null);
     function showMenu(line: BoardLine | null) {
         setMenuFor(line);
         props.onMenuOpen(line !== null);
     }
+    const links = (
+        <Group>
+            <Row
+                icon="history"
+                title="Past weeks"
+                detail={props.lastWeekText}
+                onPress={props.onOpenPastWeeks}
+            >
+                {props.lastWeekCloses && (
+                    <Text size="footnote" tone="quiet">
+                        {props.lastWeekCloses}
+                    </Text>
+                )}
+            </Row>
+            <Row
+                icon="help-circle-outline"
+                title="How points work"
+                onPress={() => setExplaining(true)}
+            />
+        </Group>
+    );
+
     return (
-        <Page inTab onRefresh={props.onRefresh}>
+        <Page inTab columns onRefresh={props.onRefresh}>
             <View style={styles.race}>
-                {standing ? (
-                    <StandingCard
-                        {...standing}
-                        onOpenPoints={props.onOpenPoints}
-                    />
-                ) : (
-                    <Spinner />
-                )}
-                {props.offBoards && (
-                    <OffBoardsNotice
-                        reason={props.offBoards}
-                        onPress={props.onOpenPoints}
-                    />
-                )}
-                {props.hidden && (
-                    <Notice
-                        icon="eye-off-outline"
-                        title="You’re hidden from boards"
-                        detail="Only you see your place. You still earn your tier."
-                        onPress={props.onOpenSettings}
-                    />
-                )}
-                {props.segmentChange && (
-                    <Notice
-                        icon="calendar-refresh-outline"
-                        {...props.segmentChange}
-                    />
-                )}
-                <Segments
-                    tabs
-                    label="Board"
-                    options={TABS}
-                    value={tab}
-                    onChange={props.onTab}
-                />
-                {tab === 'subjects' && (
-                    <SubjectChips
-                        oneLine
-                        subjects={props.subjects}
-                        chosenId={props.subjectId}
-                        onChoose={props.onSubject}
-                    />
-                )}
-                <Loaded load={board.load}>
-                    {board.lines.length === 0 ? (
-                        <EmptyState icon="podium" {...board.empty}>
-                            {tab === 'division' && (
-                                <Button
-                                    kind="secondary"
-                                    title="Go to Focus"
-                                    onPress={props.onOpenFocus}
-                                />
-                            )}
-                        </EmptyState>
-                    ) : (
-                        <View style={layout.stack}>
-                            <Board
-                                key={`${tab} ${props.subjectId}`}
-                                lines={board.lines}
-                                onMenu={showMenu}
+                <Columns>
+                    <Column>
+                        {standing ? (
+                            <StandingCard
+                                {...standing}
+                                onOpenPoints={props.onOpenPoints}
                             />
-                            {board.footnote && (
-                                <Text size="footnote" tone="quiet" centred>
-                                    {board.footnote}
-                                </Text>
+                        ) : (
+                            <Spinner />
+                        )}
+                        {props.offBoards && (
+                            <OffBoardsNotice
+                                reason={props.offBoards}
+                                onPress={props.onOpenPoints}
+                            />
+                        )}
+                        {props.hidden && (
+                            <Notice
+                                icon="eye-off-outline"
+                                title="You’re hidden from boards"
+                                detail="Only you see your place. You still earn your tier."
+                                onPress={props.onOpenSettings}
+                            />
+                        )}
+                        {props.segmentChange && (
+                            <Notice
+                                icon="calendar-refresh-outline"
+                                {...props.segmentChange}
+                            />
+                        )}
+                        {isWide && links}
+                    </Column>
+                    <Column>
+                        <Segments
+                            tabs
+                            label="Board"
+                            options={TABS}
+                            value={tab}
+                            onChange={props.onTab}
+                        />
+                        {tab === 'subjects' && (
+                            <SubjectChips
+                                oneLine={!isWide}
+                                subjects={props.subjects}
+                                chosenId={props.subjectId}
+                                onChoose={props.onSubject}
+                            />
+                        )}
+                        <Loaded load={board.load}>
+                            {board.lines.length === 0 ? (
+                                <EmptyState icon="podium" {...board.empty}>
+                                    {tab === 'division' && (
+                                        <Button
+                                            kind="secondary"
+                                            title="Go to Focus"
+                                            onPress={props.onOpenFocus}
+                                        />
+                                    )}
+                                </EmptyState>
+                            ) : (
+                                <View style={layout.stack}>
+                                    <Board
+                                        key={`${tab} ${props.subjectId}`}
+                                        lines={board.lines}
+                                        onMenu={showMenu}
+                                    />
+                                    {board.footnote && (
+                                        <Text
+                                            size="footnote"
+                                            tone="quiet"
+                                            centred
+                                        >
+                                            {board.footnote}
+                                        </Text>
+                                    )}
+                                </View>
                             )}
-                        </View>
-                    )}
-                </Loaded>
+                        </Loaded>
+                    </Column>
+                </Columns>
             </View>
-            <Group>
-                <Row
-                    icon="history"
-                    title="Past weeks"
-                    detail={props.lastWeekText}
-                    onPress={props.onOpenPastWeeks}
-                >
-                    {props.lastWeekCloses && (
-                        <Text size="footnote" tone="quiet">
-                            {props.lastWeekCloses}
-                        </Text>
-                    )}
-                </Row>
-                <Row
-                    icon="help-circle-outline"
-                    title="How points work"
-                    onPress={() => setExplaining(true)}
-                />
-            </Group>
+            {!isWide && links}
             {explaining && (
                 <PointsExplained
                     points={standing?.week.points ?? 0}

@@ -95,17 +95,15 @@ function Place({ line, place, onMenu }: LineProps & { place: number }) {
                 >
                     {line.score}
                 </Text>
-                <View style={styles.nameLine}>
-                    <Text
-                        size={university ? 'footnote' : 'secondary'}
-                        centred
-                        numberOfLines={university ? undefined : 2}
-                        style={layout.shrink}
-                    >
-                        {nameOf(line)}
-                    </Text>
-                    {hasMenu(line) && <Icon name="dots-horizontal" size={18} />}
-                </View>
+                <Text
+                    size={university ? 'footnote' : 'secondary'}
+                    centred
+                    style={styles.name}
+                >
+                    {nameOf(line)}
+                    {/* In the line, so that it cannot be taken for a neighbour's. */}
+                    {hasMenu(line) && <Icon name="dots-horizontal" size={16} />}
+                </Text>
                 {tier && <TierLabel tier={tier} />}
                 {university && (
                     <Text size="footnote" tone="quiet" centred>
@@ -167,10 +165,5 @@ const styles = StyleSheet.create({
         padding: 3,
         borderRadius: metrics.radius,
     },
-    nameLine: {
-        maxWidth: '100%',
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 2,
-    },
+    name: { maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type KeyboardEvent, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { IconTap } from '@/components/kit/Tap';
@@ -7,7 +7,7 @@ interface Props {
     title: string;
     lifted: boolean;
     onDrag(): void;
-    /** For screen readers, which cannot drag. */
+    /** For keyboards and screen readers, which cannot drag. */
     onNudge(by: 1 | -1): void;
 }
 
@@ -15,6 +15,8 @@ const NUDGES = [
     { name: 'up', label: 'Move up' },
     { name: 'down', label: 'Move down' },
 ];
+
+const ARROWS: Record<string, 1 | -1> = { ArrowUp: -1, ArrowDown: 1 };
 
 export function DragHandle({ title, lifted, ...props }: Props) {
     const [isHeld, setHeld] = useState(false);
@@ -28,12 +30,25 @@ export function DragHandle({ title, lifted, ...props }: Props) {
         return () => cancelAnimationFrame(frame);
     }, [isHeld, lifted]);
 
+    // A browser's own, which React Native's types leave out.
+    const arrowKeys = {
+        'aria-keyshortcuts': Object.keys(ARROWS).join(' '),
+        onKeyDown(event: KeyboardEvent) {
+            const by = ARROWS[event.key];
+            if (!by) return;
+            event.preventDefault();
+            props.onNudge(by);
+        },
+    };
+
     return (
         <IconTap
+            {...arrowKeys}
             icon="drag-horizontal-variant"
             tone="faint"
             label={`Reorder ${title}`}
-            onPressIn={() => setHeld(true)}
+            // A key has no gesture to drop the row again.
+            onPressIn={({ type }) => setHeld(type !== 'keydown')}
             onPressOut={release}
             // A phone holds back the end of a brief press.
             onTouchEnd={release}

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { SubjectSheet } from '@/components/studies/SubjectSheet';
+import { useIsWide } from '@/hooks/windowShape';
 import type { Load, SubjectTag } from '@/viewModels';
 
 import { Leftovers } from './Leftovers';
@@ -63,6 +65,7 @@ export function PlanScreen({
         if (task?.date !== answers.date) setAddedId(id);
     }
 
+    const isSplit = useIsWide() && laterDays.length > 0;
     const isBlank =
         laterDays.length + today.tasks.length + today.exams.length === 0;
     const header = (
@@ -78,6 +81,14 @@ export function PlanScreen({
             <PlanDay day={today} onOpenExams={props.onOpenExams} />
         </View>
     );
+    const later = laterDays.map((day) => (
+        <View key={day.title} style={!isSplit && styles.laterDay}>
+            <PlanDay day={day} onOpenExams={props.onOpenExams} />
+            {day.tasks.map((task) => (
+                <TaskRow key={task.id} task={task} {...actions} />
+            ))}
+        </View>
+    ));
     const footer = isBlank ? (
         <Loaded load={load}>
             <EmptyState
@@ -93,14 +104,7 @@ export function PlanScreen({
                     No tasks for today.
                 </Text>
             )}
-            {laterDays.map((day) => (
-                <View key={day.title} style={styles.laterDay}>
-                    <PlanDay day={day} onOpenExams={props.onOpenExams} />
-                    {day.tasks.map((task) => (
-                        <TaskRow key={task.id} task={task} {...actions} />
-                    ))}
-                </View>
-            ))}
+            {!isSplit && later}
         </>
     );
 
@@ -108,6 +112,7 @@ export function PlanScreen({
         <Page
             inTab
             unscrolled
+            columns={isSplit}
             footer={
                 <Button
                     title="Add task"
@@ -121,6 +126,14 @@ export function PlanScreen({
                 onReorder={props.onReorder}
                 {...{ addedId, header, footer, actions }}
             />
+            {isSplit && (
+                <ScrollView
+                    style={layout.fill}
+                    contentContainerStyle={layout.padded}
+                >
+                    {later}
+                </ScrollView>
+            )}
             {editing && (
                 <TaskSheet
                     task={editing.task}

@@ -1,19 +1,23 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
+import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import { UnloadedNotice } from '@/components/kit/UnloadedNotice';
 import { DayCard } from '@/components/sessions/DayCard';
+import { useIsWide } from '@/hooks/windowShape';
 import type { Load, SessionLink, StudyDay } from '@/viewModels';
 
 import { Habit, type HabitData } from './Habit';
 import { MonthCalendar, type MonthData } from './MonthCalendar';
 import { SubjectTotals, type TotalsData } from './SubjectTotals';
+
+const DAYS_IN_VIEW = 3;
 
 interface Props {
     /** Null for someone who sits no exams and has added none. */
@@ -39,8 +43,10 @@ interface Props {
 
 export function ProgressScreen({ history, examYear, ...props }: Props) {
     const hasSessions = history.days.length > 0;
-    const header = (
-        <View style={styles.header}>
+    const isWide = useIsWide();
+
+    const overview = (
+        <>
             <MonthCalendar
                 {...props.calendar}
                 onOpenDay={props.onOpenDay}
@@ -76,6 +82,15 @@ export function ProgressScreen({ history, examYear, ...props }: Props) {
                         {...props.totals}
                         onOpenSubject={props.onOpenSubject}
                     />
+                </>
+            )}
+        </>
+    );
+    const header = (
+        <View style={styles.header}>
+            {!isWide && overview}
+            {hasSessions && (
+                <>
                     <Text
                         role="heading"
                         aria-level={2}
@@ -94,48 +109,60 @@ export function ProgressScreen({ history, examYear, ...props }: Props) {
             )}
         </View>
     );
+
     return (
-        <FlatList
-            data={history.days}
-            keyExtractor={({ date }) => date}
-            // The header fills the screen, so the days can follow it.
-            initialNumToRender={0}
-            windowSize={5}
-            contentContainerStyle={layout.pageContent}
-            ListHeaderComponent={header}
-            renderItem={({ item }) => (
-                <DayCard day={item} onOpen={props.onOpenSession} />
+        <Page inTab unscrolled columns>
+            {isWide && (
+                <ScrollView
+                    style={layout.fill}
+                    contentContainerStyle={layout.pageContent}
+                >
+                    {overview}
+                </ScrollView>
             )}
-            onEndReached={() => !history.load.failure && history.loadMore()}
-            ListEmptyComponent={
-                <Loaded load={history.load}>
-                    <EmptyState
-                        icon="timer-outline"
-                        title="Start your first session"
-                        description="Every day you study gets a dot."
-                    >
+            <FlatList
+                data={history.days}
+                keyExtractor={({ date }) => date}
+                // On a phone the header fills the screen, so the days can follow it.
+                initialNumToRender={isWide ? DAYS_IN_VIEW : 0}
+                windowSize={5}
+                style={layout.fill}
+                contentContainerStyle={layout.pageContent}
+                ListHeaderComponent={header}
+                renderItem={({ item }) => (
+                    <DayCard day={item} onOpen={props.onOpenSession} />
+                )}
+                onEndReached={() => !history.load.failure && history.loadMore()}
+                ListEmptyComponent={
+                    <Loaded load={history.load}>
+                        <EmptyState
+                            icon="timer-outline"
+                            title="Start your first session"
+                            description="Every day you study gets a dot."
+                        >
+                            <Button
+                                title="Go to Focus"
+                                onPress={props.onOpenFocus}
+                            />
+                        </EmptyState>
+                    </Loaded>
+                }
+                ListFooterComponent={
+                    history.hasMore ? (
                         <Button
-                            title="Go to Focus"
-                            onPress={props.onOpenFocus}
+                            kind="plain"
+                            title={
+                                history.load.failure
+                                    ? 'Couldn’t load earlier days. Retry'
+                                    : 'Show earlier days'
+                            }
+                            busy={history.load.busy}
+                            onPress={history.loadMore}
                         />
-                    </EmptyState>
-                </Loaded>
-            }
-            ListFooterComponent={
-                history.hasMore ? (
-                    <Button
-                        kind="plain"
-                        title={
-                            history.load.failure
-                                ? 'Couldn’t load earlier days. Retry'
-                                : 'Show earlier days'
-                        }
-                        busy={history.load.busy}
-                        onPress={history.loadMore}
-                    />
-                ) : null
-            }
-        />
+                    ) : null
+                }
+            />
+        </Page>
     );
 }
 

@@ -10,12 +10,16 @@ import { layout } from '@/components/kit/layout';
 import { Loaded } from '@/components/kit/Loaded';
 import { Row } from '@/components/kit/Row';
 import { Segments } from '@/components/kit/Segments';
+import { useIsWide } from '@/hooks/windowShape';
 import { metrics, subjectColour, typeScale } from '@/theme';
 import type { Load, SubjectTotal } from '@/viewModels';
 
 // By its own path, since the index would bundle every other chart too.
 
 const CHART = { height: 110, axisWidth: 40, sections: 2, widestBar: 36 };
+
+// In a browser the chart would be a stop for the keyboard.
+const INERT = { inert: true };
 
 type Period = 'week' | 'month';
 
@@ -31,8 +35,10 @@ export interface TotalsData {
 
 function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     const palette = usePalette();
-    const screen = Math.min(useWindowDimensions().width, metrics.column);
-    const width = screen - 5 * metrics.gutter - CHART.axisWidth;
+    const window = useWindowDimensions().width;
+    const room = useIsWide() ? (window - metrics.rail) / 2 : window;
+    const width =
+        Math.min(room, metrics.column) - 5 * metrics.gutter - CHART.axisWidth;
     const slot = width / totals.length;
     const barWidth = Math.min(CHART.widestBar, slot * 0.7);
     // An empty bar, since in a browser `initialSpacing` is applied twice.
@@ -108,7 +114,11 @@ export function SubjectTotals({
                         <Group>
                             {totals.length > 0 ? (
                                 // The rows below say the same in words.
-                                <View aria-hidden style={styles.chart}>
+                                <View
+                                    aria-hidden
+                                    {...INERT}
+                                    style={styles.chart}
+                                >
                                     <Chart totals={totals} />
                                 </View>
                             ) : (

@@ -2,6 +2,7 @@ import { formatDate, formatMinutes } from '@study-timer-friends/rules';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/kit/Button';
+import { Column, Columns } from '@/components/kit/Columns';
 import { SubjectDot } from '@/components/kit/Dots';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { type Figure, Figures } from '@/components/kit/Figures';
@@ -83,33 +84,37 @@ function Heading({ facts: { year }, hasEarlier, hasLater, onYear }: Props) {
 function Totals(props: Props) {
     const { minutes, subjects } = props.facts;
     return (
-        <>
-            <View style={[layout.centredStack, styles.total]}>
-                <Text size="hero" centred>
-                    {hoursText(minutes)}
-                </Text>
-                <Text tone="quiet">of study</Text>
-                <SubjectShares subjects={subjects} style={styles.shares} />
-            </View>
-            <Group>
-                <Figures figures={figuresOf(props)} />
-            </Group>
-            <Group title="By subject">
-                {subjects.map(({ id, name, colour, minutes: own }) => (
-                    <Row
-                        key={id}
-                        lead={<SubjectDot colour={colour} />}
-                        title={name}
-                        detail={formatMinutes(own)}
-                        onPress={
-                            props.pageIds.includes(id)
-                                ? () => props.onOpenSubject(id)
-                                : undefined
-                        }
-                    />
-                ))}
-            </Group>
-        </>
+        <Columns>
+            <Column>
+                <View style={[layout.centredStack, styles.total]}>
+                    <Text size="hero" centred>
+                        {hoursText(minutes)}
+                    </Text>
+                    <Text tone="quiet">of study</Text>
+                    <SubjectShares subjects={subjects} style={styles.shares} />
+                </View>
+                <Group>
+                    <Figures figures={figuresOf(props)} />
+                </Group>
+            </Column>
+            <Column>
+                <Group title="By subject">
+                    {subjects.map(({ id, name, colour, minutes: own }) => (
+                        <Row
+                            key={id}
+                            lead={<SubjectDot colour={colour} />}
+                            title={name}
+                            detail={formatMinutes(own)}
+                            onPress={
+                                props.pageIds.includes(id)
+                                    ? () => props.onOpenSubject(id)
+                                    : undefined
+                            }
+                        />
+                    ))}
+                </Group>
+            </Column>
+        </Columns>
     );
 }
 
@@ -118,6 +123,7 @@ export function YearScreen(props: Props) {
     const hasStudy = facts.minutes > 0;
     return (
         <Page
+            columns={hasStudy}
             footer={
                 load.hasData &&
                 hasStudy && (

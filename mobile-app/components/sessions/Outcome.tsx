@@ -6,7 +6,7 @@ import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Text } from '@/components/kit/Text';
 import { TierBadge } from '@/components/league/TierBadge';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways } from '@/hooks/windowShape';
 import type { SessionLine, SubjectTotal } from '@/viewModels';
 import { counted, unbroken } from '@/wording';
 

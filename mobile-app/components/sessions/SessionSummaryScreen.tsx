@@ -9,7 +9,7 @@ import { Missing } from '@/components/kit/Missing';
 import { Page } from '@/components/kit/Page';
 import { Text } from '@/components/kit/Text';
 import { TakenOverNotice } from '@/components/timer/TakenOverNotice';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways, useIsWide } from '@/hooks/windowShape';
 import type { Load, TakenOverNews } from '@/viewModels';
 
 import { Corrections, type CorrectionsData } from './Corrections';
@@ -39,12 +39,14 @@ interface Props {
 function Exits({ carryOn, ...props }: Props & { noteValid: boolean }) {
     const disabled = !props.noteValid;
     const isSideways = useIsSideways();
+    const inOneLine = useIsWide() || isSideways;
     const done = (
         <Button
             disabled={disabled}
             title="Done"
+            shortcut="Escape"
             onPress={props.onDone}
-            style={isSideways && layout.fill}
+            style={inOneLine && layout.fill}
         />
     );
 
@@ -64,9 +66,9 @@ function Exits({ carryOn, ...props }: Props & { noteValid: boolean }) {
                         onPress={carryOn.onPress}
                     />
                 )}
-                {isSideways && done}
+                {inOneLine && done}
             </View>
-            {!isSideways && done}
+            {!inOneLine && done}
         </>
     );
 }
@@ -75,7 +77,7 @@ export function SessionSummaryScreen(props: Props) {
     const { summary, load, onDone } = props;
     const [noteValid, setNoteValid] = useState(true);
     const notice = props.takenOver && <TakenOverNotice {...props.takenOver} />;
-    const done = <Button title="Done" onPress={onDone} />;
+    const done = <Button title="Done" shortcut="Escape" onPress={onDone} />;
     if (!summary && notice) return <Page footer={done}>{notice}</Page>;
     if (!summary) {
         return (

@@ -78,6 +78,7 @@ export function InviteScreen({
             <Button
                 kind={refusal ? 'primary' : 'plain'}
                 title={refusal || squad?.joined ? 'Close' : 'Not now'}
+                shortcut="Escape"
                 onPress={onClose}
             />
         </>

@@ -2,6 +2,7 @@ import { displayInviteCode } from '@study-timer-friends/rules';
 import { useState } from 'react';
 
 import { Button } from '@/components/kit/Button';
+import { Column, Columns } from '@/components/kit/Columns';
 import { DestructiveRow } from '@/components/kit/DestructiveRow';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { Group } from '@/components/kit/Group';
@@ -9,6 +10,7 @@ import { Loaded } from '@/components/kit/Loaded';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import { TextSheet } from '@/components/kit/TextSheet';
+import { useIsWide } from '@/hooks/windowShape';
 import type { Load, Person, SafetyActions } from '@/viewModels';
 
 import { type MemberLine, MemberRow } from './MemberRow';
@@ -84,93 +86,104 @@ function Members({
 }: Actions & { squad: SquadData; onMenu(person: Person): void }) {
     const [sheet, setSheet] = useState<'add' | 'rename' | null>(null);
     const close = () => setSheet(null);
+    const isWide = useIsWide();
+
+    const invite = !squad.pending && (
+        <Group footnote="Anyone with the link or the code can join.">
+            <Row
+                icon="link-variant"
+                title="Invite"
+                value={displayInviteCode(squad.inviteCode)}
+                endIcon="export-variant"
+                onPress={actions.onInvite}
+            />
+            {squad.admin && (
+                <Row
+                    icon="account-plus-outline"
+                    title="Add member"
+                    onPress={() => setSheet('add')}
+                />
+            )}
+        </Group>
+    );
+
     return (
         <>
-            {squad.pending && (
-                <AddedNotice
-                    addedBy={squad.addedBy}
-                    onStay={actions.onStay}
-                    onMenu={onMenu}
-                />
-            )}
-            {squad.blockedCount > 0 && (
-                <BlockedNotice
-                    count={squad.blockedCount}
-                    runs={squad.runByBlocked}
-                    onRemove={
-                        squad.blockedRemovable
-                            ? actions.onRemoveBlocked
-                            : undefined
-                    }
-                />
-            )}
-            {!squad.pending && (
-                <Group footnote="Anyone with the link or the code can join.">
-                    <Row
-                        icon="link-variant"
-                        title="Invite"
-                        value={displayInviteCode(squad.inviteCode)}
-                        endIcon="export-variant"
-                        onPress={actions.onInvite}
-                    />
-                    {squad.admin && (
-                        <Row
-                            icon="account-plus-outline"
-                            title="Add member"
-                            onPress={() => setSheet('add')}
+            <Columns>
+                <Column>
+                    {squad.pending && (
+                        <AddedNotice
+                            addedBy={squad.addedBy}
+                            onStay={actions.onStay}
+                            onMenu={onMenu}
                         />
                     )}
-                </Group>
-            )}
-            <Group
-                title="Members"
-                footnote={
-                    actions.live || squad.pending
-                        ? undefined
-                        : 'Reconnecting. Until then, who’s studying can’t be shown.'
-                }
-            >
-                {squad.members.map((member) => (
-                    <MemberRow
-                        key={member.userId}
-                        member={member}
-                        onCheer={() => actions.onCheer(member)}
-                        onMenu={() => onMenu(member)}
-                    />
-                ))}
-            </Group>
-            {squad.admin && (
-                <Group>
-                    <Row
-                        icon="pencil-outline"
-                        title="Rename"
-                        onPress={() => setSheet('rename')}
-                    />
-                </Group>
-            )}
-            <Group>
-                {squad.mustNameAdmin ? (
-                    <Row
-                        icon="exit-to-app"
-                        title="Leave squad"
-                        tone="quiet"
-                        detail="You’re its only admin. First tap ⋯ beside someone, then Make admin."
-                    />
-                ) : (
-                    <DestructiveRow
-                        icon="exit-to-app"
-                        title="Leave squad"
-                        confirmation={{
-                            title: `Leave ${squad.name}?`,
-                            description: squad.lastMember
-                                ? 'You’re its last member, so the squad will be deleted for good.'
-                                : 'You can come back only with an invite.',
-                            actionTitle: 'Leave',
-                            action: actions.onLeave,
-                        }}
-                    />
-                )}
-            </Group>
+                    {squad.blockedCount > 0 && (
+                        <BlockedNotice
+                            count={squad.blockedCount}
+                            runs={squad.runByBlocked}
+                            onRemove={
+                                squad.blockedRemovable
+                                    ? actions.onRemoveBlocked
+                                    : undefined
+                            }
+                        />
+                    )}
+                    {!isWide && invite}
+                    <Group
+                        title="Members"
+                        footnote={
+                            actions.live || squad.pending
+                                ? undefined
+                                : 'Reconnecting. Until then, who’s studying can’t be shown.'
+                        }
+                    >
+                        {squad.members.map((member) => (
+                            <MemberRow
+                                key={member.userId}
+                                member={member}
+                                onCheer={() => actions.onCheer(member)}
+                                onMenu={() => onMenu(member)}
+                            />
+                        ))}
+                    </Group>
+                </Column>
+                <Column>
+                    {isWide && invite}
+                    {squad.admin && (
+                        <Group>
+                            <Row
+                                icon="pencil-outline"
+                                title="Rename"
+                                onPress={() => setSheet('rename')}
+                            />
+                        </Group>
+                    )}
+                    <Group>
+                        {squad.mustNameAdmin ? (
+                            <Row
+                                icon="exit-to-app"
+                                title="Leave squad"
+                                tone="quiet"
+                                detail="You’re its only admin. First tap ⋯ beside someone, then Make admin."
+                            />
+                        ) : (
+                            <DestructiveRow
+                                icon="exit-to-app"
+                                title="Leave squad"
+                                confirmation={{
+                                    title: `Leave ${squad.name}?`,
+                                    description: squad.lastMember
+                                        ? 'You’re its last member, so the squad will be deleted for good.'
+                                        : 'You can come back only with an invite.',
+                                    actionTitle: 'Leave',
+                                    action: actions.onLeave,
+                                }}
+                            />
+                        )}
+                    </Group>
+                </Column>
+            </Columns>
             {sheet === 'add' && (
                 <TextSheet
                     title="Add member"
@@ -218,7 +231,7 @@ export function SquadDetailScreen({ squad, load, onBack, ...actions }: Props) {
         ({ userId }) => userId === menuFor?.userId
     );
     return (
-        <Page>
+        <Page columns={squad !== null}>
             <Loaded load={load}>
                 {squad ? (
                     <Members squad={squad} onMenu={setMenuFor} {...actions} />

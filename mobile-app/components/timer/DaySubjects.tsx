@@ -5,6 +5,7 @@ import { SubjectDot } from '@/components/kit/Dots';
 import { layout } from '@/components/kit/layout';
 import { Text } from '@/components/kit/Text';
 import { SubjectShares } from '@/components/sessions/SubjectShares';
+import { useIsWide } from '@/hooks/windowShape';
 import type { DayTotal } from '@/viewModels';
 import { unbroken } from '@/wording';
 
@@ -16,12 +17,13 @@ interface Props {
 
 /** Today's total and its subjects, for someone with no goal to fill a ring. */
 export function DaySubjects({ day, lines }: Props) {
+    const isWide = useIsWide();
     const total = day ? formatMinutes(day.minutes) : '–';
     const all = day?.bySubject ?? [];
     // Without room for their names, the subjects below give the colours.
     const shown = all.length > lines ? [] : all;
     return (
-        <View style={styles.day}>
+        <View style={[styles.day, isWide && styles.wideDay]}>
             <View
                 accessible
                 role="group"
@@ -31,7 +33,10 @@ export function DaySubjects({ day, lines }: Props) {
                 <Text size="footnote" tone="quiet">
                     Today
                 </Text>
-                <Text size="title" maxFontSizeMultiplier={1.3}>
+                <Text
+                    size={isWide ? 'hero' : 'title'}
+                    maxFontSizeMultiplier={1.3}
+                >
                     {total}
                 </Text>
             </View>
@@ -39,12 +44,12 @@ export function DaySubjects({ day, lines }: Props) {
                 <SubjectShares subjects={all} style={styles.shares} />
             )}
             {shown.map(({ id, colour, name, minutes }) => (
-                <View key={id} style={[layout.line, styles.subject]}>
+                <View key={id} style={layout.line}>
                     <SubjectDot colour={colour} />
                     <Text
                         size="secondary"
                         numberOfLines={1}
-                        style={layout.shrink}
+                        style={layout.fill}
                     >
                         {name}
                     </Text>
@@ -58,8 +63,8 @@ export function DaySubjects({ day, lines }: Props) {
 }
 
 const styles = StyleSheet.create({
-    day: { alignItems: 'center', gap: 4, maxWidth: '100%' },
+    day: { width: 280, maxWidth: '100%', gap: 4 },
+    wideDay: { width: 380, gap: 10 },
     total: { alignItems: 'center' },
-    shares: { width: 240, marginVertical: 4 },
-    subject: { maxWidth: '100%' },
+    shares: { marginVertical: 4 },
 });

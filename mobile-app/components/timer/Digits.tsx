@@ -68,7 +68,7 @@ export function SmallDigits({
     read,
     tone,
     size = 'secondary',
-}: Props & { size?: 'secondary' | 'title' }) {
+}: Props & { size?: 'secondary' | 'figure' | 'title' }) {
     return (
         <Text size={size} tone={tone}>
             {useTicking(() => digitsOf(read()), CHECK_EVERY_MS)}

@@ -4,14 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/account/SyncNotice';
 import { type PaperLine, PaperRow } from '@/components/exams/PaperRow';
+import { Column, Columns } from '@/components/kit/Columns';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { Spinner } from '@/components/kit/Loaded';
 import { type Offer, OfferRow } from '@/components/kit/OfferRow';
 import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
 import { UnloadedRow } from '@/components/kit/UnloadedNotice';
 import { TierProgress } from '@/components/league/TierProgress';
+import { isHandheld } from '@/device/handheld';
+import { useIsWide } from '@/hooks/windowShape';
 import type {
     Climb,
     Load,
@@ -90,22 +94,28 @@ export function FocusScreen(props: Props) {
         [endedYear, exams.offer, installHint].filter(Boolean).length;
     const pageHeight =
         height - top - bottom - FRAME_HEIGHT - starterHeight(props);
-    const room = pageHeight - rows * ROW_HEIGHT;
+    const isWide = useIsWide();
+    const room = isWide
+        ? height - FRAME_HEIGHT
+        : pageHeight - rows * ROW_HEIGHT;
     const picker = starter && !otherTimer && <SubjectPicker {...starter} />;
-    const isPinned = pageHeight >= LEAST_PAGE_HEIGHT;
+    const isPinned = isWide || pageHeight >= LEAST_PAGE_HEIGHT;
+    const start =
+        starter &&
+        (otherTimer || (
+            <>
+                {isPinned && picker}
+                <StartBar {...starter} />
+                {isWide && !isHandheld() && (
+                    <Text size="footnote" tone="quiet" centred>
+                        Space starts, pauses and resumes.
+                    </Text>
+                )}
+            </>
+        ));
+
     return (
-        <Page
-            inTab
-            footer={
-                starter &&
-                (otherTimer || (
-                    <>
-                        {isPinned && picker}
-                        <StartBar {...starter} />
-                    </>
-                ))
-            }
-        >
+        <Page inTab columns footer={!isWide && start}>
             <View style={[layout.stack, styles.content]}>
                 {props.takenOver && (
                     <TakenOverNotice
@@ -114,53 +124,62 @@ export function FocusScreen(props: Props) {
                     />
                 )}
                 <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
-                <Today {...props.today} room={room} />
-                {!isPinned && picker}
-                <Group>
-                    {exams.next.map((paper, index) => (
-                        <PaperRow
-                            key={paper.id}
-                            paper={paper}
-                            caption={index === 0 ? exams.nextCaption : 'Then'}
-                            onPress={props.onOpenExams}
-                        />
-                    ))}
-                    {endedYear && (
-                        <Row
-                            wideLead
-                            icon="party-popper"
-                            title="Your exams are done"
-                            detail="See your year"
-                            onPress={() => props.onOpenYear(endedYear)}
-                        />
-                    )}
-                    {exams.offer && (
-                        <OfferRow
-                            icon="calendar-clock-outline"
-                            title={exams.offer}
-                            detail="Count down, and see what to study next."
-                            onPress={props.onAddPapers}
-                            onDismiss={exams.onDismissOffer}
-                        />
-                    )}
-                    {week ? (
-                        <TierProgress
-                            week={week}
-                            onPress={props.onOpenLeague}
-                        />
-                    ) : (
-                        !weekLoad.failure && <Spinner />
-                    )}
-                    {!weekLoad.hasData && weekLoad.failure && (
-                        <UnloadedRow what="This week" load={weekLoad} />
-                    )}
-                    {installHint && (
-                        <OfferRow
-                            icon="cellphone-arrow-down"
-                            {...installHint}
-                        />
-                    )}
-                </Group>
+                <Columns>
+                    <Column>
+                        <Today {...props.today} room={room} />
+                    </Column>
+                    <Column style={styles.beside}>
+                        {!isPinned && picker}
+                        <Group>
+                            {exams.next.map((paper, index) => (
+                                <PaperRow
+                                    key={paper.id}
+                                    paper={paper}
+                                    caption={
+                                        index === 0 ? exams.nextCaption : 'Then'
+                                    }
+                                    onPress={props.onOpenExams}
+                                />
+                            ))}
+                            {endedYear && (
+                                <Row
+                                    wideLead
+                                    icon="party-popper"
+                                    title="Your exams are done"
+                                    detail="See your year"
+                                    onPress={() => props.onOpenYear(endedYear)}
+                                />
+                            )}
+                            {exams.offer && (
+                                <OfferRow
+                                    icon="calendar-clock-outline"
+                                    title={exams.offer}
+                                    detail="Count down, and see what to study next."
+                                    onPress={props.onAddPapers}
+                                    onDismiss={exams.onDismissOffer}
+                                />
+                            )}
+                            {week ? (
+                                <TierProgress
+                                    week={week}
+                                    onPress={props.onOpenLeague}
+                                />
+                            ) : (
+                                !weekLoad.failure && <Spinner />
+                            )}
+                            {!weekLoad.hasData && weekLoad.failure && (
+                                <UnloadedRow what="This week" load={weekLoad} />
+                            )}
+                            {installHint && (
+                                <OfferRow
+                                    icon="cellphone-arrow-down"
+                                    {...installHint}
+                                />
+                            )}
+                        </Group>
+                        {isWide && <View style={layout.stack}>{start}</View>}
+                    </Column>
+                </Columns>
             </View>
         </Page>
     );
@@ -168,4 +187,5 @@ export function FocusScreen(props: Props) {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, gap: 12, marginVertical: -10 },
+    beside: { justifyContent: 'center' },
 });

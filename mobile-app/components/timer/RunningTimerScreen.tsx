@@ -14,8 +14,8 @@ import { SubjectSheet } from '@/components/studies/SubjectSheet';
 import { useAnyOrientation } from '@/device/orientation';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useIsSideways } from '@/hooks/useIsSideways';
 import { useUntouched } from '@/hooks/useUntouched';
+import { useIsSideways } from '@/hooks/windowShape';
 import { metrics, SUBJECT_WASH, subjectColour } from '@/theme';
 import type { SubjectTag, TimerFace } from '@/viewModels';
 
@@ -160,6 +160,7 @@ export function RunningTimerScreen(props: Props) {
                 <IconTap
                     icon="chevron-down"
                     label="Hide timer"
+                    shortcut="Escape"
                     onPress={props.onMinimise}
                 />
                 <View style={[layout.line, layout.fill]}>

@@ -85,6 +85,7 @@ export function StartBar({ subjects, length, rest, ...props }: StarterData) {
                 </Tap>
                 <Tap
                     aria-label="Start"
+                    shortcut="Space"
                     accessibilityHint={chosen?.name}
                     onPress={() => props.onStart()}
                     style={[

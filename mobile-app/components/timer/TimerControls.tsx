@@ -7,26 +7,29 @@ import { layout } from '@/components/kit/layout';
 import type { MainButton } from '@/viewModels';
 import { startRoundText } from '@/wording';
 
-export interface TimerControlsData {
+export interface MainButtonData {
     mainButton: MainButton;
     round: number;
     canPause: boolean;
-    /** Why Finish should ask first, at this moment, or null. */
-    readFinishWarning(): string | null;
     onPause(): void;
     onTakeBreak(): void;
     onResume(): void;
+}
+
+export interface TimerControlsData extends MainButtonData {
+    /** Why Finish should ask first, at this moment, or null. */
+    readFinishWarning(): string | null;
     onFinish(): void;
 }
 
 export const CONTROLS_HEIGHT = 60;
 
-function mainButtonProps(props: TimerControlsData) {
+export function mainButtonProps(props: MainButtonData) {
     const onward = { icon: 'play', onPress: props.onResume } as const;
     const nextRound = { ...onward, title: startRoundText(props.round) };
     const buttons = {
         pause: {
-            kind: 'secondary',
+            kind: 'raised',
             title: 'Pause',
             icon: 'pause',
             disabled: !props.canPause,
@@ -38,7 +41,7 @@ function mainButtonProps(props: TimerControlsData) {
             onPress: props.onTakeBreak,
         },
         resume: { ...onward, title: 'Resume' },
-        skipBreak: { ...nextRound, kind: 'secondary' },
+        skipBreak: { ...nextRound, kind: 'raised' },
         startRound: nextRound,
     } as const;
     return buttons[props.mainButton];
@@ -65,11 +68,11 @@ export function TimerControls({
             <Button
                 {...mainButtonProps(props)}
                 {...quiet}
-
+                shortcut="Space"
                 style={[style, !compact && styles.main]}
             />
             <Button
-                kind="secondary"
+                kind="raised"
                 title="Finish"
                 icon="check"
                 onPress={finish}

@@ -13,13 +13,14 @@ import {
     type StudyingData,
     StudyingFriends,
 } from '@/components/squads/StudyingFriends';
+import { useIsWide } from '@/hooks/windowShape';
 import type { DayTotal } from '@/viewModels';
 import { goalWords, unbroken } from '@/wording';
 
 import { DayRing } from './DayRing';
 import { DaySubjects } from './DaySubjects';
 
-const RING = { least: 104, most: 220 };
+const RING = { least: 104, most: 220, mostWhenWide: 340 };
 // Below this the words go beside the ring, and above it underneath.
 const TALL = 250;
 const WORDS_HEIGHT = 76;
@@ -45,7 +46,8 @@ export function Today({ day, goal, studying, room }: Props) {
     const [settingGoal, setSettingGoal] = useState(false);
     const tall = room >= TALL || !goal.chosen;
     const fits = tall ? room - WORDS_HEIGHT : Math.min(room, 140);
-    const size = Math.max(RING.least, Math.min(RING.most, fits));
+    const most = useIsWide() ? RING.mostWhenWide : RING.most;
+    const size = Math.max(RING.least, Math.min(most, fits));
     return (
         <View style={[layout.middle, !tall && styles.beside]}>
             {goal.chosen ? (

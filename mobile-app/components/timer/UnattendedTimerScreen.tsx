@@ -39,7 +39,12 @@ export function UnattendedTimerScreen({
                     isResumed={hasEarlierStudy}
                     secondary
                 />
-                <Button kind="plain" title="Cancel" onPress={onCancel} />
+                <Button
+                    kind="plain"
+                    title="Cancel"
+                    shortcut="Escape"
+                    onPress={onCancel}
+                />
             </Page>
         </OverlayPage>
     );

@@ -13,7 +13,11 @@ export function UnsentFinishScreen({
 }) {
     return (
         <OverlayPage>
-            <Page footer={<Button title="Done" onPress={onDone} />}>
+            <Page
+                footer={
+                    <Button title="Done" shortcut="Escape" onPress={onDone} />
+                }
+            >
                 <EmptyState
                     icon="cloud-sync-outline"
                     title={`Finishing at ${timeText}`}

@@ -6,7 +6,7 @@ import type { TimerFace } from '@/viewModels';
 export const STATE_LOOKS = {
     running: { page: 'page', digits: 'text', title: 'positive' },
     paused: { page: 'pausedPage', digits: 'quiet', title: 'caution' },
-    break: { page: 'ownRow', digits: 'text', title: 'link' },
+    break: { page: 'breakPage', digits: 'breakDigits', title: 'link' },
 } satisfies Record<TimerFace['state'], Record<string, Tone>>;
 
 /** So that no state is told by its colour alone. */

@@ -7,10 +7,12 @@ import {
     localDate,
     MINUTES_PER_POINT,
     mondayOfWeekKey,
+    monthOf,
     pointsFor,
     raceAgainst,
     rankAmong,
     weekAround,
+    yearOf,
 } from '@study-timer-friends/rules';
 
 import { timeText } from '@/device/clockText';
@@ -88,8 +90,8 @@ export function rankChangeWords(
 /** `4 to 10 Jan`, with the year once it is not this one. */
 export function weekDates(weekKey: string, today: string): string {
     const { from, to } = weekAround(mondayOfWeekKey(weekKey));
-    const oneMonth = from.slice(0, 7) === to.slice(0, 7);
-    const thisYear = to.slice(0, 4) >= today.slice(0, 4);
+    const oneMonth = monthOf(from) === monthOf(to);
+    const thisYear = yearOf(to) >= yearOf(today);
     const first = formatDate(from, oneMonth ? 'D' : 'D MMM');
     return `${first} to ${formatDate(to, thisYear ? 'D MMM' : 'D MMM YYYY')}`;
 }

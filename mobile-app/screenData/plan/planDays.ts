@@ -1,10 +1,10 @@
-import { daysBetween, formatDate } from '@study-timer-friends/rules';
+import { daysBetween, formatDate, yearOf } from '@study-timer-friends/rules';
 
 const EXAM_DAYS_AHEAD = 7;
 
 export function planDayTitle(date: string, today: string): string {
     if (daysBetween(today, date) === 1) return 'Tomorrow';
-    const thisYear = date.slice(0, 4) === today.slice(0, 4);
+    const thisYear = yearOf(date) === yearOf(today);
     return formatDate(date, thisYear ? 'dddd D MMM' : 'ddd D MMM YYYY');
 }
 

@@ -20,6 +20,8 @@ import { useCheersFor } from '@/api/resources/sessions/queries';
 import type { RunningTimerScreen } from '@/components/timer/RunningTimerScreen';
 import type { TimerAsides } from '@/components/timer/TimerAsides';
 import type { TimerBar } from '@/components/timer/TimerBar';
+import type { MainButtonData } from '@/components/timer/TimerControls';
+import { isHandheld } from '@/device/handheld';
 import { haptic } from '@/device/haptics';
 import { useTicking } from '@/hooks/useTicking';
 import type { ScreenData } from '@/screenData/ScreenData';
@@ -60,25 +62,36 @@ function mainButtonOf(timer: Timer, now: number): MainButton {
     return canTakeBreak(timer, now) ? 'takeBreak' : 'pause';
 }
 
+const withTap = (action: () => unknown) => () => {
+    action();
+    haptic('tap');
+};
+
+function useMainButton(timer: Timer): MainButtonData {
+    const { clock, timer: commands } = useAccount();
+    return {
+        round: timer.round,
+        mainButton: useTicking(() => mainButtonOf(timer, clock.now()), 250),
+        canPause: canPause(timer),
+        onPause: withTap(commands.pause),
+        onTakeBreak: withTap(commands.takeBreak),
+        onResume: withTap(commands.resume),
+    };
+}
+
 export function useRunningTimerData(
     timer: Timer
 ): ScreenData<typeof RunningTimerScreen, 'asides' | 'children'> {
     const { clock, timer: commands } = useAccount();
     const { subjects } = useProfile();
-    const withTap = (action: () => unknown) => () => {
-        action();
-        haptic('tap');
-    };
     const canSwitch =
         !isPaper(timer.length) &&
         subjects.some(({ id }) => id !== timer.subjectId);
     return {
         ...useTimerFace(timer),
+        ...useMainButton(timer),
         taskTitle: timer.taskTitle,
         hasLength: timer.length !== null,
-        round: timer.round,
-        mainButton: useTicking(() => mainButtonOf(timer, clock.now()), 250),
-        canPause: canPause(timer),
         canDiscard: useTicking(() => canDiscard(timer, clock.now())),
         switching: canSwitch
             ? {
@@ -94,9 +107,6 @@ export function useRunningTimerData(
         cardSound: useCardSound(),
         readFinishWarning: () => finishWarning(timer, clock.now()),
         onFinish: () => commands.finish() && haptic('success'),
-        onPause: withTap(commands.pause),
-        onTakeBreak: withTap(commands.takeBreak),
-        onResume: withTap(commands.resume),
         onDiscard: withTap(commands.discard),
         onMinimise: commands.hide,
     };
@@ -123,5 +133,11 @@ export function useTimerAsidesData(
 }
 
 export function useTimerBarData(timer: Timer): ScreenData<typeof TimerBar> {
-    return { ...useTimerFace(timer), onShow: useAccount().timer.show };
+    const main = useMainButton(timer);
+    return {
+        ...useTimerFace(timer),
+        // It is there for Space. By the tabs, a thumb would pause by mistake.
+        main: isHandheld() ? null : main,
+        onShow: useAccount().timer.show,
+    };
 }

@@ -115,7 +115,7 @@ export function useStarterData(timetable: Timetable): StarterData {
         subjects: ordered,
         suggestion:
             suggestion && suggested
-                ? `${suggested.shortName} next · ${suggestion.reason}`
+                ? `Study ${suggested.shortName} next\n${suggestion.reason}`
                 : null,
         chosenId: chosen?.id ?? null,
         length: useLength(),

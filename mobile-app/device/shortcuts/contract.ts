@@ -1,0 +1,2 @@
+/** A key that presses a control from anywhere on its screen. */
+export type Shortcut = 'Space' | 'Escape';

@@ -1,0 +1,2 @@
+/** A phone's own keyboard access presses its controls. */
+export function watchShortcuts(): void {}
