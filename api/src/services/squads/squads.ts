@@ -37,12 +37,6 @@ type Membership = squadRows.Member;
 const newInviteCode = () =>
     randomText(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 
-function requireMember(members: Membership[], userId: string) {
-    const member = memberIn(members, userId);
-    if (!member) throw new Refusal('member_not_found');
-    return member;
-}
-
 function requireAdmin({ role }: Membership) {
     if (role !== 'admin') throw new Refusal('not_an_admin');
 }
@@ -86,6 +80,28 @@ async function changeSquad(
         return members;
     });
     tellMembers(context, [...members, ...newcomers]);
+}
+
+/** An admin's change to one of the squad's members. */
+function changeMember(
+    context: ServiceContext,
+    {
+        adminId,
+        squadId,
+        userId,
+    }: Record<'adminId' | 'squadId' | 'userId', string>,
+    change: (found: {
+        own: Membership;
+        member: Membership;
+        members: Membership[];
+    }) => Promise<void>
+) {
+    return changeSquad(context, adminId, squadId, async (own, members) => {
+        requireAdmin(own);
+        const member = memberIn(members, userId);
+        if (!member) throw new Refusal('member_not_found');
+        await change({ own, member, members });
+    });
 }
 
 /** A retry with the same id returns the squad that the first try made. */
@@ -246,9 +262,8 @@ export async function makeAdmin(
     squadId: string,
     userId: string
 ) {
-    await changeSquad(context, adminId, squadId, async (own, members) => {
-        requireAdmin(own);
-        const member = requireMember(members, userId);
+    const target = { adminId, squadId, userId };
+    await changeMember(context, target, async ({ member, members }) => {
         if (member.pending) throw new Refusal('not_stayed');
         await promote(context, members, member);
     });
@@ -261,9 +276,8 @@ export async function demoteAdmin(
     squadId: string,
     userId: string
 ) {
-    await changeSquad(context, adminId, squadId, async (own, members) => {
-        requireAdmin(own);
-        const member = requireMember(members, userId);
+    const target = { adminId, squadId, userId };
+    await changeMember(context, target, async ({ own, member }) => {
         if (member === own)
             throw new Refusal(
                 'invalid_input',
@@ -295,9 +309,8 @@ export function expel(
     squadId: string,
     userId: string
 ) {
-    return changeSquad(context, adminId, squadId, async (own, members) => {
-        requireAdmin(own);
-        const member = requireMember(members, userId);
+    const target = { adminId, squadId, userId };
+    return changeMember(context, target, async ({ own, member }) => {
         requireOutranks(own, member);
         await removeMembers(context, squadId, [member]);
     });
