@@ -10,7 +10,7 @@ Commands:
 Options of serve:
   --api-only                 Leave out the browser app
   --in-memory                Store nothing, and accept the sign-in code 000000
-  --demo                     As --in-memory, with sample classmates
+  --demo                     As --in-memory, with a sample year and classmates
   --allow-insecure-sign-in   Listen beyond this machine without e-mailed codes
 
 Options of import-schools:
