@@ -169,7 +169,7 @@ test('Focus shows both papers of a double day, and suggests by 14 days and not b
 
     await phone.tap('Biology', 'radio');
     await phone.page.reload();
-    await phone.see(/^Physics next/);
+    await phone.see(/^Study Physics next/);
     expect(await phone.role('radio', 'Biology').isChecked()).toBe(true);
     await world.goTo('Tue+1 08:00');
     await expect
