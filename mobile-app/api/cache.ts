@@ -4,13 +4,13 @@ import {
     type InfiniteData,
     type Query,
     QueryCache,
+    type QueryCacheNotifyEvent,
     QueryClient,
 } from '@tanstack/react-query';
 import {
     type PersistedClient,
     persistQueryClientRestore,
     persistQueryClientSave,
-    persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '@/stores/persisted';
@@ -53,6 +53,12 @@ function serialise(client: PersistedClient): string {
     const clientState = { queries, mutations: [] };
     return JSON.stringify({ ...client, clientState });
 }
+
+/** A screen that opens and asks has changed nothing, and must not wait for a save. */
+const changesWhatIsStored = (event: QueryCacheNotifyEvent) =>
+    event.type === 'updated'
+        ? event.action.type !== 'fetch'
+        : event.type === 'removed';
 
 /** One account's copy of what the server has said. */
 export async function openCache(storage: KeyValueStorage) {
@@ -100,6 +106,14 @@ export async function openCache(storage: KeyValueStorage) {
         ...createRefetcher(queryClient),
         save: () => persistQueryClientSave(atOnce),
         /** Returns the function that stops it. */
-        keepSaved: () => persistQueryClientSubscribe(persistence(1000)),
+        keepSaved() {
+            const throttled = persistence(1000);
+            return queryClient.getQueryCache().subscribe((event) => {
+                if (changesWhatIsStored(event))
+                    persistQueryClientSave(throttled).catch(
+                        logAppFault('Saving the cache')
+                    );
+            });
+        },
     };
 }

@@ -1,4 +1,10 @@
-import { type AxiosAdapter, type AxiosResponse, getAdapter } from 'axios';
+import {
+    type AxiosAdapter,
+    type AxiosInstance,
+    type AxiosResponse,
+    create,
+    getAdapter,
+} from 'axios';
 import { type Document, OpenAPIClientAxios } from 'openapi-client-axios';
 
 import type { Clock } from '@/stores/clock';
@@ -42,6 +48,18 @@ function isServerFailure({ status }: AxiosResponse): boolean {
     return status >= 500 && status !== WIFI_SIGN_IN_STATUS;
 }
 
+/** A path at a time, since the library's set-up grows with the square of their number. */
+function withOperations(axiosInstance: AxiosInstance): Client {
+    for (const [path, operations] of Object.entries(definition.paths)) {
+        const part = { ...definition, paths: { [path]: operations } };
+        new OpenAPIClientAxios({
+            definition: part as Document,
+            axiosInstance,
+        }).initSync();
+    }
+    return axiosInstance as Client;
+}
+
 /** Every call resolves with the API's own reply, or throws one of ./errors. */
 export function createClient(options: ClientOptions): Client {
     const { clock, token, onOutcome, onUnauthorised } = options;
@@ -61,17 +79,15 @@ export function createClient(options: ClientOptions): Client {
         return reply;
     };
 
-    const api = new OpenAPIClientAxios({
-        definition: definition as unknown as Document,
-        axiosConfigDefaults: {
+    const client = withOperations(
+        create({
             baseURL: API_URL,
             timeout: TIMEOUT_MS,
             headers: token ? { authorization: `Bearer ${token}` } : {},
             validateStatus: null,
             adapter: timedTransport,
-        },
-    });
-    const client = api.initSync<Client>();
+        })
+    );
 
     client.interceptors.response.use((reply) => {
         const { status } = reply;

@@ -1,20 +1,20 @@
 import { yearOf } from '@study-timer-friends/rules';
 import { useMemo } from 'react';
 
-import { useStudyYear } from '@/api/resources/progress/queries';
+import { useSavedYear, useStudyYear } from '@/api/resources/progress/queries';
 
 import { firstHabitDay, habitOf } from './habitFacts';
 
 /** Null until every year that the weeks touch has loaded. */
 export function useHabit(today: string) {
-    const latest = useStudyYear(yearOf(today));
-    const earliest = useStudyYear(yearOf(firstHabitDay(today)));
-    const isLoaded = latest.load.hasData && earliest.load.hasData;
-    return useMemo(() => {
-        if (!isLoaded) return null;
-        const lastYear = earliest.inYear.filter(
-            ({ localDate }) => yearOf(localDate) < yearOf(today)
-        );
-        return habitOf([...lastYear, ...latest.inYear], today);
-    }, [isLoaded, earliest.inYear, latest.inYear, today]);
+    const year = yearOf(today);
+    const reachesBack = yearOf(firstHabitDay(today)) < year;
+    const yearBefore = useSavedYear(year - 1, reachesBack);
+    const { studied, load } = useStudyYear(year, yearBefore);
+    const isLoaded = load.hasData && (!reachesBack || yearBefore !== undefined);
+
+    return useMemo(
+        () => (isLoaded ? habitOf(studied, today) : null),
+        [isLoaded, studied, today]
+    );
 }

@@ -14,6 +14,7 @@ import {
     useSessionsIn,
 } from '@/api/resources/sessions/queries';
 import { isSessionWrite } from '@/api/resources/sessions/writes';
+import type { StudyYear } from '@/api/types';
 
 import { studiedDays } from './studiedDays';
 
@@ -31,8 +32,11 @@ export function useSavedYear(year: number, enabled: boolean) {
         .data;
 }
 
-/** A calendar year's study, with what this device has yet to send. `studied` holds the recent days too. */
-export function useStudyYear(year: number) {
+/**
+ * A calendar year's study, with what this device has yet to send. `studied`
+ * holds the recent days too, and those of `yearBefore`.
+ */
+export function useStudyYear(year: number, yearBefore?: StudyYear) {
     const query = useQuery(studyYearQuery(useAccountData(), year));
     const { data } = query;
     const today = useToday();
@@ -43,11 +47,20 @@ export function useStudyYear(year: number) {
         const posts = queue.filter(
             ({ write }) => write.kind === 'session.post'
         );
-        const studied = studiedDays(data?.minutes ?? {}, {
-            sessions: nearby,
+        const onDevice = {
             whole: load.hasData ? range : null,
             unsentIds: new Set(posts.map(({ write }) => write.id)),
-        });
+        };
+        const studied = [
+            ...studiedDays(yearBefore?.minutes ?? {}, {
+                ...onDevice,
+                sessions: [],
+            }),
+            ...studiedDays(data?.minutes ?? {}, {
+                ...onDevice,
+                sessions: nearby,
+            }),
+        ];
         const lastDates = { ...data?.lastDates };
         for (const { subjectId, localDate } of studied) {
             if (localDate > (lastDates[subjectId] ?? ''))
@@ -60,7 +73,7 @@ export function useStudyYear(year: number) {
             ),
             lastDates,
         };
-    }, [data, nearby, load.hasData, range, queue, year]);
+    }, [data, yearBefore, nearby, load.hasData, range, queue, year]);
     return {
         ...known,
         firstDate: data?.firstDate ?? null,
