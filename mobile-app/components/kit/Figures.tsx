@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { metrics } from '@/theme';
+import { unbroken } from '@/wording';
 
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
         <View style={styles.grid}>
             {figures.map(({ value, caption }) => (
                 <View key={caption} style={styles.cell}>
-                    <Text size="figure">{value}</Text>
+                    <Text size="figure">{value.replace(' min', unbroken)}</Text>
                     <Text size="footnote" tone="quiet">
                         {caption}
                     </Text>

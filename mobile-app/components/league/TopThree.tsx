@@ -102,7 +102,15 @@ function Place({ line, place, onMenu }: LineProps & { place: number }) {
                 >
                     {nameOf(line)}
                     {/* In the line, so that it cannot be taken for a neighbour's. */}
-                    {hasMenu(line) && <Icon name="dots-horizontal" size={16} />}
+                    {hasMenu(line) && (
+                        <>
+                            {'\u00A0'}
+                            <Icon
+                                name="dots-horizontal-circle-outline"
+                                size={15}
+                            />
+                        </>
+                    )}
                 </Text>
                 {tier && <TierLabel tier={tier} />}
                 {university && (

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
 import { Button } from '@/components/kit/Button';
@@ -53,7 +53,7 @@ function Exits({ carryOn, ...props }: Props & { noteValid: boolean }) {
     const shared = { disabled, kind: 'secondary', style: layout.fill } as const;
     return (
         <>
-            <View style={layout.line}>
+            <View style={styles.exits}>
                 <Button
                     {...shared}
                     title="Share sticker"
@@ -125,3 +125,5 @@ export function SessionSummaryScreen(props: Props) {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({ exits: { flexDirection: 'row', gap: 8 } });

@@ -3,103 +3,70 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotice } from '@/components/account/SyncNotice';
-import { type PaperLine, PaperRow } from '@/components/exams/PaperRow';
 import { Column, Columns } from '@/components/kit/Columns';
-import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
-import { Spinner } from '@/components/kit/Loaded';
-import { type Offer, OfferRow } from '@/components/kit/OfferRow';
 import { Page } from '@/components/kit/Page';
-import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
-import { UnloadedRow } from '@/components/kit/UnloadedNotice';
-import { TierProgress } from '@/components/league/TierProgress';
 import { isHandheld } from '@/device/handheld';
 import { useIsWide } from '@/hooks/windowShape';
-import type {
-    Climb,
-    Load,
-    SessionLink,
-    SyncState,
-    TakenOverNews,
-} from '@/viewModels';
+import type { SessionLink, SyncState, TakenOverNews } from '@/viewModels';
 
+import { cardHeight, FocusCard, type FocusCardData } from './FocusCard';
 import { OTHER_TIMER_HEIGHT } from './OtherTimer';
+import { START_BAR_HEIGHT, StartBar, type StarterData } from './Starter';
 import {
+    FOLDED_PICKER_HEIGHT,
+    FoldedSubjectPicker,
     pickerHeight,
-    START_BAR_HEIGHT,
-    StartBar,
-    type StarterData,
     SubjectPicker,
-} from './Starter';
+} from './SubjectPicker';
 import { TakenOverNotice } from './TakenOverNotice';
 import { Today } from './Today';
 
-// Roughly: the header, the tabs and the page's margins; and a row of the card.
+// Roughly: the header, the tabs and the page's margins; and a hidden timer.
 const FRAME_HEIGHT = 160;
-const ROW_HEIGHT = 68;
-// What the page must keep for the subjects to be pinned: today, and one row.
-const LEAST_PAGE_HEIGHT = 170;
+const TIMER_BAR_HEIGHT = 68;
+// What the subjects must leave to be pinned (today and a row), and to be shown at all.
+const LEAST_LEFT = { pinned: 170, unfolded: 110 };
 
-export interface FocusExams {
-    /** Every paper still to end on the next day that has one. */
-    next: PaperLine[];
-
-    /** Such as "Next SAC". */
-    nextCaption: string;
-    /** Set for a while after the last final. */
-    endedYear: number | null;
-    /** The title of an offer to add dates. */
-    offer: string | null;
-    onDismissOffer(): void;
-}
-
-interface Props {
+interface Props extends FocusCardData {
     today: Omit<ComponentProps<typeof Today>, 'room'>;
     /** Null while a timer runs, and the user has put it aside. */
     starter: StarterData | null;
-    /** Null until this week's sessions have loaded. */
-    week: Climb | null;
-    weekLoad: Load;
-    exams: FocusExams;
-    installHint: Offer | null;
     sync: SyncState;
     /** Takes the starter's place while another device is timing. */
     otherTimer: ReactNode;
     takenOver: TakenOverNews | null;
     onOpenSession(session: SessionLink): void;
-    onOpenExams(): void;
-    onAddPapers(): void;
-    onOpenYear(year: number): void;
-    onOpenLeague(): void;
     onOpenSync(): void;
 }
 
-function starterHeight({ starter, otherTimer }: Props) {
-    if (!starter) return ROW_HEIGHT;
-    return otherTimer
-        ? OTHER_TIMER_HEIGHT
-        : START_BAR_HEIGHT + pickerHeight(starter);
+/** How the subjects are shown, and the height that is left for the page. */
+function arrange({ starter, otherTimer }: Props, height: number) {
+    if (!starter) return { isFolded: false, left: height - TIMER_BAR_HEIGHT };
+    if (otherTimer)
+        return { isFolded: false, left: height - OTHER_TIMER_HEIGHT };
+    const aboveStart = height - START_BAR_HEIGHT;
+    const left = aboveStart - pickerHeight(starter);
+    return left >= LEAST_LEFT.unfolded
+        ? { isFolded: false, left }
+        : { isFolded: true, left: aboveStart - FOLDED_PICKER_HEIGHT };
 }
 
 export function FocusScreen(props: Props) {
-    const { starter, otherTimer, week, weekLoad, exams, installHint } = props;
-    const { endedYear } = exams;
+    const { starter, otherTimer } = props;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
-
-    const rows =
-        1 +
-        exams.next.length +
-        [endedYear, exams.offer, installHint].filter(Boolean).length;
-    const pageHeight =
-        height - top - bottom - FRAME_HEIGHT - starterHeight(props);
     const isWide = useIsWide();
-    const room = isWide
-        ? height - FRAME_HEIGHT
-        : pageHeight - rows * ROW_HEIGHT;
-    const picker = starter && !otherTimer && <SubjectPicker {...starter} />;
-    const isPinned = isWide || pageHeight >= LEAST_PAGE_HEIGHT;
+    const isSplit = isWide && starter !== null;
+
+    const inner = height - top - bottom - FRAME_HEIGHT;
+    const { isFolded, left } = isWide
+        ? { isFolded: false, left: inner }
+        : arrange(props, inner);
+    const Picker = isFolded ? FoldedSubjectPicker : SubjectPicker;
+    const picker = starter && !otherTimer && <Picker {...starter} />;
+    const isPinned = left >= LEAST_LEFT.pinned;
     const start =
         starter &&
         (otherTimer || (
@@ -115,8 +82,8 @@ export function FocusScreen(props: Props) {
         ));
 
     return (
-        <Page inTab columns footer={!isWide && start}>
-            <View style={[layout.stack, styles.content]}>
+        <Page inTab columns={isSplit} footer={!isWide && start}>
+            <View style={styles.content}>
                 {props.takenOver && (
                     <TakenOverNotice
                         {...props.takenOver}
@@ -125,60 +92,20 @@ export function FocusScreen(props: Props) {
                 )}
                 <SyncNotice sync={props.sync} onOpen={props.onOpenSync} />
                 <Columns>
-                    <Column>
-                        <Today {...props.today} room={room} />
+                    <Column style={styles.centred}>
+                        {!isPinned && isFolded && picker}
+                        <Today
+                            {...props.today}
+                            room={left - cardHeight(props)}
+                        />
+                        {!isPinned && !isFolded && picker}
+                        <FocusCard {...props} />
                     </Column>
-                    <Column style={styles.beside}>
-                        {!isPinned && picker}
-                        <Group>
-                            {exams.next.map((paper, index) => (
-                                <PaperRow
-                                    key={paper.id}
-                                    paper={paper}
-                                    caption={
-                                        index === 0 ? exams.nextCaption : 'Then'
-                                    }
-                                    onPress={props.onOpenExams}
-                                />
-                            ))}
-                            {endedYear && (
-                                <Row
-                                    wideLead
-                                    icon="party-popper"
-                                    title="Your exams are done"
-                                    detail="See your year"
-                                    onPress={() => props.onOpenYear(endedYear)}
-                                />
-                            )}
-                            {exams.offer && (
-                                <OfferRow
-                                    icon="calendar-clock-outline"
-                                    title={exams.offer}
-                                    detail="Count down, and see what to study next."
-                                    onPress={props.onAddPapers}
-                                    onDismiss={exams.onDismissOffer}
-                                />
-                            )}
-                            {week ? (
-                                <TierProgress
-                                    week={week}
-                                    onPress={props.onOpenLeague}
-                                />
-                            ) : (
-                                !weekLoad.failure && <Spinner />
-                            )}
-                            {!weekLoad.hasData && weekLoad.failure && (
-                                <UnloadedRow what="This week" load={weekLoad} />
-                            )}
-                            {installHint && (
-                                <OfferRow
-                                    icon="cellphone-arrow-down"
-                                    {...installHint}
-                                />
-                            )}
-                        </Group>
-                        {isWide && <View style={layout.stack}>{start}</View>}
-                    </Column>
+                    {isSplit && (
+                        <Column style={[layout.stack, styles.centred]}>
+                            {start}
+                        </Column>
+                    )}
                 </Columns>
             </View>
         </Page>
@@ -187,5 +114,5 @@ export function FocusScreen(props: Props) {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, gap: 12, marginVertical: -10 },
-    beside: { justifyContent: 'center' },
+    centred: { justifyContent: 'center' },
 });

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterFirstFrame } from '@/components/kit/AfterFirstFrame';
 import { useIsDark, usePalette } from '@/components/kit/Appearance';
 import { Button } from '@/components/kit/Button';
-import { SubjectDot } from '@/components/kit/Dots';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { IconTap } from '@/components/kit/Tap';
@@ -79,28 +78,30 @@ function SubjectSwitch({
     );
 }
 
-function Title({ subject, taskTitle, roundTitle }: Props) {
+function Title({
+    subject,
+    taskTitle,
+    roundTitle,
+    centred,
+}: Props & { centred?: boolean }) {
     const caption = [roundTitle, taskTitle].filter(Boolean).join(' · ');
     return (
         <>
-            <View style={[layout.line, layout.shrink]}>
-                <SubjectDot colour={subject.colour} size={14} />
-                <Text
-                    role="heading"
-                    aria-level={1}
-                    size="figure"
-                    centred
-                    numberOfLines={2}
-                    style={layout.shrink}
-                >
-                    {subject.name}
-                </Text>
-            </View>
+            <Text
+                role="heading"
+                aria-level={1}
+                size="figure"
+                centred={centred}
+                numberOfLines={centred ? 2 : 1}
+                style={layout.shrink}
+            >
+                {subject.name}
+            </Text>
             {caption !== '' && (
                 <Text
                     size="secondary"
                     tone="quiet"
-                    centred
+                    centred={centred}
                     numberOfLines={2}
                     style={layout.shrink}
                 >
@@ -180,7 +181,7 @@ export function RunningTimerScreen(props: Props) {
 
             <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
                 <View style={[layout.middle, styles.face]}>
-                    {!wide && <Title {...props} />}
+                    {!wide && <Title {...props} centred />}
                     <Digits
                         read={read}
                         tone={look.digits}

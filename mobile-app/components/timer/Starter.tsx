@@ -12,19 +12,16 @@ import {
 import { Row } from '@/components/kit/Row';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
-import { SubjectChips } from '@/components/studies/SubjectChips';
 import { metrics } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 
 const BUTTON_HEIGHT = 60;
-const CHIP_ROW_HEIGHT = metrics.touch + 6;
-const REASON_HEIGHT = 44;
 
 export interface StarterData {
     subjects: (SubjectTag & { shortName: string })[];
     chosenId: string | null;
-    /** Names the subject to study next, and why. */
-    suggestion: string | null;
+    /** The subject to study next, and why. */
+    suggestion: { id: string; title: string; reason: string } | null;
     length: MinutesChoice;
     /** The break after each round. Null for an open timer, which has none. */
     rest: (MinutesChoice & { text: string }) | null;
@@ -34,28 +31,6 @@ export interface StarterData {
 }
 
 export const START_BAR_HEIGHT = BUTTON_HEIGHT + 2 * metrics.gutter;
-
-export const pickerHeight = ({ subjects, suggestion }: StarterData) =>
-    Math.ceil(subjects.length / 2) * CHIP_ROW_HEIGHT +
-    (suggestion ? REASON_HEIGHT : 0);
-
-export function SubjectPicker({
-    subjects,
-    chosenId,
-    suggestion,
-    onChoose,
-}: StarterData) {
-    return (
-        <View style={styles.picker}>
-            {suggestion && (
-                <Text size="footnote" tone="quiet" centred>
-                    {suggestion}
-                </Text>
-            )}
-            <SubjectChips inColumns {...{ subjects, chosenId, onChoose }} />
-        </View>
-    );
-}
 
 /** The length and Start, which never scroll out of reach. */
 export function StartBar({ subjects, length, rest, ...props }: StarterData) {
@@ -137,7 +112,6 @@ export function StartBar({ subjects, length, rest, ...props }: StarterData) {
 }
 
 const styles = StyleSheet.create({
-    picker: { gap: 8, marginBottom: 4 },
     button: {
         minHeight: BUTTON_HEIGHT,
         alignItems: 'center',

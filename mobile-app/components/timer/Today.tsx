@@ -20,7 +20,7 @@ import { goalWords, unbroken } from '@/wording';
 import { DayRing } from './DayRing';
 import { DaySubjects } from './DaySubjects';
 
-const RING = { least: 104, most: 220, mostWhenWide: 340 };
+const RING = { least: 104, most: 220, mostWhenWide: 300 };
 // Below this the words go beside the ring, and above it underneath.
 const TALL = 250;
 const WORDS_HEIGHT = 76;
@@ -46,10 +46,17 @@ export function Today({ day, goal, studying, room }: Props) {
     const [settingGoal, setSettingGoal] = useState(false);
     const tall = room >= TALL || !goal.chosen;
     const fits = tall ? room - WORDS_HEIGHT : Math.min(room, 140);
-    const most = useIsWide() ? RING.mostWhenWide : RING.most;
+    const isWide = useIsWide();
+    const most = isWide ? RING.mostWhenWide : RING.most;
     const size = Math.max(RING.least, Math.min(most, fits));
     return (
-        <View style={[layout.middle, !tall && styles.beside]}>
+        <View
+            style={[
+                layout.middle,
+                !tall && styles.beside,
+                isWide && styles.unstretched,
+            ]}
+        >
             {goal.chosen ? (
                 <DayRing size={size} day={day} />
             ) : (
@@ -86,5 +93,6 @@ export function Today({ day, goal, studying, room }: Props) {
 const styles = StyleSheet.create({
     beside: { flexDirection: 'row', gap: 20 },
     under: { paddingTop: 6, alignItems: 'center', maxWidth: '100%' },
+    unstretched: { flexGrow: 0 },
     goal: { justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/account/AccountContext';
 import { useProfile } from '@/api/resources/account/queries';
-import type { FocusExams } from '@/components/timer/FocusScreen';
+import type { FocusExams } from '@/components/timer/FocusCard';
 
 import { nounOf } from './examWords';
 import type { Timetable } from './timetable';

@@ -115,7 +115,11 @@ export function useStarterData(timetable: Timetable): StarterData {
         subjects: ordered,
         suggestion:
             suggestion && suggested
-                ? `Study ${suggested.shortName} next\n${suggestion.reason}`
+                ? {
+                      id: suggested.id,
+                      title: `Study ${suggested.shortName} next`,
+                      reason: suggestion.reason,
+                  }
                 : null,
         chosenId: chosen?.id ?? null,
         length: useLength(),
