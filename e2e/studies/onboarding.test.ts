@@ -93,6 +93,16 @@ test('the university path keeps a unit that was typed but not added', async () =
     expect(await chips(phone)).toEqual(['COMP1511', 'Contracts']);
 });
 
+test('a new student’s usual papers are on the device before the network goes', async () => {
+    const phone = await introduce('Prepared', /^High school/);
+    await pickHscSubjects(phone, /^James Ruse/);
+    await phone.untilQuiet();
+    await phone.context.setOffline(true);
+    await phone.tap(/^Add your exam dates/);
+    await phone.tap(/^Chemistry, Written exam/);
+    expect(await phone.field('Working, min').inputValue()).toBe('180');
+});
+
 test('the friends path has no set-up, and a returning account opens on Focus', async () => {
     expect(
         await chips(await introduce('Friend', /^Studying with friends/))

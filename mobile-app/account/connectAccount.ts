@@ -60,6 +60,15 @@ export function connectAccount(account: Account) {
     const stops = [
         sender.stop,
         link.close,
+        account.profile.subscribe(({ me }, { me: before }) => {
+            const isNew = ({ id }: { id: string }) =>
+                before?.subjects.every((had) => had.id !== id);
+            // A new subject's papers would otherwise wait for the next launch.
+            if (me?.subjects.some(isNew))
+                prefetchForOffline(account).catch(
+                    logAppFault('Fetching ahead')
+                );
+        }),
         // No event tells of the timers that expired meanwhile.
         account.clock.onLeap(() => account.cache.refetch('squads')),
         onNetworkChange((online) => {
