@@ -20,7 +20,7 @@ const config: ExpoConfig = {
     name: 'Study Timer Friends',
     slug: 'study-timer-friends',
     scheme: 'studytimerfriends',
-    version: '0.2.0',
+    version: '0.3.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',

@@ -12,7 +12,13 @@ import { buildServer } from '@/server';
 
 import { version } from '../package.json';
 import { postgresProgram, startLocalPostgres } from '../testing/localPostgres';
-import { CHEMISTRY, newTimer, signUp, timedSession } from '../testing/students';
+import {
+    CHEMISTRY,
+    newTimer,
+    signUp,
+    type Student,
+    timedSession,
+} from '../testing/students';
 
 const NOW = Date.parse('2027-01-06T18:00:00+11:00');
 const TODAY = '2027-01-06';
@@ -28,6 +34,47 @@ const UNIVERSITY = {
     universityId: 'unsw',
     units: ['Algebra'],
 };
+
+/** The marks, later tasks and deletions of an exam year. */
+async function keepRecords({ ask }: Student) {
+    const chemistry = () => ({ id: randomUUID(), subjectId: CHEMISTRY });
+    await ask('POST /exams', {
+        ...chemistry(),
+        kind: 'trial',
+        name: 'Trial',
+        date: '2026-12-10',
+        mark: { score: 62.5, outOf: 80 },
+    });
+    await ask('POST /practice-papers', {
+        ...chemistry(),
+        name: '2025 HSC',
+        paper: 'Written exam',
+        date: '2027-01-02',
+        minutes: 170,
+        mark: { score: 68, outOf: 100 },
+    });
+    await ask('POST /tasks', {
+        ...chemistry(),
+        title: 'Prac report',
+        date: '2027-01-08',
+    });
+    const mistake = { ...chemistry(), title: 'Mistake', date: TODAY };
+    await ask('POST /tasks', mistake);
+    await ask(`DELETE /tasks/${mistake.id}`);
+}
+
+/** One sitting of two rounds, whose second is in another subject. */
+async function studyInRounds({ ask }: Student) {
+    const first = timedSession(CHEMISTRY, NOW - 2 * HOUR_MS, 25);
+    const second = timedSession(
+        'hsc-english-advanced',
+        NOW - 90 * MINUTE_MS,
+        4
+    );
+    const sitting = { id: first.id, startedAt: first.startedAt };
+    await ask('POST /sessions', { ...first, sitting });
+    await ask('POST /sessions', { ...second, sitting, round: 2 });
+}
 
 /** Uses every feature, and returns what each student can then read. */
 async function actOut(url: string, setClock: (now: number) => void) {
@@ -68,6 +115,9 @@ async function actOut(url: string, setClock: (now: number) => void) {
     await admin.ask('POST /tasks', task);
     await admin.ask('PATCH /me', {
         theme: 'dark',
+        dailyGoalMin: 180,
+        lengthMin: 25,
+        breakMin: 10,
     });
     await admin.ask('POST /exams', {
         id: randomUUID(),
@@ -99,6 +149,9 @@ async function actOut(url: string, setClock: (now: number) => void) {
         source: 'added',
     });
 
+    await keepRecords(admin);
+    await studyInRounds(member);
+
     const squad = await admin.ask<{ id: string }>('POST /squads', {
         name: 'Library',
     });
@@ -118,7 +171,8 @@ async function actOut(url: string, setClock: (now: number) => void) {
             '/me',
             '/sessions',
             '/timer',
-            `/tasks?date=${TODAY}`,
+            `/tasks?date=${TODAY}&include=later`,
+            '/years/2027',
             '/exams',
             '/practice-papers',
             '/squads',

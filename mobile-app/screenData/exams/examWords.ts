@@ -16,7 +16,7 @@ import {
 
 import type { PracticePaper } from '@/api/types';
 import { wallTimeText } from '@/device/clockText';
-import { counted } from '@/wording';
+import { counted, unbroken } from '@/wording';
 
 /** For the middle of a sentence: `exam`, `SAC` or `assessment`. */
 export function nounOf(kind: ExamKind, schooling: Schooling): string {
@@ -88,7 +88,7 @@ export function reasonText(
     noun: string
 ) {
     if (imminent) return `Its ${noun} is ${days === 0 ? 'today' : 'tomorrow'}`;
-    return `${capitalised(noun)} in ${counted(days, 'day')} · ${minutes === 0 ? 'no study' : formatMinutes(minutes)} in ${RECENT_DAYS} days`;
+    return `${capitalised(noun)} in ${counted(days, 'day')} · ${minutes === 0 ? 'no study' : unbroken(formatMinutes(minutes))} in ${RECENT_DAYS} days`;
 }
 
 /** With the date, once that is no longer recent. */
