@@ -89,6 +89,32 @@ test('the live dot comes, outlasts a locked phone, and goes with sharing', async
     await studier.see('Cheered on by Watcher');
 });
 
+test('a person keeps one colour on every device and through a rename, and is ringed while studying', async () => {
+    const { member, adminPhone, memberPhone } = await pair('Onlooker', 'Quill');
+    const avatar = (phone: Phone, initial: string) =>
+        phone.page
+            .getByText(initial, { exact: true })
+            .filter({ visible: true })
+            .locator('..')
+            .evaluate((circle) => ({
+                colour: getComputedStyle(circle).backgroundColor,
+                isRinged: circle.childElementCount > 1,
+            }));
+    await openSquad(memberPhone);
+    const { colour } = await avatar(memberPhone, 'Q');
+    await openSquad(adminPhone);
+    expect(await avatar(adminPhone, 'Q')).toEqual({ colour, isRinged: false });
+
+    await member.ask('PATCH /me', { nickname: 'Zephyr' });
+    await member.ask(
+        'POST /timer/start',
+        newTimer(member.subjectId, world.server.now())
+    );
+    await expect
+        .poll(() => avatar(adminPhone, 'Z'))
+        .toEqual({ colour, isRinged: true });
+});
+
 test('only an admin is offered Remove, and the removed lose access', async () => {
     const { member, squad, adminPhone, memberPhone } = await pair(
         'Captain',
