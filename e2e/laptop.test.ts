@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { keyboardOf } from './support/keyboard';
@@ -109,6 +110,7 @@ test('Space follows a click, and never acts under a dialog, in a field or by bei
     const { keyboard } = laptop.page;
 
     await laptop.tap(/^Length/);
+    await laptop.page.getByRole('dialog').waitFor();
     await keys.press('Space');
     await keys.press('Escape');
     await laptop.tap('Physics', 'radio');
@@ -127,6 +129,7 @@ test('Space follows a click, and never acts under a dialog, in a field or by bei
     await laptop.tab('League');
     await keys.press('Space');
     await laptop.see('Paused · Physics');
+    await laptop.see('Timer paused.');
     await keys.press('Space');
     await laptop.notSee('Paused · Physics');
 });
@@ -187,4 +190,97 @@ test('a wide window has a rail on every screen, two columns and dialogs, and res
     await laptop.tap('Cancel');
     await laptop.back();
     expect((await boxOf(laptop, 'tab', 'Focus')).y).toBeGreaterThan(700);
+
+    await laptop.tab('Focus');
+    await laptop.tap(/^Length/);
+    await laptop.type('Your own, in minutes', '40');
+    await laptop.page.setViewportSize(LAPTOP.viewport);
+    await laptop.see('Space starts, pauses and resumes.');
+    expect(await laptop.field('Your own, in minutes').inputValue()).toBe('40');
+});
+
+test('a hidden timer runs on through a stray sentence, and through Space on a form’s choice', async () => {
+    const laptop = await (await world.student('Rambler')).phone(LAPTOP);
+    const keys = keyboardOf(laptop.page);
+    await laptop.tap('Start');
+    await keys.press('Escape');
+    await laptop.tab('Plan');
+    await laptop.tap('Add task');
+    await laptop.field('Task').waitFor();
+    await keys.type('Essay\nRead chapter');
+    await laptop.see('Essay');
+    await laptop.tab('Progress');
+    await laptop.tap('Add past study');
+    await keys.choose('Chemistry', 'Space');
+    expect(await keys.focused()).toBe('Chemistry');
+
+    await world.pass(20);
+    await laptop.tap(/^Show timer/);
+    await expect.poll(laptop.digits).toMatch(/^20:/);
+});
+
+test('Space is the timer’s after a clicked dialog has closed, and on the digits', async () => {
+    const laptop = await (await world.student('Mouser')).phone(LAPTOP);
+    const keys = keyboardOf(laptop.page);
+    await laptop.tap(/^Length/);
+    await laptop.field('Your own, in minutes').click();
+    await keys.type('40\n');
+    await laptop.role('button', 'Length: 40 min').waitFor();
+    await keys.press('Space');
+    await laptop.tap('Switch subject');
+    await laptop.page.getByRole('dialog').waitFor();
+    await keys.press('Escape');
+    await laptop.page.getByRole('dialog').waitFor({ state: 'detached' });
+    await keys.press('Space');
+    await laptop.see('Paused');
+
+    await keys.tabTo('Switch subject');
+    await keys.press('Tab');
+    await keys.press('Space');
+    await laptop.notSee('Paused');
+});
+
+test('the rail asks before it loses past study, and Back returns to the tab before', async () => {
+    const laptop = await (await world.student('Railer')).phone(LAPTOP);
+    await laptop.tab('Progress');
+    await laptop.tap('Add past study');
+    await laptop.type('Minutes', '95');
+    await laptop.tap('Physics', 'radio');
+    await laptop.page.keyboard.press('Escape');
+    await laptop.tap('Keep editing');
+    expect(await laptop.field('Minutes').inputValue()).toBe('95');
+    await laptop.tab('Plan');
+    await laptop.tap('Discard changes');
+    await laptop.see('Nothing planned yet');
+
+    await laptop.tap('Settings');
+    await laptop.tab('League');
+    await laptop.see('No division yet');
+    await expect.poll(() => laptop.page.url()).toMatch(/league$/);
+    await laptop.page.goBack();
+    await laptop.see('Nothing planned yet');
+});
+
+test('a task that the arrow keys move stays in view', async () => {
+    const student = await world.student('Sorter');
+    for (let index = 0; index < 20; index += 1) {
+        const task = { title: `Task ${index}`, date: world.date('Wed') };
+        await student.ask('POST /tasks', { ...task, id: randomUUID() });
+    }
+    const laptop = await student.phone(LAPTOP);
+    await laptop.tab('Plan');
+    const keys = keyboardOf(laptop.page);
+    await keys.tabTo('Reorder Task 2');
+    for (let moves = 0; moves < 12; moves += 1) await keys.press('ArrowDown');
+
+    await expect
+        .poll(
+            async () =>
+                (await student.ask(`GET /tasks?date=${world.date('Wed')}`))
+                    .items[14].title
+        )
+        .toBe('Task 2');
+    await expect
+        .poll(async () => (await boxOf(laptop, 'button', 'Reorder Task 2')).y)
+        .toBeLessThan(640);
 });

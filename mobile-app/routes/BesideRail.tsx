@@ -18,7 +18,16 @@ import { MinimisedTimer } from './timer';
 
 interface Props {
     state: NavigationState;
-    navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch'>;
+    navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch' | 'getState'>;
+}
+
+function openTab(navigation: Props['navigation'], tab: object) {
+    const open = () => navigation.dispatch(StackActions.popTo('Tabs', tab));
+    if (navigation.getState().routes.length === 1) return open();
+    navigation.dispatch(StackActions.popToTop());
+    // Apart, or a browser's Back would lose the tab that the user was on. If a
+    // screen is asking about its changes, its answer opens the tab.
+    setTimeout(open);
 }
 
 function RailRoute({
@@ -43,10 +52,7 @@ function RailRoute({
             icon: tabIcon(screen, chosen),
             count,
             chosen,
-            onPress: () =>
-                navigation.dispatch(
-                    StackActions.popTo('Tabs', { screen, params })
-                ),
+            onPress: () => openTab(navigation, { screen, params }),
         };
     });
 

@@ -1,29 +1,12 @@
-import {
-    CommonActions,
-    type NavigationAction,
-    useFocusEffect,
-    useIsFocused,
-    usePreventRemove,
-} from '@react-navigation/native';
-import {
-    type PropsWithChildren,
-    useCallback,
-    useEffect,
-    useState,
-} from 'react';
+import { CommonActions, useFocusEffect } from '@react-navigation/native';
+import { type PropsWithChildren, useCallback, useEffect } from 'react';
 
-import { UnsavedSheet } from '@/components/studies/UnsavedSheet';
-import { useBackButton } from '@/hooks/useBackButton';
 import { useStudiesPlace } from '@/screenData/studies/place';
 import type { StudiesStep } from '@/stores/studies/studiesDraft';
 
 import { stackToResume } from './appAddresses';
+import { LeaveGuard } from './LeaveGuard';
 import type { AppRoute } from './params';
-
-function TakesBack({ onBack }: { onBack(): void }) {
-    useBackButton(onBack);
-    return null;
-}
 
 /** Around each step: keeps the user's place in onboarding, and asks before Settings loses a change. */
 export function StudiesStepRoute({
@@ -33,8 +16,7 @@ export function StudiesStepRoute({
 }: PropsWithChildren<AppRoute<StudiesStep>>) {
     const { draftToResume, noteStep, hasUnsaved, isUnsavedNow, discard } =
         useStudiesPlace();
-    const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-    const isFocused = useIsFocused();
+
     const { routes } = navigation.getState();
     const isFirst =
         routes[routes.findIndex(({ key }) => key === route.key) - 1]?.name ===
@@ -52,24 +34,14 @@ export function StudiesStepRoute({
         useCallback(() => noteStep(route.name), [noteStep, route.name])
     );
 
-    const guards = isFirst && hasUnsaved;
-    usePreventRemove(guards, ({ data: { action } }) =>
-        isUnsavedNow() ? setLeaving(action) : navigation.dispatch(action)
-    );
     return (
         <>
             {children}
-            {guards && isFocused && <TakesBack onBack={navigation.goBack} />}
-            {leaving && (
-                <UnsavedSheet
-                    onKeep={() => setLeaving(null)}
-                    onDiscard={() => {
-                        setLeaving(null);
-                        discard();
-                        navigation.dispatch(leaving);
-                    }}
-                />
-            )}
+            <LeaveGuard
+                hasUnsaved={isFirst && hasUnsaved}
+                isUnsavedNow={isUnsavedNow}
+                onDiscard={discard}
+            />
         </>
     );
 }

@@ -10,6 +10,7 @@ import { enableScreens } from 'react-native-screens';
 import { usePalette } from '@/components/kit/Appearance';
 import { Icon } from '@/components/kit/Icon';
 import { BareTap, IconTap } from '@/components/kit/Tap';
+import { YIELDS_SPACE } from '@/device/shortcuts/contract';
 import { useIsWide } from '@/hooks/windowShape';
 import { useWaitingAdds } from '@/screenData/squads/squads';
 import { metrics } from '@/theme';
@@ -37,6 +38,7 @@ function TabButton(props: BottomTabBarButtonProps) {
     return (
         <BareTap
             {...{ role, style, onPress, children }}
+            {...(props['aria-selected'] && YIELDS_SPACE)}
             aria-label={props['aria-label']}
             aria-selected={props['aria-selected']}
             android_ripple={props.android_ripple}

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { AddPastStudyScreen } from '@/components/progress/AddPastStudyScreen';
 import { DayDetailScreen } from '@/components/progress/DayDetailScreen';
 import { ProgressScreen } from '@/components/progress/ProgressScreen';
@@ -12,6 +14,7 @@ import {
 import { useYearData, useYearStickerData } from '@/screenData/progress/year';
 import { useStickerSharing } from '@/screenData/sessions/stickerSharing';
 
+import { LeaveGuard } from './LeaveGuard';
 import {
     type AppRoute,
     sessionParams,
@@ -58,10 +61,20 @@ export function AddPastStudyRoute({
     navigation,
     route,
 }: AppRoute<'AddPastStudy'>) {
+    const isSaved = useRef(false);
+    const data = useAddPastStudyData(route.params.date, () => {
+        isSaved.current = true;
+        navigation.goBack();
+    });
+
     return (
-        <AddPastStudyScreen
-            {...useAddPastStudyData(route.params.date, navigation.goBack)}
-        />
+        <>
+            <AddPastStudyScreen {...data} />
+            <LeaveGuard
+                hasUnsaved={data.entry.minutes !== ''}
+                isUnsavedNow={() => !isSaved.current}
+            />
+        </>
     );
 }
 

@@ -87,6 +87,8 @@ export function ExamsScreen(props: Props) {
     const [view, setView] =
         useState<(typeof VIEWS)[number]['value']>('timetable');
     const isWide = useIsWide();
+    // Or narrowing again would take the timetable's open form away.
+    if (isWide && view !== 'timetable') setView('timetable');
     const shows = (name: typeof view) => isWide || view === name;
     const isSettled = props.papers.ahead.length > 0 || props.endedYear !== null;
     return (

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { YIELDS_SPACE } from '@/device/shortcuts/contract';
 import { metrics } from '@/theme';
 
 import { type IconName, usePalette } from './Appearance';
@@ -27,6 +28,7 @@ function RailTab({ title, label, icon, count, chosen, onPress }: Item) {
 
     return (
         <Tap
+            {...(chosen && YIELDS_SPACE)}
             role="tab"
             aria-label={label}
             aria-selected={chosen}

@@ -26,7 +26,7 @@ import { Text } from './Text';
 const SLIDE = { distance: 240, duration: 200 };
 
 // A browser's dialog focuses the first thing with any tab index, even -1.
-const NO_TAB_INDEX: object = { tabIndex: null };
+const NO_TAB_INDEX: object = { tabIndex: Platform.OS === 'web' ? null : -1 };
 
 interface Props {
     title: string;
@@ -126,9 +126,6 @@ export function Sheet(props: PropsWithChildren<Props>) {
                                     {description}
                                 </Text>
                             )}
-                            {isWarned && props.holdsTyping && (
-                                <Problem message="Press Escape again to discard your changes." />
-                            )}
                         </View>
                         {props.children}
                         <Button
@@ -137,6 +134,11 @@ export function Sheet(props: PropsWithChildren<Props>) {
                             onPress={onClose}
                         />
                     </ScrollView>
+                    {isWarned && props.holdsTyping && (
+                        <View style={styles.warning}>
+                            <Problem message="Press Escape again to discard your changes." />
+                        </View>
+                    )}
                 </Animated.View>
             </KeyboardAvoidingView>
         </Modal>
@@ -156,5 +158,6 @@ const styles = StyleSheet.create({
         borderTopLeftRadius: metrics.sheetRadius,
         borderTopRightRadius: metrics.sheetRadius,
     },
+    warning: { alignItems: 'center', paddingBottom: metrics.gutter },
     head: { paddingVertical: 4 },
 });

@@ -38,6 +38,10 @@ export function DragHandle({ title, lifted, ...props }: Props) {
             if (!by) return;
             event.preventDefault();
             props.onNudge(by);
+            const handle = event.currentTarget;
+            requestAnimationFrame(() =>
+                handle.scrollIntoView({ block: 'center' })
+            );
         },
     };
 

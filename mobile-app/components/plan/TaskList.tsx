@@ -63,8 +63,10 @@ export function TaskList({ tasks, addedId, onReorder, ...props }: Props) {
     }
 
     function nudge(task: TaskLine, by: number) {
+        const index = tasks.indexOf(task) + by;
+        if (!tasks[index]) return;
         const moved = tasks.filter((other) => other !== task);
-        moved.splice(Math.max(0, tasks.indexOf(task) + by), 0, task);
+        moved.splice(index, 0, task);
         onReorder(moved);
     }
 

@@ -20,6 +20,7 @@ interface Props extends EndTimeQuestion {
     isResumed?: boolean;
     /** Another answer is on offer, and is the likelier. */
     secondary?: boolean;
+    onEdit?(): void;
 }
 
 /** Asks when the user really stopped, and shows what that gives before saving. */
@@ -39,7 +40,10 @@ export function EndTimeForm(props: Props) {
                     title="Stopped at"
                     mode="time"
                     value={time}
-                    onChange={setTime}
+                    onChange={(next) => {
+                        setTime(next);
+                        props.onEdit?.();
+                    }}
                     onValidChange={setTimeValid}
                 />
                 <Row

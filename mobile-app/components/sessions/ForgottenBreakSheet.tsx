@@ -24,7 +24,8 @@ export function ForgottenBreakSheet({
     onClose,
     ...question
 }: BreakQuestion & { onClose(): void }) {
-    const [times, setTimes] = useState(question.proposed);
+    const [proposed] = useState(question.proposed);
+    const [times, setTimes] = useState(proposed);
     const [typed, setTyped] = useState({ from: true, to: true });
     const outcome = typed.from && typed.to ? question.outcomeOf(times) : null;
     const valid = outcome?.problem === null ? outcome : null;
@@ -53,6 +54,7 @@ export function ForgottenBreakSheet({
             title="Take out a break"
             description="Once it’s out, it can’t be put back."
             onClose={onClose}
+            holdsTyping={times !== proposed}
         >
             <Group>
                 {timeRow('from', 'Break from')}

@@ -15,14 +15,18 @@ export function StoppedEarlierSheet({
     endTime,
     onClose,
 }: Props & { onClose(): void }) {
+    const [isEdited, setEdited] = useState(false);
+
     return (
         <Sheet
+            holdsTyping={isEdited}
             title="When did you stop?"
             description="Once shortened, it can’t be made longer."
             onClose={onClose}
         >
             <EndTimeForm
                 {...endTime}
+                onEdit={() => setEdited(true)}
                 onSave={(endedAt) => {
                     endTime.onSave(endedAt);
                     onClose();

@@ -6,6 +6,7 @@ import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
+import { YIELDS_SPACE } from '@/device/shortcuts/contract';
 import { metrics, subjectColour } from '@/theme';
 import type { SubjectTag } from '@/viewModels';
 
@@ -18,6 +19,8 @@ interface Props {
     inColumns?: boolean;
     /** One line that scrolls sideways, where height is scarce. */
     oneLine?: boolean;
+    /** Space on the chosen one then starts the timer. */
+    leadsToStart?: boolean;
 }
 
 export function SubjectChips(props: Props) {
@@ -38,6 +41,7 @@ export function SubjectChips(props: Props) {
                 return (
                     <Tap
                         key={subject.id}
+                        {...(chosen && props.leadsToStart && YIELDS_SPACE)}
                         role="radio"
                         aria-checked={chosen}
                         aria-label={subject.name}

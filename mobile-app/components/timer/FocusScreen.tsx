@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { useIsWide } from '@/hooks/windowShape';
 import type { SessionLink, SyncState, TakenOverNews } from '@/viewModels';
 
 import { cardHeight, FocusCard, type FocusCardData } from './FocusCard';
+import { LengthSheet } from './LengthSheet';
 import { OTHER_TIMER_HEIGHT } from './OtherTimer';
 import { START_BAR_HEIGHT, StartBar, type StarterData } from './Starter';
 import {
@@ -57,6 +58,8 @@ export function FocusScreen(props: Props) {
     const { starter, otherTimer } = props;
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
+    // Here, since Start moves when the window is resized.
+    const [isChoosingLength, setChoosingLength] = useState(false);
     const isWide = useIsWide();
     const isSplit = isWide && starter !== null;
 
@@ -72,7 +75,10 @@ export function FocusScreen(props: Props) {
         (otherTimer || (
             <>
                 {isPinned && picker}
-                <StartBar {...starter} />
+                <StartBar
+                    {...starter}
+                    onLength={() => setChoosingLength(true)}
+                />
                 {isWide && !isHandheld() && (
                     <Text size="footnote" tone="quiet" centred>
                         Space starts, pauses and resumes.
@@ -108,6 +114,12 @@ export function FocusScreen(props: Props) {
                     )}
                 </Columns>
             </View>
+            {isChoosingLength && starter && (
+                <LengthSheet
+                    {...starter}
+                    onClose={() => setChoosingLength(false)}
+                />
+            )}
         </Page>
     );
 }

@@ -11,6 +11,7 @@ import { IconTap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { SubjectSheet } from '@/components/studies/SubjectSheet';
 import { useAnyOrientation } from '@/device/orientation';
+import { YIELDS_SPACE } from '@/device/shortcuts/contract';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useUntouched } from '@/hooks/useUntouched';
@@ -179,7 +180,11 @@ export function RunningTimerScreen(props: Props) {
                 {wide && <TimerControls {...props} compact receded={receded} />}
             </View>
 
-            <ScrollView tabIndex={0} contentContainerStyle={layout.pageContent}>
+            <ScrollView
+                {...YIELDS_SPACE}
+                tabIndex={0}
+                contentContainerStyle={layout.pageContent}
+            >
                 <View style={[layout.middle, styles.face]}>
                     {!wide && <Title {...props} centred />}
                     <Digits

@@ -1,15 +1,12 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/components/kit/Appearance';
-import { Group } from '@/components/kit/Group';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
 import {
     type MinutesChoice,
     MinutesSheet,
 } from '@/components/kit/MinutesSheet';
-import { Row } from '@/components/kit/Row';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';
@@ -33,81 +30,55 @@ export interface StarterData {
 export const START_BAR_HEIGHT = BUTTON_HEIGHT + 2 * metrics.gutter;
 
 /** The length and Start, which never scroll out of reach. */
-export function StartBar({ subjects, length, rest, ...props }: StarterData) {
+export function StartBar({
+    subjects,
+    length,
+    ...props
+}: StarterData & { onLength(): void }) {
     const palette = usePalette();
-    const [choosing, setChoosing] = useState<'length' | 'break' | null>(null);
 
     const lengthText = length.chosen ? `${length.chosen} min` : 'Open';
     const chosen = subjects.find(({ id }) => id === props.chosenId);
     return (
-        <>
-            <View style={layout.line}>
-                <Tap
-                    aria-label={`Length: ${lengthText}`}
-                    onPress={() => setChoosing('length')}
-                    style={[
-                        styles.button,
-                        styles.length,
-                        { backgroundColor: palette.track },
-                    ]}
-                >
-                    <Icon
-                        name={length.chosen ? 'timer-sand' : 'infinity'}
-                        tone="text"
-                        size={20}
-                    />
-                    <Text size="footnote">{lengthText}</Text>
-                </Tap>
-                <Tap
-                    aria-label="Start"
-                    shortcut="Space"
-                    accessibilityHint={chosen?.name}
-                    onPress={() => props.onStart()}
-                    style={[
-                        styles.button,
-                        layout.fill,
-                        { backgroundColor: palette.primary },
-                    ]}
-                >
-                    <View style={[layout.line, styles.action]}>
-                        <Icon name="play" tone="onPrimary" size={22} />
-                        <Text size="strong" tone="onPrimary">
-                            Start
-                        </Text>
-                    </View>
-                    <Text size="footnote" tone="onPrimary" numberOfLines={1}>
-                        {chosen?.name}
-                    </Text>
-                </Tap>
-            </View>
-            {choosing === 'break' && rest && (
-                <MinutesSheet
-                    {...rest}
-                    title="Break"
-                    description="It’s offered when a length ends, and is longer after every fourth round."
-                    onClose={() => setChoosing(null)}
+        <View style={layout.line}>
+            <Tap
+                aria-label={`Length: ${lengthText}`}
+                onPress={() => props.onLength()}
+                style={[
+                    styles.button,
+                    styles.length,
+                    { backgroundColor: palette.track },
+                ]}
+            >
+                <Icon
+                    name={length.chosen ? 'timer-sand' : 'infinity'}
+                    tone="text"
+                    size={20}
                 />
-            )}
-            {choosing === 'length' && (
-                <MinutesSheet
-                    {...length}
-                    title="Length"
-                    description="At zero the timer chimes and runs on. It never finishes for you."
-                    onClose={() => setChoosing(null)}
-                >
-                    {rest && (
-                        <Group>
-                            <Row
-                                icon="coffee-outline"
-                                title="Break"
-                                value={rest.text}
-                                onPress={() => setChoosing('break')}
-                            />
-                        </Group>
-                    )}
-                </MinutesSheet>
-            )}
-        </>
+                <Text size="footnote">{lengthText}</Text>
+            </Tap>
+            <Tap
+                aria-label="Start"
+                shortcut="Space"
+                accessibilityHint={chosen?.name}
+                onPress={() => props.onStart()}
+                style={[
+                    styles.button,
+                    layout.fill,
+                    { backgroundColor: palette.primary },
+                ]}
+            >
+                <View style={[layout.line, styles.action]}>
+                    <Icon name="play" tone="onPrimary" size={22} />
+                    <Text size="strong" tone="onPrimary">
+                        Start
+                    </Text>
+                </View>
+                <Text size="footnote" tone="onPrimary" numberOfLines={1}>
+                    {chosen?.name}
+                </Text>
+            </Tap>
+        </View>
     );
 }
 

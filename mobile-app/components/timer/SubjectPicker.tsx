@@ -32,7 +32,11 @@ export function SubjectPicker(starter: StarterData) {
                     {suggestionText(starter)}
                 </Text>
             )}
-            <SubjectChips inColumns {...{ subjects, chosenId, onChoose }} />
+            <SubjectChips
+                inColumns
+                leadsToStart
+                {...{ subjects, chosenId, onChoose }}
+            />
         </View>
     );
 }

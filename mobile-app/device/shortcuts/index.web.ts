@@ -4,19 +4,36 @@ const DIALOG = '[aria-modal="true"]';
 const TEXT_FIELD = 'textarea, input:not([type="checkbox"])';
 // react-native-web presses these with Enter alone.
 const CHOICE = '[role="checkbox"], [role="radio"], [role="tab"]';
-const CHOSEN = '[role="radio"][aria-checked="true"], [aria-selected="true"]';
+const YIELDING = '[data-yields-space]';
 const TRAIL_LENGTH = 50;
+// A space this soon after a letter is part of a sentence that has lost its field.
+const TYPING_MS = 1500;
 
-/** What the keyboard has been on, latest first. A click leaves no mark. */
+/** What has had the focus, latest first. */
 let trail: HTMLElement[] = [];
+/** These keep the focus, though the user is not aiming the keyboard at them. */
+const clicked = new WeakSet<Element>();
+let typedAt = -Infinity;
 
 const isShown = (element: HTMLElement) =>
     element.isConnected && !element.closest('[aria-hidden="true"]');
 
 function noteFocus({ target }: FocusEvent) {
-    const isByKeyboard =
-        target instanceof HTMLElement && target.matches(':focus-visible');
-    trail = isByKeyboard ? [target, ...trail].slice(0, TRAIL_LENGTH) : [];
+    if (target instanceof HTMLElement)
+        trail = [target, ...trail].slice(0, TRAIL_LENGTH);
+}
+
+function noteClick({ target }: PointerEvent) {
+    const control =
+        target instanceof Element && target.closest('[tabindex], input');
+    if (control) clicked.add(control);
+    typedAt = -Infinity;
+}
+
+function noteTab({ key }: KeyboardEvent) {
+    if (key !== 'Tab') return;
+    if (document.activeElement) clicked.delete(document.activeElement);
+    typedAt = -Infinity;
 }
 
 function controlFor(shortcut: Shortcut) {
@@ -28,16 +45,22 @@ function controlFor(shortcut: Shortcut) {
     return [...all].find(isShown);
 }
 
-function spaceTarget(focused: HTMLElement) {
+function spaceTarget(focused: HTMLElement, now: number) {
     if (focused.matches(TEXT_FIELD)) return undefined;
-    // Not the control that was last clicked, nor one that is chosen already.
-    const isAimed = focused === trail[0] && !focused.matches(CHOSEN);
-    if (!isAimed) return controlFor('Space');
-    return focused.matches(CHOICE) ? focused : undefined;
+    const isAimed =
+        focused !== document.body &&
+        !clicked.has(focused) &&
+        !focused.matches(YIELDING);
+    if (isAimed) return focused.matches(CHOICE) ? focused : undefined;
+    return now - typedAt < TYPING_MS ? undefined : controlFor('Space');
 }
 
 /** Gives true when it has dealt with the key. */
-function answer({ key, repeat }: KeyboardEvent, focused: HTMLElement) {
+function answer(
+    { key, repeat, timeStamp }: KeyboardEvent,
+    focused: HTMLElement
+) {
+    if (/^\D$/.test(key) && key !== ' ') typedAt = timeStamp;
     if (key === 'Tab' && trail[0] && !trail[0].isConnected) {
         // Or closing something would send the keyboard back to the page's top.
         const earlier = trail.find(isShown);
@@ -50,7 +73,7 @@ function answer({ key, repeat }: KeyboardEvent, focused: HTMLElement) {
     }
     const control =
         key === ' '
-            ? spaceTarget(focused)
+            ? spaceTarget(focused, timeStamp)
             : key === 'Escape' && controlFor(key);
     if (!control) return false;
     if (control !== focused) focused.blur();
@@ -75,5 +98,7 @@ function onKeyDown(event: KeyboardEvent) {
 /** Has Space and Escape press the control that names them in `aria-keyshortcuts`. */
 export function watchShortcuts(): void {
     document.addEventListener('focusin', noteFocus);
+    document.addEventListener('pointerdown', noteClick, true);
+    window.addEventListener('keyup', noteTab, true);
     document.addEventListener('keydown', onKeyDown, true);
 }

@@ -30,6 +30,7 @@ import { useStudyingFriends } from '@/screenData/squads/studyingFriends';
 import type { Timer } from '@/stores/ledger';
 import { movesWhole } from '@/timer/joins';
 import { isFirstPart } from '@/timer/records';
+import { toast } from '@/toast';
 import type { MainButton, TimerFace } from '@/viewModels';
 import { listNames } from '@/wording';
 
@@ -132,12 +133,24 @@ export function useTimerAsidesData(
     };
 }
 
+/** The user's eyes are on another screen, and a stray key must not stop the timer unseen. */
+const told = (stop: () => void, news: string) => () => {
+    stop();
+    toast(news);
+};
+
 export function useTimerBarData(timer: Timer): ScreenData<typeof TimerBar> {
     const main = useMainButton(timer);
     return {
         ...useTimerFace(timer),
         // It is there for Space. By the tabs, a thumb would pause by mistake.
-        main: isHandheld() ? null : main,
+        main: isHandheld()
+            ? null
+            : {
+                  ...main,
+                  onPause: told(main.onPause, 'Timer paused.'),
+                  onTakeBreak: told(main.onTakeBreak, 'On a break.'),
+              },
         onShow: useAccount().timer.show,
     };
 }

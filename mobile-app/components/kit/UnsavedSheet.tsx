@@ -1,6 +1,6 @@
-import { Button } from '@/components/kit/Button';
-import { Group } from '@/components/kit/Group';
-import { Sheet } from '@/components/kit/Sheet';
+import { Button } from './Button';
+import { Group } from './Group';
+import { Sheet } from './Sheet';
 
 interface Props {
     onKeep(): void;
