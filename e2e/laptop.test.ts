@@ -284,3 +284,38 @@ test('a task that the arrow keys move stays in view', async () => {
         .poll(async () => (await boxOf(laptop, 'button', 'Reorder Task 2')).y)
         .toBeLessThan(640);
 });
+
+test.each([
+    ['Take out a break', 'Break from'],
+    ['I stopped earlier', 'Stopped at'],
+])(
+    'in a short window, Escape’s question about “%s” is in sight',
+    async (correction, field) => {
+        const student = await world.student(field.replace(' ', ''));
+        const laptop = await student.phone({
+            viewport: { width: 683, height: 312 },
+        });
+        await world.timeSession(laptop, 60);
+        await laptop.tap(/^Correct this session/);
+        await laptop.tap(correction);
+        await laptop.type(field, '16:10');
+        await laptop.role('button', 'Cancel').scrollIntoViewIfNeeded();
+        await laptop.page.keyboard.press('Escape');
+
+        const { y, height } = (await laptop
+            .text(/^Press Escape again/)
+            .boundingBox())!;
+        expect(y).toBeGreaterThan(0);
+        expect(y + height).toBeLessThan(312);
+    }
+);
+
+test('Space on a timer that was left for hours asks when study stopped, and claims no pause', async () => {
+    const laptop = await (await world.student('Dozer')).phone(LAPTOP);
+    await laptop.tap('Start');
+    await laptop.tap('Hide timer');
+    await world.pass(270);
+    await laptop.page.keyboard.press('Space');
+    await laptop.see('When did you stop?');
+    expect(await laptop.page.getByText('Timer paused.').count()).toBe(0);
+});

@@ -31,15 +31,17 @@ function TimerNoticesRoute({ timer }: Props) {
     return <TimerNotices {...useTimerNotices(timer)} />;
 }
 
-function AsidesRoute({ timer, wide }: Props & { wide: boolean }) {
-    return <TimerAsides {...useTimerAsidesData(timer)} wide={wide} />;
+function AsidesRoute({ timer, sideways }: Props & { sideways: boolean }) {
+    return <TimerAsides {...useTimerAsidesData(timer)} sideways={sideways} />;
 }
 
 export function RunningTimerRoute({ timer }: Props) {
     return (
         <RunningTimerScreen
             {...useRunningTimerData(timer)}
-            asides={(wide) => <AsidesRoute timer={timer} wide={wide} />}
+            asides={(sideways) => (
+                <AsidesRoute timer={timer} sideways={sideways} />
+            )}
         >
             <TimerNoticesRoute timer={timer} />
         </RunningTimerScreen>

@@ -44,7 +44,7 @@ interface Props extends TimerFace, TimerControlsData {
     } | null;
     /** Null but in a phone's browser. */
     cardSound: CardSoundChoice | null;
-    asides(wide: boolean): ReactNode;
+    asides(sideways: boolean): ReactNode;
     /** Whatever the user needs to be told meanwhile. */
     children: ReactNode;
 
@@ -118,7 +118,7 @@ export function RunningTimerScreen(props: Props) {
     const look = STATE_LOOKS[state];
     const palette = usePalette();
     const insets = useSafeAreaInsets();
-    const wide = useIsSideways();
+    const sideways = useIsSideways();
     const isDark = useIsDark();
     const colour = subjectColour(palette, subject.colour);
     const isRunning = state === 'running';
@@ -166,7 +166,7 @@ export function RunningTimerScreen(props: Props) {
                     onPress={props.onMinimise}
                 />
                 <View style={[layout.line, layout.fill]}>
-                    {wide && <Title {...props} />}
+                    {sideways && <Title {...props} />}
                 </View>
                 {props.canDiscard && (
                     <Button
@@ -177,7 +177,9 @@ export function RunningTimerScreen(props: Props) {
                 )}
                 {props.cardSound && <CardSoundButton {...props.cardSound} />}
                 <SubjectSwitch {...props} />
-                {wide && <TimerControls {...props} compact receded={receded} />}
+                {sideways && (
+                    <TimerControls {...props} compact receded={receded} />
+                )}
             </View>
 
             <ScrollView
@@ -186,7 +188,7 @@ export function RunningTimerScreen(props: Props) {
                 contentContainerStyle={layout.pageContent}
             >
                 <View style={[layout.middle, styles.face]}>
-                    {!wide && <Title {...props} centred />}
+                    {!sideways && <Title {...props} centred />}
                     <Digits
                         read={read}
                         tone={look.digits}
@@ -197,7 +199,7 @@ export function RunningTimerScreen(props: Props) {
                         <LengthMeter
                             read={read}
                             colour={isRunning ? colour : palette[look.digits]}
-                            height={wide ? 12 : 20}
+                            height={sideways ? 12 : 20}
                         />
                     )}
                     {stateTitle && (
@@ -206,7 +208,7 @@ export function RunningTimerScreen(props: Props) {
                                 <Icon
                                     name={icon}
                                     tone={look.title}
-                                    size={wide ? 28 : 40}
+                                    size={sideways ? 28 : 40}
                                 />
                             )}
                             <Text
@@ -218,14 +220,16 @@ export function RunningTimerScreen(props: Props) {
                             </Text>
                         </View>
                     )}
-                    <View style={!wide && styles.asides}>
-                        <AfterFirstFrame>{props.asides(wide)}</AfterFirstFrame>
+                    <View style={!sideways && styles.asides}>
+                        <AfterFirstFrame>
+                            {props.asides(sideways)}
+                        </AfterFirstFrame>
                     </View>
                 </View>
 
                 <AfterFirstFrame>{props.children}</AfterFirstFrame>
             </ScrollView>
-            {!wide && (
+            {!sideways && (
                 <View style={[layout.column, layout.line, styles.controls]}>
                     <TimerControls
                         {...props}

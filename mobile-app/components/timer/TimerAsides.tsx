@@ -16,7 +16,7 @@ interface Props {
     studying: StudyingData | null;
     cheerLine: string | null;
     /** In landscape they share a line. */
-    wide: boolean;
+    sideways: boolean;
 }
 
 /** The quiet lines under the digits. */
@@ -24,21 +24,23 @@ export function TimerAsides({
     todayText,
     studying,
     cheerLine,
-    wide,
+    sideways,
     ...props
 }: Props) {
     const progress = useTicking(props.readProgress, 250);
     return (
         <View
             style={
-                wide ? [layout.wrappingLine, styles.wide] : layout.centredStack
+                sideways
+                    ? [layout.wrappingLine, styles.sideways]
+                    : layout.centredStack
             }
         >
             {[progress, todayText].map(
                 (line, index) =>
                     line && (
                         <Text key={index} size="secondary" tone="quiet" centred>
-                            {wide ? line.replace('\n', ' · ') : line}
+                            {sideways ? line.replace('\n', ' · ') : line}
                         </Text>
                     )
             )}
@@ -49,5 +51,5 @@ export function TimerAsides({
 }
 
 const styles = StyleSheet.create({
-    wide: { justifyContent: 'center', columnGap: 24, rowGap: 0 },
+    sideways: { justifyContent: 'center', columnGap: 24, rowGap: 0 },
 });

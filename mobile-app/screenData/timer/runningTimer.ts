@@ -115,7 +115,7 @@ export function useRunningTimerData(
 
 export function useTimerAsidesData(
     timer: Timer
-): ScreenData<typeof TimerAsides, 'wide'> {
+): ScreenData<typeof TimerAsides, 'sideways'> {
     const { clock } = useAccount();
     const zone = useZone();
     const soFar = useSittingSoFar(timer);
@@ -134,23 +134,19 @@ export function useTimerAsidesData(
 }
 
 /** The user's eyes are on another screen, and a stray key must not stop the timer unseen. */
-const told = (stop: () => void, news: string) => () => {
-    stop();
-    toast(news);
-};
+const told = (stop: () => boolean, news: string) => () => stop() && toast(news);
 
 export function useTimerBarData(timer: Timer): ScreenData<typeof TimerBar> {
-    const main = useMainButton(timer);
+    const { timer: commands } = useAccount();
+    const main = {
+        ...useMainButton(timer),
+        onPause: told(commands.pause, 'Timer paused.'),
+        onTakeBreak: told(commands.takeBreak, 'On a break.'),
+    };
     return {
         ...useTimerFace(timer),
         // It is there for Space. By the tabs, a thumb would pause by mistake.
-        main: isHandheld()
-            ? null
-            : {
-                  ...main,
-                  onPause: told(main.onPause, 'Timer paused.'),
-                  onTakeBreak: told(main.onTakeBreak, 'On a break.'),
-              },
-        onShow: useAccount().timer.show,
+        main: isHandheld() ? null : main,
+        onShow: commands.show,
     };
 }
