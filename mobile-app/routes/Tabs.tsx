@@ -25,7 +25,7 @@ import { tabIcon, tabLabel } from './tabLooks';
 import { FocusRoute, MinimisedTimer } from './timer';
 
 // As on a phone. A browser would leave the other tabs in the keyboard's way.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

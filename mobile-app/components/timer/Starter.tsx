@@ -3,10 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/components/kit/Appearance';
 import { Icon } from '@/components/kit/Icon';
 import { layout } from '@/components/kit/layout';
-import {
-    type MinutesChoice,
-    MinutesSheet,
-} from '@/components/kit/MinutesSheet';
+import type { MinutesChoice } from '@/components/kit/MinutesSheet';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { metrics } from '@/theme';
