@@ -89,13 +89,13 @@ export function ExamsScreen(props: Props) {
     const isWide = useIsWide();
     // Or narrowing again would take the timetable's open form away.
     if (isWide && view !== 'timetable') setView('timetable');
-    const shows = (name: typeof view) => isWide || view === name;
+
     const isSettled = props.papers.ahead.length > 0 || props.endedYear !== null;
     return (
         <Page
             columns
             footer={
-                shows('timetable') && (
+                view === 'timetable' && (
                     <Button
                         kind={isSettled ? 'secondary' : 'primary'}
                         title="Add papers"
@@ -116,7 +116,7 @@ export function ExamsScreen(props: Props) {
             )}
             <Columns>
                 <Column>
-                    {shows('timetable') && <Timetable {...props} />}
+                    {view === 'timetable' && <Timetable {...props} />}
                 </Column>
                 <Column>
                     {isWide && (
@@ -124,7 +124,7 @@ export function ExamsScreen(props: Props) {
                             <GroupHeading title="Subjects" />
                         </View>
                     )}
-                    {shows('subjects') && props.subjects}
+                    {(isWide || view === 'subjects') && props.subjects}
                 </Column>
             </Columns>
         </Page>

@@ -61,6 +61,43 @@ interface Props {
     onOpenSettings(): void;
 }
 
+function ChosenBoard({
+    tab,
+    board,
+    ...props
+}: Pick<Props, 'tab' | 'board' | 'subjectId' | 'onOpenFocus'> & {
+    onMenu(line: BoardLine): void;
+}) {
+    return (
+        <Loaded load={board.load}>
+            {board.lines.length === 0 ? (
+                <EmptyState icon="podium" {...board.empty}>
+                    {tab === 'division' && (
+                        <Button
+                            kind="secondary"
+                            title="Go to Focus"
+                            onPress={props.onOpenFocus}
+                        />
+                    )}
+                </EmptyState>
+            ) : (
+                <View style={layout.stack}>
+                    <Board
+                        key={`${tab} ${props.subjectId}`}
+                        lines={board.lines}
+                        onMenu={props.onMenu}
+                    />
+                    {board.footnote && (
+                        <Text size="footnote" tone="quiet" centred>
+                            {board.footnote}
+                        </Text>
+                    )}
+                </View>
+            )}
+        </Loaded>
+    );
+}
+
 export function LeagueScreen({ standing, tab, board, ...props }: Props) {
     const isWide = useIsWide();
     const [explaining, setExplaining] = useState(false);
@@ -142,36 +179,11 @@ export function LeagueScreen({ standing, tab, board, ...props }: Props) {
                                 onChoose={props.onSubject}
                             />
                         )}
-                        <Loaded load={board.load}>
-                            {board.lines.length === 0 ? (
-                                <EmptyState icon="podium" {...board.empty}>
-                                    {tab === 'division' && (
-                                        <Button
-                                            kind="secondary"
-                                            title="Go to Focus"
-                                            onPress={props.onOpenFocus}
-                                        />
-                                    )}
-                                </EmptyState>
-                            ) : (
-                                <View style={layout.stack}>
-                                    <Board
-                                        key={`${tab} ${props.subjectId}`}
-                                        lines={board.lines}
-                                        onMenu={showMenu}
-                                    />
-                                    {board.footnote && (
-                                        <Text
-                                            size="footnote"
-                                            tone="quiet"
-                                            centred
-                                        >
-                                            {board.footnote}
-                                        </Text>
-                                    )}
-                                </View>
-                            )}
-                        </Loaded>
+                        <ChosenBoard
+                            {...{ tab, board }}
+                            {...props}
+                            onMenu={showMenu}
+                        />
                     </Column>
                 </Columns>
             </View>

@@ -6,6 +6,7 @@ import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
 
 import { usePalette } from '@/components/kit/Appearance';
+import { circle } from '@/components/kit/Dots';
 import { Group } from '@/components/kit/Group';
 import { layout } from '@/components/kit/layout';
 import { IconTap, Tap } from '@/components/kit/Tap';
@@ -17,13 +18,11 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 // A day's dot grows at each of these.
 const DOT_STEPS_MIN = [60, 120, 240];
-const DOT = { least: 4, step: 3, most: 13 };
+const DOT = { least: 4, step: 3 };
 
-function dotSize(minutes: number) {
-    const steps = DOT_STEPS_MIN.filter((step) => minutes >= step).length;
-    const size = DOT.least + DOT.step * steps;
-    return { width: size, height: size, borderRadius: size / 2 };
-}
+const dotSize = (minutes: number) =>
+    DOT.least +
+    DOT.step * DOT_STEPS_MIN.filter((step) => minutes >= step).length;
 
 export interface MonthData {
     /** The first day of the month shown. */
@@ -76,13 +75,10 @@ function Day({ date }: { date?: DateData }) {
             <View style={styles.dotRoom}>
                 {minutes !== undefined && (
                     <View
-                        style={[
+                        style={circle(
                             dotSize(minutes),
-                            {
-                                backgroundColor:
-                                    palette[isToday ? 'onPrimary' : 'positive'],
-                            },
-                        ]}
+                            palette[isToday ? 'onPrimary' : 'positive']
+                        )}
                     />
                 )}
             </View>
@@ -173,5 +169,5 @@ const styles = StyleSheet.create({
         borderWidth: 2,
         borderRadius: metrics.touch / 2,
     },
-    dotRoom: { height: DOT.most, justifyContent: 'center' },
+    dotRoom: { height: dotSize(Infinity), justifyContent: 'center' },
 });

@@ -35,8 +35,8 @@ export interface TotalsData {
 
 function Chart({ totals }: Pick<TotalsData, 'totals'>) {
     const palette = usePalette();
-    const window = useWindowDimensions().width;
-    const room = useIsWide() ? (window - metrics.rail) / 2 : window;
+    const screen = useWindowDimensions().width;
+    const room = useIsWide() ? (screen - metrics.rail) / 2 : screen;
     const width =
         Math.min(room, metrics.column) - 5 * metrics.gutter - CHART.axisWidth;
     const slot = width / totals.length;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/kit/Avatar';
 import { Button } from '@/components/kit/Button';
 import { ConfirmSheet } from '@/components/kit/ConfirmSheet';
 import { EmptyState } from '@/components/kit/EmptyState';
@@ -12,6 +11,7 @@ import { Page } from '@/components/kit/Page';
 import { Row } from '@/components/kit/Row';
 import type { Load, Person, SafetyActions } from '@/viewModels';
 
+import { PersonAvatar } from './PersonAvatar';
 import { PersonMenu } from './PersonMenu';
 
 interface Props {
@@ -43,12 +43,7 @@ export function BlockedPeopleScreen({
                         {people.map((person) => (
                             <View key={person.userId}>
                                 <Row
-                                    lead={
-                                        <Avatar
-                                            name={person.nickname}
-                                            id={person.userId}
-                                        />
-                                    }
+                                    lead={<PersonAvatar person={person} />}
                                     title={person.nickname}
                                 />
                                 <View style={layout.line}>

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/kit/Avatar';
 import { LiveDot } from '@/components/kit/Dots';
 import { layout } from '@/components/kit/layout';
 import { Row } from '@/components/kit/Row';
@@ -9,6 +8,7 @@ import { SmallDigits } from '@/components/timer/Digits';
 import type { Person } from '@/viewModels';
 
 import { CheerButton } from './CheerButton';
+import { PersonAvatar } from './PersonAvatar';
 
 export interface MemberLine extends Person {
     own: boolean;
@@ -43,13 +43,7 @@ export function MemberRow({ member, onCheer, onMenu }: Props) {
     );
     return (
         <Row
-            lead={
-                <Avatar
-                    name={nickname}
-                    id={member.userId}
-                    live={readMs !== null}
-                />
-            }
+            lead={<PersonAvatar person={member} live={readMs !== null} />}
             title={own ? `${nickname} (you)` : nickname}
             detail={member.detail}
             tail={!own && controls}

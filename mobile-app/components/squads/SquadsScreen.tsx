@@ -17,6 +17,7 @@ import type { Load, Person, SafetyActions } from '@/viewModels';
 import { counted } from '@/wording';
 
 import { JoinSheet } from './JoinSheet';
+import { PersonAvatar } from './PersonAvatar';
 import { PersonMenu } from './PersonMenu';
 import { WaitingAdd } from './WaitingAdd';
 
@@ -125,12 +126,7 @@ export function SquadsScreen({ load, adders, ...props }: Props) {
                         {adders.map((person) => (
                             <Row
                                 key={person.userId}
-                                lead={
-                                    <Avatar
-                                        name={person.nickname}
-                                        id={person.userId}
-                                    />
-                                }
+                                lead={<PersonAvatar person={person} />}
                                 title={person.nickname}
                                 tail={
                                     <IconTap

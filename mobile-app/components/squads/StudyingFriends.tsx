@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/kit/Avatar';
 import { Group } from '@/components/kit/Group';
 import { QuietLine } from '@/components/kit/QuietLine';
 import { Row } from '@/components/kit/Row';
@@ -10,6 +9,7 @@ import { Tap } from '@/components/kit/Tap';
 import type { Person } from '@/viewModels';
 
 import { CheerButton } from './CheerButton';
+import { PersonAvatar } from './PersonAvatar';
 
 export interface StudyingData {
     line: string;
@@ -40,13 +40,7 @@ export function StudyingFriends({ line, friends, onCheer }: StudyingData) {
                         {friends.map((friend) => (
                             <Row
                                 key={friend.userId}
-                                lead={
-                                    <Avatar
-                                        name={friend.nickname}
-                                        id={friend.userId}
-                                        live
-                                    />
-                                }
+                                lead={<PersonAvatar person={friend} live />}
                                 title={friend.nickname}
                                 tail={
                                     <CheerButton

@@ -20,8 +20,9 @@ interface Props extends TimerFace {
 }
 
 function MainIcon(main: MainButtonData) {
-    const { title, icon, onPress } = mainButtonProps(main);
-    if (main.mainButton === 'pause' && !main.canPause) return null;
+    const button = mainButtonProps(main);
+    if ('disabled' in button && button.disabled) return null;
+    const { title, icon, onPress } = button;
     return (
         <IconTap
             label={title}

@@ -41,9 +41,10 @@ export function useOccasions(
     const reaches = (minutes: number | null) =>
         minutes !== null && before < minutes && minutes <= after;
 
-    const year = useSavedYear(yearOf(today), after >= LEAST_BEST_DAY_MIN);
+    const mayBeBest = after >= LEAST_BEST_DAY_MIN;
+    const year = useSavedYear(yearOf(today), mayBeBest);
     const studied =
-        year && week
+        mayBeBest && year && week
             ? studiedDays(year.minutes, {
                   sessions: week,
                   whole: weekAround(today),

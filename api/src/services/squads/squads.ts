@@ -32,23 +32,23 @@ import {
 import { announcePresence } from './presence';
 import { readSquad } from './squadViews';
 
-type Membership = squadRows.Member;
+type Member = squadRows.Member;
 
 const newInviteCode = () =>
     randomText(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 
-function requireAdmin({ role }: Membership) {
+function requireAdmin({ role }: Member) {
     if (role !== 'admin') throw new Refusal('not_an_admin');
 }
 
-function requireOutranks(own: Membership, other: Membership) {
+function requireOutranks(own: Member, other: Member) {
     if (!outranks(own, other)) throw new Refusal('earlier_admin');
 }
 
 /** Nobody comes into a squad that nobody can run, or whose admin has blocked them. */
 async function requireWelcome(
     context: ServiceContext,
-    members: Membership[],
+    members: Member[],
     userId: string
 ) {
     const blocks = await blocksWithAdmins(context, members, userId);
@@ -65,7 +65,7 @@ async function changeSquad(
     context: ServiceContext,
     userId: string,
     squadId: string,
-    change: (own: Membership, members: Membership[]) => Promise<void>,
+    change: (own: Member, members: Member[]) => Promise<void>,
     newcomerId?: string
 ) {
     const { database } = context;
@@ -91,9 +91,9 @@ function changeMember(
         userId,
     }: Record<'adminId' | 'squadId' | 'userId', string>,
     change: (found: {
-        own: Membership;
-        member: Membership;
-        members: Membership[];
+        own: Member;
+        member: Member;
+        members: Member[];
     }) => Promise<void>
 ) {
     return changeSquad(context, adminId, squadId, async (own, members) => {
@@ -196,7 +196,7 @@ export async function stay(
     userId: string,
     squadId: string
 ) {
-    const accept = async (own: Membership, members: Membership[]) => {
+    const accept = async (own: Member, members: Member[]) => {
         if (!own.pending) return;
         await requireWelcome(context, members, userId);
         await requireRoom(context, { userId, pending: false });
@@ -236,7 +236,7 @@ export async function addMember(
     const { database } = context;
     const key = nicknameKey(nickname);
     const userId = await userRows.idForNicknameKey(database, key);
-    const add = async (own: Membership, members: Membership[]) => {
+    const add = async (own: Member, members: Member[]) => {
         requireAdmin(own);
         if (!userId) {
             throw new Refusal('user_not_found', 'Nobody has that nickname.');
@@ -295,7 +295,7 @@ export async function demoteAdmin(
 async function removeMembers(
     { database }: ServiceContext,
     squadId: string,
-    members: Membership[]
+    members: Member[]
 ) {
     if (members.length === 0) return;
     for (const member of members)
